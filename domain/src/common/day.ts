@@ -1,0 +1,34 @@
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
+
+/** A calendar day, `YYYY-MM-DD`. It is never an instant, and days sort as text. */
+export type Day = string;
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+/** The Line Islands, at UTC+14, are the first to begin each day. */
+const EARLIEST_ZONE_OFFSET_MS = 14 * HOUR_MS;
+
+/** The day that a wall calendar on this device shows at an instant. */
+export const localDay = (instant: Date): Day => formatISO(instant, { representation: 'date' });
+
+/** The start of a day on this device, for date pickers and `Intl`. */
+export const localDate = (day: Day): Date => parseISO(day);
+
+export const utcDay = (instant: Date): Day => instant.toISOString().slice(0, 10);
+
+/** The latest day that has begun anywhere. The server accepts it, since it can't know the phone's zone. */
+export const latestDayAnywhere = (now: Date): Day => utcDay(new Date(now.getTime() + EARLIEST_ZONE_OFFSET_MS));
+
+/** Clamps to the month's end: 31 August plus six months is the last day of February. */
+export const plusMonths = (day: Day, months: number): Day => localDay(addMonths(localDate(day), months));
+
+export const plusDays = (day: Day, days: number): Day => localDay(addDays(localDate(day), days));
+
+/** Negative when `to` is before `from`. */
+export const daysBetween = (from: Day, to: Day): number => differenceInCalendarDays(localDate(to), localDate(from));
