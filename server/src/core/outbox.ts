@@ -1,0 +1,72 @@
+import { randomUUID } from 'node:crypto';
+
+import { HOUR_MS, MINUTE_MS } from '@warranty-garage/domain';
+
+import type { Db } from '../models/tables';
+import type { Context } from './context';
+
+/** Deferred work. It is retried until it returns, and may run twice, so it must be safe to repeat. */
+export interface Job<Payload = never> {
+  /** Stored in the database: never rename it. */
+  kind: string;
+  run: (ctx: Context, payload: Payload) => Promise<void>;
+}
+
+/** Housekeeping that every server runs now and then. */
+export interface Sweep {
+  name: string;
+  everyMs: number;
+  run: (ctx: Context) => Promise<void>;
+}
+
+/** A server that dies mid-job leaves it to the others after this long. */
+const LEASE_MS = 10 * MINUTE_MS;
+const FIRST_RETRY_MS = 5000;
+const LONGEST_RETRY_MS = HOUR_MS;
+
+/** Write it in the transaction that makes the work necessary, then call `ctx.wakeOutbox()`. */
+export async function defer<Payload>(trx: Db, job: Job<Payload>, payload: Payload, runAt: Date): Promise<void> {
+  await trx
+    .insertInto('outbox')
+    .values({
+      id: randomUUID(),
+      kind: job.kind,
+      payload: JSON.stringify(payload),
+      runAt: runAt.toISOString(),
+      attempts: 0,
+    })
+    .execute();
+}
+
+/** Runs the due jobs of one kind, oldest first, until none is left or `stop` aborts. */
+export async function runDueJobs(ctx: Context, job: Job, stop: AbortSignal): Promise<void> {
+  const { db } = ctx;
+  const later = (ms: number) => new Date(ctx.now().getTime() + ms).toISOString();
+  while (!stop.aborted) {
+    const due = await db
+      .selectFrom('outbox')
+      .selectAll()
+      .where('kind', '=', job.kind)
+      .where('runAt', '<=', later(0))
+      .orderBy('runAt')
+      .limit(1)
+      .executeTakeFirst();
+    if (!due) return;
+
+    const attempts = due.attempts + 1;
+    const row = db.updateTable('outbox').where('id', '=', due.id);
+    const lease = await row
+      .where('attempts', '=', due.attempts)
+      .set({ attempts, runAt: later(LEASE_MS) })
+      .executeTakeFirst();
+    if (lease.numUpdatedRows === 0n) continue;
+
+    try {
+      await job.run(ctx, JSON.parse(due.payload) as never);
+      await db.deleteFrom('outbox').where('id', '=', due.id).execute();
+    } catch (err) {
+      ctx.log.warn({ err, kind: job.kind, attempts }, 'deferred work failed and will be retried');
+      await row.set({ runAt: later(Math.min(FIRST_RETRY_MS * 2 ** due.attempts, LONGEST_RETRY_MS)) }).execute();
+    }
+  }
+}

@@ -1,0 +1,7 @@
+import type { User } from '@warranty-garage/domain';
+
+export interface AccountTables {
+  /** `assetCount` holds the limit on assets under concurrent requests. */
+  users: User & { passwordHash: string; assetCount: number };
+  sessions: { id: string; tokenHash: string; userId: string; createdAt: string; expiresAt: string };
+}

@@ -1,0 +1,15 @@
+import type { Kysely } from 'kysely';
+
+import { primary, required } from './columns';
+
+export async function up({ schema }: Kysely<unknown>): Promise<void> {
+  await schema
+    .createTable('outbox')
+    .addColumn('id', 'text', primary)
+    .addColumn('kind', 'text', required)
+    .addColumn('payload', 'text', required)
+    .addColumn('runAt', 'text', required)
+    .addColumn('attempts', 'integer', required)
+    .execute();
+  await schema.createIndex('outboxDue').on('outbox').columns(['kind', 'runAt']).execute();
+}

@@ -1,0 +1,28 @@
+import type { Kysely } from 'kysely';
+
+import { ownedBy, primary, required } from './columns';
+
+export async function up({ schema }: Kysely<unknown>): Promise<void> {
+  await schema
+    .createTable('users')
+    .addColumn('id', 'text', primary)
+    .addColumn('authSubject', 'text', required)
+    .addColumn('name', 'text', required)
+    .addColumn('email', 'text', (column) => column.notNull().unique())
+    .addColumn('passwordHash', 'text', required)
+    .addColumn('distanceUnit', 'text', required)
+    .addColumn('pressureUnit', 'text', required)
+    .addColumn('assetCount', 'integer', required)
+    .addColumn('createdAt', 'text', required)
+    .execute();
+
+  await schema
+    .createTable('sessions')
+    .addColumn('id', 'text', primary)
+    .addColumn('tokenHash', 'text', (column) => column.notNull().unique())
+    .addColumn('userId', 'text', ownedBy('users.id'))
+    .addColumn('createdAt', 'text', required)
+    .addColumn('expiresAt', 'text', required)
+    .execute();
+  await schema.createIndex('sessionsByUser').on('sessions').column('userId').execute();
+}

@@ -1,0 +1,26 @@
+import type { Migration } from 'kysely';
+
+import * as platform from './0001-platform';
+import * as accounts from './0002-accounts';
+import * as admin from './0003-admin';
+import * as assets from './0004-assets';
+import * as readings from './0005-readings';
+import * as warranty from './0006-warranty';
+import * as documents from './0007-documents';
+import * as contracts from './0008-contracts';
+import * as claims from './0009-claims';
+import * as manuals from './0010-manuals';
+
+/** Applied in name order. A released migration is never edited: add one after it. */
+export const migrations: Record<string, Migration> = {
+  '0001-platform': platform,
+  '0002-accounts': accounts,
+  '0003-admin': admin,
+  '0004-assets': assets,
+  '0005-readings': readings,
+  '0006-warranty': warranty,
+  '0007-documents': documents,
+  '0008-contracts': contracts,
+  '0009-claims': claims,
+  '0010-manuals': manuals,
+};

@@ -1,0 +1,3 @@
+export interface PlatformTables {
+  outbox: { id: string; kind: string; payload: string; runAt: string; attempts: number };
+}

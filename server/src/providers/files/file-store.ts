@@ -1,0 +1,18 @@
+import type { Readable } from 'node:stream';
+
+/** Both ends count, as in an HTTP range. */
+export interface ByteRange {
+  start: number;
+  end: number;
+}
+
+/** Files are written once under a random id, and never changed. */
+export interface FileStore {
+  /** Resolves once the bytes are durable, and leaves nothing behind if it fails. Commit the row after it. */
+  put(storageId: string, content: Readable | Uint8Array): Promise<void>;
+  /** Rejects if the file is missing. */
+  read(storageId: string, range?: ByteRange): Promise<Readable>;
+  /** Succeeds if the file is already gone. */
+  remove(storageId: string): Promise<void>;
+  list(): AsyncIterable<string>;
+}

@@ -1,0 +1,67 @@
+import { assetInputSchema, assetSchema } from '@warranty-garage/domain';
+import * as z from 'zod';
+
+import type { Router } from '../core/subject';
+import { createAsset, deleteAsset, updateAsset } from '../services/assets/changes';
+import { getAsset, listAssets } from '../services/assets/garage';
+import { idParams, noContent } from './params';
+
+const tags = ['Assets'];
+
+/** The changes are checked once merged with the stored asset, by the same schema as a new one. */
+const changesSchema = z.looseObject({
+  dropLinks: z
+    .boolean()
+    .optional()
+    .describe('Confirms that a new VIN may drop the car link and the contracts tied to the old one.'),
+});
+
+export const assetRoutes: Router = (api, ctx) => {
+  api.get(
+    '/assets',
+    {
+      schema: {
+        tags,
+        summary: 'List assets, oldest first, each with its reading and coverages',
+        response: { 200: z.array(assetSchema) },
+      },
+    },
+    ({ ownerId }) => listAssets(ctx, ownerId),
+  );
+
+  api.post(
+    '/assets',
+    { schema: { tags, summary: 'Add an asset', body: assetInputSchema, response: { 201: assetSchema } } },
+    async ({ ownerId, body }, reply) => reply.status(201).send(await createAsset(ctx, ownerId, body)),
+  );
+
+  api.get(
+    '/assets/:id',
+    { schema: { tags, summary: 'Get an asset', params: idParams, response: { 200: assetSchema } } },
+    ({ ownerId, params }) => getAsset(ctx, ownerId, params.id),
+  );
+
+  api.route({
+    method: ['PATCH', 'PUT'],
+    url: '/assets/:id',
+    schema: {
+      tags,
+      summary: 'Change any of the fields of a new asset; omitted ones stay',
+      params: idParams,
+      body: changesSchema,
+      response: { 200: assetSchema },
+    },
+    handler: ({ ownerId, params, body }) => updateAsset(ctx, ownerId, params.id, body),
+  });
+
+  api.delete(
+    '/assets/:id',
+    {
+      schema: { tags, summary: 'Delete an asset with its documents and links', params: idParams, response: noContent },
+    },
+    async ({ ownerId, params }, reply) => {
+      await deleteAsset(ctx, ownerId, params.id);
+      return reply.status(204).send();
+    },
+  );
+};

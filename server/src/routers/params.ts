@@ -1,0 +1,7 @@
+import * as z from 'zod';
+
+import { idSchema } from '@warranty-garage/domain';
+
+export const idParams = z.object({ id: idSchema });
+
+export const noContent = { 204: z.undefined() };

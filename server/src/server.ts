@@ -1,0 +1,61 @@
+import { mkdir } from 'node:fs/promises';
+import path from 'node:path';
+
+import { pino } from 'pino';
+
+import { type AppOptions, buildApp } from './app';
+import { createBackground } from './core/background';
+import type { Context } from './core/context';
+import { openDatabase } from './core/database';
+import { migrate } from './core/migrate';
+import type { Settings } from './core/settings';
+import type { Subject } from './core/subject';
+import { diskStore } from './providers/files/disk-store';
+import { subjects as productSubjects } from './subjects';
+
+export interface ServerOptions extends AppOptions {
+  now?: () => Date;
+  /** The sandbox's and the stand-in's additions. */
+  extraSubjects?: Subject[];
+}
+
+export type Server = Awaited<ReturnType<typeof openServer>>;
+
+/** Opens the stores and builds the application. The caller listens, and starts the background work. */
+export async function openServer(
+  settings: Settings,
+  { now = () => new Date(), extraSubjects = [], ...appOptions }: ServerOptions = {},
+) {
+  await mkdir(settings.dataDir, { recursive: true, mode: 0o700 });
+  const log = pino({ level: settings.logLevel });
+  const db = await openDatabase(settings, log);
+  await migrate(db);
+
+  const releases: Parameters<Context['onClose']>[0][] = [];
+  const ctx: Context = {
+    settings,
+    db,
+    files: await diskStore(path.join(settings.dataDir, 'files')),
+    log,
+    now,
+    wakeOutbox: () => void background.runJobs(),
+    onClose: (release) => void releases.push(release),
+  };
+
+  const subjects = [...productSubjects, ...extraSubjects];
+  const background = createBackground(
+    ctx,
+    subjects.flatMap(({ jobs = [] }) => jobs),
+    subjects.flatMap(({ sweeps = [] }) => sweeps),
+  );
+  const app = await buildApp(ctx, subjects, appOptions);
+
+  async function close() {
+    await app.close();
+    await background.stop();
+    for (const release of releases) await release();
+    await db.destroy();
+  }
+
+  return { app, ctx, background, close };
+}

@@ -1,0 +1,37 @@
+import { execFileSync } from 'node:child_process';
+import { chmodSync, mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import getPort from 'get-port';
+
+/** A throw-away PostgreSQL on loopback, from the programs that `pg_config` points to. */
+export async function startPostgres({ durable = false } = {}) {
+  const bin = execFileSync('pg_config', ['--bindir'], { encoding: 'utf8' }).trim();
+  const home = mkdtempSync(path.join(tmpdir(), 'warranty-garage-pg-'));
+  const data = path.join(home, 'data');
+  const port = await getPort();
+  // PostgreSQL refuses to run as root.
+  const asUser = process.getuid?.() === 0 ? ['runuser', '-u', 'postgres', '--'] : [];
+  chmodSync(home, asUser.length > 0 ? 0o777 : 0o700);
+
+  const run = (program: string, ...args: string[]) => {
+    const [command, ...rest] = [...asUser, path.join(bin, program), '-D', data, ...args];
+    execFileSync(command!, rest, { cwd: home, stdio: 'pipe' });
+  };
+  const options = `-h 127.0.0.1 -p ${port} -k ${home} -c max_connections=300 -c fsync=${durable ? 'on' : 'off'}`;
+  const start = () => run('pg_ctl', 'start', '--wait', '-l', path.join(home, 'log'), '-o', options);
+  const stop = () => run('pg_ctl', 'stop', '-m', 'immediate');
+
+  run('initdb', '--username=postgres', '--auth=trust', '--encoding=UTF8', '--no-locale', '--no-sync');
+  start();
+  return {
+    url: `postgres://postgres@127.0.0.1:${port}/postgres`,
+    start,
+    stop,
+    remove() {
+      stop();
+      rmSync(home, { recursive: true, force: true });
+    },
+  };
+}
