@@ -1,0 +1,38 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+
+import { hasValidCheckDigit, vinSchema } from '../vin';
+
+const vins = fc.stringMatching(/^[A-HJ-NPR-Z0-9]{17}$/);
+
+test('case, spaces and dashes make no difference', () => {
+  fc.assert(
+    fc.property(
+      vins,
+      fc.nat(17),
+      (vin, at) => vinSchema.parse(` ${vin.slice(0, at)} - ${vin.slice(at)}\n`.toLowerCase()) === vin,
+    ),
+  );
+});
+
+test.each([
+  ['4T1BF1FK5GU00000', 'This has 16'],
+  ['4T1BF1FK5GU00000O', 'I, O or Q'],
+  ['4T1BF1FK5GU00000*', 'only letters and digits'],
+])('%s is refused with its cause', (vin, cause) => {
+  expect(vinSchema.safeParse(vin).error?.issues[0]?.message).toContain(cause);
+});
+
+test('the check digit follows the federal rule', () => {
+  expect(hasValidCheckDigit('1M8GDM9AXKP042788')).toBe(true);
+  fc.assert(
+    fc.property(vins, (vin) => {
+      const fitting = [...'0123456789X'].filter((digit) => hasValidCheckDigit(vin.slice(0, 8) + digit + vin.slice(9)));
+      return fitting.length === 1;
+    }),
+  );
+});
+
+test('a European VIN without a check digit is valid', () => {
+  expect(hasValidCheckDigit(vinSchema.parse('WVGZZZ5NZEW012345'))).toBe(false);
+});
