@@ -1,1 +1,16 @@
-export type DocumentTables = object;
+import type { AssetDocument } from '@warranty-garage/domain';
+
+export type DocumentRow = Omit<AssetDocument, 'assetId'> & {
+  /** Both become null for a photo that outlives its asset or account on a claim. */
+  userId: string | null;
+  assetId: string | null;
+  onClaim: 0 | 1;
+};
+
+/** What an asset holds against its two limits: the glovebox, and photos that no claim has taken yet. */
+export type Allowance = 'glovebox' | 'waiting_photos';
+
+export interface DocumentTables {
+  documents: DocumentRow;
+  documentCounts: { assetId: string; allowance: Allowance; used: number };
+}

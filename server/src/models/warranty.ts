@@ -1,1 +1,17 @@
-export type WarrantyTables = object;
+import type { Coverage } from '@warranty-garage/domain';
+
+export interface WarrantyChoiceRow {
+  assetId: string;
+  /** Whether the asset follows the table of typical terms. Null until a decode or the owner decides. */
+  typicalTerms: 0 | 1 | null;
+  trim: string | null;
+  /** JSON list of the kinds that the owner has edited or removed, which the table never touches again. */
+  ownedKinds: string;
+}
+
+export interface WarrantyTables {
+  coverages: Coverage;
+  warrantyChoices: WarrantyChoiceRow;
+  /** The operator's terms for one make, as a JSON list. They replace the bundled ones. */
+  factoryTerms: { makeKey: string; terms: string };
+}
