@@ -1,1 +1,3 @@
-export type ClaimTables = object;
+export interface ClaimTables {
+  idempotencyKeys: { userId: string; key: string; fingerprint: string; recordId: string; reply: string };
+}
