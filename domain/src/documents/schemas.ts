@@ -1,9 +1,9 @@
 import * as z from 'zod';
 
-import { instantSchema } from '../common';
+import { type FieldError, instantSchema, optional, requiredText, webLinkSchema } from '../common';
 
-export const MAX_DOCUMENT_BYTES = 20 * 1024 * 1024;
 export const MAX_DOCUMENTS_PER_ASSET = 200;
+export const MAX_TITLE_LENGTH = 120;
 
 export const GLOVEBOX_CATEGORIES = [
   'registration',
@@ -15,6 +15,21 @@ export const GLOVEBOX_CATEGORIES = [
 ] as const;
 /** A claim's photos use the same upload route, but are not in the glovebox or its count. */
 export const DOCUMENT_CATEGORIES = [...GLOVEBOX_CATEGORIES, 'claim_photo'] as const;
+
+const CATEGORY_MESSAGE = 'Choose a category.';
+
+export const documentTitleSchema = requiredText(MAX_TITLE_LENGTH, 'Enter a title.');
+
+/** The text parts of an upload. */
+export const documentInputSchema = z.object({
+  title: documentTitleSchema,
+  category: z.enum(DOCUMENT_CATEGORIES, CATEGORY_MESSAGE),
+  url: optional(webLinkSchema),
+});
+
+export const documentChangesSchema = z
+  .object({ title: documentTitleSchema, category: z.enum(GLOVEBOX_CATEGORIES, CATEGORY_MESSAGE) })
+  .partial();
 
 export const documentSchema = z.object({
   id: z.string(),
@@ -32,3 +47,15 @@ export const documentSchema = z.object({
 export type GloveboxCategory = (typeof GLOVEBOX_CATEGORIES)[number];
 export type DocumentCategory = (typeof DOCUMENT_CATEGORIES)[number];
 export type AssetDocument = z.infer<typeof documentSchema>;
+export type DocumentInput = z.infer<typeof documentInputSchema>;
+export type DocumentChanges = z.infer<typeof documentChangesSchema>;
+
+/** A document is a file or, for a manual only, a link. The form and the server both run this. */
+export function documentErrors(
+  { category, url }: Pick<DocumentInput, 'category' | 'url'>,
+  hasFile: boolean,
+): FieldError[] {
+  if (url === null) return hasFile ? [] : [{ field: 'file', message: 'Choose a file.' }];
+  if (hasFile) return [{ field: 'url', message: 'Give a file or a link, not both.' }];
+  return category === 'manual' ? [] : [{ field: 'category', message: 'Only a manual can be a link.' }];
+}

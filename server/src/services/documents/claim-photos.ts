@@ -2,6 +2,7 @@ import { DAY_MS, HOUR_MS } from '@warranty-garage/domain';
 
 import type { Sweep } from '../../core/outbox';
 import type { Db } from '../../models/tables';
+import { releaseKeys } from '../idempotency';
 import { freePlaces } from './allowance';
 import { removeDocument } from './removal';
 
@@ -36,6 +37,6 @@ export const sweepWaitingPhotos: Sweep = {
       .where('onClaim', '=', 0)
       .where('uploadedAt', '<', new Date(ctx.now().getTime() - DAY_MS).toISOString())
       .execute();
-    for (const { id } of abandoned) await removeDocument(ctx, id);
+    for (const { id } of abandoned) await removeDocument(ctx, id, (trx) => releaseKeys(trx, [id]));
   },
 };

@@ -20,12 +20,17 @@ export async function dropDocuments(ctx: Context, trx: Db, assetIds: string[]): 
 }
 
 /** False when the document is on a claim, or already gone. */
-export async function removeDocument(ctx: Context, documentId: string): Promise<boolean> {
+export async function removeDocument(
+  ctx: Context,
+  documentId: string,
+  alongside?: (trx: Db) => Promise<void>,
+): Promise<boolean> {
   const removed = await ctx.db.transaction().execute(async (trx) => {
     const gone = await removable(trx).where('id', '=', documentId).executeTakeFirst();
     if (!gone) return false;
     if (gone.assetId !== null) await freePlaces(trx, gone.assetId, allowanceOf(gone.category), 1);
     await forget(ctx, trx, [gone]);
+    await alongside?.(trx);
     return true;
   });
   ctx.wakeOutbox();

@@ -1,0 +1,38 @@
+export const MAX_DOCUMENT_BYTES = 20 * 1024 * 1024;
+
+/** The accepted types, with the extension that a shared copy gets. */
+const EXTENSIONS = {
+  'application/pdf': 'pdf',
+  'image/jpeg': 'jpg',
+  'image/png': 'png',
+  'image/heic': 'heic',
+} as const;
+
+export type DocumentType = keyof typeof EXTENSIONS;
+
+export const DOCUMENT_TYPES = Object.keys(EXTENSIONS) as DocumentType[];
+
+/** Maps what a content sniffer reports to an accepted type. Some cameras brand HEIC by its container, HEIF. */
+export function acceptedType(sniffed: string | undefined): DocumentType | null {
+  const type = sniffed === 'image/heif' ? 'image/heic' : sniffed;
+  return DOCUMENT_TYPES.find((accepted) => accepted === type) ?? null;
+}
+
+export const isPhoto = (mimeType: string | null): boolean => mimeType?.startsWith('image/') ?? false;
+
+const KNOWN_EXTENSION = /\.(pdf|jpe?g|png|hei[cf])$/i;
+const UNSAFE_IN_FILE_NAMES = /[/\\:*?"<>|\p{Cc}]+/gu;
+/** File systems allow 255 bytes, and a character takes up to four. */
+const MAX_NAME_CHARACTERS = 60;
+
+export const withoutExtension = (name: string): string => name.replace(KNOWN_EXTENSION, '');
+
+/** The title as a file name that any system takes, ending in the extension of the file's real type. */
+export function documentFileName(title: string, mimeType: string | null): string {
+  const safe = withoutExtension(title)
+    .replace(UNSAFE_IN_FILE_NAMES, ' ')
+    .replace(/^[.\s]+/, '');
+  const name = [...safe].slice(0, MAX_NAME_CHARACTERS).join('').trim() || 'Document';
+  const type = acceptedType(mimeType ?? undefined);
+  return type === null ? name : `${name}.${EXTENSIONS[type]}`;
+}

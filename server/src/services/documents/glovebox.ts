@@ -1,0 +1,59 @@
+import { type AssetDocument, type DocumentChanges, documentErrors } from '@warranty-garage/domain';
+
+import type { Context } from '../../core/context';
+import { conflict, found, refuseIfAny } from '../../core/problems';
+import type { DocumentRow } from '../../models/documents';
+import { ownedAsset } from '../assets/ownership';
+import { ownedDocument } from './ownership';
+import { removeDocument } from './removal';
+
+export function toDocument(row: DocumentRow): AssetDocument {
+  const { id, title, category, mimeType, sizeBytes, storageId, url, uploadedAt } = row;
+  return {
+    id,
+    assetId: found(row.assetId, 'document'),
+    title,
+    category,
+    mimeType,
+    sizeBytes,
+    storageId,
+    url,
+    uploadedAt,
+  };
+}
+
+/** Newest first, without claims' photos. */
+export async function listDocuments({ db }: Context, ownerId: string, assetId: string): Promise<AssetDocument[]> {
+  await ownedAsset(db, ownerId, assetId);
+  const rows = await db
+    .selectFrom('documents')
+    .selectAll()
+    .where('assetId', '=', assetId)
+    .where('category', '!=', 'claim_photo')
+    .orderBy('uploadedAt', 'desc')
+    .orderBy('id')
+    .execute();
+  return rows.map(toDocument);
+}
+
+export async function updateDocument(
+  ctx: Context,
+  ownerId: string,
+  documentId: string,
+  changes: DocumentChanges,
+): Promise<AssetDocument> {
+  return ctx.db.transaction().execute(async (trx) => {
+    const before = await ownedDocument(trx, ownerId, documentId);
+    if (before.category === 'claim_photo') throw conflict('claim_photo', 'A claim’s photo can’t be changed.');
+    const { title = before.title, category = before.category } = changes;
+    refuseIfAny(documentErrors({ category, url: before.url }, before.storageId !== null));
+    await trx.updateTable('documents').set({ title, category }).where('id', '=', documentId).execute();
+    return toDocument({ ...before, title, category });
+  });
+}
+
+export async function deleteDocument(ctx: Context, ownerId: string, documentId: string): Promise<void> {
+  const { category } = await ownedDocument(ctx.db, ownerId, documentId);
+  const removed = await removeDocument(ctx, documentId);
+  if (!removed && category === 'claim_photo') throw conflict('claim_photo', 'A photo on a claim stays with the claim.');
+}
