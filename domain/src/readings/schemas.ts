@@ -1,24 +1,54 @@
 import * as z from 'zod';
 
-import { instantSchema } from '../common';
+import { daySchema, instantSchema, odometerKmSchema } from '../common';
 
 export const TIRE_POSITIONS = ['fl', 'fr', 'rl', 'rr'] as const;
 export const CHARGING_STATES = ['charging', 'plugged', 'unplugged'] as const;
 export const CONNECTION_STATUSES = ['active', 'revoked', 'error'] as const;
+export const SIGNALS = ['odometer', 'fuel', 'battery', 'charging', 'tires'] as const;
+
+const MISSING_REASONS = ['unsupported', 'declined'] as const;
+const TROUBLES = ['asleep', 'provider', 'maker_account', 'remote_access_off', 'unsupported', 'different_car'] as const;
 
 const measure = z.number().nullable();
+const bySignal = <Value extends z.ZodType>(value: Value) => z.partialRecord(z.enum(SIGNALS), value);
 
+/** Every asset in the Garage carries one, so the optional fields are left out when they have nothing to say. */
 export const readingSchema = z.object({
   assetId: z.string(),
-  /** The car link's status; null when the asset has no link. */
-  status: z.enum(CONNECTION_STATUSES).nullable(),
+  status: z.enum(CONNECTION_STATUSES).nullable().describe('The car link’s status; null when the asset has no link.'),
   odometerKm: measure,
   fuelPct: measure,
   batteryPct: measure,
   charging: z.enum(CHARGING_STATES).nullable(),
   tires: z.object({ fl: measure, fr: measure, rl: measure, rr: measure }),
-  recordedAt: instantSchema.nullable(),
+  recordedAt: instantSchema.nullable().describe('The time of the newest value.'),
+  earlier: bySignal(instantSchema).optional().describe('The time of each value that is older than `recordedAt`.'),
+  odometerSource: z.enum(['car', 'typed']).optional(),
+  heldOdometerKm: z.number().optional().describe('A doubtful report that does not count yet.'),
+  missing: bySignal(z.enum(MISSING_REASONS)).optional().describe('A null value that is not listed here is unknown.'),
+  trouble: z.enum(TROUBLES).optional().describe('Why the car is not reporting.'),
+});
+
+export const typedOdometerSchema = z.object({
+  odometerKm: odometerKmSchema,
+  typedAt: instantSchema
+    .refine((at) => at >= '2000', 'Check the date on this phone.')
+    .optional()
+    .describe('When the owner typed it, if it waited in a queue. With it, sending twice changes nothing.'),
+});
+
+export const odometerPointSchema = z.object({
+  day: daySchema.describe('The day in UTC, so it can be one ahead of the phone’s.'),
+  odometerKm: z.number(),
 });
 
 export type TirePosition = (typeof TIRE_POSITIONS)[number];
+export type ChargingState = (typeof CHARGING_STATES)[number];
+export type ConnectionStatus = (typeof CONNECTION_STATUSES)[number];
+export type Signal = (typeof SIGNALS)[number];
+export type MissingReason = (typeof MISSING_REASONS)[number];
+export type Trouble = (typeof TROUBLES)[number];
 export type Reading = z.infer<typeof readingSchema>;
+export type TypedOdometer = z.infer<typeof typedOdometerSchema>;
+export type OdometerPoint = z.infer<typeof odometerPointSchema>;

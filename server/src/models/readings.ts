@@ -1,1 +1,48 @@
-export type ReadingTables = object;
+import type { ConnectionStatus, Trouble } from '@warranty-garage/domain';
+
+/** An asset's link to a car. Two assets can share one of the provider's connections, as a couple's accounts do. */
+export interface ConnectionRow {
+  id: string;
+  assetId: string;
+  providerConnectionId: string;
+  providerVehicleId: string;
+  providerUserId: string;
+  /** The asset's VIN, which can't change while it is linked. */
+  vin: string;
+  status: ConnectionStatus;
+  trouble: Trouble | null;
+  /** Orders news of the status, which can arrive late. */
+  statusAt: string;
+  linkedAt: string;
+  /** When the provider last told us of this car, or we last asked. */
+  checkedAt: string;
+  /** Set by the provider's `Retry-After` for this car, and to space out direct reads. */
+  readAfter: string;
+  /** A Dashboard is open and waits for a direct read. */
+  wanted: 0 | 1;
+}
+
+/** One trip to the provider's consent page. */
+export interface ConnectAttemptRow {
+  stateHash: string;
+  assetId: string;
+  /** Sent to the provider as our reference for the owner, and looked for on the connection afterwards. */
+  externalId: string;
+  returnTo: string;
+  expiresAt: string;
+  /** Set when the browser comes back, which uses up the state. */
+  codeHash: string | null;
+  providerUserId: string | null;
+}
+
+export interface ReadingTables {
+  connections: ConnectionRow;
+  connectAttempts: ConnectAttemptRow;
+  /** `json` is the ready-to-send `Reading`, made from `state` and the connection. */
+  readings: { assetId: string; connectionId: string | null; json: string; state: string };
+  /** The last accepted odometer of each UTC day, from each source. */
+  odometerPoints: { assetId: string; day: string; source: 'car' | 'typed'; odometerKm: number; at: string };
+  webhookEvents: { id: string; receivedAt: string };
+  /** The provider's allowance, as the time in epoch milliseconds at which it will be whole again. One row. */
+  providerRation: { id: string; fullAt: number };
+}

@@ -1,0 +1,41 @@
+import { HOUR_MS, MAX_ODOMETER_KM, utcDay } from '../common';
+
+/** `at` is an ISO instant in UTC, so times compare as text. */
+export interface Timed<Value> {
+  value: Value;
+  at: string;
+}
+
+/** What the car itself has said. Typed values stay out of it, so a typo never makes the car look wrong. */
+export interface CarOdometer {
+  accepted?: Timed<number>;
+  /** The first of a run of doubtful reports. */
+  held?: Timed<number>;
+}
+
+const JUMP_ALLOWANCE_KM = 1000;
+const TOP_SPEED_KM_PER_HOUR = 200;
+
+/** Whether a car could have been driven from one figure to the other in the time between them. */
+export function couldFollow(before: Timed<number>, after: Timed<number>): boolean {
+  const hours = (Date.parse(after.at) - Date.parse(before.at)) / HOUR_MS;
+  const driven = after.value - before.value;
+  return driven >= 0 && driven <= JUMP_ALLOWANCE_KM + TOP_SPEED_KM_PER_HOUR * hours;
+}
+
+/**
+ * Accepts a report that could follow the last accepted one. Any other is held back until a report on a later day
+ * agrees with it. Makers send zero for "no data", so zero never counts. A repeat or a late report changes nothing.
+ */
+export function judgeOdometer(car: CarOdometer, report: Timed<number>): CarOdometer {
+  const { accepted, held } = car;
+  if (!(report.value > 0 && report.value <= MAX_ODOMETER_KM)) return car;
+  if (!accepted) return { accepted: report };
+  if (report.at < accepted.at || (report.at === accepted.at && report.value === accepted.value)) return car;
+
+  const beforeHeld = held !== undefined && report.at < held.at;
+  if (couldFollow(accepted, report)) return beforeHeld ? { accepted: report, held } : { accepted: report };
+  if (beforeHeld) return car;
+  if (!held || !couldFollow(held, report)) return { accepted, held: report };
+  return utcDay(new Date(report.at)) > utcDay(new Date(held.at)) ? { accepted: report } : car;
+}

@@ -1,0 +1,118 @@
+import { type CarOdometer, judgeOdometer, type Timed } from './odometer';
+import {
+  type ChargingState,
+  type MissingReason,
+  type Reading,
+  type Signal,
+  SIGNALS,
+  TIRE_POSITIONS,
+  type TirePosition,
+} from './schemas';
+import { withTimes } from './status';
+
+type Gauge = 'fuel' | 'battery' | TirePosition;
+type CarValues = Partial<Record<Gauge, Timed<number>> & { charging: Timed<ChargingState> }>;
+type Missing = Partial<Record<Signal, MissingReason>>;
+
+/** One message from a provider, in km, percent and kPa, before anything in it is believed. */
+export interface CarReport {
+  /** When the provider sent it. Each value has the time that the car reported it. */
+  sentAt: string;
+  odometer?: Timed<number>;
+  values: CarValues;
+  missing: Missing;
+}
+
+/** Everything known of one asset's readings. It is stored as JSON. */
+export interface ReadingState {
+  /** The one that counts. */
+  odometer?: Timed<number> & { source: 'car' | 'typed' };
+  carOdometer?: CarOdometer;
+  values?: CarValues;
+  /** Dated by `sentAt`, since a value can be older than the news that it is available again. */
+  missing?: Partial<Record<Signal, Timed<MissingReason | null>>>;
+}
+
+/** Above any light truck's tire, and below the 699.9 that one maker sends for "no data". */
+const MAX_TIRE_KPA = 650;
+const MAX_PERCENT = 100;
+
+const later = <Entry extends { at: string }>(known: Entry | undefined, next: Entry): Entry =>
+  known && known.at > next.at ? known : next;
+
+function mergeValues(known: CarValues, reported: CarValues): CarValues {
+  const values = { ...known };
+  for (const gauge of ['fuel', 'battery', ...TIRE_POSITIONS] as const) {
+    const next = reported[gauge];
+    const max = gauge === 'fuel' || gauge === 'battery' ? MAX_PERCENT : MAX_TIRE_KPA;
+    if (next && next.value >= 0 && next.value <= max) values[gauge] = later(known[gauge], next);
+  }
+  if (reported.charging) values.charging = later(known.charging, reported.charging);
+  return values;
+}
+
+function mergeMissing(known: ReadingState['missing'], report: CarReport): ReadingState['missing'] {
+  const { fuel, battery, charging, fl, fr, rl, rr } = report.values;
+  const given = { odometer: report.odometer, fuel, battery, charging, tires: fl ?? fr ?? rl ?? rr };
+  const missing = { ...known };
+  for (const signal of SIGNALS) {
+    const value = report.missing[signal] ?? null;
+    if (value || given[signal]) missing[signal] = later(missing[signal], { value, at: report.sentAt });
+  }
+  return missing;
+}
+
+/** An implausible value never replaces a good one, nor an old value a newer one. */
+export function takeReport(state: ReadingState, report: CarReport): ReadingState {
+  const before = state.carOdometer ?? {};
+  const carOdometer = report.odometer ? judgeOdometer(before, report.odometer) : before;
+  const accepted = carOdometer.accepted === before.accepted ? undefined : carOdometer.accepted;
+  return {
+    odometer: accepted ? later(state.odometer, { ...accepted, source: 'car' }) : state.odometer,
+    carOdometer,
+    values: mergeValues(state.values ?? {}, report.values),
+    missing: mergeMissing(state.missing, report),
+  };
+}
+
+/** Always believed, so that a typo can be corrected downwards. */
+export const takeTypedOdometer = (state: ReadingState, typed: Timed<number>): ReadingState => ({
+  ...state,
+  odometer: later(state.odometer, { ...typed, source: 'typed' }),
+});
+
+/** The odometer outlives the link, since warranty and contracts still need it. */
+export const withoutLiveValues = ({ odometer, carOdometer }: ReadingState): ReadingState => ({
+  odometer,
+  carOdometer: { accepted: carOdometer?.accepted },
+});
+
+export function toReading(assetId: string, state: ReadingState, link: Pick<Reading, 'status' | 'trouble'>): Reading {
+  const { odometer, values = {} } = state;
+  const reasons = SIGNALS.map((signal) => [signal, state.missing?.[signal]?.value]).filter(([, reason]) => reason);
+  const missing: Missing = Object.fromEntries(reasons);
+  const shown = <Value>(signal: Signal, known: Timed<Value> | undefined) => (missing[signal] ? undefined : known);
+
+  const fuel = shown('fuel', values.fuel);
+  const battery = shown('battery', values.battery);
+  const charging = shown('charging', values.charging);
+  const [fl, fr, rl, rr] = TIRE_POSITIONS.map((at) => shown('tires', values[at]));
+  const [oldestTire] = [fl, fr, rl, rr].flatMap((tire) => tire?.at ?? []).sort();
+  const times = { odometer: odometer?.at, fuel: fuel?.at, battery: battery?.at, charging: charging?.at };
+
+  const reading: Reading = {
+    assetId,
+    status: link.status,
+    odometerKm: odometer?.value ?? null,
+    fuelPct: fuel?.value ?? null,
+    batteryPct: battery?.value ?? null,
+    charging: charging?.value ?? null,
+    tires: { fl: fl?.value ?? null, fr: fr?.value ?? null, rl: rl?.value ?? null, rr: rr?.value ?? null },
+    recordedAt: null,
+    odometerSource: odometer?.source,
+    heldOdometerKm: state.carOdometer?.held?.value,
+    missing: reasons.length > 0 ? missing : undefined,
+    trouble: link.trouble,
+  };
+  return withTimes(reading, (signal) => (signal === 'tires' ? oldestTire : times[signal]));
+}

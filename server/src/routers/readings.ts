@@ -1,0 +1,38 @@
+import { odometerPointSchema, readingSchema, typedOdometerSchema } from '@warranty-garage/domain';
+import * as z from 'zod';
+
+import type { Router } from '../core/subject';
+import { odometerHistory, typeOdometer } from '../services/readings/odometer';
+import { readingJson } from '../services/readings/reading';
+import { idParams } from './params';
+
+const tags = ['Readings'];
+const ofAsset = { tags, params: idParams, response: { 200: readingSchema } };
+
+export const readingRoutes: Router = (api, ctx) => {
+  api.get(
+    '/assets/:id/reading',
+    { schema: { ...ofAsset, summary: 'Get the latest reading, without waiting for the car' } },
+    // Fastify sends a string as it is once the type is set, which saves parsing and writing it again.
+    async ({ ownerId, params }, reply) =>
+      reply.type('application/json').send((await readingJson(ctx, ownerId, params.id)) as never),
+  );
+
+  api.post(
+    '/assets/:id/odometer',
+    { schema: { ...ofAsset, summary: 'Type the odometer, or correct it', body: typedOdometerSchema } },
+    ({ ownerId, params, body }) => typeOdometer(ctx, ownerId, params.id, body),
+  );
+
+  api.get(
+    '/assets/:id/odometer-history',
+    {
+      schema: {
+        ...ofAsset,
+        summary: 'List one odometer point a day, oldest first, without those that were corrected',
+        response: { 200: z.array(odometerPointSchema) },
+      },
+    },
+    ({ ownerId, params }) => odometerHistory(ctx, ownerId, params.id),
+  );
+};

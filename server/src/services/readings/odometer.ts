@@ -1,0 +1,67 @@
+import { ASSET_TRAITS, type OdometerPoint, type Reading, type TypedOdometer, utcDay } from '@warranty-garage/domain';
+import { believableHistory } from '@warranty-garage/domain/readings/history';
+import { type ReadingState, takeTypedOdometer } from '@warranty-garage/domain/readings/state';
+
+import type { Context } from '../../core/context';
+import { conflict } from '../../core/problems';
+import type { Db } from '../../models/tables';
+import { ownedAsset } from '../assets/ownership';
+import { lockReading, saveReading } from './store';
+
+type SourcedOdometer = NonNullable<ReadingState['odometer']>;
+
+const dayOf = (at: string) => utcDay(new Date(at));
+
+/** The latest accepted odometer, typed or reported. */
+export async function currentOdometerKm(db: Db, assetId: string): Promise<number | null> {
+  const row = await db.selectFrom('readings').select('json').where('assetId', '=', assetId).executeTakeFirst();
+  return row ? (JSON.parse(row.json) as Reading).odometerKm : null;
+}
+
+export async function recordPoint(trx: Db, assetId: string, { value, at, source }: SourcedOdometer): Promise<void> {
+  await trx
+    .insertInto('odometerPoints')
+    .values({ assetId, day: dayOf(at), source, odometerKm: value, at })
+    .onConflict((same) =>
+      same
+        .columns(['assetId', 'day', 'source'])
+        .doUpdateSet({ odometerKm: value, at })
+        .where('odometerPoints.at', '<=', at),
+    )
+    .execute();
+}
+
+/** Oldest first; at the same instant, the typed one last. */
+const storedPoints = (db: Db, assetId: string): Promise<SourcedOdometer[]> =>
+  db
+    .selectFrom('odometerPoints')
+    .select(['odometerKm as value', 'at', 'source'])
+    .where('assetId', '=', assetId)
+    .orderBy('at')
+    .orderBy('source')
+    .execute();
+
+/** For a car that turns out not to be this asset: what is left is what the owner typed. */
+export async function forgetCar(trx: Db, assetId: string): Promise<ReadingState> {
+  await trx.deleteFrom('odometerPoints').where('assetId', '=', assetId).where('source', '=', 'car').execute();
+  return { odometer: (await storedPoints(trx, assetId)).at(-1) };
+}
+
+export function typeOdometer(ctx: Context, ownerId: string, assetId: string, input: TypedOdometer): Promise<Reading> {
+  const now = ctx.now().getTime();
+  const at = new Date(Math.min(input.typedAt ? Date.parse(input.typedAt) : now, now)).toISOString();
+  const typed = { value: input.odometerKm, at };
+  return ctx.db.transaction().execute(async (trx) => {
+    const { type } = await ownedAsset(trx, ownerId, assetId);
+    if (!ASSET_TRAITS[type].hasOdometer) throw conflict('no_odometer', 'This kind of asset has no odometer.');
+    const state = await lockReading(trx, assetId);
+    await recordPoint(trx, assetId, { ...typed, source: 'typed' });
+    return saveReading(trx, assetId, takeTypedOdometer(state, typed));
+  });
+}
+
+export async function odometerHistory(ctx: Context, ownerId: string, assetId: string): Promise<OdometerPoint[]> {
+  await ownedAsset(ctx.db, ownerId, assetId);
+  const lastOfEachDay = new Map((await storedPoints(ctx.db, assetId)).map((point) => [dayOf(point.at), point]));
+  return believableHistory([...lastOfEachDay.values()]).map(({ value, at }) => ({ day: dayOf(at), odometerKm: value }));
+}
