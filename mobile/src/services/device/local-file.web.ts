@@ -1,0 +1,4 @@
+export async function peekFile(uri: string, length: number): Promise<{ sizeBytes: number; head: Uint8Array }> {
+  const blob = await (await fetch(uri)).blob();
+  return { sizeBytes: blob.size, head: new Uint8Array(await blob.slice(0, length).arrayBuffer()) };
+}

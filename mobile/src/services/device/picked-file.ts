@@ -1,0 +1,81 @@
+import {
+  acceptedType,
+  documentFileName,
+  type DocumentType,
+  isPhoto,
+  MAX_DOCUMENT_BYTES,
+} from '@warranty-garage/domain';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { filetypemime, register } from 'magic-bytes.js';
+
+import { peekFile } from './local-file';
+
+/** Checked and compressed. `uri` is temporary: a cache file on phones, a blob on the web. */
+export interface PickedFile {
+  uri: string;
+  name: string;
+  mimeType: DocumentType;
+  sizeBytes: number;
+}
+
+export interface RefusedFile {
+  reason: 'too_large' | 'wrong_type';
+  name: string;
+  sizeBytes: number;
+}
+
+/** A file as a picker hands it over. Its name and stated type prove nothing. */
+export interface ChosenFile {
+  uri: string;
+  name: string;
+  statedBytes: number | undefined;
+}
+
+const SIGNATURE_BYTES = 64;
+/** Keeps the small print of a photographed page readable. */
+const LONGEST_SIDE_PX = 2400;
+const JPEG_QUALITY = 0.8;
+
+// The library lacks the brand that phones give 10-bit photos.
+register(
+  'heif',
+  [...'ftypheix'].map((letter) => `0x${letter.charCodeAt(0).toString(16)}`),
+  { mime: 'image/heif', extension: 'heic' },
+  4,
+);
+
+async function shrink(photo: PickedFile): Promise<PickedFile> {
+  const context = ImageManipulator.manipulate(photo.uri);
+  let image = await context.renderAsync();
+  const scale = LONGEST_SIDE_PX / Math.max(image.width, image.height);
+  if (scale < 1) {
+    const size = { width: Math.ceil(image.width * scale), height: Math.ceil(image.height * scale) };
+    image = await context.resize(size).renderAsync();
+  }
+  // JPEG would turn a PNG's transparent parts black.
+  const [format, mimeType] =
+    photo.mimeType === 'image/png'
+      ? ([SaveFormat.PNG, 'image/png'] as const)
+      : ([SaveFormat.JPEG, 'image/jpeg'] as const);
+  const { uri } = await image.saveAsync({ format, compress: JPEG_QUALITY });
+  const { sizeBytes } = await peekFile(uri, 0);
+  const isWorthIt = sizeBytes < photo.sizeBytes || photo.mimeType === 'image/heic';
+  return isWorthIt ? { uri, name: documentFileName(photo.name, mimeType), mimeType, sizeBytes } : photo;
+}
+
+/** Judges a file by its size and content, and compresses it if it is a photo. */
+export async function prepareFile(
+  { uri, name, statedBytes = 0 }: ChosenFile,
+  photosOnly: boolean,
+): Promise<PickedFile | RefusedFile> {
+  if (statedBytes > MAX_DOCUMENT_BYTES) return { reason: 'too_large', name, sizeBytes: statedBytes };
+  const { sizeBytes, head } = await peekFile(uri, SIGNATURE_BYTES);
+  if (sizeBytes > MAX_DOCUMENT_BYTES) return { reason: 'too_large', name, sizeBytes };
+
+  const mimeType = filetypemime(head).map(acceptedType).find(Boolean);
+  if (!mimeType || (photosOnly && !isPhoto(mimeType))) return { reason: 'wrong_type', name, sizeBytes };
+
+  const file = { uri, name: documentFileName(name, mimeType), mimeType, sizeBytes };
+  // Most browsers can't decode HEIC. The original goes then, and the server removes its location.
+  return isPhoto(mimeType) ? shrink(file).catch(() => file) : file;
+}

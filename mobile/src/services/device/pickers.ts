@@ -1,0 +1,58 @@
+import { DOCUMENT_TYPES, isPhoto } from '@warranty-garage/domain';
+import { getDocumentAsync } from 'expo-document-picker';
+import * as ImagePicker from 'expo-image-picker';
+import { Platform } from 'react-native';
+
+import { type ChosenFile, type PickedFile, prepareFile, type RefusedFile } from './picked-file';
+
+export type { PickedFile, RefusedFile };
+
+export type FileSource = 'camera' | 'photos' | 'files';
+
+export interface PickOptions {
+  photosOnly: boolean;
+  /** The most files to take. */
+  limit: number;
+}
+
+/** Cancelling gives two empty lists. */
+export type PickResult = 'denied' | { files: PickedFile[]; refused: RefusedFile[] };
+
+type Chooser = (options: PickOptions) => Promise<ChosenFile[] | 'denied'>;
+
+const chosenPhotos = ({ assets }: ImagePicker.ImagePickerResult): ChosenFile[] =>
+  (assets ?? []).map(({ uri, fileName, fileSize }) => ({ uri, name: fileName ?? '', statedBytes: fileSize }));
+
+const CHOOSERS: Record<FileSource, Chooser> = {
+  async camera() {
+    if (!(await ImagePicker.requestCameraPermissionsAsync()).granted) return 'denied';
+    return chosenPhotos(await ImagePicker.launchCameraAsync({ cameraType: ImagePicker.CameraType.back }));
+  },
+  async photos({ limit }) {
+    // Android's photo picker needs no permission, and asking would need the storage ones that the app leaves out.
+    if (Platform.OS === 'ios' && !(await ImagePicker.requestMediaLibraryPermissionsAsync()).granted) return 'denied';
+    return chosenPhotos(
+      await ImagePicker.launchImageLibraryAsync({ allowsMultipleSelection: limit > 1, selectionLimit: limit }),
+    );
+  },
+  async files({ photosOnly, limit }) {
+    const type = photosOnly ? DOCUMENT_TYPES.filter(isPhoto) : DOCUMENT_TYPES;
+    const { assets } = await getDocumentAsync({ type, multiple: limit > 1, base64: false });
+    return (assets ?? []).map(({ uri, name, size }) => ({ uri, name, statedBytes: size }));
+  },
+};
+
+/** Asks for a permission only now that it is needed. Call it straight from a tap, or a browser blocks the picker. */
+export async function pickFiles(source: FileSource, options: PickOptions): Promise<PickResult> {
+  const chosen = await CHOOSERS[source](options);
+  if (chosen === 'denied') return chosen;
+  const files: PickedFile[] = [];
+  const refused: RefusedFile[] = [];
+  // One at a time: a decoded photo takes tens of megabytes.
+  for (const file of chosen.slice(0, options.limit)) {
+    const prepared = await prepareFile(file, options.photosOnly);
+    if ('reason' in prepared) refused.push(prepared);
+    else files.push(prepared);
+  }
+  return { files, refused };
+}
