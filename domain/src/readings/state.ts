@@ -68,7 +68,7 @@ export function takeReport(state: ReadingState, report: CarReport): ReadingState
   const carOdometer = report.odometer ? judgeOdometer(before, report.odometer) : before;
   const accepted = carOdometer.accepted === before.accepted ? undefined : carOdometer.accepted;
   return {
-    odometer: accepted ? later(state.odometer, { ...accepted, source: 'car' }) : state.odometer,
+    odometer: accepted ? later(state.odometer, { ...accepted, source: 'car' as const }) : state.odometer,
     carOdometer,
     values: mergeValues(state.values ?? {}, report.values),
     missing: mergeMissing(state.missing, report),
@@ -78,7 +78,7 @@ export function takeReport(state: ReadingState, report: CarReport): ReadingState
 /** Always believed, so that a typo can be corrected downwards. */
 export const takeTypedOdometer = (state: ReadingState, typed: Timed<number>): ReadingState => ({
   ...state,
-  odometer: later(state.odometer, { ...typed, source: 'typed' }),
+  odometer: later(state.odometer, { ...typed, source: 'typed' as const }),
 });
 
 /** The odometer outlives the link, since warranty and contracts still need it. */
