@@ -1,10 +1,42 @@
 import * as z from 'zod';
 
-import { daySchema, instantSchema } from '../common';
+import { normalizeIdentifier } from '../assets/vin';
+import {
+  amountSchema,
+  daySchema,
+  idSchema,
+  instantSchema,
+  looseKey,
+  odometerKmSchema,
+  requiredText,
+  storable,
+} from '../common';
+import { benefitTotalSchema, productCodeSchema, productSchema } from '../products/schemas';
 
 export const CONTRACT_STATUSES = ['pending', 'active', 'expired', 'cancelled'] as const;
 
-export const contractSchema = z.object({
+const hasLetterOrDigit = (text: string) => looseKey(text) !== '';
+
+export const contractNumberSchema = requiredText(64, 'Enter the contract number.').refine(
+  (number) => number === '' || hasLetterOrDigit(number),
+  'A contract number has letters or digits.',
+);
+
+export const lastNameSchema = requiredText(120, 'Enter the last name.').refine(
+  (name) => name === '' || hasLetterOrDigit(name),
+  'A last name has letters.',
+);
+
+const identifierSchema = z
+  .string()
+  .overwrite(normalizeIdentifier)
+  .regex(/^[A-Z0-9]{6,20}$/, 'A VIN or hull number has 6 to 20 letters and digits.');
+
+/** Staff name a contract by its number in any case. Punctuation counts: 12-345 and 123-45 are two contracts. */
+export const contractKey = (contractNumber: string): string => contractNumber.trim().toUpperCase();
+
+/** A contract without its product's terms, which many contracts share. */
+export const contractSummarySchema = z.object({
   id: z.string(),
   assetId: z.string(),
   contractNumber: z.string(),
@@ -15,12 +47,60 @@ export const contractSchema = z.object({
   endDate: daySchema,
   startOdometerKm: z.number().nullable(),
   maxOdometerKm: z.number().nullable(),
-  deductible: z.number(),
+  /** Null when the administrator gave none, which is not the same as zero. */
+  deductible: z.number().nullable(),
   currency: z.string(),
   benefits: z.array(z.string()),
   pdfUrl: z.string().nullable(),
+  /** `id` changes when the administrator replaces the copy. */
+  copy: z.object({ id: z.string(), sizeBytes: z.int() }).nullable(),
+  productId: z.string().nullable(),
+  benefitTotals: z.array(benefitTotalSchema),
+  sample: z.boolean(),
   syncedAt: instantSchema,
 });
 
+export const contractSchema = contractSummarySchema.extend({ product: productSchema.nullable() });
+
+/** What the administrator publishes. An omitted field stays as it is, and null clears one. */
+export const contractInputSchema = z
+  .object({
+    lastName: lastNameSchema,
+    vin: identifierSchema.nullable(),
+    productName: requiredText(120, 'Name the product.'),
+    productCode: productCodeSchema.nullable(),
+    status: z.enum(CONTRACT_STATUSES),
+    startDate: daySchema,
+    endDate: daySchema,
+    startOdometerKm: odometerKmSchema.nullable(),
+    maxOdometerKm: odometerKmSchema.nullable(),
+    deductible: amountSchema.nullable(),
+    currency: z
+      .string()
+      .trim()
+      .toUpperCase()
+      .regex(/^[A-Z]{3}$/, 'Use a three-letter currency code, such as USD.'),
+    benefits: z.array(requiredText(500)).max(200),
+  })
+  .partial();
+
+export const adminContractSchema = contractSchema.omit({ assetId: true, sample: true }).extend({
+  lastName: z.string(),
+  vin: z.string().nullable(),
+  productCode: z.string().nullable(),
+  link: z.object({ status: z.enum(['active', 'suspended']), linkedAt: instantSchema, email: z.string() }).nullable(),
+});
+
+/** A name that can't match, an empty one included, is a miss like any other. */
+export const linkInputSchema = z.object({
+  assetId: idSchema,
+  contractNumber: contractNumberSchema,
+  lastName: z.string('Enter the last name.').max(120, 'Use at most 120 characters.').check(storable),
+});
+
 export type ContractStatus = (typeof CONTRACT_STATUSES)[number];
+export type ContractSummary = z.infer<typeof contractSummarySchema>;
 export type Contract = z.infer<typeof contractSchema>;
+export type ContractInput = z.infer<typeof contractInputSchema>;
+export type AdminContract = z.infer<typeof adminContractSchema>;
+export type LinkInput = z.infer<typeof linkInputSchema>;

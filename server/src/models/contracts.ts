@@ -1,1 +1,58 @@
-export type ContractTables = object;
+import type { ContractStatus, ProductKind } from '@warranty-garage/domain';
+
+/** The administrator's record. It outlives any owner's link to it. */
+export interface ContractRow {
+  id: string;
+  contractNumber: string;
+  /** `contractKey` of the number: unique, and what staff look up. */
+  numberKey: string;
+  /** `looseKey` of the number: what an owner's typing is compared with. */
+  matchKey: string;
+  lastName: string;
+  /** A VIN or a hull number. */
+  vin: string | null;
+  productName: string;
+  productCode: string | null;
+  /** The revision that it was sold under. */
+  productId: string | null;
+  status: ContractStatus;
+  startDate: string;
+  endDate: string;
+  startOdometerKm: number | null;
+  maxOdometerKm: number | null;
+  deductibleMinor: number | null;
+  currency: string;
+  /** A JSON array of strings. */
+  benefits: string;
+  copyStorageId: string | null;
+  copySizeBytes: number | null;
+  /** Rises with each published change, so that two at once can't overwrite each other. */
+  version: number;
+  updatedAt: string;
+}
+
+export interface ProductRow {
+  id: string;
+  code: string;
+  revision: number;
+  name: string;
+  kind: ProductKind;
+  /** The whole `ProductInput`, as JSON. */
+  terms: string;
+  publishedAt: string;
+}
+
+export interface ContractTables {
+  products: ProductRow;
+  contracts: ContractRow;
+  contractLinks: { contractId: string; assetId: string; userId: string; linkedAt: string; suspendedAt: string | null };
+  benefitUses: {
+    claimId: string;
+    benefit: string;
+    contractId: string;
+    lossDate: string;
+    amountMinor: number;
+    days: number;
+    visits: number;
+  };
+}

@@ -1,0 +1,123 @@
+import * as z from 'zod';
+
+import { amountSchema, looseKey, odometerKmSchema, optional, requiredText } from '../common';
+
+export const PRODUCT_KINDS = [
+  'service_contract',
+  'gap',
+  'tire_and_wheel',
+  'key',
+  'prepaid_maintenance',
+  'appearance',
+  'dent',
+  'windshield',
+  'theft',
+  'roadside',
+  'other',
+] as const;
+
+export const MAX_PRODUCT_TERMS = 5000;
+const MAX_BENEFITS = 50;
+const MAX_COUNT = 10_000;
+
+export const productCodeSchema = requiredText(40, 'Give the product code.').toUpperCase();
+
+const termsSchema = z.array(requiredText(500), 'Give a list of terms.').max(MAX_PRODUCT_TERMS);
+const benefitNameSchema = requiredText(120, 'Name the benefit.');
+const countSchema = z.int('Give a whole number.').min(0).max(MAX_COUNT);
+
+const capSchema = z
+  .strictObject({
+    unit: z.enum(['money', 'days', 'visits']),
+    limit: amountSchema.positive('A cap is more than zero.'),
+    /** A year runs from the contract's start date or its anniversary. */
+    per: z.enum(['claim', 'year', 'term']),
+  })
+  .refine(({ unit, limit }) => unit === 'money' || Number.isInteger(limit), {
+    path: ['limit'],
+    error: 'Days and visits are whole numbers.',
+  });
+
+const benefitSchema = z.strictObject({
+  name: benefitNameSchema,
+  description: optional(requiredText(500)),
+  caps: z.array(capSchema).max(6).default([]),
+  /** Its caps limit everything that the product pays, such as a key plan's yearly sum. */
+  limitsAll: z.boolean().default(false),
+});
+
+const phoneSchema = z.strictObject({
+  purpose: z.enum(['authorization', 'claims', 'roadside', 'service']),
+  number: requiredText(40).regex(/^\+?[\d ().-]*\d[\d ().-]*$/, 'Use digits, spaces, dashes and brackets.'),
+  hours: optional(requiredText(120)),
+});
+
+const productShape = {
+  name: requiredText(120, 'Name the product.'),
+  kind: z.enum(PRODUCT_KINDS),
+  summary: optional(requiredText(500)),
+  /** `listed` covers only what it names. `all_but_excluded` covers any part that it doesn't exclude. */
+  scope: z.enum(['listed', 'all_but_excluded']).default('listed'),
+  covered: termsSchema.default([]),
+  /** More covered terms, grouped. A system without parts is covered as a whole. */
+  systems: z
+    .array(z.strictObject({ name: requiredText(120), parts: termsSchema.default([]) }))
+    .max(200)
+    .default([]),
+  excluded: termsSchema.default([]),
+  benefits: z.array(benefitSchema).max(MAX_BENEFITS).default([]),
+  /** Both must pass. */
+  waitingPeriod: optional(z.strictObject({ days: countSchema.default(0), distanceKm: odometerKmSchema.default(0) })),
+  /** The amount is the contract's own. */
+  deductibleRule: optional(
+    z.strictObject({ per: z.enum(['visit', 'repair', 'claim']), waivedAtSeller: z.boolean().default(false) }),
+  ),
+  transfer: optional(requiredText(2000)),
+  cancellation: optional(requiredText(2000)),
+  claimSteps: z.array(requiredText(500)).max(20).default([]),
+  phones: z.array(phoneSchema).max(8).default([]),
+};
+
+/** Strict, since a misspelled `excluded` would otherwise publish a product that excludes nothing. */
+export const productInputSchema = z.strictObject(productShape).superRefine((product, context) => {
+  const listed = product.systems.reduce((sum, { parts }) => sum + parts.length, product.covered.length);
+  if (listed + product.excluded.length > MAX_PRODUCT_TERMS) {
+    context.addIssue({ code: 'custom', path: ['covered'], message: `List at most ${MAX_PRODUCT_TERMS} terms in all.` });
+  }
+  const keys = product.benefits.map(({ name }) => looseKey(name));
+  keys.forEach((key, at) => {
+    if (keys.indexOf(key) === at) return;
+    context.addIssue({ code: 'custom', path: ['benefits', at, 'name'], message: 'Another benefit has this name.' });
+  });
+});
+
+/** One revision of a product. It never changes, and `id` names it. */
+export const productSchema = z.object({ id: z.string(), code: z.string(), revision: z.int(), ...productShape });
+
+/** What one claim used of one benefit. */
+export const benefitUseSchema = z.object({
+  benefit: benefitNameSchema,
+  amount: amountSchema.default(0),
+  days: countSchema.default(0),
+  visits: countSchema.default(1),
+});
+
+export const benefitUsesSchema = z.array(benefitUseSchema).max(MAX_BENEFITS);
+
+/** What all claims used of one benefit in one contract year, counted from 0. */
+export const benefitTotalSchema = z.object({
+  benefit: z.string(),
+  year: z.int(),
+  amount: z.number(),
+  days: z.int(),
+  visits: z.int(),
+});
+
+export type ProductKind = (typeof PRODUCT_KINDS)[number];
+export type ProductInput = z.infer<typeof productInputSchema>;
+export type Product = z.infer<typeof productSchema>;
+export type Benefit = Product['benefits'][number];
+export type BenefitCap = Benefit['caps'][number];
+export type ProductPhone = Product['phones'][number];
+export type BenefitUse = z.infer<typeof benefitUseSchema>;
+export type BenefitTotal = z.infer<typeof benefitTotalSchema>;

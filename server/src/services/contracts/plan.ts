@@ -1,0 +1,124 @@
+import { randomUUID } from 'node:crypto';
+
+import {
+  type ContractInput,
+  contractKey,
+  type FieldError,
+  fromMinorUnits,
+  looseKey,
+  toMinorUnits,
+} from '@warranty-garage/domain';
+
+import type { ContractRow, ProductRow } from '../../models/contracts';
+
+/** Fields that `contractInputSchema` has passed. */
+export type ContractChange = ContractInput & { contractNumber: string };
+
+type ProductHead = Pick<ProductRow, 'id' | 'name'>;
+type Fields = { [Field in keyof ContractInput]-?: Exclude<ContractInput[Field], undefined> };
+
+export type ContractPlan =
+  | { result: 'refused'; errors: FieldError[] }
+  | { result: 'unchanged' }
+  | { result: 'created' | 'changed'; row: ContractRow; changed: ContractInput; newHolder: boolean };
+
+export interface PlanFacts {
+  stored: ContractRow | undefined;
+  /** The newest revision of each product, by code. */
+  products: Map<string, ProductHead>;
+  revive: boolean;
+  now: string;
+}
+
+const NEW_CONTRACT = {
+  vin: null,
+  productCode: null,
+  status: 'active',
+  startOdometerKm: null,
+  maxOdometerKm: null,
+  deductible: null,
+  currency: 'USD',
+  benefits: [],
+} satisfies ContractInput;
+
+const REQUIRED = ['lastName', 'productName', 'startDate', 'endDate'] as const;
+
+/** A stored contract in the form that staff publish. */
+export function publishedFields(row: ContractRow): Fields {
+  return {
+    lastName: row.lastName,
+    vin: row.vin,
+    productName: row.productName,
+    productCode: row.productCode,
+    status: row.status,
+    startDate: row.startDate,
+    endDate: row.endDate,
+    startOdometerKm: row.startOdometerKm,
+    maxOdometerKm: row.maxOdometerKm,
+    deductible: row.deductibleMinor === null ? null : fromMinorUnits(row.deductibleMinor),
+    currency: row.currency,
+    benefits: JSON.parse(row.benefits) as string[],
+  };
+}
+
+function differences(before: ContractInput, given: ContractInput): ContractInput {
+  const differs = ([field, value]: [string, unknown]) =>
+    value !== undefined && JSON.stringify(value) !== JSON.stringify(before[field as keyof ContractInput]);
+  return Object.fromEntries(Object.entries(given).filter(differs));
+}
+
+function termErrors(fields: ContractInput): FieldError[] {
+  const { startDate, endDate, startOdometerKm, maxOdometerKm } = fields;
+  const errors: FieldError[] = REQUIRED.filter((field) => fields[field] === undefined).map((field) => ({
+    field,
+    message: 'A new contract needs this.',
+  }));
+  if (startDate && endDate && endDate < startDate) {
+    errors.push({ field: 'endDate', message: `The contract ends before it starts, on ${startDate}.` });
+  }
+  if (typeof maxOdometerKm === 'number' && maxOdometerKm < (startOdometerKm ?? 0)) {
+    errors.push({ field: 'maxOdometerKm', message: 'The limit is below the starting odometer.' });
+  }
+  return errors;
+}
+
+const refused = (field: string, message: string): ContractPlan => ({ result: 'refused', errors: [{ field, message }] });
+
+/** What publishing one change would do. A contract takes a product's newest terms only when its code changes. */
+export function planContract({ contractNumber, ...given }: ContractChange, facts: PlanFacts): ContractPlan {
+  const { stored, products, revive, now } = facts;
+  const before: ContractInput = stored ? publishedFields(stored) : NEW_CONTRACT;
+  const changed = differences(before, given);
+  if (stored && Object.keys(changed).length === 0) return { result: 'unchanged' };
+
+  const product = changed.productCode ? products.get(changed.productCode) : undefined;
+  if (changed.productCode && !product) {
+    return refused('productCode', `No product has the code ${changed.productCode}. Publish the product first.`);
+  }
+  if (stored?.status === 'cancelled' && changed.status && !revive) {
+    return refused('status', `The contract is cancelled, and this would make it ${changed.status} again.`);
+  }
+  if (product && given.productName === undefined) changed.productName = product.name;
+
+  const merged = { ...before, ...changed };
+  const errors = termErrors(merged);
+  if (errors.length > 0) return { result: 'refused', errors };
+
+  const { deductible, benefits, ...fields } = merged as Fields;
+  const row: ContractRow = {
+    ...fields,
+    id: stored?.id ?? randomUUID(),
+    contractNumber: stored?.contractNumber ?? contractNumber,
+    numberKey: contractKey(contractNumber),
+    matchKey: looseKey(contractNumber),
+    productId: fields.productCode === null ? null : (product?.id ?? stored?.productId ?? null),
+    deductibleMinor: deductible === null ? null : toMinorUnits(deductible),
+    benefits: JSON.stringify(benefits),
+    copyStorageId: null,
+    copySizeBytes: null,
+    version: (stored?.version ?? 0) + 1,
+    updatedAt: now,
+  };
+  const newHolder = !!stored && (looseKey(stored.lastName) !== looseKey(row.lastName) || stored.vin !== row.vin);
+  return { result: stored ? 'changed' : 'created', row, changed, newHolder };
+}

@@ -1,0 +1,138 @@
+import { contractKey, type FieldError } from '@warranty-garage/domain';
+
+import type { Context } from '../../core/context';
+import { conflict, Problem } from '../../core/problems';
+import type { ContractRow } from '../../models/contracts';
+import type { Db } from '../../models/tables';
+import { recordAudit } from '../admin/audit';
+import { newestProducts } from '../products/revisions';
+import { type ContractChange, type ContractPlan, planContract } from './plan';
+
+/** Keeps a batch within both databases' limits on bound values, and its transaction short. */
+export const MAX_PUBLISH_BATCH = 500;
+const ATTEMPTS = 5;
+const RACED = 'contract_changed_meanwhile';
+
+export interface PublishOptions {
+  /** The admin key's name, for the audit trail. */
+  actor: string;
+  /** Reports what would happen, and writes nothing. */
+  dryRun?: boolean;
+  /** Lets a change put a cancelled contract back in force. */
+  revive?: boolean;
+}
+
+export type PublishOutcome =
+  { result: 'created' | 'changed' | 'unchanged'; linkSuspended: boolean } | { result: 'refused'; errors: FieldError[] };
+
+type Write = Extract<ContractPlan, { row: ContractRow }>;
+
+const PUBLISHED_COLUMNS = [
+  'lastName',
+  'vin',
+  'productName',
+  'productCode',
+  'productId',
+  'status',
+  'startDate',
+  'endDate',
+  'startOdometerKm',
+  'maxOdometerKm',
+  'deductibleMinor',
+  'currency',
+  'benefits',
+  'version',
+  'updatedAt',
+] as const;
+
+async function planBatch(db: Db, changes: ContractChange[], revive: boolean, now: string): Promise<ContractPlan[]> {
+  const keys = changes.map(({ contractNumber }) => contractKey(contractNumber));
+  const rows = await db.selectFrom('contracts').selectAll().where('numberKey', 'in', keys).execute();
+  const stored = new Map(rows.map((row) => [row.numberKey, row]));
+  const products = await newestProducts(db, [...new Set(changes.flatMap(({ productCode }) => productCode ?? []))]);
+  return changes.map((change) =>
+    planContract(change, { stored: stored.get(contractKey(change.contractNumber)), products, revive, now }),
+  );
+}
+
+async function writeRows(trx: Db, rows: ContractRow[]): Promise<void> {
+  // One order for every writer, so that two batches can't deadlock on PostgreSQL.
+  const ordered = rows.toSorted((a, b) => (a.numberKey < b.numberKey ? -1 : 1));
+  const written = await trx
+    .insertInto('contracts')
+    .values(ordered)
+    .onConflict((taken) =>
+      taken
+        .column('numberKey')
+        .doUpdateSet((eb) => Object.fromEntries(PUBLISHED_COLUMNS.map((name) => [name, eb.ref(`excluded.${name}`)])))
+        .where((eb) => eb('contracts.version', '=', eb('excluded.version', '-', 1))),
+    )
+    .executeTakeFirst();
+  if (written.numInsertedOrUpdatedRows !== BigInt(rows.length)) {
+    throw conflict(RACED, 'Someone else is changing the same contract. Try again.');
+  }
+}
+
+/** Returns the ids of the contracts whose links it suspends, or would. */
+async function suspendLinks(db: Db, writes: Write[], now: string, dryRun: boolean): Promise<Set<string>> {
+  const ids = writes.filter(({ newHolder }) => newHolder).map(({ row }) => row.id);
+  if (ids.length === 0) return new Set();
+  const links = await (
+    dryRun
+      ? db.selectFrom('contractLinks').select('contractId').where('contractId', 'in', ids)
+      : db.updateTable('contractLinks').set({ suspendedAt: now }).where('contractId', 'in', ids).returning('contractId')
+  ).execute();
+  return new Set(links.map(({ contractId }) => contractId));
+}
+
+/** `publishContracts`, inside the caller's transaction. */
+export async function publishWithin(
+  trx: Db,
+  at: Date,
+  changes: ContractChange[],
+  { actor, dryRun = false, revive = false }: PublishOptions,
+): Promise<PublishOutcome[]> {
+  const now = at.toISOString();
+  const plans = await planBatch(trx, changes, revive, now);
+  const writes = plans.filter((plan) => 'row' in plan);
+  if (!dryRun && writes.length > 0) {
+    await writeRows(
+      trx,
+      writes.map(({ row }) => row),
+    );
+  }
+  const suspended = await suspendLinks(trx, writes, now, dryRun);
+  if (!dryRun) {
+    const events = writes.map(({ result, row, changed }) => ({
+      actor,
+      action: `contract.${result}`,
+      target: row.contractNumber,
+      details: result === 'created' ? {} : { ...changed, ...(suspended.has(row.id) && { linkSuspended: true }) },
+    }));
+    await recordAudit(trx, at, ...events);
+  }
+  return plans.map((plan) =>
+    plan.result === 'refused'
+      ? plan
+      : { result: plan.result, linkSuspended: 'row' in plan && suspended.has(plan.row.id) },
+  );
+}
+
+/**
+ * Creates or changes up to `MAX_PUBLISH_BATCH` contracts with distinct numbers, in one transaction.
+ * The outcomes are in the order of the changes. A refused change is left out, and the others are written.
+ */
+export async function publishContracts(
+  ctx: Context,
+  changes: ContractChange[],
+  options: PublishOptions,
+): Promise<PublishOutcome[]> {
+  if (changes.length === 0) return [];
+  for (let attempt = 1; ; attempt++) {
+    try {
+      return await ctx.db.transaction().execute((trx) => publishWithin(trx, ctx.now(), changes, options));
+    } catch (error) {
+      if (attempt === ATTEMPTS || !(error instanceof Problem && error.code === RACED)) throw error;
+    }
+  }
+}
