@@ -1,0 +1,79 @@
+import type { Trouble } from '@warranty-garage/domain';
+import type { CarReport } from '@warranty-garage/domain/readings/state';
+
+/** The provider's own ids for one car of one of its users. */
+export interface CarAddress {
+  providerVehicleId: string;
+  providerUserId: string;
+}
+
+/** A car that an owner has let us read. */
+export interface Grant extends CarAddress {
+  providerConnectionId: string;
+  make: string | null;
+  year: number | null;
+  /** What the owner declined to share, and what this kind of car doesn't have. */
+  missing: CarReport['missing'];
+}
+
+/** What a provider can say is wrong with a car or its link. */
+export type Condition = 'revoked' | Exclude<Trouble, 'different_car'>;
+
+export interface CarNews {
+  report: CarReport;
+  vin?: string;
+  /** Absent when all is well. */
+  condition?: Condition;
+  /** Earlier faults that the provider says are over. */
+  resolved?: Condition[];
+}
+
+export type Failure =
+  | Condition
+  /** The car may have been unlinked; only the list of grants can tell. */
+  | 'refused'
+  | 'throttled'
+  | 'car_throttled'
+  /** Wrong keys, or the plan's limits: only the operator can mend it. */
+  | 'operator';
+
+export class ProviderError extends Error {
+  constructor(
+    readonly failure: Failure,
+    message: string,
+    readonly retryAfterMs = 0,
+  ) {
+    super(message);
+  }
+}
+
+export type Delivery =
+  | { kind: 'challenge'; answer: object }
+  | { kind: 'news'; eventId: string; car: CarAddress; news: CarNews; mayBeUnlinked: boolean }
+  | { kind: 'ignored' }
+  | { kind: 'forged' };
+
+export interface ConsentRequest {
+  state: string;
+  externalId: string;
+  vin: string;
+  redirectUri: string;
+}
+
+/** The calls that count against the provider's allowance. Each throws `ProviderError`. */
+export interface ProviderCalls {
+  grants(filter: { providerUserId: string; externalId?: string; providerVehicleId?: string }): Promise<Grant[]>;
+  read(car: CarAddress): Promise<CarNews>;
+  subscribe(car: CarAddress): Promise<void>;
+  unlink(providerConnectionId: string): Promise<void>;
+}
+
+/** All that the server asks of a connected-car service. */
+export interface CarProvider {
+  /** For the whole application, across servers. Null for no ration. */
+  ration: { burst: number; refillMs: number } | null;
+  consentUrl(request: ConsentRequest): string;
+  readWebhook(rawBody: Buffer, headers: Record<string, string | string[] | undefined>): Delivery;
+  /** `pay` is awaited before every request, and stops it by throwing. */
+  calls(pay: () => Promise<void>): ProviderCalls;
+}

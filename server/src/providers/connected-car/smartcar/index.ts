@@ -1,0 +1,97 @@
+import { MINUTE_MS } from '@warranty-garage/domain';
+import * as z from 'zod';
+
+import { type CarProvider, type ConsentRequest, type Grant, type ProviderCalls, ProviderError } from '../provider';
+import type { SmartcarSettings } from '../settings';
+import { connectionsPageSchema, SCOPES, toGrant } from './grants';
+import { type Call, parseReply, smartcarHttp, type Surroundings } from './http';
+import { readSignals } from './signals';
+import { readWebhook } from './webhook';
+
+const BURST = 120;
+const PAGE_SIZE = 25;
+const MAX_PAGES = 50;
+
+const signalsSchema = z.object({
+  data: z.array(z.object({ attributes: z.looseObject({}).optional(), meta: z.unknown().optional() })),
+});
+
+function consentUrl(settings: SmartcarSettings, { state, externalId, vin, redirectUri }: ConsentRequest): string {
+  const query = new URLSearchParams({
+    application_id: settings.applicationId,
+    response_type: 'code',
+    mode: settings.mode,
+    redirect_uri: redirectUri,
+    scope: ['required:read_vehicle_info', 'required:read_vin', ...Object.values(SCOPES)].join(' '),
+    single_select: 'true',
+    single_select_vin: vin,
+    approval_prompt: 'force',
+    external_id: externalId,
+    state,
+  });
+  return `${settings.origins.connect}/oauth/authorize?${query}`;
+}
+
+function calls(settings: SmartcarSettings, send: (call: Call) => Promise<unknown>, now: () => Date): ProviderCalls {
+  const base = `${settings.origins.vehicles}/v3`;
+  return {
+    async grants({ providerUserId, externalId, providerVehicleId }) {
+      const query = new URLSearchParams({ 'filter[userId]': providerUserId, 'filter[vehicle.mode]': settings.mode });
+      if (externalId) query.set('filter[user.externalId]', externalId);
+      if (providerVehicleId) query.set('filter[vehicleId]', providerVehicleId);
+      query.set('page[size]', String(PAGE_SIZE));
+
+      const grants: Grant[] = [];
+      for (let number = 1; number <= MAX_PAGES; number++) {
+        query.set('page[number]', String(number));
+        const page = parseReply(connectionsPageSchema, await send({ url: `${base}/connections?${query}` }));
+        // The filter is documented and the field is not, so the field is checked only where it appears.
+        const ours = page.data.filter(
+          ({ attributes }) => !externalId || (attributes.user?.externalId ?? externalId) === externalId,
+        );
+        grants.push(...ours.map(toGrant));
+        if (!page.links?.next) return grants;
+      }
+      throw new ProviderError('provider', 'Smartcar’s list of connections does not end.');
+    },
+
+    async read({ providerVehicleId, providerUserId }) {
+      const askedAt = now();
+      const url = `${base}/vehicles/${encodeURIComponent(providerVehicleId)}/signals`;
+      const { data } = parseReply(signalsSchema, await send({ url, headers: { 'sc-user-id': providerUserId } }));
+      return readSignals(
+        data.map(({ attributes, meta }) => ({ ...attributes, meta })),
+        askedAt,
+      );
+    },
+
+    async subscribe({ providerVehicleId: vehicleId, providerUserId: userId }) {
+      const { webhookId, origins } = settings;
+      if (webhookId === null) return;
+      await send({
+        url: `${origins.management}/v3/subscriptions`,
+        method: 'POST',
+        headers: { 'content-type': 'application/json' },
+        body: JSON.stringify({ data: { attributes: { webhookId, userId, vehicleId } } }),
+        doneStatus: 409,
+      });
+    },
+
+    async unlink(id) {
+      await send({ url: `${base}/connections/${encodeURIComponent(id)}`, method: 'DELETE', doneStatus: 404 });
+    },
+  };
+}
+
+/** Smartcar's API, version 3, over plain HTTP: its SDK lacks the current token grant. */
+export function smartcar(settings: SmartcarSettings, surroundings: Surroundings): CarProvider {
+  const { requestsPerMinute, managementToken } = settings;
+  const { now } = surroundings;
+  const send = smartcarHttp(settings, surroundings);
+  return {
+    ration: requestsPerMinute === null ? null : { burst: BURST, refillMs: MINUTE_MS / requestsPerMinute },
+    consentUrl: (request) => consentUrl(settings, request),
+    readWebhook: (rawBody, headers) => readWebhook(managementToken, rawBody, headers['sc-signature'], now()),
+    calls: (pay) => calls(settings, (call) => send(call, pay), now),
+  };
+}
