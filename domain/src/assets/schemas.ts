@@ -57,7 +57,7 @@ export type AssetInput = z.infer<typeof assetInputSchema>;
 export type Asset = z.infer<typeof assetSchema>;
 
 /** Makers sell a model year up to two calendar years early. */
-const MODEL_YEARS_AHEAD = 2;
+export const MODEL_YEARS_AHEAD = 2;
 
 /** The rules that span fields or need today's date. The form and the server both run them. */
 export function assetErrors(asset: AssetInput, today: Day): FieldError[] {

@@ -7,12 +7,15 @@ export type RatedCoverage = Coverage & CoverageStanding;
 
 type Warranted = Pick<Asset, 'coverages' | 'inServiceDate' | 'reading'>;
 
+export const broadestFirst = (a: Coverage, b: Coverage): number =>
+  COVERAGE_KINDS.indexOf(a.kind) - COVERAGE_KINDS.indexOf(b.kind) || (a.label ?? '').localeCompare(b.label ?? '');
+
 /** An asset's coverages with what is left of each, broadest first. */
 export function rateCoverages({ coverages, inServiceDate, reading }: Warranted, today: Day): RatedCoverage[] {
   const odometerKm = reading?.odometerKm ?? null;
   return coverages
     .map((coverage) => ({ ...coverage, ...coverageStanding({ ...coverage, inServiceDate, odometerKm, today }) }))
-    .sort((a, b) => COVERAGE_KINDS.indexOf(a.kind) - COVERAGE_KINDS.indexOf(b.kind));
+    .sort(broadestFirst);
 }
 
 const BADGE_ORDER: CoverageStatus[] = ['expiring', 'active', 'unknown', 'expired'];

@@ -1,3 +1,4 @@
 export * from './badge';
+export * from './decoded-vin';
 export * from './schemas';
 export * from './standing';

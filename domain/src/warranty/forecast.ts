@@ -1,0 +1,78 @@
+import { type Day, daysBetween, plusDays } from '../common';
+import type { OdometerPoint } from '../readings/schemas';
+import type { RatedCoverage } from './badge';
+
+const RECENT_DAYS = 180;
+/** Shorter stretches say more about one trip than about a habit. */
+const SHORTEST_STRETCH_DAYS = 28;
+/** A last reading older than this says too little about today. */
+const OLDEST_READING_DAYS = 365;
+/** Only a mistyped odometer keeps this up for weeks. */
+const IMPLAUSIBLE_KM_PER_DAY = 1000;
+
+export interface Pace {
+  kmPerDay: number;
+  basis: 'recent' | 'lifetime';
+  /** The reading that the pace runs on from. */
+  from: OdometerPoint;
+}
+
+const plausible = (kmPerDay: number) => kmPerDay >= 0 && kmPerDay < IMPLAUSIBLE_KM_PER_DAY;
+
+/** The median slope between readings (Theil and Sen), which one road trip or typo can't move far. */
+function recentKmPerDay(history: OdometerPoint[], last: OdometerPoint): number | undefined {
+  const since = plusDays(last.day, -RECENT_DAYS);
+  const points = history
+    .filter(({ day }) => day >= since)
+    .map(({ day, odometerKm }) => ({ at: daysBetween(since, day), odometerKm }));
+  const slopes = points
+    .flatMap((a) =>
+      points
+        .filter((b) => b.at - a.at >= SHORTEST_STRETCH_DAYS)
+        .map((b) => (b.odometerKm - a.odometerKm) / (b.at - a.at)),
+    )
+    .filter(plausible)
+    .sort((a, b) => a - b);
+  return slopes[Math.floor(slopes.length / 2)];
+}
+
+/** How far the asset goes in a day: lately, else on average since it went into service. `history` is oldest first. */
+export function drivingPace(history: OdometerPoint[], inServiceDate: Day | null, today: Day): Pace | null {
+  const from = history.at(-1);
+  if (!from || daysBetween(from.day, today) > OLDEST_READING_DAYS) return null;
+  const recent = recentKmPerDay(history, from);
+  if (recent !== undefined) return { kmPerDay: recent, basis: 'recent', from };
+
+  const daysInService = inServiceDate === null ? 0 : daysBetween(inServiceDate, from.day);
+  const kmPerDay = from.odometerKm / daysInService;
+  return daysInService >= SHORTEST_STRETCH_DAYS && plausible(kmPerDay) ? { kmPerDay, basis: 'lifetime', from } : null;
+}
+
+export const projectedKm = ({ kmPerDay, from }: Pace, day: Day): number =>
+  from.odometerKm + kmPerDay * daysBetween(from.day, day);
+
+export interface CoverageForecast {
+  limit: 'time' | 'distance';
+  /** Before today when the last reading is old enough that the limit has probably been passed. */
+  endDate: Day;
+  /** How long before the time limit. */
+  daysEarly: number;
+}
+
+/** Which limit of a running coverage comes first, and when. It is an estimate, and never changes the status. */
+export function forecastCoverage(
+  { status, endDate, distanceKm }: Pick<RatedCoverage, 'status' | 'endDate' | 'distanceKm'>,
+  pace: Pace | null,
+): CoverageForecast | null {
+  if (pace === null || status === 'expired' || endDate === null || distanceKm === null) return null;
+  const daysToTimeLimit = daysBetween(pace.from.day, endDate);
+  const daysToDistanceLimit = Math.ceil((distanceKm - pace.from.odometerKm) / pace.kmPerDay);
+  // The history can lag a corrected odometer, and then says nothing about this coverage.
+  if (!(daysToDistanceLimit > 0)) return null;
+  if (daysToDistanceLimit >= daysToTimeLimit) return { limit: 'time', endDate, daysEarly: 0 };
+  return {
+    limit: 'distance',
+    endDate: plusDays(pace.from.day, daysToDistanceLimit),
+    daysEarly: daysToTimeLimit - daysToDistanceLimit,
+  };
+}

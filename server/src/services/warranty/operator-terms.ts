@@ -1,0 +1,53 @@
+import { looseKey as makeKey } from '@warranty-garage/domain';
+import type { FactoryTerm } from '@warranty-garage/domain/warranty/factory-terms';
+
+import type { Context } from '../../core/context';
+import { defer, type Job } from '../../core/outbox';
+import { recordAudit } from '../admin/audit';
+import { followTable } from './prefill';
+import { type MakeTerms, termsOfMake } from './terms-table';
+
+/** Carries a change of terms to the assets that follow them. Owners' edits stay. */
+export const refreshPrefilled: Job<{ makeKey: string }> = {
+  kind: 'refresh_prefilled',
+  async run(ctx, changed) {
+    const following = ctx.db
+      .selectFrom('assets')
+      .innerJoin('warrantyChoices', 'warrantyChoices.assetId', 'assets.id')
+      .where('typicalTerms', '=', 1);
+    const spellings = await following.select('make').distinct().execute();
+    for (const { make } of spellings.filter(({ make }) => makeKey(make) === changed.makeKey)) {
+      for (const { id } of await following.select('id').where('make', '=', make).execute()) {
+        // Read afresh: its owner may have edited or deleted it while the others were refreshed.
+        const asset = await following.selectAll('assets').where('id', '=', id).executeTakeFirst();
+        if (asset) await followTable(ctx, asset);
+      }
+    }
+  },
+};
+
+/** Null brings back the bundled terms. An empty list turns prefilling off for the make. */
+export async function replaceTerms(
+  ctx: Context,
+  actor: string,
+  make: string,
+  terms: FactoryTerm[] | null,
+): Promise<MakeTerms> {
+  const key = { makeKey: makeKey(make) };
+  await ctx.db.transaction().execute(async (trx) => {
+    if (terms === null) await trx.deleteFrom('factoryTerms').where('makeKey', '=', key.makeKey).execute();
+    else {
+      const row = { ...key, terms: JSON.stringify(terms) };
+      await trx
+        .insertInto('factoryTerms')
+        .values(row)
+        .onConflict((clash) => clash.column('makeKey').doUpdateSet(row))
+        .execute();
+    }
+    const action = terms === null ? 'factory_terms.restored' : 'factory_terms.replaced';
+    await recordAudit(trx, ctx.now(), { actor, action, target: make, details: { terms } });
+    await defer(trx, refreshPrefilled, key, ctx.now());
+  });
+  ctx.wakeOutbox();
+  return termsOfMake(ctx.db, make);
+}
