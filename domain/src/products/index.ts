@@ -1,1 +1,3 @@
+export * from './benefits';
 export * from './schemas';
+export * from './traits';

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { amountSchema, looseKey, odometerKmSchema, optional, requiredText } from '../common';
+import { amountSchema, instantSchema, looseKey, odometerKmSchema, optional, requiredText } from '../common';
 
 export const PRODUCT_KINDS = [
   'service_contract',
@@ -94,6 +94,10 @@ export const productInputSchema = z.strictObject(productShape).superRefine((prod
 /** One revision of a product. It never changes, and `id` names it. */
 export const productSchema = z.object({ id: z.string(), code: z.string(), revision: z.int(), ...productShape });
 
+export const productHeadingSchema = productSchema
+  .pick({ code: true, name: true, kind: true, revision: true })
+  .extend({ publishedAt: instantSchema });
+
 /** What one claim used of one benefit. */
 export const benefitUseSchema = z.object({
   benefit: benefitNameSchema,
@@ -116,6 +120,7 @@ export const benefitTotalSchema = z.object({
 export type ProductKind = (typeof PRODUCT_KINDS)[number];
 export type ProductInput = z.infer<typeof productInputSchema>;
 export type Product = z.infer<typeof productSchema>;
+export type ProductHeading = z.infer<typeof productHeadingSchema>;
 export type Benefit = Product['benefits'][number];
 export type BenefitCap = Benefit['caps'][number];
 export type ProductPhone = Product['phones'][number];

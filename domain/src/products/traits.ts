@@ -1,0 +1,19 @@
+import type { Product, ProductKind, ProductPhone } from './schemas';
+
+interface Sold {
+  product: Pick<Product, 'kind' | 'phones'> | null;
+}
+
+/** These pay a sum after a total loss: papers decide a claim, and neither a shop nor the mileage matters. */
+const PAYS_ON_TOTAL_LOSS: ProductKind[] = ['gap', 'theft'];
+
+export const needsRepairShop = ({ product }: Sold): boolean => !product || !PAYS_ON_TOTAL_LOSS.includes(product.kind);
+
+const PHONE_ORDER: ProductPhone['purpose'][] = ['authorization', 'claims', 'service', 'roadside'];
+
+/** Whom to call before any work starts: the product's best line for it, else the administrator's own. */
+export function authorizationPhone({ product }: Sold, administratorPhone: string | null): string | null {
+  const order = product?.kind === 'roadside' ? ['roadside', ...PHONE_ORDER] : PHONE_ORDER;
+  const phones = order.flatMap((wanted) => product?.phones.filter(({ purpose }) => purpose === wanted) ?? []);
+  return phones[0]?.number ?? administratorPhone;
+}
