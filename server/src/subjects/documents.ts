@@ -1,3 +1,5 @@
 import type { Subject } from '../core/subject';
+import { documentRoutes } from '../routers/documents';
+import { sweepAbandonedDocuments } from '../services/documents/sweep';
 
-export const documents: Subject = {};
+export const documents: Subject = { owner: [documentRoutes], sweeps: [sweepAbandonedDocuments] };

@@ -1,10 +1,5 @@
-import { DAY_MS, HOUR_MS } from '@warranty-garage/domain';
-
-import type { Sweep } from '../../core/outbox';
 import type { Db } from '../../models/tables';
-import { releaseKeys } from '../idempotency';
 import { freePlaces } from './allowance';
-import { removeDocument } from './removal';
 
 /**
  * Hands uploaded photos to a claim, after which they outlive the asset and the account.
@@ -24,19 +19,3 @@ export async function attachPhotos(trx: Db, assetId: string, photoIds: string[])
   await freePlaces(trx, assetId, 'waiting_photos', attached.length);
   return photoIds.filter((photoId) => !attached.some(({ id }) => id === photoId));
 }
-
-/** The phone keeps a claim's photos until the claim is acknowledged, so it can send swept ones again. */
-export const sweepWaitingPhotos: Sweep = {
-  name: 'waiting_photos',
-  everyMs: HOUR_MS,
-  async run(ctx) {
-    const abandoned = await ctx.db
-      .selectFrom('documents')
-      .select('id')
-      .where('category', '=', 'claim_photo')
-      .where('onClaim', '=', 0)
-      .where('uploadedAt', '<', new Date(ctx.now().getTime() - DAY_MS).toISOString())
-      .execute();
-    for (const { id } of abandoned) await removeDocument(ctx, id, (trx) => releaseKeys(trx, [id]));
-  },
-};

@@ -1,0 +1,74 @@
+import { hash, randomUUID } from 'node:crypto';
+
+import { acceptedType, type AssetDocument, documentErrors, type DocumentInput, isPhoto } from '@warranty-garage/domain';
+import { fileTypeFromBuffer } from 'file-type';
+
+import type { Context } from '../../core/context';
+import { Problem, refuseIfAny } from '../../core/problems';
+import type { DocumentRow } from '../../models/documents';
+import type { Db } from '../../models/tables';
+import { ownedAsset } from '../assets/ownership';
+import { oncePerKey } from '../idempotency';
+import { allowanceOf, takePlace } from './allowance';
+import { toDocument } from './glovebox';
+import { withoutLocation } from './location';
+
+export interface DocumentUpload extends DocumentInput {
+  file: Buffer | null;
+  idempotencyKey: string | undefined;
+}
+
+const NO_FILE = { storageId: null, mimeType: null, sizeBytes: null };
+
+async function storeFile({ files }: Context, file: Buffer, photosOnly: boolean) {
+  const mimeType = acceptedType((await fileTypeFromBuffer(file))?.mime);
+  if (mimeType === null || (photosOnly && !isPhoto(mimeType))) {
+    throw new Problem(415, 'unsupported_type', `Choose a ${photosOnly ? '' : 'PDF, '}JPEG, PNG or HEIC file.`);
+  }
+  const content = isPhoto(mimeType) ? await withoutLocation(file, mimeType) : file;
+  const storageId = randomUUID();
+  await files.put(storageId, content);
+  return { storageId, mimeType, sizeBytes: content.length };
+}
+
+async function insertDocument(trx: Db, ownerId: string, assetId: string, row: DocumentRow): Promise<void> {
+  // The asset may have been deleted while the file was stored.
+  await ownedAsset(trx, ownerId, assetId);
+  await takePlace(trx, assetId, allowanceOf(row.category));
+  await trx.insertInto('documents').values(row).execute();
+}
+
+export function addDocument(
+  ctx: Context,
+  ownerId: string,
+  assetId: string,
+  { file, idempotencyKey: key, ...input }: DocumentUpload,
+): Promise<AssetDocument> {
+  const identity = ['document', assetId, input, file && hash('sha256', file)];
+  return oncePerKey<AssetDocument>(ctx.db, { ownerId, key, identity }, async (keepReply) => {
+    await ownedAsset(ctx.db, ownerId, assetId);
+    refuseIfAny(documentErrors(input, file !== null));
+    const stored = file ? await storeFile(ctx, file, input.category === 'claim_photo') : NO_FILE;
+    const uploadedAt = ctx.now().toISOString();
+    const row: DocumentRow = {
+      ...input,
+      ...stored,
+      id: randomUUID(),
+      userId: ownerId,
+      assetId,
+      uploadedAt,
+      onClaim: 0,
+    };
+    try {
+      return await ctx.db.transaction().execute(async (trx) => {
+        await insertDocument(trx, ownerId, assetId, row);
+        return keepReply(trx, toDocument(row));
+      });
+    } catch (error) {
+      // A commit can land though its reply is lost, and then the file must stay.
+      const landed = await ctx.db.selectFrom('documents').select('id').where('id', '=', row.id).executeTakeFirst();
+      if (!landed && stored.storageId !== null) await ctx.files.remove(stored.storageId);
+      throw error;
+    }
+  });
+}
