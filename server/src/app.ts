@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import formBody from '@fastify/formbody';
+import multipart from '@fastify/multipart';
 import Fastify, { type FastifyBaseLogger, type onRequestAsyncHookHandler } from 'fastify';
 import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 
@@ -35,10 +37,13 @@ export async function buildApp(
   app.setNotFoundHandler((request, reply) => sendProblem(notFound('route'), request, reply));
   for (const name of ['ownerId', 'sessionId', 'adminName']) app.decorateRequest(name, '');
 
+  await app.register(multipart);
+
   const mount = (router: Router, prefix: string, guard?: onRequestAsyncHookHandler) =>
     app.register(
       async (scope) => {
         if (guard) scope.addHook('onRequest', guard);
+        if (prefix === '') await scope.register(formBody);
         await router(scope.withTypeProvider<ZodTypeProvider>(), ctx);
       },
       { prefix },

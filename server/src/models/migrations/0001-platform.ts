@@ -12,4 +12,17 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
     .addColumn('attempts', 'integer', required)
     .execute();
   await schema.createIndex('outboxDue').on('outbox').columns(['kind', 'runAt']).execute();
+
+  await schema
+    .createTable('throttles')
+    .addColumn('keyHash', 'text', primary)
+    .addColumn('tries', 'integer', required)
+    .addColumn('resetAt', 'text', required)
+    .execute();
+
+  await schema
+    .createTable('deployment')
+    .addColumn('name', 'text', primary)
+    .addColumn('value', 'text', required)
+    .execute();
 }
