@@ -2,8 +2,9 @@ import { assetInputSchema, assetSchema } from '@warranty-garage/domain';
 import * as z from 'zod';
 
 import type { Router } from '../core/subject';
-import { createAsset, deleteAsset, updateAsset } from '../services/assets/changes';
+import { createAsset, updateAsset } from '../services/assets/changes';
 import { getAsset, listAssets } from '../services/assets/garage';
+import { deleteAsset } from '../services/assets/removal';
 import { idParams, noContent } from './params';
 
 const tags = ['Assets'];
@@ -26,7 +27,7 @@ export const assetRoutes: Router = (api, ctx) => {
         response: { 200: z.array(assetSchema) },
       },
     },
-    ({ ownerId }) => listAssets(ctx, ownerId),
+    ({ ownerId }) => listAssets(ctx.db, ownerId),
   );
 
   api.post(
@@ -38,7 +39,7 @@ export const assetRoutes: Router = (api, ctx) => {
   api.get(
     '/assets/:id',
     { schema: { tags, summary: 'Get an asset', params: idParams, response: { 200: assetSchema } } },
-    ({ ownerId, params }) => getAsset(ctx, ownerId, params.id),
+    ({ ownerId, params }) => getAsset(ctx.db, ownerId, params.id),
   );
 
   api.route({
