@@ -112,6 +112,8 @@ export async function getAdminContract({ db, settings }: Context, contractNumber
     ...forAll,
     ...forStaff,
     product,
-    link: link ? { status: link.suspendedAt ? 'suspended' : 'active', linkedAt: link.linkedAt, email: link.email } : null,
+    link: link
+      ? { status: link.suspendedAt ? 'suspended' : 'active', linkedAt: link.linkedAt, email: link.email }
+      : null,
   };
 }

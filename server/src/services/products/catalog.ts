@@ -34,7 +34,10 @@ export function publishProduct(ctx: Context, actor: string, code: string, input:
       .onConflict((taken) => taken.columns(['code', 'revision']).doNothing())
       .executeTakeFirst();
     if (!added.numInsertedOrUpdatedRows) {
-      throw conflict('product_changed_meanwhile', 'Someone else has just revised this product. Check it and try again.');
+      throw conflict(
+        'product_changed_meanwhile',
+        'Someone else has just revised this product. Check it and try again.',
+      );
     }
     await recordAudit(trx, ctx.now(), { actor, action: 'product.published', target: code, details: { revision } });
     return { created: !newest, product: toProduct(row) };
