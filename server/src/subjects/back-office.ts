@@ -1,3 +1,4 @@
 import type { Subject } from '../core/subject';
+import { adminKeyRoutes } from '../routers/admin-keys';
 
-export const backOffice: Subject = {};
+export const backOffice: Subject = { admin: [adminKeyRoutes] };

@@ -1,0 +1,4 @@
+export { type CommandGroup, type Desk, examples } from './action';
+export { fileForm, route } from './client';
+export { Failure } from './failure';
+export { record, table } from './terminal';

@@ -1,0 +1,39 @@
+import type { AdminKey, NewAdminKey } from '../../services/admin/keys';
+import { type CommandGroup, examples, route, table } from './frame';
+
+export const keyCommands: CommandGroup = (admin, action) => {
+  const keys = admin.command('keys').description('Give each clerk a named key, and take it back');
+
+  keys
+    .command('list')
+    .description('List the keys')
+    .addHelpText('after', examples('keys list'))
+    .action(
+      action(async ({ api, show }) => {
+        const list = await api.get<AdminKey[]>('/keys');
+        show(list, table(list, { name: (k) => k.name, created: (k) => k.createdAt, revoked: (k) => k.revokedAt }));
+      }),
+    );
+
+  keys
+    .command('create <name>')
+    .description('Make a key. The audit trail shows its name beside every change made with it')
+    .addHelpText('after', examples('keys create dana'))
+    .action(
+      action(async ({ api, show }, name: string) => {
+        const made = await api.post<NewAdminKey>('/keys', { name });
+        show(made, `The key for ${made.name} is shown only this once:\n\n  ADMIN_KEY=${made.key}`);
+      }),
+    );
+
+  keys
+    .command('revoke <name>')
+    .description('Stop a key from working, at once')
+    .addHelpText('after', examples('keys revoke dana'))
+    .action(
+      action(async ({ api, show }, name: string) => {
+        const revoked = await api.delete<AdminKey>(route`/keys/${name}`);
+        show(revoked, `The key for ${revoked.name} no longer works.`);
+      }),
+    );
+};

@@ -1,0 +1,17 @@
+import * as z from 'zod';
+
+/** In the data folder. The server writes it at each start, and the admin command reads it. */
+export const ACCESS_FILE = 'admin.json';
+
+const fieldsSchema = z.object({ url: z.url(), key: z.string().min(1) });
+
+export type Access = z.infer<typeof fieldsSchema>;
+
+/** Null if the text is damaged. */
+export function parseAccess(text: string): Access | null {
+  try {
+    return fieldsSchema.parse(JSON.parse(text));
+  } catch {
+    return null;
+  }
+}
