@@ -1,1 +1,3 @@
+export * from './filing';
+export * from './progress';
 export * from './schemas';

@@ -25,6 +25,9 @@ export const utcDay = (instant: Date): Day => instant.toISOString().slice(0, 10)
 /** The latest day that has begun anywhere. The server accepts it, since it can't know the phone's zone. */
 export const latestDayAnywhere = (now: Date): Day => utcDay(new Date(now.getTime() + EARLIEST_ZONE_OFFSET_MS));
 
+/** The earliest day that has not ended everywhere: the last zone, UTC-12, is 26 hours behind the first. */
+export const earliestDayAnywhere = (now: Date): Day => latestDayAnywhere(new Date(now.getTime() - 26 * HOUR_MS));
+
 /** Clamps to the month's end: 31 August plus six months is the last day of February. */
 export const plusMonths = (day: Day, months: number): Day => localDay(addMonths(localDate(day), months));
 

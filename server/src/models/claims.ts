@@ -1,3 +1,31 @@
+import type { Claim, ClaimEvent, ClaimStatus } from '@warranty-garage/domain';
+
+export interface ClaimRow {
+  id: string;
+  claimNumber: string;
+  contractId: string;
+  /** Who may see it: the account that made it, or that held the link when staff entered it. */
+  userId: string | null;
+  assetId: string | null;
+  status: ClaimStatus;
+  source: Claim['source'];
+  late: 0 | 1;
+  lossDate: string;
+  odometerKm: number | null;
+  description: string;
+  facility: string;
+  approvedMinor: number | null;
+  paidMinor: number | null;
+  authorizationNumber: string | null;
+  submittedAt: string;
+  updatedAt: string;
+}
+
 export interface ClaimTables {
   idempotencyKeys: { userId: string; key: string; fingerprint: string; recordId: string; reply: string };
+  claimCounter: { last: number };
+  claims: ClaimRow;
+  claimEvents: ClaimEvent & { claimId: string; position: number };
+  /** `copiedFrom` is the glovebox document that this one is a copy of, which may be gone. */
+  claimFiles: { claimId: string; position: number; documentId: string; copiedFrom: string | null };
 }

@@ -1,3 +1,4 @@
 import type { Subject } from '../core/subject';
+import { claimEventRoutes, claimRoutes } from '../routers/claims';
 
-export const claims: Subject = {};
+export const claims: Subject = { owner: [claimRoutes], admin: [claimEventRoutes] };

@@ -1,0 +1,88 @@
+import {
+  claimAdditionsSchema,
+  claimInputSchema,
+  claimRecordSchema,
+  claimSchema,
+  claimUpdateSchema,
+  requiredText,
+} from '@warranty-garage/domain';
+import * as z from 'zod';
+
+import type { Router } from '../core/subject';
+import { addToClaim } from '../services/claims/files';
+import { submitClaim } from '../services/claims/filing';
+import { listAssetClaims, listClaims, ownedClaim } from '../services/claims/owned';
+import { updateClaim } from '../services/claims/updates';
+import { idempotencyHeaders } from '../services/idempotency';
+import { idParams } from './params';
+
+const tags = ['Claims'];
+const claimList = { 200: z.array(claimSchema) };
+
+export const claimNumberParams = z.object({ number: requiredText(64) });
+
+export const claimRoutes: Router = (api, ctx) => {
+  api.post(
+    '/contracts/:id/claims',
+    {
+      schema: {
+        tags,
+        summary: 'Submit a claim, with photos that were uploaded as `claim_photo` documents',
+        params: idParams,
+        headers: idempotencyHeaders,
+        body: claimInputSchema,
+        response: { 201: claimSchema },
+      },
+    },
+    async ({ ownerId, params, body, headers }, reply) =>
+      reply.status(201).send(await submitClaim(ctx, ownerId, params.id, body, headers['idempotency-key'])),
+  );
+
+  api.get(
+    '/claims',
+    { schema: { tags, summary: 'List the claims of every asset, newest first', response: claimList } },
+    ({ ownerId }) => listClaims(ctx.db, ownerId),
+  );
+
+  api.get(
+    '/assets/:id/claims',
+    { schema: { tags, summary: 'List an asset’s claims, newest first', params: idParams, response: claimList } },
+    ({ ownerId, params }) => listAssetClaims(ctx, ownerId, params.id),
+  );
+
+  api.get(
+    '/claims/:id',
+    { schema: { tags, summary: 'Get a claim with its timeline', params: idParams, response: { 200: claimSchema } } },
+    ({ ownerId, params }) => ownedClaim(ctx.db, ownerId, params.id),
+  );
+
+  api.post(
+    '/claims/:id/photos',
+    {
+      schema: {
+        tags,
+        summary: 'Add photos or glovebox documents to an open claim; those that it already has are skipped',
+        params: idParams,
+        body: claimAdditionsSchema,
+        response: { 200: claimSchema },
+      },
+    },
+    ({ ownerId, params, body }) => addToClaim(ctx, ownerId, params.id, body),
+  );
+};
+
+export const claimEventRoutes: Router = (api, ctx) => {
+  api.post(
+    '/claims/:number/events',
+    {
+      schema: {
+        tags: ['Admin: claims'],
+        summary: 'Move a claim, or add a message, amounts, an authorization number or the benefits it used',
+        params: claimNumberParams,
+        body: claimUpdateSchema,
+        response: { 200: claimRecordSchema },
+      },
+    },
+    ({ adminName, params, body }) => updateClaim(ctx, adminName, params.number, body),
+  );
+};

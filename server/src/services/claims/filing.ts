@@ -1,0 +1,122 @@
+import { randomUUID } from 'node:crypto';
+
+import {
+  ASSET_TRAITS,
+  type Claim,
+  claimErrors,
+  type ClaimInput,
+  type ClaimRecord,
+  type ClaimReport,
+  type ClaimTiming,
+  claimTiming,
+  type Day,
+  earliestDayAnywhere,
+  LATE_CLAIM_DAYS,
+  latestDayAnywhere,
+  overLimitSince,
+} from '@warranty-garage/domain';
+
+import type { Context } from '../../core/context';
+import { conflict, refuseIfAny } from '../../core/problems';
+import type { ClaimRow } from '../../models/claims';
+import type { ContractRow } from '../../models/contracts';
+import type { Db } from '../../models/tables';
+import { recordAudit } from '../admin/audit';
+import { ownedAsset } from '../assets/ownership';
+import { contractByNumber, currentHolder, ownedContract } from '../contracts/records';
+import { oncePerKey } from '../idempotency';
+import { productsById } from '../products/revisions';
+import { currentOdometerKm, odometerHistory } from '../readings/odometer';
+import { putPhotosOnClaim } from './files';
+import { ownedClaim } from './owned';
+import { claimByNumber } from './records';
+
+type Holder = { userId: string; assetId: string };
+type NewClaim = Pick<ClaimRow, 'contractId' | 'userId' | 'assetId' | 'source' | 'late'> & ClaimReport;
+
+const REFUSALS: Partial<Record<ClaimTiming, string>> = {
+  not_in_force: 'This contract isn’t active, so it can’t take a claim.',
+  too_late: `This contract ran out more than ${LATE_CLAIM_DAYS} days ago.`,
+};
+
+async function passedLimitOn(ctx: Context, limitKm: number | null, { userId, assetId }: Holder): Promise<Day | null> {
+  if (limitKm === null || ((await currentOdometerKm(ctx.db, assetId)) ?? 0) <= limitKm) return null;
+  return overLimitSince(await odometerHistory(ctx, userId, assetId), limitKm) ?? earliestDayAnywhere(ctx.now());
+}
+
+/** Applies every rule of filing. The owner's time zone is unknown, so each limit of time is read in their favor. */
+async function admit(ctx: Context, contract: ContractRow, holder: Holder | undefined, report: ClaimReport) {
+  const overSince = holder ? await passedLimitOn(ctx, contract.maxOdometerKm, holder) : null;
+  const timing = claimTiming(contract, overSince, earliestDayAnywhere(ctx.now()));
+  const refusal = REFUSALS[timing];
+  if (refusal) throw conflict('contract_not_active', refusal);
+
+  const asset = holder && (await ownedAsset(ctx.db, holder.userId, holder.assetId));
+  const [product] = (await productsById(ctx.db, [contract.productId])).values();
+  const hasOdometer = asset ? ASSET_TRAITS[asset.type].hasOdometer : false;
+  const today = latestDayAnywhere(ctx.now());
+  refuseIfAny(claimErrors(report, { ...contract, kind: product?.kind ?? null, hasOdometer, today }));
+  return {
+    ...report,
+    contractId: contract.id,
+    userId: holder?.userId ?? null,
+    assetId: holder?.assetId ?? null,
+    late: timing === 'late' ? (1 as const) : (0 as const),
+  };
+}
+
+async function insertClaim(trx: Db, now: Date, claim: NewClaim): Promise<{ id: string; claimNumber: string }> {
+  const { last } = await trx
+    .updateTable('claimCounter')
+    .set((eb) => ({ last: eb('last', '+', 1) }))
+    .returning('last')
+    .executeTakeFirstOrThrow();
+  const ids = { id: randomUUID(), claimNumber: `CL-${last}` };
+  const at = now.toISOString();
+  await trx
+    .insertInto('claims')
+    .values({ ...claim, ...ids, facility: claim.facility ?? '', status: 'submitted', submittedAt: at, updatedAt: at })
+    .execute();
+  await trx
+    .insertInto('claimEvents')
+    .values({ claimId: ids.id, position: 0, status: 'submitted', at, note: '' })
+    .execute();
+  return ids;
+}
+
+export function submitClaim(
+  ctx: Context,
+  ownerId: string,
+  contractId: string,
+  input: ClaimInput,
+  key: string | undefined,
+): Promise<Claim> {
+  return oncePerKey<Claim>(ctx.db, { ownerId, key, identity: ['claim', contractId, input] }, async (keepReply) => {
+    const { photoIds, ...report } = input;
+    const contract = await ownedContract(ctx.db, ownerId, contractId);
+    const { assetId } = contract;
+    const claim = await admit(ctx, contract, { userId: ownerId, assetId }, report);
+    return ctx.db.transaction().execute(async (trx) => {
+      const { id } = await insertClaim(trx, ctx.now(), { ...claim, source: 'app' });
+      await putPhotosOnClaim(trx, { id, assetId }, photoIds, 0);
+      return keepReply(trx, await ownedClaim(trx, ownerId, id));
+    });
+  });
+}
+
+/** A claim that staff take by phone. Whoever holds the contract's link now will see it, and nobody else. */
+export async function enterPhonedClaim(
+  ctx: Context,
+  actor: string,
+  contractNumber: string,
+  report: ClaimReport,
+): Promise<ClaimRecord> {
+  const contract = await contractByNumber(ctx.db, contractNumber);
+  const claim = await admit(ctx, contract, await currentHolder(ctx.db, contract.id), report);
+  return ctx.db.transaction().execute(async (trx) => {
+    const { claimNumber } = await insertClaim(trx, ctx.now(), { ...claim, source: 'phone' });
+    const details = { contractNumber: contract.contractNumber };
+    await recordAudit(trx, ctx.now(), { actor, action: 'claim.entered', target: claimNumber, details });
+    return claimByNumber(trx, claimNumber);
+  });
+}
