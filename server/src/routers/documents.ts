@@ -1,4 +1,3 @@
-import multipart from '@fastify/multipart';
 import {
   documentChangesSchema,
   documentInputSchema,
@@ -9,6 +8,7 @@ import * as z from 'zod';
 
 import { found } from '../core/problems';
 import type { Router } from '../core/subject';
+import { withUpload } from '../core/upload';
 import { deleteDocument, listDocuments, updateDocument } from '../services/documents/glovebox';
 import { ownedDocument } from '../services/documents/ownership';
 import { addDocument } from '../services/documents/upload';
@@ -17,28 +17,30 @@ import { idParams, noContent } from './params';
 
 const tags = ['Documents'];
 
-export const documentRoutes: Router = async (api, ctx) => {
-  await api.register(multipart, {
-    attachFieldsToBody: 'keyValues',
-    limits: { fileSize: MAX_DOCUMENT_BYTES, files: 1, fields: 10 },
-  });
-
+export const documentRoutes: Router = (api, ctx) => {
   api.post(
     '/assets/:id/documents',
     {
       schema: {
         tags,
         summary: 'Add a PDF, JPEG, PNG or HEIC file of up to 20 MB, or a manual’s link',
+        description: 'Multipart, with the parts `title`, `category` and either `file` or `url`.',
         params: idParams,
         headers: idempotencyHeaders,
-        body: documentInputSchema.extend({ file: z.instanceof(Buffer).nullable().default(null) }),
         response: { 201: documentSchema },
       },
     },
-    async ({ ownerId, params, headers, body }, reply) =>
-      reply
-        .status(201)
-        .send(await addDocument(ctx, ownerId, params.id, { ...body, idempotencyKey: headers['idempotency-key'] })),
+    async (request, reply) => {
+      const { ownerId, params, headers } = request;
+      const added = await withUpload(ctx, request, MAX_DOCUMENT_BYTES, ({ fields, file }) =>
+        addDocument(ctx, ownerId, params.id, {
+          ...documentInputSchema.parse(fields),
+          file,
+          idempotencyKey: headers['idempotency-key'],
+        }),
+      );
+      return reply.status(201).send(added);
+    },
   );
 
   api.get(

@@ -4,8 +4,9 @@ import { actionOn, type CommandGroup, examples } from './frame/action';
 import { EXIT_CODES } from './frame/failure';
 import type { Terminal } from './frame/terminal';
 import { keyCommands } from './keys';
+import { termsCommands } from './terms';
 
-const GROUPS: CommandGroup[] = [keyCommands];
+const GROUPS: CommandGroup[] = [termsCommands, keyCommands];
 
 const HELP = `
 On the server's own machine the address and key are found in DATA_DIR

@@ -1,10 +1,13 @@
-import { hash, randomUUID } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
+import { createReadStream } from 'node:fs';
+import { readFile } from 'node:fs/promises';
 
 import { acceptedType, type AssetDocument, documentErrors, type DocumentInput, isPhoto } from '@warranty-garage/domain';
-import { fileTypeFromBuffer } from 'file-type';
+import { fileTypeFromFile } from 'file-type';
 
 import type { Context } from '../../core/context';
 import { Problem, refuseIfAny } from '../../core/problems';
+import type { UploadedFile } from '../../core/upload';
 import type { DocumentRow } from '../../models/documents';
 import type { Db } from '../../models/tables';
 import { ownedAsset } from '../assets/ownership';
@@ -14,21 +17,21 @@ import { toDocument } from './glovebox';
 import { withoutLocation } from './location';
 
 export interface DocumentUpload extends DocumentInput {
-  file: Buffer | null;
+  file: UploadedFile | null;
   idempotencyKey: string | undefined;
 }
 
 const NO_FILE = { storageId: null, mimeType: null, sizeBytes: null };
 
-async function storeFile({ files }: Context, file: Buffer, photosOnly: boolean) {
-  const mimeType = acceptedType((await fileTypeFromBuffer(file))?.mime);
+async function storeFile({ files }: Context, file: UploadedFile, photosOnly: boolean) {
+  const mimeType = acceptedType((await fileTypeFromFile(file.path))?.mime);
   if (mimeType === null || (photosOnly && !isPhoto(mimeType))) {
     throw new Problem(415, 'unsupported_type', `Choose a ${photosOnly ? '' : 'PDF, '}JPEG, PNG or HEIC file.`);
   }
-  const content = isPhoto(mimeType) ? await withoutLocation(file, mimeType) : file;
+  const photo = isPhoto(mimeType) ? await withoutLocation(await readFile(file.path), mimeType) : null;
   const storageId = randomUUID();
-  await files.put(storageId, content);
-  return { storageId, mimeType, sizeBytes: content.length };
+  await files.put(storageId, photo ?? createReadStream(file.path));
+  return { storageId, mimeType, sizeBytes: photo?.length ?? file.sizeBytes };
 }
 
 async function insertDocument(trx: Db, ownerId: string, assetId: string, row: DocumentRow): Promise<void> {
@@ -38,13 +41,19 @@ async function insertDocument(trx: Db, ownerId: string, assetId: string, row: Do
   await trx.insertInto('documents').values(row).execute();
 }
 
-export function addDocument(
+const contentHash = async ({ path }: UploadedFile) => {
+  const hash = createHash('sha256');
+  for await (const chunk of createReadStream(path)) hash.update(chunk as Buffer);
+  return hash.digest('hex');
+};
+
+export async function addDocument(
   ctx: Context,
   ownerId: string,
   assetId: string,
   { file, idempotencyKey: key, ...input }: DocumentUpload,
 ): Promise<AssetDocument> {
-  const identity = ['document', assetId, input, file && hash('sha256', file)];
+  const identity = ['document', assetId, input, file && (await contentHash(file))];
   return oncePerKey<AssetDocument>(ctx.db, { ownerId, key, identity }, async (keepReply) => {
     await ownedAsset(ctx.db, ownerId, assetId);
     refuseIfAny(documentErrors(input, file !== null));
