@@ -1,9 +1,20 @@
 import type { Job } from '../core/outbox';
 
-/** Defer it in the transaction that deletes the files' rows. */
+export interface StoredFile {
+  storageId: string;
+  mimeType: string;
+  sizeBytes: number;
+  /** With its extension. */
+  fileName: string;
+}
+
+/** Defer it in the transaction that deletes the files' rows. The text read from a PDF goes with it. */
 export const removeFiles: Job<{ storageIds: string[] }> = {
   kind: 'remove_files',
-  async run({ files }, { storageIds }) {
-    for (const storageId of storageIds) await files.remove(storageId);
+  async run({ db, files }, { storageIds }) {
+    for (const storageId of storageIds) {
+      await db.deleteFrom('pdfTexts').where('storageId', '=', storageId).execute();
+      await files.remove(storageId);
+    }
   },
 };

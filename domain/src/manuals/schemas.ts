@@ -1,0 +1,70 @@
+import * as z from 'zod';
+
+import { idSchema, instantSchema } from '../common';
+
+export const MAX_MANUAL_BYTES = 200 * 1024 * 1024;
+
+/** In the order that an owner's list shows them. */
+export const MANUAL_KINDS = [
+  'owners_manual',
+  'quick_guide',
+  'maintenance',
+  'warranty_booklet',
+  'infotainment',
+] as const;
+
+/** `pending` until the server has read the PDF. Only `ready` can be searched. */
+export const TEXT_STATES = ['pending', 'ready', 'scanned', 'locked', 'damaged', 'too_large'] as const;
+
+export const manualSchema = z.object({
+  id: z.string(),
+  /** `glovebox` is a document that the owner added, and `id` is then that document's. */
+  source: z.enum(['catalog', 'glovebox']),
+  make: z.string(),
+  model: z.string(),
+  /** The covered year nearest to the asset's. */
+  year: z.number().int(),
+  yearFrom: z.number().int(),
+  yearTo: z.number().int(),
+  title: z.string(),
+  kind: z.enum(MANUAL_KINDS).nullable(),
+  language: z.string().nullable(),
+  /** An outside link, or for a stored file the route that sends it to a bearer token. */
+  url: z.string(),
+  /** Null for a link. */
+  file: z
+    .object({
+      /** Changes when the file is replaced. */
+      storageId: z.string(),
+      mimeType: z.string(),
+      sizeBytes: z.number().int(),
+      textState: z.enum(TEXT_STATES),
+      pageCount: z.number().int().nullable(),
+    })
+    .nullable(),
+});
+
+export const manualSuggestionsSchema = z.object({
+  nearMisses: z.array(manualSchema.extend({ differs: z.enum(['year', 'model']) })),
+  makerPage: z.object({ make: z.string(), url: z.string() }).nullable(),
+});
+
+export const manualTextSchema = z.object({
+  /** Each page's text, with a line break between paragraphs. */
+  pages: z.array(z.string()),
+  /** The PDF's own contents, in page order. Pages count from 1. */
+  outline: z.array(z.object({ title: z.string(), page: z.number().int(), depth: z.number().int() })),
+});
+
+/** A claim's photo is a `document`. */
+export const fileRefSchema = z.object({ kind: z.enum(['manual', 'document', 'contract']), id: idSchema });
+
+export const fileLinkSchema = z.object({ url: z.string(), expiresAt: instantSchema });
+
+export type ManualKind = (typeof MANUAL_KINDS)[number];
+export type TextState = (typeof TEXT_STATES)[number];
+export type Manual = z.infer<typeof manualSchema>;
+export type ManualSuggestions = z.infer<typeof manualSuggestionsSchema>;
+export type ManualText = z.infer<typeof manualTextSchema>;
+export type FileRef = z.infer<typeof fileRefSchema>;
+export type FileLink = z.infer<typeof fileLinkSchema>;

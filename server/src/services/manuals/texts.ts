@@ -1,0 +1,72 @@
+import { randomUUID } from 'node:crypto';
+import { rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { MINUTE_MS } from '@warranty-garage/domain';
+
+import type { Context } from '../../core/context';
+import { defer, type Job } from '../../core/outbox';
+import { workerPool } from '../../core/workers';
+import type { Db } from '../../models/tables';
+import type { PdfReading, PdfToRead } from '../../workers/pdf-text';
+
+export interface ReadingLimits {
+  ms: number;
+  heapMb: number;
+  pages: number;
+  characters: number;
+}
+
+/** The longest owner's manuals have about 1,000 pages and 2 million characters. */
+const LIMITS: ReadingLimits = { ms: 4 * MINUTE_MS, heapMb: 512, pages: 5000, characters: 10_000_000 };
+
+/** Each PDF gets a thread of its own, which ends with it and gives all of its memory back. */
+export async function readPdf(file: string, limits: ReadingLimits): Promise<PdfReading> {
+  const pool = workerPool<PdfToRead, PdfReading>('pdf-text', {
+    resourceLimits: { maxOldGenerationSizeMb: limits.heapMb },
+  });
+  const signal = AbortSignal.timeout(limits.ms);
+  try {
+    return await pool.run({ file, limits }, { signal });
+  } catch (error) {
+    const outOfMemory = (error as NodeJS.ErrnoException).code === 'ERR_WORKER_OUT_OF_MEMORY';
+    if (signal.aborted || outOfMemory) return { state: 'too_large', pageCount: null, content: null };
+    throw error;
+  } finally {
+    await pool.destroy();
+  }
+}
+
+const pendingText = (db: Db, storageId: string) =>
+  db.selectFrom('pdfTexts').select('storageId').where('storageId', '=', storageId).where('state', '=', 'pending');
+
+export const extractText: Job<{ storageId: string }> = {
+  kind: 'extract_pdf_text',
+  async run({ db, files }, { storageId }) {
+    if (!(await pendingText(db, storageId).executeTakeFirst())) return;
+    const copy = path.join(tmpdir(), `warranty-garage-${randomUUID()}.pdf`);
+    try {
+      await writeFile(copy, await files.read(storageId), { mode: 0o600 });
+      // An update, so that the text of a file removed meanwhile is not stored.
+      await db
+        .updateTable('pdfTexts')
+        .set(await readPdf(copy, LIMITS))
+        .where('storageId', '=', storageId)
+        .execute();
+    } finally {
+      await rm(copy, { force: true });
+    }
+  },
+};
+
+/** Call it in the transaction that files a PDF as a manual, then `ctx.wakeOutbox()`. Asking twice is harmless. */
+export async function deferTextExtraction(ctx: Context, trx: Db, storageId: string): Promise<void> {
+  const added = await trx
+    .insertInto('pdfTexts')
+    .values({ storageId, state: 'pending', pageCount: null, content: null })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('storageId')
+    .executeTakeFirst();
+  if (added) await defer(trx, extractText, { storageId }, ctx.now());
+}
