@@ -1,0 +1,59 @@
+import type { AssetDocument, Claim, Reading } from '@warranty-garage/domain';
+
+import type { QueuedFile } from './records';
+
+/** One account's records. Each is written whole under its own id, so two browser tabs never overwrite a list. */
+export interface RecordStorage {
+  readAll(): Promise<string[]>;
+  read(id: string): Promise<string | null>;
+  /** Resolves once the record would survive the app being killed. */
+  write(id: string, json: string): Promise<void>;
+  remove(id: string): Promise<void>;
+  /** Reports writes by another tab. Returns the way to stop. */
+  watch?(onChange: () => void): () => void;
+}
+
+/** One account's files, in a place that the system doesn't empty. */
+export interface FileStorage {
+  keep(id: string, uri: string): Promise<void>;
+  /** The file as `FormData` takes it on this platform, or null if it is gone. */
+  formPart(file: QueuedFile): Promise<Blob | null>;
+  /** Succeeds if the file is already gone. */
+  remove(id: string): Promise<void>;
+  list(): Promise<string[]>;
+}
+
+export interface PostRequest {
+  path: string;
+  body: object;
+  key: string;
+  signal: AbortSignal;
+  onProgress?: (fraction: number) => void;
+}
+
+export interface PostReply {
+  status: number;
+  body: unknown;
+  retryAfter: string | null;
+}
+
+export type Acknowledgement =
+  | { kind: 'claim'; claim: Claim }
+  | { kind: 'document'; document: AssetDocument }
+  | { kind: 'odometer'; reading: Reading };
+
+/** All that the queue knows of the device, so that it also runs under Node. */
+export interface QueuePorts {
+  records: RecordStorage;
+  files: FileStorage;
+  /** Resolves with a reply of any status, and rejects when none came. */
+  post(request: PostRequest): Promise<PostReply>;
+  isOnline(): boolean;
+  now(): number;
+  /** Returns the way to cancel. */
+  setTimer(run: () => void, ms: number): () => void;
+  random(): number;
+  newId(): string;
+  /** Runs before the item leaves the queue, so that a list never shows neither. */
+  onAcknowledged(acknowledgement: Acknowledgement): Promise<void> | void;
+}

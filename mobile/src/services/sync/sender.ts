@@ -1,0 +1,114 @@
+import { MINUTE_MS } from '@warranty-garage/domain';
+
+import { deliver } from './delivery';
+import type { Acknowledgement, QueuePorts } from './ports';
+import { isItem, type QueueItem, type QueueRecord } from './records';
+import { Refused, TryLater } from './replies';
+import type { QueueStore } from './store';
+
+/** A slow upload takes one lane, and the other items pass it. */
+const LANES = 3;
+const FIRST_WAIT_MS = 2000;
+const LONGEST_WAIT_MS = 5 * MINUTE_MS;
+
+/** A claim leaves a receipt, which tells the confirmation its number whichever tab sent it. */
+function afterAcknowledgement(item: QueueItem, reply: Acknowledgement, savedAt: string): QueueRecord | undefined {
+  if (item.kind !== 'claim' || reply.kind !== 'claim') return undefined;
+  const { id: claimId, claimNumber, assetId } = reply.claim;
+  return { kind: 'receipt', id: item.id, assetId, savedAt, files: [], claimId, claimNumber };
+}
+
+/** Decides when each item is tried. Nothing that it holds needs to outlive the app. */
+export function createSender(ports: QueuePorts, store: QueueStore, signal: AbortSignal, onChange: () => void) {
+  /** The items in flight, each with the share of it that has gone. */
+  const progress = new Map<string, number>();
+  const backoff = new Map<string, { failures: number; until: number }>();
+  /** `Retry-After` speaks for the whole server, and reconnecting doesn't cancel it. */
+  let pausedUntil = 0;
+  let cancelTimer = () => {};
+
+  /** Changes an item unless it was edited, discarded or finished by another tab since this attempt began. */
+  async function amend(item: QueueItem, fields: Partial<Pick<QueueItem, 'files' | 'refusal'>>): Promise<void> {
+    const isSame = (record?: QueueRecord): record is QueueItem =>
+      !!record && isItem(record) && record.savedAt === item.savedAt;
+    const after = await store.change(item.id, (current) => (isSame(current) ? { ...current, ...fields } : current));
+    if (!isSame(after)) throw new Error('The item has changed.');
+  }
+
+  function showProgress(id: string, fraction: number) {
+    const rounded = Math.round(fraction * 50) / 50;
+    if (!progress.has(id) || progress.get(id) === rounded) return;
+    progress.set(id, rounded);
+    onChange();
+  }
+
+  async function send(item: QueueItem): Promise<void> {
+    try {
+      const reply = await deliver(
+        {
+          ports,
+          signal,
+          onProgress: (fraction) => showProgress(item.id, fraction),
+          saveFiles: (files) => amend(item, { files }),
+        },
+        item,
+      );
+      if (signal.aborted) return;
+      await ports.onAcknowledged(reply);
+      await store.change(item.id, () => afterAcknowledgement(item, reply, new Date(ports.now()).toISOString()));
+    } catch (error) {
+      if (!(error instanceof Refused) || signal.aborted) throw error;
+      await amend(item, { refusal: error.refusal });
+    }
+  }
+
+  function backOff(id: string, error: unknown) {
+    const failures = (backoff.get(id)?.failures ?? 0) + 1;
+    const wait = Math.min(FIRST_WAIT_MS * 2 ** (failures - 1), LONGEST_WAIT_MS);
+    // Phones that lost the server together shouldn't all come back together.
+    backoff.set(id, { failures, until: ports.now() + (wait * (1 + ports.random())) / 2 });
+    if (error instanceof TryLater) pausedUntil = Math.max(pausedUntil, ports.now() + error.waitMs);
+  }
+
+  async function run(item: QueueItem): Promise<void> {
+    progress.set(item.id, 0);
+    onChange();
+    await send(item).then(
+      () => backoff.delete(item.id),
+      (error: unknown) => backOff(item.id, error),
+    );
+    progress.delete(item.id);
+    onChange();
+    drain();
+  }
+
+  /** Starts what is due, and sets a timer for what comes due next. */
+  function drain(): void {
+    cancelTimer();
+    if (signal.aborted || !ports.isOnline()) return;
+    const now = ports.now();
+    const dueAt = ({ id }: QueueItem) => Math.max(backoff.get(id)?.until ?? 0, pausedUntil);
+    const failures = ({ id }: QueueItem) => backoff.get(id)?.failures ?? 0;
+    const waiting = store
+      .all()
+      .filter(isItem)
+      .filter(({ id, refusal }) => refusal === null && !progress.has(id))
+      .sort((a, b) => failures(a) - failures(b));
+    const due = waiting.filter((item) => dueAt(item) <= now);
+    for (const item of due.slice(0, LANES - progress.size)) void run(item);
+    const nextAt = Math.min(...waiting.map(dueAt).filter((at) => at > now));
+    if (nextAt < Infinity) cancelTimer = ports.setTimer(drain, nextAt - now);
+  }
+
+  signal.addEventListener('abort', () => cancelTimer());
+
+  return {
+    drain,
+    progressOf: (id: string) => progress.get(id),
+    /** Things have changed for the better, so the waits so far no longer apply. */
+    wake() {
+      backoff.clear();
+      drain();
+    },
+  };
+}
