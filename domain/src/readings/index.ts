@@ -1,2 +1,3 @@
+export * from './connect';
 export * from './schemas';
 export * from './status';

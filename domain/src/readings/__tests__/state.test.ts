@@ -1,0 +1,137 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+
+import { MINUTE_MS } from '../../common';
+import { type CarNews, linkAfter, type LinkStanding, newsOf } from '../link';
+import { readingSchema } from '../schemas';
+import { type CarReport, type ReadingState, takeReport, takeTypedOdometer, toReading } from '../state';
+import { isLowTire, isStale, lastHeardFromCar, timeOf, withTypedOdometer } from '../status';
+
+const at = (minute: number) => new Date(Date.parse('2027-01-06T00:00:00Z') + minute * MINUTE_MS).toISOString();
+
+function report(minute: number, { odometer, ...values }: Record<string, number>, missing = {}): CarReport {
+  const timed = (value: number) => ({ value, at: at(minute) });
+  return {
+    sentAt: at(minute),
+    odometer: odometer === undefined ? undefined : timed(odometer),
+    values: Object.fromEntries(Object.entries(values).map(([name, value]) => [name, timed(value)])),
+    missing,
+  };
+}
+
+const after = (...reports: CarReport[]) => reports.reduce(takeReport, {});
+const shown = (state: ReadingState) => toReading('a1', state, { status: 'active' });
+
+describe('a reading', () => {
+  test('each value keeps its own time', () => {
+    const reading = shown(after(report(0, { fuel: 40, fl: 230 }), report(30, { odometer: 900 })));
+    expect([timeOf(reading, 'fuel'), timeOf(reading, 'odometer'), timeOf(reading, 'battery')]).toEqual([
+      at(0),
+      at(30),
+      null,
+    ]);
+    expect(reading.recordedAt).toBe(at(30));
+  });
+
+  test('an implausible value is unknown, or leaves the good one with its old time', () => {
+    expect(shown(after(report(0, { fuel: 255, fl: 699.9, fr: -1 })))).toMatchObject({
+      fuelPct: null,
+      recordedAt: null,
+    });
+    const reading = shown(after(report(0, { fuel: 32, fl: 230, fr: 230 }), report(5, { fuel: 255, fl: 1758, fr: 0 })));
+    expect(reading).toMatchObject({ fuelPct: 32, tires: { fl: 230, fr: 0, rl: null }, recordedAt: at(0) });
+  });
+
+  test('a declined value is hidden until it is shared again, however old it is by then', () => {
+    const declined = after(report(0, { fuel: 32 }), report(5, {}, { fuel: 'declined' }));
+    expect(shown(declined)).toMatchObject({ fuelPct: null, missing: { fuel: 'declined' } });
+    const shared = takeReport(declined, { ...report(0, { fuel: 32 }), sentAt: at(9) });
+    expect(shown(shared)).toMatchObject({ fuelPct: 32, missing: undefined });
+  });
+
+  test('the latest odometer counts, and a typo does not make the car look wrong', () => {
+    const first = report(0, { odometer: 60_000 });
+    const typo = takeTypedOdometer(after(first), { value: 600_000, at: at(0) });
+    expect(shown(takeReport(typo, first))).toMatchObject({ odometerKm: 600_000, odometerSource: 'typed' });
+    expect(shown(takeReport(typo, report(9, { odometer: 60_005 })))).toMatchObject({
+      odometerKm: 60_005,
+      odometerSource: 'car',
+    });
+  });
+
+  test('typing the odometer does not make a parked car look fresh', () => {
+    const state = takeTypedOdometer(after(report(0, { fuel: 32 })), { value: 100, at: at(60) });
+    expect(lastHeardFromCar(shown(state))).toBe(at(0));
+  });
+
+  const reports = fc
+    .array(
+      fc.tuple(
+        fc.dictionary(fc.constantFrom('fuel', 'battery', 'fl', 'rr'), fc.integer({ min: -5, max: 800 })),
+        fc.dictionary(fc.constantFrom('fuel', 'tires'), fc.constantFrom('declined', 'unsupported')),
+      ),
+      { minLength: 1 },
+    )
+    .map((all) => all.map(([values, missing], minute) => report(minute, values, missing)));
+
+  test('order and repeats make no difference', () => {
+    const withArrivals = reports.chain((all) =>
+      fc.tuple(fc.constant(all), fc.shuffledSubarray([...all, ...all], { minLength: all.length * 2 })),
+    );
+    fc.assert(
+      fc.property(withArrivals, ([all, arrivals]) => {
+        expect(readingSchema.parse(shown(after(...arrivals)))).toEqual(shown(after(...all)));
+      }),
+    );
+  });
+
+  test('the app’s view of a queued odometer is what the server will answer', () => {
+    fc.assert(
+      fc.property(reports, fc.nat(20), fc.nat(20), (all, carMinute, typedMinute) => {
+        const state = after(...all, report(carMinute, { odometer: 5000 }));
+        const answered = shown(takeTypedOdometer(state, { value: 77, at: at(typedMinute) }));
+        expect(withTypedOdometer(shown(state), 77, at(typedMinute))).toEqual(answered);
+      }),
+    );
+  });
+});
+
+test('low is under 200 kPa, and unknown is never low', () => {
+  expect([199.99, 200, 0, null].map(isLowTire)).toEqual([true, false, true, false]);
+});
+
+test('stale is older than 15 minutes', () => {
+  expect([15, 15.01].map((minute) => isStale(at(0), new Date(at(minute))))).toEqual([false, true]);
+});
+
+describe('a link', () => {
+  const VIN = '4T1BF1FK5GU000001';
+  const standing = (...all: CarNews[]) => {
+    const linked: LinkStanding = { status: 'active', trouble: null, statusAt: at(10) };
+    const { status, trouble } = all.reduce((link, news) => linkAfter(link, VIN, news), linked);
+    return [status, trouble];
+  };
+  const revoked = newsOf('revoked', at(20));
+
+  test('a passing fault leaves it active, and never hides a lasting one', () => {
+    expect(standing(newsOf('asleep', at(20)))).toEqual(['active', 'asleep']);
+    expect(standing(newsOf('maker_account', at(20)), newsOf('provider', at(21)))).toEqual(['error', 'maker_account']);
+    expect(standing(revoked, newsOf('provider', at(21)))).toEqual(['revoked', null]);
+  });
+
+  test('a revocation from before the link was made is ignored', () => {
+    expect(standing(newsOf('revoked', at(5)))).toEqual(['active', null]);
+  });
+
+  test('only a newer report, or the fault’s own end, undoes a revocation', () => {
+    expect(standing(revoked, { report: { ...report(15, { fuel: 30 }), sentAt: at(25) } })[0]).toBe('revoked');
+    expect(standing(revoked, { ...newsOf(undefined, at(25)), resolved: ['asleep'] })[0]).toBe('revoked');
+    expect(standing(revoked, { ...newsOf(undefined, at(25)), resolved: ['revoked'] })[0]).toBe('active');
+    expect(standing(revoked, { report: report(25, { fuel: 30 }) })[0]).toBe('active');
+  });
+
+  test('another car’s VIN stops it for good', () => {
+    const stranger = { report: report(20, {}), vin: '1HGCM82633A004352' };
+    expect(standing(stranger, { report: report(25, { fuel: 30 }) })).toEqual(['error', 'different_car']);
+  });
+});
