@@ -1,7 +1,7 @@
-import type { ConnectionStatus, Trouble } from '@warranty-garage/domain';
+import type { LinkStanding } from '@warranty-garage/domain/readings/link';
 
 /** An asset's link to a car. Two assets can share one of the provider's connections, as a couple's accounts do. */
-export interface ConnectionRow {
+export interface ConnectionRow extends LinkStanding {
   id: string;
   assetId: string;
   providerConnectionId: string;
@@ -9,10 +9,6 @@ export interface ConnectionRow {
   providerUserId: string;
   /** The asset's VIN, which can't change while it is linked. */
   vin: string;
-  status: ConnectionStatus;
-  trouble: Trouble | null;
-  /** Orders news of the status, which can arrive late. */
-  statusAt: string;
   linkedAt: string;
   /** When the provider last told us of this car, or we last asked. */
   checkedAt: string;

@@ -1,21 +1,29 @@
 import { odometerPointSchema, readingSchema, typedOdometerSchema } from '@warranty-garage/domain';
+import type { FastifyReply } from 'fastify';
 import * as z from 'zod';
 
 import type { Router } from '../core/subject';
 import { odometerHistory, typeOdometer } from '../services/readings/odometer';
-import { readingJson } from '../services/readings/reading';
+import { readingJson, refreshedReadingJson } from '../services/readings/reading';
 import { idParams } from './params';
 
 const tags = ['Readings'];
 const ofAsset = { tags, params: idParams, response: { 200: readingSchema } };
 
+/** Fastify sends a string as it is once the type is set, which saves parsing and writing it again. */
+const sendJson = (reply: FastifyReply, json: string) => reply.type('application/json').send(json);
+
 export const readingRoutes: Router = (api, ctx) => {
   api.get(
     '/assets/:id/reading',
     { schema: { ...ofAsset, summary: 'Get the latest reading, without waiting for the car' } },
-    // Fastify sends a string as it is once the type is set, which saves parsing and writing it again.
-    async ({ ownerId, params }, reply) =>
-      reply.type('application/json').send((await readingJson(ctx, ownerId, params.id)) as never),
+    async ({ ownerId, params }, reply) => sendJson(reply, await readingJson(ctx, ownerId, params.id)),
+  );
+
+  api.post(
+    '/assets/:id/reading/refresh',
+    { schema: { ...ofAsset, summary: 'Ask the provider for a reading, waiting two seconds at most' } },
+    async ({ ownerId, params }, reply) => sendJson(reply, await refreshedReadingJson(ctx, ownerId, params.id)),
   );
 
   api.post(

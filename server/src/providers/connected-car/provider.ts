@@ -1,4 +1,5 @@
-import type { Trouble } from '@warranty-garage/domain';
+import type { ConnectError } from '@warranty-garage/domain';
+import type { CarNews, Condition } from '@warranty-garage/domain/readings/link';
 import type { CarReport } from '@warranty-garage/domain/readings/state';
 
 /** The provider's own ids for one car of one of its users. */
@@ -14,18 +15,6 @@ export interface Grant extends CarAddress {
   year: number | null;
   /** What the owner declined to share, and what this kind of car doesn't have. */
   missing: CarReport['missing'];
-}
-
-/** What a provider can say is wrong with a car or its link. */
-export type Condition = 'revoked' | Exclude<Trouble, 'different_car'>;
-
-export interface CarNews {
-  report: CarReport;
-  vin?: string;
-  /** Absent when all is well. */
-  condition?: Condition;
-  /** Earlier faults that the provider says are over. */
-  resolved?: Condition[];
 }
 
 export type Failure =
@@ -60,6 +49,9 @@ export interface ConsentRequest {
   redirectUri: string;
 }
 
+/** What the browser brings back. Anyone can edit it, so it proves nothing until the provider confirms it. */
+export type ConsentResult = { state: string } & ({ providerUserId: string } | { error: ConnectError });
+
 /** The calls that count against the provider's allowance. Each throws `ProviderError`. */
 export interface ProviderCalls {
   grants(filter: { providerUserId: string; externalId?: string; providerVehicleId?: string }): Promise<Grant[]>;
@@ -73,6 +65,7 @@ export interface CarProvider {
   /** For the whole application, across servers. Null for no ration. */
   ration: { burst: number; refillMs: number } | null;
   consentUrl(request: ConsentRequest): string;
+  readCallback(query: unknown): ConsentResult;
   readWebhook(rawBody: Buffer, headers: Record<string, string | string[] | undefined>): Delivery;
   /** `pay` is awaited before every request, and stops it by throwing. */
   calls(pay: () => Promise<void>): ProviderCalls;

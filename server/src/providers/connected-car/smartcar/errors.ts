@@ -1,7 +1,8 @@
 import type { MissingReason } from '@warranty-garage/domain';
+import type { Condition } from '@warranty-garage/domain/readings/link';
 import * as z from 'zod';
 
-import type { Condition, Failure } from '../provider';
+import type { Failure } from '../provider';
 
 export const faultSchema = z.object({ type: z.string(), code: z.string().nullish() });
 export type Fault = z.infer<typeof faultSchema>;

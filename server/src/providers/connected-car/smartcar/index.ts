@@ -1,9 +1,10 @@
 import { MINUTE_MS } from '@warranty-garage/domain';
 import * as z from 'zod';
 
-import { type CarProvider, type ConsentRequest, type Grant, type ProviderCalls, ProviderError } from '../provider';
+import { type CarProvider, type Grant, type ProviderCalls, ProviderError } from '../provider';
 import type { SmartcarSettings } from '../settings';
-import { connectionsPageSchema, SCOPES, toGrant } from './grants';
+import { consentUrl, readCallback } from './consent';
+import { connectionsPageSchema, toGrant } from './grants';
 import { type Call, parseReply, smartcarHttp, type Surroundings } from './http';
 import { readSignals } from './signals';
 import { readWebhook } from './webhook';
@@ -15,22 +16,6 @@ const MAX_PAGES = 50;
 const signalsSchema = z.object({
   data: z.array(z.object({ attributes: z.looseObject({}).optional(), meta: z.unknown().optional() })),
 });
-
-function consentUrl(settings: SmartcarSettings, { state, externalId, vin, redirectUri }: ConsentRequest): string {
-  const query = new URLSearchParams({
-    application_id: settings.applicationId,
-    response_type: 'code',
-    mode: settings.mode,
-    redirect_uri: redirectUri,
-    scope: ['required:read_vehicle_info', 'required:read_vin', ...Object.values(SCOPES)].join(' '),
-    single_select: 'true',
-    single_select_vin: vin,
-    approval_prompt: 'force',
-    external_id: externalId,
-    state,
-  });
-  return `${settings.origins.connect}/oauth/authorize?${query}`;
-}
 
 function calls(settings: SmartcarSettings, send: (call: Call) => Promise<unknown>, now: () => Date): ProviderCalls {
   const base = `${settings.origins.vehicles}/v3`;
@@ -91,6 +76,7 @@ export function smartcar(settings: SmartcarSettings, surroundings: Surroundings)
   return {
     ration: requestsPerMinute === null ? null : { burst: BURST, refillMs: MINUTE_MS / requestsPerMinute },
     consentUrl: (request) => consentUrl(settings, request),
+    readCallback,
     readWebhook: (rawBody, headers) => readWebhook(managementToken, rawBody, headers['sc-signature'], now()),
     calls: (pay) => calls(settings, (call) => send(call, pay), now),
   };

@@ -1,9 +1,9 @@
 import { type Signal, TIRE_POSITIONS, vinSchema } from '@warranty-garage/domain';
+import type { CarNews } from '@warranty-garage/domain/readings/link';
 import type { Timed } from '@warranty-garage/domain/readings/odometer';
 import type { CarReport } from '@warranty-garage/domain/readings/state';
 import * as z from 'zod';
 
-import type { CarNews } from '../provider';
 import { conditionOf, faultSchema, missingReasonOf } from './errors';
 import { chargingState, odometerKm, percent, tiresKpa } from './values';
 

@@ -1,8 +1,9 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
 
+import type { CarNews } from '@warranty-garage/domain/readings/link';
 import * as z from 'zod';
 
-import type { CarNews, Delivery } from '../provider';
+import type { Delivery } from '../provider';
 import { conditionOf, faultSchema, missingReasonOf } from './errors';
 import { readSignals, signalOfCode, timeSchema } from './signals';
 

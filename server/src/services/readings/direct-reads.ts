@@ -1,0 +1,93 @@
+import { HOUR_MS } from '@warranty-garage/domain';
+import { type CarNews, type Condition, newsOf } from '@warranty-garage/domain/readings/link';
+
+import type { Context } from '../../core/context';
+import type { Sweep } from '../../core/outbox';
+import type { ConnectionRow } from '../../models/readings';
+import { type Failure, type ProviderCalls, ProviderError } from '../../providers/connected-car/provider';
+import { takeNews } from './news';
+import { carProvider } from './provider';
+import { hasRation, type Priority, RationSpent, withProvider } from './ration';
+
+const SWEEP_MS = 5000;
+/** Ends a sweep in good time for a shutdown, however large the ration. */
+const READS_PER_SWEEP = 20;
+/** One car's pulls can take at most half of the refill. */
+const REFILLS_BETWEEN_READS = 2;
+
+const NOT_THE_CARS: Failure[] = ['refused', 'throttled', 'car_throttled', 'operator'];
+
+export const conditionOfFailure = (failure: Failure) =>
+  (NOT_THE_CARS.includes(failure) ? 'provider' : failure) as Condition;
+
+const later = (ctx: Context, ms: number) => new Date(ctx.now().getTime() + ms).toISOString();
+
+/** A refusal alone proves nothing. The link is revoked only if the provider no longer lists it. */
+async function ask(calls: ProviderCalls, connection: ConnectionRow, askedAt: string): Promise<CarNews> {
+  try {
+    return await calls.read(connection);
+  } catch (error) {
+    if (!(error instanceof ProviderError && error.failure === 'refused')) throw error;
+    const { providerUserId, providerVehicleId } = connection;
+    const grants = await calls.grants({ providerUserId, providerVehicleId });
+    const grant = grants.find((listed) => listed.providerVehicleId === providerVehicleId);
+    if (!grant) return newsOf('revoked', askedAt);
+    return { condition: 'provider', report: { sentAt: askedAt, values: {}, missing: grant.missing } };
+  }
+}
+
+/** Only one server wins a car's turn. */
+async function claimTurn(ctx: Context, { id }: ConnectionRow): Promise<boolean> {
+  const gapMs = (carProvider(ctx)?.ration?.refillMs ?? 0) * REFILLS_BETWEEN_READS;
+  const claim = await ctx.db
+    .updateTable('connections')
+    .set({ readAfter: later(ctx, gapMs), wanted: 0 })
+    .where('id', '=', id)
+    .where('readAfter', '<=', later(ctx, 0))
+    .executeTakeFirst();
+  return claim.numUpdatedRows > 0n;
+}
+
+async function newsOfFailure(ctx: Context, { id }: ConnectionRow, error: ProviderError, askedAt: string) {
+  ctx.log.warn({ connectionId: id, reason: error.message }, 'the provider did not give a reading');
+  if (error.retryAfterMs > 0) {
+    const readAfter = later(ctx, Math.min(error.retryAfterMs, HOUR_MS));
+    await ctx.db.updateTable('connections').set({ readAfter }).where('id', '=', id).execute();
+  }
+  return newsOf(conditionOfFailure(error.failure), askedAt);
+}
+
+/** Asks the provider for one car, if the ration and the car's turn allow. */
+export async function readCar(ctx: Context, connection: ConnectionRow, priority: Priority): Promise<void> {
+  if (!(await hasRation(ctx, priority)) || !(await claimTurn(ctx, connection))) return;
+  const askedAt = later(ctx, 0);
+  const news = await withProvider(ctx, priority, (calls) => ask(calls, connection, askedAt)).catch((error: unknown) => {
+    if (error instanceof RationSpent) return undefined;
+    if (error instanceof ProviderError) return newsOfFailure(ctx, connection, error, askedAt);
+    throw error;
+  });
+  if (news) await ctx.db.transaction().execute((trx) => takeNews(ctx, trx, connection, news));
+}
+
+/** Spends what pulls leave of the ration on watched cars that have gone quiet, the longest unheard first. */
+export const readWantedCars: Sweep = {
+  name: 'read-wanted-cars',
+  everyMs: SWEEP_MS,
+  async run(ctx) {
+    if (!carProvider(ctx)) return;
+    for (let reads = 0; reads < READS_PER_SWEEP && (await hasRation(ctx, 'poll')); reads++) {
+      const next = await ctx.db
+        .selectFrom('connections')
+        .selectAll()
+        .where('wanted', '=', 1)
+        .where('readAfter', '<=', later(ctx, 0))
+        .orderBy('checkedAt')
+        .limit(1)
+        .executeTakeFirst();
+      if (!next) return;
+      const startedAt = ctx.now().getTime();
+      await readCar(ctx, next, 'poll');
+      if (ctx.now().getTime() - startedAt > SWEEP_MS) return;
+    }
+  },
+};

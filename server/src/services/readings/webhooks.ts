@@ -1,0 +1,58 @@
+import { HOUR_MS } from '@warranty-garage/domain';
+
+import type { Context } from '../../core/context';
+import type { Sweep } from '../../core/outbox';
+import { Problem } from '../../core/problems';
+import type { CarProvider, Delivery } from '../../providers/connected-car/provider';
+import { takeNews } from './news';
+import { requiredProvider } from './provider';
+
+/** The provider gives up on an event within minutes. */
+const REMEMBER_EVENTS_MS = HOUR_MS;
+const FRONT_OF_THE_LINE = new Date(0).toISOString();
+
+function takeEvent(ctx: Context, { eventId, car, news, mayBeUnlinked }: Extract<Delivery, { kind: 'news' }>) {
+  return ctx.db.transaction().execute(async (trx) => {
+    const isNew = await trx
+      .insertInto('webhookEvents')
+      .values({ id: eventId, receivedAt: ctx.now().toISOString() })
+      .onConflict((repeat) => repeat.doNothing())
+      .returning('id')
+      .executeTakeFirst();
+    if (!isNew) return;
+
+    const connections = await trx
+      .selectFrom('connections')
+      .select(['id', 'assetId'])
+      .where('providerVehicleId', '=', car.providerVehicleId)
+      .where('providerUserId', '=', car.providerUserId)
+      .orderBy('assetId')
+      .execute();
+    for (const connection of connections) {
+      await takeNews(ctx, trx, connection, news);
+      if (!mayBeUnlinked) continue;
+      await trx
+        .updateTable('connections')
+        .set({ wanted: 1, checkedAt: FRONT_OF_THE_LINE })
+        .where('id', '=', connection.id)
+        .execute();
+    }
+  });
+}
+
+/** Returns the reply's body. An event for a car that we don't know is acknowledged, so that it isn't sent again. */
+export async function receiveWebhook(ctx: Context, ...request: Parameters<CarProvider['readWebhook']>) {
+  const delivery = requiredProvider(ctx).readWebhook(...request);
+  if (delivery.kind === 'forged') throw new Problem(401, 'bad_signature', 'The signature does not match.');
+  if (delivery.kind === 'news') await takeEvent(ctx, delivery);
+  return delivery.kind === 'challenge' ? delivery.answer : {};
+}
+
+export const forgetOldEvents: Sweep = {
+  name: 'forget-webhook-events',
+  everyMs: REMEMBER_EVENTS_MS,
+  async run({ db, now }) {
+    const cutoff = new Date(now().getTime() - REMEMBER_EVENTS_MS).toISOString();
+    await db.deleteFrom('webhookEvents').where('receivedAt', '<', cutoff).execute();
+  },
+};
