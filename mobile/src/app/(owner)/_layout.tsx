@@ -1,0 +1,3 @@
+export { OwnerLayout as default } from '@/screens/OwnerLayout';
+
+export const unstable_settings = { anchor: '(tabs)' };

@@ -1,0 +1,45 @@
+import type { Asset } from '@warranty-garage/domain';
+import { router } from 'expo-router';
+import { Fragment, type ReactNode } from 'react';
+
+import { useActiveAsset } from '@/hooks/useActiveAsset';
+import { useAssets } from '@/hooks/useAssets';
+import { t } from '@/i18n';
+
+import { Screen, type ScreenProps } from '../ui/Screen';
+import { ScrollBody } from '../ui/ScrollBody';
+import { EmptyState, QueryState } from '../ui/States';
+import { ProfileButton } from './ProfileButton';
+
+interface Props extends Pick<ScreenProps, 'back' | 'actions'> {
+  title: string;
+  children: (asset: Asset) => ReactNode;
+}
+
+function NoAsset() {
+  const { title, body, action } = t.common.noAsset;
+  const add = { label: action, icon: 'add', onPress: () => router.push('/asset/new') } as const;
+  return (
+    <ScrollBody>
+      <QueryState query={useAssets()}>
+        {() => <EmptyState icon="vehicle" title={title} message={body} action={add} />}
+      </QueryState>
+    </ScrollBody>
+  );
+}
+
+/** A tab's page about the active asset. Its content starts afresh on a switch, so nothing of the last one lingers. */
+export function AssetScreen({ title, back, actions, children }: Props) {
+  const asset = useActiveAsset();
+  const buttons = (
+    <>
+      {asset && actions}
+      {!back && <ProfileButton />}
+    </>
+  );
+  return (
+    <Screen eyebrow={asset && title} title={asset ? asset.nickname : title} back={back} actions={buttons}>
+      {asset ? <Fragment key={asset.id}>{children(asset)}</Fragment> : <NoAsset />}
+    </Screen>
+  );
+}

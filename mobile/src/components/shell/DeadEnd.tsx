@@ -1,0 +1,11 @@
+import { router } from 'expo-router';
+
+import { t } from '@/i18n';
+
+import { EmptyState } from '../ui/States';
+
+/** For a link to something that isn't there. */
+export function DeadEnd({ title, body }: { title: string; body: string }) {
+  const action = { label: t.common.toGarage, onPress: () => router.dismissTo('/') };
+  return <EmptyState icon="unknown" tone="neutral" title={title} message={body} action={action} />;
+}

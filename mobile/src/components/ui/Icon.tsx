@@ -1,0 +1,22 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+
+import { glyphs, type IconName } from '@/constants/icons';
+import { useColors } from '@/hooks/useTheme';
+
+import { type Ink, inkColor } from './Text';
+
+interface Props {
+  name: IconName;
+  size?: number;
+  tone?: Ink;
+  /** Overrides `tone`. */
+  color?: string;
+  filled?: boolean;
+}
+
+/** Decorative: the control or text beside it carries the meaning. */
+export function Icon({ name, size = 20, tone = 'text', color, filled }: Props) {
+  const colors = useColors();
+  const glyph = filled ? glyphs[name] : (`${glyphs[name]}-outline` as const);
+  return <Ionicons aria-hidden name={glyph} size={size} color={color ?? inkColor(colors, tone)} />;
+}

@@ -1,0 +1,38 @@
+import { type Ref, useState } from 'react';
+import { Platform, ScrollView, type ScrollViewProps, StyleSheet } from 'react-native';
+
+import { space } from '@/constants/theme';
+
+import { PullToRefresh } from './PullToRefresh';
+
+export interface Refreshable {
+  /** Turns on pull to refresh. The spinner shows until this settles. */
+  onRefresh?: () => Promise<unknown>;
+}
+
+/** What every scrolling body shares: the keyboard's behavior, and pull to refresh. */
+export function useScrollProps(onRefresh: Refreshable['onRefresh']) {
+  const [refreshing, setRefreshing] = useState(false);
+
+  function refresh() {
+    const settle = () => setRefreshing(false);
+    setRefreshing(true);
+    onRefresh?.().then(settle, settle);
+  }
+
+  return {
+    keyboardShouldPersistTaps: 'handled',
+    // Lets a keyboard scroll a page that has no controls.
+    tabIndex: Platform.OS === 'web' ? 0 : undefined,
+    refreshControl: onRefresh && <PullToRefresh refreshing={refreshing} onRefresh={refresh} />,
+  } as const;
+}
+
+/** A screen's scrolling content, padded, with an even gap between its children. */
+export function ScrollBody({ onRefresh, ...props }: ScrollViewProps & Refreshable & { ref?: Ref<ScrollView> }) {
+  return <ScrollView contentContainerStyle={styles.content} {...useScrollProps(onRefresh)} {...props} />;
+}
+
+const styles = StyleSheet.create({
+  content: { padding: space.md, paddingTop: space.sm, paddingBottom: space.xl, gap: space.md },
+});

@@ -1,0 +1,32 @@
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+
+import { type Colors, type Tone, typeScale } from '@/constants/theme';
+import { useColors } from '@/hooks/useTheme';
+
+export type Ink = Tone | 'text' | 'muted' | 'onButton';
+
+export const inkColor = (colors: Colors, ink: Ink): string =>
+  ink === 'text' || ink === 'muted' || ink === 'onButton' ? colors[ink] : colors[ink].text;
+
+interface Props extends TextProps {
+  variant?: keyof typeof typeScale;
+  /** Captions are muted unless told otherwise. */
+  tone?: Ink;
+  center?: boolean;
+}
+
+/** Large type is already easy to read, and would leave the screen at the largest text sizes. */
+const MAX_SCALE: Partial<Record<keyof typeof typeScale, number>> = { hero: 1.2, display: 1.3, title: 1.5 };
+
+export function Text({ variant = 'body', tone, center, style, ...props }: Props) {
+  const color = inkColor(useColors(), tone ?? (variant === 'caption' ? 'muted' : 'text'));
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_SCALE[variant] ?? 2}
+      style={[styles[variant], { color }, center && styles.center, style]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ ...typeScale, center: { textAlign: 'center' } });

@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import type { Control, FieldPath, FieldValues } from 'react-hook-form';
+
+import { t } from '@/i18n';
+
+import { Icon } from '../Icon';
+import { Column, Row } from '../Layout';
+import { Text } from '../Text';
+
+export interface FieldLabels {
+  label: string;
+  hint?: string;
+  optional?: boolean;
+}
+
+export interface FieldProps<Values extends FieldValues> extends FieldLabels {
+  control: Control<Values, unknown, FieldValues>;
+  name: FieldPath<Values>;
+}
+
+interface Props extends FieldLabels {
+  error?: string;
+  /** At the end of the label's line, such as a character count. */
+  note?: string;
+  children: ReactNode;
+}
+
+/** A control with its label above, and its error or hint beneath. */
+export function Field({
+  label,
+  hint,
+  optional,
+  error,
+  note = optional ? t.common.optional : undefined,
+  children,
+}: Props) {
+  return (
+    <Column gap="xs">
+      <Row between wrap gap="xs">
+        <Text variant="label">{label}</Text>
+        {note ? <Text variant="caption">{note}</Text> : null}
+      </Row>
+      {children}
+      {error ? (
+        <Row role="alert" gap="xs" align="flex-start">
+          <Icon name="error" tone="bad" size={16} filled />
+          <Column grow>
+            <Text variant="caption" tone="bad">
+              {error}
+            </Text>
+          </Column>
+        </Row>
+      ) : null}
+      {hint && !error ? <Text variant="caption">{hint}</Text> : null}
+    </Column>
+  );
+}

@@ -1,0 +1,31 @@
+import type { Asset } from '@warranty-garage/domain';
+import { useCallback } from 'react';
+
+import { useAccount } from '@/context/AccountProvider';
+
+import { useAssets } from './useAssets';
+import { useStore } from './useStore';
+
+const MAX_RECENT = 20;
+
+/** Asset ids by latest use, the active one first. Some may since have been deleted. */
+export const useRecentAssetIds = (): string[] => useStore(useAccount().recentAssets);
+
+/** The chosen asset, or the first remaining one if that is gone. Undefined in an empty garage. */
+export function useActiveAsset(): Asset | undefined {
+  const [chosenId] = useRecentAssetIds();
+  const { data: assets } = useAssets();
+  return assets?.find(({ id }) => id === chosenId) ?? assets?.[0];
+}
+
+export function useSetActiveAsset(): (assetId: string) => void {
+  const { recentAssets } = useAccount();
+  return useCallback(
+    (assetId) => {
+      const recent = recentAssets.get();
+      if (recent[0] === assetId) return;
+      recentAssets.set([assetId, ...recent.filter((id) => id !== assetId)].slice(0, MAX_RECENT));
+    },
+    [recentAssets],
+  );
+}

@@ -1,0 +1,13 @@
+import { Tabs } from 'expo-router/js-tabs';
+
+import { TabBar, TABS } from '@/components/shell/TabBar';
+
+export function TabsLayout() {
+  return (
+    <Tabs backBehavior="history" screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      {Object.keys(TABS).map((name) => (
+        <Tabs.Screen key={name} name={name} />
+      ))}
+    </Tabs>
+  );
+}

@@ -1,0 +1,78 @@
+import { Redirect } from 'expo-router';
+import { useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { Button } from '@/components/ui/Button';
+import { IconTile } from '@/components/ui/IconTile';
+import { Column } from '@/components/ui/Layout';
+import { ListRow } from '@/components/ui/ListCard';
+import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import { space } from '@/constants/theme';
+import { useStore } from '@/hooks/useStore';
+import { t } from '@/i18n';
+import { session } from '@/services/session/session';
+import { destination, type SignInPage, signInProgress, startSignIn } from '@/services/session/sign-in';
+
+const words = t.account.welcome;
+
+const QUESTIONS = [
+  { icon: 'dashboard', ...words.readings },
+  { icon: 'coverage', ...words.coverage },
+  { icon: 'claim', ...words.claims },
+] as const;
+
+export function WelcomeScreen() {
+  const state = useStore(session);
+  const { busy, error } = useStore(signInProgress);
+  const [page, setPage] = useState<SignInPage>('sign-in');
+  if (state.status === 'signedIn') return <Redirect href={destination.get()} withAnchor />;
+  const expired = state.status === 'signedOut' && state.reason === 'expired';
+
+  function open(chosen: SignInPage) {
+    if (busy) return;
+    setPage(chosen);
+    void startSignIn(chosen);
+  }
+
+  return (
+    <SafeAreaView style={styles.page}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <Column gap="lg" style={styles.pitch}>
+          <Column align="center">
+            <IconTile name="coverage" size={88} />
+            <Text variant="display" role="heading" center>
+              {t.common.appName}
+            </Text>
+            <Text tone="muted" center>
+              {words.headline}
+            </Text>
+          </Column>
+          <Column gap="none">
+            {QUESTIONS.map(({ icon, title, body }) => (
+              <ListRow key={icon} icon={icon} title={title} subtitle={body} />
+            ))}
+          </Column>
+        </Column>
+        <Column gap="gap">
+          {error && <Notice tone="bad" message={error} action={{ label: t.common.retry, onPress: () => open(page) }} />}
+          {expired && !error && <Notice message={words.expired} />}
+          <Button label={words.signIn} busy={busy && page === 'sign-in'} onPress={() => open('sign-in')} />
+          <Button
+            variant="secondary"
+            label={words.createAccount}
+            busy={busy && page === 'create-account'}
+            onPress={() => open('create-account')}
+          />
+        </Column>
+      </ScrollView>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1 },
+  content: { flexGrow: 1, width: '100%', maxWidth: 440, alignSelf: 'center', padding: space.lg, gap: space.lg },
+  pitch: { flexGrow: 1, justifyContent: 'center' },
+});

@@ -1,0 +1,71 @@
+import type { ProblemBody } from '@warranty-garage/domain';
+import axios, { type AxiosRequestConfig, type AxiosResponse, isAxiosError, isCancel } from 'axios';
+
+import { ApiError } from './errors';
+
+const TIMEOUT_MS = 20_000;
+
+export interface ApiOptions {
+  baseURL: string;
+  adapter: AxiosRequestConfig['adapter'];
+  token: () => string | undefined;
+  /** Given the token that was refused, which may no longer be the current one. */
+  onUnauthorized?: (token: string) => void;
+  onUnreachable?: () => void;
+}
+
+const isJson = (response: AxiosResponse) => /json/.test(String(response.headers['content-type']));
+
+/** A Wi-Fi sign-in portal answers any address with its own page, and often with a 200. */
+function isFromOurServer(response: AxiosResponse): boolean {
+  if (response.status === 204 || isJson(response)) return true;
+  const wantsFile = response.config.responseType !== undefined && response.config.responseType !== 'json';
+  return wantsFile && !/html/.test(String(response.headers['content-type']));
+}
+
+/** `Retry-After` holds either seconds or a date. */
+function retryAfterMs({ headers }: AxiosResponse): number | null {
+  const value = String(headers['retry-after']);
+  const wait = /^\d+$/.test(value) ? Number(value) * 1000 : Date.parse(value) - Date.now();
+  return Number.isNaN(wait) ? null : Math.max(0, wait);
+}
+
+/** The API client, free of React Native so that it also runs under Node. Calls give the body or throw `ApiError`. */
+export function createApi({ baseURL, adapter, token, onUnauthorized, onUnreachable }: ApiOptions) {
+  const http = axios.create({ baseURL, adapter, timeout: TIMEOUT_MS, validateStatus: null });
+
+  async function request<Body>(config: AxiosRequestConfig): Promise<Body> {
+    const bearer = token();
+    const headers = { ...(bearer && { Authorization: `Bearer ${bearer}` }), ...config.headers };
+    const response = await http.request({ ...config, headers }).catch((error: unknown) => {
+      if (isCancel(error) || !isAxiosError(error)) throw error;
+    });
+    if (!response || !isFromOurServer(response)) {
+      onUnreachable?.();
+      throw new ApiError(0, {}, response ? retryAfterMs(response) : null);
+    }
+    if (response.status < 300) return response.data as Body;
+    if (response.status === 401 && bearer) onUnauthorized?.(bearer);
+    throw new ApiError(response.status, (response.data as ProblemBody | null) ?? {}, retryAfterMs(response));
+  }
+
+  const withoutBody =
+    (method: string) =>
+    <Body = void>(url: string, config?: AxiosRequestConfig) =>
+      request<Body>({ ...config, method, url });
+  const withBody =
+    (method: string) =>
+    <Body = void>(url: string, data?: unknown, config?: AxiosRequestConfig) =>
+      request<Body>({ ...config, method, url, data });
+
+  return {
+    get: withoutBody('get'),
+    head: withoutBody('head'),
+    delete: withoutBody('delete'),
+    post: withBody('post'),
+    put: withBody('put'),
+    patch: withBody('patch'),
+  };
+}
+
+export type Api = ReturnType<typeof createApi>;

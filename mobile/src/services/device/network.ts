@@ -1,0 +1,8 @@
+import NetInfo from '@react-native-community/netinfo';
+
+import { apiUrl } from '../api/address';
+
+// Left alone, NetInfo polls a Google host on iOS. The app makes its own check, against its own server.
+NetInfo.configure({ reachabilityUrl: `${apiUrl}/health/live`, reachabilityShouldRun: () => false });
+
+export const onNetworkChange = (listener: () => void): (() => void) => NetInfo.addEventListener(listener);
