@@ -1,13 +1,8 @@
-import type { Product, ProductKind, ProductPhone } from './schemas';
+import type { Product, ProductPhone } from './schemas';
 
 interface Sold {
   product: Pick<Product, 'kind' | 'phones'> | null;
 }
-
-/** These pay a sum after a total loss: papers decide a claim, and neither a shop nor the mileage matters. */
-const PAYS_ON_TOTAL_LOSS: ProductKind[] = ['gap', 'theft'];
-
-export const needsRepairShop = ({ product }: Sold): boolean => !product || !PAYS_ON_TOTAL_LOSS.includes(product.kind);
 
 const PHONE_ORDER: ProductPhone['purpose'][] = ['authorization', 'claims', 'service', 'roadside'];
 

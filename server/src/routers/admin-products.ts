@@ -1,0 +1,39 @@
+import { productCodeSchema, productHeadingSchema, productInputSchema, productSchema } from '@warranty-garage/domain';
+import * as z from 'zod';
+
+import type { Router } from '../core/subject';
+import { getProduct, listProducts, publishProduct } from '../services/products/catalog';
+
+const tags = ['Admin: products'];
+const params = z.object({ code: productCodeSchema });
+
+export const adminProductRoutes: Router = (api, ctx) => {
+  api.get(
+    '/products',
+    { schema: { tags, summary: 'List the catalog', response: { 200: z.array(productHeadingSchema) } } },
+    () => listProducts(ctx),
+  );
+
+  api.get(
+    '/products/:code',
+    { schema: { tags, summary: 'Get a product’s newest terms', params, response: { 200: productSchema } } },
+    ({ params }) => getProduct(ctx, params.code),
+  );
+
+  api.put(
+    '/products/:code',
+    {
+      schema: {
+        tags,
+        summary: 'Publish a product, or revise it; contracts already sold keep their terms',
+        params,
+        body: productInputSchema,
+        response: { 200: productSchema, 201: productSchema },
+      },
+    },
+    async ({ adminName, params, body }, reply) => {
+      const { created, product } = await publishProduct(ctx, adminName, params.code, body);
+      return reply.status(created ? 201 : 200).send(product);
+    },
+  );
+};

@@ -1,0 +1,93 @@
+import { contractSchema, contractSummarySchema, linkInputSchema, productSchema } from '@warranty-garage/domain';
+import * as z from 'zod';
+
+import type { Router } from '../core/subject';
+import { copyFile } from '../services/contracts/copies';
+import { linkContract, unlinkContract } from '../services/contracts/linking';
+import { ownedContract } from '../services/contracts/records';
+import { getContract, listAllContracts, listAssetContracts, listOwnedProducts } from '../services/contracts/views';
+import { clientAddress } from './client-address';
+import { idParams, noContent } from './params';
+
+const tags = ['Contracts'];
+
+export const contractRoutes: Router = (api, ctx) => {
+  api.post(
+    '/contracts/link',
+    {
+      schema: {
+        tags,
+        summary: 'Link a contract to an asset, by its number and the purchaser’s last name',
+        body: linkInputSchema,
+        response: { 200: contractSchema, 201: contractSchema },
+      },
+    },
+    async (request, reply) => {
+      const { created, contract } = await linkContract(ctx, request.ownerId, clientAddress(request), request.body);
+      return reply.status(created ? 201 : 200).send(contract);
+    },
+  );
+
+  api.delete(
+    '/contracts/:id/link',
+    {
+      schema: { tags, summary: 'Unlink a contract; the administrator keeps it', params: idParams, response: noContent },
+    },
+    async ({ ownerId, params }, reply) => {
+      await unlinkContract(ctx, ownerId, params.id);
+      return reply.status(204).send();
+    },
+  );
+
+  api.get(
+    '/contracts',
+    {
+      schema: {
+        tags,
+        summary: 'List the contracts of every asset, without their products’ terms',
+        response: { 200: z.array(contractSummarySchema) },
+      },
+    },
+    ({ ownerId }) => listAllContracts(ctx, ownerId),
+  );
+
+  api.get(
+    '/products',
+    {
+      schema: {
+        tags,
+        summary: 'List the terms that the owner’s contracts name in `productId`',
+        response: { 200: z.array(productSchema) },
+      },
+    },
+    ({ ownerId }) => listOwnedProducts(ctx, ownerId),
+  );
+
+  api.get(
+    '/assets/:id/contracts',
+    {
+      schema: {
+        tags,
+        summary: 'List an asset’s contracts',
+        params: idParams,
+        response: { 200: z.array(contractSchema) },
+      },
+    },
+    ({ ownerId, params }) => listAssetContracts(ctx, ownerId, params.id),
+  );
+
+  api.get(
+    '/contracts/:id',
+    { schema: { tags, summary: 'Get a contract', params: idParams, response: { 200: contractSchema } } },
+    ({ ownerId, params }) => getContract(ctx, ownerId, params.id),
+  );
+
+  api.get(
+    '/contracts/:id/copy',
+    { schema: { tags, summary: 'Download a contract’s PDF copy', params: idParams } },
+    async (request, reply) => {
+      const file = copyFile(await ownedContract(ctx.db, request.ownerId, request.params.id));
+      return reply.type(file.mimeType).send(await ctx.files.read(file.storageId));
+    },
+  );
+};

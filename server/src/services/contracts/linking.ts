@@ -1,0 +1,102 @@
+import { type Contract, contractKey, type LinkInput, looseKey, MINUTE_MS } from '@warranty-garage/domain';
+
+import type { Context } from '../../core/context';
+import { conflict, Problem } from '../../core/problems';
+import type { AssetRow } from '../../models/assets';
+import type { ContractRow } from '../../models/contracts';
+import type { Db } from '../../models/tables';
+import { ownedAsset } from '../assets/ownership';
+import { type Limit, throttleMisses } from '../throttle';
+import { ownedContract } from './records';
+import { getContract } from './views';
+
+const MISS_WINDOW_MS = 15 * MINUTE_MS;
+
+/** An address allows more, since a dealership's customers share one. A number allows more than one account can use. */
+const missLimits = (ownerId: string, address: string, contractNumber: string): Limit[] => [
+  { key: `link:account:${ownerId}`, max: 10, windowMs: MISS_WINDOW_MS },
+  { key: `link:address:${address}`, max: 100, windowMs: MISS_WINDOW_MS },
+  { key: `link:number:${looseKey(contractNumber)}`, max: 20, windowMs: MISS_WINDOW_MS },
+];
+
+/** The one answer to an unknown number and to a wrong name, so that numbers can't be probed. */
+const noMatch = () => new Problem(404, 'no_matching_contract', 'No matching contract');
+
+async function findMatch(db: Db, { contractNumber, lastName }: LinkInput): Promise<ContractRow | undefined> {
+  const name = looseKey(lastName);
+  const numbered = await db
+    .selectFrom('contracts')
+    .selectAll()
+    .where('matchKey', '=', looseKey(contractNumber))
+    .execute();
+  const matches = numbered.filter((contract) => name !== '' && looseKey(contract.lastName) === name);
+  const exact = matches.find(({ numberKey }) => numberKey === contractKey(contractNumber));
+  return exact ?? (matches.length === 1 ? matches[0] : undefined);
+}
+
+/** Holds the row until the link is in, so that a change of holder either is seen here or suspends the new link. */
+async function holdContract(trx: Db, { id, lastName, vin }: ContractRow): Promise<void> {
+  const held = await trx
+    .updateTable('contracts')
+    .set((eb) => ({ version: eb.ref('version') }))
+    .where('id', '=', id)
+    .returning(['lastName', 'vin'])
+    .executeTakeFirstOrThrow();
+  if (held.lastName !== lastName || held.vin !== vin) throw noMatch();
+}
+
+/** Returns false if the asset already has the contract. */
+async function addLink(trx: Db, contract: ContractRow, asset: AssetRow, linkedAt: string): Promise<boolean> {
+  if (contract.vin !== null && contract.vin !== asset.vin && contract.vin !== asset.hullNumber) {
+    throw conflict(
+      'contract_for_other_asset',
+      'This contract names a different VIN or hull number. Check the one on your asset against the contract.',
+    );
+  }
+  const link = await trx
+    .selectFrom('contractLinks')
+    .selectAll()
+    .where('contractId', '=', contract.id)
+    .executeTakeFirst();
+  if (!link) {
+    const row = { contractId: contract.id, assetId: asset.id, userId: asset.userId, linkedAt, suspendedAt: null };
+    await trx.insertInto('contractLinks').values(row).execute();
+    return true;
+  }
+  if (link.userId !== asset.userId) {
+    throw conflict('contract_held', 'Another account holds this contract. Ask the administrator to release it.');
+  }
+  if (link.suspendedAt !== null) {
+    throw conflict(
+      'link_suspended',
+      'This contract’s details have changed. Ask the administrator to confirm it’s yours.',
+    );
+  }
+  if (link.assetId !== asset.id) {
+    throw conflict('contract_on_other_asset', 'This contract is on another of your assets. Unlink it there first.');
+  }
+  return false;
+}
+
+export async function linkContract(
+  ctx: Context,
+  ownerId: string,
+  address: string,
+  input: LinkInput,
+): Promise<{ created: boolean; contract: Contract }> {
+  await ownedAsset(ctx.db, ownerId, input.assetId);
+  const limits = missLimits(ownerId, address, input.contractNumber);
+  const match = await throttleMisses(ctx, limits, () => findMatch(ctx.db, input));
+  if (!match) throw noMatch();
+  const created = await ctx.db.transaction().execute(async (trx) => {
+    await holdContract(trx, match);
+    return addLink(trx, match, await ownedAsset(trx, ownerId, input.assetId), ctx.now().toISOString());
+  });
+  return { created, contract: await getContract(ctx, ownerId, match.id) };
+}
+
+/** The administrator keeps the contract and its claims, and the owner can link it again. */
+export async function unlinkContract({ db }: Context, ownerId: string, contractId: string): Promise<void> {
+  await ownedContract(db, ownerId, contractId);
+  await db.deleteFrom('contractLinks').where('contractId', '=', contractId).where('userId', '=', ownerId).execute();
+}
