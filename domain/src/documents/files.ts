@@ -1,4 +1,5 @@
-export const MAX_DOCUMENT_BYTES = 20 * 1024 * 1024;
+export const MAX_DOCUMENT_MB = 20;
+export const MAX_DOCUMENT_BYTES = MAX_DOCUMENT_MB * 1024 * 1024;
 
 /** The accepted types, with the extension that a shared copy gets. */
 const EXTENSIONS = {

@@ -1,7 +1,7 @@
 import type { Asset } from '../assets/schemas';
-import type { Day } from '../common';
+import { type Day, daysBetween } from '../common';
 import { type Coverage, COVERAGE_KINDS } from './schemas';
-import { coverageStanding, type CoverageStanding, type CoverageStatus } from './standing';
+import { coverageStanding, type CoverageStanding, type CoverageStatus, EXPIRING_DAYS, EXPIRING_KM } from './standing';
 
 export type RatedCoverage = Coverage & CoverageStanding;
 
@@ -24,4 +24,25 @@ const BADGE_ORDER: CoverageStatus[] = ['expiring', 'active', 'unknown', 'expired
 export function leadingCoverage(asset: Warranted, today: Day): RatedCoverage | null {
   const rank = ({ status }: RatedCoverage) => BADGE_ORDER.indexOf(status);
   return rateCoverages(asset, today).sort((a, b) => rank(a) - rank(b))[0] ?? null;
+}
+
+export interface LimitsUsed {
+  /** From 0 to 1, or null when unknown or unlimited. */
+  time: number | null;
+  distance: number | null;
+  /** The limit to speak of: one that is close, else the one that is more used up. */
+  nearer: 'time' | 'distance';
+}
+
+export function limitsUsed(coverage: RatedCoverage, inServiceDate: Day | null): LimitsUsed {
+  const { endDate, daysLeft, distanceKm, kmLeft } = coverage;
+  const termDays = inServiceDate === null || endDate === null ? null : daysBetween(inServiceDate, endDate);
+  const used = (left: number | null, whole: number | null) =>
+    left === null || whole === null ? null : Math.min(1, 1 - left / whole);
+  const time = used(daysLeft, termDays);
+  const distance = used(kmLeft, distanceKm);
+  const urgency = (share: number | null, left: number | null, closeAt: number) =>
+    (share ?? -1) + Number(left !== null && left <= closeAt);
+  const isDistance = urgency(distance, kmLeft, EXPIRING_KM) > urgency(time, daysLeft, EXPIRING_DAYS);
+  return { time, distance, nearer: isDistance ? 'distance' : 'time' };
 }

@@ -6,14 +6,14 @@ import {
 } from '@warranty-garage/domain';
 import * as z from 'zod';
 
-import { found } from '../core/problems';
 import type { Router } from '../core/subject';
 import { withUpload } from '../core/upload';
 import { deleteDocument, listDocuments, updateDocument } from '../services/documents/glovebox';
-import { ownedDocument } from '../services/documents/ownership';
+import { documentFile } from '../services/documents/ownership';
 import { addDocument } from '../services/documents/upload';
 import { idempotencyHeaders } from '../services/idempotency';
 import { idParams, noContent } from './params';
+import { sendStoredFile } from './send-file';
 
 const tags = ['Documents'];
 
@@ -59,10 +59,7 @@ export const documentRoutes: Router = (api, ctx) => {
   api.get(
     '/documents/:id/file',
     { schema: { tags, summary: 'Download a document or a claim’s photo', params: idParams } },
-    async ({ ownerId, params }, reply) => {
-      const { storageId, mimeType } = await ownedDocument(ctx.db, ownerId, params.id);
-      return reply.type(found(mimeType, 'file')).send(await ctx.files.read(found(storageId, 'file')));
-    },
+    async ({ ownerId, params }, reply) => sendStoredFile(ctx, reply, await documentFile(ctx.db, ownerId, params.id)),
   );
 
   api.patch(

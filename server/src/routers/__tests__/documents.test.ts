@@ -35,7 +35,9 @@ test('a document is uploaded, renamed, downloaded and deleted', async () => {
 
   await owner.patch(`/documents/${added.id}`, { title: 'TÜV Prüfung 2027' });
   expect(await list()).toEqual([{ ...added, title: 'TÜV Prüfung 2027' }]);
-  expect((await download(added.id)).bytes.equals(file)).toBe(true);
+  const { bytes, headers } = await download(added.id);
+  expect(bytes.equals(file)).toBe(true);
+  expect(headers['content-disposition']).toContain(encodeURIComponent('TÜV Prüfung 2027.pdf'));
 
   expect((await owner.delete(`/documents/${added.id}`)).status).toBe(204);
   expect([await list(), await storedFiles()]).toEqual([[], []]);

@@ -1,4 +1,4 @@
-import { looseKey as makeKey } from '@warranty-garage/domain';
+import { makeKey } from '@warranty-garage/domain/manuals/makes';
 import type { FactoryTerm } from '@warranty-garage/domain/warranty/factory-terms';
 
 import type { Context } from '../../core/context';

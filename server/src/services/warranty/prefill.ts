@@ -1,12 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import {
-  type DecodedVin,
-  hasValidCheckDigit,
-  looseKey,
-  looseKey as makeKey,
-  type TypicalTerms,
-} from '@warranty-garage/domain';
+import { type DecodedVin, hasValidCheckDigit, looseKey, type TypicalTerms } from '@warranty-garage/domain';
+import { makeKey } from '@warranty-garage/domain/manuals/makes';
 import { type FactoryTerm, resolveTerms, termsForModel } from '@warranty-garage/domain/warranty/factory-terms';
 
 import type { Context } from '../../core/context';

@@ -1,5 +1,5 @@
+import { makeKey } from '@warranty-garage/domain/manuals/makes';
 import { type FactoryTerm } from '@warranty-garage/domain/warranty/factory-terms';
-import { looseKey as makeKey } from '@warranty-garage/domain';
 
 import type { Db } from '../../models/tables';
 import bundledByMake from './factory-terms.json' with { type: 'json' };

@@ -1,0 +1,28 @@
+import { type Asset, leadingCoverage, limitsUsed } from '@warranty-garage/domain';
+
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { useToday } from '@/hooks/useClock';
+import { useFormat } from '@/hooks/useFormat';
+import { t } from '@/i18n';
+import { amountsLeft, coverageName } from '@/lib/coverage-words';
+
+import { STATUS_LOOKS } from './looks';
+
+/** One bar for the limit that the leading coverage is nearest to. Nothing when no coverage is running. */
+export function NearestLimit({ asset }: { asset: Asset }) {
+  const format = useFormat();
+  const coverage = leadingCoverage(asset, useToday());
+  if (coverage?.status !== 'active' && coverage?.status !== 'expiring') return null;
+  const used = limitsUsed(coverage, asset.inServiceDate);
+  const name = coverageName(coverage);
+  const [nearest = ''] = amountsLeft(coverage, used, format);
+  return (
+    <ProgressBar
+      value={used[used.nearer] ?? 0}
+      label={used.nearer === 'time' ? t.warranty.timeUsed(name) : t.warranty.distanceUsed(name)}
+      tone={coverage.status === 'expiring' ? STATUS_LOOKS.expiring.tone : 'accent'}
+      start={t.warranty.coverageNamed(name)}
+      end={t.warranty.left(nearest)}
+    />
+  );
+}

@@ -1,0 +1,38 @@
+import type { Coverage, LimitsUsed, RatedCoverage } from '@warranty-garage/domain';
+
+import { t } from '@/i18n';
+
+import type { Format } from './format';
+
+export const DAYS_PER_MONTH = 365.25 / 12;
+const COUNT_DAYS_UP_TO = 90;
+const COUNT_MONTHS_UP_TO = 23;
+
+export const coverageName = ({ kind, label }: Pick<Coverage, 'kind' | 'label'>): string =>
+  label ?? t.warranty.kinds[kind];
+
+/** Rounded down, so that it never promises more than is left: "31 days", "14 months", "3 yr 2 mo". */
+export function spanOfDays(days: number): string {
+  if (days <= COUNT_DAYS_UP_TO) return t.warranty.days(days);
+  const months = Math.floor((days + 1) / DAYS_PER_MONTH);
+  if (months <= COUNT_MONTHS_UP_TO) return t.warranty.months(months);
+  const years = Math.floor(months / 12);
+  return months % 12 === 0 ? t.warranty.years(years) : t.warranty.yearsAndMonths(years, months % 12);
+}
+
+/** "36 months or 36,000 mi". */
+export function limitsInWords(
+  { months, distanceKm }: Pick<Coverage, 'months' | 'distanceKm'>,
+  format: Format,
+  hasOdometer: boolean,
+): string {
+  const time = t.warranty.months(months);
+  if (distanceKm !== null) return t.warranty.limits(time, format.distance(distanceKm));
+  return hasOdometer ? t.warranty.unlimited(time) : time;
+}
+
+/** What is left of each limit that is known, the nearer one first. */
+export function amountsLeft({ daysLeft, kmLeft }: RatedCoverage, { nearer }: LimitsUsed, format: Format): string[] {
+  const amounts = [daysLeft === null ? [] : spanOfDays(daysLeft), kmLeft === null ? [] : format.distance(kmLeft)];
+  return (nearer === 'time' ? amounts : amounts.reverse()).flat();
+}
