@@ -42,7 +42,10 @@ export function createSender(ports: QueuePorts, store: QueueStore, signal: Abort
     onChange();
   }
 
-  async function send(item: QueueItem): Promise<void> {
+  async function send(id: string): Promise<void> {
+    // Another tab may have got further, or the owner may have discarded the item there.
+    const item = await store.change(id, (current) => current);
+    if (!item || !isItem(item) || item.refusal) return;
     try {
       const reply = await deliver(
         {
@@ -73,7 +76,7 @@ export function createSender(ports: QueuePorts, store: QueueStore, signal: Abort
   async function run(item: QueueItem): Promise<void> {
     progress.set(item.id, 0);
     onChange();
-    await send(item).then(
+    await send(item.id).then(
       () => backoff.delete(item.id),
       (error: unknown) => backOff(item.id, error),
     );
