@@ -1,34 +1,53 @@
 import { randomUUID } from 'node:crypto';
 
+import compress from '@fastify/compress';
 import formBody from '@fastify/formbody';
 import multipart from '@fastify/multipart';
+import { MINUTE_MS } from '@warranty-garage/domain';
 import Fastify, { type FastifyBaseLogger, type onRequestAsyncHookHandler } from 'fastify';
 import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 
 import type { Context } from './core/context';
 import { sendProblem } from './core/error-handler';
 import { notFound } from './core/problems';
-import type { Api, Router, Subject } from './core/subject';
+import type { Api, Subject } from './core/subject';
+import { registerApiDocs } from './routers/api-docs';
 import { adminGuard, ownerGuard } from './routers/guards';
+import { ignoreTypeOfEmptyBody, refuseDeepNesting } from './routers/hooks/body-checks';
+import { standardHeaders } from './routers/hooks/headers';
+import { requestLimit } from './routers/hooks/rate-limit';
+import { logRequest } from './routers/hooks/request-log';
 
 const MAX_JSON_BYTES = 1024 * 1024;
+const MAX_PATH_PART = 1024;
+/** For a request to arrive: long enough for a large upload on a poor signal. */
+const ARRIVAL_TIMEOUT_MS = 30 * MINUTE_MS;
+/** Smaller replies fit a few packets anyway. */
+const COMPRESS_FROM_BYTES = 4096;
 
 export interface AppOptions {
   /** Checks each reply against its schema. Tests do; it is too slow for production. */
   checkReplies?: boolean;
 }
 
-/** The HTTP application, apart from its listener. */
-export async function buildApp(
-  ctx: Context,
-  subjects: Subject[],
-  { checkReplies = false }: AppOptions = {},
-): Promise<Api> {
+export type Audience = 'owner' | 'admin' | 'open' | 'pages';
+
+export interface RouteEntry {
+  method: string;
+  url: string;
+  audience: Audience;
+}
+
+function createFastify({ log, settings }: Context, { checkReplies = false }: AppOptions): Api {
   const app = Fastify({
-    loggerInstance: ctx.log as FastifyBaseLogger,
+    loggerInstance: log as FastifyBaseLogger,
     disableRequestLogging: true,
     genReqId: () => randomUUID(),
     bodyLimit: MAX_JSON_BYTES,
+    requestTimeout: ARRIVAL_TIMEOUT_MS,
+    routerOptions: { maxParamLength: MAX_PATH_PART },
+    trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
+    frameworkErrors: sendProblem,
   }).withTypeProvider<ZodTypeProvider>();
 
   app.setValidatorCompiler(validatorCompiler);
@@ -37,23 +56,44 @@ export async function buildApp(
   app.setNotFoundHandler((request, reply) => sendProblem(notFound('route'), request, reply));
   for (const name of ['ownerId', 'sessionId', 'adminName']) app.decorateRequest(name, '');
 
-  await app.register(multipart);
-
-  const mount = (router: Router, prefix: string, guard?: onRequestAsyncHookHandler) =>
-    app.register(
-      async (scope) => {
-        if (guard) scope.addHook('onRequest', guard);
-        if (prefix === '') await scope.register(formBody);
-        await router(scope.withTypeProvider<ZodTypeProvider>(), ctx);
-      },
-      { prefix },
-    );
-
-  for (const { owner = [], admin = [], open = [], pages = [] } of subjects) {
-    for (const router of owner) await mount(router, '/api', ownerGuard(ctx));
-    for (const router of admin) await mount(router, '/api/admin', adminGuard(ctx));
-    for (const router of open) await mount(router, '/api');
-    for (const router of pages) await mount(router, '');
-  }
+  app.addHook('onRequest', standardHeaders(settings));
+  app.addHook('onRequest', ignoreTypeOfEmptyBody);
+  app.addHook('preValidation', refuseDeepNesting);
+  app.addHook('onResponse', logRequest);
   return app;
+}
+
+/** The HTTP application, apart from its listener, and the list of its subjects' routes. */
+export async function buildApp(ctx: Context, subjects: Subject[], options: AppOptions = {}) {
+  const app = createFastify(ctx, options);
+  await app.register(multipart);
+  await app.register(compress, { encodings: ['br', 'gzip'], threshold: COMPRESS_FROM_BYTES, globalDecompression: false });
+  await registerApiDocs(app);
+
+  const limit = await requestLimit(app, ctx.settings);
+  const mounts: { audience: Audience; prefix: string; checks: onRequestAsyncHookHandler[] }[] = [
+    { audience: 'owner', prefix: '/api', checks: [...limit, ownerGuard(ctx)] },
+    { audience: 'admin', prefix: '/api/admin', checks: [adminGuard(ctx)] },
+    { audience: 'open', prefix: '/api', checks: limit },
+    { audience: 'pages', prefix: '', checks: limit },
+  ];
+
+  const routes: RouteEntry[] = [];
+  for (const { audience, prefix, checks } of mounts) {
+    for (const router of subjects.flatMap((subject) => subject[audience] ?? [])) {
+      await app.register(
+        async (scope) => {
+          for (const check of checks) scope.addHook('onRequest', check);
+          scope.addHook('onRoute', (route) => {
+            routes.push(...[route.method].flat().map((method) => ({ method, url: route.url, audience })));
+            if (audience === 'owner' || audience === 'admin') route.schema = { security: [{ [audience]: [] }], ...route.schema };
+          });
+          if (audience === 'pages') await scope.register(formBody);
+          await router(scope.withTypeProvider<ZodTypeProvider>(), ctx);
+        },
+        { prefix },
+      );
+    }
+  }
+  return { app, routes };
 }

@@ -1,16 +1,16 @@
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 
-import { pino } from 'pino';
-
 import { type AppOptions, buildApp } from './app';
 import { createBackground } from './core/background';
 import type { Context } from './core/context';
 import { openDatabase } from './core/database';
+import { createLog } from './core/log';
 import { migrate } from './core/migrate';
 import type { Settings } from './core/settings';
 import type { Subject } from './core/subject';
 import { diskStore } from './providers/files/disk-store';
+import { refuseOtherModesData } from './services/deployment';
 import { subjects as productSubjects } from './subjects';
 
 export interface ServerOptions extends AppOptions {
@@ -27,7 +27,7 @@ export async function openServer(
   { now = () => new Date(), extraSubjects = [], ...appOptions }: ServerOptions = {},
 ) {
   await mkdir(settings.dataDir, { recursive: true, mode: 0o700 });
-  const log = pino({ level: settings.logLevel });
+  const log = createLog(settings);
   const db = await openDatabase(settings, log);
   await migrate(db);
 
@@ -42,13 +42,15 @@ export async function openServer(
     onClose: (release) => void releases.push(release),
   };
 
+  await refuseOtherModesData(ctx);
+
   const subjects = [...productSubjects, ...extraSubjects];
   const background = createBackground(
     ctx,
     subjects.flatMap(({ jobs = [] }) => jobs),
     subjects.flatMap(({ sweeps = [] }) => sweeps),
   );
-  const app = await buildApp(ctx, subjects, appOptions);
+  const { app, routes } = await buildApp(ctx, subjects, appOptions);
 
   async function close() {
     await app.close();
@@ -57,5 +59,5 @@ export async function openServer(
     await db.destroy();
   }
 
-  return { app, ctx, background, close };
+  return { app, routes, ctx, background, close };
 }

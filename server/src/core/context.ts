@@ -26,3 +26,6 @@ export function perContext<Value>(create: (ctx: Context) => Value): (ctx: Contex
     return values.get(ctx) as Value;
   };
 }
+
+/** The instant `ms` from now, as the database stores it. */
+export const fromNow = ({ now }: Context, ms: number): string => new Date(now().getTime() + ms).toISOString();

@@ -5,6 +5,7 @@ import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import { ZodError } from 'zod';
 
+import { outageOf } from './outages';
 import { invalid, Problem } from './problems';
 
 const MAX_REPORTED_FIELDS = 20;
@@ -31,13 +32,22 @@ function toProblem(error: FastifyError): Problem {
   }
   const status = error.statusCode ?? 500;
   if (status < 500) return new Problem(status, CODE_BY_STATUS[status] ?? 'bad_request', error.message);
-  return new Problem(500, 'internal_error', 'Something went wrong on the server. Try again.');
+  return outageOf(error) ?? new Problem(500, 'internal_error', 'Something went wrong on the server. Try again.');
+}
+
+/** Logs the error if it is ours, and sets the status and headers. The caller sends the body. */
+export function beginProblemReply(error: FastifyError | Problem, request: FastifyRequest, reply: FastifyReply): Problem {
+  const problem = toProblem(error);
+  const { status, extras } = problem;
+  if (status >= 500) request.log.error({ err: error }, 'request failed');
+  if (status === 401) void reply.header('www-authenticate', 'Bearer');
+  if (extras.retryAfterSeconds !== undefined) void reply.header('retry-after', extras.retryAfterSeconds);
+  void reply.status(status).header('cache-control', 'no-store');
+  return problem;
 }
 
 export function sendProblem(error: FastifyError | Problem, request: FastifyRequest, reply: FastifyReply): void {
-  const { status, code, message, extras } = toProblem(error);
-  if (status >= 500) request.log.error({ err: error }, 'request failed');
-  if (extras.retryAfterSeconds !== undefined) void reply.header('retry-after', extras.retryAfterSeconds);
+  const { status, code, message, extras } = beginProblemReply(error, request, reply);
   const body: ProblemBody = {
     type: 'about:blank',
     title: STATUS_CODES[status] ?? 'Error',
@@ -47,5 +57,5 @@ export function sendProblem(error: FastifyError | Problem, request: FastifyReque
     requestId: request.id,
     errors: extras.errors,
   };
-  void reply.status(status).type('application/problem+json').send(JSON.stringify(body));
+  void reply.type('application/problem+json').send(JSON.stringify(body));
 }

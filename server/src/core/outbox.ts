@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { HOUR_MS, MINUTE_MS } from '@warranty-garage/domain';
 
 import type { Db } from '../models/tables';
-import type { Context } from './context';
+import { type Context, fromNow } from './context';
 
 /** Deferred work. It is retried until it returns, and may run twice, so it must be safe to repeat. */
 export interface Job<Payload = never> {
@@ -41,13 +41,12 @@ export async function defer<Payload>(trx: Db, job: Job<Payload>, payload: Payloa
 /** Runs the due jobs of one kind, oldest first, until none is left or `stop` aborts. */
 export async function runDueJobs(ctx: Context, job: Job, stop: AbortSignal): Promise<void> {
   const { db } = ctx;
-  const later = (ms: number) => new Date(ctx.now().getTime() + ms).toISOString();
   while (!stop.aborted) {
     const due = await db
       .selectFrom('outbox')
       .selectAll()
       .where('kind', '=', job.kind)
-      .where('runAt', '<=', later(0))
+      .where('runAt', '<=', ctx.now().toISOString())
       .orderBy('runAt')
       .limit(1)
       .executeTakeFirst();
@@ -57,7 +56,7 @@ export async function runDueJobs(ctx: Context, job: Job, stop: AbortSignal): Pro
     const row = db.updateTable('outbox').where('id', '=', due.id);
     const lease = await row
       .where('attempts', '=', due.attempts)
-      .set({ attempts, runAt: later(LEASE_MS) })
+      .set({ attempts, runAt: fromNow(ctx, LEASE_MS) })
       .executeTakeFirst();
     if (lease.numUpdatedRows === 0n) continue;
 
@@ -66,7 +65,7 @@ export async function runDueJobs(ctx: Context, job: Job, stop: AbortSignal): Pro
       await db.deleteFrom('outbox').where('id', '=', due.id).execute();
     } catch (err) {
       ctx.log.warn({ err, kind: job.kind, attempts }, 'deferred work failed and will be retried');
-      await row.set({ runAt: later(Math.min(FIRST_RETRY_MS * 2 ** due.attempts, LONGEST_RETRY_MS)) }).execute();
+      await row.set({ runAt: fromNow(ctx, Math.min(FIRST_RETRY_MS * 2 ** due.attempts, LONGEST_RETRY_MS)) }).execute();
     }
   }
 }

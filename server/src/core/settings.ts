@@ -3,6 +3,7 @@ import path from 'node:path';
 import * as z from 'zod';
 
 import { readSmartcarSettings } from '../providers/connected-car/settings';
+import { builtFile } from './package-files';
 
 /** `production` is plain `serve`. The stand-in is for tests and scripts, and is not in the package. */
 export type Mode = 'production' | 'sandbox' | 'stand-in';
@@ -34,6 +35,7 @@ const environmentSchema = z
       z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'Use IP addresses or ranges, like 10.0.0.0/8.'),
     ),
     APP_URLS: commaList(address(/./, 'mybrand://')),
+    WEB_APP_DIR: z.string().optional(),
     DATA_DIR: z.string().optional(),
     DATABASE_URL: address(/^postgres(ql)?$/, 'postgres://user:password@host/database').optional(),
     S3_BUCKET: z.string().optional(),
@@ -46,7 +48,7 @@ const environmentSchema = z
     ADMINISTRATOR_NAME: z.string().optional(),
     ADMINISTRATOR_PHONE: z.string().optional(),
     REQUESTS_PER_MINUTE: wholeNumber(1_000_000_000).default(3000),
-    LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+    LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).optional(),
   })
   .refine((env) => !env.S3_ENDPOINT || env.S3_BUCKET, needs('S3_BUCKET', 'S3_ENDPOINT'))
   .refine((env) => !env.S3_BUCKET || env.S3_ACCESS_KEY_ID, needs('S3_ACCESS_KEY_ID', 'S3_BUCKET'))
@@ -79,6 +81,7 @@ export function readSettings(variables: NodeJS.ProcessEnv, mode: Mode) {
     trustedProxies: env.TRUSTED_PROXIES,
     /** Builds of the app, beyond the standard ones, that a hosted page may return to. */
     appUrls: env.APP_URLS,
+    webAppDir: path.resolve(env.WEB_APP_DIR ?? builtFile('web')),
     dataDir: path.resolve(env.DATA_DIR ?? (mode === 'production' ? 'data' : 'data-sandbox')),
     databaseUrl: env.DATABASE_URL ?? null,
     s3:
@@ -91,6 +94,6 @@ export function readSettings(variables: NodeJS.ProcessEnv, mode: Mode) {
     administratorPhone: env.ADMINISTRATOR_PHONE ?? null,
     /** For each address. 0 turns the limit off. */
     requestsPerMinute: env.REQUESTS_PER_MINUTE,
-    logLevel: env.LOG_LEVEL,
+    logLevel: env.LOG_LEVEL ?? (mode === 'production' ? 'info' : 'warn'),
   };
 }

@@ -1,5 +1,7 @@
 import { Piscina } from 'piscina';
 
+import { fromSource } from './package-files';
+
 type PoolOptions = Omit<NonNullable<ConstructorParameters<typeof Piscina>[0]>, 'filename' | 'workerData'>;
 
 const IDLE_MS = 5000;
@@ -9,7 +11,6 @@ const IDLE_MS = 5000;
  * The build puts each worker in `workers/` beside the bundle; from source, a loader compiles it.
  */
 export function workerPool<Input, Output>(name: string, options: PoolOptions = {}): Piscina<Input, Output> {
-  const fromSource = import.meta.url.endsWith('.ts');
   const entry = new URL(fromSource ? '../workers/from-source.mjs' : `./workers/${name}.js`, import.meta.url);
   return new Piscina({
     minThreads: 0,

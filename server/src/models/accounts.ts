@@ -4,4 +4,6 @@ export interface AccountTables {
   /** `assetCount` holds the limit on assets under concurrent requests. */
   users: User & { passwordHash: string; assetCount: number };
   sessions: { id: string; tokenHash: string; userId: string; createdAt: string; expiresAt: string };
+  signInCodes: { codeHash: string; userId: string; challenge: string; redirectUri: string; expiresAt: string };
+  passwordResets: { tokenHash: string; userId: string; expiresAt: string };
 }

@@ -1,6 +1,6 @@
 import { html } from './html';
 
-interface Field {
+export interface Field {
   name: string;
   label: string;
   type?: 'text' | 'email' | 'password';

@@ -42,3 +42,8 @@ export function describeDeployment({ settings }: Context): Deployment {
     canConnectVehicles: sandbox || settings.smartcar !== null,
   };
 }
+
+export async function checkReady({ db }: Context): Promise<{ status: 'ok' }> {
+  await db.selectFrom('deployment').select('name').limit(1).execute();
+  return { status: 'ok' };
+}

@@ -1,6 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from '@warranty-garage/domain';
 
-import type { Context } from '../core/context';
+import { type Context, fromNow } from '../core/context';
 import type { Sweep } from '../core/outbox';
 import { Problem } from '../core/problems';
 import { hashToken } from '../core/tokens';
@@ -14,15 +14,14 @@ export interface Limit {
 }
 
 /** One statement, so tries that arrive together, on any server, are all counted. */
-function count({ db, now }: Context, { key, windowMs }: Limit) {
-  const instant = now();
-  const fresh = { tries: 1, resetAt: new Date(instant.getTime() + windowMs).toISOString() };
-  return db
+function count(ctx: Context, { key, windowMs }: Limit) {
+  const fresh = { tries: 1, resetAt: fromNow(ctx, windowMs) };
+  return ctx.db
     .insertInto('throttles')
     .values({ keyHash: hashToken(key), ...fresh })
     .onConflict((conflict) =>
       conflict.column('keyHash').doUpdateSet((eb) => {
-        const ended = eb.case().when('throttles.resetAt', '<=', instant.toISOString());
+        const ended = eb.case().when('throttles.resetAt', '<=', ctx.now().toISOString());
         return {
           tries: ended
             .then(1)

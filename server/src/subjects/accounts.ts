@@ -1,3 +1,14 @@
 import type { Subject } from '../core/subject';
+import { accountPages } from '../routers/account-pages';
+import { accountRoutes, passwordResetRoutes, sessionRoutes } from '../routers/accounts';
+import { mailResetLink } from '../services/accounts/password-reset';
+import { forgetExpiredCredentials } from '../services/accounts/sessions';
 
-export const accounts: Subject = {};
+export const accounts: Subject = {
+  owner: [accountRoutes],
+  admin: [passwordResetRoutes],
+  open: [sessionRoutes],
+  pages: [accountPages],
+  jobs: [mailResetLink],
+  sweeps: [forgetExpiredCredentials],
+};

@@ -1,4 +1,12 @@
 import type { Subject } from '../core/subject';
+import { deploymentRoutes, healthRoutes } from '../routers/status';
+import { webApp } from '../routers/web-app';
 import { removeFiles } from '../services/stored-files';
+import { forgetOldTries } from '../services/throttle';
 
-export const platform: Subject = { jobs: [removeFiles] };
+export const platform: Subject = {
+  open: [healthRoutes, deploymentRoutes],
+  pages: [healthRoutes, webApp],
+  jobs: [removeFiles],
+  sweeps: [forgetOldTries],
+};

@@ -25,4 +25,22 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
     .addColumn('expiresAt', 'text', required)
     .execute();
   await schema.createIndex('sessionsByUser').on('sessions').column('userId').execute();
+
+  await schema
+    .createTable('signInCodes')
+    .addColumn('codeHash', 'text', primary)
+    .addColumn('userId', 'text', ownedBy('users.id'))
+    .addColumn('challenge', 'text', required)
+    .addColumn('redirectUri', 'text', required)
+    .addColumn('expiresAt', 'text', required)
+    .execute();
+  await schema.createIndex('signInCodesByUser').on('signInCodes').column('userId').execute();
+
+  await schema
+    .createTable('passwordResets')
+    .addColumn('tokenHash', 'text', primary)
+    .addColumn('userId', 'text', ownedBy('users.id'))
+    .addColumn('expiresAt', 'text', required)
+    .execute();
+  await schema.createIndex('passwordResetsByUser').on('passwordResets').column('userId').execute();
 }

@@ -1,27 +1,65 @@
 import { randomUUID } from 'node:crypto';
 
-import { DAY_MS } from '@warranty-garage/domain';
+import { DAY_MS, HOUR_MS } from '@warranty-garage/domain';
 
-import type { Context } from '../../core/context';
+import { type Context, fromNow } from '../../core/context';
+import type { Sweep } from '../../core/outbox';
 import { hashToken, newToken } from '../../core/tokens';
 
+/** Counted from the last use, give or take `RENEW_AFTER_MS`. */
 const SESSION_MS = 180 * DAY_MS;
+const RENEW_AFTER_MS = 7 * DAY_MS;
 
 export async function startSession(ctx: Context, userId: string, token = newToken()): Promise<string> {
-  const now = ctx.now();
-  const expiresAt = new Date(now.getTime() + SESSION_MS).toISOString();
   await ctx.db
     .insertInto('sessions')
-    .values({ id: randomUUID(), tokenHash: hashToken(token), userId, createdAt: now.toISOString(), expiresAt })
+    .values({
+      id: randomUUID(),
+      tokenHash: hashToken(token),
+      userId,
+      createdAt: ctx.now().toISOString(),
+      expiresAt: fromNow(ctx, SESSION_MS),
+    })
     .execute();
   return token;
 }
 
-export function findSession(ctx: Context, token: string) {
-  return ctx.db
-    .selectFrom('sessions')
-    .select(['id', 'userId'])
-    .where('tokenHash', '=', hashToken(token))
-    .where('expiresAt', '>', ctx.now().toISOString())
-    .executeTakeFirst();
+/** A failure here, on a full disk say, must not stop the owner from reading. */
+async function renew(ctx: Context, sessionId: string): Promise<void> {
+  await ctx.db
+    .updateTable('sessions')
+    .set({ expiresAt: fromNow(ctx, SESSION_MS) })
+    .where('id', '=', sessionId)
+    .execute()
+    .catch((err: unknown) => ctx.log.warn({ err }, 'could not renew a session'));
 }
+
+export async function findSession(ctx: Context, token: string) {
+  const session = await ctx.db
+    .selectFrom('sessions')
+    .select(['id', 'userId', 'expiresAt'])
+    .where('tokenHash', '=', hashToken(token))
+    .executeTakeFirst();
+  if (!session) return undefined;
+  const leftMs = Date.parse(session.expiresAt) - ctx.now().getTime();
+  if (leftMs <= 0) return undefined;
+  if (leftMs < SESSION_MS - RENEW_AFTER_MS) await renew(ctx, session.id);
+  return session;
+}
+
+export async function endSession({ db }: Context, sessionId: string): Promise<void> {
+  await db.deleteFrom('sessions').where('id', '=', sessionId).execute();
+}
+
+/** Every table whose rows let someone into an account. */
+export const CREDENTIAL_TABLES = ['sessions', 'signInCodes', 'passwordResets'] as const;
+
+export const forgetExpiredCredentials: Sweep = {
+  name: 'forget_expired_credentials',
+  everyMs: 6 * HOUR_MS,
+  async run({ db, now }) {
+    for (const table of CREDENTIAL_TABLES) {
+      await db.deleteFrom(table).where('expiresAt', '<=', now().toISOString()).execute();
+    }
+  },
+};

@@ -1,23 +1,50 @@
 import { randomUUID } from 'node:crypto';
 
+import type { User, UserChanges } from '@warranty-garage/domain';
+
 import type { Context } from '../../core/context';
+import { found, invalid } from '../../core/problems';
+
+export type Units = Pick<UserChanges, 'distanceUnit' | 'pressureUnit'>;
 
 export async function createUser(
   ctx: Context,
   account: { name: string; email: string; passwordHash: string },
+  { distanceUnit = 'mi', pressureUnit = 'psi' }: Units = {},
 ): Promise<string> {
-  const id = randomUUID();
-  await ctx.db
+  const created = await ctx.db
     .insertInto('users')
     .values({
       ...account,
-      id,
+      id: randomUUID(),
       authSubject: randomUUID(),
-      distanceUnit: 'mi',
-      pressureUnit: 'psi',
+      distanceUnit,
+      pressureUnit,
       assetCount: 0,
       createdAt: ctx.now().toISOString(),
     })
-    .execute();
-  return id;
+    .onConflict((conflict) => conflict.column('email').doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  if (!created) throw invalid([{ field: 'email', message: 'This email already has an account. Sign in instead.' }]);
+  return created.id;
+}
+
+export async function getUser({ db }: Context, userId: string): Promise<User> {
+  return found(
+    await db
+      .selectFrom('users')
+      .select(['id', 'authSubject', 'name', 'email', 'distanceUnit', 'pressureUnit', 'createdAt'])
+      .where('id', '=', userId)
+      .executeTakeFirst(),
+    'account',
+  );
+}
+
+export const findByEmail = ({ db }: Context, email: string) =>
+  db.selectFrom('users').select(['id', 'passwordHash']).where('email', '=', email).executeTakeFirst();
+
+export async function updateUser(ctx: Context, userId: string, changes: UserChanges): Promise<User> {
+  if (Object.keys(changes).length > 0) await ctx.db.updateTable('users').set(changes).where('id', '=', userId).execute();
+  return getUser(ctx, userId);
 }

@@ -1,0 +1,74 @@
+import {
+  instantSchema,
+  sessionRequestSchema,
+  sessionSchema,
+  userChangesSchema,
+  userSchema,
+} from '@warranty-garage/domain';
+import * as z from 'zod';
+
+import type { Router } from '../core/subject';
+import { redeemCode } from '../services/accounts/codes';
+import { deleteAccount } from '../services/accounts/deletion';
+import { emailFormSchema, issueResetLink } from '../services/accounts/password-reset';
+import { endSession } from '../services/accounts/sessions';
+import { getUser, updateUser } from '../services/accounts/users';
+import { noContent } from './params';
+
+const tags = ['Account'];
+
+export const sessionRoutes: Router = (api, ctx) => {
+  api.post(
+    '/auth/session',
+    {
+      schema: {
+        tags,
+        summary: 'Trade the sign-in page’s one-time code for a session token',
+        body: sessionRequestSchema,
+        response: { 200: sessionSchema },
+      },
+    },
+    ({ body }) => redeemCode(ctx, body),
+  );
+};
+
+export const accountRoutes: Router = (api, ctx) => {
+  api.delete('/auth/session', { schema: { tags, summary: 'Sign out', response: noContent } }, async (request, reply) => {
+    await endSession(ctx, request.sessionId);
+    return reply.status(204).send();
+  });
+
+  api.get('/me', { schema: { tags, summary: 'Get the owner', response: { 200: userSchema } } }, ({ ownerId }) =>
+    getUser(ctx, ownerId),
+  );
+
+  api.patch(
+    '/me',
+    { schema: { tags, summary: 'Change the name or units', body: userChangesSchema, response: { 200: userSchema } } },
+    ({ ownerId, body }) => updateUser(ctx, ownerId, body),
+  );
+
+  api.delete(
+    '/me',
+    { schema: { tags, summary: 'Delete the account with its assets, documents and links', response: noContent } },
+    async ({ ownerId }, reply) => {
+      await deleteAccount(ctx, ownerId);
+      return reply.status(204).send();
+    },
+  );
+};
+
+export const passwordResetRoutes: Router = (api, ctx) => {
+  api.post(
+    '/password-resets',
+    {
+      schema: {
+        tags: ['Admin: accounts'],
+        summary: 'Issue a single-use link with which an owner chooses a new password',
+        body: emailFormSchema,
+        response: { 201: z.object({ url: z.string(), expiresAt: instantSchema }) },
+      },
+    },
+    async ({ adminName, body }, reply) => reply.status(201).send(await issueResetLink(ctx, adminName, body.email)),
+  );
+};

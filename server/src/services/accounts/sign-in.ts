@@ -1,0 +1,41 @@
+import { HOUR_MS, MINUTE_MS, requiredText } from '@warranty-garage/domain';
+import * as z from 'zod';
+
+import type { Context } from '../../core/context';
+import { Problem } from '../../core/problems';
+import { spendTry, throttleMisses } from '../throttle';
+import { emailSchema, hashPassword, newPasswordSchema, passwordMatches, passwordSchema } from './credentials';
+import { createUser, findByEmail, type Units } from './users';
+
+const signInSchema = z.object({ email: emailSchema, password: passwordSchema });
+
+const newAccountSchema = z.object({
+  name: requiredText(100, 'Enter your name.'),
+  email: emailSchema,
+  password: newPasswordSchema,
+});
+
+/** The tightest limit is on the pair, so a stranger at one address can't lock an owner out. */
+const guessLimits = (email: string, address: string) => [
+  { key: `sign-in:pair:${address} ${email}`, max: 10, windowMs: 15 * MINUTE_MS },
+  { key: `sign-in:address:${address}`, max: 100, windowMs: 15 * MINUTE_MS },
+  { key: `sign-in:email:${email}`, max: 100, windowMs: HOUR_MS },
+];
+
+/** Returns the owner's id. */
+export async function checkPassword(ctx: Context, form: unknown, address: string): Promise<string> {
+  const { email, password } = signInSchema.parse(form);
+  const user = await throttleMisses(ctx, guessLimits(email, address), async () => {
+    const candidate = await findByEmail(ctx, email);
+    return (await passwordMatches(password, candidate?.passwordHash)) ? candidate : undefined;
+  });
+  if (!user) throw new Problem(400, 'wrong_credentials', 'That email and password don’t match. Try again.');
+  return user.id;
+}
+
+/** Returns the new owner's id. */
+export async function createAccount(ctx: Context, form: unknown, address: string, units: Units): Promise<string> {
+  const { password, ...account } = newAccountSchema.parse(form);
+  await spendTry(ctx, [{ key: `create-account:${address}`, max: 200, windowMs: HOUR_MS }]);
+  return createUser(ctx, { ...account, passwordHash: await hashPassword(password) }, units);
+}
