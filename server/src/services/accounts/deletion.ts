@@ -8,7 +8,7 @@ export async function deleteAccount(ctx: Context, userId: string): Promise<void>
     await trx.updateTable('users').set({ passwordHash: '' }).where('id', '=', userId).execute();
     const assets = await trx.selectFrom('assets').select('id').where('userId', '=', userId).execute();
     const assetIds = assets.map(({ id }) => id);
-    if (assetIds.length > 0) await removeAssets(ctx, trx, assetIds);
+    await removeAssets(ctx, trx, assetIds);
     await trx.deleteFrom('users').where('id', '=', userId).execute();
   });
   ctx.wakeOutbox();
