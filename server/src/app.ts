@@ -4,7 +4,7 @@ import compress from '@fastify/compress';
 import formBody from '@fastify/formbody';
 import multipart from '@fastify/multipart';
 import { MINUTE_MS } from '@warranty-garage/domain';
-import Fastify, { type FastifyBaseLogger, type onRequestAsyncHookHandler } from 'fastify';
+import Fastify, { type FastifyBaseLogger, LogController, type onRequestAsyncHookHandler } from 'fastify';
 import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 
 import type { Context } from './core/context';
@@ -41,7 +41,7 @@ export interface RouteEntry {
 function createFastify({ log, settings }: Context, { checkReplies = false }: AppOptions): Api {
   const app = Fastify({
     loggerInstance: log as FastifyBaseLogger,
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     genReqId: () => randomUUID(),
     bodyLimit: MAX_JSON_BYTES,
     requestTimeout: ARRIVAL_TIMEOUT_MS,
@@ -67,7 +67,11 @@ function createFastify({ log, settings }: Context, { checkReplies = false }: App
 export async function buildApp(ctx: Context, subjects: Subject[], options: AppOptions = {}) {
   const app = createFastify(ctx, options);
   await app.register(multipart);
-  await app.register(compress, { encodings: ['br', 'gzip'], threshold: COMPRESS_FROM_BYTES, globalDecompression: false });
+  await app.register(compress, {
+    encodings: ['br', 'gzip'],
+    threshold: COMPRESS_FROM_BYTES,
+    globalDecompression: false,
+  });
   await registerApiDocs(app);
 
   const limit = await requestLimit(app, ctx.settings);
@@ -86,7 +90,8 @@ export async function buildApp(ctx: Context, subjects: Subject[], options: AppOp
           for (const check of checks) scope.addHook('onRequest', check);
           scope.addHook('onRoute', (route) => {
             routes.push(...[route.method].flat().map((method) => ({ method, url: route.url, audience })));
-            if (audience === 'owner' || audience === 'admin') route.schema = { security: [{ [audience]: [] }], ...route.schema };
+            if (audience === 'owner' || audience === 'admin')
+              route.schema = { security: [{ [audience]: [] }], ...route.schema };
           });
           if (audience === 'pages') await scope.register(formBody);
           await router(scope.withTypeProvider<ZodTypeProvider>(), ctx);

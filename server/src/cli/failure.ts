@@ -4,7 +4,10 @@ const isSettingsError = (error: Error): error is ZodError => error.name === 'Zod
 
 function describe(error: Error & { code?: string }): string {
   if (isSettingsError(error)) {
-    return ['Some settings are wrong:', ...error.issues.map(({ path, message }) => `${String(path[0])}: ${message}`)].join('\n  ');
+    return [
+      'Some settings are wrong:',
+      ...error.issues.map(({ path, message }) => `${String(path[0])}: ${message}`),
+    ].join('\n  ');
   }
   const reason = error.message || (error.code ?? error.name);
   return error.cause instanceof Error ? `${reason}\n  ${describe(error.cause)}` : reason;

@@ -36,7 +36,11 @@ function toProblem(error: FastifyError): Problem {
 }
 
 /** Logs the error if it is ours, and sets the status and headers. The caller sends the body. */
-export function beginProblemReply(error: FastifyError | Problem, request: FastifyRequest, reply: FastifyReply): Problem {
+export function beginProblemReply(
+  error: FastifyError | Problem,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): Problem {
   const problem = toProblem(error);
   const { status, extras } = problem;
   if (status >= 500) request.log.error({ err: error }, 'request failed');

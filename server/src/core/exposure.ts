@@ -18,7 +18,8 @@ const listensOnLoopback = ({ host }: Settings) => ['127.0.0.1', 'localhost', '::
 export function refusePlainHttpInPublic(settings: Settings): void {
   const { mode, publicUrl, host } = settings;
   if (publicUrl.startsWith('https:')) return;
-  const contained = mode === 'sandbox' ? isOnLocalNetwork(publicUrl) : isLoopback(publicUrl) && listensOnLoopback(settings);
+  const contained =
+    mode === 'sandbox' ? isOnLocalNetwork(publicUrl) : isLoopback(publicUrl) && listensOnLoopback(settings);
   if (contained) return;
   throw new Error(
     `Refusing to serve plain HTTP to other machines (HOST is ${host}, PUBLIC_URL is ${publicUrl}).\n` +

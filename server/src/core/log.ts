@@ -4,7 +4,9 @@ import type { Settings } from './settings';
 
 /** Libraries hang requests, rows and addresses on their errors, so only these fields are logged. */
 function describeError(error: Error) {
-  const { type, message, code, stack } = stdSerializers.err(error) as ReturnType<typeof stdSerializers.err> & { code?: string };
+  const { type, message, code, stack } = stdSerializers.err(error) as ReturnType<typeof stdSerializers.err> & {
+    code?: string;
+  };
   return { type, message, code, stack };
 }
 

@@ -93,4 +93,7 @@ export const passwordChangedPage: Page = {
     <a class="button secondary" href="/">Open in this browser</a>`,
 };
 
-export const problemPage = ({ message }: Problem): Page => ({ title: 'That didn’t work', body: html`${notice(message)}` });
+export const problemPage = ({ message }: Problem): Page => ({
+  title: 'That didn’t work',
+  body: html`${notice(message)}`,
+});

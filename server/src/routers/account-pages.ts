@@ -25,7 +25,8 @@ const redrawing = (form: (request: FastifyRequest, refusal: pages.Refusal) => Pa
 
 export const accountPages: Router = (api, ctx) => {
   const authorization = (request: FastifyRequest) => readAuthorization(ctx, request.query);
-  const resetToken = (request: FastifyRequest) => z.object({ token: z.string() }).catch({ token: '' }).parse(request.query).token;
+  const resetToken = (request: FastifyRequest) =>
+    z.object({ token: z.string() }).catch({ token: '' }).parse(request.query).token;
 
   api.setErrorHandler((error: FastifyError, request, reply) =>
     sendPage(reply, pages.problemPage(beginProblemReply(error, request, reply))),
@@ -57,7 +58,10 @@ export const accountPages: Router = (api, ctx) => {
 
   api.get('/auth/forgot-password', (request, reply) => {
     const asked = authorization(request);
-    return sendPage(reply, ctx.settings.mail ? pages.forgotPasswordPage(asked) : pages.askStaffPage(asked, ctx.settings));
+    return sendPage(
+      reply,
+      ctx.settings.mail ? pages.forgotPasswordPage(asked) : pages.askStaffPage(asked, ctx.settings),
+    );
   });
 
   api.post(

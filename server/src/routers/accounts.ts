@@ -33,10 +33,14 @@ export const sessionRoutes: Router = (api, ctx) => {
 };
 
 export const accountRoutes: Router = (api, ctx) => {
-  api.delete('/auth/session', { schema: { tags, summary: 'Sign out', response: noContent } }, async (request, reply) => {
-    await endSession(ctx, request.sessionId);
-    return reply.status(204).send();
-  });
+  api.delete(
+    '/auth/session',
+    { schema: { tags, summary: 'Sign out', response: noContent } },
+    async (request, reply) => {
+      await endSession(ctx, request.sessionId);
+      return reply.status(204).send();
+    },
+  );
 
   api.get('/me', { schema: { tags, summary: 'Get the owner', response: { 200: userSchema } } }, ({ ownerId }) =>
     getUser(ctx, ownerId),

@@ -45,6 +45,7 @@ export const findByEmail = ({ db }: Context, email: string) =>
   db.selectFrom('users').select(['id', 'passwordHash']).where('email', '=', email).executeTakeFirst();
 
 export async function updateUser(ctx: Context, userId: string, changes: UserChanges): Promise<User> {
-  if (Object.keys(changes).length > 0) await ctx.db.updateTable('users').set(changes).where('id', '=', userId).execute();
+  if (Object.keys(changes).length > 0)
+    await ctx.db.updateTable('users').set(changes).where('id', '=', userId).execute();
   return getUser(ctx, userId);
 }
