@@ -1,0 +1,70 @@
+import { readFile } from 'node:fs/promises';
+import { finished } from 'node:stream/promises';
+
+import { utcDay } from '@warranty-garage/domain';
+import { type CellValue, readXlsx, type Sheet } from 'hucre/xlsx';
+import yauzl from 'yauzl';
+
+import { type Cell, type RawRow, type ReadOptions, type Source, TableError } from './source';
+
+export const MAX_WORKBOOK_MB = 40;
+const MAX_PARTS = 10_000;
+
+/** Stands for a formula whose result was not saved, so that it can't pass for an empty cell. */
+const NOT_CALCULATED = '#NOT CALCULATED!';
+/** A number format that shows 41207 as 0041207. */
+const ZERO_PADDED = /^0{2,}$/;
+
+/** A workbook is read whole, so its size is checked first. yauzl fails a part that is larger than it claims. */
+async function checkUnpackedSize(file: string): Promise<void> {
+  const zip = await yauzl.openPromise(file);
+  let bytes = 0;
+  for await (const part of zip.eachEntry()) {
+    bytes += part.uncompressedSize;
+    if (bytes > MAX_WORKBOOK_MB * 1024 * 1024 || zip.entryCount > MAX_PARTS) {
+      throw new TableError(`The workbook unpacks to over ${MAX_WORKBOOK_MB} MB. Save it as CSV, or split it.`, true);
+    }
+    await finished((await zip.openReadStreamPromise(part)).resume());
+  }
+}
+
+function cellOf(sheet: Sheet, value: CellValue, place: string): Cell {
+  const details = sheet.cells?.get(place);
+  if (value === null) return details?.formula && details.formulaResult === null ? NOT_CALCULATED : '';
+  if (value instanceof Date) return Number.isNaN(value.getTime()) ? '#DATE!' : utcDay(value);
+  if (typeof value !== 'number') return String(value);
+  const format = details?.style?.numFmt ?? '';
+  return ZERO_PADDED.test(format) && Number.isInteger(value) ? String(value).padStart(format.length, '0') : value;
+}
+
+function* rowsOf(sheet: Sheet): Generator<RawRow> {
+  // A merged cell shows its value in each of its rows.
+  for (const { startRow, endRow, startCol } of sheet.merges ?? []) {
+    const value = sheet.rows[startRow]?.[startCol] ?? null;
+    for (const row of sheet.rows.slice(startRow + 1, endRow + 1)) row[startCol] = value;
+  }
+  for (const [row, values] of sheet.rows.entries()) {
+    yield { line: row + 1, cells: values.map((value, column) => cellOf(sheet, value, `${row},${column}`)) };
+  }
+}
+
+async function sheetsOf(file: string): Promise<Sheet[]> {
+  try {
+    await checkUnpackedSize(file);
+    return (await readXlsx(await readFile(file), { readStyles: true })).sheets;
+  } catch (error) {
+    if (error instanceof TableError) throw error;
+    throw new TableError('The workbook is damaged, or is not an XLSX file. Save it again as XLSX or CSV.');
+  }
+}
+
+export async function workbookSources(file: string, { sheet: wanted }: ReadOptions): Promise<Source[]> {
+  const all = await sheetsOf(file);
+  const sheets = all.filter(({ name, hidden, veryHidden }) =>
+    wanted ? name.toLowerCase() === wanted.toLowerCase() : !hidden && !veryHidden,
+  );
+  if (wanted && sheets.length === 0) {
+    throw new TableError(`There is no sheet "${wanted}". The sheets are: ${all.map(({ name }) => name).join(', ')}.`);
+  }
+  return sheets.map((sheet) => ({ sheet: sheet.name, rows: () => rowsOf(sheet) }));
+}
