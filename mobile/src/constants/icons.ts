@@ -85,6 +85,8 @@ export const glyphs = {
   roadside: 'trail-sign',
   key: 'key',
   paint: 'color-palette',
+  dent: 'hammer',
+  windshield: 'car',
   claim: 'clipboard',
   repair: 'construct',
   shop: 'storefront',

@@ -19,6 +19,7 @@ import {
 } from '../services/contracts/desk';
 import { contractByNumber } from '../services/contracts/records';
 import { getAdminContract } from '../services/contracts/views';
+import { sendStoredFile } from './send-file';
 
 const tags = ['Admin: contracts'];
 const params = z.object({ number: contractNumberSchema });
@@ -68,7 +69,7 @@ export const adminContractRoutes: Router = (api, ctx) => {
     { schema: { tags, summary: 'Download a contract’s PDF copy', params } },
     async (request, reply) => {
       const file = copyFile(await contractByNumber(ctx.db, request.params.number));
-      return reply.type(file.mimeType).send(await ctx.files.read(file.storageId));
+      return sendStoredFile(ctx, reply, file);
     },
   );
 

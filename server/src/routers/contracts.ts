@@ -8,6 +8,7 @@ import { ownedContract } from '../services/contracts/records';
 import { getContract, listAllContracts, listAssetContracts, listOwnedProducts } from '../services/contracts/views';
 import { clientAddress } from './client-address';
 import { idParams, noContent } from './params';
+import { sendStoredFile } from './send-file';
 
 const tags = ['Contracts'];
 
@@ -87,7 +88,7 @@ export const contractRoutes: Router = (api, ctx) => {
     { schema: { tags, summary: 'Download a contract’s PDF copy', params: idParams } },
     async (request, reply) => {
       const file = copyFile(await ownedContract(ctx.db, request.ownerId, request.params.id));
-      return reply.type(file.mimeType).send(await ctx.files.read(file.storageId));
+      return sendStoredFile(ctx, reply, file);
     },
   );
 };

@@ -10,19 +10,19 @@ import { found, Problem } from '../../core/problems';
 import type { UploadedFile } from '../../core/upload';
 import type { ContractRow } from '../../models/contracts';
 import { recordAudit } from '../admin/audit';
-import { removeFiles } from '../stored-files';
+import { removeFiles, type StoredFile } from '../stored-files';
 import { contractByNumber } from './records';
 import { getAdminContract } from './views';
 
 const PDF = 'application/pdf';
 
 /** A contract's copy as a file to send. A contract without one gives a 404. */
-export function copyFile({ contractNumber, copyStorageId, copySizeBytes }: ContractRow) {
+export function copyFile({ contractNumber, copyStorageId, copySizeBytes }: ContractRow): StoredFile {
   return {
     storageId: found(copyStorageId, 'copy'),
     sizeBytes: found(copySizeBytes, 'copy'),
     mimeType: PDF,
-    name: documentFileName(`Contract ${contractNumber}`, PDF),
+    fileName: documentFileName(`Contract ${contractNumber}`, PDF),
   };
 }
 

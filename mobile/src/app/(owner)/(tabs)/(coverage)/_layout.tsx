@@ -1,3 +1,3 @@
-export { PlainStack as default } from '@/components/shell/PlainStack';
+export { CoverageStack as default } from '@/components/coverage/CoverageStack';
 
 export const unstable_settings = { anchor: 'warranty' };

@@ -1,0 +1,43 @@
+import type { Asset, Contract } from '@warranty-garage/domain';
+import { router } from 'expo-router';
+
+import { useContractStanding } from '@/hooks/useContracts';
+import { useFormat } from '@/hooks/useFormat';
+import { t } from '@/i18n';
+import { reasonText } from '@/lib/contract-text';
+
+import { Row } from '../ui/Layout';
+import { ListCard } from '../ui/ListCard';
+import { Text } from '../ui/Text';
+import { ContractChip } from './ContractChip';
+import { contractIcon, standingTone } from './looks';
+
+export const openContract = ({ id }: Contract) => router.push(`/contracts/${id}`);
+
+/** "VSC-1042", or "VSC-1042 · Sample" in the sandbox. */
+export const numberLine = ({ contractNumber, sample }: Contract): string =>
+  sample ? `${contractNumber} · ${t.contracts.sample}` : contractNumber;
+
+export function ContractCard({ contract, asset }: { contract: Contract; asset: Asset }) {
+  const format = useFormat();
+  const standing = useContractStanding(contract, asset);
+  const tone = standingTone(standing);
+  const reasonHasEnd = ['running', 'past_end_date'].includes(standing.reason.kind);
+  return (
+    <ListCard
+      icon={contractIcon(contract)}
+      tone={tone === 'good' || tone === 'warning' ? 'accent' : 'neutral'}
+      title={contract.productName}
+      subtitle={numberLine(contract)}
+      trailing={<ContractChip standing={standing} />}
+      onPress={() => openContract(contract)}
+    >
+      <Row between wrap gap="xs">
+        <Text variant="label" tone={tone === 'warning' ? tone : 'muted'} style={{ flexShrink: 1 }}>
+          {reasonText(contract, standing, format)}
+        </Text>
+        {!reasonHasEnd && <Text variant="caption">{t.contracts.endDate(format.day(contract.endDate))}</Text>}
+      </Row>
+    </ListCard>
+  );
+}

@@ -1,0 +1,68 @@
+import { type QueryClient, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { type Asset, type Contract, contractStanding, type ContractStanding } from '@warranty-garage/domain';
+import { useCallback } from 'react';
+
+import { type ContractShelf, fetchContracts, linkContract, unlinkContract } from '@/services/api/contracts';
+
+import { useToday } from './useClock';
+
+export const contractKeys = { all: ['contracts'] };
+
+function withProducts({ contracts, products }: ContractShelf): Contract[] {
+  const byId = new Map(products.map((product) => [product.id, product]));
+  return contracts.map((contract) => ({ ...contract, product: byId.get(contract.productId ?? '') ?? null }));
+}
+
+/** One query serves every screen, so a switch of asset waits for nothing. Screens refresh it with `useRefresh`. */
+function useShelf<Data>(select: (shelf: ContractShelf) => Data) {
+  return useQuery({
+    queryKey: contractKeys.all,
+    queryFn: ({ client, signal }) =>
+      fetchContracts(client.getQueryData<ContractShelf>(contractKeys.all)?.products ?? [], signal),
+    refetchOnMount: (query) => query.state.isInvalidated,
+    select,
+  });
+}
+
+export const useAllContracts = () => useShelf(withProducts);
+
+export const useContracts = (assetId: string) =>
+  useShelf(useCallback((shelf) => withProducts(shelf).filter((contract) => contract.assetId === assetId), [assetId]));
+
+/** Its data is null when the garage has no such contract. */
+export const useContract = (contractId: string) =>
+  useShelf(useCallback((shelf) => withProducts(shelf).find(({ id }) => id === contractId) ?? null, [contractId]));
+
+export function useContractStanding(contract: Contract, asset: Asset): ContractStanding {
+  return contractStanding(contract, asset.reading?.odometerKm ?? null, useToday());
+}
+
+/** Shows a saved change at once, then checks it, with the claims that come and go with a contract. */
+async function changeShelf(queryClient: QueryClient, change: (shelf: ContractShelf) => ContractShelf) {
+  await queryClient.cancelQueries({ queryKey: contractKeys.all });
+  queryClient.setQueryData<ContractShelf>(contractKeys.all, (shelf) => shelf && change(shelf));
+  for (const queryKey of [contractKeys.all, ['claims']]) void queryClient.invalidateQueries({ queryKey });
+}
+
+const without = <Item extends { id: string }>(items: Item[], id: string) => items.filter((item) => item.id !== id);
+
+export function useLinkContract() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: linkContract,
+    onSuccess: ({ product, ...contract }) =>
+      changeShelf(queryClient, ({ contracts, products }) => ({
+        contracts: [...without(contracts, contract.id), contract],
+        products: product ? [...without(products, product.id), product] : products,
+      })),
+  });
+}
+
+export function useUnlinkContract() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: unlinkContract,
+    onSuccess: (_, contractId) =>
+      changeShelf(queryClient, (shelf) => ({ ...shelf, contracts: without(shelf.contracts, contractId) })),
+  });
+}

@@ -1,0 +1,48 @@
+import { type Contract, type ContractStanding, isRepairClaim, type Waiting } from '@warranty-garage/domain';
+
+import { t } from '@/i18n';
+
+import type { Format } from './format';
+
+function waitingText({ daysLeft, untilKm, kmLeft }: Waiting, format: Format): string {
+  const days = daysLeft === null ? null : t.contracts.days(daysLeft);
+  if (untilKm !== null && kmLeft === null) return t.contracts.reason.waitingUntil(days, format.distance(untilKm));
+  return t.contracts.reason.waiting(
+    [days, kmLeft === null ? null : format.distance(kmLeft)].filter((part) => part !== null),
+  );
+}
+
+/** A contract's status with its reason, such as "Expired: passed 100,000 mi". */
+export function reasonText(contract: Contract, { reason }: ContractStanding, format: Format): string {
+  const words = t.contracts.reason;
+  const end = format.day(contract.endDate);
+  switch (reason.kind) {
+    case 'running':
+      return contract.maxOdometerKm === null || !showsMileage(contract)
+        ? words.running(end)
+        : words.runningWithLimit(end, format.distance(contract.maxOdometerKm));
+    case 'waiting':
+      return waitingText(reason, format);
+    case 'not_started':
+      return words.notStarted(format.day(contract.startDate));
+    case 'past_end_date':
+      return words.pastEndDate(end);
+    case 'past_limit':
+      return words.pastLimit(format.distance(reason.limitKm));
+    case 'ended_early':
+      return words.endedEarly;
+    default:
+      return words[reason.kind];
+  }
+}
+
+/** Mileage has no bearing on a product that pays after a total loss. */
+export const showsMileage = ({ product }: Contract): boolean => isRepairClaim(product?.kind ?? null);
+
+export function deductibleText({ deductible, currency, product }: Contract, format: Format): string {
+  const words = t.contracts.deductible;
+  if (deductible === null) return words.unknown;
+  if (deductible === 0) return words.none;
+  const amount = format.money(deductible, currency);
+  return product?.deductibleRule ? words.per(amount, words.rule[product.deductibleRule.per]) : amount;
+}

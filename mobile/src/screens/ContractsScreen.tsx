@@ -1,0 +1,38 @@
+import { type Asset, type Contract, contractStanding } from '@warranty-garage/domain';
+
+import { ContractCard } from '@/components/contracts/ContractCard';
+import { linkContractAction, NoContracts } from '@/components/contracts/NoContracts';
+import { CoverageSections } from '@/components/coverage/CoverageSections';
+import { AssetScreen } from '@/components/shell/AssetScreen';
+import { Button } from '@/components/ui/Button';
+import { ListBody } from '@/components/ui/ListBody';
+import { QueryState } from '@/components/ui/States';
+import { useToday } from '@/hooks/useClock';
+import { useContracts } from '@/hooks/useContracts';
+import { useRefresh } from '@/hooks/useRefresh';
+import { t } from '@/i18n';
+
+const STATUS_ORDER = ['active', 'pending', 'expired', 'cancelled'];
+
+function Contracts({ asset }: { asset: Asset }) {
+  const query = useContracts(asset.id);
+  const today = useToday();
+  const rank = (contract: Contract) =>
+    STATUS_ORDER.indexOf(contractStanding(contract, asset.reading?.odometerKm ?? null, today).status);
+  const contracts = [...(query.data ?? [])].sort((a, b) => rank(a) - rank(b));
+  return (
+    <ListBody
+      data={contracts}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <ContractCard contract={item} asset={asset} />}
+      header={<CoverageSections current="contracts" />}
+      ListEmptyComponent={<QueryState query={query}>{() => <NoContracts asset={asset} />}</QueryState>}
+      footer={contracts.length > 0 && <Button variant="secondary" {...linkContractAction(asset)} />}
+      onRefresh={useRefresh(query)}
+    />
+  );
+}
+
+export function ContractsScreen() {
+  return <AssetScreen title={t.common.tabs.coverage}>{(asset) => <Contracts asset={asset} />}</AssetScreen>;
+}
