@@ -49,22 +49,30 @@ export const manualSuggestionsSchema = z.object({
   makerPage: z.object({ make: z.string(), url: z.string() }).nullable(),
 });
 
-export const manualTextSchema = z.object({
+export interface ManualText {
   /** Each page's text, with a line break between paragraphs. */
-  pages: z.array(z.string()),
-  /** The PDF's own contents, in page order. Pages count from 1. */
-  outline: z.array(z.object({ title: z.string(), page: z.number().int(), depth: z.number().int() })),
-});
+  pages: string[];
+  /** The PDF's own contents, in page order. Pages count from 1, and depth from 0. */
+  outline: { title: string; page: number; depth: number }[];
+}
 
 /** A claim's photo is a `document`. */
 export const fileRefSchema = z.object({ kind: z.enum(['manual', 'document', 'contract']), id: idSchema });
 
 export const fileLinkSchema = z.object({ url: z.string(), expiresAt: instantSchema });
 
+export const linkedFileSchema = z.object({
+  title: z.string(),
+  mimeType: z.string(),
+  sizeBytes: z.number().int(),
+  /** Null unless it is a manual. */
+  textState: z.enum(TEXT_STATES).nullable(),
+});
+
+export type LinkedFile = z.infer<typeof linkedFileSchema>;
 export type ManualKind = (typeof MANUAL_KINDS)[number];
 export type TextState = (typeof TEXT_STATES)[number];
 export type Manual = z.infer<typeof manualSchema>;
 export type ManualSuggestions = z.infer<typeof manualSuggestionsSchema>;
-export type ManualText = z.infer<typeof manualTextSchema>;
 export type FileRef = z.infer<typeof fileRefSchema>;
 export type FileLink = z.infer<typeof fileLinkSchema>;

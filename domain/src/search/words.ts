@@ -4,7 +4,8 @@ import { looseKey } from '../common/text';
 import { usSpelling } from './spellings';
 
 /** Chinese and Japanese put no spaces between words, so each of their characters counts as one. */
-const WORD = /[\u3040-\u30ff\u4e00-\u9fff]|(?:(?![\u3040-\u30ff\u4e00-\u9fff])[\p{L}\p{M}\p{N}\u00ad]|['’](?=[st]\b))+/gu;
+const WORD =
+  /[\u3040-\u30ff\u4e00-\u9fff]|(?:(?![\u3040-\u30ff\u4e00-\u9fff])[\p{L}\p{M}\p{N}\u00ad]|['’](?=[st]\b))+/gu;
 
 /** Words as they are written, each with its `index` in the text. */
 export const writtenWords = (text: string) => text.matchAll(WORD);

@@ -5,7 +5,7 @@ import { Problem } from '../core/problems';
 import { findSession } from '../services/accounts/sessions';
 import { findAdminKey } from '../services/admin/keys';
 
-const bearerToken = (request: FastifyRequest) =>
+export const bearerToken = (request: FastifyRequest) =>
   /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
 
 export const ownerGuard = (ctx: Context) => async (request: FastifyRequest) => {

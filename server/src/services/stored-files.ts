@@ -1,3 +1,6 @@
+import { createHash } from 'node:crypto';
+import { createReadStream } from 'node:fs';
+
 import type { Job } from '../core/outbox';
 
 export interface StoredFile {
@@ -6,6 +9,12 @@ export interface StoredFile {
   sizeBytes: number;
   /** With its extension. */
   fileName: string;
+}
+
+export async function contentHash(path: string): Promise<string> {
+  const hash = createHash('sha256');
+  for await (const chunk of createReadStream(path)) hash.update(chunk as Buffer);
+  return hash.digest('hex');
 }
 
 /** Defer it in the transaction that deletes the files' rows. The text read from a PDF goes with it. */

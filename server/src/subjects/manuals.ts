@@ -1,4 +1,14 @@
 import type { Subject } from '../core/subject';
+import { fileLinkRoutes, linkedFileRoutes } from '../routers/file-links';
+import { catalogRoutes, makerPageRoutes } from '../routers/manual-catalog';
+import { manualRoutes } from '../routers/manuals';
+import { sweepFileLinks } from '../services/file-links/links';
 import { extractText } from '../services/manuals/texts';
 
-export const manuals: Subject = { jobs: [extractText] };
+export const manuals: Subject = {
+  owner: [manualRoutes, fileLinkRoutes],
+  admin: [catalogRoutes, makerPageRoutes],
+  open: [linkedFileRoutes],
+  jobs: [extractText],
+  sweeps: [sweepFileLinks],
+};

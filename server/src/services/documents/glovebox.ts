@@ -4,6 +4,7 @@ import type { Context } from '../../core/context';
 import { conflict, found, refuseIfAny } from '../../core/problems';
 import type { DocumentRow } from '../../models/documents';
 import { ownedAsset } from '../assets/ownership';
+import { deferDocumentText } from '../manuals/texts';
 import { ownedDocument } from './ownership';
 import { removeDocument } from './removal';
 
@@ -48,6 +49,7 @@ export async function updateDocument(
     const { title = before.title, category = before.category } = changes;
     refuseIfAny(documentErrors({ category, url: before.url }, before.storageId !== null));
     await trx.updateTable('documents').set({ title, category }).where('id', '=', documentId).execute();
+    await deferDocumentText(ctx, trx, { ...before, category });
     return toDocument({ ...before, title, category });
   });
 }

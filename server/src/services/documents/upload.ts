@@ -1,4 +1,4 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { createReadStream } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 
@@ -12,6 +12,8 @@ import type { DocumentRow } from '../../models/documents';
 import type { Db } from '../../models/tables';
 import { ownedAsset } from '../assets/ownership';
 import { oncePerKey } from '../idempotency';
+import { deferDocumentText } from '../manuals/texts';
+import { contentHash } from '../stored-files';
 import { allowanceOf, takePlace } from './allowance';
 import { toDocument } from './glovebox';
 import { withoutLocation } from './location';
@@ -41,19 +43,13 @@ async function insertDocument(trx: Db, ownerId: string, assetId: string, row: Do
   await trx.insertInto('documents').values(row).execute();
 }
 
-const contentHash = async ({ path }: UploadedFile) => {
-  const hash = createHash('sha256');
-  for await (const chunk of createReadStream(path)) hash.update(chunk as Buffer);
-  return hash.digest('hex');
-};
-
 export async function addDocument(
   ctx: Context,
   ownerId: string,
   assetId: string,
   { file, idempotencyKey: key, ...input }: DocumentUpload,
 ): Promise<AssetDocument> {
-  const identity = ['document', assetId, input, file && (await contentHash(file))];
+  const identity = ['document', assetId, input, file && (await contentHash(file.path))];
   return oncePerKey<AssetDocument>(ctx.db, { ownerId, key, identity }, async (keepReply) => {
     await ownedAsset(ctx.db, ownerId, assetId);
     refuseIfAny(documentErrors(input, file !== null));
@@ -69,10 +65,13 @@ export async function addDocument(
       onClaim: 0,
     };
     try {
-      return await ctx.db.transaction().execute(async (trx) => {
+      const document = await ctx.db.transaction().execute(async (trx) => {
         await insertDocument(trx, ownerId, assetId, row);
+        await deferDocumentText(ctx, trx, row);
         return keepReply(trx, toDocument(row));
       });
+      ctx.wakeOutbox();
+      return document;
     } catch (error) {
       // A commit can land though its reply is lost, and then the file must stay.
       const landed = await ctx.db.selectFrom('documents').select('id').where('id', '=', row.id).executeTakeFirst();

@@ -1,13 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { mkdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { MINUTE_MS } from '@warranty-garage/domain';
+import { MINUTE_MS, type TextState } from '@warranty-garage/domain';
 
 import type { Context } from '../../core/context';
 import { defer, type Job } from '../../core/outbox';
+import { conflict, found } from '../../core/problems';
+import { incomingFolder } from '../../core/upload';
 import { workerPool } from '../../core/workers';
+import type { DocumentRow } from '../../models/documents';
 import type { Db } from '../../models/tables';
 import type { PdfReading, PdfToRead } from '../../workers/pdf-text';
 
@@ -43,9 +45,10 @@ const pendingText = (db: Db, storageId: string) =>
 
 export const extractText: Job<{ storageId: string }> = {
   kind: 'extract_pdf_text',
-  async run({ db, files }, { storageId }) {
+  async run({ db, files, settings }, { storageId }) {
     if (!(await pendingText(db, storageId).executeTakeFirst())) return;
-    const copy = path.join(tmpdir(), `warranty-garage-${randomUUID()}.pdf`);
+    const copy = path.join(incomingFolder(settings), randomUUID());
+    await mkdir(path.dirname(copy), { recursive: true });
     try {
       await writeFile(copy, await files.read(storageId), { mode: 0o600 });
       // An update, so that the text of a file removed meanwhile is not stored.
@@ -69,4 +72,31 @@ export async function deferTextExtraction(ctx: Context, trx: Db, storageId: stri
     .returning('storageId')
     .executeTakeFirst();
   if (added) await defer(trx, extractText, { storageId }, ctx.now());
+}
+
+/** Of an owner's documents, only PDFs filed as manuals are read. */
+export async function deferDocumentText(ctx: Context, trx: Db, { category, mimeType, storageId }: DocumentRow) {
+  if (category === 'manual' && mimeType === 'application/pdf' && storageId)
+    await deferTextExtraction(ctx, trx, storageId);
+}
+
+const WHY_NOT: Record<Exclude<TextState, 'ready'>, string> = {
+  pending: 'The text of this PDF is still being read.',
+  scanned: 'This PDF is a scan, with no text to search.',
+  locked: 'This PDF is locked with a password.',
+  damaged: 'This PDF is damaged.',
+  too_large: 'This PDF is too long or complex to search.',
+};
+
+/** A `ManualText`, as JSON that is ready to send. */
+export async function storedText(db: Db, storageId: string): Promise<string> {
+  const row = await db.selectFrom('pdfTexts').selectAll().where('storageId', '=', storageId).executeTakeFirst();
+  const { state, content } = found(row, 'text');
+  if (state !== 'ready') throw conflict(`text_${state}`, WHY_NOT[state]);
+  return found(content, 'text');
+}
+
+export async function textStateOf(db: Db, storageId: string): Promise<TextState | null> {
+  const row = await db.selectFrom('pdfTexts').select('state').where('storageId', '=', storageId).executeTakeFirst();
+  return row?.state ?? null;
 }

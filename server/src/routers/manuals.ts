@@ -1,0 +1,63 @@
+import { manualSchema, manualSuggestionsSchema } from '@warranty-garage/domain';
+import * as z from 'zod';
+
+import type { Router } from '../core/subject';
+import { accessibleFile } from '../services/file-links/access';
+import { listManuals, suggestManuals } from '../services/manuals/asset-manuals';
+import { storedText } from '../services/manuals/texts';
+import { idParams } from './params';
+import { sendStoredFile } from './send-file';
+
+const tags = ['Manuals'];
+
+const TEXT_REPLY =
+  'Replies `{pages: string[], outline: [{title, page, depth}]}`, or a 409 whose code says why there is no text.';
+
+export const manualRoutes: Router = (api, ctx) => {
+  api.get(
+    '/assets/:id/manuals',
+    {
+      schema: {
+        tags,
+        summary: 'List the manuals that match an asset, then those that its owner added',
+        params: idParams,
+        response: { 200: z.array(manualSchema) },
+      },
+    },
+    ({ ownerId, params }) => listManuals(ctx, ownerId, params.id),
+  );
+
+  api.get(
+    '/assets/:id/manuals/suggestions',
+    {
+      schema: {
+        tags,
+        summary: 'Get manuals of a nearby year or related model, and the maker’s own page',
+        params: idParams,
+        response: { 200: manualSuggestionsSchema },
+      },
+    },
+    ({ ownerId, params }) => suggestManuals(ctx, ownerId, params.id),
+  );
+
+  api.get(
+    '/manuals/:id/file',
+    { schema: { tags, summary: 'Download a catalog manual’s PDF, whole or by range', params: idParams } },
+    async ({ ownerId, params }, reply) =>
+      sendStoredFile(ctx, reply, await accessibleFile(ctx.db, ownerId, { kind: 'manual', id: params.id })),
+  );
+
+  for (const [kind, summary] of [
+    ['manual', 'Get the text of a catalog manual'],
+    ['document', 'Get the text of a PDF filed as a manual in the glovebox'],
+  ] as const) {
+    api.get(
+      `/${kind}s/:id/text`,
+      { schema: { tags, summary, description: TEXT_REPLY, params: idParams } },
+      async ({ ownerId, params }, reply) => {
+        const { storageId } = await accessibleFile(ctx.db, ownerId, { kind, id: params.id });
+        return reply.type('application/json').send(await storedText(ctx.db, storageId));
+      },
+    );
+  }
+};

@@ -1,0 +1,87 @@
+import { isPhoto, type Manual, MANUAL_KINDS, type ManualSuggestions, type TextState } from '@warranty-garage/domain';
+import { makeKey } from '@warranty-garage/domain/manuals/makes';
+import { matchManuals } from '@warranty-garage/domain/manuals/matching';
+
+import type { Context } from '../../core/context';
+import type { AssetRow } from '../../models/assets';
+import type { Db } from '../../models/tables';
+import { ownedAsset } from '../assets/ownership';
+import { selectEntries } from './catalog';
+import { makerPageOf } from './maker-pages';
+
+const MAX_NEAR_MISSES = 6;
+
+interface FileColumns {
+  storageId: string | null;
+  mimeType: string | null;
+  sizeBytes: number | null;
+  textState: TextState | null;
+  pageCount: number | null;
+}
+
+function fileOf({ storageId, mimeType, sizeBytes, textState, pageCount }: FileColumns): Manual['file'] {
+  if (storageId === null || mimeType === null || sizeBytes === null) return null;
+  return {
+    storageId,
+    mimeType,
+    sizeBytes,
+    textState: isPhoto(mimeType) ? 'scanned' : (textState ?? 'pending'),
+    pageCount,
+  };
+}
+
+async function matchCatalog({ db, settings }: Context, asset: AssetRow) {
+  const entries = await selectEntries(db)
+    .select('manuals.storageId')
+    .where('makeKey', '=', makeKey(asset.make))
+    .orderBy('identity')
+    .execute();
+  const toManual = (entry: (typeof entries)[number]): Manual => {
+    const { id, make, model, yearFrom, yearTo, title, kind, language } = entry;
+    return {
+      ...{ id, make, model, yearFrom, yearTo, title, kind, language },
+      source: 'catalog',
+      year: Math.min(Math.max(asset.year, yearFrom), yearTo),
+      url: entry.url ?? `${settings.publicUrl}/api/manuals/${id}/file`,
+      file: fileOf({ ...entry, mimeType: 'application/pdf' }),
+    };
+  };
+  entries.sort((one, other) => MANUAL_KINDS.indexOf(one.kind) - MANUAL_KINDS.indexOf(other.kind));
+  return { ...matchManuals(asset, entries), toManual };
+}
+
+const gloveboxManuals = (db: Db, assetId: string) =>
+  db
+    .selectFrom('documents')
+    .leftJoin('pdfTexts', 'pdfTexts.storageId', 'documents.storageId')
+    .select(['id', 'title', 'url', 'documents.storageId', 'mimeType', 'sizeBytes', 'state as textState', 'pageCount'])
+    .where('assetId', '=', assetId)
+    .where('category', '=', 'manual')
+    .orderBy('uploadedAt')
+    .orderBy('id')
+    .execute();
+
+/** The catalog's true matches, then the manuals that the owner added. */
+export async function listManuals(ctx: Context, ownerId: string, assetId: string): Promise<Manual[]> {
+  const asset = await ownedAsset(ctx.db, ownerId, assetId);
+  const { make, model, year } = asset;
+  const { matches, toManual } = await matchCatalog(ctx, asset);
+  const own = (await gloveboxManuals(ctx.db, assetId)).map((document): Manual => ({
+    ...{ make, model, year, yearFrom: year, yearTo: year, kind: null, language: null },
+    id: document.id,
+    source: 'glovebox',
+    title: document.title,
+    url: document.url ?? `${ctx.settings.publicUrl}/api/documents/${document.id}/file`,
+    file: fileOf(document),
+  }));
+  return [...matches.map(toManual), ...own];
+}
+
+export async function suggestManuals(ctx: Context, ownerId: string, assetId: string): Promise<ManualSuggestions> {
+  const asset = await ownedAsset(ctx.db, ownerId, assetId);
+  const { nearMisses, toManual } = await matchCatalog(ctx, asset);
+  return {
+    nearMisses: nearMisses.slice(0, MAX_NEAR_MISSES).map((entry) => ({ ...toManual(entry), differs: entry.differs })),
+    makerPage: await makerPageOf(ctx.db, asset.make),
+  };
+}
