@@ -1,3 +1,4 @@
 export * from './connect';
+export * from './gauges';
 export * from './schemas';
 export * from './status';

@@ -1,0 +1,27 @@
+import type { Fuel } from '../assets/schemas';
+import type { Reading } from './schemas';
+
+export type Energy = 'fuel' | 'battery';
+
+const RUNS_ON: Record<Fuel, Energy[]> = {
+  gasoline: ['fuel'],
+  diesel: ['fuel'],
+  hybrid: ['fuel'],
+  phev: ['fuel', 'battery'],
+  bev: ['battery'],
+};
+
+export const levelOf = (reading: Reading, energy: Energy): number | null =>
+  energy === 'fuel' ? reading.fuelPct : reading.batteryPct;
+
+/** The gauges worth drawing: what the car reports, was asked not to, or is known to run on. Never none. */
+export function gaugesFor(reading: Reading, fuel: Fuel | null): Energy[] {
+  const expected = fuel === null ? [] : RUNS_ON[fuel];
+  const shown = RUNS_ON.phev.filter((energy) => {
+    const reason = reading.missing?.[energy];
+    if (reason === 'unsupported') return fuel === 'phev';
+    return reason === 'declined' || levelOf(reading, energy) !== null || expected.includes(energy);
+  });
+  if (shown.length > 0) return shown;
+  return reading.missing?.fuel && !reading.missing.battery ? ['battery'] : RUNS_ON[fuel ?? 'gasoline'];
+}

@@ -1,0 +1,64 @@
+import { type Energy, type Fuel, gaugesFor, levelOf, type Reading } from '@warranty-garage/domain';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Chip } from '@/components/ui/Chip';
+import { Icon } from '@/components/ui/Icon';
+import { Column, Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { space } from '@/constants/theme';
+import { t } from '@/i18n';
+import { formatNumber } from '@/lib/format';
+
+import { Dial } from './Dial';
+import { missingLabel, ValueAge } from './ValueAge';
+
+const RESERVE_PERCENT = 15;
+
+function ChargingState({ reading }: { reading: Reading }) {
+  const { charging } = reading;
+  if (charging === null) {
+    if (reading.batteryPct === null) return null;
+    return <Text variant="caption">{t.readings.chargingMissing(missingLabel(reading, 'charging'))}</Text>;
+  }
+  const label = t.readings.charging[charging];
+  return charging === 'charging' ? <Chip label={label} tone="good" icon="charging" /> : <Chip label={label} />;
+}
+
+function Gauge({ reading, energy, alone }: { reading: Reading; energy: Energy; alone: boolean }) {
+  const level = levelOf(reading, energy);
+  const tone = level !== null && level <= RESERVE_PERCENT ? 'warning' : energy === 'fuel' ? 'accent' : 'good';
+  return (
+    <Card aria-label={t.readings[energy]} style={[styles.tile, alone && styles.wide]}>
+      <Dial fraction={(level ?? 0) / 100} tone={tone}>
+        <Text variant="title" tone={level === null ? 'muted' : 'text'} maxFontSizeMultiplier={1.2}>
+          {level === null ? t.readings.noFigure : t.readings.percent(formatNumber(level))}
+        </Text>
+      </Dial>
+      <Column gap="xs" grow={alone} align={alone ? 'flex-start' : 'center'}>
+        <Row gap="xs">
+          <Icon name={energy} tone={tone} size={16} filled />
+          <Text variant="strong">{t.readings[energy]}</Text>
+        </Row>
+        <ValueAge reading={reading} signal={energy} />
+        {energy === 'battery' && <ChargingState reading={reading} />}
+      </Column>
+    </Card>
+  );
+}
+
+export function EnergyGauges({ reading, fuel }: { reading: Reading; fuel: Fuel | null }) {
+  const gauges = gaugesFor(reading, fuel);
+  return (
+    <Row gap="gap" align="stretch">
+      {gauges.map((energy) => (
+        <Gauge key={energy} reading={reading} energy={energy} alone={gauges.length === 1} />
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flex: 1, alignItems: 'center', gap: space.xs, paddingHorizontal: space.sm },
+  wide: { flexDirection: 'row', gap: space.lg, paddingHorizontal: 20, paddingVertical: space.gap },
+});

@@ -1,0 +1,85 @@
+import { isLowTire, lowTires, type Reading, type TirePosition, timeOf } from '@warranty-garage/domain';
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Chip } from '@/components/ui/Chip';
+import { Column, Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { useFormat } from '@/hooks/useFormat';
+import { t } from '@/i18n';
+
+import { CarOutline } from './CarOutline';
+import { ValueAge } from './ValueAge';
+
+const CAR_HEIGHT = 164;
+
+const words = t.readings.tires;
+
+const toneOfPressure = (kPa: number | null) => (kPa === null ? 'neutral' : isLowTire(kPa) ? 'bad' : 'good');
+
+function Tire({ kPa, position, left }: { kPa: number | null; position: TirePosition; left?: boolean }) {
+  const format = useFormat();
+  const low = isLowTire(kPa);
+  const side = left ? styles.left : styles.right;
+  return (
+    <View role="group" aria-label={words.names[position]} style={[styles.tire, side]}>
+      <Text variant="caption" maxFontSizeMultiplier={1.4}>
+        {words.names[position]}
+      </Text>
+      {kPa === null ? (
+        <Text variant="label" tone="muted" maxFontSizeMultiplier={1.3}>
+          {t.readings.missing.unknown}
+        </Text>
+      ) : (
+        <Text variant="title" tone={low ? 'bad' : 'text'} maxFontSizeMultiplier={1.2} style={left && styles.toRight}>
+          {format.pressureFigure(kPa)}
+          <Text variant="caption" maxFontSizeMultiplier={1.2} style={styles.unit}>{` ${format.pressureUnit}`}</Text>
+        </Text>
+      )}
+      {low && <Chip label={words.low} tone="bad" icon="warning" />}
+    </View>
+  );
+}
+
+const lookUpPressure = () => router.navigate({ pathname: '/manuals', params: { q: words.search } });
+
+export function TireMap({ reading }: { reading: Reading }) {
+  const { tires } = reading;
+  const pair = (front: TirePosition, rear: TirePosition, left?: boolean) => (
+    <Column grow>
+      <Tire position={front} kPa={tires[front]} left={left} />
+      <Tire position={rear} kPa={tires[rear]} left={left} />
+    </Column>
+  );
+  return (
+    <Card aria-label={words.title}>
+      <Row between wrap gap="xs">
+        <Text variant="strong">{words.title}</Text>
+        <ValueAge reading={reading} signal="tires" />
+      </Row>
+      {timeOf(reading, 'tires') !== null && (
+        <Row align="stretch">
+          {pair('fl', 'rl', true)}
+          <View style={styles.car}>
+            <CarOutline height={CAR_HEIGHT} toneOf={(position) => toneOfPressure(tires[position])} />
+          </View>
+          {pair('fr', 'rr')}
+        </Row>
+      )}
+      {lowTires(reading).length > 0 && (
+        <Button variant="secondary" icon="manual" label={words.lookUp} onPress={lookUpPressure} />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  car: { justifyContent: 'center' },
+  tire: { flexGrow: 1, minHeight: CAR_HEIGHT / 2 - 4, justifyContent: 'center' },
+  left: { alignItems: 'flex-end' },
+  right: { alignItems: 'flex-start' },
+  toRight: { textAlign: 'right' },
+  unit: { fontWeight: '600', letterSpacing: 0 },
+});
