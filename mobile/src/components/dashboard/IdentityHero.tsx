@@ -1,0 +1,28 @@
+import type { Asset } from '@warranty-garage/domain';
+
+import { HeroCard } from '@/components/ui/Card';
+import { IconTile } from '@/components/ui/IconTile';
+import { Column, Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { NearestLimit } from '@/components/warranty/NearestLimit';
+
+/** The hero of an asset with no odometer. */
+export function IdentityHero({ asset }: { asset: Asset }) {
+  const identifier = asset.hullNumber ?? asset.vin;
+  return (
+    <HeroCard>
+      <Row gap="md">
+        <IconTile name={asset.type} size={64} />
+        <Column grow gap="none">
+          <Text variant="title">{`${asset.year} ${asset.make} ${asset.model}`}</Text>
+          {identifier && (
+            <Text variant="caption" selectable>
+              {identifier}
+            </Text>
+          )}
+        </Column>
+      </Row>
+      <NearestLimit asset={asset} />
+    </HeroCard>
+  );
+}

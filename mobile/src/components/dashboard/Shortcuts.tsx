@@ -1,0 +1,59 @@
+import { type Asset, contractStanding } from '@warranty-garage/domain';
+import { type Href, router } from 'expo-router';
+
+import { RowsCard } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListCard';
+import { Section } from '@/components/ui/Section';
+import { WarrantyBadge } from '@/components/warranty/WarrantyBadge';
+import { useToday } from '@/hooks/useClock';
+import { useContracts } from '@/hooks/useContracts';
+import { useDocuments } from '@/hooks/useDocuments';
+import { t } from '@/i18n';
+
+const words = t.readings.shortcuts;
+
+const open = (route: Href) => () => router.navigate(route);
+
+function useContractsSummary(asset: Asset): string | undefined {
+  const today = useToday();
+  const contracts = useContracts(asset.id).data;
+  if (!contracts?.length) return contracts && words.noContracts;
+  const km = asset.reading?.odometerKm ?? null;
+  const active = contracts.filter((contract) => contractStanding(contract, km, today).status === 'active');
+  return words.activeContracts(active.length, contracts.length);
+}
+
+function useGloveboxSummary(assetId: string): string | undefined {
+  const documents = useDocuments(assetId).data;
+  return documents?.length ? words.documentCount(documents.length) : documents && words.noDocuments;
+}
+
+/** A summary is left out until its list has loaded, so a row never says "none" of what it hasn't seen. */
+export function Shortcuts({ asset }: { asset: Asset }) {
+  return (
+    <Section title={words.title}>
+      <RowsCard>
+        <ListRow
+          icon="warranty"
+          title={words.warranty}
+          trailing={<WarrantyBadge asset={asset} />}
+          onPress={open('/warranty')}
+        />
+        <ListRow
+          icon="contract"
+          title={words.contracts}
+          subtitle={useContractsSummary(asset)}
+          onPress={open('/contracts')}
+        />
+        <ListRow icon="claim" title={words.claims} onPress={open('/claims')} />
+        <ListRow icon="manuals" title={words.manuals} onPress={open('/manuals')} />
+        <ListRow
+          icon="glovebox"
+          title={words.glovebox}
+          subtitle={useGloveboxSummary(asset.id)}
+          onPress={open('/glovebox')}
+        />
+      </RowsCard>
+    </Section>
+  );
+}

@@ -1,0 +1,38 @@
+import { type Asset, ASSET_TRAITS } from '@warranty-garage/domain';
+import { router } from 'expo-router';
+
+import { AssetLinks } from '@/components/dashboard/AssetLinks';
+import { IdentityHero } from '@/components/dashboard/IdentityHero';
+import { OdometerHero } from '@/components/dashboard/OdometerHero';
+import { Shortcuts } from '@/components/dashboard/Shortcuts';
+import { ConnectInvite } from '@/components/readings/ConnectInvite';
+import { LinkNotice } from '@/components/readings/LinkNotice';
+import { LiveReadings } from '@/components/readings/LiveReadings';
+import { AssetScreen } from '@/components/shell/AssetScreen';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { useLiveReading } from '@/hooks/useLiveReading';
+import { t } from '@/i18n';
+
+function Dashboard({ asset }: { asset: Asset }) {
+  const live = useLiveReading(asset);
+  const { reading } = asset;
+  const { hasOdometer, connectable } = ASSET_TRAITS[asset.type];
+  const openConnect = () => router.push(`/asset/${asset.id}/connect`);
+  return (
+    <ScrollBody onRefresh={live.refresh}>
+      <LinkNotice reading={reading} onReconnect={openConnect} />
+      {hasOdometer ? <OdometerHero asset={asset} /> : <IdentityHero asset={asset} />}
+      {reading?.status ? (
+        <LiveReadings reading={reading} fuel={asset.fuel} live={live} />
+      ) : (
+        connectable && <ConnectInvite onConnect={openConnect} />
+      )}
+      <Shortcuts asset={asset} />
+      <AssetLinks asset={asset} onManage={openConnect} />
+    </ScrollBody>
+  );
+}
+
+export const DashboardScreen = () => (
+  <AssetScreen title={t.common.tabs.dashboard}>{(asset) => <Dashboard asset={asset} />}</AssetScreen>
+);
