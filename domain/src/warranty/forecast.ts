@@ -1,5 +1,6 @@
-import { type Day, daysBetween, plusDays } from '../common';
-import type { OdometerPoint } from '../readings/schemas';
+import { type Day, daysBetween, localDay, plusDays } from '../common';
+import type { OdometerPoint, Reading } from '../readings/schemas';
+import { timeOf } from '../readings/status';
 import type { RatedCoverage } from './badge';
 
 const RECENT_DAYS = 180;
@@ -15,6 +16,15 @@ export interface Pace {
   basis: 'recent' | 'lifetime';
   /** The reading that the pace runs on from. */
   from: OdometerPoint;
+}
+
+/** The history, ending in the current reading. A cached history lags one that was just typed or corrected. */
+export function endingInReading(history: OdometerPoint[], reading: Reading | null): OdometerPoint[] {
+  const at = reading && timeOf(reading, 'odometer');
+  const odometerKm = reading?.odometerKm ?? null;
+  if (at === null || odometerKm === null) return [];
+  const day = localDay(new Date(at));
+  return [...history.filter((point) => point.day < day && point.odometerKm <= odometerKm), { day, odometerKm }];
 }
 
 const plausible = (kmPerDay: number) => kmPerDay >= 0 && kmPerDay < IMPLAUSIBLE_KM_PER_DAY;
@@ -67,7 +77,6 @@ export function forecastCoverage(
   if (pace === null || status === 'expired' || endDate === null || distanceKm === null) return null;
   const daysToTimeLimit = daysBetween(pace.from.day, endDate);
   const daysToDistanceLimit = Math.ceil((distanceKm - pace.from.odometerKm) / pace.kmPerDay);
-  // The history can lag a corrected odometer, and then says nothing about this coverage.
   if (!(daysToDistanceLimit > 0)) return null;
   if (daysToDistanceLimit >= daysToTimeLimit) return { limit: 'time', endDate, daysEarly: 0 };
   return {

@@ -99,3 +99,12 @@ export function coverSpans(asset: Asset, contracts: Contract[], history: Odomete
     ...contracts.flatMap((contract) => contractSpan(contract, odometerKm, driving)),
   ];
 }
+
+/** The period that holds `day`, and all after it. Before any cover starts, that is a gap. */
+export function periodsFrom(periods: CoverPeriod[], day: Day): CoverPeriod[] {
+  const ahead = periods.filter(({ end }) => end === null || end > day);
+  const [first] = ahead;
+  return first && first.start <= day
+    ? ahead
+    : [{ start: day, end: first?.start ?? null, kind: 'gap', spans: [] }, ...ahead];
+}

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
 import { daysBetween, plusDays } from '../../common';
-import { drivingPace, forecastCoverage } from '../forecast';
+import { drivingPace, endingInReading, forecastCoverage } from '../forecast';
 
 const today = '2027-01-06';
 const inService = '2026-01-06';
@@ -95,4 +95,10 @@ test('has nothing to say about cover that has ended or has no distance limit', (
   const pace = drivingPace(readings([0, 20_000]), inService, today);
   expect(forecastCoverage({ ...basic, status: 'expired' }, pace)).toBeNull();
   expect(forecastCoverage({ ...basic, distanceKm: null }, pace)).toBeNull();
+});
+
+test('recovers at once when a mistyped odometer is corrected', () => {
+  const cached = readings([60, 151_754], [1, 301_464]);
+  const corrected: any = { odometerKm: 154_754, recordedAt: new Date(`${today}T12:00`).toISOString() };
+  expect(drivingPace(endingInReading(cached, corrected), inService, today)).toMatchObject({ kmPerDay: 50 });
 });

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { plusDays } from '../../common';
-import { coverSpans, repairPeriods } from '../timeline';
+import { coverSpans, periodsFrom, repairPeriods } from '../timeline';
 
 const today = '2027-01-06';
 
@@ -72,9 +72,9 @@ test('on any day, the period names exactly the contracts that run', () => {
       const contracts = terms.map(([from, days]) => contract(plusDays(today, from), plusDays(today, from + days)));
       const day = plusDays(today, offset);
       const all = repairPeriods(coverSpans({ ...car(), coverages: [] }, contracts, [], today));
-      const period = all.find(({ start, end }) => start <= day && (end === null || day < end));
+      const [period] = periodsFrom(all, day);
       const running = contracts.filter(({ startDate, endDate }) => startDate <= day && day <= endDate);
-      expect(period?.spans.map((span) => span.contract) ?? []).toEqual(running);
+      expect(period!.spans.map((span) => span.contract)).toEqual(running);
     }),
   );
 });

@@ -6,7 +6,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { t } from '@/i18n';
 import { amountsLeft, coverageName } from '@/lib/coverage-words';
 
-import { STATUS_LOOKS } from './looks';
+import { urgencyTone } from './looks';
 
 /** One bar for the limit that the leading coverage is nearest to. Nothing when no coverage is running. */
 export function NearestLimit({ asset }: { asset: Asset }) {
@@ -20,7 +20,7 @@ export function NearestLimit({ asset }: { asset: Asset }) {
     <ProgressBar
       value={used[used.nearer] ?? 0}
       label={used.nearer === 'time' ? t.warranty.timeUsed(name) : t.warranty.distanceUsed(name)}
-      tone={coverage.status === 'expiring' ? STATUS_LOOKS.expiring.tone : 'accent'}
+      tone={urgencyTone(coverage.status)}
       start={t.warranty.coverageNamed(name)}
       end={t.warranty.left(nearest)}
     />

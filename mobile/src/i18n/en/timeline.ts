@@ -1,1 +1,30 @@
-export const timeline = {};
+export const timeline = {
+  title: 'Coverage timeline',
+  coveredUntil: 'Repairs are covered until',
+  coveredUntilAbout: 'Repairs are covered until about',
+  thenGap: (span: string) => `Then a gap of ${span} before cover starts again.`,
+  thenNothing: 'Nothing on file covers repairs after that.',
+  uncovered: 'No repair cover today',
+  resumes: (day: string) => `Cover starts on ${day}.`,
+  nothingAhead: 'Nothing on file covers repairs from here on.',
+  needsDate: { message: 'Factory coverages aren’t shown without the in-service date.', action: 'Add the date' },
+  empty: {
+    title: 'Nothing to show yet',
+    body: 'Add a factory coverage or link a contract to see your cover over time.',
+    action: 'Go to Warranty',
+  },
+  today: 'Today',
+  periods: { covered: 'Covered', overlap: 'Overlap', gap: 'Gap' },
+  ends: {
+    time: (start: string, end: string) => `${start} to ${end}`,
+    forecast: (start: string, end: string) => `${start} to about ${end}, at your pace`,
+    distance: (start: string) => `From ${start}; passed its distance limit`,
+    early: (start: string) => `From ${start}; ended early`,
+  },
+  ahead: 'From today on',
+  now: 'Now',
+  about: (day: string) => `about ${day}`,
+  from: (start: string) => `From ${start}`,
+  none: 'No repair cover',
+  footnote: 'Rust and battery cover, and plans such as GAP or key, don’t count as repair cover.',
+};

@@ -4,8 +4,6 @@ import { api } from './client';
 
 export const decodeVin = (vin: string) => api.get<DecodedVin>(`/vin/${encodeURIComponent(vin)}/decode`);
 
-export const fetchCoverages = (assetId: string) => api.get<Coverage[]>(`/assets/${assetId}/warranty`);
-
 export const createCoverage = (assetId: string, input: CoverageInput) =>
   api.post<Coverage>(`/assets/${assetId}/warranty`, input);
 

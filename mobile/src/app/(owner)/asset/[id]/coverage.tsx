@@ -1,0 +1,1 @@
+export { CoverageFormScreen as default } from '@/screens/CoverageFormScreen';

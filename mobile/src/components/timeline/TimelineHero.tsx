@@ -1,0 +1,44 @@
+import { daysBetween } from '@warranty-garage/domain';
+import type { CoverPeriod, CoverSpan } from '@warranty-garage/domain/warranty/timeline';
+
+import { HeroCard } from '@/components/ui/Card';
+import { Column } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { useFormat } from '@/hooks/useFormat';
+import { t } from '@/i18n';
+import { spanOfDays } from '@/lib/coverage-words';
+
+import { isEstimate, shownEnd } from './words';
+
+/** `ahead` starts with today's period, and always ends in a gap. */
+export function TimelineHero({ spans, ahead }: { spans: CoverSpan[]; ahead: CoverPeriod[] }) {
+  const format = useFormat();
+  const gapAt = ahead.findIndex(({ kind }) => kind === 'gap');
+  const gap = ahead[gapAt];
+  const lastToEnd = ahead[gapAt - 1]?.spans.find(({ end }) => end === gap?.start);
+
+  if (!gap || !lastToEnd) {
+    return (
+      <HeroCard tone="warning">
+        <Column gap="xs">
+          <Text variant="title">{t.timeline.uncovered}</Text>
+          <Text tone="muted">{gap?.end ? t.timeline.resumes(format.day(gap.end)) : t.timeline.nothingAhead}</Text>
+        </Column>
+      </HeroCard>
+    );
+  }
+
+  return (
+    <HeroCard>
+      <Column gap="none">
+        <Text variant="label" tone="muted">
+          {isEstimate(spans, gap.start) ? t.timeline.coveredUntilAbout : t.timeline.coveredUntil}
+        </Text>
+        <Text variant="hero">{format.month(shownEnd(lastToEnd))}</Text>
+        <Text tone="muted">
+          {gap.end ? t.timeline.thenGap(spanOfDays(daysBetween(gap.start, gap.end))) : t.timeline.thenNothing}
+        </Text>
+      </Column>
+    </HeroCard>
+  );
+}

@@ -1,0 +1,72 @@
+import { type Asset, leadingCoverage, rateCoverages } from '@warranty-garage/domain';
+import { router } from 'expo-router';
+
+import { CoverageSections } from '@/components/coverage/CoverageSections';
+import { AssetScreen } from '@/components/shell/AssetScreen';
+import { ListCard } from '@/components/ui/ListCard';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { openCoverageForm } from '@/components/warranty/coverage-route';
+import { CoverageCard } from '@/components/warranty/CoverageCard';
+import { Forecast } from '@/components/warranty/Forecast';
+import { NoCoverages } from '@/components/warranty/NoCoverages';
+import { TermsQuestion } from '@/components/warranty/TermsQuestion';
+import { WarrantyHero } from '@/components/warranty/WarrantyHero';
+import { useAssets } from '@/hooks/useAssets';
+import { useToday } from '@/hooks/useClock';
+import { useRefresh } from '@/hooks/useRefresh';
+import { useOdometerHistory, useTypicalTerms } from '@/hooks/useWarranty';
+import { t } from '@/i18n';
+
+function Warranty({ asset }: { asset: Asset }) {
+  const today = useToday();
+  const terms = useTypicalTerms(asset.id);
+  const history = useOdometerHistory(asset);
+  const onRefresh = useRefresh(useAssets(), terms, history);
+
+  const typical = terms.data;
+  const coverages = rateCoverages(asset, today);
+  const leading = leadingCoverage(asset, today);
+  const add = {
+    label: t.warranty.addShort,
+    'aria-label': t.warranty.add,
+    icon: 'add',
+    onPress: () => openCoverageForm(asset.id),
+  } as const;
+
+  return (
+    <ScrollBody onRefresh={onRefresh}>
+      <CoverageSections current="warranty" />
+      {leading ? (
+        <>
+          <WarrantyHero asset={asset} coverage={leading} />
+          {typical?.applied && leading.status !== 'unknown' && <TermsQuestion assetId={asset.id} typical={typical} />}
+          <Section title={t.warranty.section} action={add}>
+            {coverages.some(({ source }) => source === 'decoded') && (
+              <Text variant="caption">{t.warranty.typicalNote}</Text>
+            )}
+            {coverages.map((coverage) => (
+              <CoverageCard
+                key={coverage.id}
+                asset={asset}
+                coverage={coverage}
+                note={
+                  coverage.source === 'decoded' ? typical?.terms.find(({ kind }) => kind === coverage.kind)?.note : null
+                }
+              />
+            ))}
+          </Section>
+          <Forecast asset={asset} coverages={coverages} history={history.points} />
+        </>
+      ) : (
+        <NoCoverages asset={asset} offer={typical?.terms ?? []} />
+      )}
+      <ListCard icon="timeline" {...t.warranty.timelineLink} onPress={() => router.push('/timeline')} />
+    </ScrollBody>
+  );
+}
+
+export const WarrantyScreen = () => (
+  <AssetScreen title={t.common.tabs.coverage}>{(asset) => <Warranty asset={asset} />}</AssetScreen>
+);
