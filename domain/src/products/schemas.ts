@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { amountSchema, instantSchema, looseKey, odometerKmSchema, optional, requiredText } from '../common';
+import { amountSchema, instantSchema, looseKey, odometerKmSchema, requiredText } from '../common';
 
 export const PRODUCT_KINDS = [
   'service_contract',
@@ -22,6 +22,9 @@ const MAX_COUNT = 10_000;
 
 export const productCodeSchema = requiredText(40, 'Give the product code.').toUpperCase();
 
+/** Unlike `optional`, it also describes replies, which the same shapes serve. */
+const orNull = <Schema extends z.ZodType>(schema: Schema) => schema.nullable().default(null as never);
+
 const termsSchema = z.array(requiredText(500), 'Give a list of terms.').max(MAX_PRODUCT_TERMS);
 const benefitNameSchema = requiredText(120, 'Name the benefit.');
 const countSchema = z.int('Give a whole number.').min(0).max(MAX_COUNT);
@@ -40,7 +43,7 @@ const capSchema = z
 
 const benefitSchema = z.strictObject({
   name: benefitNameSchema,
-  description: optional(requiredText(500)),
+  description: orNull(requiredText(500)),
   caps: z.array(capSchema).max(6).default([]),
   /** Its caps limit everything that the product pays, such as a key plan's yearly sum. */
   limitsAll: z.boolean().default(false),
@@ -49,13 +52,13 @@ const benefitSchema = z.strictObject({
 const phoneSchema = z.strictObject({
   purpose: z.enum(['authorization', 'claims', 'roadside', 'service']),
   number: requiredText(40).regex(/^\+?[\d ().-]*\d[\d ().-]*$/, 'Use digits, spaces, dashes and brackets.'),
-  hours: optional(requiredText(120)),
+  hours: orNull(requiredText(120)),
 });
 
 const productShape = {
   name: requiredText(120, 'Name the product.'),
   kind: z.enum(PRODUCT_KINDS),
-  summary: optional(requiredText(500)),
+  summary: orNull(requiredText(500)),
   /** `listed` covers only what it names. `all_but_excluded` covers any part that it doesn't exclude. */
   scope: z.enum(['listed', 'all_but_excluded']).default('listed'),
   covered: termsSchema.default([]),
@@ -67,13 +70,13 @@ const productShape = {
   excluded: termsSchema.default([]),
   benefits: z.array(benefitSchema).max(MAX_BENEFITS).default([]),
   /** Both must pass. */
-  waitingPeriod: optional(z.strictObject({ days: countSchema.default(0), distanceKm: odometerKmSchema.default(0) })),
+  waitingPeriod: orNull(z.strictObject({ days: countSchema.default(0), distanceKm: odometerKmSchema.default(0) })),
   /** The amount is the contract's own. */
-  deductibleRule: optional(
+  deductibleRule: orNull(
     z.strictObject({ per: z.enum(['visit', 'repair', 'claim']), waivedAtSeller: z.boolean().default(false) }),
   ),
-  transfer: optional(requiredText(2000)),
-  cancellation: optional(requiredText(2000)),
+  transfer: orNull(requiredText(2000)),
+  cancellation: orNull(requiredText(2000)),
   claimSteps: z.array(requiredText(500)).max(20).default([]),
   phones: z.array(phoneSchema).max(8).default([]),
 };
