@@ -14,7 +14,8 @@ export function IdentityHero({ asset }: { asset: Asset }) {
       <Row gap="md">
         <IconTile name={asset.type} size={64} />
         <Column grow gap="none">
-          <Text variant="title">{`${asset.year} ${asset.make} ${asset.model}`}</Text>
+          <Text variant="label" tone="muted">{`${asset.year} ${asset.make}`}</Text>
+          <Text variant="title">{asset.model}</Text>
           {identifier && (
             <Text variant="caption" selectable>
               {identifier}

@@ -15,6 +15,12 @@ import { missingLabel, ValueAge } from './ValueAge';
 
 const RESERVE_PERCENT = 15;
 
+function TankState({ level }: { level: number }) {
+  const { low, quarter, half, threeQuarters, full } = t.readings.tank;
+  if (level <= RESERVE_PERCENT) return <Chip label={low} tone="warning" icon="warning" />;
+  return <Chip label={[quarter, half, threeQuarters][Math.round(level / 25) - 1] ?? full} />;
+}
+
 function ChargingState({ reading }: { reading: Reading }) {
   const { charging } = reading;
   if (charging === null) {
@@ -35,13 +41,13 @@ function Gauge({ reading, energy, alone }: { reading: Reading; energy: Energy; a
           {level === null ? t.readings.noFigure : t.readings.percent(formatNumber(level))}
         </Text>
       </Dial>
-      <Column gap="xs" grow={alone} align={alone ? 'flex-start' : 'center'}>
+      <Column gap={alone ? 'sm' : 'xs'} grow={alone} align={alone ? 'flex-start' : 'center'}>
         <Row gap="xs">
-          <Icon name={energy} tone={tone} size={16} filled />
-          <Text variant="strong">{t.readings[energy]}</Text>
+          <Icon name={energy} tone={level === null ? 'muted' : tone} size={alone ? 20 : 16} filled />
+          <Text variant={alone ? 'heading' : 'strong'}>{t.readings[energy]}</Text>
         </Row>
+        {energy === 'battery' ? <ChargingState reading={reading} /> : level !== null && <TankState level={level} />}
         <ValueAge reading={reading} signal={energy} />
-        {energy === 'battery' && <ChargingState reading={reading} />}
       </Column>
     </Card>
   );

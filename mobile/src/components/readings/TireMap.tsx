@@ -1,6 +1,6 @@
 import { isLowTire, lowTires, type Reading, type TirePosition, timeOf } from '@warranty-garage/domain';
 import { router } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -14,6 +14,9 @@ import { CarOutline } from './CarOutline';
 import { ValueAge } from './ValueAge';
 
 const CAR_HEIGHT = 164;
+/** Under this width, in units of the text size, the car gives way to its figures. */
+const ROOMY_WIDTH = 350;
+const SMALL_CAR_HEIGHT = 116;
 
 const words = t.readings.tires;
 
@@ -47,6 +50,8 @@ const lookUpPressure = () => router.navigate({ pathname: '/manuals', params: { q
 
 export function TireMap({ reading }: { reading: Reading }) {
   const { tires } = reading;
+  const { width, fontScale } = useWindowDimensions();
+  const carHeight = width / fontScale < ROOMY_WIDTH ? SMALL_CAR_HEIGHT : CAR_HEIGHT;
   const pair = (front: TirePosition, rear: TirePosition, left?: boolean) => (
     <Column grow>
       <Tire position={front} kPa={tires[front]} left={left} />
@@ -63,7 +68,7 @@ export function TireMap({ reading }: { reading: Reading }) {
         <Row align="stretch">
           {pair('fl', 'rl', true)}
           <View style={styles.car}>
-            <CarOutline height={CAR_HEIGHT} toneOf={(position) => toneOfPressure(tires[position])} />
+            <CarOutline height={carHeight} toneOf={(position) => toneOfPressure(tires[position])} />
           </View>
           {pair('fr', 'rr')}
         </Row>
@@ -77,7 +82,7 @@ export function TireMap({ reading }: { reading: Reading }) {
 
 const styles = StyleSheet.create({
   car: { justifyContent: 'center' },
-  tire: { flexGrow: 1, minHeight: CAR_HEIGHT / 2 - 4, justifyContent: 'center' },
+  tire: { flexGrow: 1, minHeight: SMALL_CAR_HEIGHT / 2, justifyContent: 'center' },
   left: { alignItems: 'flex-end' },
   right: { alignItems: 'flex-start' },
   toRight: { textAlign: 'right' },

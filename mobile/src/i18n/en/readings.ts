@@ -46,6 +46,13 @@ export const readings = {
   noFigure: '–',
   fuel: 'Fuel',
   battery: 'Battery',
+  tank: {
+    low: 'Running low',
+    quarter: 'About a quarter',
+    half: 'About half',
+    threeQuarters: 'Three quarters',
+    full: 'Full or nearly',
+  },
   percent: (figure: string) => `${figure}%`,
   charging: { charging: 'Charging', plugged: 'Plugged in', unplugged: 'Unplugged' } satisfies Record<
     ChargingState,
@@ -84,7 +91,7 @@ export const readings = {
     reconnect: 'Reconnect',
     manage: 'Manage connection',
     invite: 'See your car from here',
-    inviteBody: 'Odometer, fuel or battery, and tires, kept up to date.',
+    inviteBody: 'Live odometer, fuel, battery and tires.',
     notSetUp: {
       title: 'Connecting isn’t set up',
       body: 'This service doesn’t offer live readings yet. You can type the odometer instead.',
@@ -102,7 +109,7 @@ export const readings = {
     },
     readsVin: 'VIN and model',
     promiseTitle: 'It only reads',
-    promise: 'It can’t locate, unlock or start your car, and never sees your password. You can disconnect at any time.',
+    promise: 'It can’t locate, unlock or start your car, and never sees your password. Disconnect any time.',
     next: 'Next, you sign in to your car maker’s account through Smartcar.',
     nextSimulated: 'Next, you choose a simulated car. No real car is involved.',
     proceed: 'Continue',
@@ -117,7 +124,7 @@ export const readings = {
     disconnectBody: 'Live readings stop and access is revoked. The last odometer is kept.',
     disconnected: 'Vehicle disconnected',
     errors: {
-      declined: { title: 'Nothing was shared', message: 'You didn’t allow access. Try again whenever you like.' },
+      declined: { title: 'Nothing was shared', message: 'You didn’t allow access.' },
       cancelled: { title: 'Not connected', message: 'You came back before finishing.' },
       incompatible: {
         title: 'This car can’t be connected',
