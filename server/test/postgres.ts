@@ -1,9 +1,11 @@
 import { execFileSync } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
 import { chmodSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import getPort from 'get-port';
+import pg from 'pg';
 
 /** A throw-away PostgreSQL on loopback, from the programs that `pg_config` points to. */
 export async function startPostgres({ durable = false } = {}) {
@@ -34,4 +36,12 @@ export async function startPostgres({ durable = false } = {}) {
       rmSync(home, { recursive: true, force: true });
     },
   };
+}
+
+export async function freshPostgresDatabase(serverUrl: string) {
+  const name = `test_${randomUUID().replaceAll('-', '')}`;
+  const client = new pg.Client(serverUrl);
+  await client.connect();
+  await client.query(`create database ${name}`).finally(() => client.end());
+  return new URL(`/${name}`, serverUrl).href;
 }

@@ -15,8 +15,6 @@ function securityHeaders({ publicUrl }: Settings) {
       useDefaults: false,
       directives: { defaultSrc: ["'self'"], scriptSrc: ["'none'"], frameAncestors: ["'self'"] },
     },
-    // On the web, sign-in and the car's consent page are popups that report back to their opener.
-    crossOriginOpenerPolicy: false,
     strictTransportSecurity: publicUrl.startsWith('https:') && { includeSubDomains: false },
     // For browsers that are long gone.
     xDownloadOptions: false,
