@@ -1,5 +1,4 @@
-import type { PostReply, PostRequest } from '../../mobile/src/services/sync/ports';
-import type { Network } from './phone';
+import type { Network, PostReply, PostRequest } from './phone';
 
 const page = (status: number, retryAfter: string | null = null): PostReply => ({ status, body: '<html>', retryAfter });
 

@@ -1,9 +1,26 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import { setImmediate } from 'node:timers/promises';
 
-import type { Acknowledgement, PostReply, PostRequest, QueuePorts } from '../../mobile/src/services/sync/ports';
+import { AxiosError, type AxiosAdapter } from 'axios';
+
+import { createApi } from '../../mobile/src/services/api/http';
+import type { Acknowledgement, QueuePorts } from '../../mobile/src/services/sync/ports';
 import { createQueue } from '../../mobile/src/services/sync/queue';
 import { TEST_START } from '../../server/test/harness';
+
+export interface PostRequest {
+  path: string;
+  body: string | FormData;
+  key: string;
+}
+
+/** A body that is text is an HTML page. */
+export interface PostReply {
+  status: number;
+  body: unknown;
+  retryAfter: string | null;
+}
 
 export type Network = (request: PostRequest) => Promise<PostReply>;
 
@@ -12,14 +29,25 @@ export const httpNetwork =
   (origin: string, token: () => string | null): Network =>
   async ({ path, body, key }) => {
     const headers = { authorization: `Bearer ${token()}`, 'idempotency-key': key };
-    const reply = await fetch(
-      `${origin}/api${path}`,
-      body instanceof FormData
-        ? { method: 'POST', headers, body }
-        : { method: 'POST', headers: { ...headers, 'content-type': 'application/json' }, body: JSON.stringify(body) },
-    );
+    const type = typeof body === 'string' && { 'content-type': 'application/json' };
+    const reply = await fetch(`${origin}/api${path}`, { method: 'POST', headers: { ...headers, ...type }, body });
     return { status: reply.status, body: await reply.json(), retryAfter: reply.headers.get('retry-after') };
   };
+
+/** Puts the app's own API client on top of a network. */
+function postOver(network: Network) {
+  const adapter: AxiosAdapter = async (config) => {
+    const request = { path: config.url!, body: config.data, key: String(config.headers['Idempotency-Key']) };
+    const aborted = once(config.signal as AbortSignal, 'abort').then(() => Promise.reject(new Error('Aborted')));
+    const { status, body, retryAfter } = await Promise.race([network(request), aborted]).catch((error) => {
+      throw AxiosError.from(error);
+    });
+    const type = typeof body === 'string' ? 'text/html' : 'application/json';
+    const headers = { 'content-type': type, ...(retryAfter && { 'retry-after': retryAfter }) };
+    return { status, statusText: '', data: body, headers, config };
+  };
+  return createApi({ baseURL: '', adapter, token: () => undefined }).post;
+}
 
 const never = new Promise<never>(() => {});
 
@@ -68,8 +96,8 @@ export function testPhone(network: Network) {
         remove: step('removing a file', (id) => void disk.files.delete(id)),
         list: step('listing files', () => [...disk.files.keys()]),
       },
-      post: (request) => step(request.body instanceof FormData ? 'an upload' : 'a request', phone.network)(request),
-      onAcknowledged: step('updating the screen', (reply) => void phone.acknowledged.push(reply)),
+      post: (path, body, config) =>
+        step(body instanceof FormData ? 'an upload' : 'a request', postOver(phone.network))(path, body, config) as any,
       isOnline: () => phone.online,
       now: () => time,
       setTimer(run, ms) {
@@ -89,7 +117,7 @@ export function testPhone(network: Network) {
       kill: () => void (alive = false),
       signOut: () => {},
     };
-    app.signOut = queue.open();
+    app.signOut = queue.open(step('updating the screen', (reply) => void phone.acknowledged.push(reply)));
     return app;
   }
 

@@ -1,7 +1,9 @@
 import { useDeployment } from '@/hooks/useMe';
+import { useQueueSending } from '@/hooks/useQueueSending';
 
 /** What runs for as long as an account is signed in, whichever screen is open. */
 export default function BackgroundWork() {
   useDeployment();
+  useQueueSending();
   return null;
 }

@@ -1,1 +1,27 @@
-export const queue = {};
+import { plural } from '../plural';
+
+export const queue = {
+  states: { queued: 'Queued', sending: 'Sending', needs_attention: 'Needs attention' },
+  whenOnline: 'Sends when you’re back online',
+  willRetry: 'Trying again shortly',
+  progress: (what: string) => `Sending ${what}`,
+  additions: (photos: number, documents: number) =>
+    [photos > 0 && plural(photos, 'photo'), documents > 0 && plural(documents, 'document')]
+      .filter(Boolean)
+      .join(' and '),
+  odometer: (distance: string) => `Odometer: ${distance}`,
+  diskFull: 'This couldn’t be saved on your phone, which may be full. Free up some space and try again.',
+  reasons: {
+    file_lost: 'A file is no longer on this phone. Choose it again.',
+    not_found: 'What this belongs to is no longer in your garage.',
+    idempotency_key_reused: 'An earlier version of this has already arrived. Check your list, then discard this one.',
+  } as Partial<Record<string, string>>,
+  tryAgain: 'Try again',
+  discard: 'Discard',
+  confirmDiscard: {
+    title: 'Discard this?',
+    refused: 'It wasn’t accepted, and will be removed from this phone.',
+    waiting: 'It will be removed from this phone. If it has already got through, it will still show in your list.',
+    keep: 'Keep it',
+  },
+};

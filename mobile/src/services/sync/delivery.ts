@@ -1,13 +1,11 @@
 import { type AssetDocument, type Claim, PHOTOS_MISSING, type Reading } from '@warranty-garage/domain';
 
-import type { Acknowledgement, PostRequest, QueuePorts } from './ports';
+import type { Acknowledgement } from './ports';
 import { FILE_LOST, type QueuedFile, type QueueItem, type RecordOf } from './records';
-import { acknowledged, Refused } from './replies';
+import { type Line, post, type PostRequest, Refused } from './request';
 
 /** One try at sending one item. */
-export interface Attempt {
-  ports: QueuePorts;
-  signal: AbortSignal;
+interface Attempt extends Line {
   onProgress(fraction: number): void;
   /** Saves which photos the server has. Rejects if the item has left the queue meanwhile. */
   saveFiles(files: QueuedFile[]): Promise<void>;
@@ -15,15 +13,6 @@ export interface Attempt {
 
 /** Photos that are still missing after this many uploads are missing for another reason than the server's sweep. */
 const PHOTO_ROUNDS = 3;
-
-async function post<Body>(
-  { ports, signal }: Attempt,
-  proof: keyof Body & string,
-  request: Omit<PostRequest, 'signal'>,
-) {
-  if (signal.aborted) throw new Error('The queue is closed.');
-  return acknowledged<Body>(await ports.post({ ...request, signal }), proof, ports.now());
-}
 
 interface Upload extends Pick<PostRequest, 'key' | 'onProgress'> {
   assetId: string;

@@ -1,5 +1,6 @@
 import type { AssetDocument, Claim, Reading } from '@warranty-garage/domain';
 
+import type { Api } from '../api/http';
 import type { QueuedFile } from './records';
 
 /** One account's records. Each is written whole under its own id, so two browser tabs never overwrite a list. */
@@ -23,37 +24,23 @@ export interface FileStorage {
   list(): Promise<string[]>;
 }
 
-export interface PostRequest {
-  path: string;
-  body: object;
-  key: string;
-  signal: AbortSignal;
-  onProgress?: (fraction: number) => void;
-}
-
-export interface PostReply {
-  status: number;
-  body: unknown;
-  retryAfter: string | null;
-}
-
 export type Acknowledgement =
   | { kind: 'claim'; claim: Claim }
   | { kind: 'document'; document: AssetDocument }
   | { kind: 'odometer'; reading: Reading };
 
+/** Runs before the item leaves the queue, so that a list never shows neither. */
+export type OnAcknowledged = (acknowledgement: Acknowledgement) => Promise<void> | void;
+
 /** All that the queue knows of the device, so that it also runs under Node. */
 export interface QueuePorts {
   records: RecordStorage;
   files: FileStorage;
-  /** Resolves with a reply of any status, and rejects when none came. */
-  post(request: PostRequest): Promise<PostReply>;
+  post: Api['post'];
   isOnline(): boolean;
   now(): number;
   /** Returns the way to cancel. */
   setTimer(run: () => void, ms: number): () => void;
   random(): number;
   newId(): string;
-  /** Runs before the item leaves the queue, so that a list never shows neither. */
-  onAcknowledged(acknowledgement: Acknowledgement): Promise<void> | void;
 }

@@ -1,4 +1,4 @@
-import type { QueuePorts } from './ports';
+import type { OnAcknowledged, QueuePorts } from './ports';
 import { isItem, type NewDraft, type NewItem, type QueueItem, type QueueRecord } from './records';
 import { createSender } from './sender';
 import { createStore } from './store';
@@ -69,9 +69,13 @@ export function createQueue(ports: QueuePorts) {
     },
 
     /** Reads the disk and starts sending. Returns the way to stop, which deletes nothing. */
-    open(): () => void {
+    open(onAcknowledged: OnAcknowledged): () => void {
       const closed = new AbortController();
-      const { drain } = (sender = createSender(ports, store, closed.signal, publish));
+      const { drain } = (sender = createSender(ports, store, {
+        signal: closed.signal,
+        onChange: publish,
+        onAcknowledged,
+      }));
       const unwatch = ports.records.watch?.(() => void reload());
       void reload().then(async (readAll) => {
         drain();

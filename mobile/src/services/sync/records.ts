@@ -18,6 +18,13 @@ const refusalSchema = z.object({
   errors: z.array(z.object({ field: z.string(), message: z.string() })),
 });
 
+const reportSchema = z.object({
+  lossDate: z.string(),
+  odometerKm: z.number().nullable(),
+  description: z.string(),
+  facility: z.string().nullable(),
+});
+
 /** `id` is also the idempotency key. A claim keeps one id from draft to receipt, so it can only be made once. */
 const common = { id: z.string(), assetId: z.string(), savedAt: z.string(), files: z.array(fileSchema) };
 const sendable = { ...common, refusal: refusalSchema.nullable() };
@@ -27,12 +34,7 @@ export const recordSchema = z.discriminatedUnion('kind', [
     ...sendable,
     kind: z.literal('claim'),
     contractId: z.string(),
-    report: z.object({
-      lossDate: z.string(),
-      odometerKm: z.number().nullable(),
-      description: z.string(),
-      facility: z.string().nullable(),
-    }),
+    report: reportSchema,
   }),
   z.object({ ...sendable, kind: z.literal('claim_photos'), claimId: z.string(), documentIds: z.array(z.string()) }),
   z.object({
@@ -43,7 +45,12 @@ export const recordSchema = z.discriminatedUnion('kind', [
     url: z.string().nullable(),
   }),
   z.object({ ...sendable, kind: z.literal('odometer'), odometerKm: z.number() }),
-  z.object({ ...common, kind: z.literal('draft'), contractId: z.string(), typed: z.record(z.string(), z.string()) }),
+  z.object({
+    ...common,
+    kind: z.literal('draft'),
+    contractId: z.string(),
+    typed: reportSchema.extend({ lossDate: z.string().nullable() }).partial(),
+  }),
   z.object({ ...common, kind: z.literal('receipt'), claimId: z.string(), claimNumber: z.string() }),
 ]);
 

@@ -1,15 +1,23 @@
-import { MINUTE_MS } from '@warranty-garage/domain';
+import { HOUR_MS, MINUTE_MS } from '@warranty-garage/domain';
 
+import { isApiError } from '../api/errors';
 import { deliver } from './delivery';
-import type { Acknowledgement, QueuePorts } from './ports';
+import type { Acknowledgement, OnAcknowledged, QueuePorts } from './ports';
 import { isItem, type QueueItem, type QueueRecord } from './records';
-import { Refused, TryLater } from './replies';
+import { Refused } from './request';
 import type { QueueStore } from './store';
 
 /** A slow upload takes one lane, and the other items pass it. */
 const LANES = 3;
 const FIRST_WAIT_MS = 2000;
 const LONGEST_WAIT_MS = 5 * MINUTE_MS;
+const LONGEST_RETRY_AFTER_MS = HOUR_MS;
+
+interface SenderOptions {
+  signal: AbortSignal;
+  onChange: () => void;
+  onAcknowledged: OnAcknowledged;
+}
 
 /** A claim leaves a receipt, which tells the confirmation its number whichever tab sent it. */
 function afterAcknowledgement(item: QueueItem, reply: Acknowledgement, savedAt: string): QueueRecord | undefined {
@@ -19,7 +27,11 @@ function afterAcknowledgement(item: QueueItem, reply: Acknowledgement, savedAt: 
 }
 
 /** Decides when each item is tried. Nothing that it holds needs to outlive the app. */
-export function createSender(ports: QueuePorts, store: QueueStore, signal: AbortSignal, onChange: () => void) {
+export function createSender(
+  ports: QueuePorts,
+  store: QueueStore,
+  { signal, onChange, onAcknowledged }: SenderOptions,
+) {
   /** The items in flight, each with the share of it that has gone. */
   const progress = new Map<string, number>();
   const backoff = new Map<string, { failures: number; until: number }>();
@@ -57,7 +69,7 @@ export function createSender(ports: QueuePorts, store: QueueStore, signal: Abort
         item,
       );
       if (signal.aborted) return;
-      await ports.onAcknowledged(reply);
+      await onAcknowledged(reply);
       await store.change(item.id, () => afterAcknowledgement(item, reply, new Date(ports.now()).toISOString()));
     } catch (error) {
       if (!(error instanceof Refused) || signal.aborted) throw error;
@@ -70,7 +82,8 @@ export function createSender(ports: QueuePorts, store: QueueStore, signal: Abort
     const wait = Math.min(FIRST_WAIT_MS * 2 ** (failures - 1), LONGEST_WAIT_MS);
     // Phones that lost the server together shouldn't all come back together.
     backoff.set(id, { failures, until: ports.now() + (wait * (1 + ports.random())) / 2 });
-    if (error instanceof TryLater) pausedUntil = Math.max(pausedUntil, ports.now() + error.waitMs);
+    const askedToWait = Math.min((isApiError(error) && error.retryAfterMs) || 0, LONGEST_RETRY_AFTER_MS);
+    pausedUntil = Math.max(pausedUntil, ports.now() + askedToWait);
   }
 
   async function run(item: QueueItem): Promise<void> {

@@ -1,0 +1,43 @@
+import type { Claim } from '@warranty-garage/domain';
+import { router } from 'expo-router';
+
+import { Chip } from '@/components/ui/Chip';
+import { Row } from '@/components/ui/Layout';
+import { ListCard } from '@/components/ui/ListCard';
+import { Text } from '@/components/ui/Text';
+import { useClaimNews } from '@/hooks/useClaims';
+import { useFormat } from '@/hooks/useFormat';
+import { t } from '@/i18n';
+import type { Format } from '@/lib/format';
+
+import { CLAIM_LOOKS } from './looks';
+
+function moneySoFar({ paidAmount, approvedAmount, currency }: Claim, format: Format): string | null {
+  if (paidAmount) return t.claims.paidAmount(format.money(paidAmount, currency));
+  return approvedAmount ? t.claims.approvedAmount(format.money(approvedAmount, currency)) : null;
+}
+
+export function ClaimCard({ claim }: { claim: Claim }) {
+  const format = useFormat();
+  const hasNews = useClaimNews().hasNews(claim);
+  const look = CLAIM_LOOKS[claim.status];
+  const money = moneySoFar(claim, format);
+  return (
+    <ListCard
+      icon="claim"
+      tone={look.tone}
+      title={claim.claimNumber}
+      subtitle={t.claims.lossOn(format.day(claim.lossDate))}
+      trailing={<Chip label={t.claims.statuses[claim.status]} {...look} />}
+      onPress={() => router.push(`/claims/${claim.id}`)}
+    >
+      <Text numberOfLines={2}>{claim.description}</Text>
+      {(money !== null || hasNews) && (
+        <Row wrap between>
+          {money !== null && <Text variant="label">{money}</Text>}
+          {hasNews && <Chip label={t.claims.news} tone="accent" icon="news" />}
+        </Row>
+      )}
+    </ListCard>
+  );
+}

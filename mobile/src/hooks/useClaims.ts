@@ -1,0 +1,36 @@
+import { queryOptions, useQuery } from '@tanstack/react-query';
+import type { Claim } from '@warranty-garage/domain';
+import { useCallback } from 'react';
+
+import { fetchClaims } from '@/services/api/claims';
+
+import { useStored } from './useStored';
+
+export const claimsQuery = queryOptions({ queryKey: ['claims'], queryFn: ({ signal }) => fetchClaims(signal) });
+
+/** The whole garage's claims, newest first, in one request. */
+export const useAllClaims = () => useQuery(claimsQuery);
+
+export function useClaims(assetId: string) {
+  const select = useCallback((claims: Claim[]) => claims.filter((claim) => claim.assetId === assetId), [assetId]);
+  return useQuery({ ...claimsQuery, select });
+}
+
+/** Tracks what the owner has read of each claim on this phone. */
+export function useClaimNews() {
+  const [seen, save] = useStored<Record<string, number>>('claim-events-seen');
+
+  /** How many of a claim's events are not news. The owner knows of a submission that they made themselves. */
+  const eventsSeen = useCallback(
+    ({ id, source, events }: Claim) =>
+      seen === undefined ? events.length : (seen?.[id] ?? (source === 'app' ? 1 : 0)),
+    [seen],
+  );
+  const hasNews = useCallback((claim: Claim) => claim.events.length > eventsSeen(claim), [eventsSeen]);
+  const markSeen = useCallback(
+    (claim: Claim) => void (hasNews(claim) && save({ ...seen, [claim.id]: claim.events.length })),
+    [hasNews, save, seen],
+  );
+
+  return { isLoaded: seen !== undefined, eventsSeen, hasNews, markSeen };
+}

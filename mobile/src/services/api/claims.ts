@@ -1,0 +1,5 @@
+import type { Claim } from '@warranty-garage/domain';
+
+import { api } from './client';
+
+export const fetchClaims = (signal: AbortSignal) => api.get<Claim[]>('/claims', { signal });
