@@ -1,0 +1,43 @@
+import { onlineManager } from '@tanstack/react-query';
+import { useCallback } from 'react';
+
+import { t } from '@/i18n';
+import { ApiError, isApiError } from '@/services/api/errors';
+import { createFileLink } from '@/services/api/manuals';
+import { view, type Viewable } from '@/services/device/viewer';
+import type { KeptFiles } from '@/services/kept/kept-files';
+import type { RemoteFile } from '@/services/kept/remote-file';
+
+import { useKeptFiles } from './useKeptFiles';
+
+/** Where the reader opens. A phone's own viewer takes neither. */
+export interface ReaderPlace {
+  page?: number;
+  highlight?: string[];
+}
+
+async function readerLink(file: RemoteFile, { page, highlight = [] }: ReaderPlace): Promise<Viewable> {
+  if (!onlineManager.isOnline()) throw new ApiError(0);
+  const { url } = await createFileLink(file);
+  const words = highlight.map((word) => `&find=${encodeURIComponent(word)}`).join('');
+  return { url: `${url}${page ? `&page=${page}` : ''}${words}` };
+}
+
+async function locate(kept: KeptFiles, file: RemoteFile, place: ReaderPlace): Promise<Viewable> {
+  try {
+    return await readerLink(file, place);
+  } catch (error) {
+    if (!isApiError(error) || !error.isTemporary) throw error;
+    if (await kept.has(file)) return kept.local(file);
+    throw error.isOffline ? new ApiError(0, { detail: t.manuals.files.notKept }) : error;
+  }
+}
+
+/**
+ * Opens a file in the hosted reader or, without the server, its kept copy in the phone's own viewer.
+ * Call it straight from a tap. It rejects with an error for `errorMessage`.
+ */
+export function useOpenFile(): (file: RemoteFile, place?: ReaderPlace) => Promise<void> {
+  const kept = useKeptFiles();
+  return useCallback((file, place = {}) => view(locate(kept, file, place)), [kept]);
+}
