@@ -17,10 +17,10 @@ const picture = (width: number, height: number) =>
 export const samplePhoto = (width = 64, height = 48) => picture(width, height).jpeg().toBuffer();
 
 /** Tagged with where it was taken and, in JPEG and PNG, as lying on its side. */
-export const locatedPhoto = (format: 'jpeg' | 'png' | 'heic') =>
+export const locatedPhoto = (format: 'jpeg' | 'png' | 'heic', width = 64, height = 48) =>
   format === 'heic'
     ? readFile(new URL('files/located.heic', import.meta.url))
-    : picture(64, 48)
+    : picture(width, height)
         .withMetadata({ orientation: 6 })
         .withExifMerge({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '51/1 30/1 3230/100' } })
         .withXmp(`<x:xmpmeta xmlns:x="adobe:ns:meta/">${PLACE}</x:xmpmeta>`)

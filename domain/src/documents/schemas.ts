@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { type FieldError, instantSchema, optional, requiredText, webLinkSchema } from '../common';
 
 export const MAX_DOCUMENTS_PER_ASSET = 200;
-export const MAX_TITLE_LENGTH = 120;
+const MAX_TITLE_LENGTH = 120;
 
 export const GLOVEBOX_CATEGORIES = [
   'registration',
@@ -20,6 +20,8 @@ const CATEGORY_MESSAGE = 'Choose a category.';
 
 export const documentTitleSchema = requiredText(MAX_TITLE_LENGTH, 'Enter a title.');
 
+export const gloveboxCategorySchema = z.enum(GLOVEBOX_CATEGORIES, CATEGORY_MESSAGE);
+
 /** The text parts of an upload. */
 export const documentInputSchema = z.object({
   title: documentTitleSchema,
@@ -28,7 +30,7 @@ export const documentInputSchema = z.object({
 });
 
 export const documentChangesSchema = z
-  .object({ title: documentTitleSchema, category: z.enum(GLOVEBOX_CATEGORIES, CATEGORY_MESSAGE) })
+  .object({ title: documentTitleSchema, category: gloveboxCategorySchema })
   .partial();
 
 export const documentSchema = z.object({

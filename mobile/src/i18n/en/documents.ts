@@ -1,5 +1,3 @@
-import { plural } from '../plural';
-
 export const documents = {
   categories: {
     registration: 'Registration',
@@ -11,7 +9,6 @@ export const documents = {
   },
   all: 'All',
   filter: 'Show category',
-  count: (count: number) => plural(count, 'document'),
   add: 'Add document',
   link: 'Link',
   empty: { title: 'Your glovebox is empty', body: 'Keep the registration, insurance card and receipts here.' },
@@ -42,7 +39,7 @@ export const documents = {
     useLink: 'Save a link instead',
     url: 'Link',
     urlHint: 'A link opens only online, and isn’t searched.',
-    urlMissing: 'Enter the link.',
+    urlLabel: 'Web address',
     title: 'Title',
     category: 'Category',
     submit: 'Save to glovebox',

@@ -1,0 +1,1 @@
+export { AddDocumentScreen as default } from '@/screens/AddDocumentScreen';

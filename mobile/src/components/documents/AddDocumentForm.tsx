@@ -1,0 +1,129 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  type Asset,
+  type GloveboxCategory,
+  MAX_DOCUMENT_MB,
+  MAX_DOCUMENTS_PER_ASSET,
+  withoutExtension,
+} from '@warranty-garage/domain';
+import { useState } from 'react';
+import { useController, useForm, useWatch } from 'react-hook-form';
+
+import { Field } from '@/components/ui/form/Field';
+import { FormScreen } from '@/components/ui/form/FormScreen';
+import { PickerField } from '@/components/ui/form/PickerField';
+import { TextField } from '@/components/ui/form/TextField';
+import { Notice } from '@/components/ui/Notice';
+import { goBack } from '@/components/ui/Screen';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { showToast } from '@/components/ui/Toast';
+import { useDocuments } from '@/hooks/useDocuments';
+import { useOnline } from '@/hooks/useOnline';
+import { useQueue } from '@/hooks/useQueue';
+import { t } from '@/i18n';
+import type { PickedFile } from '@/services/device/pickers';
+import type { EntryOf } from '@/services/sync/queue';
+
+import { CATEGORY_CHOICES } from './categories';
+import { ChosenFile } from './ChosenFile';
+import { type CheckedDocument, documentFormSchema, isLink, type TypedDocument } from './document-form';
+import { FileSources } from './FileSources';
+
+const words = t.documents.form;
+const SOURCES = [
+  { value: 'file', label: words.file },
+  { value: 'link', label: words.url },
+] as const;
+
+interface Props {
+  asset: Asset;
+  category?: GloveboxCategory;
+  /** An upload that the server refused. Saving takes its place in the queue. */
+  refused?: EntryOf<'document'>;
+}
+
+export function AddDocumentForm({ asset, category, refused }: Props) {
+  const queue = useQueue();
+  const online = useOnline();
+  const isFull = (useDocuments(asset.id).data?.length ?? 0) >= MAX_DOCUMENTS_PER_ASSET;
+  const [itemId] = useState(() => refused?.id ?? queue.newId());
+  const form = useForm<TypedDocument, unknown, CheckedDocument>({
+    resolver: zodResolver(documentFormSchema),
+    defaultValues: {
+      file: refused?.files[0] ?? null,
+      source: refused?.url ? 'link' : 'file',
+      url: refused?.url ?? '',
+      title: refused?.title ?? '',
+      category: refused?.category ?? category ?? '',
+    },
+  });
+  const { control } = form;
+  const file = useController({ control, name: 'file' });
+  const source = useController({ control, name: 'source' }).field;
+  const chosenCategory = useWatch({ control, name: 'category' });
+
+  function take([picked]: PickedFile[]) {
+    file.field.onChange(picked);
+    if (picked && form.getValues('title').trim() === '')
+      form.setValue('title', withoutExtension(picked.name), { shouldValidate: true });
+  }
+
+  function switchToLink() {
+    form.setValue('category', 'manual', { shouldValidate: true });
+    source.onChange('link');
+  }
+
+  async function save({ file: chosen, ...fields }: CheckedDocument) {
+    const files = chosen === null ? [] : 'uri' in chosen ? await queue.keepFiles([chosen]) : [chosen];
+    await queue.add({ kind: 'document', assetId: asset.id, ...fields, files }, itemId);
+    if (!online) showToast(words.queued);
+    goBack('/glovebox');
+  }
+
+  return (
+    <FormScreen
+      form={form}
+      eyebrow={asset.nickname}
+      title={t.documents.add}
+      back="/glovebox"
+      submitLabel={words.submit}
+      onSubmit={save}
+    >
+      {isFull && <Notice tone="warning" message={t.documents.full(MAX_DOCUMENTS_PER_ASSET)} />}
+      {chosenCategory === 'manual' && (
+        <SegmentedControl label={words.source} options={SOURCES} value={source.value} onChange={source.onChange} />
+      )}
+      {isLink({ category: chosenCategory, source: source.value }) ? (
+        <TextField
+          control={control}
+          name="url"
+          label={words.urlLabel}
+          hint={words.urlHint}
+          inputMode="url"
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+      ) : (
+        <Field
+          label={words.file}
+          hint={file.field.value ? undefined : words.fileHint(MAX_DOCUMENT_MB)}
+          error={file.fieldState.error?.message}
+        >
+          {file.field.value ? (
+            <ChosenFile file={file.field.value} onRemove={() => file.field.onChange(null)} />
+          ) : (
+            <FileSources
+              onPicked={take}
+              whenTooLarge={{
+                message: words.offerLink,
+                action: { label: words.useLink, icon: 'link', onPress: switchToLink },
+              }}
+            />
+          )}
+        </Field>
+      )}
+      <TextField control={control} name="title" label={words.title} />
+      <PickerField control={control} name="category" label={words.category} options={CATEGORY_CHOICES} />
+    </FormScreen>
+  );
+}
