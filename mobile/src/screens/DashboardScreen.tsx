@@ -10,16 +10,21 @@ import { LinkNotice } from '@/components/readings/LinkNotice';
 import { LiveReadings } from '@/components/readings/LiveReadings';
 import { AssetScreen } from '@/components/shell/AssetScreen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
+import { useClaims } from '@/hooks/useClaims';
+import { useContracts } from '@/hooks/useContracts';
+import { useDocuments } from '@/hooks/useDocuments';
 import { useLiveReading } from '@/hooks/useLiveReading';
+import { useRefresh } from '@/hooks/useRefresh';
 import { t } from '@/i18n';
 
 function Dashboard({ asset }: { asset: Asset }) {
   const live = useLiveReading(asset);
+  const refreshShortcuts = useRefresh(useContracts(asset.id), useClaims(asset.id), useDocuments(asset.id));
   const { reading } = asset;
   const { hasOdometer, connectable } = ASSET_TRAITS[asset.type];
   const openConnect = () => router.push(`/asset/${asset.id}/connect`);
   return (
-    <ScrollBody onRefresh={live.refresh}>
+    <ScrollBody onRefresh={() => Promise.all([live.refresh(), refreshShortcuts()])}>
       <LinkNotice reading={reading} onReconnect={openConnect} />
       {hasOdometer ? <OdometerHero asset={asset} /> : <IdentityHero asset={asset} />}
       {reading?.status ? (

@@ -2,13 +2,17 @@ import { type Asset, type Reading, timeOf } from '@warranty-garage/domain';
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
+import { QueuedItemCard } from '@/components/queue/QueuedItemCard';
 import { Button } from '@/components/ui/Button';
 import { HeroCard } from '@/components/ui/Card';
+import { Chip } from '@/components/ui/Chip';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { NearestLimit } from '@/components/warranty/NearestLimit';
 import { useNow } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
+import { useOnline } from '@/hooks/useOnline';
+import { useQueued } from '@/hooks/useQueue';
 import { t } from '@/i18n';
 
 const words = t.readings.odometer;
@@ -61,6 +65,21 @@ function NoFigure({ reading, onEnter }: { reading: Reading | null; onEnter: () =
   );
 }
 
+/** Online, a typed figure is sent too quickly to be worth a word. */
+function Unsent({ assetId }: { assetId: string }) {
+  const online = useOnline();
+  const queued = useQueued('odometer', assetId);
+  const refused = queued.filter(({ refusal }) => refusal);
+  return (
+    <>
+      {!online && queued.length > refused.length && <Chip label={words.waiting} icon="waiting" />}
+      {refused.map((entry) => (
+        <QueuedItemCard key={entry.id} entry={entry} />
+      ))}
+    </>
+  );
+}
+
 export function OdometerHero({ asset }: { asset: Asset }) {
   const format = useFormat();
   const { reading } = asset;
@@ -73,6 +92,7 @@ export function OdometerHero({ asset }: { asset: Asset }) {
       ) : (
         <NoFigure reading={reading} onEnter={type} />
       )}
+      <Unsent assetId={asset.id} />
       {reading?.heldOdometerKm !== undefined && (
         <Text variant="caption" tone="warning">
           {words.held(format.distance(reading.heldOdometerKm))}

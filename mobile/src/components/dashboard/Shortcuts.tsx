@@ -1,18 +1,20 @@
-import { type Asset, contractStanding } from '@warranty-garage/domain';
+import { type Asset, contractStanding, isClaimOpen } from '@warranty-garage/domain';
 import { type Href, router } from 'expo-router';
 
 import { RowsCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListCard';
 import { Section } from '@/components/ui/Section';
 import { WarrantyBadge } from '@/components/warranty/WarrantyBadge';
+import { useClaims } from '@/hooks/useClaims';
 import { useToday } from '@/hooks/useClock';
 import { useContracts } from '@/hooks/useContracts';
 import { useDocuments } from '@/hooks/useDocuments';
+import { useQueued } from '@/hooks/useQueue';
 import { t } from '@/i18n';
 
 const words = t.readings.shortcuts;
 
-const open = (route: Href) => () => router.navigate(route);
+const goTo = (route: Href) => () => router.navigate(route);
 
 function useContractsSummary(asset: Asset): string | undefined {
   const today = useToday();
@@ -21,6 +23,16 @@ function useContractsSummary(asset: Asset): string | undefined {
   const km = asset.reading?.odometerKm ?? null;
   const active = contracts.filter((contract) => contractStanding(contract, km, today).status === 'active');
   return words.activeContracts(active.length, contracts.length);
+}
+
+function useClaimsSummary(assetId: string): string | undefined {
+  const claims = useClaims(assetId).data;
+  const unsent = useQueued('claim', assetId).length;
+  if (unsent > 0) return words.unsentClaims(unsent);
+  if (!claims?.length) return claims && words.noClaims;
+  const open = claims.filter(isClaimOpen);
+  const [newest] = open;
+  return newest ? words.openClaims(open.length, t.claims.statuses[newest.status]) : words.closedClaims(claims.length);
 }
 
 function useGloveboxSummary(assetId: string): string | undefined {
@@ -37,21 +49,21 @@ export function Shortcuts({ asset }: { asset: Asset }) {
           icon="warranty"
           title={words.warranty}
           trailing={<WarrantyBadge asset={asset} />}
-          onPress={open('/warranty')}
+          onPress={goTo('/warranty')}
         />
         <ListRow
           icon="contract"
           title={words.contracts}
           subtitle={useContractsSummary(asset)}
-          onPress={open('/contracts')}
+          onPress={goTo('/contracts')}
         />
-        <ListRow icon="claim" title={words.claims} onPress={open('/claims')} />
-        <ListRow icon="manuals" title={words.manuals} onPress={open('/manuals')} />
+        <ListRow icon="claim" title={words.claims} subtitle={useClaimsSummary(asset.id)} onPress={goTo('/claims')} />
+        <ListRow icon="manuals" title={words.manuals} onPress={goTo('/manuals')} />
         <ListRow
           icon="glovebox"
           title={words.glovebox}
           subtitle={useGloveboxSummary(asset.id)}
-          onPress={open('/glovebox')}
+          onPress={goTo('/glovebox')}
         />
       </RowsCard>
     </Section>

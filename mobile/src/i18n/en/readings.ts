@@ -17,7 +17,7 @@ export const readings = {
     none: 'Not entered yet',
     why: 'It shows how much distance your coverage has left.',
     source: { car: (age: string) => `From your car, ${age}`, typed: (age: string) => `Typed by you, ${age}` },
-    waiting: 'Waiting to send',
+    waiting: 'Queued, will send when online',
     held: (distance: string) =>
       `Your car also reported ${distance}. That looks wrong, so it doesn’t count until the car confirms it.`,
     field: 'Odometer now',
@@ -158,7 +158,7 @@ export const readings = {
     activeContracts: (active: number, all: number) =>
       active === all ? `${active} active` : `${active} of ${all} active`,
     noClaims: 'No claims',
-    openClaims: (count: number) => `${count} open`,
+    openClaims: (count: number, status: string) => `${count} open · ${count > 1 ? 'Newest: ' : ''}${status}`,
     closedClaims: (count: number) => `${count} closed`,
     unsentClaims: (count: number) => `${count} not sent yet`,
     noManuals: 'No manual on file',
