@@ -9,8 +9,8 @@ import * as z from 'zod';
 import type { Router } from '../core/subject';
 import { withUpload } from '../core/upload';
 import { deleteDocument, listDocuments, updateDocument } from '../services/documents/glovebox';
-import { documentFile } from '../services/documents/ownership';
 import { addDocument } from '../services/documents/upload';
+import { accessibleFile } from '../services/file-links/access';
 import { idempotencyHeaders } from '../services/idempotency';
 import { idParams, noContent } from './params';
 import { sendStoredFile } from './send-file';
@@ -59,7 +59,8 @@ export const documentRoutes: Router = (api, ctx) => {
   api.get(
     '/documents/:id/file',
     { schema: { tags, summary: 'Download a document or a claim’s photo', params: idParams } },
-    async ({ ownerId, params }, reply) => sendStoredFile(ctx, reply, await documentFile(ctx.db, ownerId, params.id)),
+    async ({ ownerId, params }, reply) =>
+      sendStoredFile(ctx, reply, await accessibleFile(ctx.db, ownerId, { kind: 'document', id: params.id })),
   );
 
   api.patch(

@@ -1,0 +1,33 @@
+import type { AssetDocument } from '@warranty-garage/domain';
+import { useEffect } from 'react';
+
+import { view } from '@/services/device/viewer';
+import { documentFile } from '@/services/kept/remote-file';
+
+import { useKeptFiles } from './useKeptFiles';
+import { useOpenFile } from './useOpenFile';
+
+/** Opens a document or its link. A file is also kept, so that it opens offline from then on. */
+export function useOpenDocument(): (document: AssetDocument) => Promise<void> {
+  const open = useOpenFile();
+  const kept = useKeptFiles();
+  return (document) => {
+    const file = documentFile(document);
+    if (!file) return view({ url: document.url ?? '' });
+    kept.keep(file).catch(() => undefined);
+    return open(file);
+  };
+}
+
+/** Frees the phone's copies of documents that were deleted, here or on another phone. */
+export function useDropDeletedFiles(assetId: string, documents: AssetDocument[] | undefined): void {
+  const kept = useKeptFiles();
+  useEffect(() => {
+    if (documents)
+      void kept.retain(
+        assetId,
+        'document',
+        documents.flatMap(({ storageId }) => storageId ?? []),
+      );
+  }, [kept, assetId, documents]);
+}
