@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import type { Router } from '../core/subject';
+import { auditEntrySchema, auditQuerySchema, listAudit } from '../services/admin/audit';
 import {
   adminKeySchema,
   issueAdminKey,
@@ -28,5 +29,13 @@ export const adminKeyRoutes: Router = (api, ctx) => {
     '/keys/:name',
     { schema: { tags, summary: 'Revoke a key', params: named, response: { 200: adminKeySchema } } },
     ({ adminName, params }) => revokeAdminKey(ctx, adminName, params.name),
+  );
+};
+
+export const auditRoutes: Router = (api, ctx) => {
+  api.get(
+    '/audit',
+    { schema: { tags, summary: 'List who changed what, newest first', querystring: auditQuerySchema, response: { 200: z.array(auditEntrySchema) } } },
+    ({ query }) => listAudit(ctx, query),
   );
 };

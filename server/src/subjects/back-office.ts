@@ -1,4 +1,5 @@
 import type { Subject } from '../core/subject';
-import { adminKeyRoutes } from '../routers/admin-keys';
+import { adminKeyRoutes, auditRoutes } from '../routers/admin-keys';
+import { claimsDeskRoutes } from '../routers/claims-desk';
 
-export const backOffice: Subject = { admin: [adminKeyRoutes] };
+export const backOffice: Subject = { admin: [adminKeyRoutes, auditRoutes, claimsDeskRoutes] };

@@ -20,4 +20,5 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
     .addColumn('target', 'text', required)
     .addColumn('details', 'text', required)
     .execute();
+  await schema.createIndex('auditEventsByTarget').on('auditEvents').columns(['target', 'id']).execute();
 }

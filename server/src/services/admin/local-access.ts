@@ -1,24 +1,20 @@
 import { randomBytes } from 'node:crypto';
 import { readFile, rename, writeFile } from 'node:fs/promises';
-import { isIPv6 } from 'node:net';
 import path from 'node:path';
 
 import type { Context } from '../../core/context';
 import { type Access, ACCESS_FILE, parseAccess } from './access-file';
 import { createAdminKey, findAdminKey } from './keys';
 
-const LOOPBACK_FOR: Record<string, string> = { '0.0.0.0': '127.0.0.1', '::': '::1' };
-
 /**
  * Leaves this server's address and a key where the admin command on the same machine finds them.
  * A key that was revoked or lost is replaced, so staff can never lock themselves out.
  */
-export async function writeLocalAccess(ctx: Context, port = ctx.settings.port): Promise<void> {
+export async function writeLocalAccess(ctx: Context): Promise<void> {
   const file = path.join(ctx.settings.dataDir, ACCESS_FILE);
   const kept = parseAccess(await readFile(file, 'utf8').catch(() => ''))?.key;
-  const host = LOOPBACK_FOR[ctx.settings.host] ?? ctx.settings.host;
   const access: Access = {
-    url: `http://${isIPv6(host) ? `[${host}]` : host}:${port}`,
+    url: ctx.settings.localUrl,
     key:
       kept && (await findAdminKey(ctx, kept))
         ? kept

@@ -31,5 +31,8 @@ export function toFailure(error: unknown): Failure {
   if (error instanceof Failure) return error;
   const isFileError = error instanceof Error && 'syscall' in error && 'path' in error;
   if (isFileError) return new Failure('usage', error.message);
+  if ((error as NodeJS.ErrnoException).code === 'ECONNRESET') {
+    return new Failure('server', 'The connection to the server was lost before it had finished.');
+  }
   throw error;
 }

@@ -3,8 +3,8 @@ import Table from 'cli-table3';
 /** Where the command reads and writes. Tests pass their own. */
 export interface Terminal {
   env: Record<string, string | undefined>;
-  stdout: NodeJS.WritableStream;
-  stderr: NodeJS.WritableStream;
+  stdout: NodeJS.WritableStream & { isTTY?: boolean };
+  stderr: NodeJS.WritableStream & { isTTY?: boolean };
   exitCode?: number | string | null;
 }
 

@@ -1,0 +1,136 @@
+import { type AdminContract, CONTRACT_STATUSES } from '@warranty-garage/domain';
+import { Option } from 'commander';
+
+import { type CommandGroup, examples, record, route } from '../frame';
+import { count, distance, each, moment, money, parseAmount, parseDistance } from '../frame/values';
+
+const NONE = 'none';
+
+interface Terms {
+  lastName?: string;
+  vin?: string;
+  product?: string;
+  productCode?: string;
+  status?: string;
+  start?: string;
+  end?: string;
+  startOdometer?: number | typeof NONE;
+  maxOdometer?: number | typeof NONE;
+  deductible?: number | typeof NONE;
+  currency?: string;
+  benefit?: string[];
+}
+
+/** Commander drops a null that a parser returns, so "none" stays a word until the body is built. */
+const orNone = (parse: (typed: string) => number) => (typed: string) => (typed === NONE ? NONE : parse(typed));
+const cleared = <Value>(value: Value) => (value === NONE ? null : value);
+
+const bodyOf = (terms: Terms) => ({
+  lastName: terms.lastName,
+  vin: cleared(terms.vin),
+  productName: terms.product,
+  productCode: cleared(terms.productCode),
+  status: terms.status,
+  startDate: terms.start,
+  endDate: terms.end,
+  startOdometerKm: cleared(terms.startOdometer),
+  maxOdometerKm: cleared(terms.maxOdometer),
+  deductible: cleared(terms.deductible),
+  currency: terms.currency,
+  benefits: terms.benefit,
+});
+
+function linkOf({ link }: AdminContract): string {
+  if (!link) return 'not linked';
+  const holder = `${link.email} since ${moment(link.linkedAt)}`;
+  return link.status === 'suspended' ? `SUSPENDED until you confirm or release it: ${holder}` : holder;
+}
+
+const sheet = (contract: AdminContract) =>
+  record({
+    Contract: contract.contractNumber,
+    Status: contract.status,
+    Holder: contract.lastName,
+    VIN: contract.vin,
+    Product: contract.productName + (contract.productCode ? ` (${contract.productCode})` : ''),
+    Term: `${contract.startDate} to ${contract.endDate}`,
+    'Starts at': distance(contract.startOdometerKm),
+    'Ends at': distance(contract.maxOdometerKm) ?? 'no distance limit',
+    Deductible: money(contract.deductible, contract.currency),
+    Benefits: contract.benefits.join('\n'),
+    'Signed copy': contract.copy ? `${count(contract.copy.sizeBytes)} bytes` : 'none',
+    Account: linkOf(contract),
+  });
+
+const ONE_STEP_CHANGES = {
+  cancel: 'Cancel a contract. Its holder sees it as cancelled, and its claims stay',
+  release: 'Take a contract from the account that holds it, so that another can link it',
+  confirm: 'Give a suspended link back to its holder, as after a corrected name or VIN',
+};
+
+export const recordCommands: CommandGroup = (contracts, action) => {
+  contracts
+    .command('show <number>')
+    .description('Show a contract and who has linked it')
+    .addHelpText('after', examples('contracts show VSC-1042'))
+    .action(
+      action(async ({ api, show }, number: string) => {
+        const contract = await api.get<AdminContract>(route`/contracts/${number}`);
+        show(contract, sheet(contract));
+      }),
+    );
+
+  contracts
+    .command('publish <number>')
+    .description('Add a contract, or change one. What you leave out stays as it is')
+    .option('--last-name <name>', 'the purchaser’s last name')
+    .option('--vin <vin>', 'a VIN or hull number, or "none"')
+    .option('--product <name>', 'the product’s name')
+    .option('--product-code <code>', 'a published product, whose terms the contract takes, or "none"')
+    .addOption(new Option('--status <status>', 'active, for a new contract').choices(CONTRACT_STATUSES))
+    .option('--start <YYYY-MM-DD>', 'the first day')
+    .option('--end <YYYY-MM-DD>', 'the last day')
+    .option('--start-odometer <distance>', 'with its unit, such as 24310mi, or "none"', orNone(parseDistance))
+    .option('--max-odometer <distance>', 'the reading at which it ends, or "none"', orNone(parseDistance))
+    .option('--deductible <amount>', 'such as 100, or "none"', orNone(parseAmount))
+    .option('--currency <code>', 'USD, for a new contract')
+    .option('--benefit <text>', 'repeat for each; replaces the list', each(String))
+    .addHelpText(
+      'after',
+      examples(
+        'contracts publish VSC-1042 --last-name Okafor --product "Powertrain Plus" --start 2026-03-17 --end 2031-03-17 --max-odometer 100000mi --deductible 100',
+        'contracts publish VSC-1042 --end 2032-03-17',
+      ),
+    )
+    .action(
+      action(async ({ api, show }, number: string, terms: Terms) => {
+        const contract = await api.put<AdminContract>(route`/contracts/${number}`, bodyOf(terms));
+        show(contract, sheet(contract));
+      }),
+    );
+
+  for (const [name, description] of Object.entries(ONE_STEP_CHANGES)) {
+    contracts
+      .command(`${name} <number>`)
+      .description(description)
+      .addHelpText('after', examples(`contracts ${name} VSC-1042`))
+      .action(
+        action(async ({ api, show }, number: string) => {
+          const contract = await api.post<AdminContract>(route`/contracts/${number}/${name}`);
+          show(contract, sheet(contract));
+        }),
+      );
+  }
+
+  contracts
+    .command('transfer <number>')
+    .description('Put a contract in a buyer’s name, and take it from the seller’s account')
+    .requiredOption('--last-name <name>', 'the buyer’s last name')
+    .addHelpText('after', examples('contracts transfer VSC-1042 --last-name Lindqvist'))
+    .action(
+      action(async ({ api, show }, number: string, buyer: { lastName: string }) => {
+        const contract = await api.post<AdminContract>(route`/contracts/${number}/transfer`, buyer);
+        show(contract, sheet(contract));
+      }),
+    );
+};

@@ -1,0 +1,52 @@
+import { benefitUseSchema, fileNameFor } from '@warranty-garage/domain';
+import * as z from 'zod';
+
+import type { Context } from '../../core/context';
+import { found } from '../../core/problems';
+import { claimKey } from '../claims/records';
+import { benefitUsesOfClaim } from '../contracts/benefit-uses';
+import type { StoredFile } from '../stored-files';
+import { deskClaims, deskClaimSchema, selectDeskClaims } from './search';
+
+export const claimDetailsSchema = deskClaimSchema.extend({
+  benefits: z.array(benefitUseSchema),
+  files: z.array(z.object({ id: z.string(), fileName: z.string(), mimeType: z.string(), sizeBytes: z.int() })),
+});
+
+export type ClaimDetails = z.infer<typeof claimDetailsSchema>;
+
+/** Photos and attached documents. A name starts with the claim and the file's place, so that a folder sorts well. */
+async function filesOf({ db }: Context, claimNumber: string): Promise<(StoredFile & { id: string })[]> {
+  const rows = await db
+    .selectFrom('claims')
+    .innerJoin('claimFiles', 'claimFiles.claimId', 'claims.id')
+    .innerJoin('documents', 'documents.id', 'claimFiles.documentId')
+    .select(['claimNumber', 'documents.id', 'title', 'mimeType', 'sizeBytes', 'storageId'])
+    .where('claimNumber', '=', claimKey(claimNumber))
+    .orderBy('position')
+    .$narrowType<Omit<StoredFile, 'fileName'>>()
+    .execute();
+  return rows.map(({ claimNumber: number, title, ...file }, at) => ({
+    ...file,
+    fileName: fileNameFor(`${number} ${String(at + 1).padStart(2, '0')} ${title}`, file.mimeType),
+  }));
+}
+
+export async function claimDetails(ctx: Context, claimNumber: string): Promise<ClaimDetails> {
+  const matches = await deskClaims(ctx, selectDeskClaims(ctx).where('claimNumber', '=', claimKey(claimNumber)));
+  const claim = found(matches[0], 'claim');
+  const files = await filesOf(ctx, claimNumber);
+  return {
+    ...claim,
+    benefits: await benefitUsesOfClaim(ctx.db, claim.id),
+    files: files.map(({ id, fileName, mimeType, sizeBytes }) => ({ id, fileName, mimeType, sizeBytes })),
+  };
+}
+
+/** Staff reach an owner's file only through a claim that it is on. */
+export async function claimFile(ctx: Context, claimNumber: string, fileId: string): Promise<StoredFile> {
+  return found(
+    (await filesOf(ctx, claimNumber)).find(({ id }) => id === fileId),
+    'file',
+  );
+}

@@ -1,0 +1,71 @@
+import {
+  CLAIM_STATUSES,
+  claimRecordSchema,
+  contractKey,
+  DAY_MS,
+  requiredText,
+} from '@warranty-garage/domain';
+import { sql } from 'kysely';
+import * as z from 'zod';
+
+import type { Context } from '../../core/context';
+import { claimKey, selectClaims, toClaimRecords } from '../claims/records';
+
+const daysSchema = z.coerce.number().int().min(0).max(36_500).optional();
+
+export const claimFilterSchema = z.object({
+  status: z
+    .string()
+    .transform((list) => list.split(','))
+    .pipe(z.array(z.enum(CLAIM_STATUSES)))
+    .optional()
+    .describe('One status, or several with commas between.'),
+  olderThanDays: daysSchema.describe('Submitted at least this many days ago.'),
+  newerThanDays: daysSchema.describe('Submitted less than this many days ago.'),
+  contractNumber: requiredText(64).optional(),
+});
+
+export const claimPageSchema = claimFilterSchema.extend({
+  after: requiredText(64).optional().describe('The last claim number of the previous page.'),
+  limit: z.coerce.number().int().min(1).max(1000).default(100),
+});
+
+export const deskClaimSchema = claimRecordSchema.extend({
+  lastName: z.string(),
+  vin: z.string().nullable(),
+  ageDays: z.int().describe('Whole days since it was submitted.'),
+});
+
+export type ClaimFilter = z.infer<typeof claimFilterSchema>;
+export type DeskClaim = z.infer<typeof deskClaimSchema>;
+
+export const selectDeskClaims = ({ db }: Context) => selectClaims(db).select(['contracts.lastName', 'contracts.vin']);
+
+type DeskQuery = ReturnType<typeof selectDeskClaims>;
+
+export async function deskClaims(ctx: Context, query: DeskQuery): Promise<DeskClaim[]> {
+  const rows = await query.execute();
+  const now = ctx.now().getTime();
+  return (await toClaimRecords(ctx.db, rows)).map((record, at) => ({
+    ...record,
+    lastName: rows[at]?.lastName ?? '',
+    vin: rows[at]?.vin ?? null,
+    ageDays: Math.floor((now - Date.parse(record.submittedAt)) / DAY_MS),
+  }));
+}
+
+/**
+ * One page, oldest first. `wholeList` is for a caller that reads every page: it hides the status index,
+ * with which the database would sort all the matching claims again for each page.
+ */
+export function findClaims(ctx: Context, page: z.infer<typeof claimPageSchema>, { wholeList = false } = {}) {
+  const { status, olderThanDays, newerThanDays, contractNumber, after, limit } = page;
+  const ago = (days: number) => new Date(ctx.now().getTime() - days * DAY_MS).toISOString();
+  let query = selectDeskClaims(ctx).orderBy('claimNumber').limit(limit);
+  if (status) query = query.where(wholeList ? sql`claims.status || ''` : 'claims.status', 'in', status);
+  if (olderThanDays !== undefined) query = query.where('submittedAt', '<=', ago(olderThanDays));
+  if (newerThanDays !== undefined) query = query.where('submittedAt', '>', ago(newerThanDays));
+  if (contractNumber) query = query.where('contracts.numberKey', '=', contractKey(contractNumber));
+  if (after) query = query.where('claimNumber', '>', claimKey(after));
+  return deskClaims(ctx, query);
+}
