@@ -35,7 +35,14 @@ export const adminKeyRoutes: Router = (api, ctx) => {
 export const auditRoutes: Router = (api, ctx) => {
   api.get(
     '/audit',
-    { schema: { tags, summary: 'List who changed what, newest first', querystring: auditQuerySchema, response: { 200: z.array(auditEntrySchema) } } },
+    {
+      schema: {
+        tags,
+        summary: 'List who changed what, newest first',
+        querystring: auditQuerySchema,
+        response: { 200: z.array(auditEntrySchema) },
+      },
+    },
     ({ query }) => listAudit(ctx, query),
   );
 };

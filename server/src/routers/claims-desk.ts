@@ -16,7 +16,14 @@ const tags = ['Admin: claims'];
 export const claimsDeskRoutes: Router = (api, ctx) => {
   api.get(
     '/claims',
-    { schema: { tags, summary: 'List claims by status and age, oldest first', querystring: claimPageSchema, response: { 200: z.array(deskClaimSchema) } } },
+    {
+      schema: {
+        tags,
+        summary: 'List claims by status and age, oldest first',
+        querystring: claimPageSchema,
+        response: { 200: z.array(deskClaimSchema) },
+      },
+    },
     ({ query }) => findClaims(ctx, query),
   );
 
@@ -32,19 +39,40 @@ export const claimsDeskRoutes: Router = (api, ctx) => {
 
   api.get(
     '/claims/:number',
-    { schema: { tags, summary: 'Get a claim with its files and the benefits it used', params: claimNumberParams, response: { 200: claimDetailsSchema } } },
+    {
+      schema: {
+        tags,
+        summary: 'Get a claim with its files and the benefits it used',
+        params: claimNumberParams,
+        response: { 200: claimDetailsSchema },
+      },
+    },
     ({ params }) => claimDetails(ctx, params.number),
   );
 
   api.get(
     '/claims/:number/files/:id',
-    { schema: { tags, summary: 'Download a claim’s photo or document', params: claimNumberParams.extend({ id: idSchema }) } },
+    {
+      schema: {
+        tags,
+        summary: 'Download a claim’s photo or document',
+        params: claimNumberParams.extend({ id: idSchema }),
+      },
+    },
     async ({ params }, reply) => sendStoredFile(ctx, reply, await claimFile(ctx, params.number, params.id)),
   );
 
   api.post(
     '/contracts/:number/claims',
-    { schema: { tags, summary: 'Enter a claim that was phoned in', params: z.object({ number: contractNumberSchema }), body: claimReportSchema, response: { 201: claimRecordSchema } } },
+    {
+      schema: {
+        tags,
+        summary: 'Enter a claim that was phoned in',
+        params: z.object({ number: contractNumberSchema }),
+        body: claimReportSchema,
+        response: { 201: claimRecordSchema },
+      },
+    },
     async ({ adminName, params, body }, reply) =>
       reply.status(201).send(await enterPhonedClaim(ctx, adminName, params.number, body)),
   );

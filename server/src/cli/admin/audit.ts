@@ -16,10 +16,21 @@ export const auditCommands: CommandGroup = (admin, action) => {
     .option('--before <id>', 'continue below this entry (ids are in --json)')
     .addHelpText('after', examples('audit', 'audit CL-100001', 'audit --by dana --limit 200'))
     .action(
-      action(async ({ api, show }, target: string | undefined, options: { by?: string; limit: number; before?: string }) => {
-        const { by: actor, limit, before } = options;
-        const entries = await api.get<AuditEntry[]>('/audit', { target, actor, limit, before });
-        show(entries, table(entries, { when: (e) => moment(e.at), who: (e) => e.actor, action: (e) => e.action, target: (e) => e.target, details: summary }));
-      }),
+      action(
+        async ({ api, show }, target: string | undefined, options: { by?: string; limit: number; before?: string }) => {
+          const { by: actor, limit, before } = options;
+          const entries = await api.get<AuditEntry[]>('/audit', { target, actor, limit, before });
+          show(
+            entries,
+            table(entries, {
+              when: (e) => moment(e.at),
+              who: (e) => e.actor,
+              action: (e) => e.action,
+              target: (e) => e.target,
+              details: summary,
+            }),
+          );
+        },
+      ),
     );
 };

@@ -1,12 +1,23 @@
 import { Command, CommanderError } from 'commander';
 
+import { accountCommands } from './accounts';
+import { auditCommands } from './audit';
+import { claimCommands } from './claims';
+import { contractCommands } from './contracts';
 import { actionOn, type CommandGroup, examples } from './frame/action';
 import { EXIT_CODES } from './frame/failure';
 import type { Terminal } from './frame/terminal';
 import { keyCommands } from './keys';
 import { termsCommands } from './terms';
 
-const GROUPS: CommandGroup[] = [termsCommands, keyCommands];
+const GROUPS: CommandGroup[] = [
+  claimCommands,
+  contractCommands,
+  termsCommands,
+  accountCommands,
+  keyCommands,
+  auditCommands,
+];
 
 const HELP = `
 On the server's own machine the address and key are found in DATA_DIR

@@ -1,4 +1,4 @@
-import { benefitUseSchema, fileNameFor } from '@warranty-garage/domain';
+import { benefitUseSchema, documentFileName } from '@warranty-garage/domain';
 import * as z from 'zod';
 
 import type { Context } from '../../core/context';
@@ -28,7 +28,7 @@ async function filesOf({ db }: Context, claimNumber: string): Promise<(StoredFil
     .execute();
   return rows.map(({ claimNumber: number, title, ...file }, at) => ({
     ...file,
-    fileName: fileNameFor(`${number} ${String(at + 1).padStart(2, '0')} ${title}`, file.mimeType),
+    fileName: documentFileName(`${number} ${String(at + 1).padStart(2, '0')} ${title}`, file.mimeType),
   }));
 }
 

@@ -1,10 +1,4 @@
-import {
-  CLAIM_STATUSES,
-  claimRecordSchema,
-  contractKey,
-  DAY_MS,
-  requiredText,
-} from '@warranty-garage/domain';
+import { CLAIM_STATUSES, claimRecordSchema, contractKey, DAY_MS, requiredText } from '@warranty-garage/domain';
 import { sql } from 'kysely';
 import * as z from 'zod';
 

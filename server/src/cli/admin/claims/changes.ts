@@ -27,7 +27,11 @@ const withNote = (command: Command) => withGuard(command).option('--note <text>'
 const withAuthorization = (command: Command) =>
   withNote(command)
     .option('--authorization <number>', 'the number that the shop puts on its invoice')
-    .option('--benefit <name=amount>', 'a benefit used, such as "Rental car=120/3days"; repeat for each', each(parseBenefit));
+    .option(
+      '--benefit <name=amount>',
+      'a benefit used, such as "Rental car=120/3days"; repeat for each',
+      each(parseBenefit),
+    );
 
 const withAmounts = (command: Command) =>
   withAuthorization(command)
@@ -54,7 +58,10 @@ async function change({ api, show }: Desk, number: string, status: ClaimStatus |
 
 export const claimChangeCommands: CommandGroup = (claims, action) => {
   const verb = (usage: string, description: string, example: string) =>
-    claims.command(usage).description(description).addHelpText('after', examples(`claims ${example}`));
+    claims
+      .command(usage)
+      .description(description)
+      .addHelpText('after', examples(`claims ${example}`));
 
   withNote(verb('review <claim>', 'Take a claim into review', 'review CL-100001')).action(
     action((desk, number: string, given: Change) => change(desk, number, 'in_review', given)),
@@ -92,13 +99,19 @@ export const claimChangeCommands: CommandGroup = (claims, action) => {
     .addArgument(new Argument('<status>').choices(CLAIM_STATUSES))
     .action(action((desk, number: string, status: ClaimStatus, given: Change) => change(desk, number, status, given)));
 
-  verb('message <claim> <text>', 'Send the owner a message', 'message CL-100001 "Please add a photo of the invoice."').action(
-    action((desk, number: string, note: string) => change(desk, number, undefined, { note })),
-  );
+  verb(
+    'message <claim> <text>',
+    'Send the owner a message',
+    'message CL-100001 "Please add a photo of the invoice."',
+  ).action(action((desk, number: string, note: string) => change(desk, number, undefined, { note })));
 
-  withAmounts(verb('update <claim>', 'Change amounts, authorization or benefits without a move', 'update CL-100001 --approved 610')).action(
-    action((desk, number: string, given: Change) => change(desk, number, undefined, given)),
-  );
+  withAmounts(
+    verb(
+      'update <claim>',
+      'Change amounts, authorization or benefits without a move',
+      'update CL-100001 --approved 610',
+    ),
+  ).action(action((desk, number: string, given: Change) => change(desk, number, undefined, given)));
 
   verb(
     'enter <contract>',
@@ -111,7 +124,10 @@ export const claimChangeCommands: CommandGroup = (claims, action) => {
     .option('--facility <name>', 'the repair shop')
     .action(
       action(async ({ api, show }, contract: string, { odometer, ...report }: { odometer?: number }) => {
-        const claim = await api.post<ClaimRecord>(route`/contracts/${contract}/claims`, { ...report, odometerKm: odometer });
+        const claim = await api.post<ClaimRecord>(route`/contracts/${contract}/claims`, {
+          ...report,
+          odometerKm: odometer,
+        });
         show(claim, `The claim number is ${claim.claimNumber}.`);
       }),
     );

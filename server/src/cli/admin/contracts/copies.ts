@@ -45,7 +45,10 @@ async function attachFolder(desk: Desk, folder: string): Promise<void> {
     else attached.push(file);
   }
   const reasons = table(skipped, { skipped: (s) => s.file, reason: (s) => s.reason }, '');
-  desk.show({ attached, skipped }, `Attached ${count(attached.length)} of ${count(files.length)}.\n\n${reasons}`.trim());
+  desk.show(
+    { attached, skipped },
+    `Attached ${count(attached.length)} of ${count(files.length)}.\n\n${reasons}`.trim(),
+  );
   if (skipped.length > 0) desk.exitAs(attached.length > 0 ? 'partial' : 'refused');
 }
 
