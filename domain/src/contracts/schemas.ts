@@ -91,6 +91,14 @@ export const adminContractSchema = contractSchema.omit({ assetId: true, sample: 
   link: z.object({ status: z.enum(['active', 'suspended']), linkedAt: instantSchema, email: z.string() }).nullable(),
 });
 
+/** What the sandbox suggests on the Link contract form. */
+export const sampleContractSchema = adminContractSchema.pick({
+  contractNumber: true,
+  lastName: true,
+  productName: true,
+  vin: true,
+});
+
 /** A name that can't match, an empty one included, is a miss like any other. */
 export const linkInputSchema = z.object({
   assetId: idSchema,
@@ -104,3 +112,4 @@ export type Contract = z.infer<typeof contractSchema>;
 export type ContractInput = z.infer<typeof contractInputSchema>;
 export type AdminContract = z.infer<typeof adminContractSchema>;
 export type LinkInput = z.infer<typeof linkInputSchema>;
+export type SampleContract = z.infer<typeof sampleContractSchema>;
