@@ -1,3 +1,5 @@
+export * from './concerns';
+export * from './finding';
 export * from './schemas';
 export * from './traits';
 export * from './vin';

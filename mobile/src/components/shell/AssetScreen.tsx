@@ -4,8 +4,10 @@ import { Fragment, type ReactNode } from 'react';
 
 import { useActiveAsset } from '@/hooks/useActiveAsset';
 import { useAssets } from '@/hooks/useAssets';
+import { useRecordAsset } from '@/hooks/useRecordAsset';
 import { t } from '@/i18n';
 
+import { AssetSwitcher } from '../garage/AssetSwitcher';
 import { Screen, type ScreenProps } from '../ui/Screen';
 import { ScrollBody } from '../ui/ScrollBody';
 import { EmptyState, QueryState } from '../ui/States';
@@ -13,6 +15,11 @@ import { ProfileButton } from './ProfileButton';
 
 interface Props extends Pick<ScreenProps, 'back' | 'actions'> {
   title: string;
+  /**
+   * For a detail screen: the asset that its record belongs to, once known.
+   * That asset becomes active, and a switch to another falls back to `back`.
+   */
+  recordOf?: string;
   children: (asset: Asset) => ReactNode;
 }
 
@@ -29,17 +36,23 @@ function NoAsset() {
 }
 
 /** A tab's page about the active asset. Its content starts afresh on a switch, so nothing of the last one lingers. */
-export function AssetScreen({ title, back, actions, children }: Props) {
+export function AssetScreen({ title, back, actions, recordOf, children }: Props) {
   const asset = useActiveAsset();
+  const isShown = useRecordAsset(recordOf, back);
   const buttons = (
     <>
-      {asset && actions}
+      {asset && isShown && actions}
       {!back && <ProfileButton />}
     </>
   );
   return (
-    <Screen eyebrow={asset && title} title={asset ? asset.nickname : title} back={back} actions={buttons}>
-      {asset ? <Fragment key={asset.id}>{children(asset)}</Fragment> : <NoAsset />}
+    <Screen
+      eyebrow={asset && title}
+      title={asset ? <AssetSwitcher active={asset} compact={!!back} /> : title}
+      back={back}
+      actions={buttons}
+    >
+      {asset ? isShown && <Fragment key={asset.id}>{children(asset)}</Fragment> : <NoAsset />}
     </Screen>
   );
 }

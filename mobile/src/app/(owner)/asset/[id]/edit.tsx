@@ -1,0 +1,1 @@
+export { EditAssetScreen as default } from '@/screens/EditAssetScreen';

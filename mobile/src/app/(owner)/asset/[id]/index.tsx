@@ -1,0 +1,1 @@
+export { AssetLinkScreen as default } from '@/screens/AssetLinkScreen';

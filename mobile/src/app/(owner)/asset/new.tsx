@@ -1,0 +1,1 @@
+export { AddAssetScreen as default } from '@/screens/AddAssetScreen';

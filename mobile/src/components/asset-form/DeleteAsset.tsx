@@ -1,0 +1,41 @@
+import type { Asset } from '@warranty-garage/domain';
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+import { useAssetChanges } from '@/hooks/useAssetChanges';
+import { t } from '@/i18n';
+
+import { Button } from '../ui/Button';
+import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { showToast } from '../ui/Toast';
+import { DeletionEffects } from './DeletionEffects';
+
+const words = t.garage.removal;
+
+export function DeleteAsset({ asset }: { asset: Asset }) {
+  const [asking, setAsking] = useState(false);
+  const { remove } = useAssetChanges();
+
+  async function confirm() {
+    await remove(asset.id);
+    showToast(words.done(asset.nickname));
+    router.dismissTo('/');
+  }
+
+  return (
+    <>
+      <Button label={words.action} icon="delete" variant="danger" onPress={() => setAsking(true)} />
+      <ConfirmSheet
+        destructive
+        visible={asking}
+        title={words.title(asset.nickname)}
+        message={words.goes}
+        confirmLabel={t.common.delete}
+        onConfirm={confirm}
+        onClose={() => setAsking(false)}
+      >
+        <DeletionEffects asset={asset} />
+      </ConfirmSheet>
+    </>
+  );
+}

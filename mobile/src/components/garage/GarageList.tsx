@@ -1,0 +1,40 @@
+import { type Asset, twinTails } from '@warranty-garage/domain';
+import { useMemo } from 'react';
+
+import { useAttention } from '@/hooks/useAttention';
+import { useGarageView } from '@/hooks/useGarageView';
+
+import { ListBody } from '../ui/ListBody';
+import { AssetCard } from './AssetCard';
+import { AttentionList } from './AttentionList';
+import { GarageControls } from './GarageControls';
+import { NoMatch } from './NoMatch';
+import { StrandedItems } from './StrandedItems';
+
+interface Props {
+  assets: Asset[];
+  activeId: string;
+  onRefresh: () => Promise<unknown>;
+}
+
+export function GarageList({ assets, activeId, onRefresh }: Props) {
+  const attention = useAttention(assets);
+  const view = useGarageView(assets, attention);
+  const tails = useMemo(() => twinTails(assets), [assets]);
+  return (
+    <ListBody
+      data={view.shown}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <AssetCard asset={item} tail={tails.get(item.id)} active={item.id === activeId} />}
+      ListEmptyComponent={NoMatch}
+      onRefresh={onRefresh}
+      header={
+        <>
+          <StrandedItems assets={assets} />
+          <AttentionList items={attention} tails={tails} />
+          <GarageControls view={view} total={assets.length} />
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,54 @@
+import { router } from 'expo-router';
+
+import { AssetSwitcher } from '@/components/garage/AssetSwitcher';
+import { GarageList } from '@/components/garage/GarageList';
+import { StrandedItems } from '@/components/garage/StrandedItems';
+import { ProfileButton } from '@/components/shell/ProfileButton';
+import { IconButton } from '@/components/ui/IconButton';
+import { Screen } from '@/components/ui/Screen';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { EmptyState, QueryState } from '@/components/ui/States';
+import { useActiveAsset } from '@/hooks/useActiveAsset';
+import { useAssets } from '@/hooks/useAssets';
+import { useAllClaims } from '@/hooks/useClaims';
+import { useAllContracts } from '@/hooks/useContracts';
+import { useRefresh } from '@/hooks/useRefresh';
+import { t } from '@/i18n';
+
+const add = { label: t.garage.add, icon: 'add', onPress: () => router.push('/asset/new') } as const;
+
+export function GarageScreen() {
+  const assets = useAssets();
+  const active = useActiveAsset();
+  const refresh = useRefresh(assets, useAllContracts(), useAllClaims());
+  const title = t.common.tabs.garage;
+
+  if (!assets.data || !active) {
+    return (
+      <Screen eyebrow={t.common.appName} title={title} actions={<ProfileButton />}>
+        <ScrollBody onRefresh={refresh}>
+          <QueryState query={assets}>
+            {(none) => (
+              <>
+                <StrandedItems assets={none} />
+                <EmptyState icon="vehicle" title={t.garage.empty.title} message={t.garage.empty.body} action={add} />
+              </>
+            )}
+          </QueryState>
+        </ScrollBody>
+      </Screen>
+    );
+  }
+
+  const actions = (
+    <>
+      <IconButton {...add} />
+      <ProfileButton />
+    </>
+  );
+  return (
+    <Screen eyebrow={title} title={<AssetSwitcher active={active} />} actions={actions}>
+      <GarageList assets={assets.data} activeId={active.id} onRefresh={refresh} />
+    </Screen>
+  );
+}
