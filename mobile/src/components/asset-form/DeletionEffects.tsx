@@ -46,7 +46,7 @@ export function DeletionEffects({ asset }: { asset: Asset }) {
   const { data: contracts = [] } = useContracts(asset.id);
   const { data: claims = [] } = useClaims(asset.id);
   const queued = useQueueEntries().filter(({ assetId }) => assetId === asset.id);
-  const phone = useDeployment().data?.administratorPhone;
+  const phone = useDeployment()?.administratorPhone;
   const today = useToday();
 
   const queuedClaims = queued.filter(({ kind }) => kind === 'claim').length;
