@@ -8,11 +8,13 @@ import { actionOn, type CommandGroup, examples } from './frame/action';
 import { EXIT_CODES } from './frame/failure';
 import type { Terminal } from './frame/terminal';
 import { keyCommands } from './keys';
+import { productCommands } from './products';
 import { termsCommands } from './terms';
 
 const GROUPS: CommandGroup[] = [
   claimCommands,
   contractCommands,
+  productCommands,
   termsCommands,
   accountCommands,
   keyCommands,

@@ -1,18 +1,7 @@
-import { readFile } from 'node:fs/promises';
-
 import type { MakeTerms } from '../../services/warranty/terms-table';
-import { type CommandGroup, examples, Failure, route } from './frame';
+import { type CommandGroup, examples, readJsonFile, route } from './frame';
 
 const pathOf = (make: string) => route`/factory-terms/${make}`;
-
-async function readTermsFile(file: string): Promise<object> {
-  const text = await readFile(file, 'utf8');
-  try {
-    return JSON.parse(text) as object;
-  } catch (error) {
-    throw new Failure('usage', `${file} is not JSON: ${(error as Error).message}`);
-  }
-}
 
 export const termsCommands: CommandGroup = (admin, action) => {
   const terms = admin.command('terms').description('Correct the factory warranty terms that prefill a make');
@@ -34,7 +23,7 @@ export const termsCommands: CommandGroup = (admin, action) => {
     .addHelpText('after', examples('terms replace Toyota toyota.json'))
     .action(
       action(async ({ api, show }, make: string, file: string) => {
-        const saved = await api.put<MakeTerms>(pathOf(make), await readTermsFile(file));
+        const saved = await api.put<MakeTerms>(pathOf(make), await readJsonFile(file));
         show(saved, `${make} now uses your rows (${saved.terms.length}).`);
       }),
     );

@@ -1,4 +1,5 @@
 export { type CommandGroup, type Desk, examples } from './action';
 export { fileForm, route } from './client';
 export { Failure } from './failure';
+export { readJsonFile } from './json-file';
 export { record, table } from './terminal';

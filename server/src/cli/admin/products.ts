@@ -1,0 +1,58 @@
+import type { Product, ProductHeading } from '@warranty-garage/domain';
+
+import { type CommandGroup, examples, readJsonFile, route, table } from './frame';
+
+const pathOf = (code: string) => route`/products/${code}`;
+
+const SET_BY_SERVER = ['id', 'code', 'revision'];
+
+const termsOf = (product: Product) =>
+  Object.fromEntries(Object.entries(product).filter(([field]) => !SET_BY_SERVER.includes(field)));
+
+export const productCommands: CommandGroup = (admin, action) => {
+  const products = admin
+    .command('products')
+    .description('Publish the terms of the products that contracts are sold under');
+
+  products
+    .command('list')
+    .description('List the catalog')
+    .addHelpText('after', examples('products list'))
+    .action(
+      action(async ({ api, show }) => {
+        const list = await api.get<ProductHeading[]>('/products');
+        show(
+          list,
+          table(list, {
+            code: ({ code }) => code,
+            name: ({ name }) => name,
+            kind: ({ kind }) => kind,
+            revision: ({ revision }) => revision,
+            published: ({ publishedAt }) => publishedAt,
+          }),
+        );
+      }),
+    );
+
+  products
+    .command('show <code>')
+    .description('Print a product’s newest terms, as a file that `publish` takes')
+    .addHelpText('after', examples('products show GOLD > gold.json'))
+    .action(
+      action(async ({ api, show }, code: string) => {
+        const terms = termsOf(await api.get<Product>(pathOf(code)));
+        show(terms, JSON.stringify(terms, null, 2));
+      }),
+    );
+
+  products
+    .command('publish <code> <file>')
+    .description('Publish or revise a product from a JSON file. Contracts already sold keep their terms')
+    .addHelpText('after', examples('products publish GOLD gold.json'))
+    .action(
+      action(async ({ api, show }, code: string, file: string) => {
+        const product = await api.put<Product>(pathOf(code), await readJsonFile(file));
+        show(product, `${product.code} (${product.name}) is at revision ${product.revision}.`);
+      }),
+    );
+};
