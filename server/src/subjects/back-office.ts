@@ -1,5 +1,9 @@
 import type { Subject } from '../core/subject';
 import { adminKeyRoutes, auditRoutes } from '../routers/admin-keys';
 import { claimsDeskRoutes } from '../routers/claims-desk';
+import { importRoutes } from '../routers/imports';
+import { suspendedLinkRoutes } from '../routers/suspended-links';
 
-export const backOffice: Subject = { admin: [adminKeyRoutes, auditRoutes, claimsDeskRoutes] };
+export const backOffice: Subject = {
+  admin: [adminKeyRoutes, auditRoutes, claimsDeskRoutes, importRoutes, suspendedLinkRoutes],
+};

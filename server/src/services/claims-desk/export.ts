@@ -31,7 +31,7 @@ const COLUMNS: Record<string, (claim: DeskClaim) => string | number | null | und
   paid_amount: (claim) => claim.paidAmount?.toFixed(2),
   authorization_number: (claim) => claim.authorizationNumber,
   denial_reason: (claim) => denialOf(claim)?.note,
-  note: () => null,
+  message: () => null,
 };
 
 /** A semicolon is quoted too, since some spreadsheets split at it and would find a formula after it. */

@@ -1,7 +1,8 @@
 import { type AdminContract, CONTRACT_STATUSES } from '@warranty-garage/domain';
 import { Option } from 'commander';
 
-import { type CommandGroup, examples, record, route } from '../frame';
+import type { SuspendedLink } from '../../../services/admin/suspended-links';
+import { type CommandGroup, examples, record, route, table } from '../frame';
 import { count, distance, each, moment, money, parseAmount, parseDistance } from '../frame/values';
 
 const NONE = 'none';
@@ -106,6 +107,26 @@ export const recordCommands: CommandGroup = (contracts, action) => {
       action(async ({ api, show }, number: string, terms: Terms) => {
         const contract = await api.put<AdminContract>(route`/contracts/${number}`, bodyOf(terms));
         show(contract, sheet(contract));
+      }),
+    );
+
+  contracts
+    .command('suspended')
+    .description('List the links that a changed name or VIN has suspended')
+    .addHelpText('after', examples('contracts suspended'))
+    .action(
+      action(async ({ api, show }) => {
+        const links = await api.get<SuspendedLink[]>('/suspended-links');
+        show(
+          links,
+          table(links, {
+            contract: (link) => link.contractNumber,
+            'name now': (link) => link.lastName,
+            'vin now': (link) => link.vin,
+            account: (link) => `${link.accountName} <${link.email}>`,
+            since: (link) => moment(link.suspendedAt),
+          }),
+        );
       }),
     );
 

@@ -1,0 +1,91 @@
+import { PassThrough } from 'node:stream';
+
+import type { FastifyReply, FastifyRequest } from 'fastify';
+
+import { Problem } from '../core/problems';
+import type { Router } from '../core/subject';
+import { requiredFile, withUpload } from '../core/upload';
+import { type ImportKind, importOptionsSchema, MAX_IMPORT_BYTES, TOO_LARGE } from '../services/imports/options';
+import { type ImportEvent, newGauge, PROGRESS_TYPE, readGauge } from '../services/imports/progress';
+import { describeError, type ImportReport, importReportSchema } from '../services/imports/report';
+import { type ImportRequest, runImport } from '../services/imports/run-import';
+
+const PROGRESS_EVERY_MS = 200;
+const ERRORS_IN_DETAIL = 10;
+const FORM_OVERHEAD_BYTES = 1024 * 1024;
+
+const SUMMARIES: Record<ImportKind, string> = {
+  contracts: 'Import contracts from a CSV or XLSX file',
+  claims: 'Import claim updates from a CSV or XLSX file',
+};
+
+const DESCRIPTION =
+  'Send the file as the part `file`. These options may be form fields or query parameters: ' +
+  `${Object.keys(importOptionsSchema.shape).join(', ')}. ` +
+  `With \`Accept: ${PROGRESS_TYPE}\` the reply is a line of JSON for each step, ending in \`report\` or \`problem\`.`;
+
+function refusal({ errors, skipped, rows }: ImportReport): Problem {
+  const causes = errors.slice(0, ERRORS_IN_DETAIL).map(describeError).join(' ');
+  return new Problem(400, 'import_refused', `Nothing was written: ${skipped} of ${rows} rows have errors. ${causes}`, {
+    errors: errors.map((error) => ({ ...error, field: 'file' })),
+  });
+}
+
+function lastEvent(error: unknown, { log }: FastifyRequest, signal: AbortSignal): ImportEvent {
+  if (error instanceof Problem) return { problem: { status: error.status, code: error.code, detail: error.message } };
+  if (!signal.aborted) log.error({ err: error }, 'import failed');
+  return {
+    problem: {
+      status: 500,
+      code: 'internal_error',
+      detail: 'The import stopped part way. It is safe to run it again.',
+    },
+  };
+}
+
+type Run = (signal?: AbortSignal) => Promise<ImportReport>;
+
+/** A client that watches can also stop the import, by hanging up. */
+async function sendProgress(reply: FastifyReply, gauge: ImportRequest['gauge'], run: Run): Promise<FastifyReply> {
+  const lines = new PassThrough();
+  const send = (event: ImportEvent) => lines.write(`${JSON.stringify(event)}\n`);
+  const hungUp = new AbortController();
+  lines.once('close', () => hungUp.abort());
+  void reply.type(PROGRESS_TYPE).header('x-accel-buffering', 'no').send(lines);
+
+  const ticker = setInterval(() => send({ progress: readGauge(gauge) }), PROGRESS_EVERY_MS);
+  send(
+    await run(hungUp.signal).then(
+      (report) => ({ report }),
+      (error) => lastEvent(error, reply.request, hungUp.signal),
+    ),
+  );
+  clearInterval(ticker);
+  lines.end();
+  return reply;
+}
+
+export const importRoutes: Router = (api, ctx) => {
+  for (const [kind, summary] of Object.entries(SUMMARIES) as [ImportKind, string][]) {
+    const schema = {
+      tags: ['Admin: imports'],
+      summary,
+      description: DESCRIPTION,
+      response: { 200: importReportSchema },
+    };
+    api.post(`/imports/${kind}`, { schema }, (request, reply) => {
+      if (Number(request.headers['content-length']) > MAX_IMPORT_BYTES + FORM_OVERHEAD_BYTES) {
+        throw new Problem(413, 'too_large', TOO_LARGE);
+      }
+      return withUpload(ctx, request, MAX_IMPORT_BYTES, async (upload) => {
+        const options = importOptionsSchema.parse({ ...(request.query as object), ...upload.fields });
+        const [file, gauge] = [requiredFile(upload), newGauge()];
+        const run: Run = (signal) => runImport(ctx, { kind, actor: request.adminName, file, options, gauge, signal });
+        if (request.headers.accept === PROGRESS_TYPE) return sendProgress(reply, gauge, run);
+        const report = await run();
+        if (report.outcome === 'refused') throw refusal(report);
+        return report;
+      });
+    });
+  }
+};

@@ -1,0 +1,79 @@
+import type { Layout } from '../../tables/headings';
+
+const columns = {
+  contractNumber: [
+    'contract_number',
+    'contract',
+    'contract id',
+    'agreement',
+    'agreement number',
+    'policy',
+    'policy number',
+    'certificate number',
+  ],
+  suffix: ['contract_suffix', 'agreement suffix', 'suffix'],
+  lastName: [
+    'last_name',
+    'surname',
+    'family name',
+    'lname',
+    'owner last name',
+    'customer last name',
+    'purchaser last name',
+    'holder last name',
+    'buyer last name',
+  ],
+  vin: ['vin', 'vin number', 'vehicle vin', 'vehicle identification number', 'hin', 'hull number', 'vin/hin'],
+  productName: ['product_name', 'product', 'plan', 'plan name'],
+  productCode: ['product_code', 'plan code'],
+  status: ['status', 'contract status'],
+  startDate: [
+    'start_date',
+    'start',
+    'effective',
+    'effective date',
+    'contract date',
+    'contract start date',
+    'contract purchase date',
+    'purchase date',
+    'sale date',
+  ],
+  endDate: ['end_date', 'end', 'contract end date', 'term end date'],
+  cancelDate: ['cancel_date', 'cancellation date', 'cancelled date', 'canceled date', 'cancel post date'],
+  startOdometerKm: [
+    'start_odometer',
+    'odometer start',
+    'odometer at sale',
+    'sale odometer',
+    'purchase odometer',
+    'effective odometer',
+    'contract odometer',
+  ],
+  maxOdometerKm: [
+    'max_odometer',
+    'odometer max',
+    'end odometer',
+    'odometer end',
+    'odometer limit',
+    'max odometer limit',
+  ],
+  addedDistance: ['added_distance', 'distance added', 'additional distance', 'add-on distance', 'additive distance'],
+  /** Offices use these for either of the two above. */
+  termDistance: ['term_distance', 'distance term', 'coverage distance', 'covered distance', 'plan distance'],
+  deductible: [
+    'deductible',
+    'deductible amount',
+    'ded',
+    'deductible cents',
+    'deductible usd',
+    'deductible cad',
+    'deductible eur',
+    'deductible gbp',
+  ],
+  currency: ['currency', 'currency code', 'ccy'],
+  benefits: ['benefits'],
+} as const;
+
+export type ContractField = keyof typeof columns;
+
+export const CONTRACT_LAYOUT: Layout<ContractField> = { columns, required: ['contractNumber'] };

@@ -1,0 +1,13 @@
+import type { FieldError } from '@warranty-garage/domain';
+
+export type Outcome =
+  | { result: 'created' | 'changed' | 'unchanged'; linkSuspended?: boolean }
+  | { result: 'refused'; errors: (FieldError & { value: unknown })[] };
+
+/** Brings checked rows to the database. */
+export interface Writer<Change> {
+  /** Small, because SQLite holds up every other request while it writes one batch. */
+  batchSize: number;
+  /** One transaction. The outcomes are in the order of the changes. */
+  apply: (changes: Change[], dryRun: boolean) => Promise<Outcome[]>;
+}
