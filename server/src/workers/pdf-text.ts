@@ -5,9 +5,12 @@ import { getDocumentProxy } from 'unpdf';
 
 import { readOutline } from '../services/manuals/pdf-outline';
 import { pageText } from '../services/manuals/pdf-page-text';
+import { mendSplitWords } from '../services/manuals/split-words';
 
 export interface PdfToRead {
   file: string;
+  /** The folder of pdf.js's character maps, without which some Chinese, Japanese and Korean text can't be read. */
+  cMapUrl: string;
   limits: { pages: number; characters: number };
 }
 
@@ -47,15 +50,15 @@ async function readPages(pdf: Pdf, limits: PdfToRead['limits']): Promise<PdfRead
 
   const letters = pages.reduce((sum, text) => sum + text.replace(/\P{L}/gu, '').length, 0);
   if (letters <= pageCount * SCANNED_LETTERS_PER_PAGE) return unsearchable(failures > 0 ? 'damaged' : 'scanned');
-  const text: ManualText = { pages, outline: await readOutline(pdf) };
+  const text: ManualText = { pages: mendSplitWords(pages), outline: await readOutline(pdf) };
   return { state: 'ready', pageCount, content: JSON.stringify(text) };
 }
 
-export default async function readPdfText({ file, limits }: PdfToRead): Promise<PdfReading> {
+export default async function readPdfText({ file, cMapUrl, limits }: PdfToRead): Promise<PdfReading> {
   const bytes = await readFile(file);
   try {
     const data = new Uint8Array(bytes.buffer, bytes.byteOffset, bytes.length);
-    return await readPages(await getDocumentProxy(data, { verbosity: 0 }), limits);
+    return await readPages(await getDocumentProxy(data, { cMapUrl, verbosity: 0 }), limits);
   } catch (error) {
     const locked = (error as Error).name === 'PasswordException';
     return { state: locked ? 'locked' : 'damaged', pageCount: null, content: null };

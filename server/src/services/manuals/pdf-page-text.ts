@@ -1,3 +1,5 @@
+import { SPLIT } from './split-words';
+
 /** What pdf.js reports for a run of text. */
 export interface TextRun {
   str: string;
@@ -37,23 +39,18 @@ function startsParagraph(above: Line, line: Line): boolean {
   return drop < 0 || drop > line.height * PARAGRAPH_GAP || LIST_ITEM.test(line.text) || above.text.includes(' … ');
 }
 
-/**
- * A word split across lines keeps a soft hyphen at the split. Nothing tells "igni-tion" from "anti-lock",
- * so search reads it both ways.
- */
-function append(text: string, above: Line, line: Line): string {
-  if (/\p{L}[-\u00ad\u2010]$/u.test(above.text) && /^\p{L}/u.test(line.text)) {
-    return `${text.slice(0, -1)}\u00ad${line.text}`;
-  }
-  return text + (startsParagraph(above, line) ? '\n' : ' ') + line.text;
+/** A line with what joins it to the next. */
+function withEnding(line: Line, next: Line | undefined): string {
+  if (!next) return line.text;
+  const isSplit = /\p{L}[-\u00ad\u2010]$/u.test(line.text) && /^\p{L}/u.test(next.text);
+  if (isSplit) return line.text.slice(0, -1) + SPLIT;
+  return line.text + (startsParagraph(line, next) ? '\n' : ' ');
 }
 
 /** A page as paragraphs that reflow on a phone, one to a line. */
-export function pageText(runs: TextRun[]): string {
-  const lines = toLines(runs);
-  const text = lines.reduce((joined, line, index) => {
-    const above = lines[index - 1];
-    return above ? append(joined, above, line) : line.text;
-  }, '');
-  return text.replace(/[\ufb00-\ufb06]/g, (ligature) => ligature.normalize('NFKC')).replace(/[^\P{Cc}\n]/gu, '');
-}
+export const pageText = (runs: TextRun[]): string =>
+  toLines(runs)
+    .map((line, index, lines) => withEnding(line, lines[index + 1]))
+    .join('')
+    .replace(/[\ufb00-\ufb06]/g, (ligature) => ligature.normalize('NFKC'))
+    .replace(/[^\P{Cc}\n]/gu, '');

@@ -6,6 +6,7 @@ import { MINUTE_MS, type TextState } from '@warranty-garage/domain';
 
 import type { Context } from '../../core/context';
 import { defer, type Job } from '../../core/outbox';
+import { builtFile } from '../../core/package-files';
 import { conflict, found } from '../../core/problems';
 import { incomingFolder } from '../../core/upload';
 import { workerPool } from '../../core/workers';
@@ -21,7 +22,7 @@ export interface ReadingLimits {
 }
 
 /** The longest owner's manuals have about 1,000 pages and 2 million characters. */
-const LIMITS: ReadingLimits = { ms: 4 * MINUTE_MS, heapMb: 512, pages: 5000, characters: 10_000_000 };
+export const READING_LIMITS: ReadingLimits = { ms: 4 * MINUTE_MS, heapMb: 512, pages: 5000, characters: 10_000_000 };
 
 /** Each PDF gets a thread of its own, which ends with it and gives all of its memory back. */
 export async function readPdf(file: string, limits: ReadingLimits): Promise<PdfReading> {
@@ -30,7 +31,7 @@ export async function readPdf(file: string, limits: ReadingLimits): Promise<PdfR
   });
   const signal = AbortSignal.timeout(limits.ms);
   try {
-    return await pool.run({ file, limits }, { signal });
+    return await pool.run({ file, cMapUrl: builtFile('reader/cmaps/'), limits }, { signal });
   } catch (error) {
     const outOfMemory = (error as NodeJS.ErrnoException).code === 'ERR_WORKER_OUT_OF_MEMORY';
     if (signal.aborted || outOfMemory) return { state: 'too_large', pageCount: null, content: null };
@@ -54,7 +55,7 @@ export const extractText: Job<{ storageId: string }> = {
       // An update, so that the text of a file removed meanwhile is not stored.
       await db
         .updateTable('pdfTexts')
-        .set(await readPdf(copy, LIMITS))
+        .set(await readPdf(copy, READING_LIMITS))
         .where('storageId', '=', storageId)
         .execute();
     } finally {
