@@ -1,6 +1,21 @@
+import { MAX_ASSETS } from '@warranty-garage/domain';
 import { expect, test } from 'vitest';
 
-import { addAsset, CAMRY, testServer } from '../../../test/harness';
+import { linkedContract } from '../../../test/contracts';
+import { storedFileIds, uploadDocument } from '../../../test/documents';
+import { testServer } from '../../../test/harness';
+import { addAsset, CAMRY } from '../../../test/owners';
+import { serverWithCars } from '../../../test/readings';
+
+const OTHER_VIN = '4T1BF1FK7GU000002';
+const BOAT = {
+  type: 'boat',
+  vin: null,
+  nickname: null,
+  make: 'Sea Ray',
+  model: 'SPX 190',
+  hullNumber: 'ser-v1234 a919',
+};
 
 test('a new owner has an empty garage, and an added asset appears in it', async () => {
   const owner = await (await testServer()).newOwner();
@@ -29,4 +44,80 @@ test.each([
   const owner = await (await testServer()).newOwner();
   const { status, body } = await owner.post('/assets', { ...CAMRY, ...fields });
   expect([status, body.code, body.errors[0].field]).toEqual([400, 'invalid_input', field]);
+});
+
+test('a boat needs no VIN, and its model stands in for a nickname', async () => {
+  const owner = await (await testServer()).newOwner();
+  expect(await addAsset(owner, BOAT)).toMatchObject({ nickname: 'SPX 190', hullNumber: 'SERV1234A919', vin: null });
+});
+
+test('the list carries each asset’s own reading and coverages', async () => {
+  const owner = await (await testServer()).newOwner();
+  const [car, boat] = [await addAsset(owner), await addAsset(owner, BOAT)];
+  await owner.post(`/assets/${car.id}/odometer`, { odometerKm: 48_210 });
+  await owner.post(`/assets/${boat.id}/warranty`, { kind: 'other', label: 'Hull', months: 120 });
+
+  const listed = (await owner.get('/assets')).body;
+  expect(listed.find(({ id }) => id === car.id)).toMatchObject({ reading: { odometerKm: 48_210 } });
+  expect(listed.find(({ id }) => id === boat.id)).toMatchObject({ reading: null, coverages: [{ label: 'Hull' }] });
+});
+
+test('two changes at once both stay, and a refused one changes nothing', async () => {
+  const owner = await (await testServer()).newOwner();
+  const path = `/assets/${(await addAsset(owner, BOAT)).id}`;
+  await Promise.all([owner.patch(path, { nickname: 'Reel Time' }), owner.patch(path, { color: 'teal' })]);
+  expect((await owner.patch(path, { nickname: 'Lost', year: 'soon' })).body.errors).toMatchObject([{ field: 'year' }]);
+  expect((await owner.get(path)).body).toMatchObject({ nickname: 'Reel Time', color: 'teal' });
+});
+
+test('the limit holds when assets are added at once, and a delete makes room for one', async () => {
+  const server = await testServer();
+  const owner = await server.newOwner();
+  await server.ctx.db
+    .updateTable('users')
+    .set({ assetCount: MAX_ASSETS - 2 })
+    .execute();
+  const add = () => owner.post('/assets', { ...CAMRY, ...BOAT });
+
+  const replies = await Promise.all([add(), add(), add(), add()]);
+  expect(replies.map(({ status }) => status).sort()).toEqual([201, 201, 409, 409]);
+  expect(replies.find(({ status }) => status === 409)!.body).toMatchObject({ code: 'asset_limit' });
+
+  const path = `/assets/${replies.find(({ status }) => status === 201)!.body.id}`;
+  const deletes = await Promise.all([owner.delete(path), owner.delete(path)]);
+  expect(deletes.map(({ status }) => status).sort()).toEqual([204, 404]);
+  expect([(await add()).status, (await add()).status]).toEqual([201, 409]);
+});
+
+test('a new VIN asks before dropping the car link and the contracts tied to the old one', async () => {
+  const server = await serverWithCars();
+  const { owner, id } = await server.connectedAsset();
+  const tied = await linkedContract(server, owner, { id }, { vin: CAMRY.vin });
+  const untied = await linkedContract(server, owner, { id });
+
+  const asked = await owner.patch(`/assets/${id}`, { vin: OTHER_VIN });
+  expect(asked.body).toMatchObject({
+    code: 'links_would_drop',
+    detail: `This change disconnects the vehicle and unlinks contract ${tied.contractNumber}.`,
+  });
+  expect((await owner.get(`/assets/${id}`)).body).toMatchObject({ vin: CAMRY.vin, reading: { status: 'active' } });
+
+  const changed = await owner.patch(`/assets/${id}`, { vin: OTHER_VIN, dropLinks: true });
+  expect(changed.body).toMatchObject({ vin: OTHER_VIN, connectionId: null, reading: { odometerKm: null } });
+  expect((await owner.get(`/assets/${id}/contracts`)).body).toMatchObject([{ id: untied.id }]);
+});
+
+test('deleting an asset unlinks its car and removes its files, and the administrator keeps its contract', async () => {
+  const server = await serverWithCars();
+  const { owner, id } = await server.connectedAsset();
+  const contract = await linkedContract(server, owner, { id });
+  await uploadDocument(owner, id);
+
+  await owner.delete(`/assets/${id}`);
+  await server.background.runJobs();
+
+  expect(server.calls.filter(({ call }) => call.startsWith('DELETE'))).toMatchObject([{ status: 204 }]);
+  expect(await storedFileIds(server.ctx)).toEqual([]);
+  expect((await owner.get(`/contracts/${contract.id}`)).status).toBe(404);
+  expect((await server.admin.get(`/admin/contracts/${contract.contractNumber}`)).body.status).toBe('active');
 });
