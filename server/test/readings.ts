@@ -3,6 +3,7 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 import { simulationOf, simulator } from '../sandbox/readings';
 import type { Values } from '../sandbox/readings/car';
 import { SCOPES } from '../src/providers/connected-car/smartcar/grants';
+import { detachedCalls } from '../src/services/readings/provider';
 import { findConnection } from '../src/services/readings/store';
 import type { Client } from './client';
 import { addAsset, testServer } from './harness';
@@ -62,15 +63,18 @@ export async function serverWithCars({ env }: { env?: Record<string, string> } =
     await connect(owner, id, form);
     await server.background.runJobs();
     const car = await carOf(id);
+    const reading = async () => (await owner.get(`/assets/${id}/reading`)).body;
     return {
       owner,
       id,
       car,
-      reading: async () => (await owner.get(`/assets/${id}/reading`)).body,
-      /** Waits out the gap between one car's direct reads, then pulls to refresh. */
+      reading,
+      /** Waits out the gap between one car's direct reads, pulls to refresh, and waits for the provider however slow. */
       async pull() {
         server.advance(60_000);
-        return (await owner.post(`/assets/${id}/reading/refresh`)).body;
+        await owner.post(`/assets/${id}/reading/refresh`);
+        await detachedCalls(server.ctx);
+        return reading();
       },
       report(values: Values) {
         server.advance(1000);

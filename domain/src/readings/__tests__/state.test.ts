@@ -2,10 +2,11 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
 import { MINUTE_MS } from '../../common';
+import { gaugesFor } from '../gauges';
 import { type CarNews, linkAfter, type LinkStanding, newsOf } from '../link';
 import { readingSchema } from '../schemas';
 import { type CarReport, type ReadingState, takeReport, takeTypedOdometer, toReading } from '../state';
-import { isLowTire, isStale, lastHeardFromCar, timeOf, withTypedOdometer } from '../status';
+import { emptyReading, isLowTire, isStale, lastHeardFromCar, timeOf, withTypedOdometer } from '../status';
 
 const at = (minute: number) => new Date(Date.parse('2027-01-06T00:00:00Z') + minute * MINUTE_MS).toISOString();
 
@@ -134,4 +135,18 @@ describe('a link', () => {
     const stranger = { report: report(20, {}), vin: '1HGCM82633A004352' };
     expect(standing(stranger, { report: report(25, { fuel: 30 }) })).toEqual(['error', 'different_car']);
   });
+});
+
+test.each([
+  [{ fuelPct: 32 }, null, ['fuel']],
+  [{ batteryPct: 0 }, null, ['battery']],
+  [{ fuelPct: 32, batteryPct: 70 }, 'hybrid', ['fuel', 'battery']],
+  [{ fuelPct: 32 }, 'phev', ['fuel', 'battery']],
+  [{ batteryPct: 70, missing: { fuel: 'declined' } }, null, ['fuel', 'battery']],
+  [{ batteryPct: 70, missing: { fuel: 'unsupported' } }, 'gasoline', ['battery']],
+  [{ missing: { fuel: 'unsupported' } }, null, ['battery']],
+  [{}, 'bev', ['battery']],
+  [{}, null, ['fuel']],
+] as const)('a reading of %j on a %s car draws %j', (fields, fuel, gauges) => {
+  expect(gaugesFor({ ...emptyReading('a1'), ...fields }, fuel)).toEqual(gauges);
 });

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { ASSET_TRAITS, type ConnectError, MINUTE_MS } from '@warranty-garage/domain';
 
 import { isAppUrl } from '../../core/app-urls';
-import type { Context } from '../../core/context';
+import { type Context, fromNow } from '../../core/context';
 import { conflict, invalid } from '../../core/problems';
 import { hashToken, newToken } from '../../core/tokens';
 import type { Db } from '../../models/tables';
@@ -41,7 +41,7 @@ export async function startConnect(ctx: Context, ownerId: string, assetId: strin
         assetId,
         externalId,
         returnTo: new URL(returnTo ?? `${ctx.settings.publicUrl}/asset/${assetId}/connect`).href,
-        expiresAt: new Date(ctx.now().getTime() + ATTEMPT_MS).toISOString(),
+        expiresAt: fromNow(ctx, ATTEMPT_MS),
       })
       .execute();
   });

@@ -17,7 +17,7 @@ import { findConnection, lockReading, saveReading } from './store';
 
 /** Retried until the provider confirms. A connection that any asset uses, or uses again, is left alone. */
 export const unlinkCar: Job<{ providerConnectionId: string }> = {
-  kind: 'unlink-car',
+  kind: 'unlink_car',
   async run(ctx, { providerConnectionId }) {
     const inUse = await ctx.db
       .selectFrom('connections')
@@ -29,7 +29,7 @@ export const unlinkCar: Job<{ providerConnectionId: string }> = {
 };
 
 export const subscribeCar: Job<{ assetId: string }> = {
-  kind: 'subscribe-car',
+  kind: 'subscribe_car',
   async run(ctx, { assetId }) {
     const connection = await findConnection(ctx.db, assetId);
     if (connection && connection.status !== 'revoked') {

@@ -1,7 +1,7 @@
 import { HOUR_MS } from '@warranty-garage/domain';
 import { type CarNews, type Condition, newsOf } from '@warranty-garage/domain/readings/link';
 
-import type { Context } from '../../core/context';
+import { type Context, fromNow } from '../../core/context';
 import type { Sweep } from '../../core/outbox';
 import type { ConnectionRow } from '../../models/readings';
 import { type Failure, type ProviderCalls, ProviderError } from '../../providers/connected-car/provider';
@@ -19,8 +19,6 @@ const NOT_THE_CARS: Failure[] = ['refused', 'throttled', 'car_throttled', 'opera
 
 export const conditionOfFailure = (failure: Failure) =>
   (NOT_THE_CARS.includes(failure) ? 'provider' : failure) as Condition;
-
-const later = (ctx: Context, ms: number) => new Date(ctx.now().getTime() + ms).toISOString();
 
 /** A refusal alone proves nothing. The link is revoked only if the provider no longer lists it. */
 async function ask(calls: ProviderCalls, connection: ConnectionRow, askedAt: string): Promise<CarNews> {
@@ -41,9 +39,9 @@ async function claimTurn(ctx: Context, { id }: ConnectionRow): Promise<boolean> 
   const gapMs = (carProvider(ctx)?.ration?.refillMs ?? 0) * REFILLS_BETWEEN_READS;
   const claim = await ctx.db
     .updateTable('connections')
-    .set({ readAfter: later(ctx, gapMs), wanted: 0 })
+    .set({ readAfter: fromNow(ctx, gapMs), wanted: 0 })
     .where('id', '=', id)
-    .where('readAfter', '<=', later(ctx, 0))
+    .where('readAfter', '<=', ctx.now().toISOString())
     .executeTakeFirst();
   return claim.numUpdatedRows > 0n;
 }
@@ -51,7 +49,7 @@ async function claimTurn(ctx: Context, { id }: ConnectionRow): Promise<boolean> 
 async function newsOfFailure(ctx: Context, { id }: ConnectionRow, error: ProviderError, askedAt: string) {
   ctx.log.warn({ connectionId: id, reason: error.message }, 'the provider did not give a reading');
   if (error.retryAfterMs > 0) {
-    const readAfter = later(ctx, Math.min(error.retryAfterMs, HOUR_MS));
+    const readAfter = fromNow(ctx, Math.min(error.retryAfterMs, HOUR_MS));
     await ctx.db.updateTable('connections').set({ readAfter }).where('id', '=', id).execute();
   }
   return newsOf(conditionOfFailure(error.failure), askedAt);
@@ -60,7 +58,7 @@ async function newsOfFailure(ctx: Context, { id }: ConnectionRow, error: Provide
 /** Asks the provider for one car, if the ration and the car's turn allow. */
 export async function readCar(ctx: Context, connection: ConnectionRow, priority: Priority): Promise<void> {
   if (!(await hasRation(ctx, priority)) || !(await claimTurn(ctx, connection))) return;
-  const askedAt = later(ctx, 0);
+  const askedAt = ctx.now().toISOString();
   const news = await withProvider(ctx, priority, (calls) => ask(calls, connection, askedAt)).catch((error: unknown) => {
     if (error instanceof RationSpent) return undefined;
     if (error instanceof ProviderError) return newsOfFailure(ctx, connection, error, askedAt);
@@ -71,7 +69,7 @@ export async function readCar(ctx: Context, connection: ConnectionRow, priority:
 
 /** Spends what pulls leave of the ration on watched cars that have gone quiet, the longest unheard first. */
 export const readWantedCars: Sweep = {
-  name: 'read-wanted-cars',
+  name: 'read_wanted_cars',
   everyMs: SWEEP_MS,
   async run(ctx) {
     if (!carProvider(ctx)) return;
@@ -80,7 +78,7 @@ export const readWantedCars: Sweep = {
         .selectFrom('connections')
         .selectAll()
         .where('wanted', '=', 1)
-        .where('readAfter', '<=', later(ctx, 0))
+        .where('readAfter', '<=', ctx.now().toISOString())
         .orderBy('checkedAt')
         .limit(1)
         .executeTakeFirst();

@@ -72,7 +72,7 @@ export async function finishConnect(ctx: Context, ownerId: string, assetId: stri
 
 /** An owner who consents and never comes back would otherwise leave a car shared, and billed, for nothing. */
 export const closeAbandonedAttempts: Sweep = {
-  name: 'close-abandoned-connects',
+  name: 'close_abandoned_connects',
   everyMs: SWEEP_MS,
   async run(ctx) {
     if (!carProvider(ctx)) return;

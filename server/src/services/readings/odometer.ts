@@ -1,4 +1,4 @@
-import { ASSET_TRAITS, type OdometerPoint, type Reading, type TypedOdometer, utcDay } from '@warranty-garage/domain';
+import { ASSET_TRAITS, type OdometerPoint, type Reading, type TypedOdometer } from '@warranty-garage/domain';
 import { believableHistory } from '@warranty-garage/domain/readings/history';
 import { type ReadingState, takeTypedOdometer } from '@warranty-garage/domain/readings/state';
 
@@ -10,7 +10,7 @@ import { lockReading, saveReading } from './store';
 
 type SourcedOdometer = NonNullable<ReadingState['odometer']>;
 
-const dayOf = (at: string) => utcDay(new Date(at));
+const dayOf = (at: string) => at.slice(0, 'YYYY-MM-DD'.length);
 
 /** The latest accepted odometer, typed or reported. */
 export async function currentOdometerKm(db: Db, assetId: string): Promise<number | null> {

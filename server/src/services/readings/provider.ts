@@ -9,7 +9,7 @@ const slot = perContext((ctx) => {
   const unfinished = new Set<Promise<void>>();
   ctx.onClose(async () => {
     closing.abort();
-    await Promise.all(unfinished);
+    await detachedCalls(ctx);
   });
   const open = (settings: SmartcarSettings) => smartcar(settings, { now: ctx.now, closing: closing.signal });
   return { open, unfinished, provider: ctx.settings.smartcar && open(ctx.settings.smartcar) };
@@ -27,6 +27,10 @@ export function requiredProvider(ctx: Context): CarProvider {
 /** How the simulator takes the real provider's place. */
 export function replaceProvider(ctx: Context, settings: SmartcarSettings): void {
   slot(ctx).provider = slot(ctx).open(settings);
+}
+
+export async function detachedCalls(ctx: Context): Promise<void> {
+  await Promise.all(slot(ctx).unfinished);
 }
 
 /** Lets a call outlive its request. The server waits for it before it closes the database. */

@@ -75,7 +75,7 @@ export async function withProvider<Result>(
   } catch (err) {
     if (!(err instanceof ProviderError)) throw err;
     if (err.failure === 'operator') ctx.log.error({ err }, 'the connected-car account needs the operator’s attention');
-    if (err.failure === 'operator' || err.failure === 'throttled') await backOff(ctx, err.retryAfterMs);
+    if (err.failure === 'throttled') await backOff(ctx, err.retryAfterMs);
     throw err;
   }
 }

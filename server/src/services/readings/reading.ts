@@ -3,6 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { emptyReading, isStale } from '@warranty-garage/domain';
 
 import type { Context } from '../../core/context';
+import { prepared } from '../../core/prepared';
 import { found } from '../../core/problems';
 import { ownedAsset } from '../assets/ownership';
 import { readCar } from './direct-reads';
@@ -12,19 +13,22 @@ import { findConnection } from './store';
 /** A read that takes longer still lands, and the next poll shows it. */
 const PULL_WAIT_MS = 2000;
 
-/**
- * The `Reading` as JSON text, from our own database. It never calls the provider:
- * a car that has gone quiet only joins the line for a direct read.
- */
-export async function readingJson(ctx: Context, ownerId: string, assetId: string): Promise<string> {
-  const row = await ctx.db
+const selectReading = prepared((db, ownerId: string, assetId: string) =>
+  db
     .selectFrom('assets')
     .leftJoin('readings', 'readings.assetId', 'assets.id')
     .leftJoin('connections', 'connections.assetId', 'assets.id')
     .select(['json', 'status', 'wanted', 'checkedAt'])
     .where('assets.id', '=', assetId)
-    .where('userId', '=', ownerId)
-    .executeTakeFirst();
+    .where('userId', '=', ownerId),
+);
+
+/**
+ * The `Reading` as JSON text, from our own database. It never calls the provider:
+ * a car that has gone quiet only joins the line for a direct read.
+ */
+export async function readingJson(ctx: Context, ownerId: string, assetId: string): Promise<string> {
+  const [row] = await selectReading(ctx, ownerId, assetId);
   const { json, status, wanted, checkedAt } = found(row, 'asset');
   if (wanted === 0 && status !== 'revoked' && checkedAt !== null && isStale(checkedAt, ctx.now())) {
     await ctx.db.updateTable('connections').set({ wanted: 1 }).where('assetId', '=', assetId).execute();

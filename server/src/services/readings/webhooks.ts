@@ -1,6 +1,6 @@
 import { HOUR_MS } from '@warranty-garage/domain';
 
-import type { Context } from '../../core/context';
+import { type Context, fromNow } from '../../core/context';
 import type { Sweep } from '../../core/outbox';
 import { Problem } from '../../core/problems';
 import type { CarProvider, Delivery } from '../../providers/connected-car/provider';
@@ -49,10 +49,9 @@ export async function receiveWebhook(ctx: Context, ...request: Parameters<CarPro
 }
 
 export const forgetOldEvents: Sweep = {
-  name: 'forget-webhook-events',
+  name: 'forget_webhook_events',
   everyMs: REMEMBER_EVENTS_MS,
-  async run({ db, now }) {
-    const cutoff = new Date(now().getTime() - REMEMBER_EVENTS_MS).toISOString();
-    await db.deleteFrom('webhookEvents').where('receivedAt', '<', cutoff).execute();
+  async run(ctx) {
+    await ctx.db.deleteFrom('webhookEvents').where('receivedAt', '<', fromNow(ctx, -REMEMBER_EVENTS_MS)).execute();
   },
 };

@@ -3,6 +3,7 @@ import { expect, test, vi } from 'vitest';
 
 import { errorsBody } from '../../../../sandbox/readings/wire';
 import { serverWithCars } from '../../../../test/readings';
+import { detachedCalls } from '../provider';
 
 const FAULTS: [number, string, (string | null)[], string, string | undefined][] = [
   [400, 'CONNECTED_SERVICES_ACCOUNT', ['AUTHENTICATION_FAILED'], 'revoked', undefined],
@@ -141,14 +142,16 @@ test.each([
 });
 
 test('a provider that hangs holds up neither a poll nor a pull, and its late answer still lands', async () => {
-  const { server, car, pull, reading } = await connected();
+  const { server, owner, id, car, reading } = await connected();
   let answer = () => {};
   const held = new Promise<void>((resolve) => (answer = resolve));
   server.answers.set('/signals', () => held);
   await server.simulation.fleet.save({ ...car, subscribed: false });
   await server.simulation.report(car.id, () => ({ fuelPct: 9 }));
 
-  expect([(await pull()).fuelPct, (await reading()).fuelPct]).toEqual([48, 48]);
+  const pulled = await owner.post(`/assets/${id}/reading/refresh`);
+  expect([pulled.body.fuelPct, (await reading()).fuelPct]).toEqual([48, 48]);
   answer();
-  await expect.poll(async () => (await reading()).fuelPct, { timeout: 15_000 }).toBe(9);
+  await detachedCalls(server.ctx);
+  expect((await reading()).fuelPct).toBe(9);
 });

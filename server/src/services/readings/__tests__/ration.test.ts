@@ -8,6 +8,7 @@ import { newCar, reporting } from '../../../../sandbox/readings/car';
 import { addAsset, CAMRY, TEST_START } from '../../../../test/harness';
 import { serverWithCars } from '../../../../test/readings';
 import { addLink } from '../connections';
+import { detachedCalls } from '../provider';
 import { readingJson, refreshedReadingJson } from '../reading';
 
 type Server = Awaited<ReturnType<typeof serverWithCars>>;
@@ -71,7 +72,8 @@ test('a quiet car is read directly only while its Dashboard is open, and pulls i
 
   server.advance(MINUTE_MS);
   await Promise.all([1, 2, 3].map(() => refreshedReadingJson(server.ctx, ownerId, assetId)));
-  await expect.poll(() => rationed(server).length, { timeout: 15_000 }).toBe(2);
+  await detachedCalls(server.ctx);
+  expect(rationed(server)).toHaveLength(2);
 });
 
 test('1,000 open Dashboards on two servers stay within the ration, take turns, and leave room for a pull', async () => {
@@ -101,9 +103,11 @@ test('1,000 open Dashboards on two servers stay within the ration, take turns, a
   const pull = (car: (typeof cars)[0], n: number) => refreshedReadingJson(servers[n % 2].ctx, car.ownerId, car.assetId);
   const { ownerId, assetId } = cars[(await pollAll()).findIndex((json) => JSON.parse(json).fuelPct === null)];
   await refreshedReadingJson(first.ctx, ownerId, assetId);
-  await expect.poll(() => readingJson(first.ctx, ownerId, assetId), { timeout: 15_000 }).toContain('"fuelPct":50');
+  await detachedCalls(first.ctx);
+  expect(await readingJson(first.ctx, ownerId, assetId)).toContain('"fuelPct":50');
 
   for (let from = 0; from < cars.length; from += 50) await Promise.all(cars.slice(from, from + 50).map(pull));
+  for (const { ctx } of servers) await detachedCalls(ctx);
   const owner = await first.newOwner();
   expect((await first.connect(owner, (await addAsset(owner)).id)).status).toBe(200);
   expect(calls().length).toBeLessThanOrEqual(120 + 2 * 40);
