@@ -3,10 +3,10 @@ import { Platform } from 'react-native';
 
 const configured: unknown = Constants.expoConfig?.extra?.serverUrl;
 
-/** The server's origin. The web app is served by its server; a phone build is told by `APP_SERVER_URL`. */
+/** The server's origin. The web app is served by its server; a phone build is told by `API_URL`. */
 export const serverUrl =
   Platform.OS === 'web'
     ? window.location.origin
-    : String(typeof configured === 'string' ? configured : 'http://localhost:3000').replace(/\/+$/, '');
+    : String(typeof configured === 'string' ? configured : 'http://localhost:3000').replace(/(\/api)?\/*$/, '');
 
 export const apiUrl = `${serverUrl}/api`;
