@@ -11,5 +11,10 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
-  use: { ...PHONE, launchOptions: { executablePath: chromiumPath() }, actionTimeout: 30_000, screenshot: 'only-on-failure' },
+  use: {
+    ...PHONE,
+    launchOptions: { executablePath: chromiumPath() },
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+  },
 });

@@ -8,7 +8,7 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   web: { output: 'single' },
   plugins: ['expo-router'],
-  extra: { serverUrl: process.env.API_URL },
+  extra: { serverUrl: process.env.EXPO_PUBLIC_SERVER_URL },
 };
 
 export default config;

@@ -23,11 +23,14 @@ async function setTheme(page: Page, colorScheme: 'light' | 'dark') {
 
 /** Checks what is on screen against WCAG AA, in both themes. With `SCREENSHOTS` set to a folder, also pictures it. */
 export async function expectAccessible(page: Page, pictureName?: string) {
-  if (pictureName && process.env.SCREENSHOTS) await picture(page, path.join(process.env.SCREENSHOTS, `${pictureName}.png`));
+  if (pictureName && process.env.SCREENSHOTS)
+    await picture(page, path.join(process.env.SCREENSHOTS, `${pictureName}.png`));
   for (const theme of ['dark', 'light'] as const) {
     await setTheme(page, theme);
     const { violations } = await new AxeBuilder({ page }).setLegacyMode().withTags(WCAG_AA).analyze();
-    const found = violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.failureSummary} ${node.html}`));
+    const found = violations.flatMap(({ id, nodes }) =>
+      nodes.map((node) => `${id}: ${node.failureSummary} ${node.html}`),
+    );
     expect(found, `WCAG AA in the ${theme} theme`).toEqual([]);
   }
 }
@@ -38,7 +41,9 @@ const scaleText = (page: Page, scale: number) =>
     const texts = [...document.querySelectorAll<HTMLElement>('[dir="auto"]:not([aria-hidden]), textarea, input')];
     for (const { style } of texts) style.fontSize = style.lineHeight = '';
     if (scale === 1) return;
-    const sizes = texts.map((text) => [getComputedStyle(text).fontSize, getComputedStyle(text).lineHeight].map(parseFloat));
+    const sizes = texts.map((text) =>
+      [getComputedStyle(text).fontSize, getComputedStyle(text).lineHeight].map(parseFloat),
+    );
     texts.forEach((text, index) => {
       if (text.closest('[role="tab"]')) return;
       const [size, line] = sizes[index] as [number, number];

@@ -1,6 +1,9 @@
-// Builds the web app into `dist/`.
+// Builds the web app into `dist/`. Arguments go to `expo export`.
 import { execSync } from 'node:child_process';
+
+import { writeServiceWorker } from './service-worker.mjs';
 
 const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
-execSync('npx expo export --platform web', { env, stdio: ['ignore', 'ignore', 'inherit'] });
+execSync(['npx expo export --platform web', ...process.argv.slice(2)].join(' '), { env, stdio: 'inherit' });
+await writeServiceWorker('dist');

@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, SplashScreen, ThemeProvider } from 'expo-route
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo } from 'react';
 
+import { NewVersionBar } from '@/components/shell/NewVersionBar';
 import { PlainStack } from '@/components/shell/PlainStack';
 import { ToastHost } from '@/components/ui/Toast';
 import { palettes } from '@/constants/theme';
@@ -31,6 +32,7 @@ export function RootLayout() {
   return (
     <ThemeProvider value={theme}>
       <StatusBar style="auto" />
+      <NewVersionBar />
       <PlainStack />
       <ToastHost />
     </ThemeProvider>

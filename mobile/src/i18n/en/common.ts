@@ -24,10 +24,12 @@ export const common = {
   offlineBanner: 'You’re offline. Showing what’s saved.',
   offlineTitle: 'Not saved on this phone yet',
   offlineBody: 'This will load when you’re back online.',
+  newVersion: { ready: 'A new version is ready.', reload: 'Reload' },
   loadFailed: 'Couldn’t load this',
   errors: {
     offline: 'Can’t reach the server. Check your connection and try again.',
     unexpected: 'Something went wrong. Try again.',
+    tooLarge: 'This is too large for the server to take.',
     checkFields: 'Check the marked fields.',
   },
   leave: {

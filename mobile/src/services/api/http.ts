@@ -1,6 +1,7 @@
 import type { ProblemBody } from '@warranty-garage/domain';
 import axios, { type AxiosRequestConfig, type AxiosResponse, isAxiosError, isCancel } from 'axios';
 
+import { t } from '../../i18n';
 import { ApiError } from './errors';
 
 const TIMEOUT_MS = 20_000;
@@ -40,6 +41,10 @@ export function createApi({ baseURL, adapter, token, onUnauthorized, onUnreachab
     const response = await http.request({ ...config, headers }).catch((error: unknown) => {
       if (isCancel(error) || !isAxiosError(error)) throw error;
     });
+    // A proxy in front of the server may refuse a large upload itself, with a page of its own.
+    if (response?.status === 413 && !isJson(response)) {
+      throw new ApiError(413, { code: 'too_large', detail: t.common.errors.tooLarge });
+    }
     if (!response || !isFromOurServer(response)) {
       onUnreachable?.();
       throw new ApiError(0, {}, response ? retryAfterMs(response) : null);

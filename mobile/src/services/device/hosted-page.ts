@@ -8,5 +8,5 @@ export const returnUrl = (route: string): string => Linking.createURL(route);
 export async function visitHostedPage(url: string, returnTo: string): Promise<Record<string, unknown> | null> {
   // An ephemeral session shares no cookies with Safari, so iOS doesn't ask for permission first.
   const result = await WebBrowser.openAuthSessionAsync(url, returnTo, { preferEphemeralSession: true });
-  return result.type === 'success' ? (Linking.parse(result.url).queryParams ?? {}) : null;
+  return result.type === 'success' ? Object.fromEntries(new URL(result.url).searchParams) : null;
 }
