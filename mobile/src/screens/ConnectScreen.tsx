@@ -1,5 +1,5 @@
 import { type Asset, ASSET_TRAITS } from '@warranty-garage/domain';
-import { router, useIsFocused } from 'expo-router';
+import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 
 import { CarOutline } from '@/components/readings/CarOutline';
@@ -15,21 +15,16 @@ import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/Toast';
-import { useSetActiveAsset } from '@/hooks/useActiveAsset';
 import { useConnect, useDisconnect } from '@/hooks/useConnect';
 import { useDeployment } from '@/hooks/useMe';
 import { useOnline } from '@/hooks/useOnline';
+import { useOpenAsset } from '@/hooks/useOpenAsset';
 import { t } from '@/i18n';
 import { errorMessage, isApiError } from '@/services/api/errors';
 
 const words = t.readings.connect;
 
 type Connect = ReturnType<typeof useConnect>;
-
-function leave(message: string) {
-  showToast(message);
-  router.dismissTo('/dashboard');
-}
 
 function Failure({ start, finish, refusal }: Connect) {
   const error = start.error ?? finish.error;
@@ -73,6 +68,14 @@ function ConnectButton({ asset, connect: { start, finish, refusal } }: { asset: 
 function Disconnect({ asset }: { asset: Asset }) {
   const [asking, setAsking] = useState(false);
   const disconnect = useDisconnect(asset.id);
+  const openAsset = useOpenAsset();
+
+  async function confirm() {
+    await disconnect();
+    showToast(words.disconnected);
+    openAsset(asset.id);
+  }
+
   return (
     <>
       <Button label={words.disconnect} variant="plainDanger" disabled={!useOnline()} onPress={() => setAsking(true)} />
@@ -82,7 +85,7 @@ function Disconnect({ asset }: { asset: Asset }) {
         title={words.disconnectTitle(asset.nickname)}
         message={words.disconnectBody}
         confirmLabel={words.disconnect}
-        onConfirm={() => disconnect().then(() => leave(words.disconnected))}
+        onConfirm={confirm}
         onClose={() => setAsking(false)}
       />
     </>
@@ -91,13 +94,13 @@ function Disconnect({ asset }: { asset: Asset }) {
 
 function Consent({ asset }: { asset: Asset }) {
   const connect = useConnect(asset.id);
-  const setActiveAsset = useSetActiveAsset();
+  const openAsset = useOpenAsset();
   const done = useIsFocused() && connect.finish.isSuccess;
   useEffect(() => {
     if (!done) return;
-    setActiveAsset(asset.id);
-    leave(words.done);
-  }, [done, asset.id, setActiveAsset]);
+    showToast(words.done);
+    openAsset(asset.id);
+  }, [done, asset.id, openAsset]);
 
   const status = asset.reading?.status;
   const working = status === 'active';

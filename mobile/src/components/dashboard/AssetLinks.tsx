@@ -6,12 +6,13 @@ import { RowsCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListCard';
 import { useDeployment } from '@/hooks/useMe';
 import { t } from '@/i18n';
+import { describeAsset } from '@/lib/asset-words';
 import { serverUrl } from '@/services/api/address';
 
 const words = t.readings;
 
 export function AssetLinks({ asset, onManage }: { asset: Asset; onManage: () => void }) {
-  const { id, connectionId, year, make, model } = asset;
+  const { id, connectionId } = asset;
   const simulated = useDeployment()?.sandbox;
   return (
     <RowsCard>
@@ -31,7 +32,7 @@ export function AssetLinks({ asset, onManage }: { asset: Asset; onManage: () => 
         icon="edit"
         tone="neutral"
         title={words.editAsset}
-        subtitle={`${year} ${make} ${model}`}
+        subtitle={describeAsset(asset)}
         onPress={() => router.push(`/asset/${id}/edit`)}
       />
     </RowsCard>

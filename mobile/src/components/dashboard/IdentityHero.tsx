@@ -1,7 +1,7 @@
 import type { Asset } from '@warranty-garage/domain';
 
+import { AssetAvatar } from '@/components/garage/AssetAvatar';
 import { HeroCard } from '@/components/ui/Card';
-import { IconTile } from '@/components/ui/IconTile';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { NearestLimit } from '@/components/warranty/NearestLimit';
@@ -12,7 +12,7 @@ export function IdentityHero({ asset }: { asset: Asset }) {
   return (
     <HeroCard>
       <Row gap="md">
-        <IconTile name={asset.type} size={64} />
+        <AssetAvatar asset={asset} size={64} />
         <Column grow gap="none">
           <Text variant="label" tone="muted">{`${asset.year} ${asset.make}`}</Text>
           <Text variant="title">{asset.model}</Text>
