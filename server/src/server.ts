@@ -1,16 +1,13 @@
-import { mkdir } from 'node:fs/promises';
-import path from 'node:path';
-
 import { type AppOptions, buildApp } from './app';
 import { createBackground } from './core/background';
 import type { Context } from './core/context';
-import { openDatabase } from './core/database';
 import { createLog } from './core/log';
 import { migrate } from './core/migrate';
 import type { Settings } from './core/settings';
+import { openStores } from './core/stores';
 import type { Subject } from './core/subject';
-import { diskStore } from './providers/files/disk-store';
 import { refuseOtherModesData } from './services/deployment';
+import { watchedForStrays } from './services/stray-files';
 import { subjects as productSubjects } from './subjects';
 
 export interface ServerOptions extends AppOptions {
@@ -26,16 +23,15 @@ export async function openServer(
   settings: Settings,
   { now = () => new Date(), extraSubjects = [], ...appOptions }: ServerOptions = {},
 ) {
-  await mkdir(settings.dataDir, { recursive: true, mode: 0o700 });
   const log = createLog(settings);
-  const db = await openDatabase(settings, log);
+  const { db, files } = await openStores(settings, log);
   await migrate(db);
 
   const releases: Parameters<Context['onClose']>[0][] = [];
   const ctx: Context = {
     settings,
     db,
-    files: await diskStore(path.join(settings.dataDir, 'files')),
+    files: watchedForStrays(files, db, now),
     log,
     now,
     wakeOutbox: () => void background.runJobs(),

@@ -4,6 +4,7 @@ import { Command } from 'commander';
 import { version } from '../../../package.json';
 import { adminCommand } from './admin';
 import { reportFailure } from './failure';
+import type { ModeOption } from './serve';
 
 const program = new Command('warranty-garage')
   .description('The server of the Warranty Garage app, and its back office. Settings are environment variables.')
@@ -15,7 +16,23 @@ program
   .command('serve')
   .description('run the API, the sign-in pages and the web app on one port')
   .option('--sandbox', 'add simulated vehicles and sample contracts')
-  .action(async (options: { sandbox?: true }) => (await import('./serve')).serve(options));
+  .action(async (options: ModeOption) => (await import('./serve')).serve(options));
+
+const dataCommand = (usage: string, description: string) =>
+  program.command(usage).description(description).option('--sandbox', 'work on the sandbox’s data');
+const data = () => import('./data');
+
+dataCommand('backup <folder>', 'copy the database and files into a new folder; the server may keep running').action(
+  async (folder: string, options: ModeOption) => (await data()).backup(folder, options),
+);
+
+dataCommand('restore <folder>', 'copy a backup into an empty DATA_DIR, or an empty DATABASE_URL').action(
+  async (folder: string, options: ModeOption) => (await data()).restore(folder, options),
+);
+
+dataCommand('move', 'copy DATA_DIR’s SQLite database to DATABASE_URL, and its files to S3_BUCKET if that is set').action(
+  async (options: ModeOption) => (await data()).move(options),
+);
 
 program.addCommand(adminCommand());
 

@@ -11,6 +11,10 @@ import { reportFailure } from './failure';
 /** Under the 30 seconds that process managers usually allow. */
 const SHUTDOWN_GRACE_MS = 25_000;
 
+export interface ModeOption {
+  sandbox?: true;
+}
+
 /** What the sandbox or the stand-in adds to the server. */
 export interface Extras {
   subjects: Subject[];
@@ -54,7 +58,7 @@ export async function runServer(environment: NodeJS.ProcessEnv, mode: Mode, extr
   else ctx.log.info(ready);
 }
 
-export async function serve({ sandbox }: { sandbox?: true }): Promise<void> {
+export async function serve({ sandbox }: ModeOption): Promise<void> {
   if (sandbox) await runServer(process.env, 'sandbox', (await import('../../sandbox')).sandbox);
   else await runServer(process.env, 'production');
 }

@@ -26,7 +26,8 @@ function sqliteDialect(file: string): Dialect {
   // Kysely prepares every query afresh, which costs more than running most of them.
   const statements = new LRUCache<string, Sqlite.Statement>({
     max: CACHED_STATEMENTS,
-    memoMethod: (sql) => sqlite.prepare(sql),
+    // Taking the write lock at once lets a transaction wait for another process, such as a backup, rather than fail.
+    memoMethod: (sql) => sqlite.prepare(sql === 'begin' ? 'begin immediate' : sql),
   });
   return new TransactionalSqliteDialect({
     database: { prepare: (sql) => statements.memo(sql), close: () => sqlite.close() },
@@ -35,10 +36,14 @@ function sqliteDialect(file: string): Dialect {
 
 async function postgresDialect(connectionString: string, log: Logger): Promise<Dialect> {
   const { default: pg } = await import('pg');
-  const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: CONNECT_TIMEOUT_MS });
+  const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: CONNECT_TIMEOUT_MS, keepAlive: true });
   pool.on('error', (err) => log.warn({ err }, 'lost an idle database connection'));
+  // A connection lost in mid-use fails its query, and also emits an error that would otherwise end the process.
+  pool.on('connect', (client) => client.on('error', () => undefined));
   return new PostgresDialect({ pool });
 }
+
+export const isSqlite = (db: Db): boolean => db.getExecutor().adapter instanceof SqliteAdapter;
 
 export async function openDatabase({ databaseUrl, dataDir, mode }: Settings, log: Logger): Promise<Db> {
   const sqliteFile = mode === 'stand-in' ? ':memory:' : path.join(dataDir, SQLITE_FILE);

@@ -1,6 +1,10 @@
 export interface PlatformTables {
   outbox: { id: string; kind: string; payload: string; runAt: string; attempts: number };
   throttles: { keyHash: string; tries: number; resetAt: string };
+  /** Files written lately, which a crash may have left without a row. */
+  newFiles: { id: string; writtenAt: string };
+  /** While a backup runs, no file is removed. */
+  backupHolds: { id: string; expiresAt: string };
   /** What the first start settles: the mode, and the signing secrets. */
   deployment: { name: string; value: string };
 }

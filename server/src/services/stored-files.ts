@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { createReadStream } from 'node:fs';
 
 import type { Job } from '../core/outbox';
+import { backupIsRunning } from './backup/hold';
 
 export interface StoredFile {
   storageId: string;
@@ -20,7 +21,8 @@ export async function contentHash(path: string): Promise<string> {
 /** Defer it in the transaction that deletes the files' rows. The text read from a PDF goes with it. */
 export const removeFiles: Job<{ storageIds: string[] }> = {
   kind: 'remove_files',
-  async run({ db, files }, { storageIds }) {
+  async run({ db, files, now }, { storageIds }) {
+    if (await backupIsRunning(db, now())) throw new Error('A backup may still need these files.');
     for (const storageId of storageIds) {
       await db.deleteFrom('pdfTexts').where('storageId', '=', storageId).execute();
       await files.remove(storageId);

@@ -25,4 +25,8 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
     .addColumn('name', 'text', primary)
     .addColumn('value', 'text', required)
     .execute();
+
+  await schema.createTable('newFiles').addColumn('id', 'text', primary).addColumn('writtenAt', 'text', required).execute();
+
+  await schema.createTable('backupHolds').addColumn('id', 'text', primary).addColumn('expiresAt', 'text', required).execute();
 }

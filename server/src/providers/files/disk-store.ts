@@ -2,9 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { mkdir, open, opendir, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import type { FileStore } from './file-store';
+import { type FileStore, MissingFile } from './file-store';
 
-const PARTIAL = '.partial';
+/** Ends the name of a file that is still being written, at the top of the store. */
+export const PARTIAL = '.partial';
 
 async function flush(target: string): Promise<void> {
   const handle = await open(target, 'r');
@@ -30,7 +31,12 @@ export async function diskStore(root: string): Promise<FileStore> {
         throw error;
       }
     },
-    read: async (storageId, range) => (await open(pathOf(storageId), 'r')).createReadStream(range),
+    async read(storageId, range) {
+      const file = await open(pathOf(storageId), 'r').catch((error: NodeJS.ErrnoException) => {
+        throw error.code === 'ENOENT' ? new MissingFile(storageId) : error;
+      });
+      return file.createReadStream(range);
+    },
     remove: (storageId) => rm(pathOf(storageId), { force: true }),
     async *list() {
       for await (const entry of await opendir(root, { recursive: true })) {

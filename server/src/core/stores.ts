@@ -1,0 +1,30 @@
+import { mkdir } from 'node:fs/promises';
+import path from 'node:path';
+
+import type { Logger } from 'pino';
+
+import type { Db } from '../models/tables';
+import { diskStore } from '../providers/files/disk-store';
+import type { FileStore } from '../providers/files/file-store';
+import { openDatabase } from './database';
+import type { Settings } from './settings';
+import { incomingFolder } from './upload';
+
+/** All that a deployment keeps, and all that its servers share. */
+export interface Stores {
+  db: Db;
+  files: FileStore;
+}
+
+export const filesFolder = ({ dataDir }: Settings) => path.join(dataDir, 'files');
+
+async function openFiles(settings: Settings): Promise<FileStore> {
+  if (!settings.s3) return diskStore(filesFolder(settings));
+  const { s3Store } = await import('../providers/files/s3-store');
+  return s3Store(settings.s3, incomingFolder(settings));
+}
+
+export async function openStores(settings: Settings, log: Logger): Promise<Stores> {
+  await mkdir(settings.dataDir, { recursive: true, mode: 0o700 });
+  return { db: await openDatabase(settings, log), files: await openFiles(settings) };
+}
