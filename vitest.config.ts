@@ -1,27 +1,15 @@
 import { defineConfig } from 'vitest/config';
 
-const server = { include: ['server/**/__tests__/**/*.test.ts'], testTimeout: 60_000 };
+const seeded = { setupFiles: 'domain/test/seed.ts' };
+const server = { ...seeded, include: ['{server,faults}/**/__tests__/**/*.test.ts'], testTimeout: 60_000 };
 
 export default defineConfig({
   test: {
+    globalSetup: 'server/test/vin-setup.ts',
     projects: [
-      {
-        test: {
-          name: 'domain',
-          include: ['domain/**/__tests__/**/*.test.ts'],
-          setupFiles: 'domain/test/seed.ts',
-          testTimeout: 30_000,
-        },
-      },
-      { test: { ...server, name: 'sqlite', setupFiles: 'domain/test/seed.ts' } },
-      {
-        test: {
-          ...server,
-          name: 'postgres',
-          setupFiles: 'domain/test/seed.ts',
-          globalSetup: 'server/test/postgres-setup.ts',
-        },
-      },
+      { test: { ...seeded, name: 'domain', include: ['domain/**/__tests__/**/*.test.ts'], testTimeout: 30_000 } },
+      { test: { ...server, name: 'sqlite' } },
+      { test: { ...server, name: 'postgres', globalSetup: 'server/test/postgres-setup.ts' } },
     ],
   },
 });

@@ -9,7 +9,7 @@ const WEB_APP = inRoot('dist/web');
 export const web: Part = {
   name: 'web',
   inputs: ['domain/src', 'mobile'],
-  settings: Object.entries(process.env).filter(([name]) => /^(EXPO_PUBLIC_|SENTRY_DSN$|API_URL$)/.test(name)),
+  settings: Object.entries(process.env).filter(([name]) => /^(EXPO_PUBLIC_|SENTRY_DSN$)/.test(name)),
   output: 'dist/web/index.html',
   async build() {
     run('npm run --silent export:web --workspace mobile');

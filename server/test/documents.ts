@@ -57,7 +57,7 @@ export const uploadDocument = (
   headers?: Record<string, string>,
 ) => owner.post(`/assets/${assetId}/documents`, documentForm(parts), headers);
 
-export async function storedFileIds({ files }: Context) {
+export async function storedFileIds({ files }: Pick<Context, 'files'>) {
   const ids: string[] = [];
   for await (const id of files.list()) ids.push(id);
   return ids;

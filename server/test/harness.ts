@@ -15,6 +15,18 @@ export { addAsset, CAMRY } from './owners';
 
 export const TEST_START = '2027-01-06T12:00:00.000Z';
 
+/** It goes when the test ends. */
+export function testFolder(): string {
+  const folder = temporaryFolder();
+  onTestFinished(() => removeFolder(folder));
+  return folder;
+}
+
+/** The settings of an unused data folder and database: SQLite, unless a PostgreSQL server is at hand. */
+export async function emptyStores(postgresUrl = inject('postgresUrl')) {
+  return { DATA_DIR: testFolder(), ...(postgresUrl && { DATABASE_URL: await freshPostgresDatabase(postgresUrl) }) };
+}
+
 interface TestServerOptions extends Pick<ServerOptions, 'extraSubjects'> {
   /** Pass another test server's `env` to share its database and files. */
   env?: Record<string, string>;
@@ -29,12 +41,7 @@ export async function testServer({ env: given = {}, mode = 'production', extraSu
     ...given,
     PORT: String(await getPort()),
   };
-  const postgresUrl = inject('postgresUrl');
-  if (!env.DATA_DIR) {
-    const dataDir = (env.DATA_DIR = temporaryFolder());
-    onTestFinished(() => removeFolder(dataDir));
-    if (postgresUrl) env.DATABASE_URL = await freshPostgresDatabase(postgresUrl);
-  }
+  if (!env.DATA_DIR) Object.assign(env, await emptyStores());
 
   let time = Date.parse(TEST_START);
   const server = await openServer(readSettings(env, mode), {

@@ -53,7 +53,8 @@ async function copy(from: Settings, to: Settings, how: { live?: boolean; exclusi
 }
 
 export async function backup(folder: string, options: ModeOption): Promise<void> {
-  if (existsSync(folder) && readdirSync(folder).length > 0) throw new Error(`${folder} is not empty. Name a new folder.`);
+  if (existsSync(folder) && readdirSync(folder).length > 0)
+    throw new Error(`${folder} is not empty. Name a new folder.`);
   const settings = configured(options);
   await copy(settings, inFolder(settings, folder), { live: true });
 }

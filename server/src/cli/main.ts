@@ -30,9 +30,10 @@ dataCommand('restore <folder>', 'copy a backup into an empty DATA_DIR, or an emp
   async (folder: string, options: ModeOption) => (await data()).restore(folder, options),
 );
 
-dataCommand('move', 'copy DATA_DIR’s SQLite database to DATABASE_URL, and its files to S3_BUCKET if that is set').action(
-  async (options: ModeOption) => (await data()).move(options),
-);
+dataCommand(
+  'move',
+  'copy DATA_DIR’s SQLite database to DATABASE_URL, and its files to S3_BUCKET if that is set',
+).action(async (options: ModeOption) => (await data()).move(options));
 
 program.addCommand(adminCommand());
 

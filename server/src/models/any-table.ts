@@ -23,7 +23,8 @@ export async function keptFiles(db: Db, candidates?: string[]): Promise<Set<stri
   const kept = new Set<string>();
   for (const { table, column } of await fileColumns(db)) {
     const all = untyped(db).selectFrom(table).select(column).where(column, 'is not', null);
-    for (const row of await (candidates ? all.where(column, 'in', candidates) : all).execute()) kept.add(String(row[column]));
+    for (const row of await (candidates ? all.where(column, 'in', candidates) : all).execute())
+      kept.add(String(row[column]));
   }
   return kept;
 }

@@ -26,7 +26,15 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
     .addColumn('value', 'text', required)
     .execute();
 
-  await schema.createTable('newFiles').addColumn('id', 'text', primary).addColumn('writtenAt', 'text', required).execute();
+  await schema
+    .createTable('newFiles')
+    .addColumn('id', 'text', primary)
+    .addColumn('writtenAt', 'text', required)
+    .execute();
 
-  await schema.createTable('backupHolds').addColumn('id', 'text', primary).addColumn('expiresAt', 'text', required).execute();
+  await schema
+    .createTable('backupHolds')
+    .addColumn('id', 'text', primary)
+    .addColumn('expiresAt', 'text', required)
+    .execute();
 }

@@ -57,7 +57,9 @@ export async function s3Store(settings: NonNullable<Settings['s3']>, spoolFolder
 
   async function send(Key: string, Body: Readable | Uint8Array, ContentLength: number) {
     const requestTimeout = REPLY_TIMEOUT_MS + Math.ceil(ContentLength / SLOWEST_BYTES_PER_MS);
-    await client.send(new PutObjectCommand({ Bucket, Key, Body, ContentLength }), { requestTimeout }).catch(unreachable);
+    await client
+      .send(new PutObjectCommand({ Bucket, Key, Body, ContentLength }), { requestTimeout })
+      .catch(unreachable);
   }
 
   return {

@@ -1,0 +1,115 @@
+import { once } from 'node:events';
+import { text } from 'node:stream/consumers';
+
+import { HOUR_MS, MINUTE_MS } from '@warranty-garage/domain';
+import getPort from 'get-port';
+import { SMTPServer } from 'smtp-server';
+import { expect, it, onTestFinished } from 'vitest';
+
+import { clientFor } from '../../../test/client';
+import { testServer } from '../../../test/harness';
+import { ADA, enterThrough, newAuthorization, submitForm } from '../../../test/sign-in';
+
+const NEW_PASSWORD = 'battery staple';
+
+async function startRelay(port: number) {
+  const mails: { to: string[]; link: string }[] = [];
+  const relay = new SMTPServer({
+    disabledCommands: ['AUTH', 'STARTTLS'],
+    disableReverseLookup: true,
+    async onData(stream, { envelope }, done) {
+      const unfolded = (await text(stream)).replaceAll('=\r\n', '').replaceAll('=3D', '=');
+      mails.push({ to: envelope.rcptTo.map(({ address }) => address), link: /http:\S+/.exec(unfolded)![0] });
+      done();
+    },
+  });
+  await once(relay.listen(port, '127.0.0.1'), 'listening');
+  onTestFinished(() => new Promise((closed) => relay.close(closed)));
+  return mails;
+}
+
+async function serverWithAda(env = {}) {
+  const server = await testServer({ env });
+  const ada = clientFor(server.app, (await enterThrough(server.app, 'create-account')).token);
+  const forgotPage = newAuthorization().page('forgot-password');
+  return {
+    ...server,
+    ada,
+    forgotPage,
+    ask: (email: string) => submitForm(server.app, forgotPage, { email }),
+    choose: (link: string, password = NEW_PASSWORD) => submitForm(server.app, link, { password }),
+    issue: async () => (await server.admin.post('/admin/password-resets', { email: ADA.email })).body.url,
+  };
+}
+
+async function serverWithRelayAddress() {
+  const port = await getPort();
+  return { port, ...(await serverWithAda({ SMTP_URL: `smtp://127.0.0.1:${port}`, MAIL_FROM: 'care@example.com' })) };
+}
+
+it('mails a link to a known email, and answers an unknown one with the same page', async () => {
+  const { port, ask, background, choose } = await serverWithRelayAddress();
+  const mails = await startRelay(port);
+  const [known, unknown] = [await ask('ADA@example.com'), await ask('nobody@example.com')];
+  expect([known.statusCode, known.body]).toEqual([200, unknown.body]);
+  await background.runJobs();
+  expect(mails.map(({ to }) => to)).toEqual([[ADA.email]]);
+  expect((await choose(mails[0]!.link)).statusCode).toBe(200);
+});
+
+it('sends the mail once the relay is back', async () => {
+  const { port, ask, background, advance } = await serverWithRelayAddress();
+  expect((await ask(ADA.email)).statusCode).toBe(200);
+  await background.runJobs();
+  const mails = await startRelay(port);
+  advance(MINUTE_MS);
+  await background.runJobs();
+  expect(mails).toHaveLength(1);
+});
+
+it('sends one address at most five mails an hour', async () => {
+  const { port, ask } = await serverWithRelayAddress();
+  await startRelay(port);
+  const statuses = [];
+  for (let time = 0; time < 6; time++) statuses.push((await ask('nobody@example.com')).statusCode);
+  expect(statuses).toEqual([200, 200, 200, 200, 200, 429]);
+});
+
+it('names the administrator instead when there is no relay', async () => {
+  const { app, forgotPage } = await serverWithAda({ ADMINISTRATOR_NAME: 'Keel & Co', ADMINISTRATOR_PHONE: '555 0100' });
+  const { body } = await app.inject(forgotPage);
+  expect(body).toContain('Ask Keel &amp; Co for a link');
+  expect(body).toContain('tel:555 0100');
+});
+
+it('changes the password, and ends every session and every other link', async () => {
+  const { app, ada, issue, choose } = await serverWithAda();
+  const [link, other] = [await issue(), await issue()];
+  expect((await app.inject(link)).statusCode).toBe(200);
+  expect((await choose(link, 'short')).body).toContain('Use at least 8');
+  expect((await choose(link)).statusCode).toBe(200);
+
+  expect((await ada.get('/me')).status).toBe(401);
+  expect([(await choose(link)).statusCode, (await choose(other)).statusCode]).toEqual([410, 410]);
+  expect((await submitForm(app, newAuthorization().page('sign-in'), ADA)).statusCode).toBe(400);
+  expect(await enterThrough(app, 'sign-in', { ...ADA, password: NEW_PASSWORD })).toHaveProperty('token');
+});
+
+it('refuses a link after an hour, and one that was made up', async () => {
+  const { app, ada, issue, choose, advance } = await serverWithAda();
+  const link = await issue();
+  advance(HOUR_MS);
+  expect([(await app.inject(link)).statusCode, (await choose(link)).statusCode]).toEqual([410, 410]);
+  expect((await choose('/auth/reset-password')).statusCode).toBe(410);
+  expect((await ada.get('/me')).status).toBe(200);
+});
+
+it('records who issued a link, without the link or the email', async () => {
+  const { ctx, issue, admin } = await serverWithAda();
+  const link = await issue();
+  const audit = JSON.stringify(await ctx.db.selectFrom('auditEvents').selectAll().execute());
+  expect(audit).toContain('password_reset.issued');
+  expect(audit).not.toContain(ADA.email);
+  expect(audit).not.toContain(new URL(link).searchParams.get('token'));
+  expect((await admin.post('/admin/password-resets', { email: 'nobody@example.com' })).status).toBe(404);
+});
