@@ -20,7 +20,7 @@ export async function uploadPhoto(owner: Client, assetId: string, key?: string):
 
 /** A server with one owner, whose asset has an active contract. */
 export async function claimant(contractFields: object = {}, assetFields: object = {}) {
-  const server = await testServer({ env: { REQUESTS_PER_MINUTE: '0' } });
+  const server = await testServer();
   const owner = await server.newOwner();
   const asset = await addAsset(owner, assetFields);
   return { server, owner, asset, contract: await linkedContract(server, owner, asset, contractFields) };

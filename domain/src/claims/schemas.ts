@@ -22,8 +22,8 @@ export const MAX_CLAIM_PHOTOS = 30;
 /** The server no longer has a photo that a request names. Uploading it again mends that. */
 export const PHOTOS_MISSING = 'photos_missing';
 
-/** As the form's counter shows it: an emoji is one character, and space at either end is none. */
-export const descriptionLength = (description: string): number => [...description.trim()].length;
+/** An emoji is one character, and space at either end is none. */
+const descriptionLength = (description: string): number => [...description.trim()].length;
 
 const TOO_SHORT = `Describe what happened in at least ${MIN_DESCRIPTION_LENGTH} characters.`;
 
@@ -78,6 +78,8 @@ export const claimUpdateSchema = z.strictObject({
 /** An event with the same status as the one before it is a message or a changed detail. */
 export const claimEventSchema = z.object({ status: z.enum(CLAIM_STATUSES), at: instantSchema, note: z.string() });
 
+const claimFileSchema = z.object({ id: z.string(), title: z.string(), mimeType: z.string(), sizeBytes: z.int() });
+
 export const claimSchema = z.object({
   id: z.string(),
   assetId: z.string(),
@@ -93,7 +95,8 @@ export const claimSchema = z.object({
   description: z.string(),
   facility: z.string().describe('Empty for a claim that needs no repair shop.'),
   photoIds: z.array(z.string()),
-  documents: z.array(z.object({ id: z.string(), title: z.string(), mimeType: z.string(), sizeBytes: z.int() })),
+  photos: z.array(claimFileSchema).describe('The files that `photoIds` names.'),
+  documents: z.array(claimFileSchema).describe('Copies of glovebox documents.'),
   currency: z.string(),
   approvedAmount: z.number().nullable(),
   paidAmount: z.number().nullable(),
@@ -111,6 +114,7 @@ export type ClaimReport = z.infer<typeof claimReportSchema>;
 export type ClaimInput = z.infer<typeof claimInputSchema>;
 export type ClaimAdditions = z.infer<typeof claimAdditionsSchema>;
 export type ClaimUpdate = z.infer<typeof claimUpdateSchema>;
+export type ClaimFile = z.infer<typeof claimFileSchema>;
 export type ClaimEvent = z.infer<typeof claimEventSchema>;
 export type Claim = z.infer<typeof claimSchema>;
 export type ClaimRecord = z.infer<typeof claimRecordSchema>;

@@ -1,7 +1,6 @@
 import { plural } from '../plural';
 
 export const claims = {
-  title: 'Claims',
   detailTitle: 'Claim',
   statuses: {
     submitted: 'Submitted',
@@ -15,7 +14,7 @@ export const claims = {
     submitted: 'It’s waiting to be reviewed. There’s nothing more to send unless you’re asked.',
     in_review: 'You may be asked for service records or an inspection. The decision will show here.',
     approved: 'Payment follows once the final paperwork is in, less any deductible.',
-    denied: 'If you think this is wrong, you can ask for a review.',
+    denied: 'This claim won’t be paid.',
     paid: 'The payment has gone out. The claim will be closed next.',
     closed: 'This claim is finished. Its record stays here.',
   },
@@ -47,7 +46,7 @@ export const claims = {
     lossDate: 'Date of loss',
     lossDates: (first: string, last: string) => `Any day from ${first} to ${last}`,
     odometer: 'Odometer',
-    odometerFrom: (age: string) => `Filled in from the reading ${age}`,
+    odometerFrom: (age: string) => `From the last reading, ${age}`,
     description: 'What happened?',
     descriptionHint: (least: number) => `At least ${least} characters`,
     descriptionExample: 'What you noticed, and when it began',
@@ -67,6 +66,7 @@ export const claims = {
     waiting: 'Saved on this phone',
     waitingBody: 'It’s safe to close the app. Your claim number shows here once it has been sent.',
     refused: 'This claim wasn’t accepted',
+    refusedBody: 'Nothing is lost. It stays on this phone until you edit or discard it.',
     view: 'View claim',
   },
   detail: {
@@ -74,7 +74,7 @@ export const claims = {
     approved: 'Approved',
     paid: 'Paid',
     reason: 'Why it was denied',
-    review: 'Ask for a review',
+    review: 'Disagree? Ask for a review',
     reviewBody: (claimNumber: string) => `Call and quote ${claimNumber}. Have your service records at hand.`,
     timeline: 'Timeline',
     toCome: 'Still to come',
@@ -85,7 +85,10 @@ export const claims = {
     contract: 'Contract',
     source: 'Reported',
     byPhone: 'By phone',
-    noPhotos: 'No photos yet.',
+    addTitle: 'Add to this claim',
+    attach: 'Attach',
+    attachTitle: (title: string) => `Attach “${title}”?`,
+    attachBody: 'The administrator gets a copy, which stays with the claim.',
     full: (max: number) => `A claim holds up to ${plural(max, 'photo')} and documents.`,
     fromGlovebox: 'From the glovebox',
   },

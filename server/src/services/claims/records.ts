@@ -38,6 +38,7 @@ function toBareRecord(row: ClaimWithContract): ClaimRecord {
     description: row.description,
     facility: row.facility,
     photoIds: [],
+    photos: [],
     documents: [],
     currency: row.currency,
     approvedAmount: toAmount(row.approvedMinor),
@@ -68,10 +69,9 @@ async function addEventsAndFiles(db: Db, records: ClaimRecord[]): Promise<void> 
     .orderBy('position')
     .$narrowType<{ mimeType: string; sizeBytes: number }>()
     .execute();
-  for (const { claimId, copiedFrom, ...file } of files) {
-    if (copiedFrom === null) byId.get(claimId)?.photoIds.push(file.id);
-    else byId.get(claimId)?.documents.push(file);
-  }
+  for (const { claimId, copiedFrom, ...file } of files)
+    byId.get(claimId)?.[copiedFrom ? 'documents' : 'photos'].push(file);
+  for (const record of records) record.photoIds = record.photos.map(({ id }) => id);
 }
 
 /** In the order of the rows. */

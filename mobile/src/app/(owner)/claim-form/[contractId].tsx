@@ -1,0 +1,1 @@
+export { ClaimFormScreen as default } from '@/screens/ClaimFormScreen';

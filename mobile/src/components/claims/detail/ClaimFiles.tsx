@@ -1,0 +1,61 @@
+import { type Claim, type ClaimFile, isClaimOpen, MAX_CLAIM_PHOTOS } from '@warranty-garage/domain';
+import { useState } from 'react';
+
+import { QueuedItemCard } from '@/components/queue/QueuedItemCard';
+import { RowsCard } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListCard';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { showToast } from '@/components/ui/Toast';
+import { useFormat } from '@/hooks/useFormat';
+import { useOpenFile } from '@/hooks/useOpenFile';
+import { useQueued } from '@/hooks/useQueue';
+import { t } from '@/i18n';
+import { errorMessage } from '@/services/api/errors';
+import type { RemoteFile } from '@/services/kept/remote-file';
+
+import { PhotoGrid } from '../photos/PhotoGrid';
+import { AddToClaimSheet } from './AddToClaimSheet';
+
+/** A claim's photos and documents, those still on the phone, and the way to add more while it is open. */
+export function ClaimFiles({ claim }: { claim: Claim }) {
+  const format = useFormat();
+  const openFile = useOpenFile();
+  const [adding, setAdding] = useState(false);
+  const { assetId, photos, documents } = claim;
+  const queued = useQueued('claim_photos').filter(({ claimId }) => claimId === claim.id);
+  const held = queued.reduce(
+    (sum, { files, documentIds }) => sum + files.length + documentIds.length,
+    photos.length + documents.length,
+  );
+  const room = isClaimOpen(claim) ? MAX_CLAIM_PHOTOS - held : 0;
+  if (held === 0 && room === 0) return null;
+
+  const remote = (file: ClaimFile): RemoteFile => ({ ...file, assetId, kind: 'document', version: file.id });
+  const open = (file: ClaimFile) =>
+    openFile(remote(file)).catch((error: unknown) => showToast(errorMessage(error), 'bad'));
+
+  return (
+    <Section title={t.claims.form.photos} icon="photos">
+      <PhotoGrid photos={photos.map(remote)} onAdd={room > 0 ? () => setAdding(true) : undefined} />
+      {documents.length > 0 && (
+        <RowsCard>
+          {documents.map((file) => (
+            <ListRow
+              key={file.id}
+              icon="attach"
+              title={file.title}
+              subtitle={format.fileSize(file.sizeBytes)}
+              onPress={() => void open(file)}
+            />
+          ))}
+        </RowsCard>
+      )}
+      {queued.map((entry) => (
+        <QueuedItemCard key={entry.id} entry={entry} />
+      ))}
+      {isClaimOpen(claim) && room <= 0 && <Text variant="caption">{t.claims.detail.full(MAX_CLAIM_PHOTOS)}</Text>}
+      {adding && room > 0 && <AddToClaimSheet claim={claim} room={room} onClose={() => setAdding(false)} />}
+    </Section>
+  );
+}

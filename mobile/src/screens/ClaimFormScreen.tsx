@@ -1,0 +1,89 @@
+import { contractStatus } from '@warranty-garage/domain';
+import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useCallback, useState } from 'react';
+
+import { ClaimForm } from '@/components/claims/form/ClaimForm';
+import { Confirmation } from '@/components/claims/form/Confirmation';
+import { DeadEnd } from '@/components/shell/DeadEnd';
+import { goBack, Screen } from '@/components/ui/Screen';
+import { LoadingState, QueryState } from '@/components/ui/States';
+import { useAssets } from '@/hooks/useAssets';
+import { useToday } from '@/hooks/useClock';
+import { useContract } from '@/hooks/useContracts';
+import { useQueue, useQueueSnapshot } from '@/hooks/useQueue';
+import { t } from '@/i18n';
+
+const words = t.claims.form;
+
+const Page = ({ children }: { children: ReactNode }) => (
+  <Screen title={words.title} back="/claims">
+    {children}
+  </Screen>
+);
+
+/** One claim's way from form to number. Its record in the queue says which of them to show. */
+function ClaimFlow({ contractId, itemId }: { contractId: string; itemId: string | undefined }) {
+  const queue = useQueue();
+  const { records, entries } = useQueueSnapshot();
+  const contractQuery = useContract(contractId);
+  const assetsQuery = useAssets();
+  const today = useToday();
+  const draft = records.find((record) => record.kind === 'draft' && record.contractId === contractId);
+  const [id, setId] = useState(() => itemId ?? draft?.id ?? queue.newId());
+  const [editing, setEditing] = useState(itemId !== undefined);
+
+  const record = records.find((each) => each.id === id);
+  const contract = contractQuery.data;
+  const asset = assetsQuery.data?.find((each) => each.id === contract?.assetId);
+  const entry = entries.find((each) => each.id === id);
+  const submitted = record?.kind === 'receipt' ? record : entry?.kind === 'claim' ? entry : undefined;
+
+  const wasDiscarded = itemId !== undefined && record === undefined;
+  useFocusEffect(useCallback(() => void (wasDiscarded && goBack('/claims')), [wasDiscarded]));
+  if (wasDiscarded) return null;
+
+  if (submitted && !(editing && entry?.refusal)) {
+    return (
+      <Confirmation claim={submitted} contract={contract} eyebrow={asset?.nickname} onEdit={() => setEditing(true)} />
+    );
+  }
+  if (!contract || !asset) {
+    const query = contract ? assetsQuery : contractQuery;
+    return (
+      <Page>
+        <QueryState<unknown> query={query}>
+          {() => (query.isFetching ? <LoadingState /> : <DeadEnd {...words.noContract} />)}
+        </QueryState>
+      </Page>
+    );
+  }
+  // A claim that is being mended may still get in as a late one, which is for the server to say.
+  if (
+    !submitted &&
+    contractStatus({ ...contract, odometerKm: asset.reading?.odometerKm ?? null, today }) !== 'active'
+  ) {
+    return (
+      <Page>
+        <DeadEnd {...words.notActive} />
+      </Page>
+    );
+  }
+
+  function onQueued() {
+    setEditing(false);
+    router.setParams({ item: id });
+  }
+  const startOver = () => queue.discard(id).then(() => setId(queue.newId()));
+  const saved = record?.kind === 'draft' || record?.kind === 'claim' ? record : undefined;
+  return <ClaimForm key={id} {...{ id, contract, asset, saved, onQueued }} onStartOver={startOver} />;
+}
+
+export function ClaimFormScreen() {
+  const { contractId, item } = useLocalSearchParams<{ contractId: string; item?: string }>();
+  if (useQueueSnapshot().loaded) return <ClaimFlow key={contractId} contractId={contractId} itemId={item} />;
+  return (
+    <Page>
+      <LoadingState />
+    </Page>
+  );
+}
