@@ -5,6 +5,7 @@ import type { Tone } from '@/constants/theme';
 import { useColors } from '@/hooks/useTheme';
 
 const [WIDTH, HEIGHT] = [100, 180];
+export const CAR_ASPECT = WIDTH / HEIGHT;
 
 const WHEELS: Record<TirePosition, { x: number; y: number }> = {
   fl: { x: 5, y: 26 },
@@ -29,7 +30,7 @@ const LAMPS = 'M21 21c2-6 7-10 14-11M79 21c-2-6-7-10-14-11';
 export function CarOutline({ height, toneOf }: { height: number; toneOf: (tire: TirePosition) => Tone }) {
   const colors = useColors();
   return (
-    <Svg aria-hidden width={(height * WIDTH) / HEIGHT} height={height} viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
+    <Svg aria-hidden width={height * CAR_ASPECT} height={height} viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
       {TIRE_POSITIONS.map((tire) => (
         <Rect key={tire} {...WHEELS[tire]} width={12} height={30} rx={5} fill={colors[toneOf(tire)].fill} />
       ))}

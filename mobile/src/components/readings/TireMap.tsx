@@ -7,10 +7,11 @@ import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
+import { space } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 import { t } from '@/i18n';
 
-import { CarOutline } from './CarOutline';
+import { CAR_ASPECT, CarOutline } from './CarOutline';
 import { ValueAge } from './ValueAge';
 
 const CAR_HEIGHT = 164;
@@ -48,31 +49,35 @@ function Tire({ kPa, position, left }: { kPa: number | null; position: TirePosit
 
 const lookUpPressure = () => router.navigate({ pathname: '/manuals', params: { q: words.search } });
 
-export function TireMap({ reading }: { reading: Reading }) {
-  const { tires } = reading;
+/** The figures sit in two rows, so that a flag under one tire doesn't push its neighbor out of line. */
+function AroundTheCar({ tires }: Pick<Reading, 'tires'>) {
   const { width, fontScale } = useWindowDimensions();
-  const carHeight = width / fontScale < ROOMY_WIDTH ? SMALL_CAR_HEIGHT : CAR_HEIGHT;
-  const pair = (front: TirePosition, rear: TirePosition, left?: boolean) => (
-    <Column grow>
-      <Tire position={front} kPa={tires[front]} left={left} />
-      <Tire position={rear} kPa={tires[rear]} left={left} />
+  const height = width / fontScale < ROOMY_WIDTH ? SMALL_CAR_HEIGHT : CAR_HEIGHT;
+  const axle = (left: TirePosition, right: TirePosition) => (
+    <Row align="flex-start" style={{ gap: height * CAR_ASPECT + space.md }}>
+      <Tire position={left} kPa={tires[left]} left />
+      <Tire position={right} kPa={tires[right]} />
+    </Row>
+  );
+  return (
+    <Column style={[styles.axles, { minHeight: height, paddingVertical: height === CAR_HEIGHT ? space.gap : 0 }]}>
+      <View style={[StyleSheet.absoluteFill, styles.car]}>
+        <CarOutline height={height} toneOf={(position) => toneOfPressure(tires[position])} />
+      </View>
+      {axle('fl', 'fr')}
+      {axle('rl', 'rr')}
     </Column>
   );
+}
+
+export function TireMap({ reading }: { reading: Reading }) {
   return (
     <Card aria-label={words.title}>
       <Row between wrap gap="xs">
         <Text variant="strong">{words.title}</Text>
         <ValueAge reading={reading} signal="tires" />
       </Row>
-      {timeOf(reading, 'tires') !== null && (
-        <Row align="stretch">
-          {pair('fl', 'rl', true)}
-          <View style={styles.car}>
-            <CarOutline height={carHeight} toneOf={(position) => toneOfPressure(tires[position])} />
-          </View>
-          {pair('fr', 'rr')}
-        </Row>
-      )}
+      {timeOf(reading, 'tires') !== null && <AroundTheCar tires={reading.tires} />}
       {lowTires(reading).length > 0 && (
         <Button variant="secondary" icon="manual" label={words.lookUp} onPress={lookUpPressure} />
       )}
@@ -81,8 +86,9 @@ export function TireMap({ reading }: { reading: Reading }) {
 }
 
 const styles = StyleSheet.create({
-  car: { justifyContent: 'center' },
-  tire: { flexGrow: 1, minHeight: SMALL_CAR_HEIGHT / 2, justifyContent: 'center' },
+  axles: { justifyContent: 'space-between' },
+  car: { alignItems: 'center', justifyContent: 'center' },
+  tire: { flex: 1 },
   left: { alignItems: 'flex-end' },
   right: { alignItems: 'flex-start' },
   toRight: { textAlign: 'right' },
