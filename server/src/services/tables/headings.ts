@@ -40,7 +40,8 @@ function nameKey(heading: string): string {
 }
 
 /** A note in brackets that gives a unit, currency or date pattern. Any other note may change the meaning. */
-const UNIT_NOTE = /[([]\s*(?:in )?(?:[a-z]{2,3}|miles|cents|\p{Sc}|[dmy/.-]{6,10}|optional|required)\s*[)\]]/giu;
+const UNIT_NOTE =
+  /[([]\s*(?:in )?(?:mi|miles|kms?|usd|cad|aud|mxn|eur|gbp|chf|cents|\p{Sc}|[dmy/.-]{6,10}|optional|required)\s*[)\]]/giu;
 
 function spellings<Field extends string>({ columns }: Layout<Field>): Map<string, Field> {
   const entries = Object.entries<readonly string[]>(columns) as [Field, string[]][];

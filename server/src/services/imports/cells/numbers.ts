@@ -16,6 +16,8 @@ const WITH_DECIMAL: Record<Mark, RegExp> = {
 const PARTS = /^([-(+]?) ?([\p{L}\p{Sc}]*)\.? ?([-(]?)([\d.,'’ ]*\d[.,]?)(-?) ?([\p{L}\p{Sc}]*)\.?\)?$/u;
 /** How accounting formats show zero. */
 const DASH_ZERO = /^(\p{Sc}) ?-$|^- ?(\p{Sc})$/u;
+/** As statistics programs write 100000: `1e+05`. It has no grouping, so either mark is the decimal one. */
+const EXPONENT = /^\d(?:[.,]\d+)?e[+-]\d\d?$/i;
 
 export interface Quantity {
   value: number;
@@ -74,6 +76,7 @@ export function numberReader(given: ImportOptions['decimal'], separator: string 
   function read(column: string, cell: Cell): Quantity {
     // A workbook's arithmetic leaves dust, as in 100.10000000000001.
     if (typeof cell === 'number') return { value: Number(cell.toPrecision(14)), units: [] };
+    if (EXPONENT.test(cell)) return { value: Number(cell.replace(',', '.')), units: [] };
     const parts = split(cell);
     const values = new Set(
       (givenMark ? [givenMark] : MARKS).flatMap((mark) => (parts && valueWith(mark, parts.digits)) ?? []),

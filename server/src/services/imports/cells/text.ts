@@ -6,6 +6,7 @@ import { Unreadable } from './unreadable';
 const SPREADSHEET_ERROR = /^#(?:N\/A|[A-Z][A-Z/0 ]+[!?]|#+)$/;
 /** What is left of a letter that was decoded wrongly, here or by an earlier program. */
 const GARBLED = /[\ufffd\u0080-\u009f]|[ÃÂ][\u00a0-\u00bf]|â€/;
+const CONTROL = /(?!\s)\p{Cc}/u;
 const SCIENTIFIC = /^\d(?:[.,]\d+)?E\+\d+$|^\d[.,]\d+E\d+$/i;
 const FORMATTED_AS_NUMBER = /^\d{1,3}(?:,\d{3})+(?:\.\d+)?$|^\d+[.,]00?$/;
 /** A spreadsheet keeps 15 digits, and turns the rest into zeros. */
@@ -17,6 +18,7 @@ export function readText(cell: Cell): string {
   if (GARBLED.test(text)) {
     throw new Unreadable('Some letters are garbled. Name the file’s encoding, as in --encoding utf-8, or retype them.');
   }
+  if (CONTROL.test(text)) throw new Unreadable('This holds a control character. Retype it.');
   return text.normalize('NFC').replace(/\r\n?/g, '\n');
 }
 
