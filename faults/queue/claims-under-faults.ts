@@ -4,7 +4,8 @@ import sharp from 'sharp';
 import { expect } from 'vitest';
 
 import { startSession } from '../../server/src/services/accounts/sessions';
-import { claimant, REPORT } from '../../server/test/claims';
+import { claimant } from '../../server/test/claimant';
+import { REPORT } from '../../server/test/claims';
 import { storedFileIds } from '../../server/test/documents';
 import { badNetwork } from './bad-network';
 import { type App, httpNetwork, testPhone } from './phone';

@@ -1,10 +1,8 @@
 import type { Client } from './client';
-import { linkedContract } from './contracts';
 import { samplePhoto, uploadDocument } from './documents';
-import { addAsset, testServer } from './harness';
 
 export const REPORT = {
-  lossDate: '2027-01-04',
+  lossDate: '2026-01-04',
   odometerKm: 48_210,
   description: 'The transmission slips between second and third gear.',
   facility: 'Hill Street Motors',
@@ -18,10 +16,3 @@ export async function uploadPhoto(owner: Client, assetId: string, key?: string):
   return (await uploadDocument(owner, assetId, parts, key ? { 'idempotency-key': key } : {})).body.id;
 }
 
-/** A server with one owner, whose asset has an active contract. */
-export async function claimant(contractFields: object = {}, assetFields: object = {}) {
-  const server = await testServer();
-  const owner = await server.newOwner();
-  const asset = await addAsset(owner, assetFields);
-  return { server, owner, asset, contract: await linkedContract(server, owner, asset, contractFields) };
-}

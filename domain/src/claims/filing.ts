@@ -22,13 +22,13 @@ export const lastLossDay = ({ endDate }: ClaimTerm, today: Day): Day => (endDate
 
 function lossDateProblem(lossDate: Day, { startDate, endDate, today }: ClaimFacts): string | null {
   if (lossDate > today) return 'The date of loss can’t be in the future.';
-  if (lossDate < startDate) return 'This is before the contract began.';
-  return lossDate > endDate ? 'This is after the contract ended.' : null;
+  if (lossDate < startDate) return 'The date of loss is before the contract began.';
+  return lossDate > endDate ? 'The date of loss is after the contract ended.' : null;
 }
 
 function odometerProblem(odometerKm: number | null, { kind, hasOdometer, maxOdometerKm }: ClaimFacts): string | null {
   if (odometerKm === null) return hasOdometer && isRepairClaim(kind) ? 'Enter the odometer.' : null;
-  return maxOdometerKm !== null && odometerKm > maxOdometerKm ? 'This is past the contract’s limit.' : null;
+  return maxOdometerKm !== null && odometerKm > maxOdometerKm ? 'The odometer is past the contract’s limit.' : null;
 }
 
 /** The form and the server both run this. */

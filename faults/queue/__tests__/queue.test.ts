@@ -3,7 +3,8 @@ import { readFile } from 'node:fs/promises';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@warranty-garage/domain';
 import { expect, test, vi } from 'vitest';
 
-import { claimant, fileClaim, REPORT } from '../../../server/test/claims';
+import { claimant } from '../../../server/test/claimant';
+import { fileClaim, REPORT } from '../../../server/test/claims';
 import { samplePdf, samplePhoto } from '../../../server/test/documents';
 import { problem } from '../bad-network';
 import { type App, httpNetwork, type Network, testPhone } from '../phone';

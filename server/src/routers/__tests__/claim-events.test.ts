@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 
-import { claimant, fileClaim } from '../../../test/claims';
+import { claimant } from '../../../test/claimant';
+import { fileClaim } from '../../../test/claims';
 
 async function submittedClaim() {
   const { server, owner, contract } = await claimant({ benefits: ['Towing'] });

@@ -2,7 +2,8 @@ import { DAY_MS, HOUR_MS } from '@warranty-garage/domain';
 import { describe, expect, test } from 'vitest';
 
 import { clientFor } from '../../../test/client';
-import { claimant, fileClaim, REPORT, uploadPhoto } from '../../../test/claims';
+import { claimant } from '../../../test/claimant';
+import { fileClaim, REPORT, uploadPhoto } from '../../../test/claims';
 import { samplePdf, samplePhoto, storedFileIds, uploadDocument } from '../../../test/documents';
 import { addAsset, testServer } from '../../../test/harness';
 import { enterPhonedClaim } from '../../services/claims/filing';
