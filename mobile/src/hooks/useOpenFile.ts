@@ -16,7 +16,7 @@ export interface ReaderPlace {
   highlight?: string[];
 }
 
-async function readerLink(file: RemoteFile, { page, highlight = [] }: ReaderPlace): Promise<Viewable> {
+export async function readerLink(file: RemoteFile, { page, highlight = [] }: ReaderPlace): Promise<Viewable> {
   if (!onlineManager.isOnline()) throw new ApiError(0);
   const { url } = await createFileLink(file);
   const words = highlight.map((word) => `&find=${encodeURIComponent(word)}`).join('');

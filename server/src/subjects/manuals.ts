@@ -2,6 +2,7 @@ import type { Subject } from '../core/subject';
 import { fileLinkRoutes, linkedFileRoutes } from '../routers/file-links';
 import { catalogRoutes, makerPageRoutes } from '../routers/manual-catalog';
 import { manualRoutes } from '../routers/manuals';
+import { readerRoutes } from '../routers/reader';
 import { sweepFileLinks } from '../services/file-links/links';
 import { extractText } from '../services/manuals/texts';
 
@@ -9,6 +10,7 @@ export const manuals: Subject = {
   owner: [manualRoutes, fileLinkRoutes],
   admin: [catalogRoutes, makerPageRoutes],
   open: [linkedFileRoutes],
+  pages: [readerRoutes],
   jobs: [extractText],
   sweeps: [sweepFileLinks],
 };

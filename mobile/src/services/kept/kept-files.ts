@@ -5,7 +5,7 @@ import { createStore } from '@/lib/store';
 import { type FileShelf, fileShelf } from '../device/file-shelf';
 import type { SharedFile } from '../device/share';
 import type { Account } from '../session/account';
-import { type KeptKind, keptName, parseKeptName, type RemoteFile, routeOf } from './remote-file';
+import { type KeptKind, keptName, keptTextName, parseKeptName, type RemoteFile, routeOf } from './remote-file';
 
 export type KeptState = { status: 'absent' | 'kept' | 'failed' } | { status: 'downloading'; progress: number };
 
@@ -85,11 +85,12 @@ function createKeptFiles(shelf: FileShelf) {
       const { title, mimeType } = file;
       return { uri: await shelf.uri(keptName(file)), fileName: documentFileName(title, mimeType), mimeType };
     },
-    readText: async (name: string) => ((await has(name)) ? shelf.readText(name) : null),
-    async writeText(name: string, text: string) {
+    hasText: (file: RemoteFile) => has(keptTextName(file)),
+    readText: (file: RemoteFile) => shelf.readText(keptTextName(file)),
+    async writeText(file: RemoteFile, text: string) {
       if (closed) return;
-      await shelf.writeText(name, text);
-      report(name, KEPT);
+      await shelf.writeText(keptTextName(file), text);
+      report(keptTextName(file), KEPT);
     },
     /** Removes an asset's files of one kind, other than the versions that the server still lists. */
     retain: (assetId: string, kind: KeptKind, versions: string[]) =>

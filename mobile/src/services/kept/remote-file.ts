@@ -8,16 +8,18 @@ export interface RemoteFile extends FileRef {
   title: string;
   mimeType: string;
   sizeBytes: number;
+  /** Keeps a claim's files apart from the glovebox's, whose list would not retain them. */
+  keptAs?: 'claim';
 }
 
 /** `text` is what the server read from a manual. */
-export type KeptKind = FileRef['kind'] | 'text';
+export type KeptKind = FileRef['kind'] | 'claim' | 'text';
 
 export const routeOf = ({ kind, id }: FileRef): string => `/${kind}s/${id}/${kind === 'contract' ? 'copy' : 'file'}`;
 
 /** The name says whose it is and which version, so the folder is its own index. */
-export const keptName = ({ assetId, kind, version, mimeType }: RemoteFile): string =>
-  `${assetId}.${kind}.${documentFileName(version, mimeType)}`;
+export const keptName = ({ assetId, kind, keptAs, version, mimeType }: RemoteFile): string =>
+  `${assetId}.${keptAs ?? kind}.${documentFileName(version, mimeType)}`;
 
 export const keptTextName = ({ assetId, version }: RemoteFile): string => `${assetId}.text.${version}.json`;
 

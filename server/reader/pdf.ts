@@ -1,0 +1,97 @@
+// The viewer finds pdf.js in a global that this first import sets.
+import {
+  AnnotationMode,
+  getDocument,
+  GlobalWorkerOptions,
+  type PDFDocumentProxy,
+  PasswordResponses,
+  ResponseException,
+} from 'pdfjs-dist/legacy/build/pdf.mjs';
+import { EventBus, LinkTarget, PDFLinkService, PDFViewer } from 'pdfjs-dist/legacy/web/pdf_viewer.mjs';
+
+import { addContents } from './contents';
+import { addPageControls, addZoom } from './controls';
+import { highlightWords } from './highlight';
+import { byId, show, showRefusal } from './page';
+
+interface PdfSource {
+  url: string;
+  headers: Record<string, string>;
+  /** From 1. Anything else opens the first page. */
+  page: number;
+  words: string[];
+}
+
+const RANGE_BYTES = 128 * 1024;
+/** Phones refuse a larger canvas. */
+const MAX_CANVAS_PIXELS = 5_000_000;
+
+const asset = (name: string) => new URL(name, import.meta.url).href;
+
+GlobalWorkerOptions.workerSrc = asset('pdf.worker.js');
+
+function askForPassword(submit: (password: string) => void, reason: number): void {
+  byId('wrong-password').hidden = reason !== PasswordResponses.INCORRECT_PASSWORD;
+  byId('unlock').onsubmit = (event) => {
+    event.preventDefault();
+    submit(byId<HTMLInputElement>('password').value);
+  };
+  show('locked');
+}
+
+function load({ url, headers }: PdfSource): Promise<PDFDocumentProxy> {
+  const loading = getDocument({
+    url,
+    httpHeaders: headers,
+    // Fetch only the ranges that the pages in view need.
+    disableStream: true,
+    disableAutoFetch: true,
+    rangeChunkSize: RANGE_BYTES,
+    cMapUrl: asset('cmaps/'),
+    standardFontDataUrl: asset('standard_fonts/'),
+    wasmUrl: asset('wasm/'),
+  });
+  loading.onPassword = askForPassword;
+  return loading.promise;
+}
+
+function display(pdf: PDFDocumentProxy, { page, words }: PdfSource): void {
+  const eventBus = new EventBus();
+  const links = new PDFLinkService({ eventBus, externalLinkTarget: LinkTarget.BLANK });
+  const viewer = new PDFViewer({
+    container: byId<HTMLDivElement>('scroller'),
+    eventBus,
+    linkService: links,
+    // A contract's filled-in fields are drawn, but can't be changed.
+    annotationMode: AnnotationMode.ENABLE,
+    maxCanvasPixels: MAX_CANVAS_PIXELS,
+    removePageBorders: true,
+  });
+  links.setViewer(viewer);
+
+  eventBus.on('pagesinit', () => {
+    viewer.currentScaleValue = 'auto';
+    if (Number.isInteger(page) && page > 1) viewer.currentPageNumber = Math.min(page, pdf.numPages);
+  });
+  eventBus.on('pagerendered', ({ error }: { error: Error | null }) => {
+    if (error) byId('page-failed').hidden = false;
+  });
+  highlightWords(eventBus, words);
+  addPageControls(viewer, eventBus, pdf.numPages);
+  addZoom(viewer);
+  show('open');
+  byId('toolbar').hidden = false;
+  viewer.setDocument(pdf);
+  links.setDocument(pdf);
+  addContents(pdf, links).catch(() => undefined);
+}
+
+export async function openPdf(source: PdfSource): Promise<void> {
+  try {
+    display(await load(source), source);
+  } catch (error) {
+    if (error instanceof ResponseException) return showRefusal((error as { status: number }).status);
+    const isNetwork = /fetch|network|load failed/i.test((error as Error).message);
+    show(isNetwork ? 'offline' : 'damaged');
+  }
+}
