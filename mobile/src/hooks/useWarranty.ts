@@ -3,7 +3,6 @@ import type { Asset, AssetInput, Coverage, CoverageInput } from '@warranty-garag
 import { endingInReading } from '@warranty-garage/domain/warranty/forecast';
 import { useMemo } from 'react';
 
-import { api } from '@/services/api/client';
 import {
   applyTypicalTerms,
   createCoverage,
@@ -13,6 +12,7 @@ import {
   updateCoverage,
 } from '@/services/api/warranty';
 
+import { useAssetChanges } from './useAssetChanges';
 import { assetsQuery, patchCachedAsset } from './useAssets';
 
 const typicalTermsKey = (assetId: string) => ['typical-terms', assetId];
@@ -66,9 +66,7 @@ export function useApplyTypicalTerms(assetId: string) {
 
 /** Saves a fact about the asset that its warranty depends on. */
 export function useWarrantyAnswer(assetId: string) {
+  const { change } = useAssetChanges();
   const reload = useReloadWarranty(assetId);
-  return useMutation({
-    mutationFn: (answer: Partial<AssetInput>) => api.patch<Asset>(`/assets/${assetId}`, answer),
-    onSuccess: reload,
-  });
+  return useMutation({ mutationFn: (answer: Partial<AssetInput>) => change(assetId, answer), onSuccess: reload });
 }

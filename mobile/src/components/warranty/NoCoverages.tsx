@@ -10,6 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
 import { useApplyTypicalTerms } from '@/hooks/useWarranty';
 import { t } from '@/i18n';
+import { describeAsset } from '@/lib/asset-words';
 import { coverageName, limitsInWords } from '@/lib/coverage-words';
 import { errorMessage } from '@/services/api/errors';
 
@@ -38,7 +39,7 @@ export function NoCoverages({ asset, offer }: { asset: Asset; offer: TypicalTerm
   return (
     <HeroCard>
       <Column gap="xs">
-        <Text variant="heading">{words.title(`${asset.year} ${asset.make} ${asset.model}`)}</Text>
+        <Text variant="heading">{words.title(describeAsset(asset))}</Text>
         <Text tone="muted">{words.body}</Text>
       </Column>
       <Column gap="none">

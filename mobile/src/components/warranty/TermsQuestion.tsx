@@ -11,7 +11,7 @@ import { errorMessage } from '@/services/api/errors';
 import { Answers, YES_OR_NO } from './Answers';
 
 const words = t.warranty.questions;
-const FUEL_CHOICES = FUELS.map((value) => ({ value, label: words.fuels[value] }));
+const FUEL_CHOICES = FUELS.map((value) => ({ value, label: t.garage.fuels[value] }));
 
 /** The next fact that could lengthen a typical term, one at a time. */
 export function TermsQuestion({ assetId, typical }: { assetId: string; typical: TypicalTerms }) {

@@ -65,7 +65,6 @@ export const warranty = {
     why: 'Some terms depend on this. Until you answer, the shorter ones are shown.',
     yes: 'Yes',
     no: 'No',
-    fuels: { gasoline: 'Gasoline', diesel: 'Diesel', hybrid: 'Hybrid', phev: 'Plug-in hybrid', bev: 'Electric' },
   },
   forecast: {
     title: 'Forecast',
