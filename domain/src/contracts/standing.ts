@@ -25,6 +25,11 @@ export interface ContractStanding {
   daysLeft: number;
   /** Null without a limit or an odometer. */
   kmLeft: number | null;
+  /** Shares of the term, from 0 to 1. */
+  timeUsed: number;
+  distanceUsed: number | null;
+  /** The limit that looks set to end it. */
+  nearer: 'time' | 'distance';
   /** Running, and as near a limit as an expiring factory coverage. */
   endingSoon: boolean;
 }
@@ -55,6 +60,8 @@ function reasonFor(status: ContractStatus, contract: Contract, odometerKm: numbe
   return waiting ? { kind: 'waiting', ...waiting } : { kind: 'running' };
 }
 
+const shareUsed = (left: number, whole: number) => Math.min(1, Math.max(0, whole > 0 ? 1 - left / whole : 1));
+
 /** A contract's status on a day, with its reason and what is left. */
 export function contractStanding(contract: Contract, odometerKm: number | null, today: Day): ContractStanding {
   const status = contractStatus({ ...contract, odometerKm, today });
@@ -62,6 +69,20 @@ export function contractStanding(contract: Contract, odometerKm: number | null, 
   const daysLeft = daysBetween(today, contract.endDate);
   const { maxOdometerKm } = contract;
   const kmLeft = maxOdometerKm === null || odometerKm === null ? null : roundToMetre(maxOdometerKm - odometerKm);
-  const near = daysLeft <= EXPIRING_DAYS || (kmLeft !== null && kmLeft <= EXPIRING_KM);
-  return { status, reason, daysLeft, kmLeft, endingSoon: reason.kind === 'running' && near };
+  const timeUsed = shareUsed(daysLeft, daysBetween(contract.startDate, contract.endDate));
+  const distanceUsed =
+    kmLeft === null ? null : shareUsed(kmLeft, (maxOdometerKm ?? 0) - (contract.startOdometerKm ?? 0));
+  const fewDays = daysLeft <= EXPIRING_DAYS;
+  const fewKm = kmLeft !== null && kmLeft <= EXPIRING_KM;
+  const byDistance = fewKm === fewDays ? (distanceUsed ?? 0) > timeUsed : fewKm;
+  return {
+    status,
+    reason,
+    daysLeft,
+    kmLeft,
+    timeUsed,
+    distanceUsed,
+    nearer: byDistance ? 'distance' : 'time',
+    endingSoon: reason.kind === 'running' && (fewDays || fewKm),
+  };
 }

@@ -1,12 +1,26 @@
 import { type QueryClient, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { type Asset, type Contract, contractStanding, type ContractStanding } from '@warranty-garage/domain';
+import {
+  type Asset,
+  authorizationPhone,
+  type Contract,
+  contractStanding,
+  type ContractStanding,
+} from '@warranty-garage/domain';
 import { useCallback } from 'react';
 
-import { type ContractShelf, fetchContracts, linkContract, unlinkContract } from '@/services/api/contracts';
+import {
+  type ContractShelf,
+  fetchContracts,
+  fetchSampleContracts,
+  linkContract,
+  unlinkContract,
+} from '@/services/api/contracts';
 
+import { claimsQuery } from './useClaims';
 import { useToday } from './useClock';
+import { useDeployment } from './useMe';
 
-export const contractKeys = { all: ['contracts'] };
+export const contractKeys = { all: ['contracts'], samples: ['sample-contracts'] };
 
 function withProducts({ contracts, products }: ContractShelf): Contract[] {
   const byId = new Map(products.map((product) => [product.id, product]));
@@ -37,11 +51,22 @@ export function useContractStanding(contract: Contract, asset: Asset): ContractS
   return contractStanding(contract, asset.reading?.odometerKm ?? null, useToday());
 }
 
+export function useAuthorizationPhone(contract: Contract): string | null {
+  return authorizationPhone(contract, useDeployment()?.administratorPhone ?? null);
+}
+
+/** Empty outside the sandbox. */
+export function useSampleContracts() {
+  const enabled = useDeployment()?.sandbox === true;
+  const query = { queryKey: contractKeys.samples, queryFn: fetchSampleContracts, staleTime: 0, gcTime: 0 };
+  return useQuery({ ...query, enabled, meta: { persist: false } }).data ?? [];
+}
+
 /** Shows a saved change at once, then checks it, with the claims that come and go with a contract. */
 async function changeShelf(queryClient: QueryClient, change: (shelf: ContractShelf) => ContractShelf) {
   await queryClient.cancelQueries({ queryKey: contractKeys.all });
   queryClient.setQueryData<ContractShelf>(contractKeys.all, (shelf) => shelf && change(shelf));
-  for (const queryKey of [contractKeys.all, ['claims']]) void queryClient.invalidateQueries({ queryKey });
+  for (const queryKey of [contractKeys.all, claimsQuery.queryKey]) void queryClient.invalidateQueries({ queryKey });
 }
 
 const without = <Item extends { id: string }>(items: Item[], id: string) => items.filter((item) => item.id !== id);

@@ -1,3 +1,4 @@
+import { useContractCopies } from '@/hooks/useContractCopies';
 import { useDeployment } from '@/hooks/useMe';
 import { useQueueSending } from '@/hooks/useQueueSending';
 
@@ -5,5 +6,6 @@ import { useQueueSending } from '@/hooks/useQueueSending';
 export default function BackgroundWork() {
   useDeployment();
   useQueueSending();
+  useContractCopies();
   return null;
 }

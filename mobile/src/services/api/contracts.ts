@@ -1,4 +1,4 @@
-import type { Contract, ContractSummary, LinkInput, Product } from '@warranty-garage/domain';
+import type { Contract, ContractSummary, LinkInput, Product, SampleContract } from '@warranty-garage/domain';
 
 import { api } from './client';
 
@@ -19,3 +19,5 @@ export async function fetchContracts(known: Product[], signal: AbortSignal): Pro
 export const linkContract = (input: LinkInput) => api.post<Contract>('/contracts/link', input);
 
 export const unlinkContract = (contractId: string) => api.delete(`/contracts/${contractId}/link`);
+
+export const fetchSampleContracts = () => api.get<SampleContract[]>('/sandbox/contracts');

@@ -1,0 +1,1 @@
+export { CoveredScreen as default } from '@/screens/CoveredScreen';

@@ -1,0 +1,1 @@
+export { LinkContractScreen as default } from '@/screens/LinkContractScreen';

@@ -1,0 +1,57 @@
+import { type Asset, type Contract, type ContractStanding } from '@warranty-garage/domain';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useAuthorizationPhone } from '@/hooks/useContracts';
+import { t } from '@/i18n';
+import { showsMileage } from '@/lib/contract-text';
+
+import { Button } from '../ui/Button';
+import { CallButton } from '../ui/CallButton';
+import { Column, Row } from '../ui/Layout';
+import { ShopCard } from './ShopCard';
+
+interface Props {
+  contract: Contract;
+  asset: Asset;
+}
+
+/** What an owner needs at a service desk: whom to call, and the card to show. */
+export function DeskActions({ contract, asset }: Props) {
+  const phone = useAuthorizationPhone(contract);
+  const [showingCard, showCard] = useState(false);
+  return (
+    <Row wrap align="stretch">
+      {phone && (
+        <View style={styles.half}>
+          <CallButton phone={phone} label={t.contracts.call} />
+        </View>
+      )}
+      {showsMileage(contract) && (
+        <View style={styles.half}>
+          <Button variant="secondary" icon="shop" label={t.contracts.shopCard.title} onPress={() => showCard(true)} />
+        </View>
+      )}
+      {showingCard && <ShopCard contract={contract} asset={asset} onClose={() => showCard(false)} />}
+    </Row>
+  );
+}
+
+export function ContractActions({ contract, asset, standing }: Props & { standing: ContractStanding }) {
+  // Before its start date no loss date would be allowed.
+  const canClaim = standing.status === 'active' && standing.reason.kind !== 'not_started';
+  return (
+    <Column>
+      <Button
+        icon="claim"
+        label={t.contracts.startClaim}
+        disabled={!canClaim}
+        onPress={() => router.push(`/claim-form/${contract.id}`)}
+      />
+      <DeskActions contract={contract} asset={asset} />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ half: { flexGrow: 1, flexBasis: 120 } });

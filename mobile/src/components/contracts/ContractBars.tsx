@@ -1,0 +1,55 @@
+import { type Asset, ASSET_TRAITS, type Contract, type ContractStanding } from '@warranty-garage/domain';
+import { router } from 'expo-router';
+
+import type { Tone } from '@/constants/theme';
+import { useFormat } from '@/hooks/useFormat';
+import { t } from '@/i18n';
+import { showsMileage } from '@/lib/contract-text';
+import { spanOfDays } from '@/lib/coverage-words';
+
+import { Button } from '../ui/Button';
+import { Row } from '../ui/Layout';
+import { ProgressBar } from '../ui/ProgressBar';
+import { Text } from '../ui/Text';
+
+interface Props {
+  contract: Contract;
+  asset: Asset;
+  standing: ContractStanding;
+  tone: Tone;
+}
+
+function DistanceBar({ contract, asset, standing: { kmLeft, distanceUsed, status }, tone }: Props) {
+  const format = useFormat();
+  const words = t.contracts.bars;
+  if (contract.maxOdometerKm === null || !showsMileage(contract) || !ASSET_TRAITS[asset.type].hasOdometer) return null;
+  const limit = format.distance(contract.maxOdometerKm);
+  if (kmLeft === null || distanceUsed === null) {
+    const enterOdometer = () => router.push(`/asset/${asset.id}/odometer`);
+    return (
+      <Row between wrap>
+        <Text variant="caption">{words.distanceUnknown(limit)}</Text>
+        <Button compact variant="secondary" label={words.enterOdometer} onPress={enterOdometer} />
+      </Row>
+    );
+  }
+  const now = words.driven(format.distance(contract.maxOdometerKm - kmLeft));
+  const left = status === 'expired' ? words.distanceName : t.contracts.headline.left(format.distance(kmLeft));
+  return <ProgressBar label={words.distance} value={distanceUsed} tone={tone} start={left} end={now} />;
+}
+
+/** How much of a contract's time and distance is gone. */
+export function ContractBars(props: Props) {
+  const { contract, standing, tone } = props;
+  const format = useFormat();
+  const words = t.contracts.bars;
+  const left =
+    standing.status === 'expired' ? words.timeName : t.contracts.headline.left(spanOfDays(standing.daysLeft));
+  const span = words.span(format.month(contract.startDate), format.month(contract.endDate));
+  return (
+    <>
+      <ProgressBar label={words.time} value={standing.timeUsed} tone={tone} start={left} end={span} />
+      <DistanceBar {...props} />
+    </>
+  );
+}

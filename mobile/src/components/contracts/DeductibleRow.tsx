@@ -1,0 +1,19 @@
+import type { Contract } from '@warranty-garage/domain';
+
+import { useFormat } from '@/hooks/useFormat';
+import { t } from '@/i18n';
+import { deductibleText } from '@/lib/contract-text';
+
+import { ListRow } from '../ui/ListCard';
+
+export function DeductibleRow({ contract }: { contract: Contract }) {
+  const words = t.contracts.deductible;
+  const waived = contract.deductible && contract.product?.deductibleRule?.waivedAtSeller;
+  return (
+    <ListRow
+      icon="payment"
+      title={words.line(deductibleText(contract, useFormat()))}
+      subtitle={waived ? words.waived : undefined}
+    />
+  );
+}

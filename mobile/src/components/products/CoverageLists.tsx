@@ -1,0 +1,69 @@
+import type { Product } from '@warranty-garage/domain';
+import { useState } from 'react';
+
+import { t } from '@/i18n';
+
+import { CoveredEntry } from '../coverage/CoveredEntry';
+import { Card, RowsCard } from '../ui/Card';
+import { Disclosure } from '../ui/Disclosure';
+import { Notice } from '../ui/Notice';
+import { Section } from '../ui/Section';
+import { SegmentedControl } from '../ui/SegmentedControl';
+import { Text } from '../ui/Text';
+import { TermList } from './TermList';
+
+const words = t.products.lists;
+const SIDES = (['covered', 'excluded'] as const).map((value) => ({ value, label: words[value] }));
+
+function Covered({ product: { scope, covered, systems } }: { product: Product }) {
+  const detailed = systems.filter(({ parts }) => parts.length > 0);
+  const whole = systems.filter(({ parts }) => parts.length === 0).map(({ name }) => name);
+  const terms = [...(scope === 'all_but_excluded' ? [words.allBut] : []), ...whole, ...covered];
+  return (
+    <>
+      {terms.length > 0 && (
+        <Card>
+          <TermList terms={terms} />
+        </Card>
+      )}
+      {detailed.length > 0 && (
+        <RowsCard>
+          {detailed.map(({ name, parts }, at) => (
+            <Disclosure key={at} title={name} note={words.parts(parts.length)}>
+              <TermList terms={parts} />
+            </Disclosure>
+          ))}
+        </RowsCard>
+      )}
+      {terms.length + detailed.length === 0 && <Text tone="muted">{words.noParts}</Text>}
+    </>
+  );
+}
+
+function Excluded({ product: { excluded } }: { product: Product }) {
+  if (excluded.length === 0) return <Text tone="muted">{words.noExclusions}</Text>;
+  return (
+    <Card>
+      <TermList excluded terms={excluded} />
+    </Card>
+  );
+}
+
+export function CoverageLists({ product }: { product: Product | null }) {
+  const [side, setSide] = useState<'covered' | 'excluded'>('covered');
+  const List = side === 'covered' ? Covered : Excluded;
+  return (
+    <Section title={words.title} icon="coverage">
+      {product ? (
+        <>
+          {product.summary ? <Text tone="muted">{product.summary}</Text> : null}
+          <CoveredEntry />
+          <SegmentedControl label={words.title} options={SIDES} value={side} onChange={setSide} />
+          <List product={product} />
+        </>
+      ) : (
+        <Notice tone="neutral" message={words.noTerms} />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,71 @@
+import type { Product } from '@warranty-garage/domain';
+import { View } from 'react-native';
+
+import { radius, space } from '@/constants/theme';
+import { useDeployment } from '@/hooks/useMe';
+import { themedStyles } from '@/hooks/useTheme';
+import { t } from '@/i18n';
+
+import { CallButton } from '../ui/CallButton';
+import { Card, RowsCard } from '../ui/Card';
+import { Row } from '../ui/Layout';
+import { ListRow } from '../ui/ListCard';
+import { Section } from '../ui/Section';
+import { Text } from '../ui/Text';
+
+export function ClaimSteps({ steps }: { steps: string[] }) {
+  const styles = useStyles();
+  if (steps.length === 0) return null;
+  return (
+    <Section title={t.products.steps} icon="repair">
+      <Card>
+        {steps.map((step, at) => (
+          <Row key={at} gap="gap" align="flex-start">
+            <View style={styles.bubble}>
+              <Text variant="chip" tone="accent">
+                {at + 1}
+              </Text>
+            </View>
+            <Text style={styles.step}>{step}</Text>
+          </Row>
+        ))}
+      </Card>
+    </Section>
+  );
+}
+
+/** The product's lines or, when it has none, the administrator's own. */
+export function Phones({ product }: { product: Product | null }) {
+  const words = t.products.phones;
+  const { administratorName, administratorPhone } = useDeployment() ?? {};
+  const lines = product?.phones.map((phone) => ({ ...phone, name: words[phone.purpose] })) ?? [];
+  const fallback = { name: administratorName ?? words.administrator, number: administratorPhone, hours: null };
+  const shown = lines.length > 0 ? lines : [fallback];
+  if (!shown[0]?.number) return null;
+  return (
+    <Section title={words.title} icon="call">
+      <RowsCard>
+        {shown.map(({ name, number, hours }, at) => (
+          <ListRow
+            key={at}
+            title={name}
+            subtitle={hours ?? undefined}
+            trailing={number && <CallButton compact phone={number} label={number} />}
+          />
+        ))}
+      </RowsCard>
+    </Section>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  bubble: {
+    minWidth: space.lg,
+    minHeight: space.lg,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    backgroundColor: colors.accent.tint,
+  },
+  step: { flex: 1 },
+}));

@@ -1,0 +1,54 @@
+import type { Contract } from '@warranty-garage/domain';
+import { useEffect } from 'react';
+
+import { t } from '@/i18n';
+import type { KeptFiles } from '@/services/kept/kept-files';
+import type { RemoteFile } from '@/services/kept/remote-file';
+
+import { useAssets } from './useAssets';
+import { useAllContracts } from './useContracts';
+import { useKeptFiles } from './useKeptFiles';
+import { useOnline } from './useOnline';
+
+export function copyOf({ id, assetId, contractNumber, copy }: Contract): RemoteFile | null {
+  if (!copy) return null;
+  const title = t.contracts.copy.name(contractNumber);
+  return {
+    kind: 'contract',
+    id,
+    assetId,
+    title,
+    version: copy.id,
+    mimeType: 'application/pdf',
+    sizeBytes: copy.sizeBytes,
+  };
+}
+
+async function keepInTurn(kept: KeptFiles, copies: RemoteFile[], signal: AbortSignal): Promise<void> {
+  for (const copy of copies) {
+    // A failed download is tried again after the next refresh of the contracts.
+    if (!signal.aborted) await kept.keep(copy).catch(() => undefined);
+  }
+}
+
+/** Keeps every linked contract's copy on the phone, and drops one that is replaced or no longer the owner's. */
+export function useContractCopies(): void {
+  const kept = useKeptFiles();
+  const online = useOnline();
+  const { data: contracts, dataUpdatedAt } = useAllContracts();
+  const assetIds = useAssets()
+    .data?.map(({ id }) => id)
+    .join(' ');
+
+  useEffect(() => {
+    if (!contracts || !assetIds) return;
+    const copies = contracts.flatMap((contract) => copyOf(contract) ?? []);
+    for (const assetId of assetIds.split(' ')) {
+      const versions = copies.filter((copy) => copy.assetId === assetId).map(({ version }) => version);
+      void kept.retain(assetId, 'contract', versions);
+    }
+    const stop = new AbortController();
+    if (online) void keepInTurn(kept, copies, stop.signal);
+    return () => stop.abort();
+  }, [kept, contracts, assetIds, online, dataUpdatedAt]);
+}
