@@ -121,6 +121,12 @@ test('offline, a photo is compressed and queued, and a shared file is still at h
   await page.getByRole('radio', { name: 'Receipt' }).click();
   await expect(button(page, 'More for Tires')).toBeVisible();
   await expect(page.getByText(titles.registration)).toBeHidden();
+  const [reader] = await Promise.all([
+    page.context().waitForEvent('page'),
+    page.getByRole('button', { name: /^Tires/ }).click(),
+  ]);
+  await expect(reader.locator('#photo')).toHaveJSProperty('naturalHeight', 2400);
+
   const [{ id }] = await listed();
   const { bytes: stored } = await owner.get(`/documents/${id}/file`);
   expect(await sharp(stored).metadata()).toMatchObject({ width: 1200, height: 2400 });

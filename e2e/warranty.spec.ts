@@ -81,10 +81,10 @@ test('the forecast and the timeline show when cover really ends', async ({ page,
   await expectAccessible(page, 'warranty-forecast');
 
   await timeline.click();
-  await expect(page.getByText('Repairs are covered until about')).toBeVisible();
+  await expect(page.getByText('Repair coverage until about')).toBeVisible();
   await expect(page.getByText(/Then a gap of [78] months/)).toBeVisible();
   await expectAccessible(page, 'warranty-timeline');
-  await page.getByText('don’t count as repair cover').scrollIntoViewIfNeeded();
-  await expect(page.getByText('No repair cover', { exact: true })).toHaveCount(2);
+  await page.getByText('don’t count as repair coverage').scrollIntoViewIfNeeded();
+  await expect(page.getByText('No repair coverage', { exact: true })).toHaveCount(2);
   await expectAccessible(page, 'warranty-timeline-words');
 });

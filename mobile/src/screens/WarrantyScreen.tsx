@@ -1,11 +1,14 @@
 import { type Asset, leadingCoverage, rateCoverages } from '@warranty-garage/domain';
+import { drivingPace } from '@warranty-garage/domain/warranty/forecast';
 import { router } from 'expo-router';
+import { useMemo } from 'react';
 
 import { CoverageSections } from '@/components/coverage/CoverageSections';
 import { AssetScreen } from '@/components/shell/AssetScreen';
 import { ListCard } from '@/components/ui/ListCard';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Section } from '@/components/ui/Section';
+import { LoadingState } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { openCoverageForm } from '@/components/warranty/coverage-route';
 import { CoverageCard } from '@/components/warranty/CoverageCard';
@@ -28,6 +31,10 @@ function Warranty({ asset }: { asset: Asset }) {
   const typical = terms.data;
   const coverages = rateCoverages(asset, today);
   const leading = leadingCoverage(asset, today);
+  const pace = useMemo(
+    () => drivingPace(history.points, asset.inServiceDate, today),
+    [history.points, asset.inServiceDate, today],
+  );
   const add = {
     label: t.warranty.addShort,
     'aria-label': t.warranty.add,
@@ -40,7 +47,7 @@ function Warranty({ asset }: { asset: Asset }) {
       <CoverageSections current="warranty" />
       {leading ? (
         <>
-          <WarrantyHero asset={asset} coverage={leading} />
+          <WarrantyHero asset={asset} coverage={leading} pace={pace} />
           {typical?.applied && leading.status !== 'unknown' && <TermsQuestion assetId={asset.id} typical={typical} />}
           <Section title={t.warranty.section} action={add}>
             {coverages.some(({ source }) => source === 'decoded') && (
@@ -57,8 +64,10 @@ function Warranty({ asset }: { asset: Asset }) {
               />
             ))}
           </Section>
-          <Forecast asset={asset} coverages={coverages} history={history.points} />
+          <Forecast asset={asset} coverages={coverages} history={history.points} pace={pace} />
         </>
+      ) : terms.isLoading ? (
+        <LoadingState />
       ) : (
         <NoCoverages asset={asset} offer={typical?.terms ?? []} />
       )}

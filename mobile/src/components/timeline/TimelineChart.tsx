@@ -95,6 +95,9 @@ export function TimelineChart({ spans, periods, today }: Props) {
           {[...new Set(periods.map(({ kind }) => kind))].map((kind) => (
             <Key key={kind} label={t.timeline.periods[kind]} color={colorOf({ kind })} />
           ))}
+          {spans.some(({ paysForRepairs }) => !paysForRepairs) && (
+            <Key label={t.timeline.notRepairs} color={colors.neutral.fill} />
+          )}
           <Row gap="xs">
             <View style={styles.todayKey} />
             <Text variant="caption">{t.timeline.today}</Text>
@@ -104,7 +107,7 @@ export function TimelineChart({ spans, periods, today }: Props) {
       <Divider />
       {spans.map((span) => {
         const { id, start, end, endsBy, timeLimit, paysForRepairs } = span;
-        const backgroundColor = paysForRepairs && end > today ? colors.good.fill : colors.neutral.fill;
+        const backgroundColor = paysForRepairs ? colors.good.fill : colors.neutral.fill;
         return (
           <Column key={id} gap="xs">
             <Row between wrap gap="none" style={styles.heading}>

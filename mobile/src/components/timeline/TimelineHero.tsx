@@ -8,7 +8,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { t } from '@/i18n';
 import { spanOfDays } from '@/lib/coverage-words';
 
-import { isEstimate, shownEnd } from './words';
+import { isEstimate, shownEnd, spanName } from './words';
 
 /** `ahead` starts with today's period, and always ends in a gap. */
 export function TimelineHero({ spans, ahead }: { spans: CoverSpan[]; ahead: CoverPeriod[] }) {
@@ -36,6 +36,7 @@ export function TimelineHero({ spans, ahead }: { spans: CoverSpan[]; ahead: Cove
         </Text>
         <Text variant="hero">{format.month(shownEnd(lastToEnd))}</Text>
         <Text tone="muted">
+          {t.timeline.lastToEnd(spanName(lastToEnd))}{' '}
           {gap.end ? t.timeline.thenGap(spanOfDays(daysBetween(gap.start, gap.end))) : t.timeline.thenNothing}
         </Text>
       </Column>

@@ -1,11 +1,5 @@
 import type { Asset, Day, OdometerPoint, RatedCoverage } from '@warranty-garage/domain';
-import {
-  type CoverageForecast,
-  drivingPace,
-  forecastCoverage,
-  type Pace,
-} from '@warranty-garage/domain/warranty/forecast';
-import { useMemo } from 'react';
+import { type CoverageForecast, forecastCoverage, type Pace } from '@warranty-garage/domain/warranty/forecast';
 
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
@@ -53,12 +47,12 @@ interface Props {
   asset: Asset;
   coverages: RatedCoverage[];
   history: OdometerPoint[];
+  pace: Pace | null;
 }
 
-export function Forecast({ asset: { inServiceDate }, coverages, history }: Props) {
+export function Forecast({ asset: { inServiceDate }, coverages, history, pace }: Props) {
   const format = useFormat();
   const today = useToday();
-  const pace = useMemo(() => drivingPace(history, inServiceDate, today), [history, inServiceDate, today]);
   const limits = nextLimits(coverages, pace);
   const last = history.at(-1);
   if (!last || inServiceDate === null || limits.length === 0) return null;

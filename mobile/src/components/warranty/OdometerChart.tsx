@@ -6,6 +6,7 @@ import Svg, { Circle, Line, Polygon, Polyline } from 'react-native-svg';
 
 import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
+import { space } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 import { useColors } from '@/hooks/useTheme';
 import { t } from '@/i18n';
@@ -28,9 +29,8 @@ interface Props {
 
 const HEIGHT = 190;
 /** Room above the highest limit for its label, and at the edges for dots. */
-const TOP = 24;
+const TOP = 28;
 const EDGE = 6;
-const LABEL_HEIGHT = 20;
 
 /** Each coverage is a box: the odometer leaves it through the top (distance) or the side (time). */
 export function OdometerChart({ inServiceDate, history, last, pace, limits }: Props) {
@@ -108,7 +108,7 @@ export function OdometerChart({ inServiceDate, history, last, pace, limits }: Pr
             tone="muted"
             numberOfLines={1}
             maxFontSizeMultiplier={1.2}
-            style={[styles.label, { top: y(distanceKm) - LABEL_HEIGHT }]}
+            style={[styles.label, { bottom: HEIGHT - y(distanceKm) + space.xs }]}
           >
             {labels[index]}
           </Text>

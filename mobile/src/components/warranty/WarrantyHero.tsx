@@ -1,11 +1,14 @@
 import { type Asset, limitsUsed, type RatedCoverage } from '@warranty-garage/domain';
+import { forecastCoverage, type Pace } from '@warranty-garage/domain/warranty/forecast';
 import { router } from 'expo-router';
 
 import { Button } from '@/components/ui/Button';
 import { HeroCard } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
+import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
+import { useToday } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { t } from '@/i18n';
 import { amountsLeft, coverageName } from '@/lib/coverage-words';
@@ -17,6 +20,7 @@ interface Props {
   asset: Asset;
   /** The coverage that speaks for the asset. */
   coverage: RatedCoverage;
+  pace: Pace | null;
 }
 
 function AllEnded() {
@@ -32,9 +36,12 @@ function AllEnded() {
   );
 }
 
-function WhatIsLeft({ asset, coverage }: Props) {
+function WhatIsLeft({ asset, coverage, pace }: Props) {
+  const format = useFormat();
+  const today = useToday();
+  const forecast = forecastCoverage(coverage, pace);
   const { status, distanceKm, kmLeft } = coverage;
-  const [nearer, farther] = amountsLeft(coverage, limitsUsed(coverage, asset.inServiceDate), useFormat());
+  const [nearer, farther] = amountsLeft(coverage, limitsUsed(coverage, asset.inServiceDate), format);
   return (
     <HeroCard tone={urgencyTone(status)}>
       <Row between wrap>
@@ -47,6 +54,16 @@ function WhatIsLeft({ asset, coverage }: Props) {
         <Text variant="hero">{nearer}</Text>
         <Text tone="muted">{farther ? t.warranty.orLeft(farther) : t.warranty.leftAlone}</Text>
       </Column>
+      {forecast?.limit === 'distance' && forecast.endDate > today && (
+        <Row>
+          <Icon name="forecast" tone="accent" size={18} />
+          <Column grow>
+            <Text variant="label" tone="accent">
+              {t.warranty.forecast.brief(format.day(forecast.endDate))}
+            </Text>
+          </Column>
+        </Row>
+      )}
       {distanceKm !== null && kmLeft === null && (
         <Button
           compact
@@ -61,11 +78,11 @@ function WhatIsLeft({ asset, coverage }: Props) {
 }
 
 /** Answers "what does the factory still cover?", or asks for the one fact that the answer needs. */
-export function WarrantyHero({ asset, coverage }: Props) {
+export function WarrantyHero({ asset, coverage, pace }: Props) {
   if (coverage.status === 'expired') return <AllEnded />;
   return coverage.status === 'unknown' ? (
     <InServiceQuestion asset={asset} />
   ) : (
-    <WhatIsLeft asset={asset} coverage={coverage} />
+    <WhatIsLeft asset={asset} coverage={coverage} pace={pace} />
   );
 }

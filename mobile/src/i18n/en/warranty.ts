@@ -41,7 +41,7 @@ export const warranty = {
   add: 'Add coverage',
   addShort: 'Add',
   typical: (limits: string) => `Typical: ${limits}`,
-  typicalNote: 'Typical US terms, not confirmed by the maker. Check them against your booklet, and tap one to edit it.',
+  typicalNote: 'Typical US terms: check them against your booklet. Tap one to edit it.',
   offer: {
     title: (vehicle: string) => `Typical US terms for a ${vehicle}`,
     body: 'Check them against your booklet. You can edit each one.',
@@ -69,6 +69,7 @@ export const warranty = {
   forecast: {
     title: 'Forecast',
     estimate: 'Estimate',
+    brief: (day: string) => `Estimate: ends around ${day}`,
     byDistance: (name: string, day: string, early: string) =>
       `At your pace, ${name} ends around ${day}, by distance, ${early} early.`,
     byTime: (name: string, day: string) => `At your pace, ${name} lasts its full term, until ${day}.`,
@@ -82,7 +83,7 @@ export const warranty = {
     limit: (name: string, distance: string) => `${name} · ${distance}`,
     chartOnly: 'Odometer',
   },
-  timelineLink: { title: 'Coverage timeline', subtitle: 'Factory and contracts, with gaps and overlaps' },
+  timelineLink: { title: 'Coverage timeline', subtitle: 'Gaps and overlaps with your contracts' },
   form: {
     editTitle: 'Edit coverage',
     kind: 'Kind',

@@ -14,11 +14,11 @@ test('says until when repairs are covered, which rust cover does not extend', as
 
 test('says when nothing covers repairs today', async () => {
   await openTimeline({ coverages: [aCoverage({ months: 12 })] });
-  expect(await screen.findByText('No repair cover today')).toBeOnTheScreen();
+  expect(await screen.findByText('No repair coverage today')).toBeOnTheScreen();
 });
 
 test('claims no gap while the in-service date is missing', async () => {
   await openTimeline({ inServiceDate: null, coverages: [aCoverage()] });
   expect(await screen.findByRole('button', { name: 'Add the date' })).toBeOnTheScreen();
-  expect(screen.queryByText(/No repair cover/)).toBeNull();
+  expect(screen.queryByText(/No repair coverage/)).toBeNull();
 });

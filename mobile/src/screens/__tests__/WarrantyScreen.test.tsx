@@ -22,6 +22,7 @@ function openWarranty(changes = {}, { api = {}, user = aUser() } = {}) {
 test('leads with the nearer limit, in the owner’s units', async () => {
   await openWarranty({ reading: aReading({ odometerKm: 57_000 }) }, { user: aUser({ distanceUnit: 'km' }) });
   expect(await screen.findByText('1,000 km')).toBeOnTheScreen();
+  expect(screen.getByText('Estimate: ends around Jun 30, 2026')).toBeOnTheScreen();
   expect(screen.getByText('or 8 months left, whichever ends first')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /^Basic/ })).toHaveTextContent(
     /Expiring.*Ends Mar 1, 2027.*Ends at 58,000 km/,
@@ -69,7 +70,7 @@ test('labels typical terms, and asks for the trim', async () => {
   const terms = typical({ applied: true, questions: ['trim'], trims: ['Long Range', 'Standard Range'] });
   const api = { 'GET /assets/a1/typical-terms': terms, 'PUT /assets/a1/typical-terms': terms };
   await openWarranty({ coverages: [aCoverage({ source: 'decoded' })] }, { api });
-  expect(await screen.findByText(/Typical US terms, not confirmed/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Typical US terms: check/)).toBeOnTheScreen();
   await press('Long Range');
   expect(server.requests('PUT /assets/a1/typical-terms')[0].body).toEqual({ trim: 'Long Range' });
 });

@@ -1,0 +1,54 @@
+import { File, Paths } from 'expo-file-system';
+import { ImageManipulator } from 'expo-image-manipulator';
+import * as ImagePicker from 'expo-image-picker';
+import { Platform } from 'react-native';
+
+import { pickFiles } from '../pickers';
+
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: 'jpeg' },
+}));
+jest.mock('expo-image-picker', () => ({
+  requestMediaLibraryPermissionsAsync: jest.fn(),
+  launchImageLibraryAsync: jest.fn(),
+}));
+
+const heic = (brand: string) => `\0\0\0\x18ftyp${brand}\0\0\0\0mif1heic`;
+
+function cached(name: string, content: string) {
+  const file = new File(Paths.cache, name);
+  file.write(content);
+  return { uri: file.uri, fileName: name };
+}
+
+function pickPhotos(assets: object[], granted = true) {
+  jest.mocked(ImagePicker.requestMediaLibraryPermissionsAsync).mockResolvedValue({ granted } as any);
+  jest.mocked(ImagePicker.launchImageLibraryAsync).mockResolvedValue({ assets } as any);
+  return pickFiles('photos', { photosOnly: true, limit: 2 });
+}
+
+test('photo access is asked for on iOS only, since Android’s picker needs none', async () => {
+  expect(await pickPhotos([], false)).toEqual(Platform.OS === 'ios' ? 'denied' : { files: [], refused: [] });
+});
+
+test.each(['heic', 'heix', 'mif1'])('a %s photo is known by its content, shrunk and sent as JPEG', async (brand) => {
+  const { uri } = cached('small.jpg', 'jpeg');
+  const image = { width: 3000, height: 4000, saveAsync: async () => ({ uri }) };
+  const context: any = { renderAsync: async () => image, resize: jest.fn(() => context) };
+  jest.mocked(ImageManipulator.manipulate).mockReturnValue(context);
+
+  expect(await pickPhotos([cached('IMG_1.png', heic(brand))])).toEqual({
+    files: [{ uri, name: 'IMG_1.jpg', mimeType: 'image/jpeg', sizeBytes: 4 }],
+    refused: [],
+  });
+  expect(context.resize).toHaveBeenCalledWith({ width: 1800, height: 2400 });
+});
+
+test('takes no more than the limit, and one refused file doesn’t cost the others', async () => {
+  const photo = cached('a.heic', heic('heic'));
+  expect(await pickPhotos([cached('b.jpg', '%PDF-1.4'), photo, photo])).toMatchObject({
+    files: [{ name: expect.stringMatching(/^a\./) }],
+    refused: [{ reason: 'wrong_type', name: 'b.jpg' }],
+  });
+});
