@@ -84,7 +84,7 @@ function Disconnect({ asset }: { asset: Asset }) {
         visible={asking}
         title={words.disconnectTitle(asset.nickname)}
         message={words.disconnectBody}
-        confirmLabel={words.disconnect}
+        confirmLabel={words.disconnectYes}
         onConfirm={confirm}
         onClose={() => setAsking(false)}
       />

@@ -13,6 +13,7 @@ import { Notice } from '@/components/ui/Notice';
 import { goBack, Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/Toast';
+import { typeScale } from '@/constants/theme';
 import { useNow } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { useQueue } from '@/hooks/useQueue';
@@ -65,6 +66,8 @@ function OdometerForm({ asset }: { asset: Asset }) {
         name="odometer"
         label={words.field}
         unit={unit}
+        style={typeScale.display}
+        maxFontSizeMultiplier={1.3}
         hint={last && words.last(format.distance(last.value), format.age(last.at, now))}
         onSubmitEditing={submitWith(form, save)}
       />

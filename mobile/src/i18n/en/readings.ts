@@ -120,6 +120,7 @@ export const readings = {
     needsNetwork: 'You need to be online to change the connection.',
     failed: 'Couldn’t connect',
     disconnect: 'Disconnect',
+    disconnectYes: 'Yes, disconnect',
     disconnectTitle: (name: string) => `Disconnect ${name}?`,
     disconnectBody: 'Live readings stop and access is revoked. The last odometer is kept.',
     disconnected: 'Vehicle disconnected',
