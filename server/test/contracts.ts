@@ -16,7 +16,7 @@ export const PLAIN_CONTRACT = {
 
 let published = 0;
 
-function accepted({ status, body }: Awaited<ReturnType<Client['get']>>) {
+export function accepted({ status, body }: Awaited<ReturnType<Client['get']>>) {
   if (status >= 300) throw new Error(`Refused with ${status}: ${body.detail}`);
   return body;
 }

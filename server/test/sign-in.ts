@@ -1,6 +1,6 @@
 import { hash, randomBytes } from 'node:crypto';
 
-import type { FastifyInstance } from 'fastify';
+import { request, type Target } from './client';
 
 export const ADA = { name: 'Ada Reyes', email: 'ada@example.com', password: 'correct horse' };
 
@@ -25,19 +25,16 @@ export function newAuthorization(overrides: Record<string, string> = {}) {
   };
 }
 
-export const submitForm = (app: FastifyInstance, url: string, fields: Record<string, string>, remoteAddress?: string) =>
-  app.inject({
-    method: 'POST',
-    url,
-    remoteAddress,
-    headers: { 'content-type': 'application/x-www-form-urlencoded' },
-    payload: new URLSearchParams(fields).toString(),
+/** `from` is the caller's address, as a trusted proxy would pass it on. */
+export const submitForm = (target: Target, url: string, fields: Record<string, string>, from?: string) =>
+  request(target, 'POST', url, new URLSearchParams(fields).toString(), {
+    'content-type': 'application/x-www-form-urlencoded',
+    ...(from && { 'x-forwarded-for': from }),
   });
 
 /** Goes through a hosted page as the app does, and returns the session. */
-export async function enterThrough(app: FastifyInstance, page: string, fields = ADA, overrides = {}) {
+export async function enterThrough(target: Target, page: string, fields = ADA, overrides = {}) {
   const authorization = newAuthorization(overrides);
-  const { headers } = await submitForm(app, authorization.page(page), fields);
-  const payload = authorization.exchange(headers.location);
-  return (await app.inject({ method: 'POST', url: '/api/auth/session', payload })).json();
+  const { headers } = await submitForm(target, authorization.page(page), fields);
+  return (await request(target, 'POST', '/api/auth/session', authorization.exchange(headers.location))).body;
 }

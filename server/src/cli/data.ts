@@ -5,13 +5,10 @@ import { sql } from 'kysely';
 
 import { SQLITE_FILE } from '../core/database';
 import { createLog } from '../core/log';
-import { readSettings, type Settings } from '../core/settings';
-import { openStores } from '../core/stores';
+import type { Settings } from '../core/settings';
+import { openStores, type Stores } from '../core/stores';
 import type { Db } from '../models/tables';
 import { copyDeployment, modeOf } from '../services/backup/copy';
-import type { ModeOption } from './serve';
-
-const configured = ({ sandbox }: ModeOption) => readSettings(process.env, sandbox ? 'sandbox' : 'production');
 
 /** A backup is laid out as a data folder: SQLite, with the files beside it. */
 const inFolder = (settings: Settings, folder: string): Settings => ({
@@ -34,38 +31,38 @@ async function takeExclusively(db: Db): Promise<void> {
     });
 }
 
+async function withStores<Result>(settings: Settings, use: (stores: Stores) => Promise<Result>): Promise<Result> {
+  const stores = await openStores(settings, createLog(settings));
+  return use(stores).finally(() => stores.db.destroy());
+}
+
 async function copy(from: Settings, to: Settings, how: { live?: boolean; exclusive?: boolean; rowsOnly?: boolean }) {
   const nothingThere = new Error(`There is no complete Warranty Garage data in ${placeOf(from)}.`);
   if (!from.databaseUrl && !existsSync(path.join(from.dataDir, SQLITE_FILE))) throw nothingThere;
-  const log = createLog(from);
-  const source = await openStores(from, log);
-  const mode = await modeOf(source.db);
-  if (!mode) throw nothingThere;
-  if (how.exclusive) await takeExclusively(source.db);
 
-  const target = await openStores(to, log);
-  const addTables = mode === 'sandbox' ? (await import('../../sandbox')).addSandboxTables : undefined;
-  const { rows, files, missing } = await copyDeployment(source, target, { ...how, addTables });
-  await Promise.all([source.db.destroy(), target.db.destroy()]);
-
-  console.log(`Copied ${rows} rows and ${files} files of ${mode} data to ${placeOf(to)}.`);
-  if (missing.length > 0) throw new Error(`These files were missing, and are not in the copy:\n${missing.join('\n')}`);
+  await withStores(from, async (source) => {
+    const mode = await modeOf(source.db);
+    if (!mode) throw nothingThere;
+    if (how.exclusive) await takeExclusively(source.db);
+    const addTables = mode === 'sandbox' ? (await import('../../sandbox')).addSandboxTables : undefined;
+    const { rows, files, missing } = await withStores(to, (target) =>
+      copyDeployment(source, target, { ...how, addTables }),
+    );
+    console.log(`Copied ${rows} rows and ${files} files of ${mode} data to ${placeOf(to)}.`);
+    if (missing.length > 0)
+      throw new Error(`These files were missing, and are not in the copy:\n${missing.join('\n')}`);
+  });
 }
 
-export async function backup(folder: string, options: ModeOption): Promise<void> {
+export async function backup(settings: Settings, folder: string): Promise<void> {
   if (existsSync(folder) && readdirSync(folder).length > 0)
     throw new Error(`${folder} is not empty. Name a new folder.`);
-  const settings = configured(options);
   await copy(settings, inFolder(settings, folder), { live: true });
 }
 
-export async function restore(folder: string, options: ModeOption): Promise<void> {
-  const settings = configured(options);
-  await copy(inFolder(settings, folder), settings, {});
-}
+export const restore = (settings: Settings, folder: string) => copy(inFolder(settings, folder), settings, {});
 
-export async function move(options: ModeOption): Promise<void> {
-  const settings = configured(options);
+export async function move(settings: Settings): Promise<void> {
   if (!settings.databaseUrl) throw new Error('Set DATABASE_URL to the empty PostgreSQL database to move to.');
   await copy(inFolder(settings, settings.dataDir), settings, { exclusive: true, rowsOnly: !settings.s3 });
   console.log('Start the server with these same settings. The SQLite file is unchanged, and no longer used.');

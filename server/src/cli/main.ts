@@ -18,22 +18,20 @@ program
   .option('--sandbox', 'add simulated vehicles and sample contracts')
   .action(async (options: ModeOption) => (await import('./serve')).serve(options));
 
-const dataCommand = (usage: string, description: string) =>
-  program.command(usage).description(description).option('--sandbox', 'work on the sandbox’s data');
-const data = () => import('./data');
+function dataCommand(name: 'backup' | 'restore' | 'move', description: string) {
+  const command = program.command(name).description(description).option('--sandbox', 'work on the sandbox’s data');
+  return command.action(async () => {
+    const { readSettings } = await import('../core/settings');
+    const settings = readSettings(process.env, command.opts<ModeOption>().sandbox ? 'sandbox' : 'production');
+    await (await import('./data'))[name](settings, String(command.args[0]));
+  });
+}
 
-dataCommand('backup <folder>', 'copy the database and files into a new folder; the server may keep running').action(
-  async (folder: string, options: ModeOption) => (await data()).backup(folder, options),
+dataCommand('backup', 'copy the database and files into a new folder; the server may keep running').argument(
+  '<folder>',
 );
-
-dataCommand('restore <folder>', 'copy a backup into an empty DATA_DIR, or an empty DATABASE_URL').action(
-  async (folder: string, options: ModeOption) => (await data()).restore(folder, options),
-);
-
-dataCommand(
-  'move',
-  'copy DATA_DIR’s SQLite database to DATABASE_URL, and its files to S3_BUCKET if that is set',
-).action(async (options: ModeOption) => (await data()).move(options));
+dataCommand('restore', 'copy a backup into an empty DATA_DIR, or an empty DATABASE_URL').argument('<folder>');
+dataCommand('move', 'copy DATA_DIR’s SQLite database to DATABASE_URL, and its files to S3_BUCKET if that is set');
 
 program.addCommand(adminCommand());
 

@@ -12,7 +12,7 @@ const IDLE_MS = 5000;
  */
 export function workerPool<Input, Output>(name: string, options: PoolOptions = {}): Piscina<Input, Output> {
   const entry = new URL(fromSource ? '../workers/from-source.mjs' : `./workers/${name}.js`, import.meta.url);
-  return new Piscina({
+  const pool = new Piscina<Input, Output>({
     minThreads: 0,
     maxThreads: 1,
     idleTimeout: IDLE_MS,
@@ -20,4 +20,6 @@ export function workerPool<Input, Output>(name: string, options: PoolOptions = {
     filename: entry.href,
     workerData: { name },
   });
+  // A thread that fails outside a task is reported here, and would otherwise end the process.
+  return pool.on('error', (error: Error) => process.emitWarning(error));
 }

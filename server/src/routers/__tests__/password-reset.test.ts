@@ -6,7 +6,7 @@ import getPort from 'get-port';
 import { SMTPServer } from 'smtp-server';
 import { expect, it, onTestFinished } from 'vitest';
 
-import { clientFor } from '../../../test/client';
+import { clientFor, request } from '../../../test/client';
 import { testServer } from '../../../test/harness';
 import { ADA, enterThrough, newAuthorization, submitForm } from '../../../test/sign-in';
 
@@ -51,15 +51,15 @@ it('mails a link to a known email, and answers an unknown one with the same page
   const { port, ask, background, choose } = await serverWithRelayAddress();
   const mails = await startRelay(port);
   const [known, unknown] = [await ask('ADA@example.com'), await ask('nobody@example.com')];
-  expect([known.statusCode, known.body]).toEqual([200, unknown.body]);
+  expect([known.status, known.body]).toEqual([200, unknown.body]);
   await background.runJobs();
   expect(mails.map(({ to }) => to)).toEqual([[ADA.email]]);
-  expect((await choose(mails[0]!.link)).statusCode).toBe(200);
+  expect((await choose(mails[0]!.link)).status).toBe(200);
 });
 
 it('sends the mail once the relay is back', async () => {
   const { port, ask, background, advance } = await serverWithRelayAddress();
-  expect((await ask(ADA.email)).statusCode).toBe(200);
+  expect((await ask(ADA.email)).status).toBe(200);
   await background.runJobs();
   const mails = await startRelay(port);
   advance(MINUTE_MS);
@@ -71,13 +71,13 @@ it('sends one address at most five mails an hour', async () => {
   const { port, ask } = await serverWithRelayAddress();
   await startRelay(port);
   const statuses = [];
-  for (let time = 0; time < 6; time++) statuses.push((await ask('nobody@example.com')).statusCode);
+  for (let time = 0; time < 6; time++) statuses.push((await ask('nobody@example.com')).status);
   expect(statuses).toEqual([200, 200, 200, 200, 200, 429]);
 });
 
 it('names the administrator instead when there is no relay', async () => {
   const { app, forgotPage } = await serverWithAda({ ADMINISTRATOR_NAME: 'Keel & Co', ADMINISTRATOR_PHONE: '555 0100' });
-  const { body } = await app.inject(forgotPage);
+  const { body } = await request(app, 'GET', forgotPage);
   expect(body).toContain('Ask Keel &amp; Co for a link');
   expect(body).toContain('tel:555 0100');
 });
@@ -85,13 +85,13 @@ it('names the administrator instead when there is no relay', async () => {
 it('changes the password, and ends every session and every other link', async () => {
   const { app, ada, issue, choose } = await serverWithAda();
   const [link, other] = [await issue(), await issue()];
-  expect((await app.inject(link)).statusCode).toBe(200);
+  expect((await request(app, 'GET', link)).status).toBe(200);
   expect((await choose(link, 'short')).body).toContain('Use at least 8');
-  expect((await choose(link)).statusCode).toBe(200);
+  expect((await choose(link)).status).toBe(200);
 
   expect((await ada.get('/me')).status).toBe(401);
-  expect([(await choose(link)).statusCode, (await choose(other)).statusCode]).toEqual([410, 410]);
-  expect((await submitForm(app, newAuthorization().page('sign-in'), ADA)).statusCode).toBe(400);
+  expect([(await choose(link)).status, (await choose(other)).status]).toEqual([410, 410]);
+  expect((await submitForm(app, newAuthorization().page('sign-in'), ADA)).status).toBe(400);
   expect(await enterThrough(app, 'sign-in', { ...ADA, password: NEW_PASSWORD })).toHaveProperty('token');
 });
 
@@ -99,8 +99,8 @@ it('refuses a link after an hour, and one that was made up', async () => {
   const { app, ada, issue, choose, advance } = await serverWithAda();
   const link = await issue();
   advance(HOUR_MS);
-  expect([(await app.inject(link)).statusCode, (await choose(link)).statusCode]).toEqual([410, 410]);
-  expect((await choose('/auth/reset-password')).statusCode).toBe(410);
+  expect([(await request(app, 'GET', link)).status, (await choose(link)).status]).toEqual([410, 410]);
+  expect((await choose('/auth/reset-password')).status).toBe(410);
   expect((await ada.get('/me')).status).toBe(200);
 });
 

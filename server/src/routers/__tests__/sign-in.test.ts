@@ -1,12 +1,12 @@
 import { DAY_MS, MINUTE_MS } from '@warranty-garage/domain';
 import { describe, expect, it } from 'vitest';
 
-import { clientFor } from '../../../test/client';
+import { clientFor, request } from '../../../test/client';
 import { testServer } from '../../../test/harness';
 import { ADA, enterThrough, newAuthorization, submitForm } from '../../../test/sign-in';
 
-async function serverWithAda(options = {}) {
-  const server = await testServer(options);
+async function serverWithAda() {
+  const server = await testServer({ env: { TRUSTED_PROXIES: '127.0.0.1' } });
   const { token } = await enterThrough(server.app, 'create-account');
   const signIn = (fields = {}, address?: string, authorization = newAuthorization()) =>
     submitForm(server.app, authorization.page('sign-in'), { ...ADA, ...fields }, address);
@@ -25,8 +25,8 @@ describe('creating an account', () => {
   it('shows each error by its field, and keeps what was typed as text, the password aside', async () => {
     const { app } = await testServer();
     const typed = { name: '"><script>x()</script>', email: 'ada@', password: 'short77' };
-    const { statusCode, body } = await submitForm(app, newAuthorization().page('create-account'), typed);
-    expect(statusCode).toBe(400);
+    const { status, body } = await submitForm(app, newAuthorization().page('create-account'), typed);
+    expect(status).toBe(400);
     expect(body).toContain('value="&quot;&gt;&lt;script&gt;x()&lt;/script&gt;"');
     expect(body).toMatch(/id="email-note" class="error">Enter an email like/);
     expect(body).toMatch(/id="password-note" class="error">Use at least 8/);
@@ -37,7 +37,7 @@ describe('creating an account', () => {
     const { app } = await testServer();
     const create = (email: string) => submitForm(app, newAuthorization().page('create-account'), { ...ADA, email });
     const replies = await Promise.all([create('ada@example.com'), create(' ADA@Example.com ')]);
-    expect(replies.map(({ statusCode }) => statusCode).sort()).toEqual([303, 400]);
+    expect(replies.map(({ status }) => status).sort()).toEqual([303, 400]);
   });
 
   it('stores neither the password nor the token', async () => {
@@ -51,8 +51,8 @@ describe('creating an account', () => {
 describe('signing in', () => {
   it('returns a code and the state to the app, and no token', async () => {
     const { signIn } = await serverWithAda();
-    const { statusCode, headers } = await signIn();
-    expect(statusCode).toBe(303);
+    const { status, headers } = await signIn();
+    expect(status).toBe(303);
     expect(headers.location).toMatch(/^warrantygarage:\/\/auth-callback\?code=[\w-]+&state=state-1$/);
   });
 
@@ -67,26 +67,26 @@ describe('signing in', () => {
     const authorization = newAuthorization();
     const wrong = await signIn({ password: 'not the one' }, undefined, authorization);
     const unknown = await signIn({ email: 'bob@example.com' }, undefined, authorization);
-    expect([wrong.statusCode, unknown.statusCode]).toEqual([400, 400]);
+    expect([wrong.status, unknown.status]).toEqual([400, 400]);
     expect(unknown.body.replace('bob@', 'ada@')).toBe(wrong.body);
   });
 
   it('stops a guesser after ten misses, even all at once, without locking the owner out elsewhere', async () => {
     const { signIn, advance } = await serverWithAda();
     const misses = await Promise.all(Array.from({ length: 14 }, () => signIn({ password: 'guess' }, '203.0.113.7')));
-    expect(misses.filter(({ statusCode }) => statusCode === 400)).toHaveLength(10);
+    expect(misses.filter(({ status }) => status === 400)).toHaveLength(10);
 
     const blocked = await signIn({}, '203.0.113.7');
-    expect([blocked.statusCode, blocked.headers['retry-after']]).toEqual([429, '900']);
+    expect([blocked.status, blocked.headers['retry-after']]).toEqual([429, '900']);
     expect(blocked.body).toContain('Try again in 15 minutes');
-    expect((await signIn({}, '198.51.100.1')).statusCode).toBe(303);
+    expect((await signIn({}, '198.51.100.1')).status).toBe(303);
     advance(15 * MINUTE_MS);
-    expect((await signIn({}, '203.0.113.7')).statusCode).toBe(303);
+    expect((await signIn({}, '203.0.113.7')).status).toBe(303);
   });
 
   it('does not count good sign-ins against the limit', async () => {
     const { signIn } = await serverWithAda();
-    for (let time = 0; time < 12; time++) expect((await signIn()).statusCode).toBe(303);
+    for (let time = 0; time < 12; time++) expect((await signIn()).status).toBe(303);
   });
 });
 
@@ -101,8 +101,11 @@ describe('the sign-in link', () => {
   ])('is refused with %o, and redirects nowhere', async (overrides) => {
     const { app, signIn } = await serverWithAda();
     const authorization = newAuthorization(overrides);
-    for (const reply of [await app.inject(authorization.page('sign-in')), await signIn({}, undefined, authorization)]) {
-      expect([reply.statusCode, reply.headers.location]).toEqual([400, undefined]);
+    for (const reply of [
+      await request(app, 'GET', authorization.page('sign-in')),
+      await signIn({}, undefined, authorization),
+    ]) {
+      expect([reply.status, reply.headers.location]).toEqual([400, undefined]);
       expect(reply.body).toContain('Go back to the app');
     }
   });
@@ -110,7 +113,11 @@ describe('the sign-in link', () => {
   it('may return to the web app under any loopback name, and lets the browser follow', async () => {
     const { app, ctx } = await testServer();
     for (const origin of [ctx.settings.publicUrl, ctx.settings.localUrl]) {
-      const reply = await app.inject(newAuthorization({ redirect_uri: `${origin}/auth-callback` }).page('sign-in'));
+      const reply = await request(
+        app,
+        'GET',
+        newAuthorization({ redirect_uri: `${origin}/auth-callback` }).page('sign-in'),
+      );
       expect(reply.headers['content-security-policy']).toContain(`form-action 'self' ${origin};`);
     }
   });

@@ -4,6 +4,7 @@ import { DAY_MS, HOUR_MS } from '@warranty-garage/domain';
 
 import { type Context, fromNow } from '../../core/context';
 import type { Sweep } from '../../core/outbox';
+import { prepared } from '../../core/prepared';
 import { hashToken, newToken } from '../../core/tokens';
 
 /** Counted from the last use, give or take `RENEW_AFTER_MS`. */
@@ -34,12 +35,12 @@ async function renew(ctx: Context, sessionId: string): Promise<void> {
     .catch((err: unknown) => ctx.log.warn({ err }, 'could not renew a session'));
 }
 
+const sessionsWith = prepared((db, tokenHash: string) =>
+  db.selectFrom('sessions').select(['id', 'userId', 'expiresAt']).where('tokenHash', '=', tokenHash),
+);
+
 export async function findSession(ctx: Context, token: string) {
-  const session = await ctx.db
-    .selectFrom('sessions')
-    .select(['id', 'userId', 'expiresAt'])
-    .where('tokenHash', '=', hashToken(token))
-    .executeTakeFirst();
+  const [session] = await sessionsWith(ctx, hashToken(token));
   if (!session) return undefined;
   const leftMs = Date.parse(session.expiresAt) - ctx.now().getTime();
   if (leftMs <= 0) return undefined;
