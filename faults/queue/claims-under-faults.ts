@@ -73,11 +73,14 @@ export async function sendClaimsUnderFaults(claims: number, seed: number) {
   const signIn = () => startSession(server.ctx, owner.id);
 
   let token: string | null = await signIn();
+  const inFlight: Promise<unknown>[] = [];
   const http = httpNetwork(await server.listen(), () => token);
   const { network, releaseDelayed } = badNetwork(
     async (request) => {
       if (strikes('expired sign-ins', 80)) await db.deleteFrom('sessions').execute();
-      const reply = await http(request);
+      const sent = http(request);
+      inFlight.push(sent);
+      const reply = await sent;
       if ((reply.body as any).code === 'photos_missing') count('swept photos sent again');
       if (reply.status === 401) {
         token = null;
@@ -99,6 +102,8 @@ export async function sendClaimsUnderFaults(claims: number, seed: number) {
   let app: App;
 
   async function sweepServer() {
+    // No real request lasts the day that the clock is about to jump.
+    await Promise.allSettled(inFlight.splice(0));
     server.advance(DAY_MS + HOUR_MS);
     await server.background.runSweeps();
     await server.background.runJobs();
