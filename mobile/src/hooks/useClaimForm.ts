@@ -5,6 +5,7 @@ import {
   claimReportSchema,
   type Contract,
   lastLossDay,
+  MAX_PHOTOS_AT_ONCE,
 } from '@warranty-garage/domain';
 import { useEffect, useRef, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -75,7 +76,9 @@ export function useClaimForm({ id, contract, asset, saved }: ClaimFormSubject) {
   return {
     form,
     facts,
-    files,
+    /** A photo shows once the draft on disk has it. A refused claim's changes are saved only by submitting. */
+    photos: saved?.kind === 'claim' ? files : files.filter((file) => saved?.files.some((kept) => kept.id === file.id)),
+    room: MAX_PHOTOS_AT_ONCE - files.length,
     odometerKm: typed.odometerKm,
     addPhotos(picked: PickedFile[]) {
       const keep = async () => {
@@ -84,7 +87,7 @@ export function useClaimForm({ id, contract, asset, saved }: ClaimFormSubject) {
       };
       keeping.current = keeping.current.then(keep).catch(showFailure);
     },
-    removePhoto: (at: number) => setFiles(files.filter((_, index) => index !== at)),
+    removePhoto: (photo: { id: string }) => setFiles(files.filter((file) => file.id !== photo.id)),
     /** Resolves once the claim and its photos are on disk. */
     async submit(submitted: ClaimValues) {
       await keeping.current;

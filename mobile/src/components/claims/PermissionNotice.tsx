@@ -1,7 +1,9 @@
 import { type Contract, isRepairClaim } from '@warranty-garage/domain';
+import { StyleSheet, View } from 'react-native';
 
 import { CallButton } from '@/components/ui/CallButton';
 import { Notice } from '@/components/ui/Notice';
+import { space } from '@/constants/theme';
 import { useClaimPhone } from '@/hooks/useClaimPhone';
 import { t } from '@/i18n';
 
@@ -14,7 +16,14 @@ export function PermissionNotice({ contract }: { contract: Contract | null | und
     : { title: noShopTitle, message: noShopBody };
   return (
     <Notice tone="warning" {...words}>
-      {phone && <CallButton compact phone={phone} />}
+      {phone && (
+        <View style={styles.call}>
+          <CallButton compact variant="plain" phone={phone} />
+        </View>
+      )}
     </Notice>
   );
 }
+
+// Lines the button's icon up with the text above it.
+const styles = StyleSheet.create({ call: { marginLeft: -14, marginVertical: -space.sm } });

@@ -55,7 +55,11 @@ test('every mistake shows at once, and what was typed outlives the app as a draf
   await fill('What happened?', 'It broke');
   await fill('Odometer (mi)', 'abc');
   await press('Submit claim');
-  for (const error of [/at least 20 characters\./, 'Enter the odometer as a number.', 'Enter the repair shop’s name.']) {
+  for (const error of [
+    /at least 20 characters\./,
+    'Enter the odometer as a number.',
+    'Enter the repair shop’s name.',
+  ]) {
     expect(screen.getByText(error)).toBeVisible();
   }
   expect(server.requests(SUBMIT)).toEqual([]);

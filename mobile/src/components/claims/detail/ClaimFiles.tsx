@@ -31,7 +31,13 @@ export function ClaimFiles({ claim }: { claim: Claim }) {
   const room = isClaimOpen(claim) ? MAX_CLAIM_PHOTOS - held : 0;
   if (held === 0 && room === 0) return null;
 
-  const remote = (file: ClaimFile): RemoteFile => ({ ...file, assetId, kind: 'document', version: file.id });
+  const remote = (file: ClaimFile): RemoteFile => ({
+    ...file,
+    assetId,
+    kind: 'document',
+    keptAs: 'claim',
+    version: file.id,
+  });
   const open = (file: ClaimFile) =>
     openFile(remote(file)).catch((error: unknown) => showToast(errorMessage(error), 'bad'));
 

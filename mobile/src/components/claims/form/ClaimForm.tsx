@@ -34,7 +34,7 @@ const words = t.claims.form;
 
 export function ClaimForm({ onQueued, onStartOver, ...subject }: Props) {
   const { asset, contract } = subject;
-  const { form, facts, files, odometerKm, addPhotos, removePhoto, submit } = useClaimForm(subject);
+  const { form, facts, photos, room, odometerKm, addPhotos, removePhoto, submit } = useClaimForm(subject);
   const { control } = form;
   const format = useFormat();
   const now = useNow();
@@ -45,7 +45,6 @@ export function ClaimForm({ onQueued, onStartOver, ...subject }: Props) {
   const isRepair = isRepairClaim(facts.kind);
   const lastDay = lastLossDay(contract, facts.today);
   const readAt = asset.reading?.odometerKm === odometerKm ? timeOf(asset.reading, 'odometer') : null;
-  const room = MAX_PHOTOS_AT_ONCE - files.length;
 
   return (
     <FormScreen
@@ -88,8 +87,8 @@ export function ClaimForm({ onQueued, onStartOver, ...subject }: Props) {
         countTo={MAX_DESCRIPTION_LENGTH}
       />
       {isRepair && <TextField control={control} name="facility" label={words.facility} autoCapitalize="words" />}
-      <Field label={words.photos} note={words.photoCount(files.length, MAX_PHOTOS_AT_ONCE)}>
-        <PhotoGrid photos={files} onAdd={room > 0 ? () => setPicking(true) : undefined} onRemove={removePhoto} />
+      <Field label={words.photos} note={words.photoCount(photos.length, MAX_PHOTOS_AT_ONCE)}>
+        <PhotoGrid photos={photos} onAdd={room > 0 ? () => setPicking(true) : undefined} onRemove={removePhoto} />
       </Field>
       <FileSourceSheet
         photosOnly

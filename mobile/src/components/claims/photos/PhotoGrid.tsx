@@ -17,7 +17,7 @@ import { PhotoViewer } from './PhotoViewer';
 interface Props {
   photos: Photo[];
   onAdd?: () => void;
-  onRemove?: (at: number) => void;
+  onRemove?: (photo: Photo) => void;
 }
 
 const words = t.claims.photos;
@@ -35,7 +35,7 @@ export function PhotoGrid({ photos, onAdd, onRemove }: Props) {
           </Touchable>
           {onRemove && (
             <View style={styles.remove}>
-              <IconButton icon="close" label={words.remove(at + 1)} onPress={() => onRemove(at)} />
+              <IconButton icon="close" label={words.remove(at + 1)} onPress={() => onRemove(photo)} />
             </View>
           )}
         </View>

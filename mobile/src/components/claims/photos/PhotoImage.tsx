@@ -16,7 +16,15 @@ export function PhotoImage({ photo, label, whole }: { photo: Photo; label: strin
 
   if (uri && !undrawable) {
     const fit = whole ? 'contain' : 'cover';
-    return <Image source={uri} alt={label} contentFit={fit} style={styles.fill} onError={() => setUndrawable(true)} />;
+    return (
+      <Image
+        source={uri}
+        accessibilityLabel={label}
+        contentFit={fit}
+        style={styles.fill}
+        onError={() => setUndrawable(true)}
+      />
+    );
   }
   return (
     <View style={[styles.fill, styles.centered]}>
