@@ -106,6 +106,8 @@ export const glyphs = {
   manual: 'book',
   contents: 'list',
   bookmark: 'bookmark',
+  fuse: 'hardware-chip',
+  plainText: 'reader',
   web: 'globe',
 } as const;
 

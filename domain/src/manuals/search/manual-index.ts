@@ -25,10 +25,10 @@ export interface ManualResults {
 export interface ManualIndex {
   search: (query: string) => ManualResults;
   /** A whole page, with the words of the query marked. */
-  markPage: (manualId: string, page: number, query: string) => Piece[];
+  markPage: (manualId: string, page: number, query: string) => Piece[] | undefined;
 }
 
-const MAX_HITS = 25;
+export const MAX_HITS = 25;
 const MAX_HIGHLIGHTED_WORDS = 12;
 /** About what a slow phone indexes in a frame or two. */
 const CHARACTERS_BETWEEN_PAUSES = 12_000;
@@ -108,7 +108,7 @@ export async function indexManuals(manuals: Map<string, ManualText>, pause: () =
     },
     markPage(manualId, number, query) {
       const page = pages.find((each) => each.manualId === manualId && each.number === number);
-      return page ? markedPieces(page, stemsThatMatter(readQuery(query, vocabulary))) : [];
+      return page && markedPieces(page, stemsThatMatter(readQuery(query, vocabulary)));
     },
   };
 }

@@ -46,3 +46,14 @@ export function wordAfterHeading({ text, starts }: IndexedPage, heading: string,
   const next = starts.findIndex((start) => start > lineEnd);
   return lineEnd >= 0 && next >= 0 && line.endsWith(heading) ? next : word;
 }
+
+export function toParagraphs(pieces: Piece[]): Piece[][] {
+  const paragraphs: Piece[][] = [[]];
+  for (const { text, marked } of pieces) {
+    text.split('\n').forEach((line, at) => {
+      if (at > 0) paragraphs.push([]);
+      if (line) paragraphs.at(-1)?.push({ text: line, marked });
+    });
+  }
+  return paragraphs.filter((paragraph) => paragraph.length > 0);
+}

@@ -1,4 +1,5 @@
 import { useContractCopies } from '@/hooks/useContractCopies';
+import { useManualsAhead } from '@/hooks/useManualsAhead';
 import { useDeployment } from '@/hooks/useMe';
 import { useQueueSending } from '@/hooks/useQueueSending';
 
@@ -7,5 +8,6 @@ export default function BackgroundWork() {
   useDeployment();
   useQueueSending();
   useContractCopies();
+  useManualsAhead();
   return null;
 }

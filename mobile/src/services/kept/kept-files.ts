@@ -86,6 +86,9 @@ function createKeptFiles(shelf: FileShelf) {
       return { uri: await shelf.uri(keptName(file)), fileName: documentFileName(title, mimeType), mimeType };
     },
     hasText: (file: RemoteFile) => has(keptTextName(file)),
+    /** Answers at once, for a tap that must open a browser tab. */
+    hasOnlyText: (file: RemoteFile) =>
+      states.get()[keptTextName(file)] === KEPT && states.get()[keptName(file)] !== KEPT,
     readText: (file: RemoteFile) => shelf.readText(keptTextName(file)),
     async writeText(file: RemoteFile, text: string) {
       if (closed) return;

@@ -1,6 +1,1 @@
-import { AssetScreen } from '@/components/shell/AssetScreen';
-import { t } from '@/i18n';
-
-export default function Route() {
-  return <AssetScreen title={t.common.tabs.manuals}>{() => null}</AssetScreen>;
-}
+export { ManualsScreen as default } from '@/screens/ManualsScreen';

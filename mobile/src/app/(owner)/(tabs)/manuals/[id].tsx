@@ -1,0 +1,1 @@
+export { ManualPageScreen as default } from '@/screens/ManualPageScreen';

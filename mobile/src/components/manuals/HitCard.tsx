@@ -1,0 +1,68 @@
+import type { PageHit } from '@warranty-garage/domain/manuals/search/manual-index';
+import { StyleSheet } from 'react-native';
+
+import { space } from '@/constants/theme';
+import type { Places } from '@/hooks/useManualPlaces';
+import { t } from '@/i18n';
+
+import { Button } from '../ui/Button';
+import { Card, HeroCard } from '../ui/Card';
+import { Chip } from '../ui/Chip';
+import { Row } from '../ui/Layout';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { BookmarkButton } from './BookmarkButton';
+import { MarkedText } from './MarkedText';
+
+interface Props {
+  hit: PageHit;
+  manualTitle: string;
+  isBest: boolean;
+  places: Places;
+  onOpen: () => void;
+  /** Absent offline, when the text is what opens anyway. */
+  onReadText?: () => void;
+}
+
+const words = t.manuals.page;
+
+export function HitCard({ hit, manualTitle, isBest, places, onOpen, onReadText }: Props) {
+  const Frame = isBest ? HeroCard : Card;
+  return (
+    <Frame testID="manual-hit" style={styles.card}>
+      <Touchable onPress={onOpen} style={styles.summary}>
+        <Row align="flex-start">
+          <Text variant={isBest ? 'heading' : 'strong'} numberOfLines={2} style={styles.grow}>
+            {hit.section ?? manualTitle}
+          </Text>
+          <Chip label={words.number(hit.page)} tone="accent" />
+        </Row>
+        <MarkedText pieces={hit.snippet} variant="label" tone="muted" numberOfLines={4} style={styles.snippet} />
+      </Touchable>
+      <Row gap="none" style={styles.footer}>
+        <Text variant="caption" numberOfLines={1} style={styles.grow}>
+          {hit.section === null ? '' : manualTitle}
+        </Text>
+        {onReadText && (
+          <Button
+            compact
+            variant="plain"
+            icon="plainText"
+            label={words.asText}
+            aria-label={words.asTextLabel(hit.page)}
+            onPress={onReadText}
+          />
+        )}
+        <BookmarkButton place={hit} places={places} />
+      </Row>
+    </Frame>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 0, gap: 0 },
+  summary: { paddingHorizontal: space.md, paddingTop: space.md, gap: space.sm },
+  grow: { flex: 1 },
+  snippet: { fontWeight: '400' },
+  footer: { paddingLeft: space.md, paddingRight: space.xs, paddingBottom: space.xs },
+});

@@ -1,0 +1,61 @@
+import type { Asset, Manual, ManualSuggestions } from '@warranty-garage/domain';
+import { router } from 'expo-router';
+
+import { useQueued } from '@/hooks/useQueue';
+import { t } from '@/i18n';
+
+import { QueuedItemCard } from '../queue/QueuedItemCard';
+import { Column } from '../ui/Layout';
+import { Section } from '../ui/Section';
+import { EmptyState } from '../ui/States';
+import { ManualCard } from './ManualCard';
+import { SavedPlaces } from './SavedPlaces';
+import { MakerCard, NearMisses } from './Suggestions';
+import { useOpenManual } from './useOpenManual';
+
+interface Props {
+  asset: Asset;
+  manuals: Manual[];
+  suggestions: ManualSuggestions | undefined;
+}
+
+const { list, none } = t.manuals;
+
+/** An asset's manuals and saved pages or, when the catalog has none for it, where else to look. */
+export function Library({ asset, manuals, suggestions }: Props) {
+  const { id, year, make, model, vin } = asset;
+  const queued = useQueued('document', id).filter(({ category }) => category === 'manual');
+  const { openManual } = useOpenManual(id);
+  const add = () => router.push({ pathname: '/asset/[id]/add-document', params: { id, category: 'manual' } });
+  const elsewhere = manuals.some(({ kind }) => kind === 'owners_manual') ? undefined : suggestions;
+
+  return (
+    <>
+      {manuals.length + queued.length === 0 ? (
+        <EmptyState
+          icon="manual"
+          title={none.title}
+          message={none.body(`${year} ${make} ${model}`)}
+          action={{ label: none.add, icon: 'add', onPress: add }}
+        />
+      ) : (
+        <Section
+          title={list.title}
+          action={{ label: list.add, 'aria-label': list.addLabel, icon: 'add', onPress: add }}
+        >
+          <Column gap="gap">
+            {manuals.map((manual) => (
+              <ManualCard key={manual.id} assetId={id} manual={manual} onOpen={() => openManual(manual)} />
+            ))}
+            {queued.map((entry) => (
+              <QueuedItemCard key={entry.id} entry={entry} />
+            ))}
+          </Column>
+        </Section>
+      )}
+      <SavedPlaces assetId={id} manuals={manuals} />
+      {elsewhere?.makerPage && <MakerCard vin={vin} page={elsewhere.makerPage} />}
+      {!!elsewhere?.nearMisses.length && <NearMisses assetId={id} manuals={elsewhere.nearMisses} />}
+    </>
+  );
+}

@@ -1,0 +1,47 @@
+import { type Piece, toParagraphs } from '@warranty-garage/domain/manuals/search/marks';
+import { looksLikeHeading } from '@warranty-garage/domain/manuals/search/pages';
+import { type ReactNode, useRef } from 'react';
+import { type LayoutChangeEvent, type ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+
+import { space } from '@/constants/theme';
+import { t } from '@/i18n';
+
+import { ScrollBody } from '../ui/ScrollBody';
+import { Text } from '../ui/Text';
+import { MarkedText } from './MarkedText';
+
+const distinctMarks = (pieces: Piece[]) =>
+  new Set(pieces.flatMap(({ text, marked }) => (marked ? text.toLowerCase() : []))).size;
+
+/** A page's text, scrolled to the paragraph that has most of what was searched for if that is out of sight. */
+export function PageText({ pieces, children }: { pieces: Piece[]; children: ReactNode }) {
+  const scroller = useRef<ScrollView>(null);
+  const { height } = useWindowDimensions();
+  const paragraphs = toParagraphs(pieces);
+  const counts = paragraphs.map(distinctMarks);
+  const best = counts.indexOf(Math.max(1, ...counts));
+
+  function reveal({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    if (layout.y > height / 2) scroller.current?.scrollTo({ y: layout.y - space.xxl, animated: false });
+  }
+
+  return (
+    <ScrollBody ref={scroller}>
+      {paragraphs.length === 0 && <Text tone="muted">{t.manuals.page.blank}</Text>}
+      {paragraphs.map((paragraph, at) => (
+        <MarkedText
+          // A browser reports no layout for a paragraph that only gains `onLayout`.
+          key={`${at} ${at === best}`}
+          selectable
+          pieces={paragraph}
+          variant={looksLikeHeading(paragraph.map(({ text }) => text).join('')) ? 'heading' : 'body'}
+          onLayout={at === best ? reveal : undefined}
+          style={styles.paragraph}
+        />
+      ))}
+      {children}
+    </ScrollBody>
+  );
+}
+
+const styles = StyleSheet.create({ paragraph: { lineHeight: 25 } });

@@ -1,0 +1,21 @@
+import { StyleSheet } from 'react-native';
+
+import type { IconName } from '@/constants/icons';
+
+import { Icon } from '../ui/Icon';
+import { Row } from '../ui/Layout';
+import { type Ink, Text } from '../ui/Text';
+
+/** A small line of status after its icon. */
+export function Remark({ icon, tone = 'muted', children }: { icon: IconName; tone?: Ink; children: string }) {
+  return (
+    <Row style={styles.shrink}>
+      <Icon name={icon} tone={tone} size={16} />
+      <Text variant="caption" tone={tone} style={styles.shrink}>
+        {children}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ shrink: { flexShrink: 1 } });

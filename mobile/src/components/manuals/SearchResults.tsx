@@ -1,0 +1,92 @@
+import type { Asset, Manual } from '@warranty-garage/domain';
+import { MAX_HITS, type ManualResults } from '@warranty-garage/domain/manuals/search/manual-index';
+import { memo, useMemo, useState } from 'react';
+
+import type { ManualSearch } from '@/hooks/useManualIndex';
+import { useManualPlaces } from '@/hooks/useManualPlaces';
+import { useOnline } from '@/hooks/useOnline';
+import { t } from '@/i18n';
+import { isApiError } from '@/services/api/errors';
+
+import { Button } from '../ui/Button';
+import { Column } from '../ui/Layout';
+import { EmptyState, ErrorState, LoadingState } from '../ui/States';
+import { Text } from '../ui/Text';
+import { HitCard } from './HitCard';
+import { Remark } from './Remark';
+import { Topics } from './Topics';
+import { useOpenManual } from './useOpenManual';
+
+interface Props {
+  asset: Asset;
+  manuals: Manual[];
+  query: string;
+}
+
+const FIRST_HITS = 6;
+const words = t.manuals.search;
+
+const Hits = memo(function Hits({ asset, manuals, query, results }: Props & { results: ManualResults }) {
+  const online = useOnline();
+  const places = useManualPlaces(asset.id);
+  const { openPage, openText } = useOpenManual(asset.id);
+  const [expandedFor, expand] = useState('');
+  const { hits, hasEveryWord } = results;
+  const shown = expandedFor === query ? hits : hits.slice(0, FIRST_HITS);
+
+  return (
+    <Column gap="gap">
+      <Text variant="caption" aria-live="polite">
+        {hasEveryWord ? words.found(hits.length, hits.length === MAX_HITS) : words.partial}
+      </Text>
+      {shown.map((hit, rank) => {
+        const manual = manuals.find(({ id }) => id === hit.manualId);
+        return (
+          manual && (
+            <HitCard
+              // By rank, so that each keystroke updates the cards instead of making new ones.
+              key={rank}
+              hit={hit}
+              manualTitle={manual.title}
+              isBest={rank === 0 && hasEveryWord}
+              places={places}
+              onOpen={() => openPage(manual, hit, { query, words: hit.words })}
+              onReadText={online ? () => openText(hit, query) : undefined}
+            />
+          )
+        );
+      })}
+      {shown.length < hits.length && <Button variant="secondary" label={words.more} onPress={() => expand(query)} />}
+    </Column>
+  );
+});
+
+export function NoTextYet({ error, retry }: { error: unknown; retry: () => unknown }) {
+  if (!error) return <LoadingState label={words.preparing} />;
+  if (!isApiError(error, 'offline')) return <ErrorState error={error} onRetry={retry} />;
+  const action = { label: t.common.retry, variant: 'secondary', onPress: retry } as const;
+  return <EmptyState icon="offline" tone="neutral" title={words.notHere} message={words.notHereBody} action={action} />;
+}
+
+export function SearchResults({
+  search,
+  onSearch,
+  ...props
+}: Props & { search: ManualSearch; onSearch: (query: string) => void }) {
+  const { index, leftOut } = search;
+  const results = useMemo(() => index?.search(props.query), [index, props.query]);
+  if (!results) return <NoTextYet {...search} />;
+  return (
+    <>
+      {results.hits.length > 0 ? (
+        <Hits {...props} results={results} />
+      ) : (
+        <>
+          <EmptyState icon="search" tone="neutral" title={words.none(props.query)} message={words.noneBody} />
+          <Topics type={props.asset.type} onChoose={onSearch} />
+        </>
+      )}
+      {leftOut.length > 0 && <Remark icon="info">{words.leftOut(leftOut.map(({ title }) => title).join(', '))}</Remark>}
+    </>
+  );
+}

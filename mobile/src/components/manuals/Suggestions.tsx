@@ -1,0 +1,79 @@
+import type { Asset, ManualSuggestions } from '@warranty-garage/domain';
+import { setStringAsync } from 'expo-clipboard';
+import { StyleSheet } from 'react-native';
+
+import { space } from '@/constants/theme';
+import { t } from '@/i18n';
+import { view } from '@/services/device/viewer';
+
+import { Button } from '../ui/Button';
+import { RowsCard } from '../ui/Card';
+import { Chip } from '../ui/Chip';
+import { Icon } from '../ui/Icon';
+import { Column, Row } from '../ui/Layout';
+import { ListRow } from '../ui/ListCard';
+import { Section } from '../ui/Section';
+import { Text } from '../ui/Text';
+import { showToast } from '../ui/Toast';
+import { showFailure, useOpenManual } from './useOpenManual';
+
+const { maker, near } = t.manuals;
+
+async function copyVin(vin: string): Promise<void> {
+  const copied = await setStringAsync(vin).catch(() => false);
+  showToast(copied ? maker.copied : maker.notCopied, copied ? 'good' : 'bad');
+}
+
+export function MakerCard({ vin, page }: Pick<Asset, 'vin'> & { page: NonNullable<ManualSuggestions['makerPage']> }) {
+  return (
+    <RowsCard>
+      <ListRow
+        icon="web"
+        title={maker.title(page.make)}
+        subtitle={/^https?:\/\/(?:www\.)?([^/?#]+)/i.exec(page.url)?.[1]}
+        trailing={<Icon name="external" tone="muted" size={18} />}
+        onPress={() => void view(page).catch(showFailure)}
+      />
+      {vin && (
+        <Row wrap between style={styles.vin}>
+          <Column gap="none" style={styles.shrink}>
+            <Text variant="caption">{maker.vin}</Text>
+            <Text variant="label" selectable>
+              {vin}
+            </Text>
+          </Column>
+          <Button
+            compact
+            variant="secondary"
+            icon="copy"
+            label={maker.copy}
+            aria-label={maker.copyLabel}
+            onPress={() => copyVin(vin)}
+          />
+        </Row>
+      )}
+    </RowsCard>
+  );
+}
+
+export function NearMisses({ assetId, manuals }: { assetId: string; manuals: ManualSuggestions['nearMisses'] }) {
+  const { openManual } = useOpenManual(assetId);
+  return (
+    <Section title={near.title}>
+      <Text variant="caption">{near.warning}</Text>
+      <RowsCard>
+        {manuals.map((manual) => (
+          <ListRow
+            key={manual.id}
+            title={manual.title}
+            subtitle={`${[...new Set([manual.yearFrom, manual.yearTo])].join('–')} ${manual.make} ${manual.model}`}
+            trailing={<Chip tone="warning" label={near.differs[manual.differs]} />}
+            onPress={() => openManual(manual)}
+          />
+        ))}
+      </RowsCard>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({ vin: { paddingVertical: space.gap }, shrink: { flexShrink: 1 } });

@@ -1,0 +1,69 @@
+import type { Asset } from '@warranty-garage/domain';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import type { IconName } from '@/constants/icons';
+import { space } from '@/constants/theme';
+import { t } from '@/i18n';
+
+import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { Row } from '../ui/Layout';
+import { Text } from '../ui/Text';
+
+const ICONS = {
+  flatTire: 'tire',
+  jumpStart: 'charging',
+  warningLights: 'warning',
+  fuses: 'fuse',
+  towing: 'roadside',
+  tirePressure: 'odometer',
+  battery: 'battery',
+  storage: 'garage',
+  maintenance: 'repair',
+  troubleshooting: 'unknown',
+} satisfies Record<string, IconName>;
+
+type Topic = keyof typeof ICONS;
+
+const ON_THE_ROAD: Topic[] = ['flatTire', 'jumpStart', 'warningLights', 'fuses', 'towing', 'tirePressure'];
+
+const TOPICS: Record<Asset['type'], Topic[]> = {
+  vehicle: ON_THE_ROAD,
+  motorcycle: ON_THE_ROAD,
+  rv: ON_THE_ROAD,
+  boat: ['battery', 'warningLights', 'fuses', 'towing', 'storage', 'maintenance'],
+  other: ['troubleshooting', 'maintenance', 'battery', 'storage'],
+};
+
+/** Two to a row, or one when the text is large. */
+const TILE_WIDTH = 132;
+
+/** What people look up most, one tap from its search. */
+export function Topics({ type, onChoose }: { type: Asset['type']; onChoose: (query: string) => void }) {
+  const minWidth = TILE_WIDTH * Math.min(useWindowDimensions().fontScale, 2);
+  return (
+    <Row wrap align="stretch" role="group" aria-label={t.manuals.topics.label}>
+      {TOPICS[type].map((topic) => (
+        <Card key={topic} onPress={() => onChoose(t.manuals.topics[topic])} style={[styles.tile, { minWidth }]}>
+          <Icon name={ICONS[topic]} tone="accent" />
+          <Text variant="label" style={styles.label}>
+            {t.manuals.topics[topic]}
+          </Text>
+        </Card>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    flexBasis: '40%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    minHeight: 56,
+    padding: space.gap,
+  },
+  label: { flexShrink: 1 },
+});

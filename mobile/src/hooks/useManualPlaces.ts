@@ -1,0 +1,38 @@
+import { useStored } from './useStored';
+
+export interface Place {
+  manualId: string;
+  page: number;
+  section: string | null;
+}
+
+const MAX_RECENT = 5;
+
+export const isSamePlace = (one: Place, other: Place): boolean =>
+  one.manualId === other.manualId && one.page === other.page;
+
+/** An asset's bookmarks and recently opened pages, which stay on this phone. */
+export function useManualPlaces(assetId: string) {
+  const [storedBookmarks, saveBookmarks] = useStored<Place[]>(`manual-bookmarks/${assetId}`);
+  const [storedRecent, saveRecent] = useStored<Place[]>(`manual-recent/${assetId}`);
+  const [bookmarks, recent] = [storedBookmarks ?? [], storedRecent ?? []];
+  const bare = ({ manualId, page, section }: Place) => ({ manualId, page, section });
+  const isBookmarked = (place: Place) => bookmarks.some((each) => isSamePlace(each, place));
+
+  return {
+    bookmarks,
+    recent,
+    isBookmarked,
+    toggleBookmark(place: Place) {
+      const others = bookmarks.filter((each) => !isSamePlace(each, place));
+      saveBookmarks(isBookmarked(place) ? others : [bare(place), ...others]);
+    },
+    /** Turning a page passes the one left behind, so that reading on doesn't crowd out other visits. */
+    visit(place: Place, left = place) {
+      const others = recent.filter((each) => !isSamePlace(each, place) && !isSamePlace(each, left));
+      saveRecent([bare(place), ...others].slice(0, MAX_RECENT));
+    },
+  };
+}
+
+export type Places = ReturnType<typeof useManualPlaces>;
