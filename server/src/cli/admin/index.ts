@@ -8,6 +8,7 @@ import { actionOn, type CommandGroup, examples } from './frame/action';
 import { EXIT_CODES } from './frame/failure';
 import type { Terminal } from './frame/terminal';
 import { keyCommands } from './keys';
+import { manualCommands } from './manuals';
 import { productCommands } from './products';
 import { termsCommands } from './terms';
 
@@ -15,6 +16,7 @@ const GROUPS: CommandGroup[] = [
   claimCommands,
   contractCommands,
   productCommands,
+  manualCommands,
   termsCommands,
   accountCommands,
   keyCommands,

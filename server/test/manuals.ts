@@ -1,0 +1,45 @@
+import { buffer } from 'node:stream/consumers';
+
+import PdfDocument from 'pdfkit';
+
+import type { Client } from './client';
+
+export const CAMRY_MANUAL = { make: 'Toyota', model: 'Camry', yearFrom: 2015, yearTo: 2017, title: 'Owner’s Manual' };
+export const MANUAL_LINK = 'https://example.com/camry';
+
+/** A page for each text. Its first line goes into the outline, and an empty text draws a picture instead. */
+export function pdfOf(pages: string[], options: PDFKit.PDFDocumentOptions = {}, filler = ''): Promise<Buffer> {
+  const pdf = new PdfDocument({ autoFirstPage: false, ...options });
+  for (const text of pages) {
+    pdf.addPage();
+    if (text) pdf.text(text).outline.addItem(text.split('\n')[0]!);
+    else pdf.rect(72, 72, 300, 200).fill('gray');
+  }
+  if (filler) pdf.ref({}).end(filler);
+  pdf.end();
+  return buffer(pdf);
+}
+
+export const scannedPdf = () => pdfOf(['', '']);
+export const lockedPdf = () => pdfOf(['Roadside help\nCall us at any hour.'], { userPassword: 'sesame' });
+export const damagedPdf = async () => (await pdfOf(['Roadside help'])).subarray(0, 200);
+
+export function manualForm(fields: object, pdf: Uint8Array) {
+  const form = new FormData();
+  for (const [name, value] of Object.entries(fields)) form.set(name, String(value));
+  form.set('file', new Blob([new Uint8Array(pdf)]), 'manual.pdf');
+  return form;
+}
+
+/** Publishes a PDF if one is given, and otherwise a link. */
+export async function publishManual(admin: Client, fields: object = {}, pdf?: Uint8Array) {
+  const details = { ...CAMRY_MANUAL, ...fields };
+  const { status, body } = await admin.post(
+    '/admin/manuals',
+    pdf ? manualForm(details, pdf) : { url: MANUAL_LINK, ...details },
+  );
+  if (status >= 300) throw new Error(`The manual was refused: ${body.detail}`);
+  return body;
+}
+
+export const linkToken = (url: string) => new URLSearchParams(new URL(url).hash.slice(1)).get('link')!;
