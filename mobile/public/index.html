@@ -9,6 +9,9 @@
     <meta name="theme-color" content="#ffffff" media="(prefers-color-scheme: light)" />
     <meta name="theme-color" content="#0a0f1e" media="(prefers-color-scheme: dark)" />
     <title>%WEB_TITLE%</title>
+    <link rel="manifest" href="/app.webmanifest" />
+    <link rel="apple-touch-icon" href="/icon.png" />
+    <meta name="sentry-dsn" content="" />
     <style>
       html,
       body,

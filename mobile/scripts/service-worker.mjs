@@ -17,7 +17,7 @@ function screenPaths() {
 export async function writeServiceWorker(folder) {
   const { warnings } = await generateSW({
     globDirectory: folder,
-    globPatterns: ['**/*.{html,js,mjs,css,ttf,ico,webmanifest}'],
+    globPatterns: ['**/*.{html,js,mjs,css,ttf,ico,webmanifest}', 'assets/assets/*.png'],
     globIgnores: [],
     swDest: path.join(folder, 'service-worker.js'),
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\./,

@@ -1,1 +1,2 @@
 export { RootLayout as default } from '@/screens/RootLayout';
+export { CrashedScreen as ErrorBoundary } from '@/screens/CrashedScreen';

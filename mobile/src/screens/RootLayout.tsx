@@ -9,8 +9,10 @@ import { palettes } from '@/constants/theme';
 import { useStore } from '@/hooks/useStore';
 import { useScheme } from '@/hooks/useTheme';
 import { watchConnection } from '@/services/connection';
+import { startCrashReports } from '@/services/crashes/reports';
 import { restoreSession, session } from '@/services/session/session';
 
+startCrashReports();
 void SplashScreen.preventAutoHideAsync();
 
 function navigationTheme(scheme: 'light' | 'dark') {

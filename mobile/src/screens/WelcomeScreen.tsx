@@ -1,10 +1,9 @@
 import { Redirect } from 'expo-router';
 import { useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { Image, ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/Button';
-import { IconTile } from '@/components/ui/IconTile';
 import { Column } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListCard';
 import { Notice } from '@/components/ui/Notice';
@@ -27,7 +26,7 @@ export function WelcomeScreen() {
   const state = useStore(session);
   const { busy, error } = useStore(signInProgress);
   const [page, setPage] = useState<SignInPage>('sign-in');
-  if (state.status === 'signedIn') return <Redirect href={destination.get()} withAnchor />;
+  if (state.status === 'signedIn') return <Redirect href={destination.get()} />;
   const expired = state.status === 'signedOut' && state.reason === 'expired';
 
   function open(chosen: SignInPage) {
@@ -41,7 +40,7 @@ export function WelcomeScreen() {
       <ScrollView contentContainerStyle={styles.content}>
         <Column gap="lg" style={styles.pitch}>
           <Column align="center">
-            <IconTile name="coverage" size={88} />
+            <Image aria-hidden source={require('../../assets/logo.png')} style={styles.logo} />
             <Text variant="display" role="heading" center>
               {t.common.appName}
             </Text>
@@ -74,5 +73,6 @@ export function WelcomeScreen() {
 const styles = StyleSheet.create({
   page: { flex: 1 },
   content: { flexGrow: 1, width: '100%', maxWidth: 440, alignSelf: 'center', padding: space.lg, gap: space.lg },
+  logo: { width: 88, height: 88, marginBottom: space.sm },
   pitch: { flexGrow: 1, justifyContent: 'center' },
 });

@@ -9,6 +9,9 @@ type Props = { phone: string; label?: string } & Pick<ButtonProps, 'variant' | '
 
 export function CallButton({ phone, label = t.common.call(phone), variant = 'secondary', compact }: Props) {
   // A tablet can't dial, so it is shown the number.
-  const dial = () => Linking.openURL(`tel:${phone.replace(/[^\d+,;#*a-z]/gi, '')}`).catch(() => showToast(phone));
+  const dial = () =>
+    Linking.openURL(`tel:${phone.replace(/[^\d+,;#*a-z]/gi, '')}`).catch(() =>
+      showToast(t.common.cannotCall(phone), 'bad'),
+    );
   return <Button icon="call" label={label} variant={variant} compact={compact} onPress={dial} />;
 }

@@ -1,6 +1,10 @@
+import { plural } from '../plural';
+
+const ADMINISTRATOR = 'Your contract administrator';
+
 export const account = {
   welcome: {
-    headline: 'Know where you stand with everything you drive.',
+    headline: 'Always know where you stand.',
     readings: { title: 'How is my car now?', body: 'Odometer, fuel, charge and tires.' },
     coverage: { title: 'What is still covered?', body: 'Factory warranty and your contracts.' },
     claims: { title: 'Where is my claim?', body: 'Every step, from opening to close.' },
@@ -10,5 +14,33 @@ export const account = {
     failed: 'Sign-in didn’t finish. Try again.',
     expired: 'Your session ended. Sign in again to carry on.',
   },
-  profile: { title: 'Profile' },
+  profile: {
+    title: 'Profile',
+    account: 'Account',
+    help: 'Help',
+    helpBody: (administrator: string | null) =>
+      `${administrator ?? ADMINISTRATOR} answers questions about contracts and claims.`,
+  },
+  units: {
+    title: 'Units',
+    distance: 'Distance',
+    pressure: 'Tire pressure',
+    names: { mi: 'Miles', km: 'Kilometers', psi: 'psi', kPa: 'kPa' },
+  },
+  signOut: {
+    action: 'Sign out',
+    title: (count: number) => `${plural(count, 'item hasn’t', 'items haven’t')} been sent`,
+    body: 'Unsent items stay on this phone, and go out when you next sign in here.',
+    confirm: 'Sign out anyway',
+    stay: 'Stay signed in',
+  },
+  deletion: {
+    action: 'Delete account',
+    title: 'Delete your account?',
+    body: 'Your assets and documents are removed, and your cars are disconnected. This can’t be undone.',
+    kept: (administrator?: string | null) =>
+      `${administrator ?? ADMINISTRATOR} keeps your contracts, claims and claim photos. Your coverage is not canceled.`,
+    unsent: (count: number) => `${plural(count, 'unsent item')} will be discarded.`,
+    confirm: 'Delete my account',
+  },
 };

@@ -20,6 +20,7 @@ export const common = {
   clearSearch: 'Clear search',
   clear: (what: string) => `Clear ${what}`,
   call: (who: string) => `Call ${who}`,
+  cannotCall: (phone: string) => `This device can’t make calls. Dial ${phone} on a phone.`,
   characters: (used: number, max: number) => `${used} / ${max}`,
   offlineBanner: 'You’re offline. Showing what’s saved.',
   offlineTitle: 'Not saved on this phone yet',

@@ -1,0 +1,57 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import { useLeaveAccount } from '@/hooks/useLeaveAccount';
+import { useDeployment } from '@/hooks/useMe';
+import { useQueueEntries } from '@/hooks/useQueue';
+import { t } from '@/i18n';
+
+import { Button } from '../ui/Button';
+import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { Notice } from '../ui/Notice';
+import { Section } from '../ui/Section';
+
+const { signOut: signOutWords, deletion } = t.account;
+
+export function LeaveButtons() {
+  const { signOut, deleteAccount } = useLeaveAccount();
+  const signingOut = useMutation({ mutationFn: signOut });
+  const waiting = useQueueEntries().length;
+  const administrator = useDeployment()?.administratorName;
+  const [asking, setAsking] = useState<'signOut' | 'delete' | null>(null);
+  const close = () => setAsking(null);
+
+  return (
+    <Section icon="person" title={t.account.profile.account}>
+      <Button
+        variant="danger"
+        icon="signOut"
+        label={signOutWords.action}
+        busy={signingOut.isPending}
+        onPress={() => (waiting > 0 ? setAsking('signOut') : signingOut.mutate())}
+      />
+      <Button variant="plainDanger" label={deletion.action} onPress={() => setAsking('delete')} />
+      <ConfirmSheet
+        visible={asking === 'signOut'}
+        title={signOutWords.title(waiting)}
+        message={signOutWords.body}
+        confirmLabel={signOutWords.confirm}
+        cancelLabel={signOutWords.stay}
+        onConfirm={signOut}
+        onClose={close}
+      />
+      <ConfirmSheet
+        destructive
+        visible={asking === 'delete'}
+        title={deletion.title}
+        message={deletion.body}
+        confirmLabel={deletion.confirm}
+        onConfirm={deleteAccount}
+        onClose={close}
+      >
+        <Notice tone="neutral" message={deletion.kept(administrator)} />
+        {waiting > 0 && <Notice tone="warning" message={deletion.unsent(waiting)} />}
+      </ConfirmSheet>
+    </Section>
+  );
+}

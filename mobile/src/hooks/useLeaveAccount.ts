@@ -1,0 +1,31 @@
+import { useAccount } from '@/context/AccountProvider';
+import { deleteMe, deleteSession } from '@/services/api/account';
+import { keptFilesOf } from '@/services/kept/kept-files';
+import { endSession } from '@/services/session/session';
+
+import { useQueue } from './useQueue';
+
+export function useLeaveAccount() {
+  const account = useAccount();
+  const queue = useQueue();
+
+  async function clearPhone() {
+    // First, so that nothing is saved again behind the clearing.
+    account.close();
+    await Promise.allSettled([account.storage.clear(), keptFilesOf(account).erase()]);
+    await endSession('left');
+  }
+
+  return {
+    /** Works offline too. What waits in the queue stays for this account's next sign-in. */
+    async signOut() {
+      await deleteSession().catch(() => undefined);
+      await clearPhone();
+    },
+    async deleteAccount() {
+      await deleteMe();
+      await queue.discardAll();
+      await clearPhone();
+    },
+  };
+}

@@ -1,0 +1,33 @@
+import { type ErrorBoundaryProps, SplashScreen } from 'expo-router';
+import { useEffect } from 'react';
+import { ScrollView } from 'react-native';
+
+import { EmptyState } from '@/components/ui/States';
+import { themedStyles } from '@/hooks/useTheme';
+import { t } from '@/i18n';
+import { reportCrash } from '@/services/crashes/reports';
+
+export function CrashedScreen({ error, retry }: ErrorBoundaryProps) {
+  const styles = useStyles();
+  useEffect(() => {
+    reportCrash(error);
+    void SplashScreen.hideAsync();
+  }, [error]);
+
+  const { title, body } = t.common.crashed;
+  return (
+    <ScrollView contentContainerStyle={styles.page}>
+      <EmptyState
+        icon="repair"
+        tone="warning"
+        title={title}
+        message={body}
+        action={{ label: t.common.retry, onPress: retry }}
+      />
+    </ScrollView>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  page: { flexGrow: 1, justifyContent: 'center', backgroundColor: colors.page },
+}));
