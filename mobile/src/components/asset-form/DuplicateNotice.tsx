@@ -19,10 +19,16 @@ export function DuplicateNotice({ form, editedId }: { form: AssetFormState; edit
   const { isSubmitting, isSubmitSuccessful } = useFormState({ control });
   if (!holder || isSubmitting || isSubmitSuccessful) return null;
 
+  function openHolder(assetId: string) {
+    // A new form that holds only a known VIN has nothing to lose, so leaving it asks no question.
+    if (editedId === undefined) form.reset();
+    openAsset(assetId);
+  }
+
   const open = {
     label: t.garage.form.openDuplicate,
     variant: 'secondary',
-    onPress: () => openAsset(holder.id),
+    onPress: () => openHolder(holder.id),
   } as const;
   return <Notice message={t.garage.form.duplicate(holder.nickname)} action={open} />;
 }
