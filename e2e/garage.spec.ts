@@ -10,7 +10,15 @@ import { expect, test } from './support/test';
 
 const today = localDay(new Date());
 const IN_FORCE = { startDate: plusDays(today, -100), endDate: plusDays(today, 900) };
-const BOAT = { type: 'boat', vin: null, nickname: 'Reel Time', year: 2019, make: 'Sea Ray', model: 'SPX 190', color: 'teal' };
+const BOAT = {
+  type: 'boat',
+  vin: null,
+  nickname: 'Reel Time',
+  year: 2019,
+  make: 'Sea Ray',
+  model: 'SPX 190',
+  color: 'teal',
+};
 
 const button = (page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 
@@ -53,7 +61,10 @@ test('a VIN of 16 characters, or with an O, blocks the save and keeps what was t
 test.describe('in Honolulu', () => {
   test.use({ timezoneId: 'Pacific/Honolulu' });
 
-  test('offline, decoding gives way to typing and the save waits; a European VIN and March 1 are kept', async ({ page, owner }) => {
+  test('offline, decoding gives way to typing and the save waits; a European VIN and March 1 are kept', async ({
+    page,
+    owner,
+  }) => {
     await page.goto('/asset/new');
     await page.getByLabel('VIN', { exact: true }).fill('WVGZZZ5NZEW012345');
     await expect(shown(page, 'check digit doesn’t match')).toBeVisible();
@@ -108,7 +119,10 @@ test('a new VIN asks before it unlinks the old one’s contract', async ({ page,
 test('deleting lists what goes and the terms of running contracts, then falls back', async ({ page, owner, admin }) => {
   await addAsset(owner, BOAT);
   const car = await addAsset(owner);
-  await publishProduct(admin, 'MOVABLE', { transfer: 'Within 30 days of a private sale, for $50.', cancellation: 'Prorated refund.' });
+  await publishProduct(admin, 'MOVABLE', {
+    transfer: 'Within 30 days of a private sale, for $50.',
+    cancellation: 'Prorated refund.',
+  });
   await linkedContract({ admin }, owner, car, { ...IN_FORCE, productCode: 'MOVABLE' });
   await uploadDocument(owner, car.id);
 
@@ -126,7 +140,11 @@ test('deleting lists what goes and the terms of running contracts, then falls ba
   await expect(switcher(page)).toContainText('Reel Time');
 });
 
-test('the Garage shows what needs attention, each a tap from its screen, and filters and sorts', async ({ page, owner, admin }) => {
+test('the Garage shows what needs attention, each a tap from its screen, and filters and sorts', async ({
+  page,
+  owner,
+  admin,
+}) => {
   await addAsset(owner, BOAT);
   const car = await addAsset(owner, { inServiceDate: plusMonths(today, -35), color: 'red' });
   const truck = await addAsset(owner, {
@@ -136,7 +154,10 @@ test('the Garage shows what needs attention, each a tap from its screen, and fil
     make: 'Ford',
     model: 'F-150',
   });
-  await admin.put(`/stand-in/assets/${truck.id}/vehicle`, { odometerKm: 48_210, tires: { fl: 180, fr: 230, rl: 230, rr: 228 } });
+  await owner.put(`/stand-in/assets/${truck.id}/vehicle`, {
+    odometerKm: 48_210,
+    tires: { fl: 180, fr: 230, rl: 230, rr: 228 },
+  });
   const ending = await linkedContract({ admin }, owner, car, { ...IN_FORCE, endDate: plusDays(today, 20) });
 
   await page.goto('/');
@@ -157,7 +178,9 @@ test('the Garage shows what needs attention, each a tap from its screen, and fil
   }
 
   const topCard = async () => {
-    const tops = await cards.evaluateAll((all) => all.map((card) => [card.getBoundingClientRect().top, card.textContent] as const));
+    const tops = await cards.evaluateAll((all) =>
+      all.map((card) => [card.getBoundingClientRect().top, card.textContent] as const),
+    );
     return tops.sort(([a], [b]) => a - b)[0]![1];
   };
   await button(page, 'Sort: Name').click();

@@ -37,7 +37,11 @@ async function addMarkedVan(owner: Client, admin: Client, number: number, contra
   return { ...van, contract, claim };
 }
 
-test('the second asset is picked in the switcher, and is still active after a relaunch', async ({ page, owner, admin }) => {
+test('the second asset is picked in the switcher, and is still active after a relaunch', async ({
+  page,
+  owner,
+  admin,
+}) => {
   await addMarkedVan(owner, admin, 1);
   const second = await addMarkedVan(owner, admin, 2);
   await page.goto('/dashboard');
@@ -56,7 +60,11 @@ test('the second asset is picked in the switcher, and is still active after a re
   await expect(switcher(page)).toContainText('Van 1');
 });
 
-test('a link makes its asset active; a switch keeps the section, and a detail falls back to its list', async ({ page, owner, admin }) => {
+test('a link makes its asset active; a switch keeps the section, and a detail falls back to its list', async ({
+  page,
+  owner,
+  admin,
+}) => {
   await addMarkedVan(owner, admin, 1);
   const { contract, claim } = await addMarkedVan(owner, admin, 2);
 
@@ -101,7 +109,11 @@ test.describe('with slow, reordered replies', () => {
     const numbers = [1, 2, 3, 4];
     for (const number of numbers) {
       const van = await addMarkedVan(owner, admin, number);
-      await uploadDocument(owner, van.id, { title: `Mark${number}x manual`, category: 'manual', url: 'https://example.com/' });
+      await uploadDocument(owner, van.id, {
+        title: `Mark${number}x manual`,
+        category: 'manual',
+        url: 'https://example.com/',
+      });
     }
     const delays = fc.sample(fc.noBias(fc.nat(1500)), { seed: SEED, numRuns: 500 });
     let replies = 0;
@@ -120,7 +132,10 @@ test.describe('with slow, reordered replies', () => {
       if (turn % 10 === 0) {
         const section = sections[(turn / 10) % sections.length]!;
         if (section === 'Warranty') await openTab(page, 'Coverage');
-        await page.getByRole('tab', { name: section }).or(page.getByRole('radio', { name: section })).click();
+        await page
+          .getByRole('tab', { name: section })
+          .or(page.getByRole('radio', { name: section }))
+          .click();
       }
       await switchTo(page, `Van ${number}`);
     }
@@ -132,16 +147,24 @@ test.describe('with slow, reordered replies', () => {
   });
 });
 
-test('with 200 assets, a few requests fetch all ahead, and one never opened works after an offline relaunch', async ({ page, owner, admin }) => {
+test('with 200 assets, a few requests fetch all ahead, and one never opened works after an offline relaunch', async ({
+  page,
+  owner,
+  admin,
+}) => {
   test.slow();
-  await publishProduct(admin, 'FLEET', { covered: Array.from({ length: 300 }, (_, part) => `Covered part number ${part}`) });
+  await publishProduct(admin, 'FLEET', {
+    covered: Array.from({ length: 300 }, (_, part) => `Covered part number ${part}`),
+  });
   for (let number = 1; number <= 200; number++) await addMarkedVan(owner, admin, number, { productCode: 'FLEET' });
 
   const requests: string[] = [];
   page.on('request', (request) => request.url().includes('/api/') && requests.push(request.url()));
   await page.goto('/');
   await expect(shown(page, '200 assets')).toBeVisible();
-  await page.waitForFunction(() => ['hitch', 'plan', 'grinds'].every((word) => JSON.stringify(localStorage).includes(`Mark173x ${word}`)));
+  await page.waitForFunction(() =>
+    ['hitch', 'plan', 'grinds'].every((word) => JSON.stringify(localStorage).includes(`Mark173x ${word}`)),
+  );
   expect(requests.length).toBeLessThan(20);
   await expectAccessible(page, 'garage-fleet');
 

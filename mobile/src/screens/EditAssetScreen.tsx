@@ -42,7 +42,7 @@ function EditAsset({ asset }: { asset: Asset }) {
   return (
     <FormScreen form={form} eyebrow={asset.nickname} title={words.editTitle} back="/dashboard" onSubmit={save}>
       <AssetFields form={form} editedId={asset.id} />
-      <DeleteAsset asset={asset} />
+      <DeleteAsset asset={asset} form={form} />
       <ConfirmSheet
         destructive
         visible={question !== null}

@@ -27,7 +27,7 @@ export const assetRoutes: Router = (api, ctx) => {
         response: { 200: z.array(assetSchema) },
       },
     },
-    ({ ownerId }) => listAssets(ctx.db, ownerId),
+    ({ ownerId }) => listAssets(ctx, ownerId),
   );
 
   api.post(

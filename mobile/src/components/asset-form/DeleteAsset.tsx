@@ -8,16 +8,19 @@ import { t } from '@/i18n';
 import { Button } from '../ui/Button';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { showToast } from '../ui/Toast';
+import type { AssetFormState } from './asset-form';
 import { DeletionEffects } from './DeletionEffects';
 
 const words = t.garage.removal;
 
-export function DeleteAsset({ asset }: { asset: Asset }) {
+export function DeleteAsset({ asset, form }: { asset: Asset; form: AssetFormState }) {
   const [asking, setAsking] = useState(false);
   const { remove } = useAssetChanges();
 
   async function confirm() {
     await remove(asset.id);
+    // Unsaved edits go with the asset, so leaving asks no second question.
+    form.reset();
     showToast(words.done(asset.nickname));
     router.dismissTo('/');
   }

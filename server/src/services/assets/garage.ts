@@ -1,28 +1,27 @@
-import type { Asset, Reading } from '@warranty-garage/domain';
+import type { Asset, Coverage, Reading } from '@warranty-garage/domain';
 
+import type { Context } from '../../core/context';
+import { prepared } from '../../core/prepared';
 import { found } from '../../core/problems';
+import type { AssetRow } from '../../models/assets';
 import type { Db } from '../../models/tables';
 
-type Scope = { ownerId: string; assetId?: string };
+type RowWithReading = AssetRow & { connectionId: string | null; reading: string | null };
 
-const assetsIn = (db: Db, { ownerId, assetId }: Scope) => {
-  const owned = db.selectFrom('assets').where('assets.userId', '=', ownerId);
-  return assetId === undefined ? owned : owned.where('assets.id', '=', assetId);
-};
+const ownedAssets = (db: Db, ownerId: string) => db.selectFrom('assets').where('assets.userId', '=', ownerId);
 
-/** Two queries, however many assets there are. */
-async function readAssets(db: Db, scope: Scope): Promise<Asset[]> {
-  const [rows, coverages] = await Promise.all([
-    assetsIn(db, scope)
-      .leftJoin('readings', 'readings.assetId', 'assets.id')
-      .selectAll('assets')
-      .select(['readings.connectionId', 'readings.json as reading'])
-      .orderBy('assets.createdAt')
-      .orderBy('assets.id')
-      .execute(),
-    assetsIn(db, scope).innerJoin('coverages', 'coverages.assetId', 'assets.id').selectAll('coverages').execute(),
-  ]);
+const selectAssets = (db: Db, ownerId: string) =>
+  ownedAssets(db, ownerId)
+    .leftJoin('readings', 'readings.assetId', 'assets.id')
+    .selectAll('assets')
+    .select(['readings.connectionId', 'readings.json as reading'])
+    .orderBy('assets.createdAt')
+    .orderBy('assets.id');
 
+const selectCoverages = (db: Db, ownerId: string) =>
+  ownedAssets(db, ownerId).innerJoin('coverages', 'coverages.assetId', 'assets.id').selectAll('coverages');
+
+function assemble(rows: RowWithReading[], coverages: Coverage[]): Asset[] {
   const assets = new Map<string, Asset>();
   for (const row of rows) {
     const boughtNew = row.boughtNew === null ? null : row.boughtNew === 1;
@@ -33,8 +32,16 @@ async function readAssets(db: Db, scope: Scope): Promise<Asset[]> {
   return [...assets.values()];
 }
 
-export const listAssets = (db: Db, ownerId: string) => readAssets(db, { ownerId });
+const allAssets = prepared(selectAssets);
+const allCoverages = prepared(selectCoverages);
+
+/** Two queries, however many assets there are. */
+export async function listAssets(ctx: Context, ownerId: string): Promise<Asset[]> {
+  return assemble(await allAssets(ctx, ownerId), await allCoverages(ctx, ownerId));
+}
 
 export async function getAsset(db: Db, ownerId: string, assetId: string): Promise<Asset> {
-  return found((await readAssets(db, { ownerId, assetId }))[0], 'asset');
+  const rows = await selectAssets(db, ownerId).where('assets.id', '=', assetId).execute();
+  const coverages = await selectCoverages(db, ownerId).where('assets.id', '=', assetId).execute();
+  return found(assemble(rows, coverages)[0], 'asset');
 }

@@ -1,0 +1,107 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+
+import { aCoverage, anAsset, aReading } from '@test/fixtures';
+import { advance, fill, press, pullToRefresh, relaunch, renderApp, setOnline } from '@test/render';
+import { problem, server } from '@test/server';
+
+const daily = anAsset({ reading: aReading(), coverages: [aCoverage()] });
+const boat = anAsset({ id: 'a2', type: 'boat', vin: null, nickname: 'Reel Time', make: 'Sea Ray', model: 'SPX' });
+const vans = Array.from({ length: 9 }, (_, at) =>
+  anAsset({ id: `v${at}`, nickname: `Van ${at}`, vin: `1FTBW3XM0PKA0000${at}` }),
+);
+
+async function pick(nickname: string) {
+  await press(/^Switch asset\./);
+  fireEvent.press(screen.getAllByTestId('switcher-row').find((row) => within(row).queryByText(nickname)));
+  await advance(50);
+}
+
+const showing = (nickname: string) => screen.getByRole('button', { name: `Switch asset. Showing ${nickname}` });
+
+test('an empty garage leads to the form', async () => {
+  const app = await renderApp('/', { assets: [] });
+  expect(screen.getByText('Add your first asset')).toBeOnTheScreen();
+  await press('Add asset');
+  expect(app.getPathname()).toBe('/asset/new');
+});
+
+test('a garage that can’t be loaded says so, and Retry loads it', async () => {
+  await renderApp('/', { api: { 'GET /assets': problem(400, 'bad_request', 'The server refused.') } });
+  expect(await screen.findByText('The server refused.')).toBeOnTheScreen();
+  server.on('GET /assets', [daily]);
+  await press('Retry');
+  expect(await screen.findByTestId('asset-card')).toHaveTextContent(/Daily/);
+});
+
+test('a card shows its asset, and a tap makes it active and opens its Dashboard', async () => {
+  const app = await renderApp('/', { assets: [daily, boat] });
+  const [first, second] = screen.getAllByTestId('asset-card');
+  expect(first).toHaveTextContent(/Daily.*2024 Honda Accord.*Basic active.*29,956 mi/);
+  expect(second).toHaveTextContent(/Reel Time.*No warranty on file/);
+  fireEvent.press(second);
+  await advance(50);
+  expect(app.getPathname()).toBe('/dashboard');
+  expect(showing('Reel Time')).toBeOnTheScreen();
+});
+
+test('a switch stays on its section offline, lasts a relaunch, and falls back when the asset is gone', async () => {
+  const app = await renderApp('/warranty', { assets: [daily, boat] });
+  await setOnline(false);
+  await pick('Reel Time');
+  expect(app.getPathname()).toBe('/warranty');
+  expect(screen.getByText('No warranty on file')).toBeOnTheScreen();
+
+  await setOnline(true);
+  await relaunch('/');
+  expect(showing('Reel Time')).toBeOnTheScreen();
+  server.on('GET /assets', [daily]);
+  await pullToRefresh();
+  expect(showing('Daily')).toBeOnTheScreen();
+});
+
+test('only the asset in view is polled', async () => {
+  const other = anAsset({ id: 'a2', nickname: 'Spare', reading: aReading({ assetId: 'a2' }) });
+  await renderApp('/dashboard', { assets: [daily, other], api: { 'GET /assets/:id/reading': aReading() } });
+  await pick('Spare');
+  const before = server.requests('GET /assets/a1/reading').length;
+  await advance(130_000);
+  expect(server.requests('GET /assets/a1/reading')).toHaveLength(before);
+  expect(server.requests('GET /assets/a2/reading')).toHaveLength(3);
+});
+
+test('past eight assets the switcher searches, and tells twins apart', async () => {
+  await renderApp('/warranty', { assets: vans });
+  await press(/^Switch asset\./);
+  await fill('Search name, model or VIN', 'a00007');
+  expect(screen.getByTestId('switcher-row')).toHaveTextContent(/Van 7.*…A00007/);
+});
+
+test('a low tire comes before a revoked link and cover that is ending', async () => {
+  const ending = anAsset({
+    inServiceDate: '2023-07-01',
+    coverages: [aCoverage()],
+    reading: aReading({ status: 'revoked' }),
+  });
+  const flat = anAsset({
+    id: 'a2',
+    nickname: 'Spare',
+    model: 'Civic',
+    reading: aReading({ tires: { fl: 0, fr: 230, rl: null, rr: 230 } }),
+  });
+  const app = await renderApp('/', { assets: [ending, flat] });
+  const rows = screen.getAllByRole('button', { name: /Low tire|Reconnect|ends soon/ });
+  expect(rows[0]).toHaveTextContent(/Low tireSpare · Front left/);
+  expect(rows[1]).toHaveTextContent(/Reconnect/);
+  expect(rows[2]).toHaveTextContent(/Basic warranty ends soonDaily · 16 days left/);
+  await press(/Basic warranty ends soon/);
+  expect(app.getPathname()).toBe('/warranty');
+});
+
+test('a link to an asset opens its Dashboard, and one to a deleted asset says so', async () => {
+  const app = await renderApp('/asset/a2', { assets: [daily, boat] });
+  await advance(50);
+  expect(app.getPathname()).toBe('/dashboard');
+  expect(showing('Reel Time')).toBeOnTheScreen();
+  await relaunch('/asset/gone');
+  expect(await screen.findByText('This asset isn’t in your garage')).toBeOnTheScreen();
+});
