@@ -9,6 +9,7 @@ import { useClaims } from '@/hooks/useClaims';
 import { useToday } from '@/hooks/useClock';
 import { useContracts } from '@/hooks/useContracts';
 import { useDocuments } from '@/hooks/useDocuments';
+import { useManuals } from '@/hooks/useManuals';
 import { useQueued } from '@/hooks/useQueue';
 import { t } from '@/i18n';
 
@@ -35,6 +36,11 @@ function useClaimsSummary(assetId: string): string | undefined {
   return newest ? words.openClaims(open.length, t.claims.statuses[newest.status]) : words.closedClaims(claims.length);
 }
 
+function useManualsSummary(assetId: string): string | undefined {
+  const manuals = useManuals(assetId).data;
+  return manuals?.length ? words.manualCount(manuals.length) : manuals && words.noManuals;
+}
+
 function useGloveboxSummary(assetId: string): string | undefined {
   const documents = useDocuments(assetId).data;
   return documents?.length ? words.documentCount(documents.length) : documents && words.noDocuments;
@@ -58,7 +64,12 @@ export function Shortcuts({ asset }: { asset: Asset }) {
           onPress={goTo('/contracts')}
         />
         <ListRow icon="claim" title={words.claims} subtitle={useClaimsSummary(asset.id)} onPress={goTo('/claims')} />
-        <ListRow icon="manuals" title={words.manuals} onPress={goTo('/manuals')} />
+        <ListRow
+          icon="manuals"
+          title={words.manuals}
+          subtitle={useManualsSummary(asset.id)}
+          onPress={goTo('/manuals')}
+        />
         <ListRow
           icon="glovebox"
           title={words.glovebox}

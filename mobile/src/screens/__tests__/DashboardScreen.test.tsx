@@ -121,5 +121,6 @@ test('the shortcuts sum up this asset’s records only', async () => {
     api: { 'GET /claims': claims, 'GET /assets/a1/documents': [{ id: 'd1', category: 'other' }] },
   });
   expect(screen.getByText('1 open · In review')).toBeOnTheScreen();
+  expect(screen.getByText('No manual on file')).toBeOnTheScreen();
   expect(screen.getByText('1 document')).toBeOnTheScreen();
 });

@@ -47,13 +47,18 @@ function refusal({ status, body, retryAfterMs }: Reply): ProviderError {
 /** Sends calls with the application's token, which it keeps until shortly before it expires. */
 export function smartcarHttp(settings: SmartcarSettings, { now, closing }: Surroundings) {
   async function exchange({ url, method, headers, body }: Call): Promise<Reply> {
+    // Node 20 can collect an `AbortSignal.timeout` that only `AbortSignal.any` holds, and it then never fires.
+    const late = new AbortController();
+    const timer = setTimeout(() => late.abort(), TIMEOUT_MS);
     try {
-      const signal = AbortSignal.any([closing, AbortSignal.timeout(TIMEOUT_MS)]);
+      const signal = AbortSignal.any([closing, late.signal]);
       const reply = await fetch(url, { method, headers, body, signal, redirect: 'error' });
       const retryAfterMs = (Number(reply.headers.get('retry-after')) || 0) * 1000;
       return { status: reply.status, retryAfterMs, body: await reply.json().catch(() => undefined) };
     } catch (error) {
       throw new ProviderError('provider', `Smartcar did not answer: ${String(error)}`);
+    } finally {
+      clearTimeout(timer);
     }
   }
 
