@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 
 import { fileClaim, REPORT, uploadPhoto } from '../server/test/claims';
+import { clientFor } from '../server/test/client';
 import { linkedContract, publishProduct } from '../server/test/contracts';
 import { samplePhoto, uploadDocument } from '../server/test/documents';
 import { addAsset } from '../server/test/owners';
@@ -152,8 +153,8 @@ test('a queued claim outlives an ended sign-in, and another account never sees i
   await signIn(page, other.credentials);
   await openClaims(page);
   await expect(shown(page, 'No claims')).toBeVisible();
-  await page.goto('/profile');
-  await button(page, 'Sign out').click();
+  await clientFor(server.url, await page.evaluate(() => localStorage.getItem('session-token'))).delete('/auth/session');
+  await relaunch(page);
   await signIn(page, owner.credentials);
   await openClaims(page);
   await expect(shown(page, 'Submitted')).toHaveCount(1);
