@@ -16,4 +16,6 @@ export const plainWord = (written: string): string => usSpelling(looseKey(writte
 export const plainWords = (text: string): string[] => (text.match(WORD) ?? []).map(plainWord).filter(Boolean);
 
 /** What the forms of a plain word share: "towing", "towed" and "tows" are all "tow". */
-export const stemOf = (word: string): string => stemmer(word);
+export const stemOf = (word: string): string =>
+  // Porter's rules take "overheating" for a form of "overheate".
+  stemmer(word.replace(/(..[eo]at)(?:ing|ed)$/, '$1'));

@@ -19,6 +19,8 @@ import { useRefresh } from '@/hooks/useRefresh';
 import { t } from '@/i18n';
 
 const NO_MANUALS: Manual[] = [];
+/** Too little to search for. */
+const LONE_LETTER = /^[a-z]$/i;
 const words = t.manuals.search;
 
 /** A link's `?q=` fills the box until the owner types. It is dropped then, so that the same link works again. */
@@ -39,7 +41,7 @@ function Manuals({ asset }: { asset: Asset }) {
   const manuals = list.data ?? NO_MANUALS;
   const search = useManualIndex(asset.id, manuals);
   const [text, setText] = useSearchText();
-  const query = useDeferredValue(text.trim());
+  const query = useDeferredValue(text.trim().replace(LONE_LETTER, ''));
 
   return (
     <>

@@ -3,7 +3,7 @@ import MiniSearch from 'minisearch';
 import type { ManualText } from '../schemas';
 import { markedPieces, type Piece, snippetAt, wordAfterHeading } from './marks';
 import { type IndexedPage, indexPage, sectionAt } from './pages';
-import { readQuery, type Wanted } from './query';
+import { readQuery, stemsToMark, type Wanted } from './query';
 import { fitOf, weightsIn } from './ranking';
 import { createVocabulary } from './vocabulary';
 
@@ -87,7 +87,8 @@ export async function indexManuals(manuals: Map<string, ManualText>, pause: () =
     }
   }
 
-  function toHit({ page, at, heading }: ReturnType<typeof rankPages>['ranked'][number], stems: Set<string>): PageHit {
+  function toHit({ page, at, heading }: ReturnType<typeof rankPages>['ranked'][number], wanted: Wanted[]): PageHit {
+    const stems = stemsToMark(wanted, page.stems);
     const manual = manuals.get(page.manualId);
     const words = markedPieces(page, stems).flatMap(({ text, marked }) => (marked ? text.toLowerCase() : []));
     return {
@@ -103,12 +104,11 @@ export async function indexManuals(manuals: Map<string, ManualText>, pause: () =
     search(query) {
       const wanted = readQuery(query, vocabulary);
       const { ranked, hasEveryWord } = rankPages(wanted, engine, pages);
-      const stems = stemsThatMatter(wanted);
-      return { hits: ranked.slice(0, MAX_HITS).map((found) => toHit(found, stems)), hasEveryWord };
+      return { hits: ranked.slice(0, MAX_HITS).map((found) => toHit(found, wanted)), hasEveryWord };
     },
     markPage(manualId, number, query) {
       const page = pages.find((each) => each.manualId === manualId && each.number === number);
-      return page && markedPieces(page, stemsThatMatter(readQuery(query, vocabulary)));
+      return page && markedPieces(page, stemsToMark(readQuery(query, vocabulary), page.stems));
     },
   };
 }

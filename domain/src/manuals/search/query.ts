@@ -18,6 +18,8 @@ const FILLERS = new Set(
   where which why will with you your`.split(/\s+/),
 );
 
+const isFiller = (word: string) => FILLERS.has(word) || /^[a-z]$/.test(word);
+
 /** Owners and makers have different words for these. */
 const SYNONYMS = [
   ['light', 'lamp'],
@@ -53,8 +55,8 @@ function stemsFor(words: string[], at: number, vocabulary: Vocabulary): Wanted['
   const compounds = [before && before + word, after && word + after].flatMap((joined) => joined ?? []);
   allow(compounds.filter(vocabulary.knows).map(stemOf), WEIGHTS.guessed);
   allow(SYNONYMS.find((group) => group.includes(stem)) ?? [], WEIGHTS.synonym);
-  // The last word may not be finished yet.
-  const completions = after === undefined && !/^\d+$/.test(word) ? vocabulary.completions(word) : [];
+  // The last word may not be finished yet. A lone letter could be anything, and a number is meant as typed.
+  const completions = after === undefined && /^\D.|^\d+\D/.test(word) ? vocabulary.completions(word) : [];
   allow(completions, known ? WEIGHTS.longerWord : WEIGHTS.guessed);
   if (!known && completions.length === 0) allow(vocabulary.corrections(word), WEIGHTS.guessed);
   return stems;
@@ -64,9 +66,19 @@ export function readQuery(query: string, vocabulary: Vocabulary): Wanted[] {
   const words = plainWords(query)
     .slice(0, MAX_WORDS)
     .flatMap((word) => halves(word.slice(0, LONGEST_WORD), vocabulary));
-  const onlyFillers = words.every((word) => FILLERS.has(word));
+  const onlyFillers = words.every(isFiller);
   return words.map((word, at) => ({
     stems: stemsFor(words, at, vocabulary),
-    filler: !onlyFillers && FILLERS.has(word),
+    filler: !onlyFillers && isFiller(word),
   }));
+}
+
+/** The stems to mark on a page. "starter" stands in for "start" only on a page that lacks the word itself. */
+export function stemsToMark(wanted: Wanted[], pageStems: string[]): Set<string> {
+  const marked = wanted.flatMap(({ filler, stems }) => {
+    const close = [...stems].flatMap(([stem, weight]) => (weight > WEIGHTS.longerWord ? stem : []));
+    if (filler) return [];
+    return close.some((stem) => pageStems.includes(stem)) ? close : [...stems.keys()];
+  });
+  return new Set(marked);
 }

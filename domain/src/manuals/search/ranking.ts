@@ -20,24 +20,30 @@ export const weightsIn = (stems: string[], wanted: Wanted[]): number[] =>
 
 const average = (numbers: number[]) => numbers.reduce((sum, number) => sum + number, 0) / numbers.length;
 
+/** How far a page follows the typed words, starting from one of each. Fillers alone count for nothing. */
+function runLength(stems: string[], at: number, wanted: Wanted[], first: number): number {
+  let length = 0;
+  let matters = false;
+  for (let step = 0; first + step < wanted.length; step++) {
+    const word = wanted[first + step];
+    const weight = word?.stems.get(stems[at + step] ?? '');
+    if (!word || !weight) break;
+    length += weight;
+    matters ||= !word.filler;
+  }
+  return matters ? length : 0;
+}
+
 /** The longest stretch of a page that has typed words in their typed order. */
 function bestRun(stems: string[], wanted: Wanted[], anyWanted: Set<string>) {
   let best = { at: 0, length: 0 };
-  stems.forEach((stem, at) => {
-    if (!anyWanted.has(stem)) return;
+  for (let at = 0; at < stems.length && best.length < wanted.length; at++) {
+    if (!anyWanted.has(stems[at] ?? '')) continue;
     for (let first = 0; first < wanted.length; first++) {
-      let length = 0;
-      let matters = false;
-      for (let step = 0; first + step < wanted.length; step++) {
-        const word = wanted[first + step];
-        const weight = word?.stems.get(stems[at + step] ?? '');
-        if (!word || !weight) break;
-        length += weight;
-        matters ||= !word.filler;
-      }
-      if (matters && length > best.length) best = { at, length };
+      const length = runLength(stems, at, wanted, first);
+      if (length > best.length) best = { at, length };
     }
-  });
+  }
   return best;
 }
 

@@ -55,7 +55,7 @@ export function createVocabulary() {
     /** None for a number or a code: 15A is not a slip for 10A. */
     corrections(word: string): string[] {
       if (word.length < SHORTEST_CORRECTED || /\d/.test(word)) return [];
-      const near = [...within(word, 1), ...withSwaps(word).flatMap((swapped) => byWord.get(swapped) ?? [])];
+      const near = [...within(word, 1), ...withSwaps(word).flatMap((swapped) => byWord.get(plainWord(swapped)) ?? [])];
       const lookFarther = near.length === 0 && word.length >= SHORTEST_WITH_TWO_TYPOS;
       return commonest(lookFarther ? within(word, 2) : near, MAX_CORRECTIONS);
     },

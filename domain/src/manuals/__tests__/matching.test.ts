@@ -1,0 +1,77 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+
+import { matchManuals } from '../matching';
+
+const entry = (make, model, yearFrom = 2020, yearTo = yearFrom) => ({ make, model, yearFrom, yearTo });
+const match = (make, model, catalog, year = 2020) => matchManuals({ make, model, year }, catalog);
+
+describe('matching manuals to an asset', () => {
+  it.each([
+    ['Ford', 'F150', 'Ford', 'F-150'],
+    ['FORD', 'f 150 King Ranch 4x4', 'Ford', 'F-150'],
+    ['Chevy', 'Silverado 1500 LT', 'Chevrolet', 'Silverado 1500'],
+    ['Volkswagen', 'Jetta 1.4T SE', 'VW', 'Jetta'],
+    ['Mercedes', 'C Class', 'Mercedes-Benz', 'C-Class'],
+    ['Toyota', 'RAV 4', 'Toyota', 'RAV4'],
+    ['Toyota', 'Toyota Camry', 'Toyota', 'Camry'],
+    ['Honda', 'Civic EX', 'Honda', 'Civic'],
+    ['Honda', 'CRV EX-L', 'Honda', 'CR-V'],
+    ['Honda', 'Civic Sport', 'Honda', 'Civic'],
+    ['Mazda', '3', 'Mazda', 'Mazda3'],
+    ['Tesla', 'Model 3 Long Range', 'Tesla', 'Model 3'],
+    ['Citroen', 'C4', 'Citroën', 'C4'],
+    ['Land Rover', 'Range Rover Sport SE', 'Land Rover', 'Range Rover Sport'],
+  ])('takes %s %s for %s %s', (make, model, listedMake, listedModel) => {
+    expect(match(make, model, [entry(listedMake, listedModel)]).matches).toHaveLength(1);
+  });
+
+  it.each([
+    ['Toyota', 'Corolla', 'Corolla Cross'],
+    ['Toyota', 'Camry', 'Camry Hybrid'],
+    ['Toyota', 'Prius', 'Prius c'],
+    ['Tesla', 'Model 3', 'Model Y'],
+    ['Tesla', 'Model S', 'Model X'],
+    ['Ford', 'Bronco', 'Bronco Sport'],
+    ['Ford', 'F-150', 'F-150 Lightning'],
+    ['Ford', 'F-150', 'F-250'],
+    ['Ford', 'Mustang', 'Mustang Mach-E'],
+    ['Jeep', 'Cherokee', 'Grand Cherokee'],
+    ['Jeep', 'Grand Cherokee', 'Grand Cherokee L'],
+    ['Mazda', 'CX-5', 'CX-50'],
+    ['Land Rover', 'Range Rover', 'Range Rover Sport'],
+  ])('keeps the %s %s and %s apart', (make, one, other) => {
+    expect(match(make, one, [entry(make, other)]).matches).toEqual([]);
+    expect(match(make, other, [entry(make, one)]).matches).toEqual([]);
+  });
+
+  it('takes a longer name for a model of its own when the catalog lists it', () => {
+    const { matches, nearMisses } = match('Honda', 'Civic Si', [entry('Honda', 'Civic'), entry('Honda', 'Civic Si')]);
+    expect(matches).toEqual([entry('Honda', 'Civic Si')]);
+    expect(nearMisses).toMatchObject([{ model: 'Civic', differs: 'model' }]);
+  });
+
+  it('offers nearby years and related models apart, closest first', () => {
+    const catalog = [2010, 2018, 2021].map((year) => entry('Toyota', 'Corolla', year));
+    const others = [entry('Toyota', 'Corolla Cross'), entry('Toyota', 'Camry'), entry('Honda', 'Corolla')];
+    expect(match('Toyota', 'Corolla LE', [...catalog, ...others])).toMatchObject({
+      matches: [],
+      nearMisses: [
+        { yearFrom: 2021, differs: 'year' },
+        { yearFrom: 2018, differs: 'year' },
+        { model: 'Corolla Cross', differs: 'model' },
+      ],
+    });
+  });
+
+  it('matches exactly the years in range, and never lists an entry both ways', () => {
+    const year = fc.integer({ min: 2010, max: 2020 });
+    fc.assert(
+      fc.property(year, year, year, (owned, from, to) => {
+        const { matches, nearMisses } = match('Kia', 'Soul', [entry('Kia', 'Soul', from, to)], owned);
+        expect(matches.length === 1).toBe(from <= owned && owned <= to);
+        expect(matches.length + nearMisses.length).toBeLessThanOrEqual(1);
+      }),
+    );
+  });
+});
