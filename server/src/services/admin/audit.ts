@@ -1,10 +1,9 @@
-import { randomBytes } from 'node:crypto';
-
 import { instantSchema, requiredText } from '@warranty-garage/domain';
 import * as z from 'zod';
 
 import type { Context } from '../../core/context';
 import type { Db } from '../../models/tables';
+import { orderedId } from '../ordered-id';
 
 export interface AuditEvent {
   /** The admin key's name. */
@@ -35,20 +34,12 @@ export const auditQuerySchema = z.object({
 
 export type AuditEntry = z.infer<typeof auditEntrySchema>;
 
-const THIS_SERVER = randomBytes(4).toString('hex');
-let written = 0;
-
-const sortable = (count: number) => count.toString(36).padStart(9, '0');
-
-/** Ids sort by time, then by order of writing, so the trail needs no second index to be read in order. */
-const nextId = (at: Date) => sortable(at.getTime()) + sortable(++written) + THIS_SERVER;
-
 /** Call it in the transaction that makes the change. */
 export async function recordAudit(trx: Db, at: Date, ...events: AuditEvent[]): Promise<void> {
   if (events.length === 0) return;
   const time = at.toISOString();
   const rows = events.map(({ actor, action, target, details = {} }) => ({
-    id: nextId(at),
+    id: orderedId(at),
     at: time,
     actor,
     action,

@@ -1,11 +1,9 @@
-import { open } from 'node:fs/promises';
 import { setImmediate } from 'node:timers/promises';
 
 import type { CheckedFile } from './checking/check-file';
 import { addErrors, type ImportReport, shortened } from './report';
+import { spooledBatches } from './spool';
 import type { Writer } from './writer';
-
-type Spooled<Change> = [line: number, change: Change];
 
 export type Tally = Pick<ImportReport, 'created' | 'changed' | 'unchanged' | 'skipped' | 'linksSuspended' | 'errors'>;
 
@@ -17,22 +15,6 @@ export interface Pass {
   onProgress: (done: number) => void;
 }
 
-async function* batchesOf<Change>({ spool, checked }: Pass, size: number): AsyncGenerator<Spooled<Change>[]> {
-  const file = await open(spool);
-  try {
-    let batch: Spooled<Change>[] = [];
-    for await (const text of file.readLines()) {
-      const row = JSON.parse(text) as Spooled<Change>;
-      if (checked.withdrawn.has(row[0]) || batch.push(row) < size) continue;
-      yield batch;
-      batch = [];
-    }
-    if (batch.length > 0) yield batch;
-  } finally {
-    await file.close();
-  }
-}
-
 const inWords = (field: string) => field.replace(/[A-Z]/g, (capital) => `_${capital.toLowerCase()}`);
 
 /** Takes every good row to the writer, a batch at a time, and lets waiting requests in between batches. */
@@ -40,10 +22,10 @@ export async function applySpool<Change>(writer: Writer<Change>, pass: Pass): Pr
   const { skipped, errors, headings } = pass.checked;
   const tally: Tally = { created: 0, changed: 0, unchanged: 0, linksSuspended: 0, skipped, errors: [] };
   let done = 0;
-  for await (const batch of batchesOf<Change>(pass, writer.batchSize)) {
+  for (const batch of spooledBatches(pass.spool, writer.batchSize)) {
     pass.signal?.throwIfAborted();
     const outcomes = await writer.apply(
-      batch.map(([, change]) => change),
+      batch.map(({ json }) => JSON.parse(json) as Change),
       pass.dryRun,
     );
     for (const [at, outcome] of outcomes.entries()) {
@@ -53,7 +35,7 @@ export async function applySpool<Change>(writer: Writer<Change>, pass: Pass): Pr
         continue;
       }
       tally.skipped += 1;
-      const row = batch[at]?.[0] ?? 0;
+      const row = batch[at]?.line ?? 0;
       addErrors(
         tally.errors,
         outcome.errors.map(({ field, value, message }) => ({

@@ -25,11 +25,12 @@ export interface ImportRequest {
   signal?: AbortSignal;
 }
 
-const WORKER_MEMORY_MB = 512;
+/** A CSV needs little. The largest workbook needs most of it. */
+const WORKER_MEMORY = { maxOldGenerationSizeMb: 512, maxYoungGenerationSizeMb: 12 };
 
 const checkers = perContext((ctx) => {
   const pool = workerPool<CheckRequest, CheckResult>('import-check', {
-    resourceLimits: { maxOldGenerationSizeMb: WORKER_MEMORY_MB },
+    resourceLimits: WORKER_MEMORY,
   });
   ctx.onClose(() => pool.destroy());
   return pool;
