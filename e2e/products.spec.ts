@@ -19,6 +19,7 @@ test('the samples answer at a service desk with no signal', async ({ page, owner
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   const asset = await addAsset(owner, { year: 2024, inServiceDate: plusMonths(today, -20) });
   await owner.post(`/assets/${asset.id}/odometer`, { odometerKm: 48_210 });
+  await owner.post(`/assets/${asset.id}/warranty`, { kind: 'basic', months: 36, distanceKm: 58_000 });
   const [, ...others] = (await owner.get('/sandbox/contracts')).body;
   for (const sample of others) await owner.post('/contracts/link', { ...sample, assetId: asset.id });
 

@@ -2,6 +2,7 @@ import { type Contract, type ContractStanding, isRepairClaim, type Waiting } fro
 
 import { t } from '@/i18n';
 
+import { spanOfDays } from './coverage-words';
 import type { Format } from './format';
 
 function waitingText({ daysLeft, untilKm, kmLeft }: Waiting, format: Format): string {
@@ -36,6 +37,14 @@ export function reasonText(contract: Contract, { reason }: ContractStanding, for
   }
 }
 
+/** What is left of a running contract, by the limit that looks set to end it. */
+export function leftText(contract: Contract, { daysLeft, kmLeft, nearer }: ContractStanding, format: Format): string {
+  const words = t.contracts.headline;
+  if (daysLeft === 0) return words.lastDay;
+  const byDistance = nearer === 'distance' && kmLeft !== null && showsMileage(contract);
+  return words.left(byDistance ? format.distance(kmLeft) : spanOfDays(daysLeft));
+}
+
 /** Mileage has no bearing on a product that pays after a total loss. */
 export const showsMileage = ({ product }: Contract): boolean => isRepairClaim(product?.kind ?? null);
 
@@ -46,3 +55,8 @@ export function deductibleText({ deductible, currency, product }: Contract, form
   const amount = format.money(deductible, currency);
   return product?.deductibleRule ? words.per(amount, words.rule[product.deductibleRule.per]) : amount;
 }
+
+export const deductibleLine = (contract: Contract, format: Format): string =>
+  contract.deductible === 0
+    ? t.contracts.deductible.noneLine
+    : t.contracts.deductible.line(deductibleText(contract, format));

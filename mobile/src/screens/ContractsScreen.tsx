@@ -1,4 +1,5 @@
 import { type Asset, type Contract, contractStanding } from '@warranty-garage/domain';
+import { router } from 'expo-router';
 
 import { ContractCard } from '@/components/contracts/ContractCard';
 import { linkContractAction, NoContracts } from '@/components/contracts/NoContracts';
@@ -6,6 +7,7 @@ import { CoverageSections } from '@/components/coverage/CoverageSections';
 import { AssetScreen } from '@/components/shell/AssetScreen';
 import { Button } from '@/components/ui/Button';
 import { ListBody } from '@/components/ui/ListBody';
+import { ListCard } from '@/components/ui/ListCard';
 import { QueryState } from '@/components/ui/States';
 import { useToday } from '@/hooks/useClock';
 import { useContracts } from '@/hooks/useContracts';
@@ -19,7 +21,8 @@ function Contracts({ asset }: { asset: Asset }) {
   const today = useToday();
   const rank = (contract: Contract) =>
     STATUS_ORDER.indexOf(contractStanding(contract, asset.reading?.odometerKm ?? null, today).status);
-  const contracts = [...(query.data ?? [])].sort((a, b) => rank(a) - rank(b));
+  // The latest linked comes first, so that it is in view on the way back from the form.
+  const contracts = [...(query.data ?? [])].reverse().sort((a, b) => rank(a) - rank(b));
   return (
     <ListBody
       data={contracts}
@@ -27,7 +30,14 @@ function Contracts({ asset }: { asset: Asset }) {
       renderItem={({ item }) => <ContractCard contract={item} asset={asset} />}
       header={<CoverageSections current="contracts" />}
       ListEmptyComponent={<QueryState query={query}>{() => <NoContracts asset={asset} />}</QueryState>}
-      footer={contracts.length > 0 && <Button variant="secondary" {...linkContractAction(asset)} />}
+      footer={
+        contracts.length > 0 && (
+          <>
+            <Button variant="secondary" {...linkContractAction(asset)} />
+            <ListCard icon="timeline" title={t.warranty.timelineLink.title} onPress={() => router.push('/timeline')} />
+          </>
+        )
+      }
       onRefresh={useRefresh(query)}
     />
   );

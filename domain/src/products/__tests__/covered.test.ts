@@ -22,6 +22,9 @@ describe('a listed term', () => {
     ['Water pump and thermostat', 'thermostat', 'covered'],
     ['Engine and transmission mounts', 'motor mount', 'covered'],
     ['Engine: pistons, valves, bearings', 'piston', 'covered'],
+    ['Alternator', 'Does my plan cover the alternator?', 'covered'],
+    ['Valves', 'valve cover', 'loose'],
+    ['Excludes tires, batteries', 'battery', 'loose'],
     ['Alternator', 'altrenator', 'loose'],
     ['Alternator', 'altern', 'loose'],
     ['Alternator', 'alternator bracket', 'loose'],
@@ -50,6 +53,14 @@ describe('a listed term', () => {
     expect(outcomes).toEqual(['covered', 'covered', 'loose', 'not_listed', 'partly', 'covered']);
   });
 
+  it('under a system says nothing of the same word elsewhere', () => {
+    const terms = { systems: [{ name: 'Hybrid system', parts: ['Battery', 'Control module', 'Compressor'] }] };
+    const outcomes = ['battery', 'control module', 'hybrid battery', 'compressor'].map(
+      (phrase) => ask(phrase, terms).outcome,
+    );
+    expect(outcomes).toEqual(['loose', 'loose', 'covered', 'covered']);
+  });
+
   it('covers a failure only on a service contract', () => {
     expect(ask('broken seat', { covered: ['Seats'] }).outcome).toBe('covered');
     expect(ask('broken seat', { kind: 'appearance', covered: ['Seats'] }).outcome).toBe('loose');
@@ -62,7 +73,7 @@ describe('an exclusion', () => {
     const allBut = {
       scope: 'all_but_excluded',
       covered: ['Brakes'],
-      excluded: ['Wear items such as brake pads, bulbs'],
+      excluded: ['Wear items such as brake pads and spark plugs'],
     };
     expect(ask('brake pad', allBut).outcome).toBe('excluded');
     expect(ask('alternator', allBut).outcome).toBe('general');

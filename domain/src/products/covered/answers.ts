@@ -3,7 +3,7 @@ import type { Contract } from '../../contracts/schemas';
 import { contractStanding, type ContractStanding } from '../../contracts/standing';
 import { type BenefitBalance, benefitBalances } from '../benefits';
 import { conceptsOf, holdsAll, thingsIn } from './concepts';
-import { findMatches, type Match, narrows } from './matches';
+import { findMatches, isNear, type Match, narrows } from './matches';
 import { type Question, readQuestion } from './question';
 import { indexesOf, type Term } from './terms';
 
@@ -20,7 +20,7 @@ type Finding =
 export type Answer = Finding & {
   contract: Contract;
   standing: ContractStanding;
-  /** The benefits whose caps bear on the term. */
+  /** The benefit that the term is, and any whose caps bear on it. */
   benefits: BenefitBalance[];
   /** The next nearest terms. An exclusion that narrows the answer comes first. */
   related: Term[];
@@ -36,6 +36,7 @@ function benefitsOf(term: Term, balances: BenefitBalance[]): BenefitBalance[] {
   const named = thingsIn(conceptsOf(term.text));
   return balances.filter((benefit) => {
     const things = thingsIn(conceptsOf(benefit.name));
+    if (benefit.name === term.text) return true;
     return benefit.caps.length > 0 && (benefit.limitsAll || holdsAll(named, things) || holdsAll(things, named));
   });
 }
@@ -70,7 +71,7 @@ const bestOf = (matches: Match[]) =>
   matches.find(({ fit, term }) => fit === 'exact' && term.parts.length === 0) ?? matches[0];
 
 const addsTo = (lead: Term, other: Term) =>
-  other.text !== lead.text && other.system !== lead.text && other.text !== lead.system;
+  other.text !== lead.text && other.system !== lead.text && other.parts.length === 0;
 
 function answer(question: Question, contract: Contract, odometerKm: number | null, today: Day): Answer {
   const standing = contractStanding(contract, odometerKm, today);
@@ -80,7 +81,8 @@ function answer(question: Question, contract: Contract, odometerKm: number | nul
 
   const benefits = best.term.list === 'excluded' ? [] : benefitsOf(best.term, benefitBalances(contract, today));
   const exceptions = matches.filter((match) => narrows(question, match, best));
-  const related = [...new Set([...exceptions, ...matches])]
+  const others = isNear(question, best) ? matches.filter((match) => isNear(question, match)) : matches;
+  const related = [...new Set([...exceptions, ...others])]
     .map(({ term }) => term)
     .filter((term) => addsTo(best.term, term))
     .slice(0, MAX_RELATED);

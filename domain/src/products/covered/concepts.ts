@@ -1,5 +1,5 @@
 import { plainWords, stemOf } from '../../search/words';
-import { FAILURE, FILLER, REPAIR, REPLACE, SAME_THING } from './lexicon';
+import { FAILURE, FILLER, ONE_OF_A_KIND, REPAIR, REPLACE, SAME_THING } from './lexicon';
 
 /** A word's stem, or one token for all the names of a thing. */
 export type Concept = string;
@@ -60,6 +60,10 @@ export const conceptsOf = (text: string): Concept[] => conceptsOfWords(plainWord
 /** The concepts that name a thing, as against what happened to it or is to be done. */
 export const thingsIn = (concepts: Concept[]): Concept[] =>
   concepts.filter((concept) => !concept.startsWith('#') && concept !== 'and' && concept !== 'or');
+
+const UNMISTAKABLE = new Set(ONE_OF_A_KIND.map((name) => conceptsOf(name).join(' ')));
+
+export const isOneOfAKind = (concepts: Concept[]): boolean => UNMISTAKABLE.has(concepts.join(' '));
 
 export const holdsAll = (whole: Concept[], part: Concept[]): boolean =>
   part.length > 0 && part.every((concept) => whole.includes(concept));

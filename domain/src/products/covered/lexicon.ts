@@ -3,7 +3,7 @@ export const SAME_THING: string[][] = [
   ['air conditioning', 'a/c', 'ac', 'air con', 'aircon', 'air conditioner'],
   ['abs', 'anti-lock brakes', 'antilock brakes'],
   ['alignment', 'wheel alignment'],
-  ['alternator'],
+
   ['backup camera', 'back-up camera', 'reversing camera', 'rear view camera', 'rearview camera'],
   ['calipers', 'brake calipers'],
   ['catalytic converter', 'cat converter'],
@@ -36,7 +36,7 @@ export const SAME_THING: string[][] = [
   ['starter', 'starter motor'],
   ['stolen', 'theft'],
   ['sunroof', 'moonroof', 'sun roof'],
-  ['thermostat'],
+
   ['tire pressure sensor', 'tpms', 'tpms sensor'],
   ['total loss', 'totaled', 'totalled', 'written off', 'write-off'],
   ['touchscreen', 'touch screen'],
@@ -100,7 +100,7 @@ export const LEADS: [phrases: string[], lookFor: string[]][] = [
 
 /** They carry no meaning in a question or a term. "Not", "no" and "without" do, and stay. */
 export const FILLER = `a an the my our your is are was it it's its i i'm this that of in on to for do does has have had
-  got get need needs new hit ran cover covered coverage car car's vehicle vehicle's please what about`;
+  got get need needs new hit ran covered coverage car car's vehicle vehicle's please what about`;
 
 /** They say that a part failed, which is just what a service contract is for. */
 export const FAILURE = [
@@ -112,6 +112,13 @@ export const FAILURE = [
 export const REPAIR = ['repair', 'fix'];
 export const REPLACE = ['replace', 'replacing', 'replacement'];
 
+/** Found in one system only, so the name means the same wherever a contract lists it. */
+export const ONE_OF_A_KIND = [
+  ...`alternator alignment calipers camshaft compressor condenser crankshaft differential driveshaft evaporator flywheel
+    muffler piston radiator rotor starter strut sunroof supercharger thermostat touchscreen turbocharger`.split(/\s+/),
+  ...['control arm', 'head gasket', 'valve body', 'valve cover'],
+];
+
 /** Many systems have one, so alone such a word names no part. */
 export const GENERIC_PARTS = `actuator arm assembly bar bearing belt block body bracket cable case control cover fan filter
   gasket gear head hose housing joint line module motor mount pipe pump ring rod seal sensor shaft solenoid switch tank
@@ -119,4 +126,4 @@ export const GENERIC_PARTS = `actuator arm assembly bar bearing belt block body 
 
 /** A term with one of these holds only under a condition, or reaches beyond the parts that it names. */
 export const CONDITION =
-  /\(|\b(if|when|while|only|except|excluding|unless|not|no|but|other than|caused|damaged?|due|after|before|from|with|without|within|under|over|above|older|less|more|that|which|for|on|in|by|used)\b/i;
+  /\(|\b(if|when|while|only|except\w*|exclu\w+|unless|provided|subject|limited|requires?|never|not|no|but|other than|caused|damaged?|due|after|before|from|with|without|within|under|over|above|older|less|more|that|which|for|on|in|by|used)\b/i;

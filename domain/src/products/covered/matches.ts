@@ -1,4 +1,4 @@
-import { type Concept, conceptsOf, FAILED, holdsAll, REPAIRED, REPLACED, thingsIn } from './concepts';
+import { type Concept, conceptsOf, FAILED, holdsAll, isOneOfAKind, REPAIRED, REPLACED, thingsIn } from './concepts';
 import { GENERIC_PARTS } from './lexicon';
 import type { Question } from './question';
 import { hasCondition } from './readings';
@@ -26,9 +26,14 @@ function sameEvent(asked: Concept[], named: Concept[], failureFits: boolean): bo
   return named.includes(FAILED) ? asked.includes(FAILED) : failureFits || !asked.includes(FAILED);
 }
 
+/** "Battery" under "Hybrid system" is not any battery, so such a name counts only with its system's. */
+const needsSystem = (named: Concept[]) =>
+  !isOneOfAKind(named) && (named.length === 1 || named.every((thing) => GENERIC.has(thing)));
+
 /** The same things, give or take the system's name: "A/C compressor" is "Compressor" under "Air conditioning". */
 function sameThings({ things }: Question, named: Concept[], { systemConcepts }: IndexedTerm): boolean {
-  const vague = systemConcepts.length > 0 && things.length === 1 && GENERIC.has(things[0] ?? '');
+  const vague =
+    systemConcepts.length > 0 && needsSystem(named) && !systemConcepts.some((name) => things.includes(name));
   return !vague && holdsAll(things, named) && holdsAll([...named, ...systemConcepts], things);
 }
 
@@ -59,13 +64,12 @@ function looseScore(question: Question, indexed: IndexedTerm): number {
 }
 
 function matchTerm(question: Question, indexed: IndexedTerm, coversFailures: boolean): Match {
-  const failureFits = coversFailures || indexed.term.list === 'excluded';
-  const fitting = indexed
-    .readings()
-    .filter(
-      ({ certain, concepts }) => certain && !question.guessed && sameThings(question, thingsIn(concepts), indexed),
-    )
-    .filter(({ concepts }) => sameEvent(question.concepts, concepts, failureFits));
+  const excludes = indexed.term.list === 'excluded';
+  // An exclusion gets the benefit of the doubt where it spells out a whole name, as "brake pads and spark plugs" does.
+  const fitting = (question.guessed ? [] : indexed.readings())
+    .filter(({ certain, borrows, concepts }) => certain || (excludes && borrows && concepts.length > 1))
+    .filter(({ concepts }) => sameThings(question, thingsIn(concepts), indexed))
+    .filter(({ concepts }) => sameEvent(question.concepts, concepts, coversFailures || excludes));
   const reading = fitting.find(({ conditional }) => !conditional) ?? fitting[0];
   if (!reading) return { ...indexed, fit: 'loose', score: looseScore(question, indexed) };
   const fit = reading.conditional ? 'conditional' : 'exact';
@@ -92,3 +96,6 @@ export function findMatches(question: Question, indexes: TermIndex[], coversFail
     .filter(({ score }) => score > 0)
     .sort((a, b) => b.score - a.score || excludes(b) - excludes(a));
 }
+
+/** A match that has every thing that was asked about, as against one of them or a lead. */
+export const isNear = ({ things }: Question, { concepts }: Match): boolean => holdsAll(concepts, things);

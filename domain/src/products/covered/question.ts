@@ -2,7 +2,7 @@ import SearchableMap from 'minisearch/SearchableMap';
 
 import { plainWords } from '../../search/words';
 import { type Concept, conceptsOf, conceptsOfWords, holdsAll, rootOf, thingsIn } from './concepts';
-import { FAILURE, FILLER, GENERIC_PARTS, LEADS, REPAIR, REPLACE, SAME_THING } from './lexicon';
+import { FAILURE, FILLER, GENERIC_PARTS, LEADS, ONE_OF_A_KIND, REPAIR, REPLACE, SAME_THING } from './lexicon';
 import type { TermIndex } from './terms';
 
 /** What the owner asked, as concepts. */
@@ -17,9 +17,11 @@ export interface Question {
 
 const MAX_WORDS = 30;
 const SHORTEST_GUESS = 3;
+/** Anywhere else "cover" is a part, as in "valve cover". */
+const DOES_IT_COVER = /^\s*(?:does|do|will|would)\b.*?\bcover\b/i;
 
 const LEXICON_WORDS = plainWords(
-  [SAME_THING, LEADS, FAILURE, FILLER, GENERIC_PARTS, REPAIR, REPLACE].flat(3).join(' '),
+  [SAME_THING, ONE_OF_A_KIND, LEADS, FAILURE, FILLER, GENERIC_PARTS, REPAIR, REPLACE].flat(3).join(' '),
 );
 const LEXICON_STEMS = new Set(LEXICON_WORDS.map(rootOf));
 const LEXICON = SearchableMap.from(LEXICON_WORDS.map((word) => [word, true as const]));
@@ -48,7 +50,7 @@ function likeliestWord(typed: string, vocabularies: SearchableMap<true>[], unfin
 
 /** Reads a phrase against all of an asset's terms, so that a word which one contract knows is no typo for another. */
 export function readQuestion(phrase: string, indexes: TermIndex[]): Question {
-  const typed = plainWords(phrase);
+  const typed = plainWords(phrase.replace(DOES_IT_COVER, ''));
   const vocabularies = [...indexes.map(({ words }) => words), LEXICON];
   const isKnown = (word: string) =>
     LEXICON_STEMS.has(rootOf(word)) || indexes.some(({ byConcept }) => byConcept.has(rootOf(word)));

@@ -1,11 +1,13 @@
-import { type Concept, conceptsOf, thingsIn } from './concepts';
-import { CONDITION, SAME_THING } from './lexicon';
+import { type Concept, conceptsOf, isOneOfAKind, thingsIn } from './concepts';
+import { CONDITION } from './lexicon';
 
 /** One thing that a term names. */
 export interface Reading {
   concepts: Concept[];
   /** There is no doubt about how the term's list divides. */
   certain: boolean;
+  /** In doubt only because it may share a word with the rest of its list. */
+  borrows?: boolean;
   /** The term goes on to set a condition. */
   conditional?: boolean;
 }
@@ -14,8 +16,6 @@ const AMOUNT = /[\s,:(-]*\bup to\s*\p{Sc}.*$/iu;
 const EXAMPLES = /:|\b(?:such as|including|includes|like)\b/i;
 const CONJUNCTION = /\b(?:and|or)\b|&|\/(?=\p{L}{2})/iu;
 const SEPARATOR = new RegExp(`[,;]|${CONJUNCTION.source}`, 'iu');
-
-const KNOWN_PARTS = new Set(SAME_THING.map(([name = '']) => conceptsOf(name).join(' ')));
 
 /**
  * Words in a list may be shared: "engine and transmission mounts" names no engine, and "brake lines and hoses" no
@@ -33,11 +33,11 @@ function listReadings(list: string): Reading[] {
   const sharedStart = mayShare && first.length > 1 ? first.slice(0, 1) : [];
   return items.flatMap((item) => {
     const end = item === last ? [] : sharedEnd;
-    const start = item.length === 1 && !KNOWN_PARTS.has(item.join(' ')) ? sharedStart : [];
+    const start = item.length === 1 && !isOneOfAKind(item) ? sharedStart : [];
     const borrowed = [...start, ...item, ...(start.length > 0 ? [] : end)];
     if (borrowed.length === item.length) return [{ concepts: item, certain: true }];
     return [
-      { concepts: item, certain: false },
+      { concepts: item, certain: false, borrows: true },
       { concepts: [...new Set(borrowed)], certain: true },
     ];
   });

@@ -17,9 +17,19 @@ interface Props {
   asset: Asset;
   standing: ContractStanding;
   tone: Tone;
+  /** What the card already says in large type. */
+  headline: string;
 }
 
-function DistanceBar({ contract, asset, standing: { kmLeft, distanceUsed, status }, tone }: Props) {
+/** What is left, where that is news; otherwise just the bar's name. */
+function caption({ standing, headline }: Props, amount: string, name: string): string {
+  const left = t.contracts.headline.left(amount);
+  return standing.status === 'expired' || left === headline ? name : left;
+}
+
+function DistanceBar(props: Props) {
+  const { contract, asset, standing, tone } = props;
+  const { kmLeft, distanceUsed } = standing;
   const format = useFormat();
   const words = t.contracts.bars;
   if (contract.maxOdometerKm === null || !showsMileage(contract) || !ASSET_TRAITS[asset.type].hasOdometer) return null;
@@ -34,7 +44,7 @@ function DistanceBar({ contract, asset, standing: { kmLeft, distanceUsed, status
     );
   }
   const now = words.driven(format.distance(contract.maxOdometerKm - kmLeft));
-  const left = status === 'expired' ? words.distanceName : t.contracts.headline.left(format.distance(kmLeft));
+  const left = caption(props, format.distance(kmLeft), words.distanceName);
   return <ProgressBar label={words.distance} value={distanceUsed} tone={tone} start={left} end={now} />;
 }
 
@@ -43,8 +53,7 @@ export function ContractBars(props: Props) {
   const { contract, standing, tone } = props;
   const format = useFormat();
   const words = t.contracts.bars;
-  const left =
-    standing.status === 'expired' ? words.timeName : t.contracts.headline.left(spanOfDays(standing.daysLeft));
+  const left = caption(props, spanOfDays(standing.daysLeft), words.timeName);
   const span = words.span(format.month(contract.startDate), format.month(contract.endDate));
   return (
     <>

@@ -1,11 +1,13 @@
 import type { Asset, Contract } from '@warranty-garage/domain';
 import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
 
 import { useContractStanding } from '@/hooks/useContracts';
 import { useFormat } from '@/hooks/useFormat';
 import { t } from '@/i18n';
-import { reasonText } from '@/lib/contract-text';
+import { leftText, reasonText } from '@/lib/contract-text';
 
+import { Chip } from '../ui/Chip';
 import { Row } from '../ui/Layout';
 import { ListCard } from '../ui/ListCard';
 import { Text } from '../ui/Text';
@@ -33,11 +35,14 @@ export function ContractCard({ contract, asset }: { contract: Contract; asset: A
       onPress={() => openContract(contract)}
     >
       <Row between wrap gap="xs">
-        <Text variant="label" tone={tone === 'warning' ? tone : 'muted'} style={{ flexShrink: 1 }}>
+        <Text variant="label" tone={tone === 'warning' ? tone : 'muted'} style={styles.reason}>
           {reasonText(contract, standing, format)}
         </Text>
+        {standing.endingSoon && <Chip tone="warning" icon="time" label={leftText(contract, standing, format)} />}
         {!reasonHasEnd && <Text variant="caption">{t.contracts.endDate(format.day(contract.endDate))}</Text>}
       </Row>
     </ListCard>
   );
 }
+
+const styles = StyleSheet.create({ reason: { flexShrink: 1 } });

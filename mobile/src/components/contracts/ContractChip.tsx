@@ -6,5 +6,8 @@ import { Chip } from '../ui/Chip';
 import { standingTone } from './looks';
 
 export function ContractChip({ standing }: { standing: ContractStanding }) {
-  return <Chip label={t.contracts.status[standing.status]} tone={standingTone(standing)} />;
+  const tone = standingTone(standing);
+  return (
+    <Chip label={t.contracts.status[standing.status]} tone={tone} icon={tone === 'warning' ? 'waiting' : undefined} />
+  );
 }

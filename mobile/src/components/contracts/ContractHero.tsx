@@ -1,10 +1,10 @@
 import { type Asset, benefitBalances, type Contract, type ContractStanding, type Day } from '@warranty-garage/domain';
+import { StyleSheet } from 'react-native';
 
 import { useToday } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { t } from '@/i18n';
-import { reasonText, showsMileage } from '@/lib/contract-text';
-import { spanOfDays } from '@/lib/coverage-words';
+import { leftText, reasonText } from '@/lib/contract-text';
 import type { Format } from '@/lib/format';
 
 import { HeroCard } from '../ui/Card';
@@ -20,21 +20,18 @@ import { contractIcon, standingTone } from './looks';
 function visitsLeft(contract: Contract, today: Day) {
   if (contract.product?.kind !== 'prepaid_maintenance') return undefined;
   return benefitBalances(contract, today)
-    .flatMap(({ name, caps }) => caps.map((cap) => ({ ...cap, name })))
+    .flatMap(({ caps }) => caps)
     .find(({ unit, per }) => unit === 'visits' && per !== 'claim');
 }
 
 function headline(contract: Contract, standing: ContractStanding, today: Day, format: Format): string {
   const words = t.contracts.headline;
-  const { reason, daysLeft, kmLeft, nearer } = standing;
+  const { reason } = standing;
   if (reason.kind === 'waiting') return words.waiting;
   if (reason.kind === 'pending' || reason.kind === 'not_started') return words.pending;
   if (reason.kind !== 'running') return words.ended;
   const visits = visitsLeft(contract, today);
-  if (visits) return words.left(t.products.benefits.visits(visits.left));
-  if (daysLeft === 0) return words.lastDay;
-  const byDistance = nearer === 'distance' && kmLeft !== null && showsMileage(contract);
-  return words.left(byDistance ? format.distance(kmLeft) : spanOfDays(daysLeft));
+  return visits ? words.left(t.products.benefits.visits(visits.left)) : leftText(contract, standing, format);
 }
 
 interface Props {
@@ -47,9 +44,10 @@ export function ContractHero({ contract, asset, standing }: Props) {
   const format = useFormat();
   const today = useToday();
   const tone = standingTone(standing);
-  const glow = tone === 'good' ? 'accent' : tone;
+  const glow = standing.endingSoon ? 'warning' : tone === 'good' ? 'accent' : tone;
+  const answer = headline(contract, standing, today, format);
   return (
-    <HeroCard tone={glow} style={{ paddingTop: 10 }}>
+    <HeroCard tone={glow} style={styles.card}>
       <ListRow
         icon={contractIcon(contract)}
         title={contract.productName}
@@ -57,14 +55,17 @@ export function ContractHero({ contract, asset, standing }: Props) {
         trailing={<ContractChip standing={standing} />}
       />
       <Column gap="none">
-        <Text variant="display">{headline(contract, standing, today, format)}</Text>
+        <Text variant="display">{answer}</Text>
         <Text tone={glow === 'accent' || glow === 'neutral' ? 'muted' : glow}>
           {reasonText(contract, standing, format)}
         </Text>
       </Column>
       {standing.status !== 'cancelled' && standing.reason.kind !== 'ended_early' && (
-        <ContractBars contract={contract} asset={asset} standing={standing} tone={glow} />
+        <ContractBars contract={contract} asset={asset} standing={standing} tone={glow} headline={answer} />
       )}
     </HeroCard>
   );
 }
+
+// The first row brings padding of its own.
+const styles = StyleSheet.create({ card: { paddingTop: 10 } });

@@ -2,7 +2,7 @@ import type { Contract } from '@warranty-garage/domain';
 
 import { useFormat } from '@/hooks/useFormat';
 import { t } from '@/i18n';
-import { deductibleText } from '@/lib/contract-text';
+import { deductibleLine } from '@/lib/contract-text';
 
 import { ListRow } from '../ui/ListCard';
 
@@ -12,7 +12,7 @@ export function DeductibleRow({ contract }: { contract: Contract }) {
   return (
     <ListRow
       icon="payment"
-      title={words.line(deductibleText(contract, useFormat()))}
+      title={deductibleLine(contract, useFormat())}
       subtitle={waived ? words.waived : undefined}
     />
   );

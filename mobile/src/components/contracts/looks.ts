@@ -19,8 +19,8 @@ const KIND_ICONS: Record<ProductKind, IconName> = {
 
 export const contractIcon = ({ product }: Contract): IconName => (product ? KIND_ICONS[product.kind] : 'contract');
 
-export function standingTone({ status, reason, endingSoon }: ContractStanding): Tone {
+export function standingTone({ status, reason }: ContractStanding): Tone {
   if (status === 'cancelled') return 'bad';
   if (status === 'expired') return 'neutral';
-  return reason.kind === 'running' && !endingSoon ? 'good' : 'warning';
+  return reason.kind === 'running' ? 'good' : 'warning';
 }

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { useFormat } from '@/hooks/useFormat';
 import { t } from '@/i18n';
-import { deductibleText } from '@/lib/contract-text';
+import { deductibleLine } from '@/lib/contract-text';
 
 import { DeskActions } from '../contracts/ContractActions';
 import { openContract } from '../contracts/ContractCard';
@@ -17,11 +17,9 @@ import { Icon } from '../ui/Icon';
 import { Column, Row } from '../ui/Layout';
 import { ListRow } from '../ui/ListCard';
 import { Text } from '../ui/Text';
-import { cautionsFor, verdictLook } from './verdicts';
+import { cautionsFor, sharperPhrase, verdictLook } from './verdicts';
 
 const words = t.products.ask;
-/** A longer term is a sentence, and no use as a search. */
-const LONGEST_NAME = 30;
 
 function QuotedTerm({ term }: { term: Term }) {
   return (
@@ -33,19 +31,28 @@ function QuotedTerm({ term }: { term: Term }) {
 }
 
 function RelatedTerms({ terms }: { terms: Term[] }) {
-  if (terms.length === 0) return null;
-  return (
-    <Column gap="xs">
-      {terms.map(({ text, list }, at) => (
-        <Text key={at} variant="caption">
-          <Text variant="caption" tone={list === 'excluded' ? 'bad' : 'text'} style={styles.listName}>
-            {words.listOf[list]}
+  return [true, false].map((excluded) => {
+    const texts = terms.filter(({ list }) => (list === 'excluded') === excluded).map(({ text }) => text);
+    return (
+      texts.length > 0 && (
+        <Text key={String(excluded)} variant="caption">
+          <Text variant="caption" tone={excluded ? 'bad' : 'text'} style={styles.listName}>
+            {excluded ? words.exclusions : words.alsoListed}
           </Text>
-          {text}
+          {texts.join(' · ')}
         </Text>
-      ))}
+      )
+    );
+  });
+}
+
+function Limits({ answer: { benefits, term, contract } }: { answer: Answer }) {
+  return benefits.map((benefit) => (
+    <Column key={benefit.name} gap="xs">
+      <Text variant="caption">{benefit.name === term?.text ? benefit.description : benefit.name}</Text>
+      <BenefitCaps benefit={benefit} currency={contract.currency} />
     </Column>
-  );
+  ));
 }
 
 interface Props {
@@ -53,17 +60,18 @@ interface Props {
   asset: Asset;
   /** The first answer is the screen's hero, and carries the actions. */
   leads: boolean;
-  /** Absent when the owner already asked in the term's own words. */
-  onAsk?: (phrase: string) => void;
+  phrase: string;
+  onAsk: (phrase: string) => void;
 }
 
-export function AnswerCard({ answer, asset, leads, onAsk }: Props) {
+export function AnswerCard({ answer, asset, leads, phrase, onAsk }: Props) {
   const format = useFormat();
-  const { contract, standing, term, benefits } = answer;
+  const { contract, standing, term } = answer;
   const { label, tone, icon } = verdictLook(answer);
   const Frame = leads ? HeroCard : Card;
   const mayPay = term?.list !== 'excluded';
   const isGuess = answer.verdict === 'suggestion' && answer.doubt === 'loose';
+  const sharper = leads && isGuess && term ? sharperPhrase(term, phrase) : null;
   return (
     <Frame aria-label={words.answerLabel(contract.productName, label)} {...(leads && { tone })}>
       <Row>
@@ -75,27 +83,26 @@ export function AnswerCard({ answer, asset, leads, onAsk }: Props) {
       {term && <QuotedTerm term={term} />}
       {term && term.parts.length > 0 && <TermList terms={term.parts} />}
       {cautionsFor(answer, format).map((caution) => (
-        <Text key={caution} variant="label" tone="muted">
+        <Text key={caution} tone="muted">
           {caution}
         </Text>
       ))}
-      {onAsk && isGuess && term && term.text.length <= LONGEST_NAME && (
+      {sharper && (
         <Button
           compact
           variant="secondary"
           icon="search"
-          label={words.searchFor(term.text)}
-          onPress={() => onAsk(term.text)}
+          label={words.searchFor(sharper)}
+          onPress={() => onAsk(sharper)}
         />
       )}
-      {!isGuess &&
-        benefits.map((benefit) => <BenefitCaps key={benefit.name} benefit={benefit} currency={contract.currency} />)}
+      {!isGuess && <Limits answer={answer} />}
       <RelatedTerms terms={answer.related} />
       <Column gap="none">
         <Divider />
         <ListRow
           title={contract.productName}
-          subtitle={mayPay ? t.contracts.deductible.line(deductibleText(contract, format)) : contract.contractNumber}
+          subtitle={mayPay ? deductibleLine(contract, format) : contract.contractNumber}
           trailing={<ContractChip standing={standing} />}
           onPress={() => openContract(contract)}
         />

@@ -1,4 +1,4 @@
-import { type Asset, type Contract, looseKey } from '@warranty-garage/domain';
+import type { Asset, Contract } from '@warranty-garage/domain';
 import { type Answer, isItCovered } from '@warranty-garage/domain/products/covered/answers';
 import { useMemo } from 'react';
 
@@ -10,10 +10,10 @@ import { openContract } from '../contracts/ContractCard';
 import { CopyRow } from '../contracts/CopyRow';
 import { Card, RowsCard } from '../ui/Card';
 import { Chip } from '../ui/Chip';
+import { Disclosure } from '../ui/Disclosure';
 import { Column } from '../ui/Layout';
 import { ListRow } from '../ui/ListCard';
 import { Notice } from '../ui/Notice';
-import { Section } from '../ui/Section';
 import { AnswerCard } from './AnswerCard';
 import { FactoryCoverages } from './FactoryCoverages';
 
@@ -39,13 +39,13 @@ function NoTerms({ contract, asset }: { contract: Contract; asset: Asset }) {
 function NotListed({ answers }: { answers: Answer[] }) {
   if (answers.length === 0) return null;
   return (
-    <Section title={words.verdicts.not_listed}>
-      <RowsCard>
+    <RowsCard>
+      <Disclosure title={words.verdicts.not_listed} note={words.contracts(answers.length)}>
         {answers.map(({ contract }) => (
           <ListRow key={contract.id} title={contract.productName} onPress={() => openContract(contract)} />
         ))}
-      </RowsCard>
-    </Section>
+      </Disclosure>
+    </RowsCard>
   );
 }
 
@@ -77,14 +77,15 @@ export function Answers({ phrase, contracts, asset, onAsk }: Props) {
           answer={answer}
           asset={asset}
           leads={at === 0}
-          onAsk={looseKey(answer.term?.text ?? '') === looseKey(phrase) ? undefined : onAsk}
+          phrase={phrase}
+          onAsk={onAsk}
         />
       ))}
       {noTerms.map(({ contract }) => (
         <NoTerms key={contract.id} contract={contract} asset={asset} />
       ))}
-      <FactoryCoverages asset={asset} />
       <NotListed answers={notListed} />
+      <FactoryCoverages asset={asset} />
     </>
   );
 }

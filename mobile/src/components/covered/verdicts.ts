@@ -1,4 +1,5 @@
-import type { Answer } from '@warranty-garage/domain/products/covered/answers';
+import { looseKey } from '@warranty-garage/domain';
+import type { Answer, Term } from '@warranty-garage/domain/products/covered/answers';
 
 import type { IconName } from '@/constants/icons';
 import type { Tone } from '@/constants/theme';
@@ -7,6 +8,16 @@ import { reasonText } from '@/lib/contract-text';
 import type { Format } from '@/lib/format';
 
 const words = t.products.ask;
+
+/** A longer term is a sentence, and no use as a search. */
+const LONGEST_NAME = 30;
+
+/** A phrase in the term's own words, which gets a definite answer where the owner's got a guess. */
+export function sharperPhrase({ text, system }: Term, asked: string): string | null {
+  if (text.length > LONGEST_NAME) return null;
+  if (looseKey(text) !== looseKey(asked)) return text;
+  return system && `${system} ${text}`;
+}
 
 export function verdictLook(answer: Answer): { label: string; tone: Tone; icon: IconName } {
   if (answer.verdict === 'covered') return { label: words.verdicts.covered, tone: 'good', icon: 'good' };

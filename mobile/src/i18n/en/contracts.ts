@@ -99,6 +99,7 @@ export const contracts = {
     none: 'None',
     per: (amount: string, per: string) => `${amount} per ${per}`,
     rule: { visit: 'visit', repair: 'repair', claim: 'claim' },
+    noneLine: 'No deductible',
     waived: 'Waived at the dealer that sold it',
   },
   shopCard: {
