@@ -3,18 +3,12 @@ import sharp from 'sharp';
 
 import { locatedPhoto, PLACE, samplePdf, uploadDocument } from '../server/test/documents';
 import { addAsset } from '../server/test/owners';
+import { button, pick } from './support/actions';
 import { expectAccessible } from './support/looks';
 import { goOffline, goOnline, relaunch } from './support/phone';
 import { expect, test } from './support/test';
 
 const MB = 1024 * 1024;
-
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
-
-async function pick(page: Page, source: 'Files' | 'Photos', file: { name: string; buffer: Buffer }) {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, source).click()]);
-  await chooser.setFiles({ ...file, mimeType: file.name.endsWith('.jpg') ? 'image/jpeg' : 'application/pdf' });
-}
 
 async function saveAs(page: Page, category: string) {
   await page.getByLabel('Category', { exact: true }).selectOption({ label: category });

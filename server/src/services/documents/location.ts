@@ -14,13 +14,13 @@ async function open(photo: Buffer) {
   return sharp(photo, { limitInputPixels: MAX_PIXELS, failOn: 'error' });
 }
 
-/** Encoding again drops every tag, so the turn that the tags asked for is applied first. */
+/** Of the tags only the turn is written back. Turning the pixels, or optimizing the JPEG, would hold them all in memory. */
 async function encodeWithoutTags(photo: Buffer, type: DocumentType): Promise<Buffer> {
   const image = await open(photo);
   const { exif, xmp, iptc, comments } = await image.metadata();
   if (!exif && !xmp && !iptc && !comments) return photo;
-  image.autoOrient().keepIccProfile();
-  return (type === 'image/png' ? image.png() : image.jpeg({ quality: JPEG_QUALITY })).toBuffer();
+  image.keepIccProfile().withExif({});
+  return (type === 'image/png' ? image.png() : image.jpeg({ quality: JPEG_QUALITY, optimiseCoding: false })).toBuffer();
 }
 
 function overwrite(photo: Buffer, block: Buffer, keptBytes: number, filler: string) {
