@@ -31,7 +31,7 @@ export function QueuedItemCard({ entry, onEdit }: Props) {
   const queue = useQueue();
   const online = useOnline();
   const [asking, setAsking] = useState(false);
-  const { title, icon, edit } = describeEntry(entry, useFormat());
+  const { edit, ...summary } = describeEntry(entry, useFormat());
   const { id, state, refusal } = entry;
   const look = STATE_LOOKS[state];
 
@@ -39,8 +39,9 @@ export function QueuedItemCard({ entry, onEdit }: Props) {
   const discard = <Button compact variant="plainDanger" label={words.discard} onPress={() => setAsking(true)} />;
 
   return (
-    <ListCard title={title} icon={icon} tone={look.tone} trailing={<Chip label={words.states[state]} {...look} />}>
-      {state === 'sending' && <ProgressBar value={entry.progress} label={words.progress(title)} />}
+    <ListCard {...summary} tone={look.tone} trailing={<Chip label={words.states[state]} {...look} />}>
+      {entry.kind === 'claim' && <Text numberOfLines={2}>{entry.report.description}</Text>}
+      {state === 'sending' && <ProgressBar value={entry.progress} label={words.progress(summary.title)} />}
       {state === 'queued' && (
         <Row>
           <Column grow>
@@ -55,7 +56,7 @@ export function QueuedItemCard({ entry, onEdit }: Props) {
             {refusalReason(refusal)}
           </Text>
           <Row wrap gap="xs">
-            {edit && <Button compact label={t.common.edit} onPress={onEdit ?? (() => router.push(edit))} />}
+            {edit && <Button compact icon="edit" label={t.common.edit} onPress={onEdit ?? (() => router.push(edit))} />}
             <Button compact variant={edit ? 'plain' : 'primary'} label={words.tryAgain} onPress={retry} />
             {discard}
           </Row>

@@ -13,12 +13,20 @@ export const STATE_LOOKS: Record<QueueEntry['state'], { tone: Tone; icon: IconNa
   needs_attention: { tone: 'bad', icon: 'error' },
 };
 
-/** `edit` is the form that takes the item back. */
-export function describeEntry(entry: QueueEntry, format: Format): { title: string; icon: IconName; edit?: Href } {
+interface EntryWords {
+  title: string;
+  subtitle?: string;
+  icon: IconName;
+  /** The form that takes the item back. */
+  edit?: Href;
+}
+
+export function describeEntry(entry: QueueEntry, format: Format): EntryWords {
   switch (entry.kind) {
     case 'claim':
       return {
-        title: entry.report.description,
+        title: t.queue.claim,
+        subtitle: t.claims.lossOn(format.day(entry.report.lossDate)),
         icon: 'claim',
         edit: `/claim-form/${entry.contractId}?item=${entry.id}`,
       };

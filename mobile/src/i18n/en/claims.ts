@@ -64,7 +64,8 @@ export const claims = {
     sent: 'Claim submitted',
     number: 'Your claim number',
     waiting: 'Saved on this phone',
-    waitingBody: 'It’s safe to close the app. Your claim number shows here once it has been sent.',
+    waitingBody:
+      'It’s safe to close the app. Your claim is sent, and gets its number, once the app is open and online.',
     refused: 'This claim wasn’t accepted',
     refusedBody: 'Nothing is lost. It stays on this phone until you edit or discard it.',
     view: 'View claim',

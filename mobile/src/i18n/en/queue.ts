@@ -2,6 +2,7 @@ import { plural } from '../plural';
 
 export const queue = {
   states: { queued: 'Queued', sending: 'Sending', needs_attention: 'Needs attention' },
+  claim: 'New claim',
   whenOnline: 'Sends when you’re back online',
   willRetry: 'Trying again shortly',
   progress: (what: string) => `Sending ${what}`,

@@ -38,6 +38,9 @@ function Received({ claimNumber }: { claimNumber: string }) {
           {claimNumber}
         </Text>
       </Column>
+      <Text tone="muted" center>
+        {t.claims.next.submitted}
+      </Text>
     </HeroCard>
   );
 }
