@@ -6,30 +6,21 @@ import { QueuedItemCard } from '@/components/queue/QueuedItemCard';
 import { Button } from '@/components/ui/Button';
 import { ListBody } from '@/components/ui/ListBody';
 import { EmptyState, QueryState } from '@/components/ui/States';
-import { useAssets } from '@/hooks/useAssets';
 import { useClaims } from '@/hooks/useClaims';
 import { useToday } from '@/hooks/useClock';
 import { useContracts } from '@/hooks/useContracts';
-import { useQueueEntries } from '@/hooks/useQueue';
+import { useQueued } from '@/hooks/useQueue';
 import { useRefresh } from '@/hooks/useRefresh';
 import { t } from '@/i18n';
 
 import { ClaimCard } from './ClaimCard';
 import { StartClaim } from './StartClaim';
 
-/** The asset's unsent claims and photos, and anything whose asset was deleted elsewhere and so has no other list. */
-function useUnsent(asset: Asset) {
-  const { data: assets = [] } = useAssets();
-  return useQueueEntries().filter(({ kind, assetId }) =>
-    assetId === asset.id ? kind === 'claim' || kind === 'claim_photos' : !assets.some(({ id }) => id === assetId),
-  );
-}
-
 /** Unsent claims first, then open ones, then closed ones. */
 export function ClaimList({ asset }: { asset: Asset }) {
   const claims = useClaims(asset.id);
   const contracts = useContracts(asset.id);
-  const unsent = useUnsent(asset);
+  const unsent = [...useQueued('claim', asset.id), ...useQueued('claim_photos', asset.id)];
   const facts = { odometerKm: asset.reading?.odometerKm ?? null, today: useToday() };
   const active = contracts.data?.filter((contract) => contractStatus({ ...contract, ...facts }) === 'active') ?? [];
   const all = claims.data ?? [];
