@@ -3,7 +3,7 @@ import { aClaim } from '@test/claims';
 import { anAsset, aReading, TODAY } from '@test/fixtures';
 import { fill, press, relaunch, renderApp, setOnline } from '@test/render';
 import { problem, server } from '@test/server';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 
 import { pickFiles } from '@/services/device/pickers';
@@ -117,4 +117,17 @@ test('a GAP claim asks for no repair shop', async () => {
 test('a contract that has run out starts no claim', async () => {
   await openForm({ maxOdometerKm: 48_000 });
   expect(await screen.findByText('This contract isn’t active')).toBeVisible();
+});
+
+test('a queued claim that is discarded, after a question, is never sent', async () => {
+  await openForm();
+  await fillIn();
+  await setOnline(false);
+  await press('Submit claim');
+  await press('Discard');
+  expect(screen.getByText('Discard this?')).toBeVisible();
+  fireEvent.press(screen.getAllByRole('button', { name: 'Discard' }).at(-1)!);
+  expect(await screen.findByText(/^(No claims|Not saved on this phone yet)$/)).toBeVisible();
+  await setOnline(true);
+  expect(server.requests(SUBMIT)).toEqual([]);
 });
