@@ -50,7 +50,7 @@ it('says that the disk is full, still answers reads, and saves again once there 
   const mounted = spawnSync('mount', ['-t', 'tmpfs', '-o', 'size=16m', 'tmpfs', DATA_DIR]).status === 0;
   skip(!mounted, 'It needs the right to mount a small file system.');
   onTestFinished(() => void spawnSync('umount', [DATA_DIR]));
-  const { url, admin } = await runningServer({ DATA_DIR });
+  const { url, admin, output } = await runningServer({ DATA_DIR });
   const owner = await signUp(url);
   const garage = await furnish(admin, owner);
   const assetsBefore = (await owner.get('/assets')).body;
@@ -59,7 +59,7 @@ it('says that the disk is full, still answers reads, and saves again once there 
   fillDisk(ballast);
   const upload = () => uploadDocument(owner, garage.asset.id, { file: samplePdf(1024 * 1024) });
   for (const reply of [await upload(), await owner.post('/assets', CAMRY)]) {
-    expect(reply.body).toMatchObject({ status: 507, code: 'storage_full' });
+    expect(reply.body, output().split('\n').filter((l)=>l.includes('"level":50')).join('\n')).toMatchObject({ status: 507, code: 'storage_full' });
   }
   expect(await ownersView(owner, garage)).toHaveProperty(['/assets'], assetsBefore);
   expect(readdirSync(path.join(DATA_DIR, 'incoming'))).toEqual([]);

@@ -77,7 +77,11 @@ export async function startSeaweed() {
       await until('SeaweedFS', takesWrites);
     },
     /** It then accepts connections and answers nothing. */
-    freeze: () => child.kill('SIGSTOP'),
+    async freeze() {
+      child.kill('SIGSTOP');
+      const answers = () => fetch(endpoint, { signal: AbortSignal.timeout(2000) }).then(Boolean, () => false);
+      await until('SeaweedFS to freeze', async () => !(await answers()));
+    },
     thaw: () => child.kill('SIGCONT'),
     async remove() {
       await stop();
