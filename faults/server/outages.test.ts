@@ -4,6 +4,7 @@ import path from 'node:path';
 
 import { expect, it, onTestFinished } from 'vitest';
 
+import { accepted } from '../../server/test/contracts';
 import { samplePdf, uploadDocument } from '../../server/test/documents';
 import { furnish, ownersView } from '../../server/test/furnished';
 import { emptyStores, testFolder } from '../../server/test/harness';
@@ -50,7 +51,7 @@ it('says that the disk is full, still answers reads, and saves again once there 
   const mounted = spawnSync('mount', ['-t', 'tmpfs', '-o', 'size=16m', 'tmpfs', DATA_DIR]).status === 0;
   skip(!mounted, 'It needs the right to mount a small file system.');
   onTestFinished(() => void spawnSync('umount', [DATA_DIR]));
-  const { url, admin, output } = await runningServer({ DATA_DIR });
+  const { url, admin } = await runningServer({ DATA_DIR });
   const owner = await signUp(url);
   const garage = await furnish(admin, owner);
   const assetsBefore = (await owner.get('/assets')).body;
@@ -59,7 +60,7 @@ it('says that the disk is full, still answers reads, and saves again once there 
   fillDisk(ballast);
   const upload = () => uploadDocument(owner, garage.asset.id, { file: samplePdf(1024 * 1024) });
   for (const reply of [await upload(), await owner.post('/assets', CAMRY)]) {
-    expect(reply.body, output().split('\n').filter((l)=>l.includes('"level":50')).join('\n')).toMatchObject({ status: 507, code: 'storage_full' });
+    expect(reply.body).toMatchObject({ status: 507, code: 'storage_full' });
   }
   expect(await ownersView(owner, garage)).toHaveProperty(['/assets'], assetsBefore);
   expect(readdirSync(path.join(DATA_DIR, 'incoming'))).toEqual([]);
@@ -76,7 +77,7 @@ it.for([
   const { url, env } = await runningServer({ ...(await emptyStores()), ...(await seaweed().newBucket()) });
   const owner = await signUp(url);
   const asset = await addAsset(owner);
-  const earlier = (await uploadDocument(owner, asset.id)).body;
+  const earlier = accepted(await uploadDocument(owner, asset.id));
   const upload = () => uploadDocument(owner, asset.id, {}, { 'idempotency-key': 'same' });
   const download = () => owner.get(`/documents/${earlier.id}/file`);
 

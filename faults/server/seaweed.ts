@@ -5,7 +5,7 @@ import { existsSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 
-import { CreateBucketCommand, PutObjectCommand, S3Client } from '@aws-sdk/client-s3';
+import { CreateBucketCommand, DeleteObjectCommand, PutObjectCommand, S3Client } from '@aws-sdk/client-s3';
 import getPort from 'get-port';
 
 import { removeFolder, temporaryFolder, until } from '../../server/test/process';
@@ -53,28 +53,34 @@ export async function startSeaweed() {
   const launch = () => spawn(weedProgram(), args, { cwd: home, stdio: 'ignore' });
   let child = launch();
 
-  async function takesWrites() {
-    await client.send(new CreateBucketCommand({ Bucket: 'probe' })).catch(() => undefined);
-    return client.send(new PutObjectCommand({ Bucket: 'probe', Key: 'probe', Body: 'x' })).catch(() => false);
+  /** Each bucket gets volumes of its own, and takes writes only once they exist. */
+  async function readyBucket(Bucket: string) {
+    const probe = { Bucket, Key: 'probe' };
+    await until('SeaweedFS', async () => {
+      await client.send(new CreateBucketCommand({ Bucket })).catch(() => undefined);
+      return client.send(new PutObjectCommand({ ...probe, Body: 'x' })).catch(() => false);
+    });
+    await client.send(new DeleteObjectCommand(probe));
   }
 
   async function stop() {
     if (child.kill('SIGKILL')) await once(child, 'exit');
   }
 
-  await until('SeaweedFS', takesWrites);
+  const buckets: string[] = [];
   return {
     /** The settings of a new, empty bucket. */
     async newBucket() {
       const Bucket = randomUUID();
-      await client.send(new CreateBucketCommand({ Bucket }));
+      await readyBucket(Bucket);
+      buckets.push(Bucket);
       const { accessKeyId: S3_ACCESS_KEY_ID, secretAccessKey: S3_SECRET_ACCESS_KEY } = CREDENTIALS;
       return { S3_BUCKET: Bucket, S3_ENDPOINT: endpoint, S3_ACCESS_KEY_ID, S3_SECRET_ACCESS_KEY };
     },
     stop,
     async start() {
       child = launch();
-      await until('SeaweedFS', takesWrites);
+      for (const bucket of buckets) await readyBucket(bucket);
     },
     /** It then accepts connections and answers nothing. */
     async freeze() {

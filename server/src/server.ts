@@ -1,6 +1,7 @@
 import { type AppOptions, buildApp } from './app';
 import { createBackground } from './core/background';
 import type { Context } from './core/context';
+import { inTurn } from './core/database';
 import { createLog } from './core/log';
 import { migrate } from './core/migrate';
 import type { Settings } from './core/settings';
@@ -46,7 +47,7 @@ export async function openServer(
     subjects.flatMap(({ jobs = [] }) => jobs),
     subjects.flatMap(({ sweeps = [] }) => sweeps),
   );
-  const { app, routes } = await buildApp(ctx, subjects, appOptions);
+  const { app, routes } = await inTurn(db, () => buildApp(ctx, subjects, appOptions));
 
   async function close() {
     await app.close();

@@ -1,6 +1,7 @@
 import getPort from 'get-port';
 
 import type { Context } from '../core/context';
+import { inTurn } from '../core/database';
 import { lacksTrustedProxy, refusePlainHttpInPublic } from '../core/exposure';
 import { type Mode, readSettings } from '../core/settings';
 import type { Subject } from '../core/subject';
@@ -44,7 +45,7 @@ export async function runServer(environment: NodeJS.ProcessEnv, mode: Mode, extr
 
   const server = await openServer(settings, { extraSubjects: extras?.subjects });
   const { app, ctx, background } = server;
-  const hints = (await extras?.prepare(ctx)) ?? [];
+  const hints = extras ? await inTurn(ctx.db, () => extras.prepare(ctx)) : [];
   await app.listen({ host: settings.host, port: settings.port }).catch((cause: unknown) => {
     throw new Error(`Can’t listen on port ${settings.port} of ${settings.host}. Set another PORT or HOST.`, { cause });
   });

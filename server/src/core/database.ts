@@ -1,7 +1,7 @@
 import path from 'node:path';
 
 import Sqlite from 'better-sqlite3';
-import { type Dialect, Kysely, PostgresDialect, SqliteAdapter, SqliteDialect } from 'kysely';
+import { type Dialect, Kysely, PostgresDialect, sql, SqliteAdapter, SqliteDialect } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Logger } from 'pino';
 
@@ -26,11 +26,16 @@ function sqliteDialect(file: string): Dialect {
   // Kysely prepares every query afresh, which costs more than running most of them.
   const statements = new LRUCache<string, Sqlite.Statement>({
     max: CACHED_STATEMENTS,
-    // Taking the write lock at once lets a transaction wait for another process, such as a backup, rather than fail.
-    memoMethod: (sql) => sqlite.prepare(sql === 'begin' ? 'begin immediate' : sql),
+    memoMethod: (text) => sqlite.prepare(text),
   });
+  function adjusted(text: string): string {
+    // Taking the write lock at once lets a transaction wait for another process, such as a backup, rather than fail.
+    if (text === 'begin') return 'begin immediate';
+    // A commit that fails, on a full disk say, has rolled back already. A second rollback would hide the reason.
+    return text === 'rollback' && !sqlite.inTransaction ? 'select 1' : text;
+  }
   return new TransactionalSqliteDialect({
-    database: { prepare: (sql) => statements.memo(sql), close: () => sqlite.close() },
+    database: { prepare: (text) => statements.memo(adjusted(text)), close: () => sqlite.close() },
   });
 }
 
@@ -44,6 +49,15 @@ async function postgresDialect(connectionString: string, log: Logger): Promise<D
 }
 
 export const isSqlite = (db: Db): boolean => db.getExecutor().adapter instanceof SqliteAdapter;
+
+/** Servers that start together on one PostgreSQL do this work one after another. */
+export function inTurn<Result>(db: Db, work: () => Promise<Result>): Promise<Result> {
+  if (isSqlite(db)) return work();
+  return db.transaction().execute(async (trx) => {
+    await sql`select pg_advisory_xact_lock(hashtext('warranty-garage start'))`.execute(trx);
+    return work();
+  });
+}
 
 export async function openDatabase({ databaseUrl, dataDir, mode }: Settings, log: Logger): Promise<Db> {
   const sqliteFile = mode === 'stand-in' ? ':memory:' : path.join(dataDir, SQLITE_FILE);
