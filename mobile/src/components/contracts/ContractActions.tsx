@@ -54,4 +54,4 @@ export function ContractActions({ contract, asset, standing }: Props & { standin
   );
 }
 
-const styles = StyleSheet.create({ half: { flexGrow: 1, flexBasis: 120 } });
+const styles = StyleSheet.create({ half: { flexGrow: 1, minWidth: '35%', maxWidth: '100%' } });

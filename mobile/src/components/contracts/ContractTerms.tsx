@@ -23,6 +23,7 @@ export function ContractTerms({ contract, hasOdometer }: { contract: Contract; h
   const { product, startOdometerKm, maxOdometerKm } = contract;
   const mileage = hasOdometer && showsMileage(contract);
   const facts = {
+    [words.product]: contract.productName,
     [words.kind]: product && t.products.kinds[product.kind],
     [words.starts]: format.day(contract.startDate),
     [words.ends]: format.day(contract.endDate),

@@ -80,7 +80,8 @@ export const contracts = {
   terms: {
     title: 'Terms',
     number: 'Contract number',
-    kind: 'Product',
+    product: 'Product',
+    kind: 'Type',
     starts: 'Starts',
     ends: 'Ends',
     startOdometer: 'Odometer at start',

@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import {
   type ContractInput,
   contractKey,
@@ -10,6 +8,7 @@ import {
 } from '@warranty-garage/domain';
 
 import type { ContractRow, ProductRow } from '../../models/contracts';
+import { orderedId } from '../ordered-id';
 
 /** Fields that `contractInputSchema` has passed. */
 export type ContractChange = ContractInput & { contractNumber: string };
@@ -107,7 +106,7 @@ export function planContract({ contractNumber, ...given }: ContractChange, facts
   const { deductible, benefits, ...fields } = merged as Fields;
   const row: ContractRow = {
     ...fields,
-    id: stored?.id ?? randomUUID(),
+    id: stored?.id ?? orderedId(new Date(now)),
     contractNumber: stored?.contractNumber ?? contractNumber,
     numberKey: contractKey(contractNumber),
     matchKey: looseKey(contractNumber),
