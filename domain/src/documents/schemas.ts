@@ -14,7 +14,7 @@ export const GLOVEBOX_CATEGORIES = [
   'other',
 ] as const;
 /** A claim's photos use the same upload route, but are not in the glovebox or its count. */
-export const DOCUMENT_CATEGORIES = [...GLOVEBOX_CATEGORIES, 'claim_photo'] as const;
+const DOCUMENT_CATEGORIES = [...GLOVEBOX_CATEGORIES, 'claim_photo'] as const;
 
 const CATEGORY_MESSAGE = 'Choose a category.';
 

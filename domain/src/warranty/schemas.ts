@@ -5,7 +5,7 @@ import { type FieldError, MAX_ODOMETER_KM, optional, requiredText } from '../com
 /** Broadest first. `other` goes by the owner's own label, such as "Hull". */
 export const COVERAGE_KINDS = ['basic', 'powertrain', 'ev_battery', 'corrosion', 'other'] as const;
 export const MAX_COVERAGES_PER_ASSET = 20;
-export const MAX_COVERAGE_MONTHS = 600;
+const MAX_COVERAGE_MONTHS = 600;
 
 const MONTHS_MESSAGE = `Enter whole months, from 1 to ${MAX_COVERAGE_MONTHS}.`;
 const DISTANCE_MESSAGE = 'Enter a distance above zero, or leave it blank.';
