@@ -87,7 +87,12 @@ function readDeductible(row: ContractRow) {
 /** A bad row never meets the stored contract, so what it contradicts in itself is found here. */
 function addContradictions(row: ContractRow, fields: Partial<ContractChange>): void {
   const change = { ...fields, contractNumber: '', productCode: undefined };
-  const plan = planContract(change, { stored: undefined, products: new Map(), revive: false, now: '' });
+  const plan = planContract(change, {
+    stored: undefined,
+    products: new Map(),
+    revive: false,
+    now: new Date(0).toISOString(),
+  });
   for (const { field, message } of plan.result === 'refused' ? plan.errors : []) {
     if (fields[field as keyof ContractChange] !== undefined) row.refuse(field as ContractField, message);
   }

@@ -1,0 +1,78 @@
+import { describe, expect, it } from 'vitest';
+
+import { claimant } from '../../../../test/claimant';
+import { fileClaim } from '../../../../test/claims';
+import { csv, importFile } from '../../../../test/imports';
+
+async function deskWithClaims(count: number) {
+  const { server, owner, contract } = await claimant();
+  for (let made = 0; made < count; made++) await fileClaim(owner, contract.id);
+  return {
+    admin: server.admin,
+    send: async (file: string, options?: object) => (await importFile(server.admin, 'claims', file, options)).body,
+    claims: async () => (await server.admin.get('/admin/claims')).body,
+  };
+}
+
+const DECISIONS = csv(
+  'Claim #,Status,Approved,Paid,Auth No.,Denial Reason,Message,Comments',
+  'cl-100001,Approved,"$1,234.50",$0.00,007731,,Parts are on order,Watch this shop',
+  'CL-100002,Declined,0,0,,Brake pads wear out,,',
+  'CL-100003,Submitted,0,,,,,',
+);
+
+describe('importing claim updates', () => {
+  it('moves claims, and adds nothing when the file is sent again', async () => {
+    const { send, claims } = await deskWithClaims(3);
+    expect(await send(DECISIONS, { dryRun: true })).toMatchObject({ changed: 2, unchanged: 1 });
+    expect((await claims())[0].status).toBe('submitted');
+
+    expect(await send(DECISIONS)).toMatchObject({ changed: 2, ignoredColumns: ['Comments'] });
+    const after = await claims();
+    expect(after).toMatchObject([
+      { status: 'approved', approvedAmount: 1234.5, paidAmount: null, authorizationNumber: '007731' },
+      { status: 'denied', approvedAmount: null },
+      { status: 'submitted' },
+    ]);
+    expect(after[1].events.at(-1).note).toBe('Brake pads wear out');
+    expect(await send(DECISIONS)).toMatchObject({ changed: 0, unchanged: 3 });
+    expect(await claims()).toEqual(after);
+  });
+
+  it('never takes a claim back to what an old file says', async () => {
+    const { admin, send, claims } = await deskWithClaims(3);
+    await send(DECISIONS);
+    await admin.post('/admin/claims/CL-100001/events', { status: 'paid', approvedAmount: 1300, paidAmount: 1300 });
+    expect(await send(DECISIONS)).toMatchObject({ unchanged: 3 });
+    expect((await claims())[0]).toMatchObject({ status: 'paid', approvedAmount: 1300 });
+  });
+
+  it('names each bad row, and writes none of the file', async () => {
+    const { send, claims } = await deskWithClaims(5);
+    const { errors } = await send(
+      csv(
+        'claim_number,status,approved_amount',
+        'CL-100001,approved,90',
+        'CL-100002,paid,',
+        'CL-100003,denied,',
+        'CL-100004,approved,(125.00)',
+        'CL-100005,approved,€90',
+        'CL-9,approved,90',
+      ),
+    );
+    expect(errors.map(({ row, message }: any) => [row, message])).toEqual([
+      [3, 'The claim is submitted, so it can’t move to paid.'],
+      [4, 'A denial needs a reason.'],
+      [5, 'The amount can’t be negative.'],
+      [6, 'This claim’s amounts are in USD.'],
+      [7, 'No claim has this number.'],
+    ]);
+    expect((await claims())[0].status).toBe('submitted');
+  });
+
+  it('reads its own export back as unchanged', async () => {
+    const { admin, send } = await deskWithClaims(3);
+    await send(DECISIONS.replace('Brake', '-Brake'));
+    expect(await send((await admin.get('/admin/claims.csv')).body)).toMatchObject({ changed: 0, unchanged: 3 });
+  });
+});
