@@ -3,7 +3,7 @@ import { PassThrough } from 'node:stream';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 
 import { Problem } from '../core/problems';
-import type { Router } from '../core/subject';
+import type { Api, Router } from '../core/subject';
 import { requiredFile, withUpload } from '../core/upload';
 import { type ImportKind, importOptionsSchema, MAX_IMPORT_BYTES, TOO_LARGE } from '../services/imports/options';
 import { type ImportEvent, newGauge, PROGRESS_TYPE, readGauge } from '../services/imports/progress';
@@ -11,6 +11,7 @@ import { describeError, type ImportReport, importReportSchema } from '../service
 import { type ImportRequest, runImport } from '../services/imports/run-import';
 
 const PROGRESS_EVERY_MS = 200;
+const QUIET_AFTER_MS = 1000;
 const ERRORS_IN_DETAIL = 10;
 const FORM_OVERHEAD_BYTES = 1024 * 1024;
 
@@ -65,7 +66,17 @@ async function sendProgress(reply: FastifyReply, gauge: ImportRequest['gauge'], 
   return reply;
 }
 
+/** Returns a function that tells whether any other request has come in lately. */
+function watchTraffic({ server }: Api): () => boolean {
+  let lastRequestAt = -Infinity;
+  server.on('request', ({ url }) => {
+    if (!url?.includes('/admin/imports/')) lastRequestAt = performance.now();
+  });
+  return () => performance.now() - lastRequestAt < QUIET_AFTER_MS;
+}
+
 export const importRoutes: Router = (api, ctx) => {
+  const isServerBusy = watchTraffic(api);
   for (const [kind, summary] of Object.entries(SUMMARIES) as [ImportKind, string][]) {
     const schema = {
       tags: ['Admin: imports'],
@@ -80,7 +91,8 @@ export const importRoutes: Router = (api, ctx) => {
       return withUpload(ctx, request, MAX_IMPORT_BYTES, async (upload) => {
         const options = importOptionsSchema.parse({ ...(request.query as object), ...upload.fields });
         const [file, gauge] = [requiredFile(upload), newGauge()];
-        const run: Run = (signal) => runImport(ctx, { kind, actor: request.adminName, file, options, gauge, signal });
+        const run: Run = (signal) =>
+          runImport(ctx, { kind, actor: request.adminName, file, options, gauge, signal, isServerBusy });
         if (request.headers.accept === PROGRESS_TYPE) return sendProgress(reply, gauge, run);
         const report = await run();
         if (report.outcome === 'refused') throw refusal(report);

@@ -12,6 +12,7 @@ export interface Pass {
   checked: CheckedFile;
   dryRun: boolean;
   signal: AbortSignal | undefined;
+  isServerBusy: () => boolean;
   onProgress: (done: number) => void;
 }
 
@@ -21,8 +22,9 @@ const inWords = (field: string) => field.replace(/[A-Z]/g, (capital) => `_${capi
 export async function applySpool<Change>(writer: Writer<Change>, pass: Pass): Promise<Tally> {
   const { skipped, errors, headings } = pass.checked;
   const tally: Tally = { created: 0, changed: 0, unchanged: 0, linksSuspended: 0, skipped, errors: [] };
+  const nextSize = () => writer.batchSize[pass.isServerBusy() ? 'shared' : 'alone'];
   let done = 0;
-  for (const batch of spooledBatches(pass.spool, writer.batchSize)) {
+  for (const batch of spooledBatches(pass.spool, nextSize)) {
     pass.signal?.throwIfAborted();
     const outcomes = await writer.apply(
       batch.map(({ json }) => JSON.parse(json) as Change),

@@ -15,7 +15,7 @@ import { fitsCurrency } from './cells/units';
 import type { ClaimChange } from './checking/claim-rows';
 import type { Outcome, Writer } from './writer';
 
-const BATCH_SIZE = 8;
+const BATCH_SIZE = { alone: 50, shared: 3 };
 
 /** What a row says that the claim doesn't yet. A row from before the claim's last move has nothing to add. */
 function newsIn(update: ClaimUpdate, claim: ClaimRecord): ClaimUpdate {

@@ -8,7 +8,7 @@ import { publishContracts, type PublishOutcome } from '../contracts/publish';
 import type { ImportOptions } from './options';
 import type { Outcome, Writer } from './writer';
 
-const BATCH_SIZE = 50;
+const BATCH_SIZE = { alone: 250, shared: 16 };
 
 /** The lengths of the stored numbers that start with a zero. */
 async function paddedLengths(db: Db): Promise<number[]> {

@@ -21,6 +21,7 @@ export interface ImportRequest {
   file: UploadedFile;
   options: ImportOptions;
   gauge: Gauge;
+  isServerBusy: () => boolean;
   /** Stops the import between batches. What is written stays, and importing again finishes the rest. */
   signal?: AbortSignal;
 }
@@ -59,7 +60,7 @@ function reportOf(outcome: ImportReport['outcome'], checked: CheckedFile, tally:
 }
 
 async function importWith<Change>(ctx: Context, request: ImportRequest, spool: string, writer: Writer<Change>) {
-  const { kind, actor, file, options, gauge, signal } = request;
+  const { kind, actor, file, options, gauge, signal, isServerBusy } = request;
   const checked = await checkInWorker(ctx, request, spool);
   const total = checked.rows - checked.skipped - checked.repeated;
   const pass = (step: 'comparing' | 'writing') =>
@@ -67,6 +68,7 @@ async function importWith<Change>(ctx: Context, request: ImportRequest, spool: s
       spool,
       checked,
       signal,
+      isServerBusy,
       dryRun: step === 'comparing',
       onProgress: startStep(gauge, step, total),
     });

@@ -28,13 +28,13 @@ export function spoolWriter(file: string) {
 }
 
 /** The good rows. */
-export function* spooledBatches(file: string, size: number): Generator<{ line: number; json: string }[]> {
+export function* spooledBatches(file: string, size: () => number): Generator<{ line: number; json: string }[]> {
   const db = new Sqlite(file, { readonly: true });
   try {
     const page = db.prepare<[string, number], { key: string; line: number; json: string }>(
       'select key, line, json from rows where key > ? and json is not null and not withdrawn order by key limit ?',
     );
-    for (let rows = page.all('', size); rows.length > 0; rows = page.all(rows.at(-1)?.key ?? '', size)) yield rows;
+    for (let rows = page.all('', size()); rows.length > 0; rows = page.all(rows.at(-1)?.key ?? '', size())) yield rows;
   } finally {
     db.close();
   }

@@ -6,8 +6,8 @@ export type Outcome =
 
 /** Brings checked rows to the database. */
 export interface Writer<Change> {
-  /** Small, because SQLite holds up every other request while it writes one batch. */
-  batchSize: number;
+  /** SQLite holds up every other request while it works on a batch, so batches shrink while others are asking. */
+  batchSize: { alone: number; shared: number };
   /** One transaction. The outcomes are in the order of the changes. */
   apply: (changes: Change[], dryRun: boolean) => Promise<Outcome[]>;
 }

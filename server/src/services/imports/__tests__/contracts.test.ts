@@ -114,7 +114,15 @@ describe('importing contracts', () => {
     watch();
     const options = importOptionsSchema.parse({});
     await expect(
-      runImport(server.ctx, { kind: 'contracts', actor: 'dana', file, options, gauge, signal: hangUp.signal }),
+      runImport(server.ctx, {
+        kind: 'contracts',
+        actor: 'dana',
+        file,
+        options,
+        gauge,
+        signal: hangUp.signal,
+        isServerBusy: () => true,
+      }),
     ).rejects.toThrow('abort');
 
     const written = (await numbers()).length;

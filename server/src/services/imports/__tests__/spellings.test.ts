@@ -118,7 +118,10 @@ describe('the same contracts, saved in any way', () => {
             options: importOptionsSchema.parse(given),
             gauge: newGauge(),
           });
-          return { ...result, changes: [...spooledBatches(spool, 10)].flat().map(({ json }) => JSON.parse(json)) };
+          return {
+            ...result,
+            changes: [...spooledBatches(spool, () => 10)].flat().map(({ json }) => JSON.parse(json)),
+          };
         };
         const unaided = await read({});
         for (const { message } of unaided.errors) expect(message).toMatch(/--date-order|--decimal/);
