@@ -109,7 +109,7 @@ test('with no match, the owner adds a PDF and searches it', async ({ page, owner
 
   await button(page, 'Add a manual link or PDF').click();
   await pick(page, 'Files', { name: 'Cross.pdf', buffer: await pdfOf(['Welcome', 'Roof rails\nThey carry 165 lb.']) });
-  await button(page, 'Save').click();
+  await button(page, 'Save to glovebox').click();
   await searchBox(page).fill('roof', READING);
   await expect(bestHit(page)).toContainText('Page 2');
 });

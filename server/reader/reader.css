@@ -54,10 +54,13 @@ main {
 .pdfViewer.removePageBorders .page {
   margin-bottom: 8px;
 }
+.textLayer {
+  mix-blend-mode: multiply;
+}
 .textLayer mark {
   border-radius: 2px;
-  background: #facc1566;
-  box-shadow: 0 0 0 1px #facc1566;
+  background: #fde68a;
+  box-shadow: 0 0 0 1px #fde68a;
   color: transparent;
 }
 #photo {

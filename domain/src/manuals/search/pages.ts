@@ -19,9 +19,9 @@ export interface IndexedPage {
 const LONGEST_HEADING = 60;
 const LISTING_ENTRIES = 5;
 
-/** A short paragraph that isn't a sentence or a list item. */
+/** A short paragraph that isn't a sentence, a list item or a table's row. */
 export const looksLikeHeading = (paragraph: string): boolean =>
-  paragraph.length <= LONGEST_HEADING && /^\p{Lu}[^…]*[\p{L})?]$/u.test(paragraph);
+  paragraph.length <= LONGEST_HEADING && /^\p{Lu}[^…·]*[\p{L}?]$/u.test(paragraph);
 
 /** The title of the part of the manual that a page begins in, or of the first that begins on it. */
 export function sectionAt({ outline }: ManualText, page: number): string | null {

@@ -1,4 +1,4 @@
-import type { Manual } from '@warranty-garage/domain';
+import { looseKey, type Manual } from '@warranty-garage/domain';
 
 import { space } from '@/constants/theme';
 import { t } from '@/i18n';
@@ -12,10 +12,11 @@ import { Remark } from './Remark';
 
 const words = t.manuals;
 
-function describe({ kind, language, file }: Manual): string {
+function describe({ title, year, model, kind, language, file }: Manual): string {
+  const sort = kind ? words.kinds[kind] : words.list.yours;
   const [code = ''] = language?.split('-') ?? ['en'];
   return [
-    kind ? words.kinds[kind] : words.list.yours,
+    looseKey(title).includes(looseKey(sort)) ? `${year} ${model}` : sort,
     code !== 'en' && (words.languages[code] ?? code.toUpperCase()),
     file?.pageCount && words.list.pages(file.pageCount),
   ]

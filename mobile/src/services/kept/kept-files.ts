@@ -47,7 +47,7 @@ function createKeptFiles(shelf: FileShelf) {
     let shown = 0;
     const onBytes = (received: number) => {
       const progress = Math.floor((received / file.sizeBytes) * PROGRESS_STEPS) / PROGRESS_STEPS;
-      if (progress > shown && downloads.has(name))
+      if (progress > shown && states.get()[name]?.status === 'downloading')
         report(name, { status: 'downloading', progress: (shown = progress) });
     };
     report(name, { status: 'downloading', progress: 0 });

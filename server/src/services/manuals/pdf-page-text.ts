@@ -3,6 +3,7 @@ import { SPLIT } from './split-words';
 /** What pdf.js reports for a run of text. */
 export interface TextRun {
   str: string;
+  width: number;
   height: number;
   /** Its last two numbers are the position, measured up from the bottom left. */
   transform: number[];
@@ -19,15 +20,21 @@ interface Line {
 const PARAGRAPH_GAP = 1.6;
 /** A heading differs from its text by more than this share of its height. */
 const SIZE_CHANGE = 0.12;
+/** A space wider than this, in heights of its text, parts a table's cells. */
+const CELL_GAP = 2;
+const CELL_BREAK = ' · ';
 const LIST_ITEM = /^([•●■▪◆–*]|\d{1,2}[.)]\s)/;
 const DOT_LEADER = /(?: ?\.){4,}/g;
 
 function toLines(runs: TextRun[]): Line[] {
   const lines: Line[] = [];
   let open: Line | undefined;
-  for (const { str, height, transform, hasEOL } of runs) {
+  for (const { str, width, height, transform, hasEOL } of runs) {
     if (!open && str.trim()) lines.push((open = { text: '', y: transform[5] ?? 0, height }));
-    if (open) Object.assign(open, { text: open.text + str, height: Math.max(open.height, height) });
+    if (open) {
+      open.text += str === ' ' && !hasEOL && width > open.height * CELL_GAP ? CELL_BREAK : str;
+      open.height = Math.max(open.height, height);
+    }
     if (hasEOL) open = undefined;
   }
   return lines.map((line) => ({ ...line, text: line.text.replace(DOT_LEADER, ' …').replace(/\s+/g, ' ').trim() }));
@@ -36,7 +43,13 @@ function toLines(runs: TextRun[]): Line[] {
 function startsParagraph(above: Line, line: Line): boolean {
   const drop = above.y - line.y;
   if (Math.abs(above.height - line.height) > line.height * SIZE_CHANGE) return true;
-  return drop < 0 || drop > line.height * PARAGRAPH_GAP || LIST_ITEM.test(line.text) || above.text.includes(' … ');
+  return (
+    drop < 0 ||
+    drop > line.height * PARAGRAPH_GAP ||
+    LIST_ITEM.test(line.text) ||
+    line.text.includes(CELL_BREAK) ||
+    above.text.includes(' … ')
+  );
 }
 
 /** A line with what joins it to the next. */

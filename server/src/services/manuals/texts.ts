@@ -17,19 +17,46 @@ import type { PdfReading, PdfToRead } from '../../workers/pdf-text';
 export interface ReadingLimits {
   ms: number;
   heapMb: number;
+  /** By how much the whole process may grow. A PDF's unpacked streams lie outside the heap. */
+  growthMb: number;
   pages: number;
   characters: number;
 }
 
 /** The longest owner's manuals have about 1,000 pages and 2 million characters. */
-export const READING_LIMITS: ReadingLimits = { ms: 4 * MINUTE_MS, heapMb: 512, pages: 5000, characters: 10_000_000 };
+export const READING_LIMITS: ReadingLimits = {
+  ms: 4 * MINUTE_MS,
+  heapMb: 512,
+  growthMb: 1024,
+  pages: 5000,
+  characters: 10_000_000,
+};
+
+const MEMORY_CHECK_MS = 50;
+const BYTES_PER_MB = 1024 * 1024;
+
+function watchLimits({ ms, growthMb }: ReadingLimits) {
+  const exceeded = new AbortController();
+  let lowest = process.memoryUsage.rss();
+  const deadline = setTimeout(() => exceeded.abort(), ms);
+  const check = setInterval(() => {
+    const now = process.memoryUsage.rss();
+    lowest = Math.min(lowest, now);
+    if (now - lowest > growthMb * BYTES_PER_MB) exceeded.abort();
+  }, MEMORY_CHECK_MS);
+  function stop() {
+    clearTimeout(deadline);
+    clearInterval(check);
+  }
+  return { signal: exceeded.signal, stop };
+}
 
 /** Each PDF gets a thread of its own, which ends with it and gives all of its memory back. */
 export async function readPdf(file: string, limits: ReadingLimits): Promise<PdfReading> {
   const pool = workerPool<PdfToRead, PdfReading>('pdf-text', {
     resourceLimits: { maxOldGenerationSizeMb: limits.heapMb },
   });
-  const signal = AbortSignal.timeout(limits.ms);
+  const { signal, stop } = watchLimits(limits);
   try {
     return await pool.run({ file, cMapUrl: builtFile('reader/cmaps/'), limits }, { signal });
   } catch (error) {
@@ -37,6 +64,7 @@ export async function readPdf(file: string, limits: ReadingLimits): Promise<PdfR
     if (signal.aborted || outOfMemory) return { state: 'too_large', pageCount: null, content: null };
     throw error;
   } finally {
+    stop();
     await pool.destroy();
   }
 }

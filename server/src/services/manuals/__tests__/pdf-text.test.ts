@@ -1,3 +1,6 @@
+import { buffer } from 'node:stream/consumers';
+
+import PdfDocument from 'pdfkit';
 import { describe, expect, it } from 'vitest';
 
 import { scratchFiles } from '../../../../test/admin-command';
@@ -21,6 +24,17 @@ describe('a page’s text', () => {
       line('Index . . . . . . 12', 620),
     ];
     expect(pageText(lines)).toBe('Fuses\nOpen the first box.\n1. Pull it.\nIndex … 12');
+  });
+
+  it('keeps a table’s rows and cells apart', () => {
+    const row = (name, value, y) => [
+      { ...line(name, y), hasEOL: false },
+      { ...line(' ', y, 0), width: 80, hasEOL: false },
+      line(value, y),
+    ];
+    expect(pageText([...row('Front', '35 psi', 700), ...row('Rear', '33 psi', 688)])).toBe(
+      'Front · 35 psi\nRear · 33 psi',
+    );
   });
 
   it('mends a word split across lines, keeping a hyphen that belongs to it', () => {
@@ -51,6 +65,13 @@ describe('reading a PDF', { timeout: 60_000 }, () => {
     ['damaged', damagedPdf],
   ])('names a %s one', async (state, make) => {
     expect(await read(make())).toMatchObject({ state, content: null });
+  });
+
+  it('stops at a small file that unpacks to more memory than is allowed', async () => {
+    const pdf = new PdfDocument();
+    pdf.page.write(Buffer.alloc(200_000_000, ' '));
+    pdf.end();
+    expect((await read(buffer(pdf), { growthMb: 150 })).state).toBe('too_large');
   });
 
   it.each([{ pages: 1 }, { characters: 20 }, { ms: 1 }, { heapMb: 8 }])('stops at the limit %o', async (limit) => {

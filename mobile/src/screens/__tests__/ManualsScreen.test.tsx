@@ -1,0 +1,145 @@
+import { anAsset } from '@test/fixtures';
+import { aManual, aManualFile, MANUAL_TEXT, PDF_BYTES } from '@test/manuals';
+import { advance, fill, press, pullToRefresh, relaunch, renderApp, setOnline } from '@test/render';
+import { problem, server } from '@test/server';
+import { screen } from '@testing-library/react-native';
+import { setStringAsync } from 'expo-clipboard';
+import { Directory, File, Paths } from 'expo-file-system';
+import { startActivityAsync } from 'expo-intent-launcher';
+import { shareAsync } from 'expo-sharing';
+import { openBrowserAsync } from 'expo-web-browser';
+import { Platform } from 'react-native';
+
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
+jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn(async () => ({})) }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
+
+const LIST = 'GET /assets/:id/manuals';
+const SEARCH = 'Search your manuals';
+const READER = 'http://localhost:3000/reader#link=abc';
+
+const keptFolder = () => new Directory(Paths.document, 'kept', 'u1');
+const download = () => jest.spyOn(File, 'downloadFileAsync');
+const arrives = (bytes) => async (_url, target) => target.write(bytes);
+
+const open = (url = '/manuals', api = {}, assets = [anAsset()]) =>
+  renderApp(url, {
+    assets,
+    api: { [LIST]: [aManual()], 'GET /manuals/m1/text': MANUAL_TEXT, 'POST /file-links': { url: READER }, ...api },
+  });
+
+beforeEach(() => {
+  if (keptFolder().exists) keptFolder().delete();
+});
+
+test('a topic searches, and its hit opens the reader at the page with the words to highlight', async () => {
+  await open();
+  await press('Jump start');
+  await press(/Jump starting/);
+  expect(server.requests('POST /file-links')[0].body).toEqual({ kind: 'manual', id: 'm1' });
+  expect(openBrowserAsync).toHaveBeenCalledWith(`${READER}&page=2&find=jump&find=starting`);
+});
+
+test('a link fills the search, and clearing it goes back to the list', async () => {
+  await open('/manuals?q=tyre%20pressure');
+  expect(await screen.findByText(/Inflate to 35 psi/)).toBeOnTheScreen();
+  await press('Clear search');
+  expect(screen.getByText('Your manuals')).toBeOnTheScreen();
+});
+
+test('a hit falls back to the page’s text when the server fails', async () => {
+  await open('/manuals?q=flatbed', { 'POST /file-links': problem(503, 'unavailable', 'Down.') });
+  await press(/Towing/);
+  expect(await screen.findByText('Page 3 of 3')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Next page' })).toBeDisabled();
+});
+
+test('text is kept without a visit, and offline a hit shows its page, which can be turned and bookmarked', async () => {
+  await open('/');
+  await advance(2000);
+  await setOnline(false);
+  await relaunch('/manuals');
+  await fill(SEARCH, 'jmup start');
+  await press(/Jump starting/);
+  await press('Next page');
+  expect(screen.getByText('Use a flatbed.')).toBeOnTheScreen();
+  await press('Bookmark page 3');
+
+  await press('Page 3 of 3');
+  await fill('Go to page', '9');
+  await press('Go');
+  expect(screen.getByText('Enter a page from 1 to 3.')).toBeOnTheScreen();
+  await press(/Tire pressure/);
+
+  await relaunch('/manuals');
+  expect(await screen.findByRole('button', { name: 'Remove the bookmark on page 3' })).toBeOnTheScreen();
+  expect(screen.getByText('Page 1 · Accord guide')).toBeOnTheScreen();
+  expect(server.requests('GET /manuals/m1/text')).toHaveLength(1);
+});
+
+test('a download that isn’t the file fails; once saved it opens offline in the phone’s viewer', async () => {
+  download().mockImplementationOnce(arrives('<html>Sign in to Wi-Fi')).mockImplementationOnce(arrives(PDF_BYTES));
+  await open();
+  await press('Save for offline: Accord guide');
+  await press('Retry: Accord guide');
+  expect(screen.getByText(/Saved on this phone/)).toBeOnTheScreen();
+
+  await setOnline(false);
+  await press(/^Accord guide/);
+  expect(Platform.OS === 'android' ? startActivityAsync : shareAsync).toHaveBeenCalledTimes(1);
+  expect(openBrowserAsync).not.toHaveBeenCalled();
+});
+
+test('a download shows its progress, and can be canceled', async () => {
+  download().mockImplementationOnce((_url, _target, { onProgress, signal }) => {
+    onProgress({ bytesWritten: PDF_BYTES.length / 2 });
+    return new Promise((_resolve, reject) => signal.addEventListener('abort', () => reject(new Error('aborted'))));
+  });
+  await open();
+  await press('Save for offline: Accord guide');
+  expect(screen.getByRole('progressbar', { name: /Saving/ })).toHaveAccessibilityValue({ now: 50 });
+  await press('Cancel: Accord guide');
+  expect(screen.getByRole('button', { name: 'Save for offline: Accord guide' })).toBeOnTheScreen();
+});
+
+test('a manual that is being read becomes searchable, and one that is withdrawn leaves the phone', async () => {
+  await open('/manuals', { [LIST]: [aManual({ file: aManualFile({ textState: 'pending' }) })] });
+  expect(await screen.findByText(/Reading its text/)).toBeOnTheScreen();
+  server.on(LIST, [aManual()]);
+  await advance(2500);
+  expect(await screen.findByText('Search works without a signal')).toBeOnTheScreen();
+  expect(keptFolder().list()).toHaveLength(1);
+
+  server.on(LIST, []);
+  await pullToRefresh();
+  await screen.findByText('No manual on file');
+  await advance(50);
+  expect(keptFolder().list()).toEqual([]);
+});
+
+test('a link opens online only, and says so', async () => {
+  await open('/manuals?q=fuses', { [LIST]: [aManual({ file: null })] });
+  expect(await screen.findByText(/To look up “fuses”/)).toBeOnTheScreen();
+  await press(/^Accord guide/);
+  expect(openBrowserAsync).toHaveBeenCalledWith('https://example.com/accord');
+  await setOnline(false);
+  await press(/^Accord guide/);
+  expect(screen.getByText(/This manual is a link/)).toBeOnTheScreen();
+});
+
+test('with no match it offers the maker’s page, the VIN, near misses and adding one', async () => {
+  const app = await open('/manuals', {
+    [LIST]: [],
+    'GET /assets/:id/manuals/suggestions': {
+      makerPage: { make: 'Honda', url: 'https://example.com/honda' },
+      nearMisses: [{ ...aManual({ yearFrom: 2022, yearTo: 2022 }), differs: 'year' }],
+    },
+  });
+  expect(await screen.findByText('Different year')).toBeOnTheScreen();
+  await press('Copy VIN');
+  expect(setStringAsync).toHaveBeenCalledWith(anAsset().vin);
+  await press(/Manuals from Honda/);
+  expect(openBrowserAsync).toHaveBeenCalledWith('https://example.com/honda');
+  await press('Add a manual link or PDF');
+  expect(app.getPathnameWithParams()).toBe('/asset/a1/add-document?category=manual');
+});
