@@ -6,14 +6,21 @@ import { dependencies } from '../../package.json';
 import { buildVinData } from '../../server/src/providers/vin/data';
 import { inRoot, type Part } from './part';
 
-/** The package's own dependencies are installed beside it. Everything else, `domain` included, is bundled. */
+/** Hundreds of small modules, of which we use a part: bundled, they load sooner and hold less memory. */
+const INLINED = ['kysely', 'zod', 'fastify-type-provider-zod'];
+
+/** The package's other dependencies are installed beside it. Everything else, `domain` included, is bundled. */
 const BUNDLE: BuildOptions = {
   absWorkingDir: inRoot(),
   bundle: true,
   platform: 'node',
   format: 'esm',
   target: 'node20',
-  external: Object.keys(dependencies),
+  external: Object.keys(dependencies).filter((name) => !INLINED.includes(name)),
+  // Bundled CommonJS code still calls `require` for Node's own modules.
+  banner: {
+    js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",
+  },
   logLevel: 'warning',
 };
 

@@ -10,6 +10,8 @@ import type { Settings } from './settings';
 
 export const SQLITE_FILE = 'warranty-garage.db';
 
+/** The cache is 4 MB of our own; the system's holds the rest of the file. */
+const PRAGMAS = ['journal_mode = WAL', 'synchronous = FULL', 'foreign_keys = ON', 'cache_size = -4000'];
 const CACHED_STATEMENTS = 300;
 const CONNECT_TIMEOUT_MS = 5000;
 
@@ -22,7 +24,7 @@ class TransactionalSqliteDialect extends SqliteDialect {
 
 function sqliteDialect(file: string): Dialect {
   const sqlite = new Sqlite(file);
-  for (const pragma of ['journal_mode = WAL', 'synchronous = FULL', 'foreign_keys = ON']) sqlite.pragma(pragma);
+  for (const pragma of PRAGMAS) sqlite.pragma(pragma);
   // Kysely prepares every query afresh, which costs more than running most of them.
   const statements = new LRUCache<string, Sqlite.Statement>({
     max: CACHED_STATEMENTS,
