@@ -3,7 +3,7 @@ export function phoneSettings(address: string, serverPort: number, expoPort: num
   const serverUrl = `http://${address}:${serverPort}`;
   return {
     server: {
-      HOST: '0.0.0.0',
+      HOST: address,
       PORT: String(serverPort),
       PUBLIC_URL: serverUrl,
       // In Expo Go, `Linking.createURL` puts the app's routes after `/--/`.
