@@ -1,8 +1,8 @@
 import { MINUTE_MS } from '../common';
 import { type Reading, type Signal, SIGNALS, TIRE_POSITIONS, type TirePosition } from './schemas';
 
-export const LOW_TIRE_KPA = 200;
-export const STALE_AFTER_MS = 15 * MINUTE_MS;
+const LOW_TIRE_KPA = 200;
+const STALE_AFTER_MS = 15 * MINUTE_MS;
 
 /** A missing value is unknown, never low; a reported zero is a flat tire. */
 export const isLowTire = (kPa: number | null): boolean => kPa !== null && kPa < LOW_TIRE_KPA;

@@ -3,7 +3,7 @@ import type { CarNews, Condition } from '@warranty-garage/domain/readings/link';
 import type { CarReport } from '@warranty-garage/domain/readings/state';
 
 /** The provider's own ids for one car of one of its users. */
-export interface CarAddress {
+interface CarAddress {
   providerVehicleId: string;
   providerUserId: string;
 }

@@ -14,7 +14,7 @@ interface Wanted {
   year: number;
 }
 
-export interface FoundCar {
+interface FoundCar {
   grant: Grant;
   news: CarNews;
 }

@@ -5,7 +5,7 @@ import * as z from 'zod';
 import type { Failure } from '../provider';
 
 export const faultSchema = z.object({ type: z.string(), code: z.string().nullish() });
-export type Fault = z.infer<typeof faultSchema>;
+type Fault = z.infer<typeof faultSchema>;
 
 /** What a fault means when it concerns the whole car. */
 export function conditionOf({ type, code }: Fault): Condition {
