@@ -82,6 +82,7 @@ test('every status gives its reason, offline too', async ({ page, server, owner,
     await open(page, name);
     await expect(button(page, 'Start claim')).toBeEnabled({ enabled: canClaim });
     await expect(shown(page, reason)).toBeVisible();
+    await expect(shown(page, 'No claims on this contract.')).toBeVisible();
     if (name === 'Driven') await expectAccessible(page, 'contract-expired');
     await button(page, 'Back').click();
   }

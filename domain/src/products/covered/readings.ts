@@ -43,11 +43,15 @@ function listReadings(list: string): Reading[] {
   });
 }
 
-/** The things that one of the administrator's terms names. */
-export function readingsOf(term: string): Reading[] {
+/** The things that one of the administrator's terms names. `concepts` are those of its whole text. */
+export function readingsOf(term: string, concepts: Concept[]): Reading[] {
+  const isOneName = ![AMOUNT, EXAMPLES, SEPARATOR, CONDITION].some((mark) => mark.test(term));
+  if (isOneName) return [{ concepts, certain: true }];
+
   const text = term.replace(AMOUNT, '');
   const whole = { concepts: conceptsOf(text), certain: true };
   const condition = CONDITION.exec(text);
+
   const subjects = text.slice(0, condition?.index).split(EXAMPLES).flatMap(listReadings);
   const circumstances = condition ? listReadings(text.slice(condition.index + condition[0].length)) : [];
   const readings = [

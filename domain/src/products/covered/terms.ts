@@ -2,7 +2,7 @@ import SearchableMap from 'minisearch/SearchableMap';
 
 import { plainWords } from '../../search/words';
 import type { Product } from '../schemas';
-import { type Concept, conceptsOf } from './concepts';
+import { type Concept, conceptsOf, conceptsOfWords } from './concepts';
 import { type Reading, readingsOf } from './readings';
 
 /** A line of a contract, in the administrator's own words. */
@@ -36,17 +36,19 @@ function indexTerms(terms: Term[]): TermIndex {
   const byConcept = new Map<Concept, IndexedTerm[]>();
   const words = new Set<string>();
   for (const term of terms) {
+    const termWords = plainWords(term.text);
     const systemConcepts = conceptsOf(term.system ?? '');
-    const concepts = [...new Set([...conceptsOf(term.text), ...systemConcepts])];
+    const own = conceptsOfWords(termWords);
+    const concepts = [...new Set([...own, ...systemConcepts])];
     // Most terms never come near a question, so they are taken apart only when one does.
     let readings: Reading[] | undefined;
-    const indexed = { term, systemConcepts, concepts, readings: () => (readings ??= readingsOf(term.text)) };
+    const indexed = { term, systemConcepts, concepts, readings: () => (readings ??= readingsOf(term.text, own)) };
     for (const concept of concepts) {
       const holders = byConcept.get(concept);
       if (holders) holders.push(indexed);
       else byConcept.set(concept, [indexed]);
     }
-    for (const word of plainWords(term.text)) words.add(word);
+    for (const word of termWords) words.add(word);
   }
   return { byConcept, words: SearchableMap.from([...words].map((word) => [word, true as const])) };
 }

@@ -1,3 +1,4 @@
+import { useAllClaims } from '@/hooks/useClaims';
 import { useContractCopies } from '@/hooks/useContractCopies';
 import { useManualsAhead } from '@/hooks/useManualsAhead';
 import { useDeployment } from '@/hooks/useMe';
@@ -7,6 +8,7 @@ import { useQueueSending } from '@/hooks/useQueueSending';
 export default function BackgroundWork() {
   useDeployment();
   useQueueSending();
+  useAllClaims();
   useContractCopies();
   useManualsAhead();
   return null;
