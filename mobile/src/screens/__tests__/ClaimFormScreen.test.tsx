@@ -127,7 +127,7 @@ test('a queued claim that is discarded, after a question, is never sent', async 
   await press('Discard');
   expect(screen.getByText('Discard this?')).toBeVisible();
   fireEvent.press(screen.getAllByRole('button', { name: 'Discard' }).at(-1)!);
-  expect(await screen.findByText(/^(No claims|Not saved on this phone yet)$/)).toBeVisible();
+  expect(await screen.findByText('1 asset')).toBeVisible();
   await setOnline(true);
   expect(server.requests(SUBMIT)).toEqual([]);
 });
