@@ -2,7 +2,7 @@ import { makeKey } from './makes';
 import { areRelatedModels, modelKey, modelKeysWithoutTrim } from './models';
 
 /** Makers seldom change a model much within this many years. */
-const NEAR_YEARS = 2;
+export const NEAR_YEARS = 2;
 
 interface Named {
   make: string;
@@ -21,7 +21,8 @@ export function matchManuals<Entry extends Listed>(
   { make, model, year }: Named & { year: number },
   catalog: Entry[],
 ): ManualMatches<Entry> {
-  const ofMake = catalog.filter((entry) => makeKey(entry.make) === makeKey(make));
+  const wantedMake = makeKey(make);
+  const ofMake = catalog.filter((entry) => makeKey(entry.make) === wantedMake);
   const keyOf = (entry: Entry) => modelKey(entry.make, entry.model);
   const yearsOff = ({ yearFrom, yearTo }: Entry) => Math.max(yearFrom - year, year - yearTo, 0);
   const ofYear = ofMake.filter((entry) => yearsOff(entry) === 0);

@@ -1,6 +1,6 @@
 import { isPhoto, type Manual, MANUAL_KINDS, type ManualSuggestions, type TextState } from '@warranty-garage/domain';
 import { makeKey } from '@warranty-garage/domain/manuals/makes';
-import { matchManuals } from '@warranty-garage/domain/manuals/matching';
+import { matchManuals, NEAR_YEARS } from '@warranty-garage/domain/manuals/matching';
 
 import type { Context } from '../../core/context';
 import type { AssetRow } from '../../models/assets';
@@ -30,10 +30,12 @@ function fileOf({ storageId, mimeType, sizeBytes, textState, pageCount }: FileCo
   };
 }
 
-async function matchCatalog({ db, settings }: Context, asset: AssetRow) {
+async function matchCatalog({ db, settings }: Context, asset: AssetRow, yearsAround: number) {
   const entries = await selectEntries(db)
     .select('manuals.storageId')
     .where('makeKey', '=', makeKey(asset.make))
+    .where('yearFrom', '<=', asset.year + yearsAround)
+    .where('yearTo', '>=', asset.year - yearsAround)
     .orderBy('identity')
     .execute();
   const toManual = (entry: (typeof entries)[number]): Manual => {
@@ -65,7 +67,7 @@ const gloveboxManuals = (db: Db, assetId: string) =>
 export async function listManuals(ctx: Context, ownerId: string, assetId: string): Promise<Manual[]> {
   const asset = await ownedAsset(ctx.db, ownerId, assetId);
   const { make, model, year } = asset;
-  const { matches, toManual } = await matchCatalog(ctx, asset);
+  const { matches, toManual } = await matchCatalog(ctx, asset, 0);
   const own = (await gloveboxManuals(ctx.db, assetId)).map((document): Manual => ({
     ...{ make, model, year, yearFrom: year, yearTo: year, kind: null, language: null },
     id: document.id,
@@ -79,7 +81,7 @@ export async function listManuals(ctx: Context, ownerId: string, assetId: string
 
 export async function suggestManuals(ctx: Context, ownerId: string, assetId: string): Promise<ManualSuggestions> {
   const asset = await ownedAsset(ctx.db, ownerId, assetId);
-  const { nearMisses, toManual } = await matchCatalog(ctx, asset);
+  const { nearMisses, toManual } = await matchCatalog(ctx, asset, NEAR_YEARS);
   return {
     nearMisses: nearMisses.slice(0, MAX_NEAR_MISSES).map((entry) => ({ ...toManual(entry), differs: entry.differs })),
     makerPage: await makerPageOf(ctx.db, asset.make),

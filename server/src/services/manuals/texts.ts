@@ -23,7 +23,7 @@ export interface ReadingLimits {
   characters: number;
 }
 
-/** The longest owner's manuals have about 1,000 pages and 2 million characters. */
+/** Several times what a 1,000-page manual needs. */
 export const READING_LIMITS: ReadingLimits = {
   ms: 4 * MINUTE_MS,
   heapMb: 512,
