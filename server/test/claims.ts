@@ -15,4 +15,3 @@ export async function uploadPhoto(owner: Client, assetId: string, key?: string):
   const parts = { title: 'Damage', category: 'claim_photo', file: await samplePhoto() };
   return (await uploadDocument(owner, assetId, parts, key ? { 'idempotency-key': key } : {})).body.id;
 }
-
