@@ -5,13 +5,15 @@ import { apiUrl } from './api/address';
 import { createApi } from './api/http';
 import { onNetworkChange } from './device/network';
 
-const PROBE_TIMEOUT_MS = 8000;
+/** A sign-in portal has a page to show, so it never answers 204. */
+const PROBE = { timeout: 8000, validateStatus: (status: number) => status === 204 };
 const FIRST_WAIT_MS = 1000;
 const LONGEST_WAIT_MS = 15_000;
 
 const probe = createApi({ baseURL: apiUrl, adapter: 'xhr', token: () => undefined });
 
 let latestCheck = 0;
+let isChecking = false;
 let nextCheck: ReturnType<typeof setTimeout> | undefined;
 
 /**
@@ -20,16 +22,23 @@ let nextCheck: ReturnType<typeof setTimeout> | undefined;
  */
 export async function checkConnection(wait = FIRST_WAIT_MS): Promise<boolean> {
   const check = ++latestCheck;
+  isChecking = true;
   clearTimeout(nextCheck);
-  const reached = await probe.head('/health/live', { timeout: PROBE_TIMEOUT_MS }).then(
+  const reached = await probe.head('/health/live', PROBE).then(
     () => true,
     () => false,
   );
   if (check === latestCheck) {
+    isChecking = false;
     onlineManager.setOnline(reached);
     if (!reached) nextCheck = setTimeout(() => void checkConnection(Math.min(wait * 2, LONGEST_WAIT_MS)), wait);
   }
   return reached;
+}
+
+/** Many requests go unanswered together, and one check serves them all. */
+export function doubtConnection(): void {
+  if (!isChecking && onlineManager.isOnline()) void checkConnection();
 }
 
 /** Follows the network and the app's returns to the foreground, until the returned function is called. */
@@ -45,6 +54,7 @@ export function watchConnection(): () => void {
     stopNetwork();
     appState.remove();
     latestCheck++;
+    isChecking = false;
     clearTimeout(nextCheck);
   };
 }

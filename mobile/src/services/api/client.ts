@@ -1,4 +1,4 @@
-import { checkConnection } from '../connection';
+import { doubtConnection } from '../connection';
 import { currentToken, expireSession } from '../session/session';
 import { apiUrl } from './address';
 import { createApi } from './http';
@@ -9,5 +9,5 @@ export const api = createApi({
   adapter: 'xhr',
   token: currentToken,
   onUnauthorized: (token) => void expireSession(token),
-  onUnreachable: () => void checkConnection(),
+  onSilence: doubtConnection,
 });

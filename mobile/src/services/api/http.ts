@@ -1,10 +1,12 @@
 import type { ProblemBody } from '@warranty-garage/domain';
-import axios, { type AxiosRequestConfig, type AxiosResponse, isAxiosError, isCancel } from 'axios';
+import { type AxiosRequestConfig, type AxiosResponse, create, isAxiosError, isCancel } from 'axios';
 
 import { t } from '../../i18n';
 import { ApiError } from './errors';
 
 const TIMEOUT_MS = 20_000;
+/** Wi-Fi with no internet refuses nothing: its requests just hang. */
+const SUSPICIOUSLY_LONG_MS = 3000;
 
 export interface ApiOptions {
   baseURL: string;
@@ -12,7 +14,8 @@ export interface ApiOptions {
   token: () => string | undefined;
   /** Given the token that was refused, which may no longer be the current one. */
   onUnauthorized?: (token: string) => void;
-  onUnreachable?: () => void;
+  /** Our server didn't answer a request, or hasn't for a while. */
+  onSilence?: () => void;
 }
 
 const isJson = (response: AxiosResponse) => /json/.test(String(response.headers['content-type']));
@@ -32,21 +35,25 @@ function retryAfterMs({ headers }: AxiosResponse): number | null {
 }
 
 /** The API client, free of React Native so that it also runs under Node. Calls give the body or throw `ApiError`. */
-export function createApi({ baseURL, adapter, token, onUnauthorized, onUnreachable }: ApiOptions) {
-  const http = axios.create({ baseURL, adapter, timeout: TIMEOUT_MS, validateStatus: null });
+export function createApi({ baseURL, adapter, token, onUnauthorized, onSilence }: ApiOptions) {
+  const http = create({ baseURL, adapter, timeout: TIMEOUT_MS, validateStatus: null });
 
   async function request<Body>(config: AxiosRequestConfig): Promise<Body> {
     const bearer = token();
     const headers = { ...(bearer && { Authorization: `Bearer ${bearer}` }), ...config.headers };
-    const response = await http.request({ ...config, headers }).catch((error: unknown) => {
-      if (isCancel(error) || !isAxiosError(error)) throw error;
-    });
+    const waiting = onSilence && setTimeout(onSilence, SUSPICIOUSLY_LONG_MS);
+    const response = await http
+      .request({ ...config, headers })
+      .catch((error: unknown) => {
+        if (isCancel(error) || !isAxiosError(error)) throw error;
+      })
+      .finally(() => clearTimeout(waiting));
     // A proxy in front of the server may refuse a large upload itself, with a page of its own.
     if (response?.status === 413 && !isJson(response)) {
       throw new ApiError(413, { code: 'too_large', detail: t.common.errors.tooLarge });
     }
     if (!response || !isFromOurServer(response)) {
-      onUnreachable?.();
+      onSilence?.();
       throw new ApiError(0, {}, response ? retryAfterMs(response) : null);
     }
     if (response.status < 300) return response.data as Body;
