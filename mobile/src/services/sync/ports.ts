@@ -10,6 +10,8 @@ export interface RecordStorage {
   /** Resolves once the record would survive the app being killed. */
   write(id: string, json: string): Promise<void>;
   remove(id: string): Promise<void>;
+  /** Keeps other tabs from changing a record between a read and a write. */
+  lock?<Result>(work: () => Promise<Result>): Promise<Result>;
   /** Reports writes by another tab. Returns the way to stop. */
   watch?(onChange: () => void): () => void;
 }

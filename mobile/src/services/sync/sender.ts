@@ -19,6 +19,15 @@ interface SenderOptions {
   onAcknowledged: OnAcknowledged;
 }
 
+interface Wait {
+  from: number;
+  ms: number;
+}
+
+/** A clock that is set back ends a wait, which would otherwise last until the clock had caught up. */
+const leftOf = (wait: Wait | undefined, now: number) =>
+  wait && now >= wait.from ? Math.max(0, wait.from + wait.ms - now) : 0;
+
 /** A claim leaves a receipt, which tells the confirmation its number whichever tab sent it. */
 function afterAcknowledgement(item: QueueItem, reply: Acknowledgement, savedAt: string): QueueRecord | undefined {
   if (item.kind !== 'claim' || reply.kind !== 'claim') return undefined;
@@ -34,9 +43,9 @@ export function createSender(
 ) {
   /** The items in flight, each with the share of it that has gone. */
   const progress = new Map<string, number>();
-  const backoff = new Map<string, { failures: number; until: number }>();
+  const backoff = new Map<string, Wait & { failures: number }>();
   /** `Retry-After` speaks for the whole server, and reconnecting doesn't cancel it. */
-  let pausedUntil = 0;
+  let pause: Wait | undefined;
   let cancelTimer = () => {};
 
   /** Changes an item unless it was edited, discarded or finished by another tab since this attempt began. */
@@ -80,10 +89,11 @@ export function createSender(
   function backOff(id: string, error: unknown) {
     const failures = (backoff.get(id)?.failures ?? 0) + 1;
     const wait = Math.min(FIRST_WAIT_MS * 2 ** (failures - 1), LONGEST_WAIT_MS);
+    const from = ports.now();
     // Phones that lost the server together shouldn't all come back together.
-    backoff.set(id, { failures, until: ports.now() + (wait * (1 + ports.random())) / 2 });
+    backoff.set(id, { failures, from, ms: (wait * (1 + ports.random())) / 2 });
     const askedToWait = Math.min((isApiError(error) && error.retryAfterMs) || 0, LONGEST_RETRY_AFTER_MS);
-    pausedUntil = Math.max(pausedUntil, ports.now() + askedToWait);
+    if (askedToWait > leftOf(pause, from)) pause = { from, ms: askedToWait };
   }
 
   async function run(item: QueueItem): Promise<void> {
@@ -103,17 +113,17 @@ export function createSender(
     cancelTimer();
     if (signal.aborted || !ports.isOnline()) return;
     const now = ports.now();
-    const dueAt = ({ id }: QueueItem) => Math.max(backoff.get(id)?.until ?? 0, pausedUntil);
+    const dueIn = ({ id }: QueueItem) => Math.max(leftOf(backoff.get(id), now), leftOf(pause, now));
     const failures = ({ id }: QueueItem) => backoff.get(id)?.failures ?? 0;
     const waiting = store
       .all()
       .filter(isItem)
       .filter(({ id, refusal }) => refusal === null && !progress.has(id))
       .sort((a, b) => failures(a) - failures(b));
-    const due = waiting.filter((item) => dueAt(item) <= now);
+    const due = waiting.filter((item) => dueIn(item) === 0);
     for (const item of due.slice(0, LANES - progress.size)) void run(item);
-    const nextAt = Math.min(...waiting.map(dueAt).filter((at) => at > now));
-    if (nextAt < Infinity) cancelTimer = ports.setTimer(drain, nextAt - now);
+    const soonest = Math.min(...waiting.map(dueIn).filter((ms) => ms > 0));
+    if (soonest < Infinity) cancelTimer = ports.setTimer(drain, soonest);
   }
 
   signal.addEventListener('abort', () => cancelTimer());

@@ -23,7 +23,7 @@ export function createStore({ records, files, now, newId }: QueuePorts, onChange
   let last: Promise<unknown> = Promise.resolve();
 
   function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
-    const result = last.then(work);
+    const result = last.then(() => records.lock?.(work) ?? work());
     last = result.catch(() => undefined);
     return result;
   }

@@ -4,6 +4,20 @@ import { Directory, File, Paths } from 'expo-file-system';
 import type { FileStorage, RecordStorage } from '../ports';
 import type { QueuedFile } from '../records';
 
+/** On iOS a value that shrinks to 1,024 characters has its file deleted before it is saved elsewhere. */
+const OWN_FILE_LENGTH = 1025;
+
+async function replaceItem(key: string, json: string): Promise<void> {
+  const before = await AsyncStorage.getItem(key);
+  try {
+    await AsyncStorage.setItem(key, json.padEnd(OWN_FILE_LENGTH));
+  } catch (error) {
+    // iOS keeps a failed write in memory, and would read it back as if it were on disk.
+    await (before === null ? AsyncStorage.removeItem(key) : AsyncStorage.setItem(key, before));
+    throw error;
+  }
+}
+
 /** Apart from the account's cache, which sign-out wipes. */
 export function recordStorage(accountId: string): RecordStorage {
   const prefix = `queue/${accountId}/`;
@@ -13,7 +27,7 @@ export function recordStorage(accountId: string): RecordStorage {
       return keys.length === 0 ? [] : (await AsyncStorage.multiGet(keys)).flatMap(([, json]) => json ?? []);
     },
     read: (id) => AsyncStorage.getItem(prefix + id),
-    write: (id, json) => AsyncStorage.setItem(prefix + id, json),
+    write: (id, json) => replaceItem(prefix + id, json),
     remove: (id) => AsyncStorage.removeItem(prefix + id),
   };
 }
@@ -33,7 +47,7 @@ export function fileStorage(accountId: string): FileStorage {
     },
     async formPart({ id, mimeType }) {
       const file = fileOf(id);
-      // React Native's FormData takes a file by its address, and streams it from the disk.
+      // React Native's FormData takes a file by its address.
       return file.exists ? ({ uri: file.uri, name: id, type: mimeType } as unknown as Blob) : null;
     },
     async remove(id) {

@@ -1,3 +1,4 @@
+import { onlineManager } from '@tanstack/react-query';
 import { createStore, del, get, keys, set, values } from 'idb-keyval';
 
 import type { FileStorage, RecordStorage } from '../ports';
@@ -12,8 +13,13 @@ export function recordStorage(accountId: string): RecordStorage {
   return {
     readAll: () => values<string>(store),
     read: async (id) => (await get<string>(id, store)) ?? null,
-    write: (id, json) => set(id, json, store).then(tellOtherTabs),
+    write(id, json) {
+      // Work that has to wait shouldn't be evicted meanwhile. Firefox asks the owner, so it isn't asked for sooner.
+      if (!onlineManager.isOnline()) void navigator.storage.persist();
+      return set(id, json, store).then(tellOtherTabs);
+    },
     remove: (id) => del(id, store).then(tellOtherTabs),
+    lock: (work) => navigator.locks.request(name, work),
     watch(onChange) {
       otherTabs.addEventListener('message', onChange);
       return () => otherTabs.removeEventListener('message', onChange);
