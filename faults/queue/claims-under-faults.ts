@@ -112,9 +112,11 @@ export async function sendClaimsUnderFaults(claims: number, seed: number) {
   /** As an owner would: fill in the form, submit it, and try again unless the screen said "queued". */
   async function submit({ id, description, photos }: Plan, through: App) {
     const place = { assetId: asset.id, contractId: contract.id };
-    const files = await through.keepFiles(photos.map((photo) => phone.pick(photo)));
-    await through.saveDraft({ ...place, id, files, typed: { description } });
-    await through.add({ ...place, kind: 'claim', files, report: { ...REPORT, description } }, id);
+    await through.saveDraft({ ...place, id, typed: { description } });
+    const onTheForm = () => through.getSnapshot().records.find((record) => record.id === id)!.files;
+    const picked = photos.map((photo) => phone.pick(photo));
+    if (onTheForm().length === 0) await through.addFiles(id, picked);
+    await through.add({ ...place, kind: 'claim', files: onTheForm(), report: { ...REPORT, description } }, id);
   }
 
   const plans: Plan[] = [];
@@ -134,6 +136,7 @@ export async function sendClaimsUnderFaults(claims: number, seed: number) {
       unconfirmed.add(plans.at(-1)!);
     }
     phone.online = !strikes('spells offline', 8);
+    if (strikes('clock changes', 10)) phone.clockErrorMs = (below(800) - 400) * DAY_MS;
     void app.wake();
     for (const plan of unconfirmed)
       submit(plan, app).then(

@@ -99,7 +99,7 @@ export function testPhone(network: Network) {
       post: (path, body, config) =>
         step(body instanceof FormData ? 'an upload' : 'a request', postOver(phone.network))(path, body, config) as any,
       isOnline: () => phone.online,
-      now: () => time,
+      now: () => time + phone.clockErrorMs,
       setTimer(run, ms) {
         const timer = { at: time + ms, run };
         timers.add(timer);
@@ -125,6 +125,8 @@ export function testPhone(network: Network) {
     disk,
     network,
     online: true,
+    /** Setting the clock moves no timer. */
+    clockErrorMs: 0,
     acknowledged: [] as Acknowledgement[],
     isDiskFull: () => false,
     onStep: (() => {}) as (name: string, app: { kill(): void }) => void,

@@ -1,5 +1,6 @@
 import { type Day, daysBetween, type FieldError } from '../common';
 import type { Contract } from '../contracts/schemas';
+import { contractStatus } from '../contracts/status';
 import type { ProductKind } from '../products/schemas';
 import type { OdometerPoint } from '../readings/schemas';
 import type { ClaimReport } from './schemas';
@@ -17,6 +18,10 @@ export interface ClaimFacts extends ClaimTerm {
 
 /** A stolen or written-off asset goes to no shop, and its odometer may be out of reach. */
 export const isRepairClaim = (kind: ProductKind | null): boolean => kind !== 'gap' && kind !== 'theft';
+
+/** Before a contract's start date no date of loss would be allowed. */
+export const canStartClaim = (contract: Contract, odometerKm: number | null, today: Day): boolean =>
+  today >= contract.startDate && contractStatus({ ...contract, odometerKm, today }) === 'active';
 
 export const lastLossDay = ({ endDate }: ClaimTerm, today: Day): Day => (endDate < today ? endDate : today);
 

@@ -13,7 +13,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { type ClaimValues, mistakesIn, toClaimValues, toTypedReport } from '@/lib/claim-values';
 import { errorMessage } from '@/services/api/errors';
 import type { PickedFile } from '@/services/device/pickers';
-import type { QueuedFile, RecordOf } from '@/services/sync/records';
+import type { RecordOf } from '@/services/sync/records';
 
 import { useToday } from './useClock';
 import { useMe } from './useMe';
@@ -28,7 +28,7 @@ export interface ClaimFormSubject {
   saved: RecordOf<'draft' | 'claim'> | undefined;
 }
 
-/** The Claim Form's values and rules. Each change is saved as the contract's draft, photos included. */
+/** The Claim Form's values and rules. Each change is saved as a draft, and the photos are those on disk. */
 export function useClaimForm({ id, contract, asset, saved }: ClaimFormSubject) {
   const queue = useQueue();
   const today = useToday();
@@ -46,8 +46,8 @@ export function useClaimForm({ id, contract, asset, saved }: ClaimFormSubject) {
   }));
   const typedIn = (values: ClaimValues) => toTypedReport(values, unit, start.odometerKm);
 
-  const form = useForm<ClaimValues & { files: QueuedFile[] }>({
-    defaultValues: { ...toClaimValues(start, unit), files: saved?.files ?? [] },
+  const form = useForm<ClaimValues>({
+    defaultValues: toClaimValues(start, unit),
     resolver(values) {
       const errors = Object.entries(mistakesIn(typedIn(values), facts));
       if (errors.length === 0) return { values, errors: {} };
@@ -60,39 +60,42 @@ export function useClaimForm({ id, contract, asset, saved }: ClaimFormSubject) {
   const showFailure = (error: unknown) => form.setError('root', { message: errorMessage(error) });
 
   useWatch({ control: form.control });
-  const { files, ...values } = form.getValues();
-  const typed = typedIn(values);
-  const draft = JSON.stringify({ ...place, id, files, typed });
+  const typed = typedIn(form.getValues());
+  const saveDraft = () => queue.saveDraft({ ...place, id, typed: typedIn(form.getValues()) });
+  const draft = JSON.stringify(typed);
   const lastSaved = useRef(draft);
   useEffect(() => {
     if (draft === lastSaved.current) return;
     lastSaved.current = draft;
-    queue.saveDraft(JSON.parse(draft)).catch(showFailure);
+    saveDraft().catch(showFailure);
   });
 
-  const setFiles = (next: QueuedFile[]) => form.setValue('files', next, { shouldDirty: true });
-  const keeping = useRef<Promise<unknown>>(Promise.resolve());
+  const [photoChanges] = useState(() => new Set<Promise<void>>());
+  function follow(change: Promise<void>) {
+    photoChanges.add(change);
+    void change.catch(showFailure).finally(() => photoChanges.delete(change));
+  }
 
+  async function keepPhotos(picked: PickedFile[]) {
+    await saveDraft();
+    await queue.addFiles(id, picked);
+  }
+
+  const photos = saved?.files ?? [];
   return {
     form,
     facts,
-    /** A photo shows once the draft on disk has it. A refused claim's changes are saved only by submitting. */
-    photos: saved?.kind === 'claim' ? files : files.filter((file) => saved?.files.some((kept) => kept.id === file.id)),
-    room: MAX_PHOTOS_AT_ONCE - files.length,
+    photos,
+    room: MAX_PHOTOS_AT_ONCE - photos.length,
     odometerKm: typed.odometerKm,
-    addPhotos(picked: PickedFile[]) {
-      const keep = async () => {
-        const kept = await queue.keepFiles(picked);
-        setFiles([...form.getValues('files'), ...kept]);
-      };
-      keeping.current = keeping.current.then(keep).catch(showFailure);
-    },
-    removePhoto: (photo: { id: string }) => setFiles(files.filter((file) => file.id !== photo.id)),
-    /** Resolves once the claim and its photos are on disk. */
+    addPhotos: (picked: PickedFile[]) => follow(keepPhotos(picked)),
+    removePhoto: (photo: { id: string }) => follow(queue.removeFile(id, photo.id)),
+    /** Resolves once the claim and its photos are on disk. It doesn't go without a photo that fails meanwhile. */
     async submit(submitted: ClaimValues) {
-      await keeping.current;
+      await Promise.all(photoChanges);
       const report = claimReportSchema.parse(typedIn(submitted));
-      await queue.add({ ...place, kind: 'claim', report, files: form.getValues('files') }, id);
+      const files = queue.getSnapshot().records.find((record) => record.id === id)?.files ?? [];
+      await queue.add({ ...place, kind: 'claim', report, files }, id);
     },
   };
 }

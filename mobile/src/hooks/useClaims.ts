@@ -16,6 +16,10 @@ export function useClaims(assetId: string) {
   return useQuery({ ...claimsQuery, select });
 }
 
+/** From the cache alone. */
+export const useKnownClaim = (claimId: string | null): Claim | undefined =>
+  useQuery({ ...claimsQuery, enabled: false }).data?.find(({ id }) => id === claimId);
+
 /** Tracks what the owner has read of each claim on this phone. */
 export function useClaimNews() {
   const [seen, save] = useStored<Record<string, number>>('claim-events-seen');

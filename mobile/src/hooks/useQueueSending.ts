@@ -35,12 +35,11 @@ export function useQueueSending(): void {
   const client = useQueryClient();
 
   useEffect(() => {
-    const wakeIf = (better: boolean) => void (better && queue.wake());
     const stops = [
       // The reply may be a replay of an older one, and a fetch that began before it would write over it.
       queue.open((reply) => void client.invalidateQueries({ queryKey: writeToCache(client, reply) })),
-      onlineManager.subscribe(wakeIf),
-      focusManager.subscribe(wakeIf),
+      onlineManager.subscribe(() => void queue.wake()),
+      focusManager.subscribe((focused) => void (focused && queue.wake())),
     ];
     return () => stops.forEach((stop) => stop());
   }, [queue, client]);

@@ -1,4 +1,4 @@
-import { contractStatus } from '@warranty-garage/domain';
+import { canStartClaim } from '@warranty-garage/domain';
 import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useCallback, useState } from 'react';
 
@@ -38,7 +38,7 @@ function ClaimFlow({ contractId, itemId }: { contractId: string; itemId: string 
   const entry = entries.find((each) => each.id === id);
   const submitted = record?.kind === 'receipt' ? record : entry?.kind === 'claim' ? entry : undefined;
 
-  const wasDiscarded = itemId !== undefined && record === undefined;
+  const wasDiscarded = itemId === id && record === undefined;
   useFocusEffect(useCallback(() => void (wasDiscarded && goBack('/claims')), [wasDiscarded]));
   if (wasDiscarded) return null;
 
@@ -57,11 +57,9 @@ function ClaimFlow({ contractId, itemId }: { contractId: string; itemId: string 
       </Page>
     );
   }
-  // A claim that is being mended may still get in as a late one, which is for the server to say.
-  if (
-    !submitted &&
-    contractStatus({ ...contract, odometerKm: asset.reading?.odometerKm ?? null, today }) !== 'active'
-  ) {
+  const isActive = canStartClaim(contract, asset.reading?.odometerKm ?? null, today);
+  // A claim that was begun in time may still get in as a late one, which is for the server to say.
+  if (!isActive && !record) {
     return (
       <Page>
         <DeadEnd {...words.notActive} />
@@ -73,9 +71,13 @@ function ClaimFlow({ contractId, itemId }: { contractId: string; itemId: string 
     setEditing(false);
     router.setParams({ item: id });
   }
-  const startOver = () => queue.discard(id).then(() => setId(queue.newId()));
+  function startOver() {
+    setId(queue.newId());
+    router.setParams({ item: undefined });
+    return queue.discard(id);
+  }
   const saved = record?.kind === 'draft' || record?.kind === 'claim' ? record : undefined;
-  return <ClaimForm key={id} {...{ id, contract, asset, saved, onQueued }} onStartOver={startOver} />;
+  return <ClaimForm key={id} {...{ id, contract, asset, saved, isActive, onQueued }} onStartOver={startOver} />;
 }
 
 export function ClaimFormScreen() {

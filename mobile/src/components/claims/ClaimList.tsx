@@ -1,29 +1,34 @@
-import { type Asset, contractStatus, isClaimOpen } from '@warranty-garage/domain';
+import { type Asset, canStartClaim, isClaimOpen } from '@warranty-garage/domain';
 import { router } from 'expo-router';
 
 import { CoverageSections } from '@/components/coverage/CoverageSections';
-import { QueuedItemCard } from '@/components/queue/QueuedItemCard';
 import { Button } from '@/components/ui/Button';
 import { ListBody } from '@/components/ui/ListBody';
 import { EmptyState, QueryState } from '@/components/ui/States';
 import { useClaims } from '@/hooks/useClaims';
 import { useToday } from '@/hooks/useClock';
 import { useContracts } from '@/hooks/useContracts';
-import { useQueued } from '@/hooks/useQueue';
+import { useDrafts, useQueued } from '@/hooks/useQueue';
 import { useRefresh } from '@/hooks/useRefresh';
 import { t } from '@/i18n';
 
-import { ClaimCard } from './ClaimCard';
+import { ClaimRow } from './ClaimRow';
 import { StartClaim } from './StartClaim';
 
 /** Unsent claims first, then open ones, then closed ones. */
 export function ClaimList({ asset }: { asset: Asset }) {
   const claims = useClaims(asset.id);
   const contracts = useContracts(asset.id);
-  const unsent = [...useQueued('claim', asset.id), ...useQueued('claim_photos', asset.id)];
-  const facts = { odometerKm: asset.reading?.odometerKm ?? null, today: useToday() };
-  const active = contracts.data?.filter((contract) => contractStatus({ ...contract, ...facts }) === 'active') ?? [];
-  const all = claims.data ?? [];
+  const today = useToday();
+  const active = contracts.data?.filter((each) => canStartClaim(each, asset.reading?.odometerKm ?? null, today)) ?? [];
+  const sent = claims.data ?? [];
+  const rows = [
+    ...useDrafts().filter(({ assetId }) => assetId === asset.id),
+    ...useQueued('claim', asset.id),
+    ...useQueued('claim_photos', asset.id),
+    ...sent.filter(isClaimOpen),
+    ...sent.filter((claim) => !isClaimOpen(claim)),
+  ];
   const { title, withContract, withoutContract, toContracts } = t.claims.empty;
 
   const nothingYet = (
@@ -39,21 +44,12 @@ export function ClaimList({ asset }: { asset: Asset }) {
 
   return (
     <ListBody
-      data={[...all.filter(isClaimOpen), ...all.filter((claim) => !isClaimOpen(claim))]}
+      data={rows}
       keyExtractor={({ id }) => id}
-      renderItem={({ item }) => <ClaimCard claim={item} />}
+      renderItem={({ item }) => <ClaimRow row={item} />}
       onRefresh={useRefresh(claims, contracts)}
-      header={
-        <>
-          <CoverageSections current="claims" />
-          {unsent.map((entry) => (
-            <QueuedItemCard key={entry.id} entry={entry} />
-          ))}
-        </>
-      }
-      footer={
-        <QueryState query={claims}>{() => (all.length + unsent.length === 0 ? nothingYet : startAnother)}</QueryState>
-      }
+      header={<CoverageSections current="claims" />}
+      footer={<QueryState query={claims}>{() => (rows.length === 0 ? nothingYet : startAnother)}</QueryState>}
     />
   );
 }

@@ -7,14 +7,11 @@ import { Button, type ButtonProps } from '@/components/ui/Button';
 import { RowsCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListCard';
 import { Sheet } from '@/components/ui/Sheet';
-import { useQueueSnapshot } from '@/hooks/useQueue';
 import { t } from '@/i18n';
 
 /** Opens the Claim Form on one of these active contracts, asking which if there are several. */
 export function StartClaim({ contracts, variant }: { contracts: Contract[] } & Pick<ButtonProps, 'variant'>) {
   const [choosing, setChoosing] = useState(false);
-  const { records } = useQueueSnapshot();
-  const hasDraft = ({ id }: Contract) => records.some((record) => record.kind === 'draft' && record.contractId === id);
   const only = contracts.length === 1 ? contracts[0] : undefined;
 
   function start({ id }: Contract) {
@@ -27,7 +24,7 @@ export function StartClaim({ contracts, variant }: { contracts: Contract[] } & P
       <Button
         icon="add"
         variant={variant}
-        label={only && hasDraft(only) ? t.claims.resume : t.claims.start}
+        label={t.claims.start}
         onPress={() => (only ? start(only) : setChoosing(true))}
       />
       <Sheet visible={choosing} title={t.claims.chooseContract} onClose={() => setChoosing(false)}>
@@ -37,7 +34,7 @@ export function StartClaim({ contracts, variant }: { contracts: Contract[] } & P
               key={contract.id}
               icon={contractIcon(contract)}
               title={contract.productName}
-              subtitle={hasDraft(contract) ? t.claims.resume : contract.contractNumber}
+              subtitle={contract.contractNumber}
               onPress={() => start(contract)}
             />
           ))}

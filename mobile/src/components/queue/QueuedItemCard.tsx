@@ -1,14 +1,16 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
+import { PhotoGrid } from '@/components/claims/photos/PhotoGrid';
+import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Column, Row } from '@/components/ui/Layout';
 import { ListCard } from '@/components/ui/ListCard';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/Toast';
+import { space } from '@/constants/theme';
+import { useKnownClaim } from '@/hooks/useClaims';
 import { useFormat } from '@/hooks/useFormat';
 import { useOnline } from '@/hooks/useOnline';
 import { useQueue } from '@/hooks/useQueue';
@@ -16,6 +18,7 @@ import { t } from '@/i18n';
 import { errorMessage } from '@/services/api/errors';
 import type { QueueEntry } from '@/services/sync/queue';
 
+import { DiscardButton } from './DiscardButton';
 import { describeEntry, refusalReason, STATE_LOOKS } from './looks';
 
 interface Props {
@@ -26,52 +29,71 @@ interface Props {
 
 const words = t.queue;
 
+const showFailure = (error: unknown) => showToast(errorMessage(error), 'bad');
+
+function Remedies({ entry: { id, files, refusal }, onEdit }: Props) {
+  const queue = useQueue();
+  const retry = () => queue.retry(id).catch(showFailure);
+
+  function mend(): ButtonProps | null {
+    if (onEdit) return { label: t.common.edit, onPress: onEdit };
+    const photoId = refusal?.photoId;
+    if (photoId === undefined || files.length === 1) return null;
+    return { label: words.sendOthers, onPress: () => queue.removeFile(id, photoId).then(retry, showFailure) };
+  }
+
+  const first = mend();
+  return (
+    <Row wrap gap="xs">
+      {first && <Button compact {...first} />}
+      <Button compact variant={first ? 'plain' : 'primary'} label={words.tryAgain} onPress={retry} />
+      <DiscardButton id={id} warning={words.confirmDiscard.refused} />
+    </Row>
+  );
+}
+
 /** Something that the server doesn't have yet: queued, sending, or refused with what to do about it. */
 export function QueuedItemCard({ entry, onEdit }: Props) {
-  const queue = useQueue();
   const online = useOnline();
-  const [asking, setAsking] = useState(false);
+  const claim = useKnownClaim(entry.kind === 'claim_photos' ? entry.claimId : null);
   const { edit, ...summary } = describeEntry(entry, useFormat());
-  const { id, state, refusal } = entry;
+  const { id, kind, state, files } = entry;
   const look = STATE_LOOKS[state];
-
-  const retry = () => queue.retry(id).catch((error: unknown) => showToast(errorMessage(error), 'bad'));
-  const discard = <Button compact variant="plainDanger" label={words.discard} onPress={() => setAsking(true)} />;
+  const reason = refusalReason(entry);
 
   return (
-    <ListCard {...summary} tone={look.tone} trailing={<Chip label={words.states[state]} {...look} />}>
-      {entry.kind === 'claim' && <Text numberOfLines={2}>{entry.report.description}</Text>}
+    <ListCard
+      subtitle={claim && words.forClaim(claim.claimNumber)}
+      {...summary}
+      tone={look.tone}
+      trailing={<Chip label={words.states[state]} {...look} />}
+    >
+      {entry.kind === 'claim' && (
+        // A refused claim may have to be made by phone, so all of it shows.
+        <Text selectable={reason !== null} numberOfLines={reason ? undefined : 2}>
+          {entry.report.description}
+        </Text>
+      )}
+      {kind !== 'document' && files.length > 0 && <PhotoGrid small photos={files} />}
       {state === 'sending' && <ProgressBar value={entry.progress} label={words.progress(summary.title)} />}
       {state === 'queued' && (
-        <Row>
+        <Row style={styles.footnote}>
           <Column grow>
             <Text variant="caption">{online ? words.willRetry : words.whenOnline}</Text>
           </Column>
-          {discard}
+          <DiscardButton id={id} warning={words.confirmDiscard.waiting} />
         </Row>
       )}
-      {refusal && (
+      {reason !== null && (
         <>
           <Text role="alert" variant="label" tone="bad">
-            {refusalReason(refusal)}
+            {reason}
           </Text>
-          <Row wrap gap="xs">
-            {edit && <Button compact icon="edit" label={t.common.edit} onPress={onEdit ?? (() => router.push(edit))} />}
-            <Button compact variant={edit ? 'plain' : 'primary'} label={words.tryAgain} onPress={retry} />
-            {discard}
-          </Row>
+          <Remedies entry={entry} onEdit={onEdit ?? (edit ? () => router.push(edit) : undefined)} />
         </>
       )}
-      <ConfirmSheet
-        destructive
-        visible={asking}
-        title={words.confirmDiscard.title}
-        message={refusal ? words.confirmDiscard.refused : words.confirmDiscard.waiting}
-        confirmLabel={words.discard}
-        cancelLabel={words.confirmDiscard.keep}
-        onConfirm={() => queue.discard(id)}
-        onClose={() => setAsking(false)}
-      />
     </ListCard>
   );
 }
+
+const styles = StyleSheet.create({ footnote: { marginTop: -space.xs, marginBottom: -space.sm } });

@@ -5,7 +5,7 @@ import type { Tone } from '@/constants/theme';
 import { t } from '@/i18n';
 import type { Format } from '@/lib/format';
 import type { QueueEntry } from '@/services/sync/queue';
-import type { Refusal } from '@/services/sync/records';
+import type { QueueItem } from '@/services/sync/records';
 
 export const STATE_LOOKS: Record<QueueEntry['state'], { tone: Tone; icon: IconName }> = {
   queued: { tone: 'warning', icon: 'time' },
@@ -21,6 +21,9 @@ interface EntryWords {
   edit?: Href;
 }
 
+export const claimFormOf = ({ id, contractId }: { id: string; contractId: string }): Href =>
+  `/claim-form/${contractId}?item=${id}`;
+
 export function describeEntry(entry: QueueEntry, format: Format): EntryWords {
   switch (entry.kind) {
     case 'claim':
@@ -28,7 +31,7 @@ export function describeEntry(entry: QueueEntry, format: Format): EntryWords {
         title: t.queue.claim,
         subtitle: t.claims.lossOn(format.day(entry.report.lossDate)),
         icon: 'claim',
-        edit: `/claim-form/${entry.contractId}?item=${entry.id}`,
+        edit: claimFormOf(entry),
       };
     case 'claim_photos':
       return { title: t.queue.additions(entry.files.length, entry.documentIds.length), icon: 'photos' };
@@ -39,5 +42,12 @@ export function describeEntry(entry: QueueEntry, format: Format): EntryWords {
   }
 }
 
-export const refusalReason = ({ code, detail, errors }: Refusal): string =>
-  t.queue.reasons[code] ?? ([...new Set(errors.map(({ message }) => message))].join(' ') || detail);
+/** Null for an item that wasn't refused. */
+export function refusalReason({ kind, files, refusal }: QueueItem): string | null {
+  if (!refusal) return null;
+  const { code, detail, errors, photoId } = refusal;
+  if (kind === 'claim' && code === 'not_found') return t.queue.contractGone;
+  const reason = t.queue.reasons[code] ?? ([...new Set(errors.map(({ message }) => message))].join(' ') || detail);
+  const place = files.findIndex(({ id }) => id === photoId);
+  return place < 0 ? reason : t.queue.aboutPhoto(place + 1, reason);
+}

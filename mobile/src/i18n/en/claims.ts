@@ -23,7 +23,6 @@ export const claims = {
   approvedAmount: (money: string) => `${money} approved`,
   paidAmount: (money: string) => `${money} paid`,
   start: 'Start claim',
-  resume: 'Finish your draft',
   empty: {
     title: 'No claims',
     withContract: 'If something breaks, start a claim and follow it here.',
@@ -57,17 +56,28 @@ export const claims = {
     startOver: 'Start over',
     confirmStartOver: { title: 'Start over?', message: 'What you wrote and its photos will be removed.' },
     notActive: { title: 'This contract isn’t active', body: 'A new claim can only be started on an active contract.' },
-    noContract: { title: 'This contract isn’t in your garage', body: 'It may have been unlinked.' },
+    noLongerActive: (days: number) =>
+      `This contract is no longer active. If it ran out, a loss within its term can be claimed for ${days} more days.`,
+    noContract: { title: 'This contract isn’t in your garage', body: 'Link it again to make a claim on it.' },
   },
   confirmation: {
     title: 'Your claim',
     sent: 'Claim submitted',
     number: 'Your claim number',
-    waiting: 'Saved on this phone',
-    waitingBody:
-      'It’s safe to close the app. Your claim is sent, and gets its number, once the app is open and online.',
-    refused: 'This claim wasn’t accepted',
-    refusedBody: 'Nothing is lost. It stays on this phone until you edit or discard it.',
+    unsent: {
+      queued: {
+        title: 'Saved on this phone',
+        body: 'You can close the app. It sends your claim the next time it’s open and online.',
+      },
+      sending: {
+        title: 'On its way',
+        body: 'Your claim is saved on this phone. Its number will show here in a moment.',
+      },
+      needs_attention: {
+        title: 'This claim wasn’t accepted',
+        body: 'Nothing is lost. It stays on this phone until you edit or discard it.',
+      },
+    },
     view: 'View claim',
   },
   detail: {
@@ -100,6 +110,8 @@ export const claims = {
     position: (number: number, count: number) => `Photo ${number} of ${count}`,
     previous: 'Previous photo',
     next: 'Next photo',
+    zoomIn: 'Zoom in',
+    zoomOut: 'Zoom out',
     unavailable: 'This photo can’t be shown right now.',
   },
 };

@@ -3,6 +3,8 @@ import { plural } from '../plural';
 export const queue = {
   states: { queued: 'Queued', sending: 'Sending', needs_attention: 'Needs attention' },
   claim: 'New claim',
+  draft: { chip: 'Draft', notSubmitted: 'Not sent yet', resume: 'Continue' },
+  forClaim: (claimNumber: string) => `For ${claimNumber}`,
   whenOnline: 'Sends when you’re back online',
   willRetry: 'Trying again shortly',
   progress: (what: string) => `Sending ${what}`,
@@ -13,10 +15,14 @@ export const queue = {
   odometer: (distance: string) => `Odometer: ${distance}`,
   diskFull: 'This couldn’t be saved on your phone, which may be full. Free up some space and try again.',
   reasons: {
-    file_lost: 'A file is no longer on this phone. Choose it again.',
+    file_lost: 'The file is no longer on this phone. Choose it again.',
+    photos_missing: 'The photos don’t match the asset that this contract is on now.',
     not_found: 'What this belongs to is no longer in your garage.',
     idempotency_key_reused: 'An earlier version of this has already arrived. Check your list, then discard this one.',
   } as Partial<Record<string, string>>,
+  contractGone: 'Its contract is no longer in your garage. Link it again, or call the administrator.',
+  aboutPhoto: (number: number, reason: string) => `Photo ${number}: ${reason}`,
+  sendOthers: 'Send the rest',
   tryAgain: 'Try again',
   discard: 'Discard',
   confirmDiscard: {

@@ -1,9 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { aClaim } from '@test/claims';
 import { anAsset, aReading, TODAY } from '@test/fixtures';
-import { fill, press, relaunch, renderApp, setOnline } from '@test/render';
+import { advance, fill, press, relaunch, renderApp, setOnline } from '@test/render';
 import { problem, server } from '@test/server';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { DAY_MS } from '@warranty-garage/domain';
 import { File, Paths } from 'expo-file-system';
 
 import { pickFiles } from '@/services/device/pickers';
@@ -82,8 +83,15 @@ test('offline it is queued, and is sent on reconnecting', async () => {
 test('a full disk is reported in place of "queued", and the form keeps its text', async () => {
   await openForm();
   await fillIn();
-  jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('database or disk is full'));
-  await press('Submit claim');
+  // As on iOS, a write that fails is still read back from memory.
+  const failAfterCaching = async (key: string, value: string) => {
+    await AsyncStorage.multiSet([[key, value]]);
+    throw new Error('Failed to write value.');
+  };
+  await jest.mocked(AsyncStorage.setItem).withImplementation(failAfterCaching, async () => {
+    await press('Submit claim');
+    await press('Submit claim');
+  });
   expect(await screen.findByText(/Free up some space/)).toBeVisible();
   expect(screen.getByLabelText('What happened?')).toHaveDisplayValue(description);
   expect(server.requests(SUBMIT)).toEqual([]);
@@ -117,6 +125,33 @@ test('a GAP claim asks for no repair shop', async () => {
 test('a contract that has run out starts no claim', async () => {
   await openForm({ maxOdometerKm: 48_000 });
   expect(await screen.findByText('This contract isn’t active')).toBeVisible();
+});
+
+test('a draft shows in the list, and can be finished after its contract has run out', async () => {
+  await openForm({ endDate: TODAY });
+  await fillIn();
+  jest.setSystemTime(Date.now() + 2 * DAY_MS);
+  await relaunch('/claims');
+  expect(await screen.findByText('Draft')).toBeVisible();
+  expect(screen.queryByRole('button', { name: 'Start claim' })).toBeNull();
+
+  await press('Continue');
+  expect(await screen.findByText(/no longer active/)).toBeVisible();
+  await press('Submit claim');
+  expect(server.requests(SUBMIT)).toMatchObject([{ body: { lossDate: TODAY, description } }]);
+});
+
+test('starting over from a listed draft gives an empty form', async () => {
+  await openForm();
+  await fillIn();
+  await relaunch('/claims');
+  await press('Continue');
+  await press('Start over');
+  fireEvent.press(screen.getAllByRole('button', { name: 'Start over' }).at(-1)!);
+  await advance(50);
+  expect(screen.getByLabelText('What happened?')).toHaveDisplayValue('');
+  await relaunch('/claims');
+  expect(await screen.findByText('No claims')).toBeVisible();
 });
 
 test('a queued claim that is discarded, after a question, is never sent', async () => {

@@ -14,6 +14,8 @@ interface Attempt extends Line {
 /** Photos that are still missing after this many uploads are missing for another reason than the server's sweep. */
 const PHOTO_ROUNDS = 3;
 
+const FILE_FAULTS = [FILE_LOST, 'too_large', 'unsupported_type', 'unreadable_photo'];
+
 interface Upload extends Pick<PostRequest, 'key' | 'onProgress'> {
   assetId: string;
   fields: Record<string, string | null>;
@@ -42,6 +44,9 @@ async function uploadPhotos(attempt: Attempt, assetId: string, photos: QueuedFil
       // An edited claim may be for another asset by now, and that is another request.
       key: `${file.id}/${assetId}`,
       onProgress: (fraction) => attempt.onProgress((at + fraction) / photos.length),
+    }).catch((error: unknown) => {
+      const isItsFault = error instanceof Refused && FILE_FAULTS.includes(error.refusal.code);
+      throw isItsFault ? new Refused({ ...error.refusal, photoId: file.id }) : error;
     });
     files[at] = { ...file, uploadedAs: id };
     await attempt.saveFiles([...files]);

@@ -1,7 +1,7 @@
 import type { OnAcknowledged, QueuePorts } from './ports';
-import { isItem, type NewDraft, type NewItem, type QueueItem, type QueueRecord } from './records';
+import { isItem, type NewDraft, type NewItem, type QueuedFile, type QueueItem, type QueueRecord } from './records';
 import { createSender } from './sender';
-import { createStore } from './store';
+import { createStore, type FileToKeep } from './store';
 
 export type QueueEntry = QueueItem & {
   state: 'queued' | 'sending' | 'needs_attention';
@@ -40,13 +40,21 @@ export function createQueue(ports: QueuePorts) {
   }
 
   function toEntry(item: QueueItem): QueueEntry {
-    const progress = sender?.progressOf(item.id);
+    // Offline, a request that still hangs is getting nowhere.
+    const progress = ports.isOnline() ? sender?.progressOf(item.id) : undefined;
     const state = item.refusal ? 'needs_attention' : progress === undefined ? 'queued' : 'sending';
     return { ...item, state, progress: progress ?? 0 };
   }
 
   const timestamp = () => new Date(ports.now()).toISOString();
   const discard = async (id: string) => void (await store.change(id, () => undefined));
+
+  /** Only a draft's or a refused item's. */
+  async function changeFiles(id: string, change: (files: QueuedFile[]) => QueuedFile[]): Promise<void> {
+    await store.change(id, (current) =>
+      current && isEditable(current) ? { ...current, files: change(current.files) } : current,
+    );
+  }
 
   /** A disk that can't be read now is read again at the next wake. */
   async function reload(): Promise<boolean> {
@@ -88,7 +96,7 @@ export function createQueue(ports: QueuePorts) {
       };
     },
 
-    /** Call it on reconnecting and on returning to the foreground. */
+    /** Call it when the connection comes or goes, and on returning to the foreground. */
     async wake(): Promise<void> {
       await reload();
       sender?.wake();
@@ -106,10 +114,20 @@ export function createQueue(ports: QueuePorts) {
       return id;
     },
 
+    /** The draft keeps the photos that it has, which another tab may have added. */
     async saveDraft(draft: NewDraft): Promise<void> {
       const record = { ...draft, kind: 'draft' as const, savedAt: timestamp() };
-      await store.change(draft.id, (current) => (current && current.kind !== 'draft' ? current : record));
+      await store.change(draft.id, (current) =>
+        current && current.kind !== 'draft' ? current : { ...record, files: current?.files ?? [] },
+      );
     },
+
+    async addFiles(id: string, picked: FileToKeep[]): Promise<void> {
+      const kept = await store.keepFiles(picked);
+      await changeFiles(id, (files) => [...files, ...kept]);
+    },
+
+    removeFile: (id: string, fileId: string) => changeFiles(id, (files) => files.filter((file) => file.id !== fileId)),
 
     /** Sends a refused item again as it is. */
     async retry(id: string): Promise<void> {

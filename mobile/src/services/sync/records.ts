@@ -16,6 +16,8 @@ const refusalSchema = z.object({
   code: z.string(),
   detail: z.string(),
   errors: z.array(z.object({ field: z.string(), message: z.string() })),
+  /** The file at fault, when it is one of a claim's photos. */
+  photoId: z.string().optional(),
 });
 
 const reportSchema = z.object({
@@ -64,7 +66,7 @@ export type QueueItem = Extract<QueueRecord, { refusal: unknown }>;
 
 type WithoutBookkeeping<Each> = Each extends unknown ? Omit<Each, 'id' | 'savedAt' | 'refusal'> : never;
 export type NewItem = WithoutBookkeeping<QueueItem>;
-export type NewDraft = Omit<RecordOf<'draft'>, 'kind' | 'savedAt'>;
+export type NewDraft = Omit<RecordOf<'draft'>, 'kind' | 'savedAt' | 'files'>;
 
 export const isItem = (record: QueueRecord): record is QueueItem => 'refusal' in record;
 

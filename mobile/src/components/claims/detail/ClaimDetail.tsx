@@ -36,9 +36,7 @@ export function ClaimDetail({ claim }: { claim: Claim }) {
           {phone && <CallButton compact variant="primary" phone={phone} />}
         </Notice>
       )}
-      <Section title={words.timeline} icon="timeline">
-        <ClaimTimeline claim={claim} newFrom={newFrom} />
-      </Section>
+      <ClaimTimeline claim={claim} newFrom={newFrom} />
       <ClaimFiles claim={claim} />
       <Section title={words.details} icon="claim">
         <ClaimFacts claim={claim} />

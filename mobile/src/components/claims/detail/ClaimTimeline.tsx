@@ -5,6 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
+import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { radius, space } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
@@ -90,17 +91,19 @@ function Step(props: StepProps) {
 export function ClaimTimeline({ claim, newFrom }: { claim: Claim; newFrom: number }) {
   const steps = claimSteps(claim);
   return (
-    <View role="list" aria-label={words.timeline}>
-      {steps.map((step, at) => (
-        <Step
-          key={step.status}
-          step={step}
-          isCurrent={step.status === claim.status}
-          isLast={at === steps.length - 1}
-          newFrom={newFrom}
-        />
-      ))}
-    </View>
+    <Section title={words.timeline} icon="timeline">
+      <View role="list" aria-label={words.timeline}>
+        {steps.map((step, at) => (
+          <Step
+            key={step.status}
+            step={step}
+            isCurrent={step.status === claim.status}
+            isLast={at === steps.length - 1}
+            newFrom={newFrom}
+          />
+        ))}
+      </View>
+    </Section>
   );
 }
 

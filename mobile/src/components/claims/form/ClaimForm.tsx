@@ -1,6 +1,7 @@
 import {
   isRepairClaim,
   lastLossDay,
+  LATE_CLAIM_DAYS,
   MAX_DESCRIPTION_LENGTH,
   MAX_PHOTOS_AT_ONCE,
   MIN_DESCRIPTION_LENGTH,
@@ -26,13 +27,14 @@ import { PhotoGrid } from '../photos/PhotoGrid';
 import { DraftNotice } from './DraftNotice';
 
 interface Props extends ClaimFormSubject {
+  isActive: boolean;
   onQueued: () => void;
   onStartOver: () => Promise<void>;
 }
 
 const words = t.claims.form;
 
-export function ClaimForm({ onQueued, onStartOver, ...subject }: Props) {
+export function ClaimForm({ isActive, onQueued, onStartOver, ...subject }: Props) {
   const { asset, contract } = subject;
   const { form, facts, photos, room, odometerKm, addPhotos, removePhoto, submit } = useClaimForm(subject);
   const { control } = form;
@@ -41,7 +43,7 @@ export function ClaimForm({ onQueued, onStartOver, ...subject }: Props) {
   const [openedWith] = useState(subject.saved);
   const [picking, setPicking] = useState(false);
 
-  const refusal = openedWith?.kind === 'claim' ? openedWith.refusal : null;
+  const refusal = openedWith?.kind === 'claim' ? refusalReason(openedWith) : null;
   const isRepair = isRepairClaim(facts.kind);
   const lastDay = lastLossDay(contract, facts.today);
   const readAt = asset.reading?.odometerKm === odometerKm ? timeOf(asset.reading, 'odometer') : null;
@@ -56,8 +58,9 @@ export function ClaimForm({ onQueued, onStartOver, ...subject }: Props) {
       keepsDraft={!refusal}
       onSubmit={(values) => submit(values).then(onQueued)}
     >
-      {refusal && <Notice tone="bad" title={t.claims.confirmation.refused} message={refusalReason(refusal)} />}
+      {refusal && <Notice tone="bad" title={t.claims.confirmation.unsent.needs_attention.title} message={refusal} />}
       {openedWith?.kind === 'draft' && <DraftNotice onStartOver={onStartOver} />}
+      {!isActive && !refusal && <Notice message={words.noLongerActive(LATE_CLAIM_DAYS)} />}
       <PermissionNotice contract={contract} />
       <DateField
         control={control}

@@ -10,10 +10,12 @@ import { Column } from '@/components/ui/Layout';
 import { goBack, Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Text } from '@/components/ui/Text';
+import { useKnownClaim } from '@/hooks/useClaims';
 import { t } from '@/i18n';
 import type { EntryOf } from '@/services/sync/queue';
 import type { RecordOf } from '@/services/sync/records';
 
+import { ClaimTimeline } from '../detail/ClaimTimeline';
 import { PermissionNotice } from '../PermissionNotice';
 
 interface Props {
@@ -45,16 +47,17 @@ function Received({ claimNumber }: { claimNumber: string }) {
   );
 }
 
-function OnThePhone({ refused }: { refused: boolean }) {
+function OnThePhone({ state }: EntryOf<'claim'>) {
+  const refused = state === 'needs_attention';
   const tone = refused ? 'bad' : 'accent';
   return (
     <HeroCard tone={tone} style={styles.hero}>
       <IconTile name={refused ? 'error' : 'upload'} tone={tone} size={64} />
       <Text variant="title" role="heading" aria-level={2} center>
-        {refused ? words.refused : words.waiting}
+        {words.unsent[state].title}
       </Text>
       <Text tone="muted" center>
-        {refused ? words.refusedBody : words.waitingBody}
+        {words.unsent[state].body}
       </Text>
     </HeroCard>
   );
@@ -62,6 +65,7 @@ function OnThePhone({ refused }: { refused: boolean }) {
 
 /** Follows a submitted claim from the queue to its number. */
 export function Confirmation({ claim, contract, eyebrow, onEdit }: Props) {
+  const received = useKnownClaim(claim.kind === 'receipt' ? claim.claimId : null);
   const footer =
     claim.kind === 'receipt' ? (
       <Button label={words.view} onPress={() => router.dismissTo(`/claims/${claim.claimId}`)} />
@@ -72,10 +76,11 @@ export function Confirmation({ claim, contract, eyebrow, onEdit }: Props) {
     <Screen eyebrow={eyebrow} title={words.title} back="/claims" footer={footer}>
       <ScrollBody>
         <Column aria-live="polite">
-          {claim.kind === 'receipt' ? <Received {...claim} /> : <OnThePhone refused={claim.refusal !== null} />}
+          {claim.kind === 'receipt' ? <Received {...claim} /> : <OnThePhone {...claim} />}
         </Column>
         {claim.kind === 'claim' && <QueuedItemCard entry={claim} onEdit={onEdit} />}
         <PermissionNotice contract={contract} />
+        {received && <ClaimTimeline claim={received} newFrom={Infinity} />}
       </ScrollBody>
     </Screen>
   );

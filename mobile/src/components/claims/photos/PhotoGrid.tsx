@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
-import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -16,6 +15,8 @@ import { PhotoViewer } from './PhotoViewer';
 
 interface Props {
   photos: Photo[];
+  /** Five to a row, for use inside a card. */
+  small?: boolean;
   onAdd?: () => void;
   onRemove?: (photo: Photo) => void;
 }
@@ -23,20 +24,22 @@ interface Props {
 const words = t.claims.photos;
 
 /** Thumbnails, three to a row, that open at full size. */
-export function PhotoGrid({ photos, onAdd, onRemove }: Props) {
+export function PhotoGrid({ photos, small, onAdd, onRemove }: Props) {
   const styles = useStyles();
   const [opened, setOpened] = useState<number | null>(null);
   return (
     <Row wrap gap="none" align="stretch" style={styles.grid}>
       {photos.map((photo, at) => (
-        <View key={photo.id} style={styles.cell}>
+        <View key={photo.id} style={[styles.cell, small && styles.small]}>
           <Touchable aria-label={words.numbered(at + 1)} onPress={() => setOpened(at)} style={styles.tile}>
             <PhotoImage photo={photo} label="" />
           </Touchable>
           {onRemove && (
-            <View style={styles.remove}>
-              <IconButton icon="close" label={words.remove(at + 1)} onPress={() => onRemove(photo)} />
-            </View>
+            <Touchable aria-label={words.remove(at + 1)} onPress={() => onRemove(photo)} style={styles.remove}>
+              <View style={styles.badge}>
+                <Icon name="close" tone="onButton" size={18} filled />
+              </View>
+            </Touchable>
           )}
         </View>
       ))}
@@ -58,7 +61,9 @@ export function PhotoGrid({ photos, onAdd, onRemove }: Props) {
 const useStyles = themedStyles((colors) => ({
   grid: { margin: -space.xs },
   cell: { width: '33.33%', padding: space.xs },
-  tile: { aspectRatio: 1, borderRadius: radius.control, overflow: 'hidden', backgroundColor: colors.card },
+  small: { width: '20%' },
+  tile: { aspectRatio: 1, borderRadius: radius.control, overflow: 'hidden', backgroundColor: colors.track },
   add: { alignItems: 'center', justifyContent: 'center', gap: space.xs, backgroundColor: colors.accent.tint },
-  remove: { position: 'absolute', top: space.xs, right: space.xs },
+  remove: { position: 'absolute', top: 0, right: 0, alignItems: 'center', justifyContent: 'center' },
+  badge: { padding: space.xs, borderRadius: radius.pill, backgroundColor: colors.scrim },
 }));

@@ -21,6 +21,8 @@ export function PhotoImage({ photo, label, whole }: { photo: Photo; label: strin
         source={uri}
         accessibilityLabel={label}
         contentFit={fit}
+        // A copy in the disk cache would outlast signing out.
+        cachePolicy="memory"
         style={styles.fill}
         onError={() => setUndrawable(true)}
       />
