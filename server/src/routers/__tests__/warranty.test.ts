@@ -1,7 +1,7 @@
 import { MAX_COVERAGES_PER_ASSET } from '@warranty-garage/domain';
 import { describe, expect, test } from 'vitest';
 
-import { addAsset, testServer } from '../../../test/harness';
+import { addAsset, CAMRY, testServer } from '../../../test/harness';
 
 const BOAT = { type: 'boat', vin: null, make: 'Boston Whaler', model: 'Montauk' };
 /** Its VIN is not a US one, so nothing confirms what was typed. */
@@ -83,11 +83,25 @@ describe('typical terms', () => {
     expect(await ofKind('powertrain')).toMatchObject({ id: shorter.id, months: 120 });
   });
 
+  test('go back to an offer when another make is typed, and leave the owner’s own alone', async () => {
+    const { owner, path, list, ofKind } = await garageWith();
+    await owner.patch(`${path}/warranty/${(await ofKind('basic')).id}`, { months: 48 });
+    await owner.delete(`${path}/warranty/${(await ofKind('corrosion')).id}`);
+    await owner.patch(path, TYPED_KIA);
+    expect(await list()).toMatchObject([{ kind: 'basic', months: 48 }]);
+    expect((await owner.get(`${path}/typical-terms`)).body).toMatchObject({ applied: false, terms: [{ months: 60 }] });
+
+    await owner.patch(path, CAMRY);
+    expect(await list()).toMatchObject([{ kind: 'basic', months: 48 }, { kind: 'powertrain' }]);
+  });
+
   test('take a listed trim', async () => {
     const { owner, path, ofKind } = await garageWith({ ...TYPED_KIA, make: 'Tesla', model: 'Model Y', fuel: 'bev' });
     expect((await owner.put(`${path}/typical-terms`, { trim: 'Plaid' })).status).toBe(400);
     await owner.put(`${path}/typical-terms`, { trim: 'Long Range or Performance' });
     expect((await ofKind('ev_battery')).distanceKm).toBe(193_121);
+    expect((await owner.put(`${path}/typical-terms`, { trim: null })).body.questions).toEqual(['trim']);
+    expect((await ofKind('ev_battery')).distanceKm).toBe(160_934);
   });
 
   test.each(['motorcycle', 'vehicle'])('never give a Honda motorcycle a car’s terms, saved as a %s', async (type) => {

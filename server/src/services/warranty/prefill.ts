@@ -32,7 +32,7 @@ function resolveFor(
   return { applied, ...resolveTerms(unowned, { fuel: asset.fuel, boughtNew, trim }) };
 }
 
-/** Brings an asset's unedited coverages in line with the table. They keep their ids. */
+/** Brings an asset's unedited coverages in line with the table, or removes them if it no longer follows it. */
 export async function followTable(
   ctx: Context,
   asset: AssetRow,
@@ -43,7 +43,7 @@ export async function followTable(
     const typical = resolveFor(asset, table, await holdChoices(trx, asset.id, changes));
     const before = (await coveragesOf(trx, asset.id)).filter(({ source }) => source === 'decoded');
     await trx.deleteFrom('coverages').where('assetId', '=', asset.id).where('source', '=', 'decoded').execute();
-    for (const { kind, label, months, distanceKm } of typical.terms) {
+    for (const { kind, label, months, distanceKm } of typical.applied ? typical.terms : []) {
       const id = before.find((coverage) => coverage.kind === kind)?.id ?? randomUUID();
       await trx
         .insertInto('coverages')
@@ -82,7 +82,10 @@ export async function prefillCoverages(ctx: Context, asset: AssetRow, before: As
       ? await confirmedByVin(ctx, asset)
       : null;
     if (confirmed) await followTable(ctx, confirmed, { typicalTerms: 1 });
-    else if (before && (await readChoices(ctx.db, asset.id)).applied) await followTable(ctx, asset);
+    else if (before && (await readChoices(ctx.db, asset.id)).applied) {
+      // Nothing confirms a make that was typed over the old one, so its terms are only offered.
+      await followTable(ctx, asset, makeKey(asset.make) === makeKey(before.make) ? {} : { typicalTerms: 0 });
+    }
   } catch (err) {
     ctx.log.error({ err }, 'could not prefill coverages');
   }
