@@ -10,7 +10,7 @@ export const decodedVinSchema = z.object({
   make: z.string().nullable(),
   model: z.string().nullable(),
   type: z.enum(ASSET_TYPES).nullable(),
-  fuel: z.enum(FUELS).nullable().describe('A VIN doesn’t say whether a hybrid plugs in.'),
+  fuel: z.enum(FUELS).nullable().describe('A VIN seldom says whether a hybrid plugs in.'),
   usMarket: z.boolean().describe('The model is registered for sale in the US, and the check digit is right.'),
 });
 

@@ -19,8 +19,16 @@ test('decodes cars with their fuel, however the VIN is typed', async () => {
     usMarket: true,
   });
   expect((await decode('JTDKARFU0H3000001')).body).toMatchObject({ model: 'Prius', fuel: 'hybrid' });
+  expect((await decode('JTMAB3FV0MD000001')).body).toMatchObject({ model: 'RAV4 Prime', fuel: 'phev' });
   expect((await decode('5YJ3E1EA7KF000001')).body).toMatchObject({ model: 'Model 3', fuel: 'bev' });
   expect((await decode('1FT7W2BT5KE000001')).body).toMatchObject({ model: 'F-250', fuel: 'diesel' });
+});
+
+test('a pattern that names a factory must fit the rest of the VIN too', async () => {
+  const decode = await decoder();
+  expect((await decode('1D7RV1CT0BS000001')).body.model).toBe('Ram');
+  expect((await decode('1D7RE3GK0BS000001')).body.model).toBe('Dakota');
+  expect((await decode('1GCEK19T01Z000001')).body.model).toBe('Silverado');
 });
 
 test('never reads a motorcycle, a trailer or a European car as 30 years older', async () => {
@@ -43,8 +51,9 @@ test('says when it knows nothing, and when the VIN is not one', async () => {
   }
 });
 
-test('the stand-in decodes any valid VIN', async () => {
+test('the stand-in decodes any valid VIN, and keeps what the data says', async () => {
   const decode = await decoder('stand-in');
   expect((await decode('11111111111111111')).body).toMatchObject({ year: 2022, make: 'Toyota', model: 'Camry' });
   expect((await decode('JTDKARFU0H3000001')).body.model).toBe('Prius');
+  expect((await decode('WVGZZZ5NZEW012345')).body).toMatchObject({ year: 2022, make: 'Volkswagen', model: 'Stand-in' });
 });

@@ -1,37 +1,32 @@
 import { type DecodedVin, MODEL_YEARS_AHEAD } from '@warranty-garage/domain';
-import { LRUCache } from 'lru-cache';
+import Sqlite from 'better-sqlite3';
 
 import { type Context, perContext } from '../../core/context';
 import { Problem } from '../../core/problems';
-import { workerPool } from '../../core/workers';
-import type { VinTask } from '../../workers/vin';
-
-const REMEMBERED_VINS = 1000;
+import { vinDataFile } from '../../providers/vin/data';
+import { vinDecoder } from '../../providers/vin/decoder';
 
 const STAND_IN_CAR = { year: 2022, make: 'Toyota', model: 'Camry', type: 'vehicle', fuel: 'gasoline' } as const;
 
-const decoder = perContext((ctx) => {
-  const pool = workerPool<VinTask, DecodedVin>('vin');
-  ctx.onClose(() => pool.destroy());
-  return pool;
+const decoder = perContext(async (ctx) => {
+  const data = new Sqlite(await vinDataFile(), { readonly: true });
+  ctx.onClose(() => void data.close());
+  return vinDecoder(data);
 });
 
-/** Saving an asset asks about the VIN that the form has just decoded. */
-const remembered = new LRUCache<string, DecodedVin>({ max: REMEMBERED_VINS });
-
 /** Whatever the bundled data says about a VIN, which may be nothing. */
-export async function readVin(ctx: Context, vin: string): Promise<DecodedVin> {
-  const decoded =
-    remembered.get(vin) ??
-    (await decoder(ctx).run({ vin, latestYear: ctx.now().getUTCFullYear() + MODEL_YEARS_AHEAD }));
-  remembered.set(vin, decoded);
-  return decoded;
-}
+export const readVin = async (ctx: Context, vin: string): Promise<DecodedVin> =>
+  (await decoder(ctx))(vin, ctx.now().getUTCFullYear() + MODEL_YEARS_AHEAD);
+
+/** The stand-in leaves no blanks, but never overrules what the data does say. */
+const standInFor = (decoded: DecodedVin): DecodedVin =>
+  decoded.make === null
+    ? { ...decoded, ...STAND_IN_CAR, usMarket: false }
+    : { ...decoded, year: decoded.year ?? STAND_IN_CAR.year, model: decoded.model ?? 'Stand-in' };
 
 export async function decodeVin(ctx: Context, vin: string): Promise<DecodedVin> {
   const decoded = await readVin(ctx, vin);
-  const isWhole = decoded.year !== null && decoded.make !== null && decoded.model !== null;
-  if (!isWhole && ctx.settings.mode === 'stand-in') return { vin, ...STAND_IN_CAR, usMarket: false };
+  if (ctx.settings.mode === 'stand-in') return standInFor(decoded);
   if (decoded.make === null && decoded.model === null) {
     throw new Problem(404, 'vin_not_decoded', 'This VIN is not in our data. Enter the year, make and model yourself.');
   }
