@@ -71,6 +71,9 @@ export default defineConfig(
     },
   },
   { files: TESTS.map((glob) => `${glob}/*.{ts,tsx}`), rules: { '@typescript-eslint/no-explicit-any': 'off' } },
+  // Jest runs a mock's factory before the file's imports.
+  { files: ['mobile/test/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  { files: ['mobile/scripts/**'], languageOptions: { globals: globals.node } },
   forbid(
     ['domain/src/**'],
     { regex: '^(node:|react|expo)', message: 'The domain has no I/O or React.' },
