@@ -34,7 +34,7 @@ const RULE = /^[-=_*+ ]{3,}$/;
 /** `="0041207"` and `'0041207` keep a spreadsheet from changing a value, and are no part of it. */
 const TEXT_GUARD = /^="(.*)"$|^'([\d=+@-].*)$/s;
 /** Zero-width marks and the end-of-file mark of DOS programs. */
-const INVISIBLE = /[\u200b\u200e\u200f\u2060\ufeff\x1a]/g; // eslint-disable-line no-control-regex
+const INVISIBLE = /[\u200b\u200e\u200f\u2060\ufeff\x1a]/g;
 
 const tidy = (cell: Cell = ''): Cell =>
   typeof cell === 'number' || cell === '' ? cell : cell.replace(INVISIBLE, '').trim().replace(TEXT_GUARD, '$1$2');

@@ -10,6 +10,8 @@ import { type RawRow, type ReadOptions, type Source, TableError } from './source
 const SEPARATORS = [',', ';', '\t', '|'];
 const ENCODING_SAMPLE_BYTES = 1024 * 1024;
 const MAX_ROW_CHARACTERS = 128_000;
+/** The detector also names these for some Western lists of names, which would turn Muñoz into Muńoz. */
+const DOUBTFUL_ENCODINGS = ['ISO-8859-2', 'windows-1250'];
 
 async function* rowsOf(file: string, encoding: string, separator: string): AsyncGenerator<RawRow> {
   // A parser that throws discards the rows it has read, so its first complaint waits its turn among them.
@@ -40,6 +42,11 @@ export async function textSources(file: string, options: ReadOptions): Promise<S
   const encoding = options.encoding ?? (await detectFile(file, { sampleSize: ENCODING_SAMPLE_BYTES })) ?? 'unknown';
   if (!iconv.encodingExists(encoding)) {
     throw new TableError(`The text’s encoding (${encoding}) can’t be read. Save the file as CSV UTF-8 or XLSX.`);
+  }
+  if (!options.encoding && DOUBTFUL_ENCODINGS.includes(encoding)) {
+    throw new TableError(
+      'The accented letters could be Western or Central European. Give --encoding windows-1252 or windows-1250.',
+    );
   }
   return SEPARATORS.map((separator) => ({ separator, rows: () => rowsOf(file, encoding, separator) }));
 }

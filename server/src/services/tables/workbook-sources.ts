@@ -5,6 +5,7 @@ import { utcDay } from '@warranty-garage/domain';
 import { type CellValue, readXlsx, type Sheet } from 'hucre/xlsx';
 import yauzl from 'yauzl';
 
+import { numberAsShown } from './number-formats';
 import { type Cell, type RawRow, type ReadOptions, type Source, TableError } from './source';
 
 export const MAX_WORKBOOK_MB = 40;
@@ -12,8 +13,6 @@ const MAX_PARTS = 10_000;
 
 /** Stands for a formula whose result was not saved, so that it can't pass for an empty cell. */
 const NOT_CALCULATED = '#NOT CALCULATED!';
-/** A number format that shows 41207 as 0041207. */
-const ZERO_PADDED = /^0{2,}$/;
 
 /** A workbook is read whole, so its size is checked first. yauzl fails a part that is larger than it claims. */
 async function checkUnpackedSize(file: string): Promise<void> {
@@ -32,9 +31,7 @@ function cellOf(sheet: Sheet, value: CellValue, place: string): Cell {
   const details = sheet.cells?.get(place);
   if (value === null) return details?.formula && details.formulaResult === null ? NOT_CALCULATED : '';
   if (value instanceof Date) return Number.isNaN(value.getTime()) ? '#DATE!' : utcDay(value);
-  if (typeof value !== 'number') return String(value);
-  const format = details?.style?.numFmt ?? '';
-  return ZERO_PADDED.test(format) && Number.isInteger(value) ? String(value).padStart(format.length, '0') : value;
+  return typeof value === 'number' ? numberAsShown(value, details?.style?.numFmt) : String(value);
 }
 
 function* rowsOf(sheet: Sheet): Generator<RawRow> {
@@ -48,23 +45,29 @@ function* rowsOf(sheet: Sheet): Generator<RawRow> {
   }
 }
 
-async function sheetsOf(file: string): Promise<Sheet[]> {
+type SheetFilter = (sheet: Pick<Sheet, 'name' | 'hidden' | 'veryHidden'>) => boolean;
+
+async function sheetsOf(file: string, isWanted: SheetFilter): Promise<Sheet[]> {
   try {
     await checkUnpackedSize(file);
-    return (await readXlsx(await readFile(file), { readStyles: true })).sheets;
+    return (await readXlsx(await readFile(file), { readStyles: true, sheets: isWanted })).sheets;
   } catch (error) {
     if (error instanceof TableError) throw error;
-    throw new TableError('The workbook is damaged, or is not an XLSX file. Save it again as XLSX or CSV.');
+    throw new TableError(
+      'The workbook is damaged, or has a sheet that is no table, such as a chart. ' +
+        'Choose the sheet with --sheet NAME, or save it again as XLSX or CSV.',
+    );
   }
 }
 
 export async function workbookSources(file: string, { sheet: wanted }: ReadOptions): Promise<Source[]> {
-  const all = await sheetsOf(file);
-  const sheets = all.filter(({ name, hidden, veryHidden }) =>
-    wanted ? name.toLowerCase() === wanted.toLowerCase() : !hidden && !veryHidden,
-  );
+  const names: string[] = [];
+  const sheets = await sheetsOf(file, ({ name, hidden, veryHidden }) => {
+    names.push(name);
+    return wanted ? name.toLowerCase() === wanted.toLowerCase() : !hidden && !veryHidden;
+  });
   if (wanted && sheets.length === 0) {
-    throw new TableError(`There is no sheet "${wanted}". The sheets are: ${all.map(({ name }) => name).join(', ')}.`);
+    throw new TableError(`There is no sheet "${wanted}". The sheets are: ${names.join(', ')}.`);
   }
   return sheets.map((sheet) => ({ sheet: sheet.name, rows: () => rowsOf(sheet) }));
 }

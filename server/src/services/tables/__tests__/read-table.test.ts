@@ -49,6 +49,23 @@ describe('readTable', () => {
     await expect(rowsOf(file, { encoding: 'runes' })).rejects.toThrow('runes');
   });
 
+  it('asks for the encoding where Western and Central European letters could be mixed up', async () => {
+    const file = iconv.encode('part,name\n1,Muñoz\n2,Kowalski\n3,Nowak\n4,Wisniewski\n5,Przybylski', 'windows-1252');
+    await expect(rowsOf(file)).rejects.toThrow('--encoding windows-1252');
+  });
+
+  it.for([
+    [41207, '"VSC-"0000000', 'VSC-0041207'],
+    [41207, '000\\-0000', '004-1207'],
+    [24310, 'General" km"', '24310 km'],
+    [1500, '[$€-407]\\ #,##0.00', '€ 1500'],
+    [99.5, '#,##0\\ [$CAD]', '99.500000 CAD'],
+    [1234.5, '#,##0', 1234.5],
+  ] as const)('keeps what the format says of %d shown as %s, and does not round', async ([value, numFmt, name]) => {
+    const cells = new Map([['1,1', { value, style: { numFmt } }]]);
+    expect(await rowsOf(await writeXlsx({ sheets: [{ ...sheet('A', [1, value]), cells }] }))).toMatchObject([{ name }]);
+  });
+
   it('asks which sheet is meant, and passes over hidden ones', async () => {
     const file = await writeXlsx({ sheets: [sheet('May', [1, 'a']), sheet('June', [2, 'b'])] });
     await expect(rowsOf(file)).rejects.toThrow('May, June. Choose with --sheet');
