@@ -1,3 +1,4 @@
+import getPort from 'get-port';
 import { describe, expect, it } from 'vitest';
 
 import { readSettings } from '../../server/src/core/settings';
@@ -25,7 +26,11 @@ describe('the S3 store', () => {
 /** They start, and so migrate, at the same time. Each request goes to the other one. */
 async function twoServers(options = {}) {
   const shared = { ...(await emptyStores(postgres().url)), ...(await seaweed().newBucket()) };
-  const servers = await Promise.all([1, 2].map(() => runningServer({ ...shared, DATA_DIR: testFolder() }, options)));
+  const ports = [String(await getPort()), String(await getPort())];
+  const PUBLIC_URL = `http://localhost:${ports[0]}`;
+  const servers = await Promise.all(
+    ports.map((PORT) => runningServer({ ...shared, PORT, PUBLIC_URL, DATA_DIR: testFolder() }, options)),
+  );
   let turn = 0;
   const either = () => servers[turn++ % 2]!.url;
   return { servers, either, admin: clientFor(either, servers[0]!.admin.token) };
