@@ -2,6 +2,7 @@ import { PassThrough } from 'node:stream';
 
 import type { FastifyReply, FastifyRequest } from 'fastify';
 
+import { outageOf } from '../core/outages';
 import { Problem } from '../core/problems';
 import type { Api, Router } from '../core/subject';
 import { requiredFile, withUpload } from '../core/upload';
@@ -32,16 +33,12 @@ function refusal({ errors, skipped, rows }: ImportReport): Problem {
   });
 }
 
-function lastEvent(error: unknown, { log }: FastifyRequest, signal: AbortSignal): ImportEvent {
+function lastEvent(error: Error, { log }: FastifyRequest, signal: AbortSignal): ImportEvent {
   if (error instanceof Problem) return { problem: { status: error.status, code: error.code, detail: error.message } };
   if (!signal.aborted) log.error({ err: error }, 'import failed');
-  return {
-    problem: {
-      status: 500,
-      code: 'internal_error',
-      detail: 'The import stopped part way. It is safe to run it again.',
-    },
-  };
+  const { status, code } = outageOf(error) ?? { status: 500, code: 'internal_error' };
+  const detail = `The import stopped part way (${code.replace('_', ' ')}). It is safe to run it again.`;
+  return { problem: { status, code, detail } };
 }
 
 type Run = (signal?: AbortSignal) => Promise<ImportReport>;
@@ -58,7 +55,7 @@ async function sendProgress(reply: FastifyReply, gauge: ImportRequest['gauge'], 
   send(
     await run(hungUp.signal).then(
       (report) => ({ report }),
-      (error) => lastEvent(error, reply.request, hungUp.signal),
+      (error: Error) => lastEvent(error, reply.request, hungUp.signal),
     ),
   );
   clearInterval(ticker);

@@ -26,12 +26,14 @@ function newsIn(update: ClaimUpdate, claim: ClaimRecord): ClaimUpdate {
   const isNew = (amount: unknown, stored: number | null, step: string) =>
     amount !== stored && (amount !== 0 || stored !== null || status === step);
   const wasSaid = claim.events.some((event) => event.note === note) && !(isMove && status === 'denied');
+  // An export that went through a spreadsheet has lost its leading zeros.
+  const knownAs = [claim.authorizationNumber, claim.authorizationNumber?.replace(/^0+/, '')];
   const news = Object.entries({
     status: isMove ? status : undefined,
     note: wasSaid ? undefined : note,
     approvedAmount: isNew(approvedAmount, claim.approvedAmount, 'approved') ? approvedAmount : undefined,
     paidAmount: isNew(paidAmount, claim.paidAmount, 'paid') ? paidAmount : undefined,
-    authorizationNumber: authorizationNumber === claim.authorizationNumber ? undefined : authorizationNumber,
+    authorizationNumber: knownAs.includes(authorizationNumber) ? undefined : authorizationNumber,
   });
   return Object.fromEntries(news.filter(([, value]) => value !== undefined));
 }

@@ -1,5 +1,7 @@
 import { rm } from 'node:fs/promises';
 
+import { latestDayAnywhere } from '@warranty-garage/domain';
+
 import { type Context, perContext } from '../../core/context';
 import { Problem } from '../../core/problems';
 import type { UploadedFile } from '../../core/upload';
@@ -45,7 +47,7 @@ function explainMemory(error: NodeJS.ErrnoException): never {
 async function checkInWorker(ctx: Context, request: ImportRequest, spool: string): Promise<CheckedFile> {
   const { kind, file, options, gauge, signal } = request;
   const result = await checkers(ctx)
-    .run({ kind, file: file.path, spool, options, gauge }, { signal })
+    .run({ kind, file: file.path, spool, options, today: latestDayAnywhere(ctx.now()), gauge }, { signal })
     .catch(explainMemory);
   if (!('unreadable' in result)) return result;
   throw result.tooLarge

@@ -120,8 +120,8 @@ export const claimChangeCommands: CommandGroup = (claims, action) => {
   )
     .requiredOption('--loss-date <YYYY-MM-DD>', 'when it happened')
     .requiredOption('--description <text>', 'what happened, in 20 to 1000 characters')
+    .requiredOption('--facility <name>', 'the repair shop')
     .option('--odometer <distance>', 'with its unit, such as 48210mi', parseDistance)
-    .option('--facility <name>', 'the repair shop')
     .action(
       action(async ({ api, show }, contract: string, { odometer, ...report }: { odometer?: number }) => {
         const claim = await api.post<ClaimRecord>(route`/contracts/${contract}/claims`, {

@@ -22,7 +22,7 @@ const OPEN = CLAIM_STATUSES.filter((status) => isClaimOpen({ status })).join();
 
 const withFilters = (command: Command, status: 'open' | 'all') =>
   command
-    .option('--status <list>', `open, all, or any of ${CLAIM_STATUSES.join(',')}`, status)
+    .option('--status <list>', `open, all, or any of ${CLAIM_STATUSES.join(',')}`, (list) => list.toLowerCase(), status)
     .option('--older-than <days>', 'submitted at least this many days ago', parseCount)
     .option('--newer-than <days>', 'submitted less than this many days ago', parseCount)
     .option('--contract <number>', 'only this contract’s claims');

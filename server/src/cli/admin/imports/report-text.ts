@@ -1,3 +1,5 @@
+import { looseKey } from '@warranty-garage/domain';
+
 import { describeError, type ImportReport } from '../../../services/imports/report';
 import { count } from '../frame/values';
 
@@ -15,7 +17,7 @@ function verdict({ outcome, rows, created, changed, unchanged, skipped }: Import
 /** The verdict comes last, where the clerk's eye is when the command ends. */
 export function reportText(report: ImportReport): string {
   const { errors, columns, ignoredColumns, ignoredRows, repeated, linksSuspended } = report;
-  const renamed = Object.entries(columns).filter(([name, heading]) => name !== heading);
+  const renamed = Object.entries(columns).filter(([name, heading]) => !looseKey(heading).startsWith(looseKey(name)));
   const notes = [
     renamed.length > 0 && `Read ${renamed.map(([name, heading]) => `"${heading}" as ${name}`).join(', ')}.`,
     ignoredColumns.length > 0 && `Ignored, and not stored: ${ignoredColumns.join(', ')}.`,

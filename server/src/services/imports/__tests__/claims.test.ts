@@ -36,6 +36,7 @@ describe('importing claim updates', () => {
     ]);
     expect(after[1].events.at(-1).note).toBe('Brake pads wear out');
     expect(await send(DECISIONS)).toMatchObject({ changed: 0, unchanged: 3 });
+    expect(await send(DECISIONS.replace('007731', '7731'))).toMatchObject({ changed: 0 });
     expect(await claims()).toEqual(after);
   });
 

@@ -164,6 +164,34 @@ describe('files as offices save them', () => {
     expect((await storedContracts(server))['5501-A'].maxOdometerKm).toBe(96_560.64);
   });
 
+  it('does not cancel a contract for a database’s empty date, or ahead of the day', async () => {
+    const server = await testServer();
+    const file = (date: string) =>
+      csv('contract,last name,suffix,plan,start,end,cancel date', `A-7,Roy,Jr,Key,2025-04-09,2030-04-09,${date}`);
+    for (const empty of ['1/1/1900', '1900-01-01 00:00:00.000', '12/31/1969']) {
+      await importFile(server.admin, 'contracts', file(empty));
+      expect(await storedContracts(server)).toEqual({ 'A-7': expect.objectContaining({ status: 'active' }) });
+    }
+    expect((await importFile(server.admin, 'contracts', file('12/31/2099'))).body.detail).toContain('not come yet');
+  });
+
+  it('refuses contract numbers that a spreadsheet took for dates or decimals', async () => {
+    const rows = [new Date('2025-03-01'), 'Mar-25', '1-Mar', 1234.1].map((number) => [number, 'Roy']);
+    const file = await writeXlsx({ sheets: [{ name: 'Sales', rows: [['Contract', 'Surname'], ...rows] }] });
+    const { errors } = (await importFile((await testServer()).admin, 'contracts', file)).body;
+    expect(errors).toMatchObject(rows.map(() => ({ message: expect.stringContaining('again as text') })));
+  });
+
+  it('does not store the names of an old Mac or DOS file garbled', async () => {
+    const server = await testServer();
+    for (const encoding of ['macintosh', 'cp850']) {
+      const file = iconv.encode(PLAIN, encoding);
+      expect((await importFile(server.admin, 'contracts', file)).body.detail).toContain('--encoding');
+      await importFile(server.admin, 'contracts', file, { encoding });
+      expect(await storedContracts(server)).toEqual(REGISTER);
+    }
+  });
+
   it('takes a product code for a name, a distance that the heading says is added, and a currency from its sign', async () => {
     const server = await testServer();
     await publishProduct(server.admin, 'PT', { name: 'Powertrain' });

@@ -15,6 +15,8 @@ const YEAR_FIRST = /^(\d{4})[-/ ]([a-z]{3,})[-/ ](\d\d?)$/;
 const COMPACT = /^\d{8}$/;
 const SERIAL = /^[2-7]\d{4}(?:[.,]\d+)?$/;
 const NO_DATE = /^0+(?:[-/.]0+[-/.]0+)?(?: 00:00:00)?$/;
+/** What databases write for an empty date: the day that they count from. */
+const ZERO_DAYS = ['1900-01-01', '1969-12-31', '1970-01-01'];
 
 /** The day that spreadsheets count from. */
 const SERIAL_ZERO = Date.UTC(1899, 11, 30);
@@ -98,7 +100,7 @@ export function dateReader(given: DateOrder | undefined) {
       throw new Unreadable('This is a time in UTC, whose day depends on the place. Write the day alone.');
     const [day, ...others] = meanings(readingsOf(text));
     if (!day) throw new Unreadable(`This is not a real date${given ? ` in the order ${given}` : ''}.`);
-    if (others.length === 0) return day;
+    if (others.length === 0) return ZERO_DAYS.includes(day) ? null : day;
     throw new Unreadable(
       `Day and month can’t be told apart: this could be ${[day, ...others].join(' or ')}. ` +
         'Give --date-order mdy (month first), dmy (day first) or ymd.',

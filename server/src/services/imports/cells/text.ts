@@ -6,18 +6,21 @@ import { Unreadable } from './unreadable';
 const SPREADSHEET_ERROR = /^#(?:N\/A|[A-Z][A-Z/0 ]+[!?]|#+)$/;
 /** What is left of a letter that was decoded wrongly, here or by an earlier program. */
 const GARBLED = /[\ufffd\u0080-\u009f]|[ÃÂ][\u00a0-\u00bf]|â€/;
+/** What an old Mac's or DOS's accented letters become inside a name: Mu–oz, Mu¤oz, PŽrez. */
+const NOT_A_LETTER = /[¡-¨¬±-³¸¹¼-¿‚„†‡‰‹›•˜ˆ]|\p{L}[ŽŸ]\p{Ll}|\p{Ll}[–—]\p{Ll}/u;
+const GARBLED_ADVICE = 'Some letters are garbled. Name the file’s encoding, as in --encoding utf-8, or retype them.';
 const CONTROL = /(?!\s)\p{Cc}/u;
 const SCIENTIFIC = /^\d(?:[.,]\d+)?E\+\d+$|^\d[.,]\d+E\d+$/i;
 const FORMATTED_AS_NUMBER = /^\d{1,3}(?:,\d{3})+(?:\.\d+)?$|^\d+[.,]00?$/;
+/** 3-25 as a workbook holds it after taking it for a date, and as a CSV saved from it does. */
+const FORMATTED_AS_DATE = /^(?:19|20)\d\d-[01]\d-[0-3]\d$|^\d\d?-[JFMASOND][a-z]{2}$|^[JFMASOND][a-z]{2}-\d\d$/;
 /** A spreadsheet keeps 15 digits, and turns the rest into zeros. */
 const LARGEST_EXACT = 1e15;
 
 export function readText(cell: Cell): string {
   const text = String(cell);
   if (SPREADSHEET_ERROR.test(text)) throw new Unreadable('This is a spreadsheet’s error, not a value.');
-  if (GARBLED.test(text)) {
-    throw new Unreadable('Some letters are garbled. Name the file’s encoding, as in --encoding utf-8, or retype them.');
-  }
+  if (GARBLED.test(text)) throw new Unreadable(GARBLED_ADVICE);
   if (CONTROL.test(text)) throw new Unreadable('This holds a control character. Retype it.');
   return text.normalize('NFC').replace(/\r\n?/g, '\n');
 }
@@ -25,14 +28,23 @@ export function readText(cell: Cell): string {
 /** A name or title, on one line. */
 export const readName = (cell: Cell): string => readText(cell).replace(/\s+/g, ' ');
 
-/** A contract number or the like, which spreadsheets damage by taking it for a quantity. */
+/** An owner must type it to link the contract, so it is held to more than other text. */
+export function readLastName(cell: Cell): string {
+  const name = readName(cell);
+  if (NOT_A_LETTER.test(name)) throw new Unreadable(GARBLED_ADVICE);
+  return name;
+}
+
+/** A contract number or the like, which spreadsheets damage by taking it for a quantity or a date. */
 export function readIdentifier(cell: Cell): string {
   const text = readName(cell);
   const isDamaged =
-    typeof cell === 'number' ? cell >= LARGEST_EXACT : SCIENTIFIC.test(text) || FORMATTED_AS_NUMBER.test(text);
+    typeof cell === 'number'
+      ? cell >= LARGEST_EXACT || !Number.isInteger(cell)
+      : [SCIENTIFIC, FORMATTED_AS_NUMBER, FORMATTED_AS_DATE].some((damage) => damage.test(text));
   if (!isDamaged) return text;
   throw new Unreadable(
-    'A spreadsheet took this for a number and changed it (as to scientific notation). Export the column again as text.',
+    'A spreadsheet has changed this, to scientific notation, a quantity or a date. Export the column again as text.',
   );
 }
 

@@ -1,3 +1,5 @@
+import type { Day } from '@warranty-garage/domain';
+
 import type { Column, Layout } from '../../tables/headings';
 import { readTable, type Table, type TableRow } from '../../tables/read-table';
 import { TableError } from '../../tables/source';
@@ -13,6 +15,8 @@ export interface CheckRequest {
   /** Where to leave the checked rows. */
   spool: string;
   options: ImportOptions;
+  /** The latest day that has begun anywhere. */
+  today: Day;
   gauge: Gauge;
 }
 
@@ -62,7 +66,7 @@ function rejecter(result: CheckedFile): (complaints: Complaint[]) => void {
 /** Reads the file twice: first to learn how it writes dates and numbers, then to check each row. */
 export async function checkFile<Field extends string, Change>(
   kind: RowKind<Field, Change>,
-  { file, spool: spoolFile, options, gauge }: CheckRequest,
+  { file, spool: spoolFile, options, today, gauge }: CheckRequest,
 ): Promise<CheckedFile> {
   const table = await readTable(file, kind.layout, { ...options, columns: options.column });
   const reader = rowReader(table, options);
@@ -81,7 +85,7 @@ export async function checkFile<Field extends string, Change>(
     const { line, problem } = tableRow;
     if (problem) return reject([{ row: line, column: '', value: '', message: problem }]);
     const row = reader.open(tableRow);
-    const change = kind.read(row, options);
+    const change = kind.read(row, options, today);
     const key = kind.keyOf(change);
     const json = row.errors.length === 0 ? JSON.stringify(change) : null;
     const earlier = key ? spool.add(key, { line, json }) : undefined;

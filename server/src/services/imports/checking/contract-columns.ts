@@ -11,7 +11,8 @@ const columns = {
     'policy number',
     'certificate number',
   ],
-  suffix: ['contract_suffix', 'agreement suffix', 'suffix'],
+  // Not "suffix" alone, which is as often a name's: Jr.
+  suffix: ['contract_suffix', 'agreement suffix'],
   lastName: [
     'last_name',
     'surname',

@@ -1,8 +1,14 @@
-import { contractInputSchema, contractKey, contractNumberSchema, roundToMetre } from '@warranty-garage/domain';
+import {
+  contractInputSchema,
+  contractKey,
+  contractNumberSchema,
+  type Day,
+  roundToMetre,
+} from '@warranty-garage/domain';
 
 import { type ContractChange, planContract } from '../../contracts/plan';
 import type { Cell } from '../../tables/source';
-import { readIdentifier, readName, readText, wordReader } from '../cells/text';
+import { readIdentifier, readLastName, readName, readText, wordReader } from '../cells/text';
 import { fitsCurrency } from '../cells/units';
 import { Unreadable } from '../cells/unreadable';
 import type { ImportOptions } from '../options';
@@ -68,11 +74,12 @@ function readMaxOdometer(row: ContractRow, startKm: number | null | undefined, {
   return row.errors.length > 0 ? undefined : row.refuse(field, 'An added distance needs the row’s starting odometer.');
 }
 
-function readState(row: ContractRow) {
+function readState(row: ContractRow, today: Day) {
   const status = row.value('status', readStatus) ?? undefined;
-  if (!row.value('cancelDate', row.parsers.day)) return status;
-  if (status && status !== 'cancelled')
-    return row.refuse('cancelDate', `The row’s status is ${status}, not cancelled.`);
+  const cancelledOn = row.value('cancelDate', row.parsers.day);
+  if (!cancelledOn || status === 'cancelled') return status;
+  if (status) return row.refuse('cancelDate', `The row’s status is ${status}, not cancelled.`);
+  if (cancelledOn > today) return row.refuse('cancelDate', 'This day has not come yet. Leave it empty until it has.');
   return 'cancelled';
 }
 
@@ -99,17 +106,17 @@ function addContradictions(row: ContractRow, fields: Partial<ContractChange>): v
 }
 
 /** An empty cell clears what a contract can do without, and otherwise leaves the stored value. */
-function read(row: ContractRow, options: ImportOptions): Partial<ContractChange> {
+function read(row: ContractRow, options: ImportOptions, today: Day): Partial<ContractChange> {
   const contractNumber = readNumber(row);
   const startOdometerKm = row.value('startOdometerKm', row.parsers.km);
   const benefits = row.value('benefits', readList);
   const change = row.checked(changeSchema, {
     contractNumber,
-    lastName: row.literal('lastName', readName) ?? undefined,
+    lastName: row.literal('lastName', readLastName) ?? undefined,
     vin: row.value('vin', readIdentifier),
     productName: row.value('productName', readName) ?? undefined,
     productCode: row.value('productCode', readIdentifier) ?? undefined,
-    status: readState(row),
+    status: readState(row, today),
     startDate: row.value('startDate', row.parsers.day) ?? undefined,
     endDate: row.value('endDate', row.parsers.day) ?? undefined,
     startOdometerKm,

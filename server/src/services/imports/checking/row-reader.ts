@@ -20,7 +20,7 @@ export interface RowKind<Field extends string, Change> {
   keyField: Field;
   keyOf: (change: Change) => string | undefined;
   /** Reports through the row. Its result counts only if the row has no errors. */
-  read: (row: Row<Field>, options: ImportOptions) => Change;
+  read: (row: Row<Field>, options: ImportOptions, today: Day) => Change;
 }
 
 /** How databases and clerks write an empty cell. Names are exempt: Na and Null are real ones. */
