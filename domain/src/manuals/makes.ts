@@ -12,7 +12,7 @@ const OTHER_NAMES: Record<string, string[]> = {
   Lucid: ['Lucid Motors'],
   'Mercedes-Benz': ['Mercedes', 'Benz', 'MB', 'Mercedes-AMG'],
   Mini: ['Mini Cooper'],
-  Ram: ['Ram Trucks'],
+  Ram: ['Ram Trucks', 'Dodge Ram'],
   Tesla: ['Tesla Motors'],
   Volkswagen: ['VW', 'Volkswagon'],
 };

@@ -1,14 +1,15 @@
 import { makeKey } from './makes';
-import { areRelatedModels, modelKey, modelKeysWithoutTrim } from './models';
+import { areRelatedModels, modelKey, modelKeysOf, type NamedAsset } from './models';
 
 /** Makers seldom change a model much within this many years. */
 export const NEAR_YEARS = 2;
 
-interface Named {
+interface Listed {
   make: string;
   model: string;
+  yearFrom: number;
+  yearTo: number;
 }
-type Listed = Named & { yearFrom: number; yearTo: number };
 
 export interface ManualMatches<Entry> {
   matches: Entry[];
@@ -18,9 +19,10 @@ export interface ManualMatches<Entry> {
 
 /** Forgives spelling and a trailing trim, and never crosses models or years. */
 export function matchManuals<Entry extends Listed>(
-  { make, model, year }: Named & { year: number },
+  asset: NamedAsset & { year: number },
   catalog: Entry[],
 ): ManualMatches<Entry> {
+  const { make, model, year } = asset;
   const wantedMake = makeKey(make);
   const ofMake = catalog.filter((entry) => makeKey(entry.make) === wantedMake);
   const keyOf = (entry: Entry) => modelKey(entry.make, entry.model);
@@ -28,7 +30,7 @@ export function matchManuals<Entry extends Listed>(
   const ofYear = ofMake.filter((entry) => yearsOff(entry) === 0);
 
   // Where the catalog lists the longer name too, it is a model of its own and not a trim.
-  const keys = modelKeysWithoutTrim(make, model);
+  const keys = modelKeysOf(asset);
   const matchedKey = keys.find((key) => ofYear.some((entry) => keyOf(entry) === key));
 
   const otherYears = ofMake

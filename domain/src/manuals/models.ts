@@ -1,38 +1,38 @@
-import { foldText, looseKey } from '../common';
+import type { Asset } from '../assets/schemas';
+import { foldText } from '../common';
 import { makeKey } from './makes';
+import { namesAnotherModel, withoutLastTrim } from './trims';
 
-/** Equipment levels, drives and bodies, which share their model's manual. Any other word may name another model. */
-const TRIM_WORDS = new Set(
-  `l s ce dx ex exl lx si le se xle xse sr sr5 trd sel ses sl sv sle slt ls lt ltz rs rst ss lz z71 xl xlt stx gl gls gt
-  gs sx sxt es base sport touring limited platinum premium premier preferred luxury elite titanium signature select
-  ultimate lariat raptor king ranch denali laredo latitude overland summit trailhawk rubicon sahara laramie tradesman
-  big horn high country wilderness nightshade adventure off road pro plus edition special long standard extended range
-  performance plaid dual motor awd fwd rwd 2wd 4wd 4x2 4x4 quattro xdrive 4matic 4motion turbo v6 v8 sedan coupe crew
-  cab supercrew supercab`.split(/\s+/),
-);
+export type NamedAsset = Pick<Asset, 'type' | 'make' | 'model' | 'fuel'>;
 
-/** Models of their own, whose names read as another model and a trim. */
-const SEPARATE_MODELS = new Set(
-  [
-    ...['Bronco', 'Discovery', 'Montero', 'Outlander', 'Pajero', 'Range Rover', 'Rogue', 'Santa Fe'].map(
-      (model) => `${model} Sport`,
-    ),
-    ...['Cruze', 'Impala', 'Malibu', 'Tiguan'].map((model) => `${model} Limited`),
-    ...['Elantra GT', 'Elantra Touring', 'Grand Cherokee L', 'Rogue Select', 'Santa Fe XL', 'Yukon XL'],
-    ...['Sportster S', 'Wagoneer L', 'Wagoneer S', 'Model S', 'AMG GT', 'Prius Plus'],
-  ].map(looseKey),
-);
+/** By make, what the VIN decoder or the maker writes and others leave out: "GLC-Class" is "GLC". */
+const OPTIONAL_WORDS = new Map([
+  ['mercedesbenz', /class\b/],
+  ['polestar', /^ps/],
+  ['tesla', /\bmodel/],
+  ['toyota', /\(phev\)/],
+]);
 
-const ENGINE_SIZE = /\s\d\.\d\s?[lti]?\b/g;
+/** By make, how the badge of one engine names its model: a "330i" is a 3 Series, and a "C 300" a C-Class. */
+const BADGES = new Map<string, [RegExp, string]>([
+  ['bmw', [/^m?([1-8])\d\d[cl]?x?[id]$/, '$1series']],
+  ['lexus', [/^([a-z]{2})\d{3}t?$/, '$1']],
+  ['mercedesbenz', [/^([a-z]{1,3})\d{3}$/, '$1']],
+]);
+
+/** What follows the name of a model that is also sold with an engine alone. A VIN gives it only as the fuel. */
+const POWERTRAIN_KEYS: Partial<Record<NonNullable<Asset['fuel']>, string[]>> = {
+  hybrid: ['hybrid'],
+  phev: ['pluginhybrid', 'phev', 'prime', '4xe', 'hybrid'],
+  bev: ['electric', 'ev', 'lightning', 'recharge'],
+};
 
 /** A model's words, less the make that people repeat before it: "Mazda3" and "Mazda 3" are both "3". */
 function modelWords(make: string, model: string): string[] {
-  const words =
-    foldText(model)
-      .replace(ENGINE_SIZE, ' ')
-      .match(/[\p{L}\p{N}]+/gu) ?? [];
-  const [first = '', ...rest] = words;
   const brand = makeKey(make);
+  const name = foldText(model).replaceAll('+', ' plus');
+  const words = name.replace(OPTIONAL_WORDS.get(brand) ?? '', ' ').match(/\d\.\d\p{L}*|[\p{L}\p{N}]+/gu) ?? [];
+  const [first = '', ...rest] = words;
   if (rest.length > 0 && makeKey(first) === brand) return rest;
   const number = first.startsWith(brand) ? first.slice(brand.length) : '';
   return /^\d+$/.test(number) ? [number, ...rest] : words;
@@ -41,14 +41,26 @@ function modelWords(make: string, model: string): string[] {
 /** The same for every spelling of a model: "F-150" and "f150" give one key. */
 export const modelKey = (make: string, model: string): string => modelWords(make, model).join('');
 
-/** The keys that a model answers to, longest first: its own, then with each trailing trim word dropped. */
-export function modelKeysWithoutTrim(make: string, model: string): string[] {
-  const words = modelWords(make, model);
-  const keys = [words.join('')];
-  while (words.length > 1 && !SEPARATE_MODELS.has(words.join('')) && TRIM_WORDS.has(words.pop() ?? '')) {
-    keys.push(words.join(''));
+/** A car's own key, then those with each trailing trim dropped. */
+function keysWithoutTrim(make: string, words: string[]): string[] {
+  if (words.length > 1 && words.at(-1) === 'hybrid') {
+    return keysWithoutTrim(make, words.slice(0, -1)).map((key) => `${key}hybrid`);
   }
-  return keys;
+  const badge = BADGES.get(makeKey(make));
+  const keys: string[] = [];
+  for (let kept: string[] | null = words; kept; kept = withoutLastTrim(kept)) {
+    const [key, dropped] = [kept.join(''), words.slice(kept.length)];
+    keys.push(...[key, badge ? key.replace(...badge) : key].filter((each) => !namesAnotherModel(each, dropped)));
+  }
+  return [...new Set(keys)];
+}
+
+/** The keys that an asset answers to, closest first. Only cars have trims: an F 650 GS is no F 650. */
+export function modelKeysOf({ type, make, model, fuel }: NamedAsset): string[] {
+  if (type !== 'vehicle') return [modelKey(make, model)];
+  const keys = keysWithoutTrim(make, modelWords(make, model));
+  const powertrains = (fuel && POWERTRAIN_KEYS[fuel]) ?? [];
+  return [...powertrains.flatMap((powertrain) => keys.map((key) => key + powertrain)), ...keys];
 }
 
 /** Whether one name is the other with more words after it, as "Corolla Cross" is to "Corolla". */

@@ -4,7 +4,8 @@ import { describe, expect, it } from 'vitest';
 import { matchManuals } from '../matching';
 
 const entry = (make, model, yearFrom = 2020, yearTo = yearFrom) => ({ make, model, yearFrom, yearTo });
-const match = (make, model, catalog, year = 2020) => matchManuals({ make, model, year }, catalog);
+const match = (make, model, catalog, year = 2020, traits = {}) =>
+  matchManuals({ type: 'vehicle', fuel: null, make, model, year, ...traits }, catalog);
 
 describe('matching manuals to an asset', () => {
   it.each([
@@ -22,6 +23,18 @@ describe('matching manuals to an asset', () => {
     ['Tesla', 'Model 3 Long Range', 'Tesla', 'Model 3'],
     ['Citroen', 'C4', 'Citroën', 'C4'],
     ['Land Rover', 'Range Rover Sport SE', 'Land Rover', 'Range Rover Sport'],
+    ['Mazda', 'CX-5 Grand Touring', 'Mazda', 'CX5'],
+    ['Dodge', 'Charger R/T', 'Dodge', 'Charger'],
+    ['Subaru', 'Outback 3.6R Limited', 'Subaru', 'Outback'],
+    ['Toyota', 'RAV4 XLE Hybrid', 'Toyota', 'RAV4 Hybrid'],
+    ['Toyota', 'RAV4 Prime (PHEV)', 'Toyota', 'RAV4 Prime'],
+    ['Mercedes-Benz', 'GLC-Class', 'Mercedes', 'GLC'],
+    ['Mercedes', 'C 300 4MATIC', 'Mercedes-Benz', 'C-Class'],
+    ['BMW', '330i xDrive', 'BMW', '3 Series'],
+    ['BMW', 'X5 xDrive40i', 'BMW', 'X5'],
+    ['Lexus', 'RX350 F Sport', 'Lexus', 'RX'],
+    ['Polestar', 'PS2', 'Polestar', 'Polestar 2'],
+    ['Tesla', 'Y', 'Tesla', 'Model Y'],
   ])('takes %s %s for %s %s', (make, model, listedMake, listedModel) => {
     expect(match(make, model, [entry(listedMake, listedModel)]).matches).toHaveLength(1);
   });
@@ -40,9 +53,36 @@ describe('matching manuals to an asset', () => {
     ['Jeep', 'Grand Cherokee', 'Grand Cherokee L'],
     ['Mazda', 'CX-5', 'CX-50'],
     ['Land Rover', 'Range Rover', 'Range Rover Sport'],
+    ['Audi', 'e-tron', 'e-tron GT'],
+    ['BMW', 'M3', '3 Series'],
+    ['BMW', '430i', '3 Series'],
+    ['GMC', 'Yukon', 'Yukon Denali XL'],
+    ['Hyundai', 'Genesis', 'Genesis Coupe'],
+    ['Hyundai', 'Elantra N', 'Elantra N Line'],
+    ['Lexus', 'RX 350', 'RX 450h'],
+    ['Mercedes', 'GL-Class', 'GLS 450'],
+    ['Toyota', 'Prius', 'Prius+'],
   ])('keeps the %s %s and %s apart', (make, one, other) => {
     expect(match(make, one, [entry(make, other)]).matches).toEqual([]);
     expect(match(make, other, [entry(make, one)]).matches).toEqual([]);
+  });
+
+  it.each([
+    ['motorcycle', 'BMW', 'F 650 GS', 'F 650'],
+    ['motorcycle', 'Kawasaki', 'Ninja H2 SX', 'Ninja H2'],
+    ['boat', 'Zodiac', 'Pro 5.5', 'Pro 6.5'],
+  ])('drops nothing from the name of a %s: %s %s is no %s', (type, make, model, other) => {
+    expect(match(make, model, [entry(make, other)], 2020, { type }).matches).toEqual([]);
+    expect(match(make, model.toLowerCase(), [entry(make, model)], 2020, { type }).matches).toHaveLength(1);
+  });
+
+  it('gives a hybrid the hybrid’s manual, though a VIN names both cars alike', () => {
+    const catalog = [entry('Toyota', 'Camry'), entry('Toyota', 'Camry Hybrid'), entry('Toyota', 'Prius')];
+    const listedFor = (model, fuel) =>
+      match('Toyota', model, catalog, 2020, { fuel }).matches.map((each) => each.model);
+    expect(listedFor('Camry LE', 'hybrid')).toEqual(['Camry Hybrid']);
+    expect(listedFor('Camry LE', 'gasoline')).toEqual(['Camry']);
+    expect(listedFor('Prius', 'hybrid')).toEqual(['Prius']);
   });
 
   it('takes a longer name for a model of its own when the catalog lists it', () => {
