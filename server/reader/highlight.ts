@@ -1,15 +1,15 @@
-import { plainWord, writtenWords } from '@warranty-garage/domain/search/words';
+import { placedWords, plainWord } from '@warranty-garage/domain/search/words';
 import type { EventBus, PDFPageView } from 'pdfjs-dist/legacy/web/pdf_viewer.mjs';
 
 import { create } from './page';
 
 function markIn(node: Text, wanted: Set<string>): void {
   // Last first, so that cutting one out leaves the offsets of the others as they are.
-  for (const word of [...writtenWords(node.data)].reverse()) {
-    if (!wanted.has(plainWord(word[0]))) continue;
+  for (const { written, start, end } of placedWords(node.data).reverse()) {
+    if (!wanted.has(plainWord(written))) continue;
     const range = new Range();
-    range.setStart(node, word.index);
-    range.setEnd(node, word.index + word[0].length);
+    range.setStart(node, start);
+    range.setEnd(node, end);
     range.surroundContents(create('mark'));
   }
 }

@@ -16,9 +16,13 @@ export interface ReaderPlace {
   highlight?: string[];
 }
 
-export async function readerLink(file: RemoteFile, { page, highlight = [] }: ReaderPlace): Promise<Viewable> {
+export async function readerLink(
+  file: RemoteFile,
+  { page, highlight = [] }: ReaderPlace,
+  timeoutMs?: number,
+): Promise<Viewable> {
   if (!onlineManager.isOnline()) throw new ApiError(0);
-  const { url } = await createFileLink(file);
+  const { url } = await createFileLink(file, timeoutMs);
   const words = highlight.map((word) => `&find=${encodeURIComponent(word)}`).join('');
   return { url: `${url}${page ? `&page=${page}` : ''}${words}` };
 }

@@ -2,7 +2,6 @@ import fc from 'fast-check';
 import { describe, expect, it, vi } from 'vitest';
 
 import { indexManuals } from '../search/manual-index';
-import { toParagraphs } from '../search/marks';
 
 const SECTIONS = {
   Contents: ['Jump starting', 'Flat tyre', 'Fuses', 'Towing', 'Lamps', 'Cooling']
@@ -43,29 +42,30 @@ describe('searching manuals', () => {
     ['warning lights', 'Towing'],
     ['点検', '空気圧'],
   ])('leads from "%s" to %s', (query, section) => {
-    expect(index.search(query).hits[0]?.section).toBe(section);
+    expect(index.search(query, 3).hits[0]?.section).toBe(section);
   });
 
   it('does not take one rating for another', () => {
-    expect(index.search('15A').hits).toEqual([]);
+    expect(index.search('15A', 3).hits).toEqual([]);
   });
 
   it('says when no page has every word', () => {
-    expect(index.search('spare').hasEveryWord).toBe(true);
-    expect(index.search('spare parachute')).toMatchObject({ hasEveryWord: false, hits: [{ page: 4 }] });
+    expect(index.search('spare', 3).hasEveryWord).toBe(true);
+    expect(index.search('spare parachute', 3)).toMatchObject({ hasEveryWord: false, hits: [{ page: 4 }] });
+  });
+
+  it('counts every page found, and describes only the best', () => {
+    expect(index.search('jump', 1)).toMatchObject({ total: 3, hits: [{ page: 3 }] });
   });
 
   it('gives a snippet, and the page’s own spelling for the reader to highlight', () => {
-    const [hit] = index.search('hood').hits;
+    const [hit] = index.search('hood', 3).hits;
     expect(bracketed(hit.snippet)).toBe('Fit the spare under the [bonnet]. Pull toward you.');
     expect(hit.words).toEqual(['bonnet']);
   });
 
-  it('marks a whole page, by paragraph', () => {
-    expect(toParagraphs(index.markPage('owner', 3, 'jump start')).map(bracketed)).toEqual([
-      '[Jump] [starting]',
-      SECTIONS['Jump starting'],
-    ]);
+  it('marks a whole page', () => {
+    expect(bracketed(index.markPage('owner', 3, 'jump start'))).toBe(`[Jump starting]\n${SECTIONS['Jump starting']}`);
   });
 
   it('searches several manuals, and finds headings in one that has no outline', async () => {
@@ -74,8 +74,8 @@ describe('searching manuals', () => {
       outline: [],
     };
     const both = await indexOf({ owner: MANUAL, radio });
-    expect(both.search('pairing').hits[0]).toMatchObject({ manualId: 'radio', page: 2, section: 'Pairing' });
-    expect(both.search('flatbed').hits[0].manualId).toBe('owner');
+    expect(both.search('pairing', 3).hits[0]).toMatchObject({ manualId: 'radio', page: 2, section: 'Pairing' });
+    expect(both.search('flatbed', 3).hits[0].manualId).toBe('owner');
   });
 
   it('pauses often while it indexes a long manual', async () => {
@@ -90,7 +90,7 @@ describe('searching manuals', () => {
     await fc.assert(
       fc.asyncProperty(fc.uniqueArray(order, { minLength: 2 }), async (texts) => {
         const { search } = await indexOf({ m: { pages: texts, outline: [] } });
-        texts.forEach((text, at) => expect(search(text).hits[0].page).toBe(at + 1));
+        texts.forEach((text, at) => expect(search(text, 3).hits[0].page).toBe(at + 1));
       }),
     );
   });
@@ -100,7 +100,7 @@ describe('searching manuals', () => {
     await fc.assert(
       fc.asyncProperty(text, text, async (page, query) => {
         const { search, markPage } = await indexOf({ m: { pages: [page], outline: [] } });
-        expect(search(query).hits.length).toBeLessThanOrEqual(1);
+        expect(search(query, 3).hits.length).toBeLessThanOrEqual(1);
         expect(
           markPage('m', 1, page)
             .map((piece) => piece.text)

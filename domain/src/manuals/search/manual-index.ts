@@ -1,10 +1,8 @@
-import MiniSearch from 'minisearch';
-
 import type { ManualText } from '../schemas';
 import { markedPieces, type Piece, snippetAt, wordAfterHeading } from './marks';
-import { type IndexedPage, indexPage, sectionAt } from './pages';
+import { type IndexedPage, indexPages, sectionAt } from './pages';
 import { readQuery, stemsToMark, type Wanted } from './query';
-import { fitOf, weightsIn } from './ranking';
+import { type RankedPage, rankPages } from './ranking';
 import { createVocabulary } from './vocabulary';
 
 export interface PageHit {
@@ -18,68 +16,31 @@ export interface PageHit {
 
 export interface ManualResults {
   hits: PageHit[];
+  /** How many pages were found, of which the hits are the best. */
+  total: number;
   /** False when no page has every word, and the hits are those that have the most. */
   hasEveryWord: boolean;
 }
 
 export interface ManualIndex {
-  search: (query: string) => ManualResults;
+  search: (query: string, maxHits: number) => ManualResults;
   /** A whole page, with the words of the query marked. */
   markPage: (manualId: string, page: number, query: string) => Piece[] | undefined;
 }
 
-export const MAX_HITS = 25;
 const MAX_HIGHLIGHTED_WORDS = 12;
 /** About what a slow phone indexes in a frame or two. */
 const CHARACTERS_BETWEEN_PAUSES = 12_000;
-/** From this many words on, a page may lack one: "how to fix a flat tire" should find "Flat tire". */
-const WORDS_TO_SPARE_ONE = 3;
-
-const stemsThatMatter = (wanted: Wanted[]) =>
-  new Set(wanted.flatMap(({ filler, stems }) => (filler ? [] : [...stems.keys()])));
-
-const countFound = (weights: number[]) => weights.filter(Boolean).length;
-
-function rankPages(wanted: Wanted[], engine: MiniSearch, pages: IndexedPage[]) {
-  const boostTerm = (stem: string) => Math.max(...wanted.map(({ stems }) => stems.get(stem) ?? 0));
-  const candidates = engine
-    .search([...stemsThatMatter(wanted)].join(' '), { boostTerm })
-    // MiniSearch multiplies by the number of terms found, which would reward a page for each completion.
-    .map(({ id, score, terms }) => ({
-      id: id as number,
-      bm25: score / terms.length,
-      weights: weightsIn(terms, wanted),
-    }));
-
-  const needed = wanted.filter(({ filler }) => !filler).length;
-  const most = candidates.reduce((best, { weights }) => Math.max(best, countFound(weights)), 0);
-  const fewest = most >= WORDS_TO_SPARE_ONE ? most - 1 : most;
-  const anyWanted = new Set(wanted.flatMap(({ stems }) => [...stems.keys()]));
-  const ranked = candidates.flatMap(({ id, bm25, weights }) => {
-    const page = pages[id];
-    if (!page || countFound(weights) < fewest) return [];
-    const fit = fitOf(page, weights, wanted, anyWanted);
-    return { page, ...fit, score: bm25 * fit.boost };
-  });
-  return { ranked: ranked.sort((one, other) => other.score - one.score), hasEveryWord: most === needed };
-}
 
 /** Indexes manuals, given by id. It awaits `pause` every few pages, so that the screen can draw meanwhile. */
 export async function indexManuals(manuals: Map<string, ManualText>, pause: () => Promise<void>): Promise<ManualIndex> {
   const vocabulary = createVocabulary();
   const pages: IndexedPage[] = [];
-  const engine = new MiniSearch({
-    fields: ['stems'],
-    tokenize: (stems) => stems.split(' '),
-    processTerm: (stem) => stem,
-  });
 
   let sincePause = 0;
   for (const [manualId, manual] of manuals) {
-    for (let number = 1; number <= manual.pages.length; number++) {
-      const page = indexPage(manualId, manual, number, vocabulary);
-      const stems = [...page.stems, ...page.headings.flatMap((heading) => heading.stems)].join(' ');
-      engine.add({ id: pages.push(page) - 1, stems });
+    for (const page of indexPages(manualId, manual, vocabulary)) {
+      pages.push(page);
       sincePause += page.text.length;
       if (sincePause < CHARACTERS_BETWEEN_PAUSES) continue;
       sincePause = 0;
@@ -87,28 +48,37 @@ export async function indexManuals(manuals: Map<string, ManualText>, pause: () =
     }
   }
 
-  function toHit({ page, at, heading }: ReturnType<typeof rankPages>['ranked'][number], wanted: Wanted[]): PageHit {
-    const stems = stemsToMark(wanted, page.stems);
+  const marksOn = ({ from, to }: IndexedPage, wanted: Wanted[]) =>
+    stemsToMark(wanted, vocabulary.sequence.slice(from, to));
+
+  function toHit({ page, at, heading }: RankedPage, wanted: Wanted[]): PageHit {
+    const stems = marksOn(page, wanted);
+    // A heading may be in the outline and not in the page's text.
+    const first = at < page.words().length ? at : 0;
     const manual = manuals.get(page.manualId);
-    const words = markedPieces(page, stems).flatMap(({ text, marked }) => (marked ? text.toLowerCase() : []));
+    const words = page
+      .words()
+      .filter(({ stem }) => stems.has(stem))
+      .map(({ written }) => written.toLowerCase());
     return {
       manualId: page.manualId,
       page: page.number,
       section: heading ?? (manual ? sectionAt(manual, page.number) : null),
-      snippet: snippetAt(page, stems, heading ? wordAfterHeading(page, heading, at) : at),
+      snippet: snippetAt(page, stems, heading ? wordAfterHeading(page, heading, first) : first),
       words: [...new Set(words)].slice(0, MAX_HIGHLIGHTED_WORDS),
     };
   }
 
   return {
-    search(query) {
+    search(query, maxHits) {
       const wanted = readQuery(query, vocabulary);
-      const { ranked, hasEveryWord } = rankPages(wanted, engine, pages);
-      return { hits: ranked.slice(0, MAX_HITS).map((found) => toHit(found, wanted)), hasEveryWord };
+      const { ranked, hasEveryWord } = rankPages(wanted, vocabulary, pages);
+      const hits = ranked.slice(0, maxHits).map((found) => toHit(found, wanted));
+      return { hits, total: ranked.length, hasEveryWord };
     },
     markPage(manualId, number, query) {
       const page = pages.find((each) => each.manualId === manualId && each.number === number);
-      return page && markedPieces(page, stemsToMark(readQuery(query, vocabulary), page.stems));
+      return page && markedPieces(page, marksOn(page, readQuery(query, vocabulary)));
     },
   };
 }

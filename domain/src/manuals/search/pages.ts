@@ -1,4 +1,5 @@
-import { writtenWords } from '../../search/words';
+import { type PlacedWord, placedWords } from '../../search/words';
+import { looksLikeHeading } from '../paragraphs';
 import type { ManualText } from '../schemas';
 import type { Vocabulary } from './vocabulary';
 
@@ -7,21 +8,17 @@ export interface IndexedPage {
   /** From 1. */
   number: number;
   text: string;
-  /** Its words in order, and where in the text each starts and ends. */
-  stems: string[];
-  starts: Uint32Array;
-  ends: Uint32Array;
+  /** Its stretch of the vocabulary's sequence: its words, then those of its headings. */
+  from: number;
+  to: number;
+  /** Worked out for the few pages that are shown. */
+  words: () => (PlacedWord & { stem: string })[];
   headings: { title: string; stems: string[] }[];
   /** A table of contents or an index, which names every subject and explains none. */
   isListing: boolean;
 }
 
-const LONGEST_HEADING = 60;
 const LISTING_ENTRIES = 5;
-
-/** A short paragraph that isn't a sentence, a list item or a table's row. */
-export const looksLikeHeading = (paragraph: string): boolean =>
-  paragraph.length <= LONGEST_HEADING && /^\p{Lu}[^…·]*[\p{L}?]$/u.test(paragraph);
 
 /** The title of the part of the manual that a page begins in, or of the first that begins on it. */
 export function sectionAt({ outline }: ManualText, page: number): string | null {
@@ -31,23 +28,33 @@ export function sectionAt({ outline }: ManualText, page: number): string | null 
   return entry?.title ?? null;
 }
 
-function headingsOn({ outline, pages }: ManualText, number: number): string[] {
-  if (outline.length === 0) return (pages[number - 1] ?? '').split('\n').filter(looksLikeHeading);
-  return outline.filter(({ page }) => page === number).map(({ title }) => title);
-}
-
-export function indexPage(manualId: string, manual: ManualText, number: number, vocabulary: Vocabulary): IndexedPage {
-  const text = manual.pages[number - 1] ?? '';
-  const words = [...writtenWords(text)];
-  const stemsOf = (found: RegExpMatchArray[]) => found.map(([written]) => vocabulary.add(written));
+function indexPage(text: string, titles: string[], vocabulary: Vocabulary) {
+  const { sequence } = vocabulary;
+  const from = sequence.length;
+  vocabulary.add(text);
+  const headings = titles.map((title) => {
+    const start = sequence.length;
+    vocabulary.add(title);
+    return { title, stems: sequence.slice(start, -1) };
+  });
+  let words: ReturnType<IndexedPage['words']> | undefined;
+  const withStem = (word: PlacedWord) => Object.assign(word, { stem: vocabulary.stemOfWritten(word.written) });
   return {
-    manualId,
-    number,
     text,
-    stems: stemsOf(words),
-    starts: Uint32Array.from(words, ({ index }) => index),
-    ends: Uint32Array.from(words, (word) => word.index + word[0].length),
-    headings: headingsOn(manual, number).map((title) => ({ title, stems: stemsOf([...writtenWords(title)]) })),
+    from,
+    to: sequence.length,
+    words: () => (words ??= placedWords(text).map(withStem)),
+    headings,
     isListing: text.split(' …').length > LISTING_ENTRIES,
   };
+}
+
+/** Adds a manual to the vocabulary, a page at each step. */
+export function* indexPages(manualId: string, manual: ManualText, vocabulary: Vocabulary): Generator<IndexedPage> {
+  const outlined = manual.pages.map((): string[] => []);
+  for (const { page, title } of manual.outline) outlined[page - 1]?.push(title);
+  for (const [at, text] of manual.pages.entries()) {
+    const titles = manual.outline.length > 0 ? (outlined[at] ?? []) : text.split('\n').filter(looksLikeHeading);
+    yield { manualId, number: at + 1, ...indexPage(text, titles, vocabulary) };
+  }
 }

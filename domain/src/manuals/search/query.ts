@@ -74,7 +74,7 @@ export function readQuery(query: string, vocabulary: Vocabulary): Wanted[] {
 }
 
 /** The stems to mark on a page. "starter" stands in for "start" only on a page that lacks the word itself. */
-export function stemsToMark(wanted: Wanted[], pageStems: string[]): Set<string> {
+export function stemsToMark(wanted: Wanted[], pageStems: readonly string[]): Set<string> {
   const marked = wanted.flatMap(({ filler, stems }) => {
     const close = [...stems].flatMap(([stem, weight]) => (weight > WEIGHTS.longerWord ? stem : []));
     if (filler) return [];

@@ -1,68 +1,57 @@
+import { type Finding, findWords } from './findings';
 import type { IndexedPage } from './pages';
 import type { Wanted } from './query';
+import type { Vocabulary } from './vocabulary';
 
 const PHRASE_BOOST = 3;
 const HEADING_BOOST = 4;
 const LISTING_SHARE = 0.3;
+/** From this many words on, a page may lack one: "how to fix a flat tire" should find "Flat tire". */
+const WORDS_TO_SPARE_ONE = 3;
 
-export interface Fit {
-  /** Multiplies the page's BM25 score. */
-  boost: number;
-  /** The word at which the best run of typed words starts. */
+export interface RankedPage {
+  page: IndexedPage;
+  score: number;
+  /** The page's word at which the best run of typed words starts. */
   at: number;
   /** The heading that has most of the typed words. */
   heading: string | null;
 }
 
-/** How well some stems answer each of the words that matter, from 0 to 1. */
-export const weightsIn = (stems: string[], wanted: Wanted[]): number[] =>
-  wanted.filter(({ filler }) => !filler).map((word) => Math.max(0, ...stems.map((stem) => word.stems.get(stem) ?? 0)));
+const sum = (numbers: number[]) => numbers.reduce((total, number) => total + number, 0);
+const countFound = ({ weights }: Finding) => weights.reduce((count, weight) => (weight > 0 ? count + 1 : count), 0);
 
-const average = (numbers: number[]) => numbers.reduce((sum, number) => sum + number, 0) / numbers.length;
+/** Adds what BM25 can't see: whether the words stand together, head a section, or are only listed. */
+function scorer(wanted: Wanted[], needed: Wanted[]) {
+  const anyWanted = new Set(wanted.flatMap(({ stems }) => [...stems.keys()]));
+  const isWanted = (stem: string) => anyWanted.has(stem);
 
-/** How far a page follows the typed words, starting from one of each. Fillers alone count for nothing. */
-function runLength(stems: string[], at: number, wanted: Wanted[], first: number): number {
-  let length = 0;
-  let matters = false;
-  for (let step = 0; first + step < wanted.length; step++) {
-    const word = wanted[first + step];
-    const weight = word?.stems.get(stems[at + step] ?? '');
-    if (!word || !weight) break;
-    length += weight;
-    matters ||= !word.filler;
+  /** Short headings win: "Towing" is more about towing than "Tire pressure when towing" is. */
+  function headingFit(stems: string[]): number {
+    if (!stems.some(isWanted)) return 0;
+    const weights = needed.map((word) => stems.reduce((best, stem) => Math.max(best, word.stems.get(stem) ?? 0), 0));
+    return (sum(weights) / needed.length) ** 2 * (1 + stems.filter(isWanted).length / stems.length);
   }
-  return matters ? length : 0;
-}
 
-/** The longest stretch of a page that has typed words in their typed order. */
-function bestRun(stems: string[], wanted: Wanted[], anyWanted: Set<string>) {
-  let best = { at: 0, length: 0 };
-  for (let at = 0; at < stems.length && best.length < wanted.length; at++) {
-    if (!anyWanted.has(stems[at] ?? '')) continue;
-    for (let first = 0; first < wanted.length; first++) {
-      const length = runLength(stems, at, wanted, first);
-      if (length > best.length) best = { at, length };
+  return ({ page, bm25, weights, runLength, runStart }: Finding): RankedPage => {
+    let heading: string | null = null;
+    let bestFit = 0;
+    for (const { title, stems } of page.headings) {
+      const fit = headingFit(stems);
+      if (fit > bestFit) [heading, bestFit] = [title, fit];
     }
-  }
-  return best;
+    const phrase = PHRASE_BOOST ** (runLength * (runLength / wanted.length));
+    const boost = (sum(weights) / needed.length) ** 2 * phrase * (1 + HEADING_BOOST * bestFit);
+    return { page, score: bm25 * boost * (page.isListing ? LISTING_SHARE : 1), at: runStart - page.from, heading };
+  };
 }
 
-/** Short headings win: "Towing" is more about towing than "Tire pressure when towing" is. */
-function bestHeading({ headings }: IndexedPage, wanted: Wanted[], anyWanted: Set<string>) {
-  let best: { title: string | null; fit: number } = { title: null, fit: 0 };
-  for (const { title, stems } of headings) {
-    const share = stems.filter((stem) => anyWanted.has(stem)).length / Math.max(stems.length, 1);
-    const fit = average(weightsIn(stems, wanted)) ** 2 * (1 + share);
-    if (fit > best.fit) best = { title, fit };
-  }
-  return best;
-}
-
-/** What BM25 can't see: whether the words stand together, head a section, or are only listed. */
-export function fitOf(page: IndexedPage, weights: number[], wanted: Wanted[], anyWanted: Set<string>): Fit {
-  const run = bestRun(page.stems, wanted, anyWanted);
-  const heading = bestHeading(page, wanted, anyWanted);
-  const phrase = PHRASE_BOOST ** (run.length * (run.length / wanted.length));
-  const boost = average(weights) ** 2 * phrase * (1 + HEADING_BOOST * heading.fit);
-  return { boost: page.isListing ? boost * LISTING_SHARE : boost, at: run.at, heading: heading.title };
+export function rankPages(wanted: Wanted[], vocabulary: Vocabulary, pages: IndexedPage[]) {
+  const needed = wanted.filter(({ filler }) => !filler);
+  const findings = findWords(wanted, vocabulary, pages);
+  const counts = findings.map(countFound);
+  const most = counts.reduce((best, count) => Math.max(best, count), 0);
+  const fewest = most >= WORDS_TO_SPARE_ONE ? most - 1 : most;
+  const ranked = findings.filter((_, at) => (counts[at] ?? 0) >= fewest).map(scorer(wanted, needed));
+  return { ranked: ranked.sort((one, other) => other.score - one.score), hasEveryWord: most === needed.length };
 }

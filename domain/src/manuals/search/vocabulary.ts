@@ -1,10 +1,12 @@
 import SearchableMap from 'minisearch/SearchableMap';
 
-import { plainWord, stemOf } from '../../search/words';
+import { plainWord, stemOf, writtenWords } from '../../search/words';
 
 interface Entry {
   stem: string;
   uses: number;
+  /** Where its stem stands in the sequence. The forms of a word share one list. */
+  positions: number[];
 }
 
 const MAX_COMPLETIONS = 20;
@@ -27,30 +29,49 @@ const withSwaps = (word: string): string[] =>
 
 export type Vocabulary = ReturnType<typeof createVocabulary>;
 
-/** The words that some manuals use, against which a typed word is completed and corrected. */
+/** The words that some manuals use and where, against which a typed word is completed and corrected. */
 export function createVocabulary() {
+  const byChunk = new Map<string, Entry[]>();
   const byWritten = new Map<string, Entry>();
   const byWord = new SearchableMap<Entry>();
-  const stems = new Set<string>();
+  const positionsByStem = new Map<string, number[]>();
+  const sequence: string[] = [];
 
-  function enter(written: string): Entry {
+  function enterWord(written: string): Entry {
     const word = plainWord(written);
-    const entry = byWord.fetch(word, () => ({ stem: stemOf(word), uses: 0 }));
+    const entry = byWord.fetch(word, () => {
+      const stem = stemOf(word);
+      return { stem, uses: 0, positions: positionsByStem.get(stem) ?? [] };
+    });
     byWritten.set(written, entry);
-    stems.add(entry.stem);
+    positionsByStem.set(entry.stem, entry.positions);
     return entry;
+  }
+
+  function enterChunk(chunk: string): Entry[] {
+    const entries = writtenWords(chunk).map((written) => byWritten.get(written) ?? enterWord(written));
+    byChunk.set(chunk, entries);
+    return entries;
   }
 
   const within = (word: string, edits: number) => [...byWord.fuzzyGet(word, edits).values()].map(([entry]) => entry);
 
   return {
-    /** Counts a word as it is written, and gives its stem. */
-    add(written: string): string {
-      const entry = byWritten.get(written) ?? enter(written);
-      entry.uses++;
-      return entry.stem;
+    /** The stem of every word added, in order, with a gap after each text so that no phrase runs into the next. */
+    sequence: sequence as readonly string[],
+    /** Most of what stands between two spaces has been seen before, and is taken apart only once. */
+    add(text: string): void {
+      for (const chunk of text.split('\n').join(' ').split(' ')) {
+        for (const entry of byChunk.get(chunk) ?? enterChunk(chunk)) {
+          entry.uses++;
+          entry.positions.push(sequence.push(entry.stem) - 1);
+        }
+      }
+      sequence.push(' ');
     },
-    knows: (word: string) => stems.has(stemOf(word)),
+    stemOfWritten: (written: string) => byWritten.get(written)?.stem ?? '',
+    positionsOf: (stem: string): readonly number[] => positionsByStem.get(stem) ?? [],
+    knows: (word: string) => positionsByStem.has(stemOf(word)),
     completions: (start: string) => commonest([...byWord.atPrefix(start).values()], MAX_COMPLETIONS),
     /** None for a number or a code: 15A is not a slip for 10A. */
     corrections(word: string): string[] {

@@ -1,11 +1,12 @@
 import type { ManualText } from '@warranty-garage/domain';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { space } from '@/constants/theme';
+import { themedStyles } from '@/hooks/useTheme';
 import { t } from '@/i18n';
 
 import { Button } from '../ui/Button';
+import { Chip } from '../ui/Chip';
 import { Input } from '../ui/Input';
 import { Column, Row } from '../ui/Layout';
 import { Sheet } from '../ui/Sheet';
@@ -14,6 +15,8 @@ import { Touchable } from '../ui/Touchable';
 
 interface Props {
   text: ManualText;
+  /** The page that is open. */
+  current: number;
   onChoose: (page: number) => void;
   onClose: () => void;
 }
@@ -28,9 +31,12 @@ function shortened(outline: ManualText['outline']): ManualText['outline'] {
   return deepest === 0 ? outline.slice(0, MAX_ROWS) : shortened(outline.filter(({ depth }) => depth < deepest));
 }
 
-export function ContentsSheet({ text: { pages, outline }, onChoose, onClose }: Props) {
+export function ContentsSheet({ text: { pages, outline }, current, onChoose, onClose }: Props) {
   const [typed, setTyped] = useState('');
   const [isRefused, setRefused] = useState(false);
+  const styles = useStyles();
+  const entries = shortened(outline);
+  const here = entries.filter(({ page }) => page <= current).length - 1;
 
   function go() {
     const page = Number(typed);
@@ -47,6 +53,7 @@ export function ContentsSheet({ text: { pages, outline }, onChoose, onClose }: P
             <Input
               aria-label={words.goTo}
               inputMode="numeric"
+              placeholder={`1–${pages.length}`}
               value={typed}
               onChangeText={setTyped}
               onSubmitEditing={go}
@@ -61,11 +68,16 @@ export function ContentsSheet({ text: { pages, outline }, onChoose, onClose }: P
         )}
       </Column>
       <Column gap="none">
-        {shortened(outline).map(({ title, page, depth }, at) => (
-          <Touchable key={at} onPress={() => onChoose(page)} style={[styles.entry, { paddingLeft: depth * space.md }]}>
-            <Text variant={depth === 0 ? 'strong' : 'body'} style={styles.title}>
+        {entries.map(({ title, page, depth }, at) => (
+          <Touchable
+            key={at}
+            onPress={() => onChoose(page)}
+            style={[styles.entry, depth === 0 && at > 0 && styles.chapter, { paddingLeft: depth * space.md }]}
+          >
+            <Text variant={depth === 0 ? 'strong' : 'body'} tone={at === here ? 'accent' : 'text'} style={styles.title}>
               {title}
             </Text>
+            {at === here && <Chip label={words.here} tone="accent" />}
             <Text variant="caption">{page}</Text>
           </Touchable>
         ))}
@@ -74,7 +86,8 @@ export function ContentsSheet({ text: { pages, outline }, onChoose, onClose }: P
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ hairline }) => ({
   entry: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.xs },
+  chapter: { borderTopWidth: 1, borderColor: hairline },
   title: { flex: 1 },
-});
+}));

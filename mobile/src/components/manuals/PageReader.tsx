@@ -86,7 +86,9 @@ export function PageReader({ file, text, page, pieces, onTurn }: Props) {
         />
         <IconButton icon="forward" label={words.next} disabled={page === count} onPress={() => turnTo(page + 1)} />
       </Row>
-      {showsContents && <ContentsSheet text={text} onChoose={turnTo} onClose={() => setShowsContents(false)} />}
+      {showsContents && (
+        <ContentsSheet text={text} current={page} onChoose={turnTo} onClose={() => setShowsContents(false)} />
+      )}
     </>
   );
 }

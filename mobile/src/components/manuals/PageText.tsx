@@ -1,17 +1,17 @@
-import { type Piece, toParagraphs } from '@warranty-garage/domain/manuals/search/marks';
-import { looksLikeHeading } from '@warranty-garage/domain/manuals/search/pages';
+import { type Paragraph, toParagraphs } from '@warranty-garage/domain/manuals/paragraphs';
+import type { Piece } from '@warranty-garage/domain/manuals/search/marks';
 import { type ReactNode, useRef } from 'react';
-import { type LayoutChangeEvent, type ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { type LayoutChangeEvent, type ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { space } from '@/constants/theme';
 import { t } from '@/i18n';
 
 import { ScrollBody } from '../ui/ScrollBody';
 import { Text } from '../ui/Text';
-import { MarkedText } from './MarkedText';
+import { ParagraphText } from './ParagraphText';
 
-const distinctMarks = (pieces: Piece[]) =>
-  new Set(pieces.flatMap(({ text, marked }) => (marked ? text.toLowerCase() : []))).size;
+const distinctMarks = ({ pieces }: Paragraph) =>
+  new Set(pieces.flatMap(({ text, marked }) => (marked ? text.toLowerCase().split(' ') : []))).size;
 
 /** A page's text, scrolled to the paragraph that has most of what was searched for if that is out of sight. */
 export function PageText({ pieces, children }: { pieces: Piece[]; children: ReactNode }) {
@@ -29,19 +29,12 @@ export function PageText({ pieces, children }: { pieces: Piece[]; children: Reac
     <ScrollBody ref={scroller}>
       {paragraphs.length === 0 && <Text tone="muted">{t.manuals.page.blank}</Text>}
       {paragraphs.map((paragraph, at) => (
-        <MarkedText
-          // A browser reports no layout for a paragraph that only gains `onLayout`.
-          key={`${at} ${at === best}`}
-          selectable
-          pieces={paragraph}
-          variant={looksLikeHeading(paragraph.map(({ text }) => text).join('')) ? 'heading' : 'body'}
-          onLayout={at === best ? reveal : undefined}
-          style={styles.paragraph}
-        />
+        // A browser reports no layout for a paragraph that only gains `onLayout`.
+        <View key={`${at} ${at === best}`} onLayout={at === best ? reveal : undefined}>
+          <ParagraphText paragraph={paragraph} />
+        </View>
       ))}
       {children}
     </ScrollBody>
   );
 }
-
-const styles = StyleSheet.create({ paragraph: { lineHeight: 25 } });

@@ -1,5 +1,6 @@
 import type { Manual } from '@warranty-garage/domain';
 
+import { space } from '@/constants/theme';
 import { type Place, useManualPlaces } from '@/hooks/useManualPlaces';
 import { t } from '@/i18n';
 
@@ -22,7 +23,7 @@ export function SavedPlaces({ assetId, manuals }: { assetId: string; manuals: Ma
       const manual = manuals.find(({ id }) => id === place.manualId);
       if (!manual) return [];
       return (
-        <Row key={`${place.manualId} ${place.page}`} gap="none">
+        <Row key={`${place.manualId} ${place.page}`} gap="none" style={{ marginRight: -space.gap }}>
           <Column grow>
             <ListRow
               title={place.section ?? manual.title}

@@ -1,5 +1,5 @@
 import type { Asset, Manual } from '@warranty-garage/domain';
-import { MAX_HITS, type ManualResults } from '@warranty-garage/domain/manuals/search/manual-index';
+import type { ManualResults } from '@warranty-garage/domain/manuals/search/manual-index';
 import { memo, useMemo, useState } from 'react';
 
 import type { ManualSearch } from '@/hooks/useManualIndex';
@@ -23,23 +23,23 @@ interface Props {
   query: string;
 }
 
-const FIRST_HITS = 6;
+/** A screenful, since each keystroke draws them anew. */
+const FIRST_HITS = 4;
+const MORE_HITS = 12;
 const words = t.manuals.search;
 
 const Hits = memo(function Hits({ asset, manuals, query, results }: Props & { results: ManualResults }) {
   const online = useOnline();
   const places = useManualPlaces(asset.id);
   const { openPage, openText } = useOpenManual(asset.id);
-  const [expandedFor, expand] = useState('');
-  const { hits, hasEveryWord } = results;
-  const shown = expandedFor === query ? hits : hits.slice(0, FIRST_HITS);
+  const { hits, total, hasEveryWord } = results;
 
   return (
     <Column gap="gap">
       <Text variant="caption" aria-live="polite">
-        {hasEveryWord ? words.found(hits.length, hits.length === MAX_HITS) : words.partial}
+        {hasEveryWord ? words.found(total) : words.partial}
       </Text>
-      {shown.map((hit, rank) => {
+      {hits.map((hit, rank) => {
         const manual = manuals.find(({ id }) => id === hit.manualId);
         return (
           manual && (
@@ -56,7 +56,6 @@ const Hits = memo(function Hits({ asset, manuals, query, results }: Props & { re
           )
         );
       })}
-      {shown.length < hits.length && <Button variant="secondary" label={words.more} onPress={() => expand(query)} />}
     </Column>
   );
 });
@@ -74,7 +73,10 @@ export function SearchResults({
   ...props
 }: Props & { search: ManualSearch; onSearch: (query: string) => void }) {
   const { index, leftOut } = search;
-  const results = useMemo(() => index?.search(props.query), [index, props.query]);
+  const { query } = props;
+  const [asked, ask] = useState({ query, count: FIRST_HITS });
+  const count = asked.query === query ? asked.count : FIRST_HITS;
+  const results = useMemo(() => index?.search(query, count), [index, query, count]);
   if (!results) return <NoTextYet {...search} />;
   return (
     <>
@@ -82,9 +84,12 @@ export function SearchResults({
         <Hits {...props} results={results} />
       ) : (
         <>
-          <EmptyState icon="search" tone="neutral" title={words.none(props.query)} message={words.noneBody} />
+          <EmptyState icon="search" tone="neutral" title={words.none(query)} message={words.noneBody} />
           <Topics type={props.asset.type} onChoose={onSearch} />
         </>
+      )}
+      {count < results.total && (
+        <Button variant="secondary" label={words.more} onPress={() => ask({ query, count: count + MORE_HITS })} />
       )}
       {leftOut.length > 0 && <Remark icon="info">{words.leftOut(leftOut.map(({ title }) => title).join(', '))}</Remark>}
     </>

@@ -36,7 +36,7 @@ export function MakerCard({ vin, page }: Pick<Asset, 'vin'> & { page: NonNullabl
       />
       {vin && (
         <Row wrap between style={styles.vin}>
-          <Column gap="none" style={styles.shrink}>
+          <Column gap="none" style={styles.words}>
             <Text variant="caption">{maker.vin}</Text>
             <Text variant="label" selectable>
               {vin}
@@ -76,4 +76,7 @@ export function NearMisses({ assetId, manuals }: { assetId: string; manuals: Man
   );
 }
 
-const styles = StyleSheet.create({ vin: { paddingVertical: space.gap }, shrink: { flexShrink: 1 } });
+const styles = StyleSheet.create({
+  vin: { paddingVertical: space.gap },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 155 },
+});

@@ -12,6 +12,9 @@ import { manualFile } from '@/services/kept/remote-file';
 
 import { showToast } from '../ui/Toast';
 
+/** A signal that can't fetch a link in this time won't fetch the reader and a page either. */
+const WEAK_SIGNAL_MS = 2500;
+
 export const showFailure = (error: unknown): void => showToast(errorMessage(error), 'bad');
 
 /** The ways into an asset's manuals. Each takes the best that the signal allows. */
@@ -43,7 +46,7 @@ export function useOpenManual(assetId: string) {
     const file = manualFile(assetId, manual);
     if (!online || !file) return openText(place, found?.query);
     visit(place);
-    view(readerLink(file, { page: place.page, highlight: found?.words })).catch((error: unknown) =>
+    view(readerLink(file, { page: place.page, highlight: found?.words }, WEAK_SIGNAL_MS)).catch((error: unknown) =>
       isApiError(error) && error.isTemporary ? showText(manual.id, place.page, found?.query) : showFailure(error),
     );
   }

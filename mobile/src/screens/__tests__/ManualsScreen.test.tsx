@@ -47,6 +47,15 @@ test('a link fills the search, and clearing it goes back to the list', async () 
   expect(screen.getByText('Your manuals')).toBeOnTheScreen();
 });
 
+test('a search shows a screenful of pages, and the rest when asked', async () => {
+  await open('/manuals?q=fuse', { 'GET /manuals/m1/text': { pages: Array(9).fill('Check the fuse.'), outline: [] } });
+  expect(await screen.findByText('Found on 9 pages')).toBeOnTheScreen();
+  expect(screen.getAllByTestId('manual-hit')).toHaveLength(4);
+  await press('Show more pages');
+  expect(screen.getAllByTestId('manual-hit')).toHaveLength(9);
+  expect(screen.queryByText('Show more pages')).toBeNull();
+});
+
 test('a hit falls back to the page’s text when the server fails', async () => {
   await open('/manuals?q=flatbed', { 'POST /file-links': problem(503, 'unavailable', 'Down.') });
   await press(/Towing/);

@@ -15,5 +15,5 @@ export const fetchManualSuggestions = (assetId: string) =>
 export const fetchManualText = ({ kind, id }: FileRef) =>
   api.get<ManualText>(`/${kind}s/${id}/text`, { timeout: TEXT_TIMEOUT_MS });
 
-export const createFileLink = ({ kind, id }: FileRef) =>
-  api.post<FileLink>('/file-links', { kind, id }, { timeout: LINK_TIMEOUT_MS });
+export const createFileLink = ({ kind, id }: FileRef, timeout = LINK_TIMEOUT_MS) =>
+  api.post<FileLink>('/file-links', { kind, id }, { timeout });

@@ -1,3 +1,5 @@
+import { CELL_BREAK, LIST_MARKER } from '@warranty-garage/domain/manuals/paragraphs';
+
 import { SPLIT } from './split-words';
 
 /** What pdf.js reports for a run of text. */
@@ -22,8 +24,6 @@ const PARAGRAPH_GAP = 1.6;
 const SIZE_CHANGE = 0.12;
 /** A space wider than this, in heights of its text, parts a table's cells. */
 const CELL_GAP = 2;
-const CELL_BREAK = ' · ';
-const LIST_ITEM = /^([•●■▪◆–*]|\d{1,2}[.)]\s)/;
 const DOT_LEADER = /(?: ?\.){4,}/g;
 
 function toLines(runs: TextRun[]): Line[] {
@@ -46,7 +46,7 @@ function startsParagraph(above: Line, line: Line): boolean {
   return (
     drop < 0 ||
     drop > line.height * PARAGRAPH_GAP ||
-    LIST_ITEM.test(line.text) ||
+    LIST_MARKER.test(line.text) ||
     line.text.includes(CELL_BREAK) ||
     above.text.includes(' … ')
   );
