@@ -9,6 +9,6 @@ export function phoneSettings(address: string, serverPort: number, expoPort: num
       // In Expo Go, `Linking.createURL` puts the app's routes after `/--/`.
       APP_URLS: `exp://${address}:${expoPort}/--/`,
     },
-    expo: { APP_SERVER_URL: serverUrl, REACT_NATIVE_PACKAGER_HOSTNAME: address },
+    expo: { EXPO_PUBLIC_SERVER_URL: serverUrl, REACT_NATIVE_PACKAGER_HOSTNAME: address },
   };
 }

@@ -26,13 +26,15 @@ if (!address) {
 const expoPort = await getPort({ port: 8081 });
 const settings = phoneSettings(address, Number(process.env.PORT ?? 3000), expoPort);
 const expoCli = createRequire(inRoot('mobile/package.json')).resolve('expo/bin/cli');
+// For a simulator, or a phone on a cable, nothing needs to be open to the network.
+const reach = address === '127.0.0.1' ? '--localhost' : '--lan';
 
 const children = [
   spawn(process.execPath, [inRoot('dist/cli.js'), 'serve', '--sandbox'], {
     env: { ...process.env, ...settings.server },
     stdio: ['ignore', 'inherit', 'inherit'],
   }),
-  spawn(process.execPath, [expoCli, 'start', '--go', '--port', String(expoPort)], {
+  spawn(process.execPath, [expoCli, 'start', '--go', reach, '--port', String(expoPort)], {
     cwd: inRoot('mobile'),
     env: { ...process.env, ...EXPO_ENV, ...settings.expo },
     stdio: 'inherit',

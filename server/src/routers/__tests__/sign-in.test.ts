@@ -1,9 +1,11 @@
 import { DAY_MS, MINUTE_MS } from '@warranty-garage/domain';
 import { describe, expect, it } from 'vitest';
 
+import { phoneSettings } from '../../../../scripts/phone-settings';
 import { clientFor, request } from '../../../test/client';
 import { testServer } from '../../../test/harness';
 import { ADA, enterThrough, newAuthorization, submitForm } from '../../../test/sign-in';
+import { refusePlainHttpInPublic } from '../../core/exposure';
 
 async function serverWithAda() {
   const server = await testServer({ env: { TRUSTED_PROXIES: '127.0.0.1' } });
@@ -120,6 +122,18 @@ describe('the sign-in link', () => {
       );
       expect(reply.headers['content-security-policy']).toContain(`form-action 'self' ${origin};`);
     }
+  });
+
+  it('returns to Expo Go under the settings of `npm run phone`, and only to this machine’s', async () => {
+    const { app, ctx } = await testServer({ mode: 'sandbox', env: phoneSettings('192.168.1.20', 3000, 8081).server });
+    expect(() => refusePlainHttpInPublic(ctx.settings)).not.toThrow();
+    const expoGo = { redirect_uri: 'exp://192.168.1.20:8081/--/auth-callback' };
+    const page = await request(app, 'GET', newAuthorization(expoGo).page('sign-in'));
+    expect(page.headers['content-security-policy']).toContain("form-action 'self' exp:;");
+    expect((await enterThrough(app, 'create-account', ADA, expoGo)).user.email).toBe(ADA.email);
+
+    const neighbor = newAuthorization({ redirect_uri: 'exp://192.168.1.21:8081/--/auth-callback' });
+    expect((await request(app, 'GET', neighbor.page('sign-in'))).status).toBe(400);
   });
 });
 
