@@ -1,7 +1,17 @@
 import type { ExpoConfig } from 'expo/config';
 import { type ConfigPlugin, withAndroidManifest } from 'expo/config-plugins';
 
-const { APP_ID = 'com.example.warrantygarage', EXPO_PUBLIC_SERVER_URL, SENTRY_DSN } = process.env;
+const APP_ID = process.env.APP_ID ?? 'com.example.warrantygarage';
+
+/** Expo's template and the libraries declare these. The last two come with the secure store's androidx.biometric. */
+const UNUSED_PERMISSIONS = [
+  'SYSTEM_ALERT_WINDOW',
+  'READ_EXTERNAL_STORAGE',
+  'VIBRATE',
+  'ACCESS_WIFI_STATE',
+  'USE_BIOMETRIC',
+  'USE_FINGERPRINT',
+];
 
 const WRITE_STORAGE = 'android.permission.WRITE_EXTERNAL_STORAGE';
 
@@ -41,9 +51,7 @@ const config: ExpoConfig = {
       backgroundColor: '#4f46e5',
     },
     permissions: ['android.permission.CAMERA'],
-    blockedPermissions: ['SYSTEM_ALERT_WINDOW', 'READ_EXTERNAL_STORAGE', 'VIBRATE'].map(
-      (name) => `android.permission.${name}`,
-    ),
+    blockedPermissions: UNUSED_PERMISSIONS.map((name) => `android.permission.${name}`),
   },
   web: { output: 'single', favicon: './assets/logo.png' },
   plugins: [
@@ -62,7 +70,7 @@ const config: ExpoConfig = {
       { image: './assets/logo.png', imageWidth: 120, backgroundColor: '#ffffff', dark: { backgroundColor: '#0a0f1e' } },
     ],
   ],
-  extra: { serverUrl: EXPO_PUBLIC_SERVER_URL, sentryDsn: SENTRY_DSN },
+  extra: { serverUrl: process.env.EXPO_PUBLIC_SERVER_URL, sentryDsn: process.env.SENTRY_DSN },
 };
 
 export default withStorageOnOldAndroidOnly(config);
