@@ -61,6 +61,7 @@ test('acceptance check 11: a 3 MB PDF is uploaded, renamed, shared and deleted',
 
   await button(page, 'More for TÜV Prüfung 2027').click();
   await button(page, 'Delete').click();
+  await expectAccessible(page, 'glovebox-delete');
   await button(page, 'Delete document').click();
   await expect(page.getByText('Your glovebox is empty')).toBeVisible();
   expect(await listed()).toEqual([]);

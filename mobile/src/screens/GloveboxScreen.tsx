@@ -39,7 +39,12 @@ function Glovebox({ asset: { id } }: { asset: Asset }) {
 
   const all = documents.data ?? [];
   const chosen = all.find((document) => document.id === chosenId);
-  const add = () => router.push({ pathname: '/asset/[id]/add-document', params: category ? { id, category } : { id } });
+
+  function add() {
+    router.push({ pathname: '/asset/[id]/add-document', params: category ? { id, category } : { id } });
+    // The new document shows on return, whichever category it is given.
+    setCategory(null);
+  }
 
   return (
     <>

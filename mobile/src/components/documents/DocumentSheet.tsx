@@ -3,7 +3,6 @@ import { type AssetDocument, localDay } from '@warranty-garage/domain';
 import { useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
@@ -14,47 +13,61 @@ import { t } from '@/i18n';
 import { formatDay } from '@/lib/format';
 import { errorMessage } from '@/services/api/errors';
 import { shareFile } from '@/services/device/share';
-import { documentFile, type RemoteFile } from '@/services/kept/remote-file';
+import { shareText } from '@/services/device/share-text';
+import { documentFile } from '@/services/kept/remote-file';
 
 import { RenameForm } from './RenameForm';
 
-/** The sheet stays open behind the system's own, since iOS can't present one while another is closing. */
+const words = t.documents;
+
+/** One sheet serves every step, and stays open behind the system's own: iOS can't present one while another closes. */
 export function DocumentSheet({ document, onClose }: { document: AssetDocument; onClose: () => void }) {
   const kept = useKeptFiles();
-  const { remove } = useDocumentChanges(document);
   const [step, setStep] = useState<'menu' | 'rename' | 'delete'>('menu');
   const share = useMutation({
-    mutationFn: async (file: RemoteFile) => shareFile(await kept.local(file)),
+    async mutationFn() {
+      const file = documentFile(document);
+      if (file) await shareFile(await kept.local(file));
+      else if ((await shareText(document.title, document.url ?? '')) === 'copied') showToast(words.linkCopied);
+    },
     onSuccess: onClose,
   });
-  const file = documentFile(document);
+  const remove = useMutation({
+    mutationFn: useDocumentChanges(document).remove,
+    onSuccess: () => showToast(words.deleted),
+  });
 
   if (step === 'rename') {
     return (
-      <Sheet visible title={t.documents.rename} onClose={onClose}>
+      <Sheet visible title={words.rename} onClose={onClose}>
         <RenameForm document={document} onDone={onClose} />
+      </Sheet>
+    );
+  }
+
+  if (step === 'delete') {
+    return (
+      <Sheet visible title={words.deleteTitle(document.title)} onClose={onClose}>
+        <Text tone="muted">{words.deleteBody}</Text>
+        {remove.error && <Notice tone="bad" message={errorMessage(remove.error)} />}
+        <Button
+          variant="destructive"
+          label={words.deleteConfirm}
+          busy={remove.isPending}
+          onPress={() => remove.mutate()}
+        />
+        <Button variant="plain" label={t.common.cancel} onPress={onClose} />
       </Sheet>
     );
   }
 
   return (
     <Sheet visible title={document.title} onClose={onClose}>
-      <Text variant="caption">{t.documents.added(formatDay(localDay(new Date(document.uploadedAt))))}</Text>
+      <Text variant="caption">{words.added(formatDay(localDay(new Date(document.uploadedAt))))}</Text>
       {share.error && <Notice tone="bad" message={errorMessage(share.error)} />}
-      {file && (
-        <Button icon="share" label={t.documents.share} busy={share.isPending} onPress={() => share.mutate(file)} />
-      )}
-      <Button variant="secondary" icon="edit" label={t.documents.rename} onPress={() => setStep('rename')} />
+      <Button icon="share" label={words.share} busy={share.isPending} onPress={() => share.mutate()} />
+      <Button variant="secondary" icon="edit" label={words.rename} onPress={() => setStep('rename')} />
       <Button variant="plainDanger" icon="delete" label={t.common.delete} onPress={() => setStep('delete')} />
-      <ConfirmSheet
-        destructive
-        visible={step === 'delete'}
-        title={t.documents.deleteTitle(document.title)}
-        message={t.documents.deleteBody}
-        confirmLabel={t.documents.deleteConfirm}
-        onConfirm={() => remove().then(() => showToast(t.documents.deleted))}
-        onClose={() => setStep('menu')}
-      />
     </Sheet>
   );
 }

@@ -7,7 +7,7 @@ import { File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 import { shareAsync } from 'expo-sharing';
 import { openBrowserAsync } from 'expo-web-browser';
-import { Linking } from 'react-native';
+import { Linking, Share } from 'react-native';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-image-picker', () => ({ requestCameraPermissionsAsync: jest.fn(async () => ({ granted: false })) }));
@@ -56,14 +56,33 @@ test('filters by category, and opens a link in the in-app browser', async () => 
   expect(screen.getByText('Nothing under Receipt')).toBeOnTheScreen();
 });
 
-test('shares a copy named by its title', async () => {
+test.each(['TÜV Prüfung', 'Invoice [2] #7 ^ 100%'])('shares a copy named %s', async (title) => {
   jest.spyOn(File, 'downloadFileAsync').mockImplementation(async (_url, target: any) => target.write(PDF));
-  await openGlovebox([aDocument()]);
-  await press('More for TÜV Prüfung');
+  await openGlovebox([aDocument({ title })]);
+  await press(`More for ${title}`);
   await press('Share');
   const [uri, options] = jest.mocked(shareAsync).mock.lastCall!;
-  expect(decodeURIComponent(uri)).toMatch(/\/TÜV Prüfung\.pdf$/);
+  expect(decodeURIComponent(uri.split('/shared/')[1]!)).toBe(`${title}.pdf`);
+  // All that java.net.URI takes in a path.
+  expect(uri).toMatch(/^[\w\-!.~'()*,;:$&+=/@%]+$/);
   expect([options!.mimeType, await new File(uri).text()]).toEqual(['application/pdf', PDF]);
+});
+
+test('shares a link as its address', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  await openGlovebox([link]);
+  await press('More for Shop manual');
+  await press('Share');
+  expect(share).toHaveBeenCalledWith({ title: 'Shop manual', message: 'https://example.com/m' });
+});
+
+test('offline, sharing a file that isn’t on the phone says why it can’t', async () => {
+  jest.spyOn(File, 'downloadFileAsync').mockRejectedValue(new Error('Unable to download a file'));
+  await openGlovebox([aDocument({ storageId: 'never-opened' })]);
+  await setOnline(false);
+  await press('More for TÜV Prüfung');
+  await press('Share');
+  expect(await screen.findByText(/Can’t reach the server/)).toBeOnTheScreen();
 });
 
 test('a rename that can’t be sent keeps what was typed', async () => {

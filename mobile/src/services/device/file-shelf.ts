@@ -1,6 +1,8 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
 import { apiUrl } from '../api/address';
+import { ApiError } from '../api/errors';
+import { checkConnection } from '../connection';
 import { currentToken } from '../session/session';
 
 export interface Download {
@@ -51,6 +53,8 @@ export function fileShelf(accountId: string): FileShelf {
           idempotent: true,
           signal,
           onProgress: ({ bytesWritten }) => onBytes(bytesWritten),
+        }).catch(async (error: unknown) => {
+          throw signal.aborted || (await checkConnection()) ? error : new ApiError(0);
         });
         if (draft.size !== sizeBytes) throw new Error('The download is not the file that was asked for.');
       }),

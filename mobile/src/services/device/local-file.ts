@@ -1,4 +1,8 @@
-import { File, FileMode } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
+
+/** Where copies of an owner's files pass through the cache: our own two folders, then the libraries'. */
+const COPY_FOLDERS = ['shared', 'downloading', 'DocumentPicker', 'ImagePicker', 'ImageManipulator'];
 
 /** A local file's size and first bytes, without reading the rest. */
 export function peekFile(uri: string, length: number): Promise<{ sizeBytes: number; head: Uint8Array }> {
@@ -9,4 +13,18 @@ export function peekFile(uri: string, length: number): Promise<{ sizeBytes: numb
   } finally {
     handle.close();
   }
+}
+
+/** Removes a copy that a picker made. An owner's original is never in the cache, and is left alone. */
+export function dropCopy(uri: string): void {
+  const file = new File(uri);
+  if (file.uri.startsWith(Paths.cache.uri) && file.exists) file.delete();
+}
+
+export async function dropAllCopies(): Promise<void> {
+  for (const name of COPY_FOLDERS) {
+    const folder = new Directory(Paths.cache, name);
+    if (folder.exists) folder.delete();
+  }
+  await Image.clearDiskCache();
 }

@@ -2,3 +2,8 @@ export async function peekFile(uri: string, length: number): Promise<{ sizeBytes
   const blob = await (await fetch(uri)).blob();
   return { sizeBytes: blob.size, head: new Uint8Array(await blob.slice(0, length).arrayBuffer()) };
 }
+
+export const dropCopy = (uri: string): void => URL.revokeObjectURL(uri);
+
+/** A browser's copies are in memory, and go with the page. */
+export const dropAllCopies = async (): Promise<void> => undefined;

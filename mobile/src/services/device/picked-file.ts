@@ -8,7 +8,7 @@ import {
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { filetypemime, register } from 'magic-bytes.js';
 
-import { peekFile } from './local-file';
+import { dropCopy, peekFile } from './local-file';
 
 /** Checked and compressed. `uri` is temporary: a cache file on phones, a blob on the web. */
 export interface PickedFile {
@@ -44,22 +44,29 @@ register(
   4,
 );
 
-async function shrink(photo: PickedFile): Promise<PickedFile> {
-  const context = ImageManipulator.manipulate(photo.uri);
+async function saveSmaller(uri: string, format: SaveFormat): Promise<string> {
+  const context = ImageManipulator.manipulate(uri);
   let image = await context.renderAsync();
   const scale = LONGEST_SIDE_PX / Math.max(image.width, image.height);
   if (scale < 1) {
-    const size = { width: Math.ceil(image.width * scale), height: Math.ceil(image.height * scale) };
-    image = await context.resize(size).renderAsync();
+    context.resize({ width: Math.ceil(image.width * scale), height: Math.ceil(image.height * scale) });
+    image.release();
+    image = await context.renderAsync();
   }
+  const saved = await image.saveAsync({ format, compress: JPEG_QUALITY });
+  // The pixels are in native memory, where ten photos would pile up before the next garbage collection.
+  image.release();
+  context.release();
+  return saved.uri;
+}
+
+async function shrink(photo: PickedFile): Promise<PickedFile> {
   // JPEG would turn a PNG's transparent parts black.
-  const [format, mimeType] =
-    photo.mimeType === 'image/png'
-      ? ([SaveFormat.PNG, 'image/png'] as const)
-      : ([SaveFormat.JPEG, 'image/jpeg'] as const);
-  const { uri } = await image.saveAsync({ format, compress: JPEG_QUALITY });
+  const mimeType = photo.mimeType === 'image/png' ? 'image/png' : 'image/jpeg';
+  const uri = await saveSmaller(photo.uri, mimeType === 'image/png' ? SaveFormat.PNG : SaveFormat.JPEG);
   const { sizeBytes } = await peekFile(uri, 0);
   const isWorthIt = sizeBytes < photo.sizeBytes || photo.mimeType === 'image/heic';
+  dropCopy(isWorthIt ? photo.uri : uri);
   return isWorthIt ? { uri, name: documentFileName(photo.name, mimeType), mimeType, sizeBytes } : photo;
 }
 

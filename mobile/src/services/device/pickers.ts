@@ -3,6 +3,9 @@ import { getDocumentAsync } from 'expo-document-picker';
 import * as ImagePicker from 'expo-image-picker';
 import { Platform } from 'react-native';
 
+import { t } from '@/i18n';
+
+import { dropCopy } from './local-file';
 import { type ChosenFile, type PickedFile, prepareFile, type RefusedFile } from './picked-file';
 
 export type { PickedFile, RefusedFile };
@@ -26,7 +29,15 @@ const chosenPhotos = ({ assets }: ImagePicker.ImagePickerResult): ChosenFile[] =
 const CHOOSERS: Record<FileSource, Chooser> = {
   async camera() {
     if (!(await ImagePicker.requestCameraPermissionsAsync()).granted) return 'denied';
-    return chosenPhotos(await ImagePicker.launchCameraAsync({ cameraType: ImagePicker.CameraType.back }));
+    try {
+      const taken = chosenPhotos(await ImagePicker.launchCameraAsync({ cameraType: ImagePicker.CameraType.back }));
+      // Android names a new photo with a random id, which would become its title.
+      return taken.map((photo) => ({ ...photo, name: t.documents.sources.newPhoto }));
+    } catch (error) {
+      // On Android 9 and older, the camera goes on to ask for storage.
+      if ((error as { code?: string }).code === 'ERR_USER_REJECTED_PERMISSIONS') return 'denied';
+      throw error;
+    }
   },
   async photos({ limit }) {
     // Android's photo picker needs no permission, and asking would need the storage ones that the app leaves out.
@@ -36,7 +47,8 @@ const CHOOSERS: Record<FileSource, Chooser> = {
     );
   },
   async files({ photosOnly, limit }) {
-    const type = photosOnly ? DOCUMENT_TYPES.filter(isPhoto) : DOCUMENT_TYPES;
+    // Some phones list a HEIC photo under its container's type.
+    const type = [...DOCUMENT_TYPES, 'image/heif'].filter((each) => !photosOnly || isPhoto(each));
     const { assets } = await getDocumentAsync({ type, multiple: limit > 1, base64: false });
     return (assets ?? []).map(({ uri, name, size }) => ({ uri, name, statedBytes: size }));
   },
@@ -51,8 +63,10 @@ export async function pickFiles(source: FileSource, options: PickOptions): Promi
   // One at a time: a decoded photo takes tens of megabytes.
   for (const file of chosen.slice(0, options.limit)) {
     const prepared = await prepareFile(file, options.photosOnly);
-    if ('reason' in prepared) refused.push(prepared);
-    else files.push(prepared);
+    if ('reason' in prepared) {
+      refused.push(prepared);
+      dropCopy(file.uri);
+    } else files.push(prepared);
   }
   return { files, refused };
 }

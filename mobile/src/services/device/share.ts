@@ -14,7 +14,8 @@ export async function shareFile({ uri, fileName, mimeType }: SharedFile): Promis
   const folder = new Directory(Paths.cache, 'shared');
   if (folder.exists) folder.delete();
   folder.create();
-  const copy = new File(folder, fileName);
+  // Given as a name, `[` and `^` would stay unescaped, and Android refuses such an address.
+  const copy = new File(`${folder.uri}/${encodeURIComponent(fileName)}`);
   await new File(uri).copy(copy);
   await shareAsync(copy.uri, { mimeType, dialogTitle: fileName });
 }

@@ -10,6 +10,9 @@ jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg' },
 }));
 jest.mock('expo-image-picker', () => ({
+  CameraType: {},
+  requestCameraPermissionsAsync: async () => ({ granted: true }),
+  launchCameraAsync: jest.fn(),
   requestMediaLibraryPermissionsAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
 }));
@@ -34,8 +37,8 @@ test('photo access is asked for on iOS only, since Android’s picker needs none
 
 test.each(['heic', 'heix', 'mif1'])('a %s photo is known by its content, shrunk and sent as JPEG', async (brand) => {
   const { uri } = cached('small.jpg', 'jpeg');
-  const image = { width: 3000, height: 4000, saveAsync: async () => ({ uri }) };
-  const context: any = { renderAsync: async () => image, resize: jest.fn(() => context) };
+  const image = { width: 3000, height: 4000, saveAsync: async () => ({ uri }), release: jest.fn() };
+  const context: any = { renderAsync: async () => image, resize: jest.fn(), release: jest.fn() };
   jest.mocked(ImageManipulator.manipulate).mockReturnValue(context);
 
   expect(await pickPhotos([cached('IMG_1.png', heic(brand))])).toEqual({
@@ -43,6 +46,8 @@ test.each(['heic', 'heix', 'mif1'])('a %s photo is known by its content, shrunk 
     refused: [],
   });
   expect(context.resize).toHaveBeenCalledWith({ width: 1800, height: 2400 });
+  expect(context.release).toHaveBeenCalled();
+  expect(new File(Paths.cache, 'IMG_1.png').exists).toBe(false);
 });
 
 test('takes no more than the limit, and one refused file doesn’t cost the others', async () => {
@@ -51,4 +56,17 @@ test('takes no more than the limit, and one refused file doesn’t cost the othe
     files: [{ name: expect.stringMatching(/^a\./) }],
     refused: [{ reason: 'wrong_type', name: 'b.jpg' }],
   });
+  expect(new File(Paths.cache, 'b.jpg').exists).toBe(false);
+});
+
+test('a refused file outside the cache is the owner’s own, and stays', async () => {
+  const original = new File(Paths.document, 'notes.jpg');
+  original.write('Only text');
+  expect(await pickPhotos([{ uri: original.uri }])).toMatchObject({ refused: [{ reason: 'wrong_type' }] });
+  expect(original.exists).toBe(true);
+});
+
+test('declining the storage that an old Android’s camera asks for is a denial', async () => {
+  jest.mocked(ImagePicker.launchCameraAsync).mockRejectedValue({ code: 'ERR_USER_REJECTED_PERMISSIONS' });
+  expect(await pickFiles('camera', { photosOnly: true, limit: 1 })).toBe('denied');
 });
