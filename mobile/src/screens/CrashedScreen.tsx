@@ -1,3 +1,4 @@
+import { onlineManager } from '@tanstack/react-query';
 import { type ErrorBoundaryProps, SplashScreen } from 'expo-router';
 import { useEffect } from 'react';
 import { ScrollView } from 'react-native';
@@ -6,6 +7,7 @@ import { EmptyState } from '@/components/ui/States';
 import { themedStyles } from '@/hooks/useTheme';
 import { t } from '@/i18n';
 import { reportCrash } from '@/services/crashes/reports';
+import { currentAccount } from '@/services/session/session';
 
 export function CrashedScreen({ error, retry }: ErrorBoundaryProps) {
   const styles = useStyles();
@@ -13,6 +15,12 @@ export function CrashedScreen({ error, retry }: ErrorBoundaryProps) {
     reportCrash(error);
     void SplashScreen.hideAsync();
   }, [error]);
+
+  function startAfresh() {
+    // If a saved reply caused the crash, the screen would fall again before it could fetch a new one.
+    if (onlineManager.isOnline()) currentAccount()?.queryClient.clear();
+    return retry();
+  }
 
   const { title, body } = t.common.crashed;
   return (
@@ -22,7 +30,7 @@ export function CrashedScreen({ error, retry }: ErrorBoundaryProps) {
         tone="warning"
         title={title}
         message={body}
-        action={{ label: t.common.retry, onPress: retry }}
+        action={{ label: t.common.retry, onPress: startAfresh }}
       />
     </ScrollView>
   );

@@ -42,6 +42,8 @@ export function startSentry(dsn: string): void {
     maxBreadcrumbs: 0,
     enableAutoSessionTracking: false,
     enableAutoPerformanceTracing: false,
+    // The native handlers' reports would not pass through `beforeSend`.
+    enableNativeCrashHandling: false,
     enableAppHangTracking: false,
     enableWatchdogTerminationTracking: false,
     integrations: (defaults) => defaults.filter(({ name }) => INTEGRATIONS.includes(name)),
