@@ -87,13 +87,15 @@ export const resetPasswordPage = (refusal?: Refusal): Page => ({
     ${form([{ ...NEW_PASSWORD, label: 'New password' }], 'Save password', refusal)}`,
 });
 
+const OPEN_WEB_APP = html`<a class="button secondary" href="/">Open in this browser</a>`;
+
 export const passwordChangedPage: Page = {
   title: 'Password changed',
   body: html`<p class="muted">Go back to the app and sign in with your new password.</p>
-    <a class="button secondary" href="/">Open in this browser</a>`,
+    ${OPEN_WEB_APP}`,
 };
 
-export const problemPage = ({ message }: Problem): Page => ({
+export const problemPage = ({ message, code }: Problem): Page => ({
   title: 'That didn’t work',
-  body: html`${notice(message)}`,
+  body: html`${notice(message)} ${code === 'link_expired' && OPEN_WEB_APP}`,
 });

@@ -15,7 +15,8 @@ export const BASE_STYLES = `
 [hidden] { display: none !important; }
 body {
   margin: 0; background: var(--page); color: var(--text); overflow-wrap: anywhere;
-  font: 1rem/1.45 system-ui, -apple-system, 'Segoe UI', Roboto, sans-serif; -webkit-text-size-adjust: 100%;
+  font: 1rem/1.45 -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif;
+  -webkit-text-size-adjust: 100%;
 }
 .column { max-width: 28rem; margin: 0 auto; padding: 32px 16px 48px; }
 .column, .stack, form { display: grid; grid-template-columns: minmax(0, 1fr); gap: 16px; }
@@ -40,7 +41,8 @@ a { color: var(--accent-text); font-weight: 600; }
   width: 100%; min-height: 52px; padding: 12px 14px; border: 1px solid var(--outline); border-radius: 12px;
   background: var(--card); color: inherit; font: inherit;
 }
-.field [aria-invalid='true'] { border-color: var(--bad); }
+.field :focus-visible { outline-offset: -1px; }
+.field [aria-invalid='true'] { border-color: var(--bad); outline-color: var(--bad); }
 .error { color: var(--bad); font-size: 0.875rem; font-weight: 600; }
 input { accent-color: var(--button); }
 :focus-visible { outline: 2px solid var(--accent); outline-offset: 2px; }
@@ -49,7 +51,7 @@ input { accent-color: var(--button); }
   background: var(--button); color: #fff; font: inherit; font-weight: 700; text-align: center; text-decoration: none;
   cursor: pointer;
 }
-.button.secondary { border: 1px solid var(--hairline); background: var(--card); color: var(--text); }
+.button.secondary { background: #6366f126; color: var(--accent-text); }
 .button.quiet { min-height: 44px; padding: 8px; background: none; color: var(--accent-text); font-weight: 600; }
 .button:active { opacity: 0.75; }
 `;

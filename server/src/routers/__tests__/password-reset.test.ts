@@ -1,30 +1,17 @@
-import { once } from 'node:events';
-import { text } from 'node:stream/consumers';
-
 import { HOUR_MS, MINUTE_MS } from '@warranty-garage/domain';
 import getPort from 'get-port';
-import { SMTPServer } from 'smtp-server';
 import { expect, it, onTestFinished } from 'vitest';
 
 import { clientFor, request } from '../../../test/client';
 import { testServer } from '../../../test/harness';
+import { startMailRelay } from '../../../test/mail-relay';
 import { ADA, enterThrough, newAuthorization, submitForm } from '../../../test/sign-in';
 
 const NEW_PASSWORD = 'battery staple';
 
 async function startRelay(port: number) {
-  const mails: { to: string[]; link: string }[] = [];
-  const relay = new SMTPServer({
-    disabledCommands: ['AUTH', 'STARTTLS'],
-    disableReverseLookup: true,
-    async onData(stream, { envelope }, done) {
-      const unfolded = (await text(stream)).replaceAll('=\r\n', '').replaceAll('=3D', '=');
-      mails.push({ to: envelope.rcptTo.map(({ address }) => address), link: /http:\S+/.exec(unfolded)![0] });
-      done();
-    },
-  });
-  await once(relay.listen(port, '127.0.0.1'), 'listening');
-  onTestFinished(() => new Promise((closed) => relay.close(closed)));
+  const { mails, stop } = await startMailRelay(port);
+  onTestFinished(stop);
   return mails;
 }
 
@@ -93,6 +80,15 @@ it('changes the password, and ends every session and every other link', async ()
   expect([(await choose(link)).status, (await choose(other)).status]).toEqual([410, 410]);
   expect((await submitForm(app, newAuthorization().page('sign-in'), ADA)).status).toBe(400);
   expect(await enterThrough(app, 'sign-in', { ...ADA, password: NEW_PASSWORD })).toHaveProperty('token');
+});
+
+it('lets in at once an owner who had run out of guesses at the old password', async () => {
+  const { app, choose, issue } = await serverWithAda();
+  const signIn = (password: string) => submitForm(app, newAuthorization().page('sign-in'), { ...ADA, password });
+  for (let guess = 0; guess < 10; guess++) await signIn(`guess ${guess}`);
+  expect((await signIn('one more')).status).toBe(429);
+  await choose(await issue());
+  expect((await signIn(NEW_PASSWORD)).status).toBe(303);
 });
 
 it('refuses a link after an hour, and one that was made up', async () => {

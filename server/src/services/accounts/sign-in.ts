@@ -16,20 +16,20 @@ const newAccountSchema = z.object({
 });
 
 /** The tightest limit is on the pair, so a stranger at one address can't lock an owner out. */
-const guessLimits = (email: string, address: string) => [
-  { key: `sign-in:pair:${address} ${email}`, max: 10, windowMs: 15 * MINUTE_MS },
+const guessLimits = (account: string, address: string) => [
+  { key: `sign-in:pair:${address} ${account}`, max: 10, windowMs: 15 * MINUTE_MS },
   { key: `sign-in:address:${address}`, max: 100, windowMs: 15 * MINUTE_MS },
-  { key: `sign-in:email:${email}`, max: 100, windowMs: HOUR_MS },
+  { key: `sign-in:account:${account}`, max: 100, windowMs: HOUR_MS },
 ];
 
 /** Returns the owner's id. */
 export async function checkPassword(ctx: Context, form: unknown, address: string): Promise<string> {
   const { email, password } = signInSchema.parse(form);
-  const user = await throttleMisses(ctx, guessLimits(email, address), async () => {
-    const candidate = await findByEmail(ctx, email);
-    return (await passwordMatches(password, candidate?.passwordHash)) ? candidate : undefined;
-  });
-  if (!user) throw new Problem(400, 'wrong_credentials', 'That email and password don’t match. Try again.');
+  const user = await findByEmail(ctx, email);
+  // Misses count against one password, so an owner who gave up and chose a new one can sign in at once.
+  const limits = guessLimits(`${email} ${user?.passwordHash ?? ''}`, address);
+  const matches = await throttleMisses(ctx, limits, () => passwordMatches(password, user?.passwordHash));
+  if (!user || !matches) throw new Problem(400, 'wrong_credentials', 'That email and password don’t match. Try again.');
   return user.id;
 }
 
