@@ -1,5 +1,6 @@
 import { useAccount } from '@/context/AccountProvider';
 import { deleteMe, deleteSession } from '@/services/api/account';
+import { dropAllCopies } from '@/services/device/local-file';
 import { keptFilesOf } from '@/services/kept/kept-files';
 import { endSession } from '@/services/session/session';
 
@@ -9,10 +10,10 @@ export function useLeaveAccount() {
   const account = useAccount();
   const queue = useQueue();
 
-  async function clearPhone() {
+  async function clearPhone(...alongside: Promise<void>[]) {
     // First, so that nothing is saved again behind the clearing.
     account.close();
-    await Promise.allSettled([account.storage.clear(), keptFilesOf(account).erase()]);
+    await Promise.allSettled([account.storage.clear(), keptFilesOf(account).erase(), dropAllCopies(), ...alongside]);
     await endSession('left');
   }
 
@@ -24,8 +25,7 @@ export function useLeaveAccount() {
     },
     async deleteAccount() {
       await deleteMe();
-      await queue.discardAll();
-      await clearPhone();
+      await clearPhone(queue.discardAll());
     },
   };
 }

@@ -3,20 +3,22 @@ import { useState } from 'react';
 
 import { useLeaveAccount } from '@/hooks/useLeaveAccount';
 import { useDeployment } from '@/hooks/useMe';
-import { useQueueEntries } from '@/hooks/useQueue';
+import { useQueueSnapshot } from '@/hooks/useQueue';
 import { t } from '@/i18n';
 
 import { Button } from '../ui/Button';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { Notice } from '../ui/Notice';
 import { Section } from '../ui/Section';
+import { showToast } from '../ui/Toast';
 
 const { signOut: signOutWords, deletion } = t.account;
 
 export function LeaveButtons() {
   const { signOut, deleteAccount } = useLeaveAccount();
   const signingOut = useMutation({ mutationFn: signOut });
-  const waiting = useQueueEntries().length;
+  // A claim's draft counts too: it stays on the phone after sign-out, and goes with a deleted account.
+  const waiting = useQueueSnapshot().records.filter(({ kind }) => kind !== 'receipt').length;
   const administrator = useDeployment()?.administratorName;
   const [asking, setAsking] = useState<'signOut' | 'delete' | null>(null);
   const close = () => setAsking(null);
@@ -46,7 +48,7 @@ export function LeaveButtons() {
         title={deletion.title}
         message={deletion.body}
         confirmLabel={deletion.confirm}
-        onConfirm={deleteAccount}
+        onConfirm={() => deleteAccount().then(() => showToast(deletion.done))}
         onClose={close}
       >
         <Notice tone="neutral" message={deletion.kept(administrator)} />

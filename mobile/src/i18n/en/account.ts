@@ -12,6 +12,7 @@ export const account = {
     createAccount: 'Create account',
     signingIn: 'Signing you in',
     failed: 'Sign-in didn’t finish. Try again.',
+    needsHttps: 'A browser can sign in only at an https:// address, or at localhost.',
     expired: 'Your session ended. Sign in again to carry on.',
   },
   profile: {
@@ -30,7 +31,7 @@ export const account = {
   signOut: {
     action: 'Sign out',
     title: (count: number) => `${plural(count, 'item hasn’t', 'items haven’t')} been sent`,
-    body: 'Unsent items stay on this phone, and go out when you next sign in here.',
+    body: 'Unsent items and drafts stay on this phone for your next sign-in here.',
     confirm: 'Sign out anyway',
     stay: 'Stay signed in',
   },
@@ -42,5 +43,6 @@ export const account = {
       `${administrator ?? ADMINISTRATOR} keeps your contracts, claims and claim photos. Your coverage is not canceled.`,
     unsent: (count: number) => `${plural(count, 'unsent item')} will be discarded.`,
     confirm: 'Delete my account',
+    done: 'Your account was deleted.',
   },
 };

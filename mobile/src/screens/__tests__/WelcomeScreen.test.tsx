@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { getLocales } from 'expo-localization';
+import { router } from 'expo-router';
 import * as SecureStore from 'expo-secure-store';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { hash } from 'node:crypto';
@@ -54,6 +55,22 @@ test('opens the link that was followed once signed in', async () => {
   await press('Sign in');
   await screen.findByRole('tab', { name: 'Glovebox', selected: true });
   expect(app.getPathname()).toBe('/glovebox');
+});
+
+test.each(['success', 'dismiss'])('signs in once when Android reports a link and a %s', async (type) => {
+  await renderApp('/', { user: null, api });
+  let closeBrowser;
+  jest.mocked(openAuthSessionAsync).mockReturnValueOnce(new Promise((resolve) => (closeBrowser = resolve)));
+  await press('Sign in');
+  const callback = `/auth-callback?code=code-${++codes}&state=${pageOpened().searchParams.get('state')}`;
+  await act(async () => {
+    router.navigate(callback);
+    closeBrowser({ type, url: `warrantygarage:/${callback}` });
+  });
+
+  await screen.findByRole('tab', { name: 'Garage', selected: true });
+  expect(server.requests('POST /auth/session')).toHaveLength(1);
+  expect(router.canGoBack()).toBe(false);
 });
 
 test('refuses a callback for a sign-in that it did not start', async () => {

@@ -81,6 +81,8 @@ export function finishSignIn(query: Record<string, unknown>): Promise<void> {
 
 export const startSignIn = (page: SignInPage): Promise<void> =>
   reportingProgress(async () => {
+    // A browser withholds the hashing that PKCE needs from a page served over plain HTTP.
+    if (globalThis.isSecureContext === false) throw new ApiError(0, { detail: t.account.welcome.needsHttps });
     if (!(await checkConnection())) throw new ApiError(0);
     const attempt: Attempt = {
       state: randomText(),

@@ -1,0 +1,92 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, screen } from '@testing-library/react-native';
+import { File, Paths } from 'expo-file-system';
+import * as SecureStore from 'expo-secure-store';
+
+import { currentAccount } from '@/services/session/session';
+import { queueOf } from '@/services/sync/device/account-queue';
+import { anAsset, aReading, aUser } from '@test/fixtures';
+import { advance, press, renderApp, setOnline } from '@test/render';
+import { problem, server } from '@test/server';
+
+const api = {
+  'DELETE /auth/session': undefined,
+  'DELETE /me': undefined,
+  'POST /assets/a1/documents': problem(503, 'unavailable', 'Try again soon.'),
+};
+
+function leaveFile(...path: ConstructorParameters<typeof File>) {
+  const file = new File(...path);
+  file.create({ intermediates: true });
+  return file;
+}
+
+/** The library's mock never removes an empty value. */
+const storedKeys = async () =>
+  (await AsyncStorage.multiGet(await AsyncStorage.getAllKeys())).flatMap(([key, value]) => (value ? key : []));
+
+const LINK = { assetId: 'a1', title: 'Manual', category: 'manual', url: 'https://example.com' } as const;
+const queueLink = () => act(() => queueOf(currentAccount()!).add({ kind: 'document', ...LINK, files: [] }));
+
+test('shows who is signed in, and a change of units reaches the Garage at once', async () => {
+  await renderApp('/', { assets: [anAsset({ reading: aReading() })], api: { 'PATCH /me': ({ body }) => aUser(body) } });
+  expect(await screen.findByText(/29,956 mi/)).toBeOnTheScreen();
+  await press('Profile');
+  expect(screen.getByText('dana@example.com')).toBeOnTheScreen();
+  await press('Kilometers', 'radio');
+  await press('Back');
+  expect(screen.getByText(/48,210 km/)).toBeOnTheScreen();
+});
+
+test('offline, a change of units says that it wasn’t saved', async () => {
+  await renderApp('/profile');
+  await setOnline(false);
+  await press('kPa', 'radio');
+  expect(await screen.findByText(/Can’t reach the server/)).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: 'psi' })).toBeChecked();
+});
+
+test('signing out ends the session, and clears the token, the saved data and every copy of a file', async () => {
+  const files = [
+    leaveFile(Paths.document, 'kept', 'u1', 'a1.document.s1.pdf'),
+    leaveFile(Paths.cache, 'shared', 'Registration.pdf'),
+    leaveFile(Paths.cache, 'ImagePicker', 'photo.jpg'),
+  ];
+  const app = await renderApp('/profile', { api });
+  await advance(1000);
+  await press('Sign out');
+  await advance(1000);
+
+  expect(app.getPathname()).toBe('/welcome');
+  expect(server.requests('DELETE /auth/session')).toHaveLength(1);
+  expect(await SecureStore.getItemAsync('session-token')).toBeNull();
+  expect(await storedKeys()).toEqual([]);
+  expect(files.filter((file) => file.exists)).toEqual([]);
+});
+
+test('signing out with an unsent item asks first, and keeps the item', async () => {
+  await renderApp('/profile', { api });
+  await queueLink();
+  await press('Sign out');
+  expect(screen.getByText('1 item hasn’t been sent')).toBeOnTheScreen();
+  expect(server.requests('DELETE /auth/session')).toEqual([]);
+  await press('Sign out anyway');
+  await screen.findByRole('button', { name: 'Create account' });
+  expect(await storedKeys()).toEqual([expect.stringMatching(/^queue\/u1\//)]);
+});
+
+test('deleting the account loses nothing until the server agrees, and then leaves nothing', async () => {
+  await renderApp('/profile', { api });
+  await queueLink();
+  await setOnline(false);
+  await press('Delete account');
+  expect(screen.getByText(/Example Protection keeps your contracts/)).toBeOnTheScreen();
+  await press('Delete my account');
+  expect(await screen.findByText(/Can’t reach the server/)).toBeOnTheScreen();
+  expect(screen.getByText('1 unsent item will be discarded.')).toBeOnTheScreen();
+
+  await setOnline(true);
+  await press('Delete my account');
+  await screen.findByRole('button', { name: 'Create account' });
+  expect(await storedKeys()).toEqual([]);
+});
