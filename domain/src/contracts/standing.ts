@@ -38,10 +38,9 @@ function waitingLeft(contract: Contract, odometerKm: number | null, today: Day):
   const period = contract.product?.waitingPeriod;
   if (!period) return null;
   const days = daysBetween(today, plusDays(contract.startDate, period.days));
-  const endKm =
-    period.distanceKm > 0 && contract.startOdometerKm !== null
-      ? roundToMetre(contract.startOdometerKm + period.distanceKm)
-      : null;
+  // With no odometer on file for its start, all that is certain is that it started at zero or more.
+  const startKm = contract.startOdometerKm ?? (odometerKm === null ? null : 0);
+  const endKm = period.distanceKm > 0 && startKm !== null ? roundToMetre(startKm + period.distanceKm) : null;
   const untilKm = endKm !== null && (odometerKm === null || odometerKm < endKm) ? endKm : null;
   if (days <= 0 && untilKm === null) return null;
   const kmLeft = untilKm === null || odometerKm === null ? null : roundToMetre(untilKm - odometerKm);

@@ -52,6 +52,13 @@ export function totalBenefitUses(startDate: Day, uses: (BenefitUse & { lossDate:
 
 const FIELD_OF_UNIT = { money: 'amount', days: 'days', visits: 'visits' } as const;
 
+/** The figures that a use leaves out although a running total needs them, which would overstate what is left. */
+export function uncountedFields(use: BenefitUse, benefits: Benefit[]): ('amount' | 'days')[] {
+  const caps = benefits.filter(({ name, limitsAll }) => limitsAll || name === use.benefit).flatMap(({ caps }) => caps);
+  const isTotalled = (field: string) => caps.some(({ unit, per }) => per !== 'claim' && FIELD_OF_UNIT[unit] === field);
+  return (['amount', 'days'] as const).filter((field) => use[field] === 0 && isTotalled(field));
+}
+
 function capBalance(cap: BenefitCap, totals: BenefitTotal[], contract: Benefited, today: Day): CapBalance {
   const year = contractYear(contract.startDate, today < contract.endDate ? today : contract.endDate);
   const counted = cap.per === 'claim' ? [] : totals.filter((total) => cap.per === 'term' || total.year === year);

@@ -44,7 +44,14 @@ const capSchema = z
 const benefitSchema = z.strictObject({
   name: benefitNameSchema,
   description: orNull(requiredText(500)),
-  caps: z.array(capSchema).max(6).default([]),
+  caps: z
+    .array(capSchema)
+    .max(6)
+    .refine(
+      (caps) => new Set(caps.map(({ unit, per }) => `${unit} ${per}`)).size === caps.length,
+      'Two caps have the same unit and period.',
+    )
+    .default([]),
   /** Its caps limit everything that the product pays, such as a key plan's yearly sum. */
   limitsAll: z.boolean().default(false),
 });
@@ -101,8 +108,8 @@ export const productHeadingSchema = productSchema
   .pick({ code: true, name: true, kind: true, revision: true })
   .extend({ publishedAt: instantSchema });
 
-/** What one claim used of one benefit. */
-export const benefitUseSchema = z.object({
+/** What one claim used of one benefit. Strict, since a misspelled `amount` would count as nothing. */
+export const benefitUseSchema = z.strictObject({
   benefit: benefitNameSchema,
   amount: amountSchema.default(0),
   days: countSchema.default(0),

@@ -65,6 +65,12 @@ describe('contractStanding', () => {
     expect(reason(21_000, '2027-01-18')).toEqual({ kind: 'running' });
   });
 
+  it('without a starting odometer, waits at least until the odometer shows the distance', () => {
+    const contract = aContract({ startOdometerKm: null }, { waitingPeriod: { distanceKm: 1000 } });
+    const kinds = [999, 1000, null].map((odometerKm) => contractStanding(contract, odometerKm, TODAY).reason.kind);
+    expect(kinds).toEqual(['waiting', 'running', 'running']);
+  });
+
   it('says when a running contract is near either limit', () => {
     const soon = (endDate: string, odometerKm: number) =>
       contractStanding(aContract({ endDate }), odometerKm, TODAY).endingSoon;

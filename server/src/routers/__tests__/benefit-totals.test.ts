@@ -9,7 +9,9 @@ it('totals what every claim used, a seller’s too, by contract year', async () 
   const server = await testServer();
   const { admin } = server;
   const [seller, buyer] = [await server.newOwner(), await server.newOwner()];
-  await publishProduct(admin, 'GOLD', { benefits: [{ name: 'Rental car' }] });
+  await publishProduct(admin, 'GOLD', {
+    benefits: [{ name: 'Rental car', caps: [{ unit: 'money', limit: 700, per: 'year' }] }],
+  });
   const { id, contractNumber } = await linkedContract(server, seller, await addAsset(seller), { productCode: 'GOLD' });
   const approve = async (lossDate: string, benefit: string, amount: number) => {
     const { body } = await seller.post(`/contracts/${id}/claims`, { ...REPORT, lossDate });
@@ -20,6 +22,7 @@ it('totals what every claim used, a seller’s too, by contract year', async () 
   await approve('2026-03-17', 'rental CAR', 70.1);
   await approve('2026-12-01', 'Rental car', 0.2);
   expect((await approve('2026-12-02', 'Hotel', 99)).body.errors).toMatchObject([{ field: 'benefits.0.benefit' }]);
+  expect((await approve('2026-12-03', 'Rental car', 0)).body.errors).toMatchObject([{ field: 'benefits.0.amount' }]);
 
   await admin.post(`/admin/contracts/${contractNumber}/transfer`, { lastName: 'Buyer' });
   const link = { assetId: (await addAsset(buyer)).id, contractNumber, lastName: 'Buyer' };

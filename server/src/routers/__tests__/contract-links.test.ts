@@ -35,7 +35,15 @@ describe('linking a contract', () => {
 
   it('ignores case, accents, spaces and punctuation', async () => {
     const { admin, link } = await garage();
-    const names = { Muñoz: ' MUNOZ ', "O'Neil": 'o’neil', 'van der Berg': 'Vander-berg', 王: '王' };
+    const names = {
+      Muñoz: ' MUNOZ ',
+      "O'Neil": 'o’neil',
+      'van der Berg': 'Vander-berg',
+      王: '王',
+      Sørensen: 'Sorensen',
+      Wałęsa: 'walesa',
+      Strauß: 'STRAUSS',
+    };
     for (const [at, [lastName, typed]] of Object.entries(names).entries()) {
       await publishContract(admin, { contractNumber: `TW-${at}`, lastName });
       expect((await link(` tw ${at}`, typed)).status, lastName).toBe(201);

@@ -1,17 +1,25 @@
-import { type BenefitUse, type FieldError, fromMinorUnits, looseKey, toMinorUnits } from '@warranty-garage/domain';
+import {
+  type BenefitUse,
+  type FieldError,
+  fromMinorUnits,
+  looseKey,
+  toMinorUnits,
+  uncountedFields,
+} from '@warranty-garage/domain';
 
 import { refuseIfAny } from '../../core/problems';
 import type { Db } from '../../models/tables';
 import { productsById } from '../products/revisions';
 
-async function benefitNames(db: Db, contractId: string): Promise<string[]> {
+async function benefitsOf(db: Db, contractId: string) {
   const { productId, benefits } = await db
     .selectFrom('contracts')
     .select(['productId', 'benefits'])
     .where('id', '=', contractId)
     .executeTakeFirstOrThrow();
   const [product] = (await productsById(db, [productId])).values();
-  return [...(product?.benefits.map(({ name }) => name) ?? []), ...(JSON.parse(benefits) as string[])];
+  const capped = product?.benefits ?? [];
+  return { capped, names: [...capped.map(({ name }) => name), ...(JSON.parse(benefits) as string[])] };
 }
 
 /** Replaces what a claim used. Each use must name one of the contract's benefits, in any case or spacing. */
@@ -20,7 +28,7 @@ export async function recordBenefitUses(
   claim: { id: string; contractId: string; lossDate: string },
   uses: BenefitUse[],
 ): Promise<void> {
-  const names = uses.length === 0 ? [] : await benefitNames(trx, claim.contractId);
+  const { names, capped } = await benefitsOf(trx, claim.contractId);
   const errors: FieldError[] = [];
   const named = new Set<string>();
   const rows = uses.map(({ benefit: typed, amount, days, visits }, at) => {
@@ -30,6 +38,9 @@ export async function recordBenefitUses(
       errors.push({ field, message: `Name one of the contract’s benefits: ${names.join('; ') || 'it has none'}.` });
     else if (named.has(benefit)) errors.push({ field, message: 'This benefit is named twice.' });
     named.add(benefit);
+    for (const missing of uncountedFields({ benefit, amount, days, visits }, capped)) {
+      errors.push({ field: `benefits.${at}.${missing}`, message: `Give the ${missing} used: a cap counts it.` });
+    }
     const { id: claimId, contractId, lossDate } = claim;
     return { claimId, contractId, lossDate, benefit, amountMinor: toMinorUnits(amount), days, visits };
   });

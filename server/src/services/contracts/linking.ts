@@ -22,6 +22,9 @@ const missLimits = (ownerId: string, address: string, contractNumber: string): L
 /** The one answer to an unknown number and to a wrong name, so that numbers can't be probed. */
 const noMatch = () => new Problem(404, 'no_matching_contract', 'No matching contract');
 
+/** It also takes ø for o, ł for l and ß for ss, which have no accent to strip. */
+const letters = new Intl.Collator('en', { sensitivity: 'base' });
+
 async function findMatch(db: Db, { contractNumber, lastName }: LinkInput): Promise<ContractRow | undefined> {
   const name = looseKey(lastName);
   const numbered = await db
@@ -29,7 +32,9 @@ async function findMatch(db: Db, { contractNumber, lastName }: LinkInput): Promi
     .selectAll()
     .where('matchKey', '=', looseKey(contractNumber))
     .execute();
-  const matches = numbered.filter((contract) => name !== '' && looseKey(contract.lastName) === name);
+  const matches = numbered.filter(
+    (contract) => name !== '' && letters.compare(looseKey(contract.lastName), name) === 0,
+  );
   const exact = matches.find(({ numberKey }) => numberKey === contractKey(contractNumber));
   return exact ?? (matches.length === 1 ? matches[0] : undefined);
 }
