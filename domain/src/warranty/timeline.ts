@@ -16,6 +16,7 @@ interface SpanEnd {
 
 export type CoverSpan = SpanEnd & {
   id: string;
+  /** A contract's cover starts once the days of its waiting period are over. */
   start: Day;
   /** The first day past its time limit. */
   timeLimit: Day;
@@ -73,7 +74,8 @@ function contractSpan(contract: Contract, odometerKm: number | null, driving: Dr
   if (reason.kind === 'ended_early') end = { end: driving.today, endsBy: 'early' };
   // A contract with no product terms on file is most often a service contract.
   const paysForRepairs = (contract.product?.kind ?? 'service_contract') === 'service_contract';
-  return [{ id: contract.id, contract, start: contract.startDate, timeLimit, ...end, paysForRepairs }];
+  const start = earliest(plusDays(contract.startDate, contract.product?.waitingPeriod?.days ?? 0), timeLimit);
+  return [{ id: contract.id, contract, start, timeLimit, ...end, paysForRepairs }];
 }
 
 function periodKind(spans: CoverSpan[]): CoverPeriod['kind'] {

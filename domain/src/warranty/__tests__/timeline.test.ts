@@ -37,6 +37,14 @@ test('a contract that starts late leaves a gap, which rust cover does not close'
   ]);
 });
 
+test('a waiting period is a gap', () => {
+  const product = { kind: 'service_contract', waitingPeriod: { days: 30 } };
+  expect(periods(car(), [contract('2028-01-01', '2028-12-31', { product })]).slice(1, 3)).toEqual([
+    ['2028-01-01', 'gap'],
+    ['2028-01-31', 'covered'],
+  ]);
+});
+
 test('a contract that runs beside the factory’s cover overlaps it', () => {
   expect(periods(car(), [contract('2026-01-01', '2027-12-31')])).toEqual([
     ['2025-01-01', 'covered'],

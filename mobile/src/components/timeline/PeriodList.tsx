@@ -29,6 +29,9 @@ export function PeriodList({ spans, ahead }: { spans: CoverSpan[]; ahead: CoverP
         ))}
       </RowsCard>
       {spans.some(({ paysForRepairs }) => !paysForRepairs) && <Text variant="caption">{t.timeline.footnote}</Text>}
+      {spans.some(({ contract, start }) => contract && start !== contract.startDate) && (
+        <Text variant="caption">{t.timeline.afterWaiting}</Text>
+      )}
     </Section>
   );
 }

@@ -28,5 +28,6 @@ export const timeline = {
   about: (day: string) => `about ${day}`,
   from: (start: string) => `From ${start}`,
   none: 'No repair coverage',
+  afterWaiting: 'A contract counts once the days of its waiting period are over.',
   footnote: 'Rust and battery coverage, and plans such as GAP or key, don’t count as repair coverage.',
 };
