@@ -51,8 +51,8 @@ export function useContractStanding(contract: Contract, asset: Asset): ContractS
   return contractStanding(contract, asset.reading?.odometerKm ?? null, useToday());
 }
 
-export function useAuthorizationPhone(contract: Contract): string | null {
-  return authorizationPhone(contract, useDeployment()?.administratorPhone ?? null);
+export function useAuthorizationPhone(contract: Contract, atRoadside = false): string | null {
+  return authorizationPhone(contract, useDeployment()?.administratorPhone ?? null, atRoadside);
 }
 
 /** Empty outside the sandbox. */

@@ -45,6 +45,8 @@ export function leftText(contract: Contract, { daysLeft, kmLeft, nearer }: Contr
   return words.left(byDistance ? format.distance(kmLeft) : spanOfDays(daysLeft));
 }
 
+export const hasEnded = ({ status }: ContractStanding): boolean => status === 'expired' || status === 'cancelled';
+
 /** Mileage has no bearing on a product that pays after a total loss. */
 export const showsMileage = ({ product }: Contract): boolean => isRepairClaim(product?.kind ?? null);
 
@@ -55,6 +57,9 @@ export function deductibleText({ deductible, currency, product }: Contract, form
   const amount = format.money(deductible, currency);
   return product?.deductibleRule ? words.per(amount, words.rule[product.deductibleRule.per]) : amount;
 }
+
+export const isWaivedAtSeller = ({ deductible, product }: Contract): boolean =>
+  !!deductible && !!product?.deductibleRule?.waivedAtSeller;
 
 export const deductibleLine = (contract: Contract, format: Format): string =>
   contract.deductible === 0

@@ -8,6 +8,7 @@ import { ContractTerms } from '@/components/contracts/ContractTerms';
 import { CopyRow } from '@/components/contracts/CopyRow';
 import { DeductibleRow } from '@/components/contracts/DeductibleRow';
 import { UnlinkContract } from '@/components/contracts/UnlinkContract';
+import { CoveredEntry } from '@/components/coverage/CoveredEntry';
 import { Benefits } from '@/components/products/Benefits';
 import { CoverageLists } from '@/components/products/CoverageLists';
 import { ClaimSteps, Phones } from '@/components/products/HowToClaim';
@@ -21,10 +22,12 @@ import { useAllClaims } from '@/hooks/useClaims';
 import { useContract, useContractStanding } from '@/hooks/useContracts';
 import { useRefresh } from '@/hooks/useRefresh';
 import { t } from '@/i18n';
+import { hasEnded } from '@/lib/contract-text';
 
 function Details({ contract, asset }: { contract: Contract; asset: Asset }) {
   const standing = useContractStanding(contract, asset);
   const { product } = contract;
+  const ended = hasEnded(standing);
   return (
     <>
       <ContractHero contract={contract} asset={asset} standing={standing} />
@@ -33,11 +36,12 @@ function Details({ contract, asset }: { contract: Contract; asset: Asset }) {
         <DeductibleRow contract={contract} />
         <CopyRow contract={contract} />
       </RowsCard>
+      {!ended && <CoveredEntry />}
       <Section title={t.contracts.claims} icon="claim">
         <ContractClaims contractId={contract.id} />
       </Section>
-      <Benefits contract={contract} />
-      <CoverageLists product={product} />
+      <Benefits contract={contract} ended={ended} />
+      <CoverageLists product={product} ended={ended} />
       <ClaimSteps steps={product?.claimSteps ?? []} />
       <Phones product={product} />
       <ContractTerms contract={contract} hasOdometer={ASSET_TRAITS[asset.type].hasOdometer} />

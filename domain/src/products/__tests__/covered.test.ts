@@ -23,8 +23,8 @@ describe('a listed term', () => {
     ['Engine and transmission mounts', 'motor mount', 'covered'],
     ['Engine: pistons, valves, bearings', 'piston', 'covered'],
     ['Alternator', 'Does my plan cover the alternator?', 'covered'],
-    ['Valves', 'valve cover', 'loose'],
-    ['Excludes tires, batteries', 'battery', 'loose'],
+    ['Valves', 'valve cover', 'not_listed'],
+    ['Excludes tires and batteries', 'battery', 'excluded'],
     ['Alternator', 'altrenator', 'loose'],
     ['Alternator', 'altern', 'loose'],
     ['Alternator', 'alternator bracket', 'loose'],
@@ -35,7 +35,16 @@ describe('a listed term', () => {
     ['Hybrid battery', 'battery', 'loose'],
     ['Engine', 'piston', 'loose'],
     ['Windshield repair', 'replace windshield', 'loose'],
-    ['Engine parts except spark plugs', 'spark plugs', 'loose'],
+    ['Engine parts except spark plugs', 'spark plugs', 'excluded'],
+    ['Calipers and master cylinder. Brake pads are not covered', 'brake caliper', 'covered'],
+    ['Calipers and master cylinder. Brake pads are not covered', 'brake pads', 'excluded'],
+    ['Heater core and water pump (radiator not included)', 'radiator', 'excluded'],
+    ['Condenser; refrigerant only with a covered repair', 'condenser', 'covered'],
+    ['Condenser; refrigerant only with a covered repair', 'freon', 'condition'],
+    ['Engine control module (ECM)', 'ECU', 'covered'],
+    ['Engine: pistons, valves', 'engine', 'partly'],
+    ['Ball joints', 'lower ball joint', 'covered'],
+    ['Fish finders', 'fishfinder', 'covered'],
     ['Battery (hybrids only)', 'battery', 'condition'],
     ['Seals, if part of a covered repair', 'seals', 'condition'],
     ['Condenser', 'condensation', 'not_listed'],
@@ -58,7 +67,7 @@ describe('a listed term', () => {
     const outcomes = ['battery', 'control module', 'hybrid battery', 'compressor'].map(
       (phrase) => ask(phrase, terms).outcome,
     );
-    expect(outcomes).toEqual(['loose', 'loose', 'covered', 'covered']);
+    expect(outcomes).toEqual(['loose', 'loose', 'covered', 'loose']);
   });
 
   it('covers a failure only on a service contract', () => {
@@ -118,6 +127,14 @@ describe('the contract’s state', () => {
     expect(ask('alternator', undefined, { benefits: ['Towing'] }).outcome).toBe('no_terms');
   });
 
+  it('puts a contract that names the thing before one that only fails to exclude it', () => {
+    const contracts = [aContract({}, { scope: 'all_but_excluded' }), aContract({ status: 'expired' }, ALTERNATOR)];
+    expect(isItCovered('alternator', contracts, null, TODAY)).toMatchObject([
+      { doubt: 'not_in_force' },
+      { doubt: 'general' },
+    ]);
+  });
+
   it('puts the contract that pays first', () => {
     const contracts = [aContract({ id: 'old', status: 'expired' }, ALTERNATOR), aContract({ id: 'new' }, ALTERNATOR)];
     expect(isItCovered('alternator', contracts, null, TODAY).map(({ contract }) => contract.id)).toEqual([
@@ -128,7 +145,10 @@ describe('the contract’s state', () => {
 });
 
 describe('whatever the terms', () => {
-  const words = 'water fuel pump engine mount and or , broken repair only if ( tyre a/c up to $5'.split(' ');
+  const words =
+    'water fuel pump engine mount and or , broken repair only if ( ) . ; : except including not tyre a/c up to $5'.split(
+      ' ',
+    );
   const text = fc.array(fc.constantFrom(...words), { minLength: 1, maxLength: 5 }).map((parts) => parts.join(' '));
   const list = fc.array(text, { maxLength: 5 });
 

@@ -3,8 +3,10 @@ import type { Contract } from '../../contracts/schemas';
 import { contractStanding, type ContractStanding } from '../../contracts/standing';
 import { type BenefitBalance, benefitBalances } from '../benefits';
 import { conceptsOf, holdsAll, thingsIn } from './concepts';
-import { findMatches, isNear, type Match, narrows } from './matches';
+import { excludes, findMatches, isNear, type Match, narrows } from './matches';
+import { isRoadsideHelp } from './parts';
 import { type Question, readQuestion } from './question';
+import type { Span } from './readings';
 import { indexesOf, type Term } from './terms';
 
 export type { Term };
@@ -20,6 +22,10 @@ type Finding =
 export type Answer = Finding & {
   contract: Contract;
   standing: ContractStanding;
+  /** The words of the term that matched, unless it did as a whole. */
+  span: Span | null;
+  /** It is about help at the roadside, which may have a phone of its own. */
+  atRoadside: boolean;
   /** The benefit that the term is, and any whose caps bear on it. */
   benefits: BenefitBalance[];
   /** The next nearest terms. An exclusion that narrows the answer comes first. */
@@ -32,12 +38,13 @@ type Circumstances = Pick<Answer, 'standing' | 'benefits'> & { narrowed: boolean
 
 const MAX_RELATED = 3;
 
-function benefitsOf(term: Term, balances: BenefitBalance[]): BenefitBalance[] {
-  const named = thingsIn(conceptsOf(term.text));
+function benefitsOf({ term, reading, concepts }: Match, balances: BenefitBalance[]): BenefitBalance[] {
+  const named = reading ? [...reading.things, ...reading.under] : thingsIn(concepts);
+  const withSystem = [...named, ...conceptsOf(term.system ?? '')];
   return balances.filter((benefit) => {
     const things = thingsIn(conceptsOf(benefit.name));
     if (benefit.name === term.text) return true;
-    return benefit.caps.length > 0 && (benefit.limitsAll || holdsAll(named, things) || holdsAll(things, named));
+    return benefit.caps.length > 0 && (benefit.limitsAll || holdsAll(withSystem, things) || holdsAll(things, named));
   });
 }
 
@@ -48,8 +55,8 @@ function withoutMatch({ product }: Contract, question: Question): Finding {
   return general ? { verdict: 'suggestion', doubt: 'general', term: null } : { verdict: 'not_listed', term: null };
 }
 
-function doubtAbout({ term, fit }: Match, { standing, benefits, narrowed }: Circumstances): Doubt | null {
-  if (term.parts.length > 0) return 'partly';
+function doubtAbout({ fit }: Match, { standing, benefits, narrowed }: Circumstances): Doubt | null {
+  if (fit === 'heading') return 'partly';
   if (fit === 'loose') return 'loose';
   if (standing.reason.kind !== 'running') return standing.reason.kind === 'waiting' ? 'waiting' : 'not_in_force';
   if (benefits.some(({ usedUp }) => usedUp)) return 'used_up';
@@ -60,37 +67,51 @@ function doubtAbout({ term, fit }: Match, { standing, benefits, narrowed }: Circ
 function judge(match: Match, circumstances: Circumstances): Finding {
   const { term, fit } = match;
   if (term.list === 'excluded') {
-    return fit === 'exact' ? { verdict: 'excluded', term } : { verdict: 'suggestion', doubt: 'loose', term };
+    if (fit === 'exact') return { verdict: 'excluded', term };
+    return { verdict: 'suggestion', doubt: fit === 'conditional' ? 'condition' : 'loose', term };
   }
   const doubt = doubtAbout(match, circumstances);
   return doubt ? { verdict: 'suggestion', doubt, term } : { verdict: 'covered', term };
 }
-
-/** A line of its own says more than a system's heading of the same name. */
-const bestOf = (matches: Match[]) =>
-  matches.find(({ fit, term }) => fit === 'exact' && term.parts.length === 0) ?? matches[0];
 
 const addsTo = (lead: Term, other: Term) =>
   other.text !== lead.text && other.system !== lead.text && other.parts.length === 0;
 
 function answer(question: Question, contract: Contract, odometerKm: number | null, today: Day): Answer {
   const standing = contractStanding(contract, odometerKm, today);
-  const matches = findMatches(question, indexesOf(contract), contract.product?.kind === 'service_contract');
-  const best = bestOf(matches);
-  if (!best) return { ...withoutMatch(contract, question), contract, standing, benefits: [], related: [], score: 0 };
+  const candidates = findMatches(question, indexesOf(contract), contract.product?.kind === 'service_contract');
+  const matches = candidates.filter(({ score }) => score > 0);
+  const [best] = matches;
+  const atRoadside = [question.things, ...question.leads].some(isRoadsideHelp);
+  const about = { contract, standing, atRoadside, span: best?.reading?.span ?? null, score: best?.score ?? 0 };
+  if (!best) return { ...withoutMatch(contract, question), ...about, benefits: [], related: [] };
 
-  const benefits = best.term.list === 'excluded' ? [] : benefitsOf(best.term, benefitBalances(contract, today));
-  const exceptions = matches.filter((match) => narrows(question, match, best));
-  const others = isNear(question, best) ? matches.filter((match) => isNear(question, match)) : matches;
-  const related = [...new Set([...exceptions, ...others])]
-    .map(({ term }) => term)
+  const benefits = excludes(best) ? [] : benefitsOf(best, benefitBalances(contract, today));
+  const exceptions =
+    excludes(best) || best.fit === 'loose' ? [] : candidates.filter((other) => narrows(question, other, best));
+  const others = isNear(best) ? matches.filter(isNear) : matches;
+  const related = [...new Set([...exceptions, ...others].map(({ term }) => term))]
     .filter((term) => addsTo(best.term, term))
     .slice(0, MAX_RELATED);
-  const finding = judge(best, { standing, benefits, narrowed: exceptions.length > 0 });
-  return { ...finding, contract, standing, benefits, related, score: best.score };
+  return { ...judge(best, { standing, benefits, narrowed: exceptions.length > 0 }), ...about, benefits, related };
 }
 
-const rank = ({ verdict, standing }: Answer) => (verdict === 'covered' ? 2 : Number(standing.status === 'active'));
+const isActive = ({ standing }: Answer) => standing.status === 'active';
+
+/** What pays comes first, then what may pay, then what names the thing at all, and last what says nothing of it. */
+const USEFULNESS: ((answer: Answer) => boolean)[] = [
+  ({ verdict }) => verdict === 'covered',
+  (one) => isActive(one) && isNear(one) && one.term?.list !== 'excluded' && 'doubt' in one && one.doubt !== 'loose',
+  (one) => isActive(one) && isNear(one),
+  isNear,
+  (one) => isActive(one) && one.verdict !== 'not_listed',
+  ({ verdict }) => verdict !== 'not_listed',
+  (one) => isActive(one) && one.contract.product?.kind === 'service_contract',
+  isActive,
+  () => true,
+];
+
+const rank = (answer: Answer) => USEFULNESS.findIndex((holds) => holds(answer));
 
 /**
  * "Is it covered?" across an asset's contracts, the most useful answer first.
@@ -100,7 +121,7 @@ export function isItCovered(phrase: string, contracts: Contract[], odometerKm: n
   const question = readQuestion(phrase, contracts.flatMap(indexesOf));
   return contracts
     .map((contract) => answer(question, contract, odometerKm, today))
-    .sort((a, b) => rank(b) - rank(a) || b.score - a.score);
+    .sort((a, b) => rank(a) - rank(b) || b.score - a.score);
 }
 
 /** Builds the indexes ahead of the first question. */

@@ -1,12 +1,16 @@
 import { plainWords, stemOf } from '../../search/words';
-import { FAILURE, FILLER, ONE_OF_A_KIND, REPAIR, REPLACE, SAME_THING } from './lexicon';
+import { DAMAGE, FAILURE, FILLER, LEAK, NOISE, REPAIR, REPLACE, SAME_THING } from './lexicon';
 
 /** A word's stem, or one token for all the names of a thing. */
 export type Concept = string;
 
 export const FAILED: Concept = '#failed';
+export const DAMAGED: Concept = '#damaged';
 export const REPAIRED: Concept = '#repair';
 export const REPLACED: Concept = '#replace';
+const LEAKING: Concept = '#leak';
+const NOISY: Concept = '#noise';
+export const SYMPTOMS = [LEAKING, NOISY];
 
 const LONGEST_NAME = 3;
 const FILLER_WORDS = new Set(plainWords(FILLER));
@@ -18,8 +22,11 @@ export const rootOf = (word: string): string => (NOUN_ENDING.test(word) ? word.r
 
 const stemsOf = (text: string) => plainWords(text).map(rootOf);
 
+/** Each name is also known when run together, as in "seatbelt". */
 const named = (names: string[], concepts: Concept[]) =>
-  names.map((name): [string, Concept[]] => [stemsOf(name).join(' '), concepts]);
+  names
+    .flatMap((name) => [name, plainWords(name).join('')])
+    .map((name): [string, Concept[]] => [stemsOf(name).join(' '), concepts]);
 
 const NAMES = new Map([
   ...SAME_THING.flatMap((names) =>
@@ -29,9 +36,14 @@ const NAMES = new Map([
     ),
   ),
   ...named(FAILURE, [FAILED]),
+  ...named(LEAK, [FAILED, LEAKING]),
+  ...named(NOISE, [FAILED, NOISY]),
+  ...named(DAMAGE, [DAMAGED]),
   ...named(REPAIR, [REPAIRED]),
   ...named(REPLACE, [REPLACED]),
 ]);
+
+export const isName = (word: string): boolean => NAMES.has(rootOf(word));
 
 /** The longest known name that starts at a word, and how many words it takes. */
 function nameAt(stems: string[], at: number): { concepts: Concept[]; length: number } | null {
@@ -60,10 +72,6 @@ export const conceptsOf = (text: string): Concept[] => conceptsOfWords(plainWord
 /** The concepts that name a thing, as against what happened to it or is to be done. */
 export const thingsIn = (concepts: Concept[]): Concept[] =>
   concepts.filter((concept) => !concept.startsWith('#') && concept !== 'and' && concept !== 'or');
-
-const UNMISTAKABLE = new Set(ONE_OF_A_KIND.map((name) => conceptsOf(name).join(' ')));
-
-export const isOneOfAKind = (concepts: Concept[]): boolean => UNMISTAKABLE.has(concepts.join(' '));
 
 export const holdsAll = (whole: Concept[], part: Concept[]): boolean =>
   part.length > 0 && part.every((concept) => whole.includes(concept));

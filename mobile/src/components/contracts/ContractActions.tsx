@@ -18,8 +18,8 @@ interface Props {
 }
 
 /** What an owner needs at a service desk: whom to call, and the card to show. */
-export function DeskActions({ contract, asset }: Props) {
-  const phone = useAuthorizationPhone(contract);
+export function DeskActions({ contract, asset, atRoadside }: Props & { atRoadside?: boolean }) {
+  const phone = useAuthorizationPhone(contract, atRoadside);
   const [showingCard, showCard] = useState(false);
   return (
     <Row wrap align="stretch">

@@ -1,4 +1,4 @@
-import type { Contract, Product } from '@warranty-garage/domain';
+import { type Contract, looseKey, type Product } from '@warranty-garage/domain';
 
 import { useFormat } from '@/hooks/useFormat';
 import { t } from '@/i18n';
@@ -22,9 +22,10 @@ export function ContractTerms({ contract, hasOdometer }: { contract: Contract; h
   const format = useFormat();
   const { product, startOdometerKm, maxOdometerKm } = contract;
   const mileage = hasOdometer && showsMileage(contract);
+  const kind = product ? t.products.kinds[product.kind] : '';
   const facts = {
     [words.product]: contract.productName,
-    [words.kind]: product && t.products.kinds[product.kind],
+    [words.kind]: !looseKey(contract.productName).includes(looseKey(kind)) && kind,
     [words.starts]: format.day(contract.startDate),
     [words.ends]: format.day(contract.endDate),
     [words.startOdometer]: mileage && startOdometerKm !== null && format.distance(startOdometerKm),

@@ -5,7 +5,7 @@ import { useAuthorizationPhone, useContractStanding } from '@/hooks/useContracts
 import { useFormat } from '@/hooks/useFormat';
 import { t } from '@/i18n';
 import { describeAsset } from '@/lib/asset-words';
-import { deductibleText, reasonText } from '@/lib/contract-text';
+import { deductibleText, isWaivedAtSeller, reasonText } from '@/lib/contract-text';
 import type { Format } from '@/lib/format';
 import { shareText } from '@/services/device/share-text';
 
@@ -33,14 +33,19 @@ export function ShopCard({ contract, asset, onClose }: { contract: Contract; ass
   const [copied, setCopied] = useState(false);
 
   const name = contract.sample ? `${contract.productName} (${t.contracts.sample})` : contract.productName;
+  const deductible = deductibleText(contract, format);
+  const waived = isWaivedAtSeller(contract);
   const facts = [
     { label: t.contracts.terms.number, value: contract.contractNumber, large: true },
     { label: words.phone, value: phone, large: true },
     { label: words.vin, value: asset.vin },
     { label: words.hullNumber, value: asset.hullNumber },
     { label: words.odometer, value: odometerText(asset, format) },
-    { label: t.contracts.deductible.label, value: deductibleText(contract, format) },
-    { label: words.status, value: reasonText(contract, standing, format) },
+    { label: t.contracts.deductible.label, value: waived ? words.waivedAt(deductible) : deductible },
+    {
+      label: standing.reason.kind === 'running' ? t.contracts.status.active : words.status,
+      value: reasonText(contract, standing, format),
+    },
   ].filter(({ value }) => value !== null);
 
   async function share() {

@@ -2,9 +2,10 @@ import type { Asset } from '@warranty-garage/domain';
 import type { Answer, Term } from '@warranty-garage/domain/products/covered/answers';
 import { StyleSheet } from 'react-native';
 
+import { space } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 import { t } from '@/i18n';
-import { deductibleLine } from '@/lib/contract-text';
+import { deductibleLine, hasEnded } from '@/lib/contract-text';
 
 import { DeskActions } from '../contracts/ContractActions';
 import { openContract } from '../contracts/ContractCard';
@@ -17,25 +18,17 @@ import { Icon } from '../ui/Icon';
 import { Column, Row } from '../ui/Layout';
 import { ListRow } from '../ui/ListCard';
 import { Text } from '../ui/Text';
-import { cautionsFor, sharperPhrase, verdictLook } from './verdicts';
+import { QuotedTerm } from './QuotedTerm';
+import { adviceFor, cautionsFor, sharperPhrase, verdictLook } from './verdicts';
 
 const words = t.products.ask;
 
-function QuotedTerm({ term }: { term: Term }) {
-  return (
-    <Column gap="none">
-      <Text variant="heading">{words.quoted(term.text)}</Text>
-      {term.system ? <Text variant="caption">{words.under(term.system)}</Text> : null}
-    </Column>
-  );
-}
-
-function RelatedTerms({ terms }: { terms: Term[] }) {
+function RelatedTerms({ terms, inFull }: { terms: Term[]; inFull: boolean }) {
   return [true, false].map((excluded) => {
     const texts = terms.filter(({ list }) => (list === 'excluded') === excluded).map(({ text }) => text);
     return (
       texts.length > 0 && (
-        <Text key={String(excluded)} variant="caption">
+        <Text key={String(excluded)} variant="caption" numberOfLines={excluded || inFull ? undefined : 2}>
           <Text variant="caption" tone={excluded ? 'bad' : 'text'} style={styles.listName}>
             {excluded ? words.exclusions : words.alsoListed}
           </Text>
@@ -44,15 +37,6 @@ function RelatedTerms({ terms }: { terms: Term[] }) {
       )
     );
   });
-}
-
-function Limits({ answer: { benefits, term, contract } }: { answer: Answer }) {
-  return benefits.map((benefit) => (
-    <Column key={benefit.name} gap="xs">
-      <Text variant="caption">{benefit.name === term?.text ? benefit.description : benefit.name}</Text>
-      <BenefitCaps benefit={benefit} currency={contract.currency} />
-    </Column>
-  ));
 }
 
 interface Props {
@@ -70,23 +54,30 @@ export function AnswerCard({ answer, asset, leads, phrase, onAsk }: Props) {
   const { label, tone, icon } = verdictLook(answer);
   const Frame = leads ? HeroCard : Card;
   const mayPay = term?.list !== 'excluded';
-  const isGuess = answer.verdict === 'suggestion' && answer.doubt === 'loose';
-  const sharper = leads && isGuess && term ? sharperPhrase(term, phrase) : null;
+  const doubt = answer.verdict === 'suggestion' && answer.doubt;
+  const isGuess = doubt === 'loose';
+  const sharper = leads && isGuess ? sharperPhrase(answer, phrase) : null;
+  const limits = isGuess || hasEnded(standing) ? [] : answer.benefits.filter(({ caps }) => caps.length > 0);
+  const advice = leads && adviceFor(answer);
   return (
-    <Frame aria-label={words.answerLabel(contract.productName, label)} {...(leads && { tone })}>
+    <Frame
+      aria-label={words.answerLabel(contract.productName, label)}
+      {...(leads ? { tone } : { style: styles.follower })}
+    >
       <Row>
         <Icon filled name={icon} tone={tone} size={leads ? 28 : 20} />
         <Text variant={leads ? 'title' : 'strong'} tone={tone} style={styles.verdict}>
           {label}
         </Text>
       </Row>
-      {term && <QuotedTerm term={term} />}
+      <QuotedTerm answer={answer} />
       {term && term.parts.length > 0 && <TermList terms={term.parts} />}
       {cautionsFor(answer, format).map((caution) => (
-        <Text key={caution} tone="muted">
+        <Text key={caution} variant="label" tone="warning">
           {caution}
         </Text>
       ))}
+      {advice ? <Text tone="muted">{advice}</Text> : null}
       {sharper && (
         <Button
           compact
@@ -96,8 +87,18 @@ export function AnswerCard({ answer, asset, leads, phrase, onAsk }: Props) {
           onPress={() => onAsk(sharper)}
         />
       )}
-      {!isGuess && <Limits answer={answer} />}
-      <RelatedTerms terms={answer.related} />
+      {limits.map((benefit) => (
+        <Column key={benefit.name} gap="xs">
+          {benefit.name !== term?.text && (
+            <Text variant="caption">{[benefit.name, benefit.description ?? []].flat().join(' · ')}</Text>
+          )}
+          <BenefitCaps benefit={benefit} currency={contract.currency} />
+        </Column>
+      ))}
+      <RelatedTerms
+        terms={answer.related.filter(({ text }) => !limits.some(({ name }) => name === text))}
+        inFull={doubt === 'exception'}
+      />
       <Column gap="none">
         <Divider />
         <ListRow
@@ -106,10 +107,15 @@ export function AnswerCard({ answer, asset, leads, phrase, onAsk }: Props) {
           trailing={<ContractChip standing={standing} />}
           onPress={() => openContract(contract)}
         />
-        {leads && <DeskActions contract={contract} asset={asset} />}
+        {leads && <DeskActions contract={contract} asset={asset} atRoadside={answer.atRoadside} />}
       </Column>
     </Frame>
   );
 }
 
-const styles = StyleSheet.create({ verdict: { flex: 1 }, listName: { fontWeight: '700' } });
+const styles = StyleSheet.create({
+  // Its last row brings padding of its own.
+  follower: { paddingBottom: space.xs },
+  verdict: { flex: 1 },
+  listName: { fontWeight: '700' },
+});

@@ -3,17 +3,21 @@ import { type Answer, isItCovered } from '@warranty-garage/domain/products/cover
 import { useMemo } from 'react';
 
 import { useToday } from '@/hooks/useClock';
+import { useAuthorizationPhone } from '@/hooks/useContracts';
 import { t } from '@/i18n';
 
 import { DeskActions } from '../contracts/ContractActions';
 import { openContract } from '../contracts/ContractCard';
+import { ContractChip } from '../contracts/ContractChip';
 import { CopyRow } from '../contracts/CopyRow';
-import { Card, RowsCard } from '../ui/Card';
+import { CallButton } from '../ui/CallButton';
+import { Card, HeroCard, RowsCard } from '../ui/Card';
 import { Chip } from '../ui/Chip';
 import { Disclosure } from '../ui/Disclosure';
 import { Column } from '../ui/Layout';
 import { ListRow } from '../ui/ListCard';
-import { Notice } from '../ui/Notice';
+import { Section } from '../ui/Section';
+import { Text } from '../ui/Text';
 import { AnswerCard } from './AnswerCard';
 import { FactoryCoverages } from './FactoryCoverages';
 
@@ -36,15 +40,41 @@ function NoTerms({ contract, asset }: { contract: Contract; asset: Asset }) {
   );
 }
 
-function NotListed({ answers }: { answers: Answer[] }) {
-  if (answers.length === 0) return null;
+function NothingFound({ phrase, contract }: { phrase: string; contract: Contract }) {
+  const phone = useAuthorizationPhone(contract);
+  return (
+    <HeroCard tone="neutral">
+      <Text variant="title">{words.verdicts.not_listed}</Text>
+      <Column gap="xs">
+        <Text variant="strong">{words.nothing(phrase)}</Text>
+        <Text tone="muted">{words.nothingBody}</Text>
+      </Column>
+      {phone ? <CallButton phone={phone} /> : null}
+    </HeroCard>
+  );
+}
+
+/** The contracts that don't name the thing, folded away. */
+function Silent({ answers }: { answers: Answer[] }) {
+  const groups = [
+    { title: words.doubts.general, members: answers.filter(({ verdict }) => verdict === 'suggestion') },
+    { title: words.verdicts.not_listed, members: answers.filter(({ verdict }) => verdict === 'not_listed') },
+  ].filter(({ members }) => members.length > 0);
+  if (groups.length === 0) return null;
   return (
     <RowsCard>
-      <Disclosure title={words.verdicts.not_listed} note={words.contracts(answers.length)}>
-        {answers.map(({ contract }) => (
-          <ListRow key={contract.id} title={contract.productName} onPress={() => openContract(contract)} />
-        ))}
-      </Disclosure>
+      {groups.map(({ title, members }) => (
+        <Disclosure key={title} title={title} note={words.contracts(members.length)}>
+          {members.map(({ contract, standing }) => (
+            <ListRow
+              key={contract.id}
+              title={contract.productName}
+              trailing={<ContractChip standing={standing} />}
+              onPress={() => openContract(contract)}
+            />
+          ))}
+        </Disclosure>
+      ))}
     </RowsCard>
   );
 }
@@ -63,29 +93,33 @@ export function Answers({ phrase, contracts, asset, onAsk }: Props) {
     () => isItCovered(phrase, contracts, odometerKm, today),
     [phrase, contracts, odometerKm, today],
   );
-  const notListed = answers.filter(({ verdict }) => verdict === 'not_listed');
-  const noTerms = answers.filter(({ verdict }) => verdict === 'no_terms');
-  const found = answers.filter((answer) => !notListed.includes(answer) && !noTerms.includes(answer));
+  const [first, ...others] = answers;
+  if (!first) return null;
+
+  const card = (answer: Answer) =>
+    answer.verdict === 'no_terms' ? (
+      <NoTerms key={answer.contract.id} contract={answer.contract} asset={asset} />
+    ) : (
+      <AnswerCard
+        key={answer.contract.id}
+        answer={answer}
+        asset={asset}
+        leads={answer === first}
+        phrase={phrase}
+        onAsk={onAsk}
+      />
+    );
+  const nothingFound = first.verdict === 'not_listed';
   return (
     <>
-      {found.length === 0 && notListed.length > 0 && (
-        <Notice tone="neutral" title={words.nothing(phrase)} message={words.nothingBody} />
-      )}
-      {found.map((answer, at) => (
-        <AnswerCard
-          key={answer.contract.id}
-          answer={answer}
-          asset={asset}
-          leads={at === 0}
-          phrase={phrase}
-          onAsk={onAsk}
-        />
-      ))}
-      {noTerms.map(({ contract }) => (
-        <NoTerms key={contract.id} contract={contract} asset={asset} />
-      ))}
-      <NotListed answers={notListed} />
+      {nothingFound ? <NothingFound phrase={phrase} contract={first.contract} /> : card(first)}
       <FactoryCoverages asset={asset} />
+      {others.length > 0 && !nothingFound && (
+        <Section title={words.others}>
+          {others.filter(({ term, verdict }) => term ?? verdict === 'no_terms').map(card)}
+          <Silent answers={others.filter(({ term }) => !term)} />
+        </Section>
+      )}
     </>
   );
 }

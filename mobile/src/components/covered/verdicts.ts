@@ -1,5 +1,5 @@
 import { looseKey } from '@warranty-garage/domain';
-import type { Answer, Term } from '@warranty-garage/domain/products/covered/answers';
+import type { Answer, Doubt } from '@warranty-garage/domain/products/covered/answers';
 
 import type { IconName } from '@/constants/icons';
 import type { Tone } from '@/constants/theme';
@@ -13,10 +13,11 @@ const words = t.products.ask;
 const LONGEST_NAME = 30;
 
 /** A phrase in the term's own words, which gets a definite answer where the owner's got a guess. */
-export function sharperPhrase({ text, system }: Term, asked: string): string | null {
-  if (text.length > LONGEST_NAME) return null;
-  if (looseKey(text) !== looseKey(asked)) return text;
-  return system && `${system} ${text}`;
+export function sharperPhrase({ term, span }: Answer, asked: string): string | null {
+  const text = term?.text.slice(...(span ?? [])) ?? '';
+  if (!term || text.length > LONGEST_NAME) return null;
+  if (looseKey(text) !== looseKey(asked)) return looseKey(`${term.system} ${text}`) === looseKey(asked) ? null : text;
+  return term.system && `${term.system} ${text}`;
 }
 
 export function verdictLook(answer: Answer): { label: string; tone: Tone; icon: IconName } {
@@ -27,16 +28,23 @@ export function verdictLook(answer: Answer): { label: string; tone: Tone; icon: 
   return { label, tone: 'warning', icon: 'unknown' };
 }
 
+/** What to do about an answer that isn't definite. */
+export function adviceFor(answer: Answer): string | undefined {
+  if (answer.verdict !== 'suggestion') return undefined;
+  const advice: Partial<Record<Doubt, string>> = words.advice;
+  return answer.term?.list === 'excluded' ? words.advice.excluded : advice[answer.doubt];
+}
+
 /** What stands between the term and a paid claim. */
-export function cautionsFor(answer: Answer, format: Format): string[] {
-  const { contract, standing, benefits } = answer;
-  const advice: Partial<Record<string, string>> = words.advice;
-  const { maxOdometerKm } = contract;
-  const mayBePastLimit = answer.verdict === 'covered' && maxOdometerKm !== null && standing.kmLeft === null;
+export function cautionsFor({ contract, standing, benefits, term, verdict }: Answer, format: Format): string[] {
+  if (term?.list === 'excluded') return [];
+  const { maxOdometerKm, startOdometerKm, product } = contract;
+  const mayBePastLimit = verdict === 'covered' && maxOdometerKm !== null && standing.kmLeft === null;
+  const uncheckedKm = verdict === 'covered' && startOdometerKm === null && product?.waitingPeriod?.distanceKm;
   return [
-    (answer.verdict === 'suggestion' && advice[answer.doubt]) || [],
     standing.reason.kind === 'running' ? [] : reasonText(contract, standing, format),
     benefits.filter(({ usedUp }) => usedUp).map(({ name }) => words.usedUp(name)),
     mayBePastLimit ? words.distanceUnknown(format.distance(maxOdometerKm)) : [],
+    uncheckedKm ? words.waitUnknown(format.distance(uncheckedKm), format.day(contract.startDate)) : [],
   ].flat();
 }

@@ -9,8 +9,15 @@ import { Text } from '../ui/Text';
 
 const words = t.products.benefits;
 
+interface Props {
+  benefit: BenefitBalance;
+  currency: string;
+  /** The contract is over, so nothing is left, whatever went unused. */
+  ended?: boolean;
+}
+
 /** A benefit's limit for each claim, and a bar for what is left of each longer one. */
-export function BenefitCaps({ benefit, currency }: { benefit: BenefitBalance; currency: string }) {
+export function BenefitCaps({ benefit, currency, ended }: Props) {
   const format = useFormat();
   const quantity = ({ unit }: CapBalance, value: number) =>
     ({ money: () => format.money(value, currency), days: t.contracts.days, visits: words.visits })[unit](value);
@@ -19,6 +26,12 @@ export function BenefitCaps({ benefit, currency }: { benefit: BenefitBalance; cu
   function balance(cap: CapBalance, at: number) {
     const used = cap.unit === 'money' ? quantity(cap, cap.used) : format.number(cap.used);
     const limit = cap.unit === 'money' ? quantity(cap, cap.limit) : format.number(cap.limit);
+    if (ended)
+      return (
+        <Text key={at} variant="caption">
+          {words.used(used, limit)}
+        </Text>
+      );
     return (
       <Column key={at} gap="xs">
         <ProgressBar

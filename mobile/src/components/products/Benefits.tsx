@@ -11,7 +11,7 @@ import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
 import { BenefitCaps } from './BenefitCaps';
 
-export function Benefits({ contract }: { contract: Contract }) {
+export function Benefits({ contract, ended }: { contract: Contract; ended: boolean }) {
   const balances = benefitBalances(contract, useToday());
   if (balances.length === 0) return null;
   return (
@@ -23,7 +23,7 @@ export function Benefits({ contract }: { contract: Contract }) {
               <Text variant={benefit.caps.length > 0 || benefit.description ? 'strong' : 'body'}>{benefit.name}</Text>
               {benefit.description ? <Text variant="caption">{benefit.description}</Text> : null}
             </Column>
-            <BenefitCaps benefit={benefit} currency={contract.currency} />
+            <BenefitCaps benefit={benefit} currency={contract.currency} ended={ended} />
           </Column>
         ))}
       </RowsCard>

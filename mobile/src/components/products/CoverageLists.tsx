@@ -3,7 +3,6 @@ import { useState } from 'react';
 
 import { t } from '@/i18n';
 
-import { CoveredEntry } from '../coverage/CoveredEntry';
 import { Card, RowsCard } from '../ui/Card';
 import { Disclosure } from '../ui/Disclosure';
 import { Notice } from '../ui/Notice';
@@ -49,15 +48,14 @@ function Excluded({ product: { excluded } }: { product: Product }) {
   );
 }
 
-export function CoverageLists({ product }: { product: Product | null }) {
+export function CoverageLists({ product, ended }: { product: Product | null; ended: boolean }) {
   const [side, setSide] = useState<'covered' | 'excluded'>('covered');
   const List = side === 'covered' ? Covered : Excluded;
   return (
-    <Section title={words.title} icon="coverage">
+    <Section title={ended ? words.endedTitle : words.title} icon="coverage">
       {product ? (
         <>
           {product.summary ? <Text tone="muted">{product.summary}</Text> : null}
-          <CoveredEntry />
           <SegmentedControl label={words.title} options={SIDES} value={side} onChange={setSide} />
           <List product={product} />
         </>

@@ -101,7 +101,7 @@ export const contracts = {
     per: (amount: string, per: string) => `${amount} per ${per}`,
     rule: { visit: 'visit', repair: 'repair', claim: 'claim' },
     noneLine: 'No deductible',
-    waived: 'Waived at the dealer that sold it',
+    waived: 'Waived at the selling dealer',
   },
   shopCard: {
     title: 'Shop card',
@@ -110,6 +110,7 @@ export const contracts = {
     odometer: 'Odometer',
     odometerOn: (distance: string, day: string) => `${distance} on ${day}`,
     status: 'Status',
+    waivedAt: (amount: string) => `${amount}, waived at the selling dealer`,
     phone: 'Authorization phone',
     callFirst: 'Call for authorization before any work starts.',
     share: 'Share',

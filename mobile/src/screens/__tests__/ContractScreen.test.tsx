@@ -35,7 +35,7 @@ test('shows what is left of each benefit, and a long list a part at a time', asy
     'Up to 10 days per claim',
     '$559.50 left',
     '$140.50 of $700 used this year',
-    'Starts afresh Mar 17, 2027',
+    'Resets Mar 17, 2027',
   ]) {
     expect(await screen.findByText(text)).toBeVisible();
   }
@@ -52,6 +52,13 @@ test('a claim can’t be started once the contract is cancelled', async () => {
   expect(screen.getByRole('button', { name: 'Start claim' })).toBeDisabled();
 });
 
+test('a contract that has ended has nothing left of its benefits', async () => {
+  const benefits = [{ name: 'Oil change', caps: [{ unit: 'visits', limit: 6, per: 'term' }] }];
+  await open(aContract({ status: 'cancelled' }, { benefits }));
+  expect(await screen.findByText('0 of 6 used')).toBeVisible();
+  expect(screen.queryByText(/left/)).toBeNull();
+});
+
 test('shares the shop card as text', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
   await open(aContract({}, { phones: [{ purpose: 'authorization', number: '555-0142' }] }));
@@ -64,6 +71,7 @@ test('shares the shop card as text', async () => {
       'VIN: 1HGCM82633A004352',
       'Odometer: 29,956 mi on Jun 15, 2026',
       'Deductible: $100',
+      expect.stringMatching(/^Active: Through /),
     ]),
   );
 });

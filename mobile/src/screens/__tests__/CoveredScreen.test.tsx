@@ -2,6 +2,7 @@ import { aContract, contractRoutes } from '@test/contracts';
 import { aCoverage, anAsset } from '@test/fixtures';
 import { fill, press, renderApp } from '@test/render';
 import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 const GOLD = aContract({}, { covered: ['Alternator'], excluded: ['Brake pads'] });
 const ask = (phrase: string) => fill('Part or problem', phrase);
@@ -28,6 +29,25 @@ test('says covered only for an exact term, with the deductible and the running f
   expect(await screen.findByText('Excluded')).toBeVisible();
   await ask('sunroof');
   expect(await screen.findByText('The terms on file don’t list “sunroof”')).toBeVisible();
+  expect(screen.getByRole('button', { name: /^Call / })).toBeVisible();
+});
+
+test('marks the place in a long term, and calls the roadside line for a tow', async () => {
+  const dial = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  const covered = ['Torque converter, valve body and shift solenoids, excluding the pressure plate', 'Towing'];
+  const phones = [
+    { purpose: 'authorization', number: '555-0142' },
+    { purpose: 'roadside', number: '555-0119' },
+  ];
+  await renderApp('/covered', { api: contractRoutes(aContract({}, { covered, phones })) });
+  await ask('pressure plate');
+  expect(await screen.findByText('Excluded')).toBeVisible();
+  expect(screen.getByTestId('marked')).toHaveTextContent('the pressure plate');
+
+  await ask('tow truck');
+  await screen.findByText('Covered');
+  await press('Call');
+  expect(dial).toHaveBeenCalledWith('tel:5550119');
 });
 
 test('points to the copy and the phone when a contract has no terms on file', async () => {
