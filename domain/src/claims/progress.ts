@@ -1,4 +1,4 @@
-import type { FieldError } from '../common';
+import { type Day, daysBetween, type FieldError } from '../common';
 import type { Claim, ClaimEvent, ClaimStatus, ClaimUpdate } from './schemas';
 
 /** The first of each list is the usual way forward. */
@@ -28,6 +28,18 @@ export function stepsAhead(status: ClaimStatus): ClaimStatus[] {
 /** The event that denied a claim, whose note is the reason. */
 export const denialOf = ({ events }: Pick<Claim, 'events'>): ClaimEvent | undefined =>
   events.find(({ status }) => status === 'denied');
+
+const OLD_NEWS_DAYS = 90;
+
+/**
+ * How many events are not news on a phone that has never shown the claim. The owner knows of their own submission,
+ * and a new phone shouldn't raise every claim that was closed long ago.
+ */
+export function eventsKnownAtFirst({ source, events }: Pick<Claim, 'source' | 'events'>, today: Day): number {
+  const last = events.at(-1);
+  if (last?.status === 'closed' && daysBetween(last.at.slice(0, 10), today) > OLD_NEWS_DAYS) return events.length;
+  return source === 'app' ? 1 : 0;
+}
 
 export const SETTLEMENT_FIELDS = ['approvedAmount', 'paidAmount', 'authorizationNumber', 'benefits'] as const;
 

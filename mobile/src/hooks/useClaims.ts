@@ -1,9 +1,10 @@
 import { queryOptions, useQuery } from '@tanstack/react-query';
-import type { Claim } from '@warranty-garage/domain';
+import { type Claim, eventsKnownAtFirst } from '@warranty-garage/domain';
 import { useCallback } from 'react';
 
 import { fetchClaims } from '@/services/api/claims';
 
+import { useToday } from './useClock';
 import { useStored } from './useStored';
 
 export const claimsQuery = queryOptions({ queryKey: ['claims'], queryFn: ({ signal }) => fetchClaims(signal) });
@@ -23,12 +24,13 @@ export const useKnownClaim = (claimId: string | null): Claim | undefined =>
 /** Tracks what the owner has read of each claim on this phone. */
 export function useClaimNews() {
   const [seen, save] = useStored<Record<string, number>>('claim-events-seen');
+  const today = useToday();
 
-  /** How many of a claim's events are not news. The owner knows of a submission that they made themselves. */
+  /** How many of a claim's events are not news. */
   const eventsSeen = useCallback(
-    ({ id, source, events }: Claim) =>
-      seen === undefined ? events.length : (seen?.[id] ?? (source === 'app' ? 1 : 0)),
-    [seen],
+    (claim: Claim) =>
+      seen === undefined ? claim.events.length : (seen?.[claim.id] ?? eventsKnownAtFirst(claim, today)),
+    [seen, today],
   );
   const hasNews = useCallback((claim: Claim) => claim.events.length > eventsSeen(claim), [eventsSeen]);
   const markSeen = useCallback(

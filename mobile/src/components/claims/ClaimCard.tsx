@@ -1,4 +1,4 @@
-import type { Claim } from '@warranty-garage/domain';
+import { type Claim, denialOf } from '@warranty-garage/domain';
 import { router } from 'expo-router';
 
 import { Chip } from '@/components/ui/Chip';
@@ -12,7 +12,9 @@ import type { Format } from '@/lib/format';
 
 import { CLAIM_LOOKS } from './looks';
 
-function moneySoFar({ paidAmount, approvedAmount, currency }: Claim, format: Format): string | null {
+function outcomeSoFar(claim: Claim, format: Format): string | null {
+  const { status, paidAmount, approvedAmount, currency } = claim;
+  if (status === 'closed' && denialOf(claim)) return t.claims.statuses.denied;
   if (paidAmount) return t.claims.paidAmount(format.money(paidAmount, currency));
   return approvedAmount ? t.claims.approvedAmount(format.money(approvedAmount, currency)) : null;
 }
@@ -21,7 +23,7 @@ export function ClaimCard({ claim }: { claim: Claim }) {
   const format = useFormat();
   const hasNews = useClaimNews().hasNews(claim);
   const look = CLAIM_LOOKS[claim.status];
-  const money = moneySoFar(claim, format);
+  const outcome = outcomeSoFar(claim, format);
   return (
     <ListCard
       icon="claim"
@@ -32,9 +34,9 @@ export function ClaimCard({ claim }: { claim: Claim }) {
       onPress={() => router.push(`/claims/${claim.id}`)}
     >
       <Text numberOfLines={2}>{claim.description}</Text>
-      {(money !== null || hasNews) && (
+      {(outcome !== null || hasNews) && (
         <Row wrap between>
-          {money !== null && <Text variant="label">{money}</Text>}
+          {outcome !== null && <Text variant="label">{outcome}</Text>}
           {hasNews && <Chip label={t.claims.news} tone="accent" icon="news" />}
         </Row>
       )}

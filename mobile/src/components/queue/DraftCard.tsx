@@ -22,7 +22,7 @@ export function DraftCard({ draft }: { draft: RecordOf<'draft'> }) {
       icon="claim"
       tone="neutral"
       title={t.queue.claim}
-      subtitle={words.notSubmitted}
+      subtitle={words.unfinished}
       trailing={<Chip label={words.chip} icon="edit" />}
     >
       {typed.description ? <Text numberOfLines={2}>{typed.description}</Text> : null}

@@ -89,6 +89,11 @@ export const claims = {
     reviewBody: (claimNumber: string) => `Call and quote ${claimNumber}. Have your service records at hand.`,
     timeline: 'Timeline',
     toCome: 'Still to come',
+    ahead: {
+      in_review: 'It will be checked against your contract',
+      approved: 'You’ll see the amount, or the reason',
+      paid: 'Follows approval and the final paperwork',
+    } as Partial<Record<string, string>>,
     decision: 'Decision',
     updated: 'Details updated',
     late: 'It arrived after the contract ran out, for a loss within its term.',

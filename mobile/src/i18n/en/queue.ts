@@ -3,7 +3,7 @@ import { plural } from '../plural';
 export const queue = {
   states: { queued: 'Queued', sending: 'Sending', needs_attention: 'Needs attention' },
   claim: 'New claim',
-  draft: { chip: 'Draft', notSubmitted: 'Not sent yet', resume: 'Continue' },
+  draft: { chip: 'Draft', unfinished: 'Not finished', resume: 'Continue' },
   forClaim: (claimNumber: string) => `For ${claimNumber}`,
   whenOnline: 'Sends when you’re back online',
   willRetry: 'Trying again shortly',

@@ -20,6 +20,13 @@ test('the list has the active asset’s claims, and marks news until it is read'
   expect(screen.queryByText('New')).toBeNull();
 });
 
+test('on a new phone a claim that was closed long ago is no news, and still shows how it ended', async () => {
+  const claim = aClaim({}, ['in_review'], ['denied', 'Wear is excluded.'], ['closed']);
+  await open('/claims', { ...claim, events: claim.events.map((event) => ({ ...event, at: '2024-01-05T12:00:00Z' })) });
+  for (const text of ['Closed', 'Denied']) expect(await screen.findByText(text)).toBeVisible();
+  expect(screen.queryByText('New')).toBeNull();
+});
+
 test('with no active contract the empty list leads to the contracts', async () => {
   await open('/claims');
   expect(await screen.findByRole('button', { name: 'See contracts' })).toBeVisible();

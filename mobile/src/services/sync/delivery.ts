@@ -90,7 +90,12 @@ export async function deliver(attempt: Attempt, item: QueueItem): Promise<Acknow
       return { kind: 'document', document: await upload(attempt, request) };
     }
     case 'odometer': {
-      const body = { odometerKm: item.odometerKm, typedAt: item.savedAt };
+      // Both times are the phone's, so the server can tell how long ago it was typed even if that clock is wrong.
+      const body = {
+        odometerKm: item.odometerKm,
+        typedAt: item.savedAt,
+        sentAt: new Date(attempt.ports.now()).toISOString(),
+      };
       const reading = await post<Reading>(attempt, 'assetId', { path: `/assets/${assetId}/odometer`, body, key });
       return { kind: 'odometer', reading };
     }

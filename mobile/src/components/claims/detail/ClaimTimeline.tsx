@@ -78,7 +78,7 @@ function Step(props: StepProps) {
         {isAhead ? (
           <Column gap="none" style={styles.ahead}>
             <Text tone="muted">{isDecision ? words.decision : t.claims.statuses[step.status]}</Text>
-            <Text variant="caption">{words.toCome}</Text>
+            <Text variant="caption">{words.ahead[step.status] ?? words.toCome}</Text>
           </Column>
         ) : (
           <Reached {...props} />
