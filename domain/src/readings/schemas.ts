@@ -36,6 +36,7 @@ export const typedOdometerSchema = z.object({
     .refine((at) => at >= '2000', 'Check the date on this phone.')
     .optional()
     .describe('When the owner typed it, if it waited in a queue. With it, sending twice changes nothing.'),
+  sentAt: instantSchema.optional().describe('The same clock’s time at sending, which corrects a clock that is off.'),
 });
 
 export const odometerPointSchema = z.object({

@@ -1,4 +1,4 @@
-import { ASSET_TRAITS, type OdometerPoint, type Reading, type TypedOdometer } from '@warranty-garage/domain';
+import { ASSET_TRAITS, MINUTE_MS, type OdometerPoint, type Reading, type TypedOdometer } from '@warranty-garage/domain';
 import { believableHistory } from '@warranty-garage/domain/readings/history';
 import { type ReadingState, takeTypedOdometer } from '@warranty-garage/domain/readings/state';
 
@@ -9,6 +9,8 @@ import { ownedAsset } from '../assets/ownership';
 import { lockReading, saveReading } from './store';
 
 type SourcedOdometer = NonNullable<ReadingState['odometer']>;
+
+const SLOWEST_REQUEST_MS = MINUTE_MS;
 
 const dayOf = (at: string) => at.slice(0, 'YYYY-MM-DD'.length);
 
@@ -47,14 +49,22 @@ export async function forgetCar(trx: Db, assetId: string): Promise<ReadingState>
   return { odometer: (await storedPoints(trx, assetId)).at(-1) };
 }
 
+/** By the server's clock. A phone's clock is trusted only for how long the figure waited. */
+function timeTyped({ typedAt, sentAt }: TypedOdometer, now: number, { odometer }: ReadingState): number {
+  if (!typedAt) return now;
+  if (!sentAt) return Math.min(Date.parse(typedAt), now);
+  const time = Math.max(0, now - Math.max(0, Date.parse(sentAt) - Date.parse(typedAt)));
+  // That is late by the request's own travel, which must not put a typo after its correction.
+  const known = odometer ? Date.parse(odometer.at) : 0;
+  return known > time && known - time < SLOWEST_REQUEST_MS ? known : time;
+}
+
 export function typeOdometer(ctx: Context, ownerId: string, assetId: string, input: TypedOdometer): Promise<Reading> {
-  const now = ctx.now().getTime();
-  const at = new Date(Math.min(input.typedAt ? Date.parse(input.typedAt) : now, now)).toISOString();
-  const typed = { value: input.odometerKm, at };
   return ctx.db.transaction().execute(async (trx) => {
     const { type } = await ownedAsset(trx, ownerId, assetId);
     if (!ASSET_TRAITS[type].hasOdometer) throw conflict('no_odometer', 'This kind of asset has no odometer.');
     const state = await lockReading(trx, assetId);
+    const typed = { value: input.odometerKm, at: new Date(timeTyped(input, ctx.now().getTime(), state)).toISOString() };
     await recordPoint(trx, assetId, { ...typed, source: 'typed' });
     return saveReading(trx, assetId, takeTypedOdometer(state, typed));
   });

@@ -11,7 +11,8 @@ async function typing(fields = {}) {
   const { id } = await addAsset(owner, fields);
   return {
     server,
-    type: (odometerKm: unknown, typedAt?: string) => owner.post(`/assets/${id}/odometer`, { odometerKm, typedAt }),
+    type: (odometerKm: unknown, typedAt?: string, sentAt?: string) =>
+      owner.post(`/assets/${id}/odometer`, { odometerKm, typedAt, sentAt }),
     reading: async () => (await owner.get(`/assets/${id}/reading`)).body,
     history: async () => (await owner.get(`/assets/${id}/odometer-history`)).body.map(Object.values),
   };
@@ -53,6 +54,17 @@ describe('a typed odometer', () => {
       ['2027-01-05', 900],
       ['2027-01-06', 950],
     ]);
+  });
+
+  test('a phone’s clock counts only for how long the figure waited', async () => {
+    const { type } = await typing();
+    const slowClock = (time: string) => `2020-01-01T${time}Z`;
+    const waited = await type(800, slowClock('07:00:00'), slowClock('09:00:00'));
+    expect(waited.body.recordedAt).toBe('2027-01-06T10:00:00.000Z');
+    await type(9000);
+    const correction = await type(900, slowClock('09:00:00'), slowClock('09:00:20'));
+    expect(correction.body).toMatchObject({ odometerKm: 900, recordedAt: TEST_START });
+    expect((await type(850, slowClock('08:00:00'), slowClock('09:01:00'))).body.odometerKm).toBe(900);
   });
 
   test('bad input is refused by field, and a boat has no odometer', async () => {
