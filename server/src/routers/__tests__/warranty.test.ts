@@ -2,6 +2,7 @@ import { MAX_COVERAGES_PER_ASSET } from '@warranty-garage/domain';
 import { describe, expect, test } from 'vitest';
 
 import { addAsset, CAMRY, testServer } from '../../../test/harness';
+import { copyPrefilled } from '../../../test/prefilled';
 
 const BOAT = { type: 'boat', vin: null, make: 'Boston Whaler', model: 'Montauk' };
 /** Its VIN is not a US one, so nothing confirms what was typed. */
@@ -144,6 +145,14 @@ describe('typical terms', () => {
     await server.admin.delete('/admin/factory-terms/Toyota');
     await server.background.runJobs();
     expect(await list()).toMatchObject([{ months: 48 }, { months: 60 }]);
+  });
+
+  test('the operator’s rows reach more cars than one job takes', async () => {
+    const { server, owner, asset } = await garageWith();
+    await copyPrefilled(server.ctx.db, asset.id, 205);
+    await server.admin.put('/admin/factory-terms/Toyota', { terms: [{ kind: 'basic', months: 99, from: 2010 }] });
+    await server.background.runJobs();
+    expect((await owner.get('/assets')).body).toMatchObject(Array(206).fill({ coverages: [{ months: 99 }] }));
   });
 
   test('the operator’s bad row is refused by name', async () => {

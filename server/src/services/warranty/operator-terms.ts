@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { makeKey } from '@warranty-garage/domain/manuals/makes';
 import type { FactoryTerm } from '@warranty-garage/domain/warranty/factory-terms';
 
@@ -7,22 +9,33 @@ import { recordAudit } from '../admin/audit';
 import { followTable } from './prefill';
 import { type MakeTerms, termsOfMake } from './terms-table';
 
+/** The rest are left to another job, so that a shutdown needn't wait for them all. */
+const ASSETS_PER_JOB = 200;
+
 /** Carries a change of terms to the assets that follow them. Owners' edits stay. */
-export const refreshPrefilled: Job<{ makeKey: string }> = {
+export const refreshPrefilled: Job<{ makeKey: string; afterId?: string }> = {
   kind: 'refresh_prefilled',
   async run(ctx, changed) {
     const following = ctx.db
       .selectFrom('assets')
       .innerJoin('warrantyChoices', 'warrantyChoices.assetId', 'assets.id')
       .where('typicalTerms', '=', 1);
-    const spellings = await following.select('make').distinct().execute();
-    for (const { make } of spellings.filter(({ make }) => makeKey(make) === changed.makeKey)) {
-      for (const { id } of await following.select('id').where('make', '=', make).execute()) {
-        // Read afresh: its owner may have edited or deleted it while the others were refreshed.
-        const asset = await following.selectAll('assets').where('id', '=', id).executeTakeFirst();
-        if (asset) await followTable(ctx, asset);
-      }
+    const page = await following
+      .select(['id', 'make'])
+      .where('id', '>', changed.afterId ?? '')
+      .orderBy('id')
+      .limit(ASSETS_PER_JOB)
+      .execute();
+    for (const { id, make } of page) {
+      // SQLite answers without leaving the event loop, so requests would otherwise wait for the whole make.
+      await setImmediate();
+      if (makeKey(make) !== changed.makeKey) continue;
+      // Read afresh: its owner may have edited or deleted it while the others were refreshed.
+      const asset = await following.selectAll('assets').where('id', '=', id).executeTakeFirst();
+      if (asset) await followTable(ctx, asset);
     }
+    const afterId = page[ASSETS_PER_JOB - 1]?.id;
+    if (afterId) await defer(ctx.db, refreshPrefilled, { ...changed, afterId }, ctx.now());
   },
 };
 
