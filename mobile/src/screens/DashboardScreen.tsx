@@ -1,5 +1,6 @@
 import { type Asset, ASSET_TRAITS } from '@warranty-garage/domain';
 import { router } from 'expo-router';
+import { useDeferredValue, useRef } from 'react';
 
 import { AssetLinks } from '@/components/dashboard/AssetLinks';
 import { IdentityHero } from '@/components/dashboard/IdentityHero';
@@ -10,21 +11,19 @@ import { LinkNotice } from '@/components/readings/LinkNotice';
 import { LiveReadings } from '@/components/readings/LiveReadings';
 import { AssetScreen } from '@/components/shell/AssetScreen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
-import { useClaims } from '@/hooks/useClaims';
-import { useContracts } from '@/hooks/useContracts';
-import { useDocuments } from '@/hooks/useDocuments';
 import { useLiveReading } from '@/hooks/useLiveReading';
-import { useRefresh } from '@/hooks/useRefresh';
 import { t } from '@/i18n';
 
 function Dashboard({ asset }: { asset: Asset }) {
   const live = useLiveReading(asset);
-  const refreshShortcuts = useRefresh(useContracts(asset.id), useClaims(asset.id), useDocuments(asset.id));
+  const refreshShortcuts = useRef<() => Promise<unknown>>(null);
   const { reading } = asset;
+  // A connected car's tiles fill the screen, so they are drawn first and what lies below them follows.
+  const isWhole = useDeferredValue(true, !reading?.status);
   const { hasOdometer, connectable } = ASSET_TRAITS[asset.type];
   const openConnect = () => router.push(`/asset/${asset.id}/connect`);
   return (
-    <ScrollBody onRefresh={() => Promise.all([live.refresh(), refreshShortcuts()])}>
+    <ScrollBody onRefresh={() => Promise.all([live.refresh(), refreshShortcuts.current?.()])}>
       <LinkNotice reading={reading} onReconnect={openConnect} />
       {hasOdometer ? <OdometerHero asset={asset} /> : <IdentityHero asset={asset} />}
       {reading?.status ? (
@@ -32,8 +31,8 @@ function Dashboard({ asset }: { asset: Asset }) {
       ) : (
         connectable && <ConnectInvite onConnect={openConnect} />
       )}
-      <Shortcuts asset={asset} />
-      <AssetLinks asset={asset} onManage={openConnect} />
+      {isWhole && <Shortcuts asset={asset} refreshRef={refreshShortcuts} />}
+      {isWhole && <AssetLinks asset={asset} onManage={openConnect} />}
     </ScrollBody>
   );
 }

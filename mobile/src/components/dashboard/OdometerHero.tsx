@@ -45,6 +45,7 @@ function Figure({ reading, km, onUpdate }: { reading: Reading; km: number; onUpd
         <Text variant="heading" tone="muted" style={styles.unit}>{` ${format.distanceUnit}`}</Text>
       </Text>
       {at && <Text variant="caption">{words.source[reading.odometerSource ?? 'car'](format.age(at, now))}</Text>}
+      {reading.missing?.odometer && <Text variant="caption">{words.notReported[reading.missing.odometer]}</Text>}
     </Column>
   );
 }
@@ -104,6 +105,6 @@ export function OdometerHero({ asset }: { asset: Asset }) {
 }
 
 const styles = StyleSheet.create({
-  update: { marginVertical: -12, marginRight: -14 },
+  update: { marginVertical: -12, marginRight: -14, alignSelf: 'center' },
   unit: { letterSpacing: 0 },
 });

@@ -1,5 +1,13 @@
-import { type Asset, contractStanding, isClaimOpen } from '@warranty-garage/domain';
+import {
+  type Asset,
+  type Claim,
+  type Contract,
+  contractStanding,
+  type Day,
+  isClaimOpen,
+} from '@warranty-garage/domain';
 import { type Href, router } from 'expo-router';
+import { type Ref, useImperativeHandle } from 'react';
 
 import { RowsCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListCard';
@@ -11,43 +19,37 @@ import { useContracts } from '@/hooks/useContracts';
 import { useDocuments } from '@/hooks/useDocuments';
 import { useManuals } from '@/hooks/useManuals';
 import { useQueued } from '@/hooks/useQueue';
+import { useRefresh } from '@/hooks/useRefresh';
 import { t } from '@/i18n';
 
 const words = t.readings.shortcuts;
 
 const goTo = (route: Href) => () => router.navigate(route);
 
-function useContractsSummary(asset: Asset): string | undefined {
-  const today = useToday();
-  const contracts = useContracts(asset.id).data;
-  if (!contracts?.length) return contracts && words.noContracts;
-  const km = asset.reading?.odometerKm ?? null;
+function contractsSummary(contracts: Contract[], { reading }: Asset, today: Day): string {
+  if (contracts.length === 0) return words.noContracts;
+  const km = reading?.odometerKm ?? null;
   const active = contracts.filter((contract) => contractStanding(contract, km, today).status === 'active');
   return words.activeContracts(active.length, contracts.length);
 }
 
-function useClaimsSummary(assetId: string): string | undefined {
-  const claims = useClaims(assetId).data;
-  const unsent = useQueued('claim', assetId).length;
-  if (unsent > 0) return words.unsentClaims(unsent);
-  if (!claims?.length) return claims && words.noClaims;
+function claimsSummary(claims: Claim[]): string {
+  if (claims.length === 0) return words.noClaims;
   const open = claims.filter(isClaimOpen);
   const [newest] = open;
   return newest ? words.openClaims(open.length, t.claims.statuses[newest.status]) : words.closedClaims(claims.length);
 }
 
-function useManualsSummary(assetId: string): string | undefined {
-  const manuals = useManuals(assetId).data;
-  return manuals?.length ? words.manualCount(manuals.length) : manuals && words.noManuals;
-}
-
-function useGloveboxSummary(assetId: string): string | undefined {
-  const documents = useDocuments(assetId).data;
-  return documents?.length ? words.documentCount(documents.length) : documents && words.noDocuments;
-}
-
 /** A summary is left out until its list has loaded, so a row never says "none" of what it hasn't seen. */
-export function Shortcuts({ asset }: { asset: Asset }) {
+export function Shortcuts({ asset, refreshRef }: { asset: Asset; refreshRef: Ref<() => Promise<unknown>> }) {
+  const today = useToday();
+  const contracts = useContracts(asset.id);
+  const claims = useClaims(asset.id);
+  const unsent = useQueued('claim', asset.id).length;
+  const manuals = useManuals(asset.id);
+  const documents = useDocuments(asset.id);
+  const refresh = useRefresh(contracts, claims, documents);
+  useImperativeHandle(refreshRef, () => refresh);
   return (
     <Section title={words.title}>
       <RowsCard>
@@ -60,20 +62,25 @@ export function Shortcuts({ asset }: { asset: Asset }) {
         <ListRow
           icon="contract"
           title={words.contracts}
-          subtitle={useContractsSummary(asset)}
+          subtitle={contracts.data && contractsSummary(contracts.data, asset, today)}
           onPress={goTo('/contracts')}
         />
-        <ListRow icon="claim" title={words.claims} subtitle={useClaimsSummary(asset.id)} onPress={goTo('/claims')} />
+        <ListRow
+          icon="claim"
+          title={words.claims}
+          subtitle={unsent > 0 ? words.unsentClaims(unsent) : claims.data && claimsSummary(claims.data)}
+          onPress={goTo('/claims')}
+        />
         <ListRow
           icon="manuals"
           title={words.manuals}
-          subtitle={useManualsSummary(asset.id)}
+          subtitle={manuals.data && words.manualCount(manuals.data.length)}
           onPress={goTo('/manuals')}
         />
         <ListRow
           icon="glovebox"
           title={words.glovebox}
-          subtitle={useGloveboxSummary(asset.id)}
+          subtitle={documents.data && words.documentCount(documents.data.length)}
           onPress={goTo('/glovebox')}
         />
       </RowsCard>

@@ -16,9 +16,10 @@ import { missingLabel, ValueAge } from './ValueAge';
 const RESERVE_PERCENT = 15;
 
 function TankState({ level }: { level: number }) {
-  const { low, quarter, half, threeQuarters, full } = t.readings.tank;
+  const { low, underHalf, half, overHalf, full } = t.readings.tank;
   if (level <= RESERVE_PERCENT) return <Chip label={low} tone="warning" icon="warning" />;
-  return <Chip label={[quarter, half, threeQuarters][Math.round(level / 25) - 1] ?? full} />;
+  if (level >= 90) return <Chip label={full} />;
+  return <Chip label={level < 45 ? underHalf : level > 55 ? overHalf : half} />;
 }
 
 function ChargingState({ reading }: { reading: Reading }) {
@@ -40,12 +41,19 @@ function Gauge({ reading, energy, alone }: { reading: Reading; energy: Energy; a
         <Text variant="title" tone={level === null ? 'muted' : 'text'} maxFontSizeMultiplier={1.2}>
           {level === null ? t.readings.noFigure : t.readings.percent(formatNumber(level))}
         </Text>
+        {!alone && (
+          <Text variant="label" maxFontSizeMultiplier={1.2}>
+            {t.readings[energy]}
+          </Text>
+        )}
       </Dial>
       <Column gap={alone ? 'sm' : 'xs'} grow={alone} align={alone ? 'flex-start' : 'center'}>
-        <Row gap="xs">
-          <Icon name={energy} tone={level === null ? 'muted' : tone} size={alone ? 20 : 16} filled />
-          <Text variant={alone ? 'heading' : 'strong'}>{t.readings[energy]}</Text>
-        </Row>
+        {alone && (
+          <Row gap="xs">
+            <Icon name={energy} tone={level === null ? 'muted' : tone} filled />
+            <Text variant="heading">{t.readings[energy]}</Text>
+          </Row>
+        )}
         {energy === 'battery' ? <ChargingState reading={reading} /> : level !== null && <TankState level={level} />}
         <ValueAge reading={reading} signal={energy} />
       </Column>
@@ -65,6 +73,6 @@ export function EnergyGauges({ reading, fuel }: { reading: Reading; fuel: Fuel |
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 1, alignItems: 'center', gap: space.xs, paddingHorizontal: space.sm },
-  wide: { flexDirection: 'row', gap: space.lg, paddingHorizontal: 20, paddingVertical: space.gap },
+  tile: { flex: 1, alignItems: 'center', gap: space.sm, paddingHorizontal: space.sm, paddingVertical: space.gap },
+  wide: { flexDirection: 'row', gap: space.lg, paddingHorizontal: 20 },
 });

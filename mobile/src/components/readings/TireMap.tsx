@@ -10,11 +10,12 @@ import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 import { t } from '@/i18n';
+import type { Format } from '@/lib/format';
 
 import { CAR_ASPECT, CarOutline } from './CarOutline';
 import { ValueAge } from './ValueAge';
 
-const CAR_HEIGHT = 164;
+const CAR_HEIGHT = 136;
 /** Under this width, in units of the text size, the car gives way to its figures. */
 const ROOMY_WIDTH = 350;
 const SMALL_CAR_HEIGHT = 116;
@@ -23,8 +24,14 @@ const words = t.readings.tires;
 
 const toneOfPressure = (kPa: number | null) => (kPa === null ? 'neutral' : isLowTire(kPa) ? 'bad' : 'good');
 
-function Tire({ kPa, position, left }: { kPa: number | null; position: TirePosition; left?: boolean }) {
-  const format = useFormat();
+interface TireProps {
+  kPa: number | null;
+  position: TirePosition;
+  left?: boolean;
+  format: Format;
+}
+
+function Tire({ kPa, position, left, format }: TireProps) {
   const low = isLowTire(kPa);
   const side = left ? styles.left : styles.right;
   return (
@@ -51,16 +58,17 @@ const lookUpPressure = () => router.navigate({ pathname: '/manuals', params: { q
 
 /** The figures sit in two rows, so that a flag under one tire doesn't push its neighbor out of line. */
 function AroundTheCar({ tires }: Pick<Reading, 'tires'>) {
+  const format = useFormat();
   const { width, fontScale } = useWindowDimensions();
   const height = width / fontScale < ROOMY_WIDTH ? SMALL_CAR_HEIGHT : CAR_HEIGHT;
   const axle = (left: TirePosition, right: TirePosition) => (
     <Row align="flex-start" style={{ gap: height * CAR_ASPECT + space.md }}>
-      <Tire position={left} kPa={tires[left]} left />
-      <Tire position={right} kPa={tires[right]} />
+      <Tire position={left} kPa={tires[left]} format={format} left />
+      <Tire position={right} kPa={tires[right]} format={format} />
     </Row>
   );
   return (
-    <Column style={[styles.axles, { minHeight: height, paddingVertical: height === CAR_HEIGHT ? space.gap : 0 }]}>
+    <Column style={[styles.axles, { minHeight: height }]}>
       <View style={[StyleSheet.absoluteFill, styles.car]}>
         <CarOutline height={height} toneOf={(position) => toneOfPressure(tires[position])} />
       </View>
@@ -71,22 +79,27 @@ function AroundTheCar({ tires }: Pick<Reading, 'tires'>) {
 }
 
 export function TireMap({ reading }: { reading: Reading }) {
+  const lowCount = lowTires(reading).length;
   return (
-    <Card aria-label={words.title}>
+    <Card aria-label={words.title} style={styles.card}>
       <Row between wrap gap="xs">
         <Text variant="strong">{words.title}</Text>
+        {lowCount > 0 && (
+          <Text variant="label" tone="bad">
+            {words.needAir(lowCount)}
+          </Text>
+        )}
         <ValueAge reading={reading} signal="tires" />
       </Row>
       {timeOf(reading, 'tires') !== null && <AroundTheCar tires={reading.tires} />}
-      {lowTires(reading).length > 0 && (
-        <Button variant="secondary" icon="manual" label={words.lookUp} onPress={lookUpPressure} />
-      )}
+      {lowCount > 0 && <Button variant="secondary" icon="manual" label={words.lookUp} onPress={lookUpPressure} />}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  axles: { justifyContent: 'space-between' },
+  card: { gap: space.sm, paddingVertical: space.gap },
+  axles: { justifyContent: 'space-between', paddingBottom: space.xs },
   car: { alignItems: 'center', justifyContent: 'center' },
   tire: { flex: 1 },
   left: { alignItems: 'flex-end' },

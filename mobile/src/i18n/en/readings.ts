@@ -17,6 +17,10 @@ export const readings = {
     none: 'Not entered yet',
     why: 'It shows how much distance your coverage has left.',
     source: { car: (age: string) => `From your car, ${age}`, typed: (age: string) => `Typed by you, ${age}` },
+    notReported: {
+      declined: 'Your car doesn’t share its odometer.',
+      unsupported: 'Your car can’t report its odometer.',
+    },
     waiting: 'Queued, will send when online',
     held: (distance: string) =>
       `Your car also reported ${distance}. That looks wrong, so it doesn’t count until the car confirms it.`,
@@ -48,9 +52,9 @@ export const readings = {
   battery: 'Battery',
   tank: {
     low: 'Running low',
-    quarter: 'About a quarter',
+    underHalf: 'Under half',
     half: 'About half',
-    threeQuarters: 'Three quarters',
+    overHalf: 'Over half',
     full: 'Full or nearly',
   },
   percent: (figure: string) => `${figure}%`,
@@ -66,6 +70,7 @@ export const readings = {
       string
     >,
     low: 'Low',
+    needAir: (count: number) => (count === 1 ? '1 needs air' : `${count} need air`),
     lookUp: 'Find the right pressure',
     search: 'tire pressure',
   },
@@ -162,9 +167,7 @@ export const readings = {
     openClaims: (count: number, status: string) => `${count} open · ${count > 1 ? 'Newest: ' : ''}${status}`,
     closedClaims: (count: number) => `${count} closed`,
     unsentClaims: (count: number) => `${count} not sent yet`,
-    noManuals: 'No manual on file',
-    manualCount: (count: number) => plural(count, 'manual'),
-    noDocuments: 'Add registration or insurance',
-    documentCount: (count: number) => plural(count, 'document'),
+    manualCount: (count: number) => (count > 0 ? plural(count, 'manual') : 'No manual on file'),
+    documentCount: (count: number) => (count > 0 ? plural(count, 'document') : 'Add registration or insurance'),
   },
 };

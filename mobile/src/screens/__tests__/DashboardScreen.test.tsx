@@ -26,6 +26,7 @@ test('shows the readings in the owner’s units, and flags only the low tire', a
   expect(screen.queryByLabelText('Battery')).toBeNull();
   expect(screen.getByLabelText('Front left')).toHaveTextContent(/180 kPa.*Low/);
   expect(screen.getAllByText('Low')).toHaveLength(1);
+  expect(tile('Tire pressure').getByText('1 needs air')).toBeOnTheScreen();
   expect(tile('Rear left').getByText('Unknown')).toBeOnTheScreen();
   expect(screen.queryByText('Stale')).toBeNull();
 
@@ -41,7 +42,12 @@ test('a plug-in hybrid shows both gauges, and a value that lags says so', async 
 
 test('a declined or unsupported value says which it is, with no Reconnect', async () => {
   const tires = { fl: null, fr: null, rl: null, rr: null };
-  await openDashboard({ fuelPct: null, tires, missing: { fuel: 'declined', tires: 'unsupported' } });
+  await openDashboard({
+    fuelPct: null,
+    tires,
+    missing: { odometer: 'declined', fuel: 'declined', tires: 'unsupported' },
+  });
+  expect(screen.getByLabelText('Odometer')).toHaveTextContent(/29,956 mi.*doesn’t share/);
   expect(tile('Fuel').getByText('Not shared')).toBeOnTheScreen();
   expect(tile('Tire pressure').getByText('Not supported')).toBeOnTheScreen();
   expect(screen.queryByText('Reconnect')).toBeNull();
@@ -88,7 +94,9 @@ test('a failed poll keeps the last reading with the stale label, until a pull su
   expect(screen.getByText('32%')).toBeOnTheScreen();
 
   for (const route of [POLL, 'POST /assets/a1/reading/refresh']) server.on(route, aReading({ fuelPct: 31 }));
+  const listsAsked = server.requests('GET /assets/a1/documents').length;
   await pullToRefresh();
+  expect(server.requests('GET /assets/a1/documents')).toHaveLength(listsAsked + 1);
   expect(server.requests('POST /assets/a1/reading/refresh')).toHaveLength(1);
   expect(screen.getByText('31%')).toBeOnTheScreen();
   expect(screen.queryByText('Stale')).toBeNull();
