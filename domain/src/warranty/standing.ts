@@ -1,4 +1,4 @@
-import { type Day, daysBetween, plusMonths, roundToMetre } from '../common';
+import { type Day, daysBetween, type DistanceUnit, fromKm, plusMonths, roundToMetre, toKm } from '../common';
 
 export const EXPIRING_DAYS = 60;
 export const EXPIRING_KM = 1600;
@@ -40,4 +40,10 @@ export function coverageStanding({
   const daysLeft = endDate === null ? null : daysBetween(today, endDate);
   const kmLeft = distanceKm === null || odometerKm === null ? null : roundToMetre(distanceKm - odometerKm);
   return { status: statusOf(daysLeft, kmLeft), endDate, daysLeft, kmLeft };
+}
+
+/** A limit is stored rounded down to whole km. This undoes that for showing it, so that 20,000 mi never reads 19,999. */
+export function limitAsWrittenKm(distanceKm: number, unit: DistanceUnit): number {
+  const nextWhole = toKm(Math.ceil(fromKm(distanceKm, unit)), unit);
+  return Math.floor(nextWhole) === distanceKm ? nextWhole : distanceKm;
 }

@@ -58,10 +58,10 @@ export function useCoverageChanges(assetId: string) {
   };
 }
 
-/** Accepts the offered terms or, given a trim, answers that question. */
+/** Accepts the offered terms or, given a trim, answers that question. Null takes the answer back. */
 export function useApplyTypicalTerms(assetId: string) {
   const reload = useReloadWarranty(assetId);
-  return useMutation({ mutationFn: (trim?: string) => applyTypicalTerms(assetId, trim), onSuccess: reload });
+  return useMutation({ mutationFn: (trim?: string | null) => applyTypicalTerms(assetId, trim), onSuccess: reload });
 }
 
 /** Saves a fact about the asset that its warranty depends on. */

@@ -1,4 +1,4 @@
-import type { Coverage, LimitsUsed, RatedCoverage } from '@warranty-garage/domain';
+import { type Coverage, limitAsWrittenKm, type LimitsUsed, type RatedCoverage } from '@warranty-garage/domain';
 
 import { t } from '@/i18n';
 
@@ -20,6 +20,9 @@ export function spanOfDays(days: number): string {
   return months % 12 === 0 ? t.warranty.years(years) : t.warranty.yearsAndMonths(years, months % 12);
 }
 
+export const distanceLimit = (distanceKm: number, format: Format): string =>
+  format.distance(limitAsWrittenKm(distanceKm, format.distanceUnit));
+
 /** "36 months or 36,000 mi". */
 export function limitsInWords(
   { months, distanceKm }: Pick<Coverage, 'months' | 'distanceKm'>,
@@ -27,7 +30,7 @@ export function limitsInWords(
   hasOdometer: boolean,
 ): string {
   const time = t.warranty.months(months);
-  if (distanceKm !== null) return t.warranty.limits(time, format.distance(distanceKm));
+  if (distanceKm !== null) return t.warranty.limits(time, distanceLimit(distanceKm, format));
   return hasOdometer ? t.warranty.unlimited(time) : time;
 }
 

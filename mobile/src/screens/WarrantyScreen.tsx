@@ -14,6 +14,7 @@ import { openCoverageForm } from '@/components/warranty/coverage-route';
 import { CoverageCard } from '@/components/warranty/CoverageCard';
 import { Forecast } from '@/components/warranty/Forecast';
 import { NoCoverages } from '@/components/warranty/NoCoverages';
+import { RevisitTerms } from '@/components/warranty/RevisitTerms';
 import { TermsQuestion } from '@/components/warranty/TermsQuestion';
 import { WarrantyHero } from '@/components/warranty/WarrantyHero';
 import { useAssets } from '@/hooks/useAssets';
@@ -53,6 +54,7 @@ function Warranty({ asset }: { asset: Asset }) {
             {coverages.some(({ source }) => source === 'decoded') && (
               <Text variant="caption">{t.warranty.typicalNote}</Text>
             )}
+            {typical && <RevisitTerms assetId={asset.id} typical={typical} />}
             {coverages.map((coverage) => (
               <CoverageCard
                 key={coverage.id}

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
-import { coverageStanding, leadingCoverage, plusDays } from '../..';
+import { coverageStanding, fromKm, leadingCoverage, limitAsWrittenKm, plusDays, toKm } from '../..';
 
 const today = '2027-01-06';
 
@@ -56,6 +56,20 @@ describe('for any coverage', () => {
       }),
     );
   });
+});
+
+test('a limit reads as it was typed, though it is stored rounded down', () => {
+  fc.assert(
+    fc.property(fc.integer({ min: 1, max: 1_000_000 }), fc.constantFrom('mi', 'km'), (typed, unit) => {
+      expect(Math.round(fromKm(limitAsWrittenKm(Math.floor(toKm(typed, unit)), unit), unit))).toBe(typed);
+    }),
+    {
+      examples: [
+        [20_000, 'mi'],
+        [90_000, 'mi'],
+      ],
+    },
+  );
 });
 
 describe('the coverage that speaks for an asset', () => {

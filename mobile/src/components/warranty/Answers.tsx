@@ -26,11 +26,11 @@ export function Answers<Value>({ options, isSaving, onAnswer }: Props<Value>) {
           label={label}
           disabled={isSaving}
           onPress={() => onAnswer(value)}
-          style={WIDE_ENOUGH}
+          style={FILLS_ITS_ROW}
         />
       ))}
     </Row>
   );
 }
 
-const WIDE_ENOUGH = { minWidth: 80 };
+const FILLS_ITS_ROW = { flexGrow: 1 };

@@ -6,7 +6,7 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
 import { t } from '@/i18n';
-import { coverageName, limitsInWords, spanOfDays } from '@/lib/coverage-words';
+import { coverageName, distanceLimit, limitsInWords, spanOfDays } from '@/lib/coverage-words';
 
 import { openCoverageForm } from './coverage-route';
 import { KIND_ICONS, STATUS_LOOKS, urgencyTone } from './looks';
@@ -21,7 +21,7 @@ function WhyEnded({ coverage: { endDate, daysLeft, distanceKm } }: Pick<Props, '
   const byTime = endDate !== null && daysLeft !== null && daysLeft <= 0;
   return (
     <Text variant="label">
-      {byTime ? t.warranty.ended(format.day(endDate)) : t.warranty.passed(format.distance(distanceKm ?? 0))}
+      {byTime ? t.warranty.ended(format.day(endDate)) : t.warranty.passed(distanceLimit(distanceKm ?? 0, format))}
     </Text>
   );
 }
@@ -49,7 +49,7 @@ function LimitBars({ asset, coverage }: Props) {
           label={t.warranty.distanceUsed(name)}
           tone={toneOf('distance')}
           start={t.warranty.left(format.distance(kmLeft))}
-          end={t.warranty.endsAt(format.distance(distanceKm))}
+          end={t.warranty.endsAt(distanceLimit(distanceKm, format))}
         />
       )}
       {distanceKm !== null && kmLeft === null && <Text variant="caption">{t.warranty.distanceUnknown}</Text>}

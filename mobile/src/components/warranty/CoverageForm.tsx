@@ -9,6 +9,7 @@ import {
   coverageInputSchema,
   type CoverageKind,
   fromKm,
+  limitAsWrittenKm,
   toKm,
 } from '@warranty-garage/domain';
 import { useState } from 'react';
@@ -57,7 +58,8 @@ export function CoverageForm({ asset, coverage }: { asset: Asset; coverage?: Cov
   const [isRemoving, setIsRemoving] = useState(false);
   const { hasOdometer } = ASSET_TRAITS[asset.type];
   const savedKm = hasOdometer ? (coverage?.distanceKm ?? null) : null;
-  const shownDistance = savedKm === null ? null : Math.round(fromKm(savedKm, distanceUnit));
+  const shownDistance =
+    savedKm === null ? null : Math.round(fromKm(limitAsWrittenKm(savedKm, distanceUnit), distanceUnit));
 
   // An untouched distance is not converted back, so that it can't drift by rounding.
   const inKm = (typed: number | null) => (typed === shownDistance ? savedKm : typed && toKm(typed, distanceUnit));

@@ -40,7 +40,7 @@ function WhatIsLeft({ asset, coverage, pace }: Props) {
   const format = useFormat();
   const today = useToday();
   const forecast = forecastCoverage(coverage, pace);
-  const { status, distanceKm, kmLeft } = coverage;
+  const { status, endDate, distanceKm, kmLeft } = coverage;
   const [nearer, farther] = amountsLeft(coverage, limitsUsed(coverage, asset.inServiceDate), format);
   return (
     <HeroCard tone={urgencyTone(status)}>
@@ -52,7 +52,9 @@ function WhatIsLeft({ asset, coverage, pace }: Props) {
       </Row>
       <Column gap="none">
         <Text variant="hero">{nearer}</Text>
-        <Text tone="muted">{farther ? t.warranty.orLeft(farther) : t.warranty.leftAlone}</Text>
+        <Text tone="muted">
+          {farther ? t.warranty.orLeft(farther) : t.warranty.leftUntil(format.day(endDate ?? today))}
+        </Text>
       </Column>
       {forecast?.limit === 'distance' && forecast.endDate > today && (
         <Row>

@@ -75,6 +75,22 @@ test('labels typical terms, and asks for the trim', async () => {
   expect(server.requests('PUT /assets/a1/typical-terms')[0].body).toEqual({ trim: 'Long Range' });
 });
 
+test.each([
+  ['Not Long Range?', typical({ applied: true, trim: 'Long Range' })],
+  ['Add typical US terms for the rest', typical({ terms: [aCoverage({ kind: 'powertrain' })] })],
+])('an earlier choice can be revisited with “%s”', async (label, terms) => {
+  await openWarranty({}, { api: { 'GET /assets/a1/typical-terms': terms, 'PUT /assets/a1/typical-terms': terms } });
+  await press(label);
+  expect(server.requests('PUT /assets/a1/typical-terms')[0].body).toEqual({ trim: null });
+});
+
+test('a limit of 20,000 miles reads so in the list and in the form', async () => {
+  await openWarranty({ coverages: [aCoverage({ distanceKm: 32_186 })] });
+  expect(await screen.findByText('36 months or 20,000 mi')).toBeOnTheScreen();
+  await press(/^Basic/);
+  expect(screen.getByDisplayValue(/^20,?000$/)).toBeOnTheScreen();
+});
+
 describe('the coverage form', () => {
   test('a boat’s coverage needs the owner’s label, and has no distance', async () => {
     await openWarranty(

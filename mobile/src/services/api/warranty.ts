@@ -14,7 +14,7 @@ export const deleteCoverage = ({ assetId, id }: Coverage) => api.delete(`/assets
 
 export const fetchTypicalTerms = (assetId: string) => api.get<TypicalTerms>(`/assets/${assetId}/typical-terms`);
 
-export const applyTypicalTerms = (assetId: string, trim?: string) =>
+export const applyTypicalTerms = (assetId: string, trim?: string | null) =>
   api.put<TypicalTerms>(`/assets/${assetId}/typical-terms`, { trim });
 
 export const fetchOdometerHistory = (assetId: string) =>
