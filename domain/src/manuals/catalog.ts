@@ -1,13 +1,15 @@
 import * as z from 'zod';
 
-import { type FieldError, instantSchema, looseKey, optional, requiredText, webLinkSchema } from '../common';
+import { type FieldError, foldText, instantSchema, looseKey, optional, requiredText, webLinkSchema } from '../common';
+import { makeKey } from './makes';
+import { modelKey } from './models';
 import { MANUAL_KINDS, TEXT_STATES } from './schemas';
 
 const YEAR_MESSAGE = 'Enter a model year, such as 2022.';
 
-/** Forms and spreadsheets give a year as text. */
+/** Forms and spreadsheets give a year as text, and some exports as 2022.0. */
 const yearSchema = z.preprocess(
-  (value) => (typeof value === 'string' && /^\s*\d{4}\s*$/.test(value) ? Number(value) : value),
+  (value) => (typeof value === 'string' && /^\s*\d{4}(\.0+)?\s*$/.test(value) ? Number(value) : value),
   z.number(YEAR_MESSAGE).int(YEAR_MESSAGE).min(1885, YEAR_MESSAGE).max(2199, YEAR_MESSAGE),
 );
 
@@ -23,15 +25,19 @@ const languageSchema = z
   .regex(/^[a-z]{2,3}(-[a-z\d]{2,8}){0,2}$/i, 'Use a language code, such as en or fr-CA.')
   .overwrite((tag) => tag.replace(/^[a-z]+/i, (language) => language.toLowerCase()));
 
+/** A cell pasted from a web page may hold line breaks and hard spaces. */
+const lineSchema = (max: number, what: string) =>
+  requiredText(max, `Enter the ${what}.`).overwrite((text) => text.replace(/\s+/g, ' '));
+
 export const nameSchema = (what: string) =>
-  requiredText(60, `Enter the ${what}.`).refine((name) => !name || looseKey(name), 'Use letters or digits.');
+  lineSchema(60, what).refine((name) => !name || looseKey(name), 'Use letters or digits.');
 
 export const catalogInputSchema = z.object({
   make: nameSchema('make'),
   model: nameSchema('model'),
   yearFrom: yearSchema,
   yearTo: optional(yearSchema).describe('Left out, the manual is for `yearFrom` alone.'),
-  title: requiredText(200, 'Enter the title.'),
+  title: lineSchema(200, 'title'),
   kind: optional(kindSchema).describe('`owners_manual` if left out.'),
   language: optional(languageSchema).describe('`en` if left out.'),
   url: optional(webLinkSchema),
@@ -67,6 +73,15 @@ export type CatalogInput = z.infer<typeof catalogInputSchema>;
 export type CatalogEntry = z.infer<typeof catalogEntrySchema>;
 export type PublishedEntry = z.infer<typeof publishedEntrySchema>;
 export type MakerPage = z.infer<typeof makerPageSchema>;
+
+/** An input with its defaults, and the `identity` that every spelling of the same manual shares. */
+export function settledEntry(input: CatalogInput) {
+  const { make, model, yearFrom, title } = input;
+  const [yearTo, language] = [input.yearTo ?? yearFrom, input.language ?? 'en'];
+  const identity = [makeKey(make), modelKey(make, model), yearFrom, yearTo, foldText(language), looseKey(title)];
+  const kind = input.kind ?? 'owners_manual';
+  return { ...input, yearTo, language, kind, makeKey: makeKey(make), identity: identity.join(' ') };
+}
 
 export function catalogErrors({ yearFrom, yearTo, url }: CatalogInput, hasFile: boolean): FieldError[] {
   const errors: FieldError[] = [];

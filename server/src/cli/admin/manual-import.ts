@@ -2,8 +2,9 @@ import { readdir, realpath, stat } from 'node:fs/promises';
 import path from 'node:path';
 
 import { MAX_MANUAL_BYTES } from '@warranty-garage/domain';
-import type { PublishedEntry } from '@warranty-garage/domain/manuals/catalog';
+import { catalogInputSchema, type PublishedEntry, settledEntry } from '@warranty-garage/domain/manuals/catalog';
 
+import { importOptionsSchema } from '../../services/imports/options';
 import type { TableRow } from '../../services/tables/read-table';
 import { type ReadOptions, TableError } from '../../services/tables/source';
 import { type Desk, Failure, fileForm, table } from './frame';
@@ -13,7 +14,7 @@ const LAYOUT = {
   columns: {
     make: ['make', 'manufacturer', 'brand'],
     model: ['model'],
-    yearFrom: ['yearFrom', 'from year', 'first year', 'start year', 'year', 'model year'],
+    yearFrom: ['yearFrom', 'from year', 'first year', 'start year', 'year', 'years', 'model year', 'model years'],
     yearTo: ['yearTo', 'to year', 'last year', 'end year'],
     title: ['title', 'name'],
     kind: ['kind', 'type'],
@@ -24,8 +25,16 @@ const LAYOUT = {
   required: ['make', 'model', 'yearFrom', 'title'],
 } as const;
 
+const YEAR_RANGE = /^(\d{4})\s*(?:[-–]|to)\s*(\d{4})$/;
+
 type Field = keyof typeof LAYOUT.columns;
 export type ManualFields = Partial<Record<Field, string | number>>;
+
+interface IndexRow {
+  line: number;
+  fields: ManualFields;
+  problem?: string;
+}
 
 interface RowResult {
   line: number;
@@ -38,6 +47,7 @@ export const INDEX_HELP = `
 The index has a row for each manual, under these headings:
   make, model, yearFrom, yearTo, title, kind, language, file, url
 Give each row a file, which is a PDF inside the folder, or a url.
+One column, years, may hold a range such as 2018-2022 instead.
 `;
 
 export async function manualBody({ file, link, ...details }: ManualFields): Promise<object> {
@@ -65,8 +75,28 @@ async function fileInside(folder: string, name: string): Promise<string> {
   return file;
 }
 
-async function importRow({ api }: Desk, folder: string, { line, cells, problem }: TableRow<Field>): Promise<RowResult> {
+function toFields(cells: TableRow<Field>['cells']): ManualFields {
   const fields: ManualFields = Object.fromEntries(Object.entries(cells).map(([field, cell]) => [field, String(cell)]));
+  const [, yearFrom, yearTo] = YEAR_RANGE.exec(String(fields.yearFrom)) ?? [];
+  return yearTo && !fields.yearTo ? { ...fields, yearFrom, yearTo } : fields;
+}
+
+/** A second row for one manual would replace the first one's file without a word. */
+function toIndexRows(records: TableRow<Field>[]): IndexRow[] {
+  const lineByIdentity = new Map<string, number>();
+  return records.map(({ line, cells, problem }) => {
+    const fields = toFields(cells);
+    const { data } = catalogInputSchema.safeParse(fields);
+    if (problem || !data) return { line, fields, problem };
+    const { identity } = settledEntry(data);
+    const first = lineByIdentity.get(identity);
+    if (first) return { line, fields, problem: `Line ${first} has the same make, model, years, language and title.` };
+    lineByIdentity.set(identity, line);
+    return { line, fields };
+  });
+}
+
+async function importRow({ api }: Desk, folder: string, { line, fields, problem }: IndexRow): Promise<RowResult> {
   const title = String(fields.title);
   if (problem) return { line, title, outcome: 'skipped', reason: problem };
   try {
@@ -93,11 +123,13 @@ async function readIndex(index: string, options: ReadOptions) {
   }
 }
 
-export async function importManuals(desk: Desk, target: string, options: ReadOptions): Promise<void> {
+export async function importManuals(desk: Desk, target: string, typed: object): Promise<void> {
+  const { data: options, error } = importOptionsSchema.strip().safeParse(typed);
+  if (error) throw new Failure('usage', 'Write --column as name=heading.');
   const index = await findIndex(target);
-  const { records, ignored } = await readIndex(index, options);
+  const { records, ignored } = await readIndex(index, { ...options, columns: options.column });
   const results: RowResult[] = [];
-  for (const row of records) results.push(await importRow(desk, path.dirname(index), row));
+  for (const row of toIndexRows(records)) results.push(await importRow(desk, path.dirname(index), row));
 
   const withOutcome = (outcome: RowResult['outcome']) => results.filter((result) => result.outcome === outcome);
   const outcomes = ['added', 'updated', 'unchanged', 'skipped'] as const;

@@ -3,6 +3,7 @@ import type { CatalogEntry, MakerPage, PublishedEntry } from '@warranty-garage/d
 import type { Command } from 'commander';
 
 import { type CommandGroup, examples, record, route, table } from './frame';
+import { each } from './frame/values';
 import { importManuals, INDEX_HELP, manualBody, type ManualFields } from './manual-import';
 
 const STATES = {
@@ -74,6 +75,9 @@ const catalogCommands: CommandGroup = (manuals, action) => {
   manuals
     .command('import <folder>')
     .description('Add every manual in a folder’s index.csv or index.xlsx. Safe to run again')
+    .option('--column <name=heading>', 'name a heading that is not recognized; repeat for each', each(String))
+    .option('--headings <list>', 'the headings of an index that has none, with commas between')
+    .option('--sheet <name>', 'the sheet to read, if several could be meant')
     .option('--encoding <name>', 'the index’s encoding, such as windows-1252, if it is detected wrongly')
     .addHelpText('after', INDEX_HELP + examples('manuals import ./manuals', 'manuals import ./manuals/toyota.xlsx'))
     .action(action(importManuals));

@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { createReadStream } from 'node:fs';
 
-import { foldText } from '@warranty-garage/domain';
-import { catalogErrors, catalogInputSchema, type PublishedEntry } from '@warranty-garage/domain/manuals/catalog';
-import { makeKey } from '@warranty-garage/domain/manuals/makes';
-import { modelKey } from '@warranty-garage/domain/manuals/models';
+import {
+  catalogErrors,
+  catalogInputSchema,
+  type PublishedEntry,
+  settledEntry,
+} from '@warranty-garage/domain/manuals/catalog';
 import { fileTypeFromFile } from 'file-type';
 
 import type { Context } from '../../core/context';
@@ -26,11 +28,7 @@ const NO_PDF: Pdf = { storageId: null, sizeBytes: null, sha256: null };
 function describe(fields: object, hasFile: boolean) {
   const input = catalogInputSchema.parse(fields);
   refuseIfAny(catalogErrors(input, hasFile));
-  const { make, model, yearFrom, title } = input;
-  const [yearTo, language] = [input.yearTo ?? yearFrom, input.language ?? 'en'];
-  const identity = [makeKey(make), modelKey(make, model), yearFrom, yearTo, foldText(language), foldText(title)];
-  const kind = input.kind ?? 'owners_manual';
-  return { ...input, yearTo, language, kind, makeKey: makeKey(make), identity: identity.join(' ') };
+  return settledEntry(input);
 }
 
 const pdfOf = ({ storageId, sizeBytes, sha256 }: Pdf): Pdf => ({ storageId, sizeBytes, sha256 });

@@ -48,11 +48,27 @@ describe('admin manuals', { timeout: 60_000 }, () => {
     expect((await manuals('import', folder)).stdout).toMatch(/0 added, 0 updated, 2 unchanged/);
   });
 
-  it('names what an index lacks', async () => {
+  it('reads a range of years, and keeps the first of two rows for one manual', async () => {
+    const manuals = await desk();
+    const index = `Make,Model,Years,Title,Link
+      Ford,F-150,2021–2023,Owner’s Manual,${MANUAL_LINK}
+      FORD,F150,2021 - 2023,Owner's manual,https://example.com/other`;
+    const { stdout } = await manuals('import', (await scratchFiles({ 'index.csv': index }))());
+    expect(stdout).toMatch(/1 added.*1 skipped[^]*Line 2 has the same/);
+    expect((await manuals('list', '--json')).json()).toMatchObject([
+      { yearFrom: 2021, yearTo: 2023, url: MANUAL_LINK },
+    ]);
+  });
+
+  it('names what an index lacks, and takes the option that it suggests', async () => {
     const manuals = await desk();
     expect((await manuals('import', (await scratchFiles())())).stderr).toContain('has no index.csv');
-    const folder = (await scratchFiles({ 'index.csv': 'make,model,title\nKia,Soul,Guide\n' }))();
+    const folder = (
+      await scratchFiles({ 'index.csv': `make,model,MY,title,url\nKia,Soul,2020.0,Quick\u00a0guide,${MANUAL_LINK}` })
+    )();
     expect(await manuals('import', folder)).toMatchObject({ exitCode: 1, stderr: expect.stringContaining('yearFrom') });
+    await manuals('import', folder, '--column', 'yearFrom=MY');
+    expect((await manuals('list', '--json')).json()).toMatchObject([{ yearFrom: 2020, title: 'Quick guide' }]);
   });
 
   it('corrects a maker’s page', async () => {
