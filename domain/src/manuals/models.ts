@@ -63,6 +63,12 @@ export function modelKeysOf({ type, make, model, fuel }: NamedAsset): string[] {
   return [...powertrains.flatMap((powertrain) => keys.map((key) => key + powertrain)), ...keys];
 }
 
+/** The key of every model that matches the asset, or is related to it, starts with one of these. */
+export const modelKeyStarts = (asset: NamedAsset): string[] => [
+  ...modelWords(asset.make, asset.model).slice(0, 1),
+  ...modelKeysOf(asset),
+];
+
 /** Whether one name is the other with more words after it, as "Corolla Cross" is to "Corolla". */
 export function areRelatedModels(make: string, one: string, other: string): boolean {
   const extend = (longer: string, shorter: string) => {

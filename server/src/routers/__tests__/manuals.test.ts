@@ -1,9 +1,11 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 
 import { samplePdf, samplePhoto, storedFileIds, uploadDocument } from '../../../test/documents';
 import { testServer } from '../../../test/harness';
 import { CAMRY_MANUAL, lockedPdf, MANUAL_LINK, manualForm, pdfOf, publishManual } from '../../../test/manuals';
 import { addAsset } from '../../../test/owners';
+import { runDueJobs } from '../../core/outbox';
+import { extractText } from '../../services/manuals/texts';
 
 async function garage() {
   const server = await testServer();
@@ -122,6 +124,16 @@ describe('an owner’s own manuals', { timeout: 60_000 }, () => {
     expect((await manuals()).find(({ id }) => id === pdf.id).file.textState).toBe('ready');
     expect((await owner.get(`/documents/${pdf.id}/text`)).body.outline[0].title).toBe('Towing');
     expect((await (await newOwner()).get(`/documents/${pdf.id}/text`)).status).toBe(404);
+  });
+
+  it('are read ahead of the catalog’s that were waiting', async () => {
+    const { admin, owner, asset, ctx, background } = await garage();
+    await background.stop();
+    await publishManual(admin, {}, samplePdf());
+    const { body: own } = await uploadDocument(owner, asset.id, { category: 'manual', file: samplePdf() });
+    const read = vi.spyOn(ctx.files, 'read');
+    await runDueJobs(ctx, extractText, new AbortController().signal);
+    expect(read.mock.calls.map(([storageId]) => storageId === own.storageId)).toEqual([true, false]);
   });
 
   it('leave no text behind when their asset is deleted while they are read', async () => {

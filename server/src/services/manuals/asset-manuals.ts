@@ -1,6 +1,7 @@
 import { isPhoto, type Manual, MANUAL_KINDS, type ManualSuggestions, type TextState } from '@warranty-garage/domain';
 import { makeKey } from '@warranty-garage/domain/manuals/makes';
 import { matchManuals, NEAR_YEARS } from '@warranty-garage/domain/manuals/matching';
+import { modelKeyStarts } from '@warranty-garage/domain/manuals/models';
 
 import type { Context } from '../../core/context';
 import type { AssetRow } from '../../models/assets';
@@ -31,9 +32,11 @@ function fileOf({ storageId, mimeType, sizeBytes, textState, pageCount }: FileCo
 }
 
 async function matchCatalog({ db, settings }: Context, asset: AssetRow, yearsAround: number) {
+  const brand = makeKey(asset.make);
   const entries = await selectEntries(db)
     .select('manuals.storageId')
-    .where('makeKey', '=', makeKey(asset.make))
+    .where('makeKey', '=', brand)
+    .where((eb) => eb.or(modelKeyStarts(asset).map((start) => eb('identity', 'like', `${brand} ${start}%`))))
     .where('yearFrom', '<=', asset.year + yearsAround)
     .where('yearTo', '>=', asset.year - yearsAround)
     .orderBy('identity')

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { MINUTE_MS, type TextState } from '@warranty-garage/domain';
+import { DAY_MS, MINUTE_MS, type TextState } from '@warranty-garage/domain';
 
 import type { Context } from '../../core/context';
 import { defer, type Job } from '../../core/outbox';
@@ -93,20 +93,20 @@ export const extractText: Job<{ storageId: string }> = {
 };
 
 /** Call it in the transaction that files a PDF as a manual, then `ctx.wakeOutbox()`. Asking twice is harmless. */
-export async function deferTextExtraction(ctx: Context, trx: Db, storageId: string): Promise<void> {
+export async function deferTextExtraction(ctx: Context, trx: Db, storageId: string, dueAt = ctx.now()): Promise<void> {
   const added = await trx
     .insertInto('pdfTexts')
     .values({ storageId, state: 'pending', pageCount: null, content: null })
     .onConflict((conflict) => conflict.doNothing())
     .returning('storageId')
     .executeTakeFirst();
-  if (added) await defer(trx, extractText, { storageId }, ctx.now());
+  if (added) await defer(trx, extractText, { storageId }, dueAt);
 }
 
-/** Of an owner's documents, only PDFs filed as manuals are read. */
+/** Of an owner's documents, only PDFs filed as manuals are read. The owner waits, so they pass a catalog import. */
 export async function deferDocumentText(ctx: Context, trx: Db, { category, mimeType, storageId }: DocumentRow) {
   if (category === 'manual' && mimeType === 'application/pdf' && storageId)
-    await deferTextExtraction(ctx, trx, storageId);
+    await deferTextExtraction(ctx, trx, storageId, new Date(ctx.now().getTime() - DAY_MS));
 }
 
 const WHY_NOT: Record<Exclude<TextState, 'ready'>, string> = {
