@@ -75,6 +75,8 @@ export async function withUpload<Result>(
   try {
     return await use(await receive(request, target, maxBytes).catch(explain));
   } finally {
+    // The unread rest of a refused upload would hold up the next request on its connection.
+    request.raw.unpipe().resume();
     await rm(target, { force: true });
   }
 }

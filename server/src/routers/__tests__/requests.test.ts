@@ -1,7 +1,9 @@
 import { mkdir, readdir, writeFile } from 'node:fs/promises';
+import { Agent } from 'node:http';
 import path from 'node:path';
 import { brotliCompressSync, gunzipSync } from 'node:zlib';
 
+import axios from 'axios';
 import { describe, expect, it } from 'vitest';
 
 import { request } from '../../../test/client';
@@ -123,6 +125,16 @@ describe('an upload', () => {
 
   it('is refused one byte over the limit, and with a second file', async () => {
     expect([(await send(form(11))).status, (await send(form(1, 1))).status]).toEqual([413, 413]);
+  });
+
+  it('leaves its connection usable when it is refused part way', async () => {
+    const { listen, admin } = await testServer();
+    const httpAgent = new Agent({ keepAlive: true, maxSockets: 1 });
+    const headers = { authorization: `Bearer ${admin.token}` };
+    const client = axios.create({ baseURL: await listen(), httpAgent, headers, proxy: false, validateStatus: null });
+    const form = { sheet: 'x'.repeat(20_000), file: Buffer.alloc(1_000_000) };
+    expect((await client.postForm('/api/admin/imports/contracts', form)).status).toBe(400);
+    expect((await client.get('/api/health')).status).toBe(200);
   });
 
   it('is refused when it is cut short', async () => {
