@@ -1,9 +1,12 @@
 import { once } from 'node:events';
+import { readdirSync, statSync } from 'node:fs';
 import { request as httpRequest } from 'node:http';
+import path from 'node:path';
 
 import { expect, it } from 'vitest';
 
 import { clientFor, request } from '../../server/test/client';
+import { furnish } from '../../server/test/furnished';
 import { emptyStores } from '../../server/test/harness';
 import { CAMRY } from '../../server/test/owners';
 import { until } from '../../server/test/process';
@@ -46,6 +49,15 @@ it('logs each request as JSON, with no password, token, code, email or VIN', asy
     'code',
   ];
   expect(secrets.filter((secret) => lines.join().replaceAll('decode', '').includes(secret))).toEqual([]);
+});
+
+it('keeps its data and backups from the machine’s other users', async () => {
+  const { admin, url, env } = await runningServer(await emptyStores());
+  await furnish(admin, await signUp(url));
+  await runCommand(env, 'backup', path.join(env.DATA_DIR, 'backup'));
+  const names = readdirSync(env.DATA_DIR, { recursive: true, encoding: 'utf8' });
+  expect(names).toContain('backup/warranty-garage.db');
+  expect(names.filter((name) => statSync(path.join(env.DATA_DIR, name)).mode & 0o077)).toEqual([]);
 });
 
 it('works behind a TLS proxy', async () => {

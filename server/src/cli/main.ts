@@ -9,7 +9,11 @@ import type { ModeOption } from './serve';
 const program = new Command('warranty-garage')
   .description('The server of the Warranty Garage app, and its back office. Settings are environment variables.')
   .version(version)
-  .showHelpAfterError();
+  .showHelpAfterError()
+  .hook('preSubcommand', (_program, command) => {
+    // Owners' papers and password hashes stay private, even in a folder that others may read.
+    if (command.name() !== 'admin') process.umask(0o077);
+  });
 
 // Each action loads its own code, so that `admin` and `--help` start quickly.
 program
