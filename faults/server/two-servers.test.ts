@@ -13,7 +13,7 @@ import { addAsset } from '../../server/test/owners';
 import { startPostgres } from '../../server/test/postgres';
 import { until } from '../../server/test/process';
 import { ADA, enterThrough, newAuthorization, submitForm } from '../../server/test/sign-in';
-import { forThisFile, runningServer, signUp } from './deployment';
+import { forThisFile, runCommand, runningServer, signUp } from './deployment';
 import { startSeaweed } from './seaweed';
 
 const postgres = forThisFile(startPostgres);
@@ -21,6 +21,11 @@ const seaweed = forThisFile(startSeaweed);
 
 describe('the S3 store', () => {
   fileStoreContract(async () => s3Store(readSettings(await seaweed().newBucket(), 'production').s3!, testFolder()));
+
+  it.for(['S3_BUCKET', 'S3_SECRET_ACCESS_KEY'])('stops the start, and names a wrong %s', async (name) => {
+    const env = { ...(await emptyStores()), ...(await seaweed().newBucket()), PORT: '0', [name]: 'mistyped' };
+    await expect(runCommand(env, 'serve')).rejects.toMatchObject({ code: 1, stderr: expect.stringContaining(name) });
+  });
 });
 
 /** They start, and so migrate, at the same time. Each request goes to the other one. */

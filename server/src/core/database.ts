@@ -47,6 +47,9 @@ async function postgresDialect(connectionString: string, log: Logger): Promise<D
   pool.on('error', (err) => log.warn({ err }, 'lost an idle database connection'));
   // A connection lost in mid-use fails its query, and also emits an error that would otherwise end the process.
   pool.on('connect', (client) => client.on('error', () => undefined));
+  await pool.query('select 1').catch((cause: unknown) => {
+    throw new Error('Can’t use the database at DATABASE_URL.', { cause });
+  });
   return new PostgresDialect({ pool });
 }
 

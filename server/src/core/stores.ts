@@ -25,6 +25,8 @@ async function openFiles(settings: Settings): Promise<FileStore> {
 }
 
 export async function openStores(settings: Settings, log: Logger): Promise<Stores> {
-  await mkdir(settings.dataDir, { recursive: true, mode: 0o700 });
+  await mkdir(settings.dataDir, { recursive: true, mode: 0o700 }).catch((cause: unknown) => {
+    throw new Error(`Can’t keep data in the folder ${settings.dataDir}.`, { cause });
+  });
   return { db: await openDatabase(settings, log), files: await openFiles(settings) };
 }

@@ -7,10 +7,12 @@ import type { Readable } from 'node:stream';
 import {
   DeleteObjectCommand,
   GetObjectCommand,
+  HeadBucketCommand,
   NoSuchKey,
   paginateListObjectsV2,
   PutObjectCommand,
   S3Client,
+  S3ServiceException,
 } from '@aws-sdk/client-s3';
 
 import { unavailable } from '../../core/outages';
@@ -49,11 +51,23 @@ function connect({ endpoint, region, credentials }: NonNullable<Settings['s3']>)
   });
 }
 
+/** A refusal means a wrong setting. A store that is only away must not keep the server from starting. */
+async function checkBucket(client: S3Client, Bucket: string): Promise<void> {
+  await client.send(new HeadBucketCommand({ Bucket })).catch((error: unknown) => {
+    const status = error instanceof S3ServiceException ? error.$metadata.httpStatusCode : undefined;
+    if (!status || status >= 500) return;
+    const suspects =
+      status === 404 ? 'S3_BUCKET and S3_ENDPOINT' : 'S3_ACCESS_KEY_ID, S3_SECRET_ACCESS_KEY and S3_REGION';
+    throw new Error(`The file store answered ${status} for the bucket ${Bucket}. Check ${suspects}.`);
+  });
+}
+
 /** Any S3-compatible store. It wants each file's length first, so a stream rests in `spoolFolder` on its way. */
 export async function s3Store(settings: NonNullable<Settings['s3']>, spoolFolder: string): Promise<FileStore> {
   await mkdir(spoolFolder, { recursive: true });
   const client = connect(settings);
   const Bucket = settings.bucket;
+  await checkBucket(client, Bucket);
 
   async function send(Key: string, Body: Readable | Uint8Array, ContentLength: number) {
     const requestTimeout = REPLY_TIMEOUT_MS + Math.ceil(ContentLength / SLOWEST_BYTES_PER_MS);
