@@ -21,4 +21,5 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
     .addColumn('details', 'text', required)
     .execute();
   await schema.createIndex('auditEventsByTarget').on('auditEvents').columns(['target', 'id']).execute();
+  await schema.createIndex('auditEventsByActor').on('auditEvents').columns(['actor', 'id']).execute();
 }
