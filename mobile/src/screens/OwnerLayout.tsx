@@ -1,12 +1,13 @@
 import { Redirect, useUnstableGlobalHref } from 'expo-router';
 import { useEffect, useState } from 'react';
 
-import BackgroundWork from '@/components/shell/BackgroundWork';
 import { PlainStack } from '@/components/shell/PlainStack';
 import { AccountProvider } from '@/context/AccountProvider';
 import { useStore } from '@/hooks/useStore';
 import { session } from '@/services/session/session';
 import { destination } from '@/services/session/sign-in';
+
+import { BackgroundWork } from './BackgroundWork';
 
 /** Sends a visitor to Welcome. A link that they followed is remembered for after sign-in. */
 function ToWelcome({ remember }: { remember: boolean }) {

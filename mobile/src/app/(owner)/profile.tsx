@@ -1,1 +1,3 @@
-export { ProfileScreen as default } from '@/screens/ProfileScreen';
+import { laterScreen } from '@/screens/later';
+
+export default laterScreen('ProfileScreen');

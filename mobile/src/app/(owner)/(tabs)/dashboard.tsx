@@ -1,1 +1,3 @@
-export { DashboardScreen as default } from '@/screens/DashboardScreen';
+import { laterScreen } from '@/screens/later';
+
+export default laterScreen('DashboardScreen');

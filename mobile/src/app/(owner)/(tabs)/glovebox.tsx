@@ -1,1 +1,3 @@
-export { GloveboxScreen as default } from '@/screens/GloveboxScreen';
+import { laterScreen } from '@/screens/later';
+
+export default laterScreen('GloveboxScreen');

@@ -1,1 +1,3 @@
-export { AddAssetScreen as default } from '@/screens/AddAssetScreen';
+import { laterScreen } from '@/screens/later';
+
+export default laterScreen('AddAssetScreen');

@@ -1,1 +1,3 @@
-export { ClaimFormScreen as default } from '@/screens/ClaimFormScreen';
+import { laterScreen } from '@/screens/later';
+
+export default laterScreen('ClaimFormScreen');

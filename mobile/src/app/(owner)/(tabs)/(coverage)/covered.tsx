@@ -1,1 +1,3 @@
-export { CoveredScreen as default } from '@/screens/CoveredScreen';
+import { laterScreen } from '@/screens/later';
+
+export default laterScreen('CoveredScreen');

@@ -1,1 +1,3 @@
-export { TimelineScreen as default } from '@/screens/TimelineScreen';
+import { laterScreen } from '@/screens/later';
+
+export default laterScreen('TimelineScreen');

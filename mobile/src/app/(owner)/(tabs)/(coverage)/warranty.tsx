@@ -1,1 +1,3 @@
-export { WarrantyScreen as default } from '@/screens/WarrantyScreen';
+import { laterScreen } from '@/screens/later';
+
+export default laterScreen('WarrantyScreen');

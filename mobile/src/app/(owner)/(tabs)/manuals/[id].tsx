@@ -1,1 +1,3 @@
-export { ManualPageScreen as default } from '@/screens/ManualPageScreen';
+import { laterScreen } from '@/screens/later';
+
+export default laterScreen('ManualPageScreen');

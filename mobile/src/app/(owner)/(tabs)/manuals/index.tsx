@@ -1,1 +1,3 @@
-export { ManualsScreen as default } from '@/screens/ManualsScreen';
+import { laterScreen } from '@/screens/later';
+
+export default laterScreen('ManualsScreen');

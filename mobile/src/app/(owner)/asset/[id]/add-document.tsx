@@ -1,1 +1,3 @@
-export { AddDocumentScreen as default } from '@/screens/AddDocumentScreen';
+import { laterScreen } from '@/screens/later';
+
+export default laterScreen('AddDocumentScreen');

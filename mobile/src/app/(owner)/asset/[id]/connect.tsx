@@ -1,1 +1,3 @@
-export { ConnectScreen as default } from '@/screens/ConnectScreen';
+import { laterScreen } from '@/screens/later';
+
+export default laterScreen('ConnectScreen');

@@ -1,1 +1,3 @@
-export { CoverageFormScreen as default } from '@/screens/CoverageFormScreen';
+import { laterScreen } from '@/screens/later';
+
+export default laterScreen('CoverageFormScreen');

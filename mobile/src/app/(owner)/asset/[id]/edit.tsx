@@ -1,1 +1,3 @@
-export { EditAssetScreen as default } from '@/screens/EditAssetScreen';
+import { laterScreen } from '@/screens/later';
+
+export default laterScreen('EditAssetScreen');

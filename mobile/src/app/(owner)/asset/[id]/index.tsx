@@ -1,1 +1,3 @@
-export { AssetLinkScreen as default } from '@/screens/AssetLinkScreen';
+import { laterScreen } from '@/screens/later';
+
+export default laterScreen('AssetLinkScreen');

@@ -1,1 +1,3 @@
-export { LinkContractScreen as default } from '@/screens/LinkContractScreen';
+import { laterScreen } from '@/screens/later';
+
+export default laterScreen('LinkContractScreen');

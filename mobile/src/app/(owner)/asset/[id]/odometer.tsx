@@ -1,1 +1,3 @@
-export { OdometerScreen as default } from '@/screens/OdometerScreen';
+import { laterScreen } from '@/screens/later';
+
+export default laterScreen('OdometerScreen');

@@ -1,1 +1,3 @@
-export { ClaimDetailScreen as default } from '@/screens/ClaimDetailScreen';
+import { laterScreen } from '@/screens/later';
+
+export default laterScreen('ClaimDetailScreen');

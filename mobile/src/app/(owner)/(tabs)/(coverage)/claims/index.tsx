@@ -1,1 +1,3 @@
-export { ClaimsScreen as default } from '@/screens/ClaimsScreen';
+import { laterScreen } from '@/screens/later';
+
+export default laterScreen('ClaimsScreen');

@@ -1,1 +1,3 @@
-export { ContractScreen as default } from '@/screens/ContractScreen';
+import { laterScreen } from '@/screens/later';
+
+export default laterScreen('ContractScreen');

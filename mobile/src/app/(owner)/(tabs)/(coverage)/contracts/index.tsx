@@ -1,1 +1,3 @@
-export { ContractsScreen as default } from '@/screens/ContractsScreen';
+import { laterScreen } from '@/screens/later';
+
+export default laterScreen('ContractsScreen');

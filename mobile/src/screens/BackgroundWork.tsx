@@ -1,11 +1,14 @@
+import { useAfterFirstFrame } from '@/hooks/useAfterFirstFrame';
 import { useAllClaims } from '@/hooks/useClaims';
 import { useContractCopies } from '@/hooks/useContractCopies';
 import { useManualsAhead } from '@/hooks/useManualsAhead';
 import { useDeployment } from '@/hooks/useMe';
 import { useQueueSending } from '@/hooks/useQueueSending';
 
-/** What runs for as long as an account is signed in, whichever screen is open. */
-export default function BackgroundWork() {
+import { useLaterScreensAhead } from './later';
+
+function Work() {
+  useLaterScreensAhead();
   useDeployment();
   useQueueSending();
   useAllClaims();
@@ -13,3 +16,6 @@ export default function BackgroundWork() {
   useManualsAhead();
   return null;
 }
+
+/** What runs for as long as an account is signed in, whichever screen is open. */
+export const BackgroundWork = () => useAfterFirstFrame() && <Work />;

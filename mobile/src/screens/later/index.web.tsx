@@ -1,0 +1,26 @@
+import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
+import { type ComponentType, createElement, useEffect } from 'react';
+
+import { QueryState } from '@/components/ui/States';
+
+// One file for them all. Expo Router's async routes would put whatever two screens share into the first download.
+const screensQuery = queryOptions({
+  queryKey: ['later-screens'],
+  queryFn: () => import('./screens'),
+  networkMode: 'always',
+  staleTime: 'static',
+  structuralSharing: false,
+  meta: { persist: false },
+});
+
+/** A browser fetches these screens apart from the Garage, which need not wait for them. */
+export function laterScreen(name: keyof typeof import('./screens')): ComponentType {
+  return function LaterScreen() {
+    return <QueryState query={useQuery(screensQuery)}>{(screens) => createElement(screens[name])}</QueryState>;
+  };
+}
+
+export function useLaterScreensAhead(): void {
+  const client = useQueryClient();
+  useEffect(() => void client.prefetchQuery(screensQuery), [client]);
+}

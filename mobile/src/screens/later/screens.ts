@@ -1,0 +1,22 @@
+// Every screen that comes after the Garage.
+export { AddAssetScreen } from '../AddAssetScreen';
+export { AddDocumentScreen } from '../AddDocumentScreen';
+export { AssetLinkScreen } from '../AssetLinkScreen';
+export { ClaimDetailScreen } from '../ClaimDetailScreen';
+export { ClaimFormScreen } from '../ClaimFormScreen';
+export { ClaimsScreen } from '../ClaimsScreen';
+export { ConnectScreen } from '../ConnectScreen';
+export { ContractScreen } from '../ContractScreen';
+export { ContractsScreen } from '../ContractsScreen';
+export { CoverageFormScreen } from '../CoverageFormScreen';
+export { CoveredScreen } from '../CoveredScreen';
+export { DashboardScreen } from '../DashboardScreen';
+export { EditAssetScreen } from '../EditAssetScreen';
+export { GloveboxScreen } from '../GloveboxScreen';
+export { LinkContractScreen } from '../LinkContractScreen';
+export { ManualPageScreen } from '../ManualPageScreen';
+export { ManualsScreen } from '../ManualsScreen';
+export { OdometerScreen } from '../OdometerScreen';
+export { ProfileScreen } from '../ProfileScreen';
+export { TimelineScreen } from '../TimelineScreen';
+export { WarrantyScreen } from '../WarrantyScreen';
