@@ -1,6 +1,7 @@
 import type { TextStyle } from 'react-native';
 
-export type Tone = 'neutral' | 'accent' | 'good' | 'warning' | 'bad';
+export const TONES = ['neutral', 'accent', 'good', 'warning', 'bad'] as const;
+export type Tone = (typeof TONES)[number];
 
 /** `fill` draws bars and shapes; `text` keeps a contrast of 4.5:1 on `tint`, the card and the page. */
 export interface ToneColors {

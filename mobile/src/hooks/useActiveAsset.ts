@@ -12,11 +12,10 @@ const MAX_RECENT = 20;
 export const useRecentAssetIds = (): string[] => useStore(useAccount().recentAssets);
 
 /** The chosen asset, or the first remaining one if that is gone. Undefined in an empty garage. */
-export function useActiveAsset(): Asset | undefined {
-  const [chosenId] = useRecentAssetIds();
-  const { data: assets } = useAssets();
-  return assets?.find(({ id }) => id === chosenId) ?? assets?.[0];
-}
+export const activeAmong = (assets: Asset[] | undefined, [chosenId]: string[]): Asset | undefined =>
+  assets?.find(({ id }) => id === chosenId) ?? assets?.[0];
+
+export const useActiveAsset = (): Asset | undefined => activeAmong(useAssets().data, useRecentAssetIds());
 
 export function useSetActiveAsset(): (assetId: string) => void {
   const { recentAssets } = useAccount();

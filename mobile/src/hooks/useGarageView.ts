@@ -1,7 +1,6 @@
 import { type Asset, ASSET_TYPES, type AssetType, recentFirst, searchAssets } from '@warranty-garage/domain';
 import { useMemo, useState } from 'react';
 
-import { useRecentAssetIds } from './useActiveAsset';
 import type { AttentionItem } from './useAttention';
 import { useStored } from './useStored';
 
@@ -15,11 +14,10 @@ export const SEARCH_ABOVE = 8;
 const byName = new Intl.Collator(undefined, { numeric: true });
 
 /** The Garage's assets as its owner has searched, filtered and sorted them. The order is kept across launches. */
-export function useGarageView(assets: Asset[], attention: AttentionItem[]) {
+export function useGarageView(assets: Asset[], attention: AttentionItem[], recentIds: string[]) {
   const [query, setQuery] = useState('');
   const [chosenType, setType] = useState<AssetType | null>(null);
   const [storedOrder, setOrder] = useStored<GarageOrder>('garage-order');
-  const recentIds = useRecentAssetIds();
 
   const order = storedOrder ?? 'name';
   const types = ASSET_TYPES.filter((type) => assets.some((asset) => asset.type === type));

@@ -1,16 +1,12 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { type Deployment, MINUTE_MS, type User } from '@warranty-garage/domain';
+import { type Deployment, MINUTE_MS } from '@warranty-garage/domain';
 
-import { useAccount } from '@/context/AccountProvider';
-import { fetchDeployment, fetchMe, updateMe } from '@/services/api/account';
+import { meQuery } from '@/context/UserProvider';
+import { fetchDeployment, updateMe } from '@/services/api/account';
 
-const meKey = ['me'];
+export { useMe } from '@/context/UserProvider';
+
 const RARELY_CHANGES_MS = 10 * MINUTE_MS;
-
-export function useMe(): User {
-  const { user } = useAccount();
-  return useQuery({ queryKey: meKey, queryFn: fetchMe, staleTime: RARELY_CHANGES_MS }).data ?? user;
-}
 
 export function useUpdateMe() {
   const queryClient = useQueryClient();
@@ -18,8 +14,8 @@ export function useUpdateMe() {
     mutationFn: updateMe,
     scope: { id: 'me' },
     async onSuccess(user) {
-      await queryClient.cancelQueries({ queryKey: meKey });
-      queryClient.setQueryData(meKey, user);
+      await queryClient.cancelQueries(meQuery);
+      queryClient.setQueryData(meQuery.queryKey, user);
     },
   });
 }

@@ -1,8 +1,7 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { type Colors, palettes } from '@/constants/theme';
-
-export const useScheme = () => (useColorScheme() === 'dark' ? 'dark' : 'light');
+import { useScheme } from '@/context/SchemeProvider';
 
 export const useColors = (): Colors => palettes[useScheme()];
 

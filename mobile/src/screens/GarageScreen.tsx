@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useDeferredValue } from 'react';
 
 import { AssetSwitcher } from '@/components/garage/AssetSwitcher';
 import { GarageList } from '@/components/garage/GarageList';
@@ -8,7 +9,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { EmptyState, QueryState } from '@/components/ui/States';
-import { useActiveAsset } from '@/hooks/useActiveAsset';
+import { useActiveAsset, useRecentAssetIds } from '@/hooks/useActiveAsset';
 import { useAssets } from '@/hooks/useAssets';
 import { useAllClaims } from '@/hooks/useClaims';
 import { useAllContracts } from '@/hooks/useContracts';
@@ -20,6 +21,8 @@ const add = { label: t.garage.add, icon: 'add', onPress: () => router.push('/ass
 export function GarageScreen() {
   const assets = useAssets();
   const active = useActiveAsset();
+  // The list only marks the active asset, so a switch need not wait for it.
+  const recentIds = useDeferredValue(useRecentAssetIds());
   const refresh = useRefresh(assets, useAllContracts(), useAllClaims());
   const title = t.common.tabs.garage;
 
@@ -48,7 +51,7 @@ export function GarageScreen() {
   );
   return (
     <Screen eyebrow={title} title={<AssetSwitcher active={active} />} actions={actions}>
-      <GarageList assets={assets.data} activeId={active.id} onRefresh={refresh} />
+      <GarageList assets={assets.data} recentIds={recentIds} onRefresh={refresh} />
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 
 import { PlainStack } from '@/components/shell/PlainStack';
 import { AccountProvider } from '@/context/AccountProvider';
+import { UserProvider } from '@/context/UserProvider';
 import { useStore } from '@/hooks/useStore';
 import { session } from '@/services/session/session';
 import { destination } from '@/services/session/sign-in';
@@ -23,7 +24,9 @@ export function OwnerLayout() {
   if (state.status === 'signedOut') return <ToWelcome remember={state.reason !== 'left'} />;
   return (
     <AccountProvider key={state.account.id} account={state.account}>
-      <PlainStack />
+      <UserProvider>
+        <PlainStack />
+      </UserProvider>
       <BackgroundWork />
     </AccountProvider>
   );

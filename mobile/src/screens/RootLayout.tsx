@@ -1,13 +1,12 @@
-import { DarkTheme, DefaultTheme, SplashScreen, ThemeProvider } from 'expo-router';
+import { DarkTheme, DefaultTheme, Slot, SplashScreen, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo } from 'react';
 
 import { NewVersionBar } from '@/components/shell/NewVersionBar';
-import { PlainStack } from '@/components/shell/PlainStack';
 import { ToastHost } from '@/components/ui/Toast';
 import { palettes } from '@/constants/theme';
+import { SchemeProvider, useScheme } from '@/context/SchemeProvider';
 import { useStore } from '@/hooks/useStore';
-import { useScheme } from '@/hooks/useTheme';
 import { watchConnection } from '@/services/connection';
 import { startCrashReports } from '@/services/crashes/reports';
 import { restoreSession, session } from '@/services/session/session';
@@ -20,7 +19,7 @@ function navigationTheme(scheme: 'light' | 'dark') {
   return { ...base, colors: { ...base.colors, background: palettes[scheme].page } };
 }
 
-export function RootLayout() {
+function App() {
   const scheme = useScheme();
   const theme = useMemo(() => navigationTheme(scheme), [scheme]);
   const restoring = useStore(session).status === 'restoring';
@@ -35,8 +34,14 @@ export function RootLayout() {
     <ThemeProvider value={theme}>
       <StatusBar style="auto" />
       <NewVersionBar />
-      <PlainStack />
+      <Slot />
       <ToastHost />
     </ThemeProvider>
   );
 }
+
+export const RootLayout = () => (
+  <SchemeProvider>
+    <App />
+  </SchemeProvider>
+);

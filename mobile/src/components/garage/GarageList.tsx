@@ -1,6 +1,7 @@
 import { type Asset, twinTails } from '@warranty-garage/domain';
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 
+import { activeAmong } from '@/hooks/useActiveAsset';
 import { useAttention } from '@/hooks/useAttention';
 import { useGarageView } from '@/hooks/useGarageView';
 
@@ -13,13 +14,14 @@ import { StrandedItems } from './StrandedItems';
 
 interface Props {
   assets: Asset[];
-  activeId: string;
+  recentIds: string[];
   onRefresh: () => Promise<unknown>;
 }
 
-export function GarageList({ assets, activeId, onRefresh }: Props) {
+export const GarageList = memo(function GarageList({ assets, recentIds, onRefresh }: Props) {
+  const activeId = activeAmong(assets, recentIds)?.id;
   const attention = useAttention(assets);
-  const view = useGarageView(assets, attention);
+  const view = useGarageView(assets, attention, recentIds);
   const tails = useMemo(() => twinTails(assets), [assets]);
   return (
     <ListBody
@@ -37,4 +39,4 @@ export function GarageList({ assets, activeId, onRefresh }: Props) {
       }
     />
   );
-}
+});

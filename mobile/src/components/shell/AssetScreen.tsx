@@ -1,6 +1,6 @@
 import type { Asset } from '@warranty-garage/domain';
-import { router } from 'expo-router';
-import { Fragment, type ReactNode } from 'react';
+import { router, useIsFocused } from 'expo-router';
+import { Fragment, type ReactNode, useState } from 'react';
 
 import { useActiveAsset } from '@/hooks/useActiveAsset';
 import { useAssets } from '@/hooks/useAssets';
@@ -35,10 +35,18 @@ function NoAsset() {
   );
 }
 
+/** A switch draws only the screen in view. The others draw the new asset when they next come into view. */
+function useSeenWith(assetId: string | undefined): boolean {
+  const [seenId, setSeenId] = useState<string>();
+  if (useIsFocused() && seenId !== assetId) setSeenId(assetId);
+  return seenId === assetId;
+}
+
 /** A tab's page about the active asset. Its content starts afresh on a switch, so nothing of the last one lingers. */
 export function AssetScreen({ title, back, actions, recordOf, children }: Props) {
   const asset = useActiveAsset();
-  const isShown = useRecordAsset(recordOf, back);
+  const isSeen = useSeenWith(asset?.id);
+  const isShown = useRecordAsset(recordOf, back) && isSeen;
   const buttons = (
     <>
       {asset && isShown && actions}

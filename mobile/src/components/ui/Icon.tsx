@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 
 import { glyphs, type IconName } from '@/constants/icons';
 import { useColors } from '@/hooks/useTheme';
@@ -15,8 +16,8 @@ interface Props {
 }
 
 /** Decorative: the control or text beside it carries the meaning. */
-export function Icon({ name, size = 20, tone = 'text', color, filled }: Props) {
+export const Icon = memo(function Icon({ name, size = 20, tone = 'text', color, filled }: Props) {
   const colors = useColors();
   const glyph = filled ? glyphs[name] : (`${glyphs[name]}-outline` as const);
   return <Ionicons aria-hidden name={glyph} size={size} color={color ?? inkColor(colors, tone)} />;
-}
+});

@@ -1,17 +1,16 @@
-import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { space } from '@/constants/theme';
 
 interface Props extends ViewProps {
   gap?: keyof typeof space | 'none';
-  align?: ViewStyle['alignItems'];
+  align?: keyof typeof alignments;
   /** Takes the room that its siblings leave, and lets its text wrap. */
   grow?: boolean;
 }
 
 export function Column({ gap = 'sm', align, grow, style, ...props }: Props) {
-  const layout = { gap: gap === 'none' ? 0 : space[gap], alignItems: align };
-  return <View style={[layout, grow && styles.grow, style]} {...props} />;
+  return <View style={[gaps[gap], align && alignments[align], grow && styles.grow, style]} {...props} />;
 }
 
 export function Row({ between, wrap, style, ...props }: Props & { between?: boolean; wrap?: boolean }) {
@@ -19,6 +18,17 @@ export function Row({ between, wrap, style, ...props }: Props & { between?: bool
     <Column align="center" style={[styles.row, between && styles.between, wrap && styles.wrap, style]} {...props} />
   );
 }
+
+// In a browser a style sheet's entry is a ready class, while an inline style is worked out at each drawing.
+const gaps = StyleSheet.create(Object.fromEntries(Object.entries(space).map(([name, gap]) => [name, { gap }])));
+
+const alignments = StyleSheet.create({
+  'flex-start': { alignItems: 'flex-start' },
+  'flex-end': { alignItems: 'flex-end' },
+  center: { alignItems: 'center' },
+  baseline: { alignItems: 'baseline' },
+  stretch: { alignItems: 'stretch' },
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },

@@ -1,9 +1,10 @@
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 
-import { type Colors, type Tone, typeScale } from '@/constants/theme';
-import { useColors } from '@/hooks/useTheme';
+import { type Colors, TONES, typeScale } from '@/constants/theme';
+import { themedStyles } from '@/hooks/useTheme';
 
-export type Ink = Tone | 'text' | 'muted' | 'onButton';
+const INKS = [...TONES, 'text', 'muted', 'onButton'] as const;
+export type Ink = (typeof INKS)[number];
 
 export const inkColor = (colors: Colors, ink: Ink): string =>
   ink === 'text' || ink === 'muted' || ink === 'onButton' ? colors[ink] : colors[ink].text;
@@ -19,14 +20,18 @@ interface Props extends TextProps {
 const MAX_SCALE: Partial<Record<keyof typeof typeScale, number>> = { hero: 1.2, display: 1.3, title: 1.5 };
 
 export function Text({ variant = 'body', tone, center, style, ...props }: Props) {
-  const color = inkColor(useColors(), tone ?? (variant === 'caption' ? 'muted' : 'text'));
+  const ink = useInks()[tone ?? (variant === 'caption' ? 'muted' : 'text')];
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_SCALE[variant] ?? 2}
-      style={[styles[variant], { color }, center && styles.center, style]}
+      style={[styles[variant], ink, center && styles.center, style]}
       {...props}
     />
   );
 }
 
 const styles = StyleSheet.create({ ...typeScale, center: { textAlign: 'center' } });
+
+const useInks = themedStyles((colors) =>
+  Object.fromEntries(INKS.map((ink) => [ink, { color: inkColor(colors, ink) }])),
+);

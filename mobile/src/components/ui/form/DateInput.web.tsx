@@ -1,7 +1,8 @@
 import { View } from 'react-native';
 
 import { TOUCH_TARGET, typeScale } from '@/constants/theme';
-import { useColors, useScheme } from '@/hooks/useTheme';
+import { useScheme } from '@/context/SchemeProvider';
+import { useColors } from '@/hooks/useTheme';
 
 import { useInputStyles } from '../Input';
 import type { DateInputProps } from './DateInput';

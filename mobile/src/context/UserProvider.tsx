@@ -1,0 +1,21 @@
+import { queryOptions, useQuery } from '@tanstack/react-query';
+import { MINUTE_MS, type User } from '@warranty-garage/domain';
+import { createContext, type ReactNode, use } from 'react';
+
+import { fetchMe } from '@/services/api/account';
+
+import { useAccount } from './AccountProvider';
+
+export const meQuery = queryOptions({ queryKey: ['me'], queryFn: fetchMe, staleTime: 10 * MINUTE_MS });
+
+const UserContext = createContext<User | undefined>(undefined);
+
+/** Follows the owner's details once, for every figure that is shown in their units. */
+export function UserProvider({ children }: { children: ReactNode }) {
+  return <UserContext value={useQuery(meQuery).data}>{children}</UserContext>;
+}
+
+export function useMe(): User {
+  const { user } = useAccount();
+  return use(UserContext) ?? user;
+}
