@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
+import { lazy, Suspense } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { PhotoGrid } from '@/components/claims/photos/PhotoGrid';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { Column, Row } from '@/components/ui/Layout';
@@ -28,6 +28,13 @@ interface Props {
 }
 
 const words = t.queue;
+
+/** The Garage draws this card too, and its first download shouldn't carry the image library. */
+const PhotoGrid = lazy(async () => {
+  // A browser that went offline on its first visit can't fetch it, and the card must still show.
+  const loaded = await import('@/components/claims/photos/PhotoGrid').catch(() => undefined);
+  return { default: loaded?.PhotoGrid ?? (() => <></>) };
+});
 
 const showFailure = (error: unknown) => showToast(errorMessage(error), 'bad');
 
@@ -74,7 +81,11 @@ export function QueuedItemCard({ entry, onEdit }: Props) {
           {entry.report.description}
         </Text>
       )}
-      {kind !== 'document' && files.length > 0 && <PhotoGrid small photos={files} />}
+      {kind !== 'document' && files.length > 0 && (
+        <Suspense>
+          <PhotoGrid small photos={files} />
+        </Suspense>
+      )}
       {state === 'sending' && <ProgressBar value={entry.progress} label={words.progress(summary.title)} />}
       {state === 'queued' && (
         <Row style={styles.footnote}>

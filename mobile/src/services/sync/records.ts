@@ -1,74 +1,81 @@
-import { GLOVEBOX_CATEGORIES } from '@warranty-garage/domain';
-import * as z from 'zod';
+import type { FieldError, GloveboxCategory } from '@warranty-garage/domain';
 
 // This is the format on the phone's disk. A later release must still read it, so only add optional fields.
 
-const fileSchema = z.object({
-  id: z.string(),
-  name: z.string(),
-  mimeType: z.string(),
-  sizeBytes: z.number(),
+export interface QueuedFile {
+  id: string;
+  name: string;
+  mimeType: string;
+  sizeBytes: number;
   /** The server's id for a photo that it already has. */
-  uploadedAs: z.string().nullable(),
-});
+  uploadedAs: string | null;
+}
 
-const refusalSchema = z.object({
-  code: z.string(),
-  detail: z.string(),
-  errors: z.array(z.object({ field: z.string(), message: z.string() })),
+export interface Refusal {
+  code: string;
+  detail: string;
+  errors: FieldError[];
   /** The file at fault, when it is one of a claim's photos. */
-  photoId: z.string().optional(),
-});
+  photoId?: string;
+}
 
-const reportSchema = z.object({
-  lossDate: z.string(),
-  odometerKm: z.number().nullable(),
-  description: z.string(),
-  facility: z.string().nullable(),
-});
+interface Report<LossDate = string> {
+  lossDate: LossDate;
+  odometerKm: number | null;
+  description: string;
+  facility: string | null;
+}
 
 /** `id` is also the idempotency key. A claim keeps one id from draft to receipt, so it can only be made once. */
-const common = { id: z.string(), assetId: z.string(), savedAt: z.string(), files: z.array(fileSchema) };
-const sendable = { ...common, refusal: refusalSchema.nullable() };
+interface Saved {
+  id: string;
+  savedAt: string;
+}
 
-export const recordSchema = z.discriminatedUnion('kind', [
-  z.object({
-    ...sendable,
-    kind: z.literal('claim'),
-    contractId: z.string(),
-    report: reportSchema,
-  }),
-  z.object({ ...sendable, kind: z.literal('claim_photos'), claimId: z.string(), documentIds: z.array(z.string()) }),
-  z.object({
-    ...sendable,
-    kind: z.literal('document'),
-    title: z.string(),
-    category: z.enum(GLOVEBOX_CATEGORIES),
-    url: z.string().nullable(),
-  }),
-  z.object({ ...sendable, kind: z.literal('odometer'), odometerKm: z.number() }),
-  z.object({
-    ...common,
-    kind: z.literal('draft'),
-    contractId: z.string(),
-    typed: reportSchema.extend({ lossDate: z.string().nullable() }).partial(),
-  }),
-  z.object({ ...common, kind: z.literal('receipt'), claimId: z.string(), claimNumber: z.string() }),
-]);
+interface ForAsset {
+  assetId: string;
+  files: QueuedFile[];
+}
 
-export type QueuedFile = z.infer<typeof fileSchema>;
-export type Refusal = z.infer<typeof refusalSchema>;
-export type QueueRecord = z.infer<typeof recordSchema>;
-export type RecordOf<Kind extends QueueRecord['kind']> = Extract<QueueRecord, { kind: Kind }>;
+export type NewItem = ForAsset &
+  (
+    | { kind: 'claim'; contractId: string; report: Report }
+    | { kind: 'claim_photos'; claimId: string; documentIds: string[] }
+    | { kind: 'document'; title: string; category: GloveboxCategory; url: string | null }
+    | { kind: 'odometer'; odometerKm: number }
+  );
 
 /** A record that is waiting to be sent. */
-export type QueueItem = Extract<QueueRecord, { refusal: unknown }>;
+export type QueueItem = Saved & NewItem & { refusal: Refusal | null };
 
-type WithoutBookkeeping<Each> = Each extends unknown ? Omit<Each, 'id' | 'savedAt' | 'refusal'> : never;
-export type NewItem = WithoutBookkeeping<QueueItem>;
+export type QueueRecord =
+  | QueueItem
+  | (Saved & ForAsset & { kind: 'draft'; contractId: string; typed: Partial<Report<string | null>> })
+  | (Saved & ForAsset & { kind: 'receipt'; claimId: string; claimNumber: string });
+
+export type RecordOf<Kind extends QueueRecord['kind']> = Extract<QueueRecord, { kind: Kind }>;
 export type NewDraft = Omit<RecordOf<'draft'>, 'kind' | 'savedAt' | 'files'>;
 
 export const isItem = (record: QueueRecord): record is QueueItem => 'refusal' in record;
+
+const KNOWN_KINDS: Record<QueueRecord['kind'], true> = {
+  claim: true,
+  claim_photos: true,
+  document: true,
+  odometer: true,
+  draft: true,
+  receipt: true,
+};
+
+/** Undefined for a record that is damaged, or of a kind that only a later release knows. */
+export function parseRecord(json: string | null): QueueRecord | undefined {
+  try {
+    const record = JSON.parse(json ?? 'null') as QueueRecord | null;
+    return record && KNOWN_KINDS[record.kind] ? record : undefined;
+  } catch {
+    return undefined;
+  }
+}
 
 /** The refusal's code when the phone no longer has a file that an item names. */
 export const FILE_LOST = 'file_lost';

@@ -1,21 +1,13 @@
 import { DAY_MS } from '@warranty-garage/domain';
 
 import type { QueuePorts } from './ports';
-import { type QueuedFile, type QueueRecord, recordSchema } from './records';
+import { parseRecord, type QueuedFile, type QueueRecord } from './records';
 
 export type QueueStore = ReturnType<typeof createStore>;
 export type FileToKeep = Omit<QueuedFile, 'id' | 'uploadedAs'> & { uri: string };
 
 /** Gets the record as it is on disk. Returning that same record changes nothing, and undefined removes it. */
 type Change = (current: QueueRecord | undefined) => QueueRecord | undefined;
-
-function parse(json: string | null): QueueRecord | undefined {
-  try {
-    return json === null ? undefined : recordSchema.parse(JSON.parse(json));
-  } catch {
-    return undefined;
-  }
-}
 
 /** The records on disk, and a copy of them in memory that never runs ahead of the disk. */
 export function createStore({ records, files, now, newId }: QueuePorts, onChange: () => void) {
@@ -34,14 +26,14 @@ export function createStore({ records, files, now, newId }: QueuePorts, onChange
   /** Resolves with whether every record could be read. One that can't is left as it is, for a later release. */
   const load = () =>
     inTurn(async () => {
-      const parsed = (await records.readAll()).map(parse);
+      const parsed = (await records.readAll()).map(parseRecord);
       known = new Map(parsed.flatMap((record) => (record ? [[record.id, record]] : [])));
       return known.size === parsed.length;
     });
 
   const change = (id: string, apply: Change) =>
     inTurn(async () => {
-      const before = parse(await records.read(id));
+      const before = parseRecord(await records.read(id));
       const after = apply(before);
       if (after !== before) await (after ? records.write(id, JSON.stringify(after)) : records.remove(id));
       if (after) known.set(id, after);
