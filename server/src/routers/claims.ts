@@ -41,7 +41,7 @@ export const claimRoutes: Router = (api, ctx) => {
   api.get(
     '/claims',
     { schema: { tags, summary: 'List the claims of every asset, newest first', response: claimList } },
-    ({ ownerId }) => listClaims(ctx.db, ownerId),
+    ({ ownerId }) => listClaims(ctx, ownerId),
   );
 
   api.get(

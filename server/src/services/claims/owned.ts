@@ -1,17 +1,18 @@
-import type { Claim } from '@warranty-garage/domain';
+import type { Claim, ClaimRecord } from '@warranty-garage/domain';
 
 import type { Context } from '../../core/context';
+import { prepared } from '../../core/prepared';
 import { found } from '../../core/problems';
 import type { Db } from '../../models/tables';
 import { ownedAsset } from '../assets/ownership';
-import { selectClaims, toClaimRecords } from './records';
+import { assembleClaims, selectClaims, selectEvents, selectFiles, toClaimRecords } from './records';
 
 /**
- * An owner's own claims, newest first. Each shows on the asset that holds its contract, or else on the one it was
- * made for. So deleting an asset hides its claims, and linking the contract again brings them back.
+ * An owner's own claims. Each shows on the asset that holds its contract, or else on the one it was made for.
+ * So deleting an asset hides its claims, and linking the contract again brings them back.
  */
-export async function listClaims(db: Db, ownerId: string, only: { id?: string; assetId?: string } = {}) {
-  const owned = selectClaims(db)
+const selectOwned = (db: Db, ownerId: string) =>
+  selectClaims(db)
     .leftJoin('contractLinks', (join) =>
       join
         .onRef('contractLinks.contractId', '=', 'claims.contractId')
@@ -19,24 +20,36 @@ export async function listClaims(db: Db, ownerId: string, only: { id?: string; a
         .on('contractLinks.suspendedAt', 'is', null),
     )
     .select((eb) => eb.fn.coalesce('contractLinks.assetId', 'claims.assetId').as('shownOn'))
-    .where('claims.userId', '=', ownerId)
-    .orderBy('submittedAt', 'desc')
-    .orderBy('claimNumber', 'desc');
-  const all = await (only.id === undefined ? owned : owned.where('claims.id', '=', only.id)).execute();
-  const rows = all.filter(({ shownOn }) => only.assetId === undefined || shownOn === only.assetId);
-  const records = await toClaimRecords(db, rows);
-  return records.flatMap((record, at): Claim[] => {
+    .where('claims.userId', '=', ownerId);
+
+const onTheirAssets = (rows: { shownOn: string | null }[], records: ClaimRecord[]): Claim[] =>
+  records.flatMap((record, at) => {
     const assetId = rows[at]?.shownOn;
     return assetId ? [{ ...record, assetId }] : [];
   });
+
+const ownedIds = (db: Db, ownerId: string) => db.selectFrom('claims').select('id').where('userId', '=', ownerId);
+const ownedRows = prepared((db, ownerId: string) =>
+  selectOwned(db, ownerId).orderBy('submittedAt', 'desc').orderBy('claimNumber', 'desc'),
+);
+const ownedEvents = prepared((db, ownerId: string) => selectEvents(db).where('claimId', 'in', ownedIds(db, ownerId)));
+const ownedFiles = prepared((db, ownerId: string) => selectFiles(db).where('claimId', 'in', ownedIds(db, ownerId)));
+
+/** Newest first. */
+export async function listClaims(ctx: Context, ownerId: string): Promise<Claim[]> {
+  const rows = await ownedRows(ctx, ownerId);
+  if (rows.length === 0) return [];
+  return onTheirAssets(rows, assembleClaims(rows, await ownedEvents(ctx, ownerId), await ownedFiles(ctx, ownerId)));
 }
 
 /** Anyone else's claim is a 404. */
 export async function ownedClaim(db: Db, ownerId: string, claimId: string): Promise<Claim> {
-  return found((await listClaims(db, ownerId, { id: claimId }))[0], 'claim');
+  const rows = await selectOwned(db, ownerId).where('claims.id', '=', claimId).execute();
+  return found(onTheirAssets(rows, await toClaimRecords(db, rows))[0], 'claim');
 }
 
-export async function listAssetClaims({ db }: Context, ownerId: string, assetId: string): Promise<Claim[]> {
-  await ownedAsset(db, ownerId, assetId);
-  return listClaims(db, ownerId, { assetId });
+export async function listAssetClaims(ctx: Context, ownerId: string, assetId: string): Promise<Claim[]> {
+  await ownedAsset(ctx.db, ownerId, assetId);
+  const rows = (await ownedRows(ctx, ownerId)).filter(({ shownOn }) => shownOn === assetId);
+  return onTheirAssets(rows, await toClaimRecords(ctx.db, rows));
 }

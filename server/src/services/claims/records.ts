@@ -1,4 +1,5 @@
 import { type ClaimRecord, fromMinorUnits } from '@warranty-garage/domain';
+import type { InferResult } from 'kysely';
 
 import { found } from '../../core/problems';
 import type { ClaimRow } from '../../models/claims';
@@ -50,35 +51,40 @@ function toBareRecord(row: ClaimWithContract): ClaimRecord {
   };
 }
 
-async function addEventsAndFiles(db: Db, records: ClaimRecord[]): Promise<void> {
-  const byId = new Map(records.map((record) => [record.id, record]));
-  const ids = [...byId.keys()];
-  const events = await db
-    .selectFrom('claimEvents')
-    .selectAll()
-    .where('claimId', 'in', ids)
-    .orderBy('position')
-    .execute();
-  for (const { claimId, status, at, note } of events) byId.get(claimId)?.events.push({ status, at, note });
+export const selectEvents = (db: Db) =>
+  db.selectFrom('claimEvents').select(['claimId', 'status', 'at', 'note']).orderBy('position');
 
-  const files = await db
+export const selectFiles = (db: Db) =>
+  db
     .selectFrom('claimFiles')
     .innerJoin('documents', 'documents.id', 'claimFiles.documentId')
     .select(['claimId', 'copiedFrom', 'id', 'title', 'mimeType', 'sizeBytes'])
-    .where('claimId', 'in', ids)
     .orderBy('position')
-    .$narrowType<{ mimeType: string; sizeBytes: number }>()
-    .execute();
-  for (const { claimId, copiedFrom, ...file } of files)
-    byId.get(claimId)?.[copiedFrom ? 'documents' : 'photos'].push(file);
+    .$narrowType<{ mimeType: string; sizeBytes: number }>();
+
+/** In the order of the rows. */
+export function assembleClaims(
+  rows: ClaimWithContract[],
+  events: InferResult<ReturnType<typeof selectEvents>>,
+  files: InferResult<ReturnType<typeof selectFiles>>,
+): ClaimRecord[] {
+  const records = rows.map(toBareRecord);
+  const byId = new Map(records.map((record) => [record.id, record]));
+  for (const { claimId, status, at, note } of events) byId.get(claimId)?.events.push({ status, at, note });
+  for (const { claimId, copiedFrom, id, title, mimeType, sizeBytes } of files)
+    byId.get(claimId)?.[copiedFrom ? 'documents' : 'photos'].push({ id, title, mimeType, sizeBytes });
   for (const record of records) record.photoIds = record.photos.map(({ id }) => id);
+  return records;
 }
 
 /** In the order of the rows. */
 export async function toClaimRecords(db: Db, rows: ClaimWithContract[]): Promise<ClaimRecord[]> {
-  const records = rows.map(toBareRecord);
-  for (let from = 0; from < records.length; from += CLAIMS_PER_QUERY) {
-    await addEventsAndFiles(db, records.slice(from, from + CLAIMS_PER_QUERY));
+  const records: ClaimRecord[] = [];
+  for (let from = 0; from < rows.length; from += CLAIMS_PER_QUERY) {
+    const batch = rows.slice(from, from + CLAIMS_PER_QUERY);
+    const ids = batch.map(({ id }) => id);
+    const events = await selectEvents(db).where('claimId', 'in', ids).execute();
+    records.push(...assembleClaims(batch, events, await selectFiles(db).where('claimId', 'in', ids).execute()));
   }
   return records;
 }
