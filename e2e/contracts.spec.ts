@@ -99,7 +99,7 @@ test('a link opens the contract’s own asset, and staff’s changes arrive on a
   const productName = 'Marine Mechanical Breakdown Protection, Platinum Offshore Edition';
   const { id, contractNumber } = await linkedContract(server, owner, boat, { ...RUNNING, productName });
   await page.goto(`/contracts/${id}`);
-  await expect(shown(page, productName)).toBeVisible();
+  await expect(shown(page, productName).first()).toBeVisible();
   await expect(shown(page, 'Wavelength')).toBeVisible();
   await expectAccessible(page, 'contract-long-name');
 

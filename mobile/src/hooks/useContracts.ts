@@ -51,8 +51,9 @@ export function useContractStanding(contract: Contract, asset: Asset): ContractS
   return contractStanding(contract, asset.reading?.odometerKm ?? null, useToday());
 }
 
-export function useAuthorizationPhone(contract: Contract, atRoadside = false): string | null {
-  return authorizationPhone(contract, useDeployment()?.administratorPhone ?? null, atRoadside);
+/** Without a contract, as for a claim that outlived its link, it is the administrator's. */
+export function useAuthorizationPhone(contract: Contract | null | undefined, atRoadside = false): string | null {
+  return authorizationPhone(contract ?? { product: null }, useDeployment()?.administratorPhone ?? null, atRoadside);
 }
 
 /** Empty outside the sandbox. */

@@ -31,7 +31,7 @@ function Details({ contract, asset }: { contract: Contract; asset: Asset }) {
   return (
     <>
       <ContractHero contract={contract} asset={asset} standing={standing} />
-      <ContractActions contract={contract} asset={asset} standing={standing} />
+      <ContractActions contract={contract} asset={asset} />
       <RowsCard>
         <DeductibleRow contract={contract} />
         <CopyRow contract={contract} />

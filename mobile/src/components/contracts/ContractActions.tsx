@@ -1,8 +1,9 @@
-import { type Asset, type Contract, type ContractStanding } from '@warranty-garage/domain';
+import { type Asset, canStartClaim, type Contract } from '@warranty-garage/domain';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useToday } from '@/hooks/useClock';
 import { useAuthorizationPhone } from '@/hooks/useContracts';
 import { t } from '@/i18n';
 import { showsMileage } from '@/lib/contract-text';
@@ -38,9 +39,8 @@ export function DeskActions({ contract, asset, atRoadside }: Props & { atRoadsid
   );
 }
 
-export function ContractActions({ contract, asset, standing }: Props & { standing: ContractStanding }) {
-  // Before its start date no loss date would be allowed.
-  const canClaim = standing.status === 'active' && standing.reason.kind !== 'not_started';
+export function ContractActions({ contract, asset }: Props) {
+  const canClaim = canStartClaim(contract, asset.reading?.odometerKm ?? null, useToday());
   return (
     <Column>
       <Button

@@ -32,7 +32,9 @@ export function verdictLook(answer: Answer): { label: string; tone: Tone; icon: 
 export function adviceFor(answer: Answer): string | undefined {
   if (answer.verdict !== 'suggestion') return undefined;
   const advice: Partial<Record<Doubt, string>> = words.advice;
-  return answer.term?.list === 'excluded' ? words.advice.excluded : advice[answer.doubt];
+  return answer.term?.list === 'excluded' && answer.doubt === 'condition'
+    ? words.advice.excluded
+    : advice[answer.doubt];
 }
 
 /** What stands between the term and a paid claim. */

@@ -138,6 +138,10 @@ describe('the product catalog', () => {
       [{ covered: ['Engine', ' '] }, 'covered.1'],
       [{ excluded: 'Belts' }, 'excluded'],
       [{ benefits: [{ name: 'Oil', caps: [{ unit: 'visits', limit: 1.5, per: 'term' }] }] }, 'benefits.0.caps.0.limit'],
+      [
+        { benefits: [{ name: 'Oil', caps: [2, 3].map((limit) => ({ unit: 'visits', limit, per: 'term' })) }] },
+        'benefits.0.caps',
+      ],
       [{ benefits: [{ name: 'Towing' }, { name: 'towing' }] }, 'benefits.1.name'],
       [{ waitingPeriod: { days: -1 } }, 'waitingPeriod.days'],
       [{ phones: [{ purpose: 'claims', number: 'call us' }] }, 'phones.0.number'],
