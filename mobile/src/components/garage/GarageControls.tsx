@@ -26,7 +26,7 @@ export function GarageControls({ view, total }: { view: GarageView; total: numbe
 
   return (
     <Section title={t.garage.count(view.shown.length)} action={total > 1 ? sortButton : undefined}>
-      {view.searchable && <SearchBox label={t.garage.search} value={view.query} onChangeText={view.setQuery} />}
+      {view.searchable && <SearchBox {...t.garage.search} value={view.query} onChangeText={view.setQuery} />}
       {typeChoices.length > 1 && (
         <FilterPills
           label={filter.label}

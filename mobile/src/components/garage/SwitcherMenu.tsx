@@ -48,7 +48,7 @@ export function SwitcherMenu({ activeId, onChoose, onLeave }: Props) {
       {assets.length > SEARCH_ABOVE ? (
         <>
           <View style={styles.search}>
-            <SearchBox label={t.garage.search} value={query} onChangeText={setQuery} />
+            <SearchBox {...t.garage.search} value={query} onChangeText={setQuery} />
           </View>
           <View style={styles.longList}>
             <FlashList

@@ -2,6 +2,7 @@ import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_PAGE_WIDTH, radius, space } from '@/constants/theme';
+import { useOnline } from '@/hooks/useOnline';
 import { themedStyles } from '@/hooks/useTheme';
 import { t } from '@/i18n';
 
@@ -11,12 +12,14 @@ import type { SheetProps } from './Sheet';
 import { Text } from './Text';
 
 const BELOW_HEADER = 64;
+const OFFLINE_BANNER = 28;
 
 /** A menu that hangs from the header for as long as it is mounted. Its content scrolls itself. */
 export function Dropdown({ title, onClose, children }: Omit<SheetProps, 'visible'>) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
-  const clearance = { marginTop: top + BELOW_HEADER, marginBottom: bottom + space.md };
+  const banner = useOnline() ? 0 : OFFLINE_BANNER;
+  const clearance = { marginTop: top + banner + BELOW_HEADER, marginBottom: bottom + space.md };
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>

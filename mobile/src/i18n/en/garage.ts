@@ -21,7 +21,7 @@ export const garage = {
     title: 'Add your first asset',
     body: 'A car, motorcycle, boat, RV or anything else with a warranty. See how it’s doing and what’s still covered.',
   },
-  search: 'Search name, model or VIN',
+  search: { label: 'Search assets', placeholder: 'Name, model or VIN' },
   noMatch: { title: 'No asset matches', body: 'Check the spelling, or try the end of the VIN.' },
   filter: { label: 'Show type', all: 'All' },
   sort: {

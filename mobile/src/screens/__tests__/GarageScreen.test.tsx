@@ -72,7 +72,7 @@ test('only the asset in view is polled', async () => {
 test('past eight assets the switcher searches, and tells twins apart', async () => {
   await renderApp('/warranty', { assets: vans });
   await press(/^Switch asset\./);
-  await fill('Search name, model or VIN', 'a00007');
+  await fill('Search assets', 'a00007');
   expect(screen.getByTestId('switcher-row')).toHaveTextContent(/Van 7.*…A00007/);
 });
 
