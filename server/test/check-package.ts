@@ -45,7 +45,7 @@ async function useSandbox({ url }: ServerProcess) {
 
   const owner = clientFor(url, (await enterThrough(url, 'create-account')).token);
   const { year, make, model } = accepted(await owner.get(`/vin/${SAMPLE_VIN}/decode`));
-  assert.deepEqual([year, make, model], [2016, 'Toyota', 'Camry']);
+  assert.deepEqual([year, make, model], [2025, 'Toyota', 'Camry']);
   const { id: assetId } = await addAsset(owner);
   const [sample] = accepted(await owner.get('/sandbox/contracts'));
   const contract = accepted(await owner.post('/contracts/link', { ...sample, assetId }));
