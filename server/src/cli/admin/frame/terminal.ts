@@ -1,5 +1,3 @@
-import Table from 'cli-table3';
-
 /** Where the command reads and writes. Tests pass their own. */
 export interface Terminal {
   env: Record<string, string | undefined>;
@@ -19,17 +17,19 @@ export const printable = (text: string): string =>
     .replace(/\r\n/g, '\n')
     .replace(UNSAFE, (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`);
 
-const BORDERS = ['top', 'bottom', 'left', 'right', 'mid'].flatMap((side) =>
-  ['', '-mid', '-left', '-right'].map((corner) => [side + corner, '']),
-);
+/** A cell of several lines makes its row as many. */
+function linesOf(row: Cell[]): string[][] {
+  const cells = row.map((cell) => printable(String(cell ?? '')).split('\n'));
+  const length = Math.max(...cells.map((lines) => lines.length));
+  return Array.from({ length }, (_, at) => cells.map((lines) => lines[at] ?? ''));
+}
 
 function layOut(rows: Cell[][]): string {
-  const grid = new Table({
-    chars: { ...Object.fromEntries(BORDERS), middle: '  ' },
-    style: { head: [], border: [], 'padding-left': 0, 'padding-right': 0 },
-  });
-  grid.push(...rows.map((row) => row.map((cell) => printable(String(cell ?? '')))));
-  return grid.toString().replace(/ +$/gm, '');
+  const lines = rows.flatMap(linesOf);
+  const widths: number[] = [];
+  for (const line of lines) line.forEach((text, at) => (widths[at] = Math.max(widths[at] ?? 0, text.length)));
+  const padded = (line: string[]) => line.map((text, at) => text.padEnd(widths[at] ?? 0)).join('  ');
+  return lines.map((line) => padded(line).trimEnd()).join('\n');
 }
 
 /** `columns` maps each heading to its cell. */
