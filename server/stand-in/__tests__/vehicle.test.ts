@@ -32,3 +32,11 @@ test('the car answers to its owner and to the admin key, and to nobody else', as
   }
   expect(statuses).toEqual([204, 204, 404, 401]);
 });
+
+test('first calls that arrive together connect one car', async () => {
+  const owner = await (await testServer({ extraSubjects: simulatedVehicles })).newOwner();
+  const { id } = await addAsset(owner);
+  const reports = [{ odometerKm: 500 }, { fuelPct: 32 }, { batteryPct: 70 }];
+  await Promise.all(reports.map((values) => owner.put(`/stand-in/assets/${id}/vehicle`, values)));
+  expect((await owner.get(`/assets/${id}/reading`)).body).toMatchObject(Object.assign({}, ...reports));
+});
