@@ -96,6 +96,18 @@ describe('typical terms', () => {
     expect(await list()).toMatchObject([{ kind: 'basic', months: 48 }, { kind: 'powertrain' }]);
   });
 
+  test('ask whether a hybrid plugs in, where only a plug-in has a battery term', async () => {
+    const { owner, path, ofKind } = await garageWith({
+      vin: '5UXTA6C06M9100001',
+      year: 2021,
+      make: 'BMW',
+      model: 'X5',
+    });
+    expect((await owner.get(`${path}/typical-terms`)).body).toMatchObject({ applied: true, questions: ['fuel'] });
+    await owner.patch(path, { fuel: 'phev' });
+    expect((await ofKind('ev_battery')).months).toBe(96);
+  });
+
   test('take a listed trim', async () => {
     const { owner, path, ofKind } = await garageWith({ ...TYPED_KIA, make: 'Tesla', model: 'Model Y', fuel: 'bev' });
     expect((await owner.put(`${path}/typical-terms`, { trim: 'Plaid' })).status).toBe(400);

@@ -5,6 +5,7 @@ import { type Context, perContext } from '../../core/context';
 import { Problem } from '../../core/problems';
 import { vinDataFile } from '../../providers/vin/data';
 import { vinDecoder } from '../../providers/vin/decoder';
+import { termsOfMake } from './terms-table';
 
 const STAND_IN_CAR = { year: 2022, make: 'Toyota', model: 'Camry', type: 'vehicle', fuel: 'gasoline' } as const;
 
@@ -15,8 +16,14 @@ const decoder = perContext(async (ctx) => {
 });
 
 /** Whatever the bundled data says about a VIN, which may be nothing. */
-export const readVin = async (ctx: Context, vin: string): Promise<DecodedVin> =>
-  (await decoder(ctx))(vin, ctx.now().getUTCFullYear() + MODEL_YEARS_AHEAD);
+export async function readVin(ctx: Context, vin: string): Promise<DecodedVin> {
+  const decoded = (await decoder(ctx))(vin, ctx.now().getUTCFullYear() + MODEL_YEARS_AHEAD);
+  if (decoded.fuel !== 'hybrid' || decoded.make === null) return decoded;
+  // It may plug in. Where the make's terms hang on that, the fuel is left blank, and the owner is asked.
+  const { terms } = await termsOfMake(ctx.db, decoded.make);
+  const matters = terms.some(({ fuels }) => fuels?.includes('phev') !== fuels?.includes('hybrid'));
+  return matters ? { ...decoded, fuel: null } : decoded;
+}
 
 /** The stand-in leaves no blanks, but never overrules what the data does say. */
 const standInFor = (decoded: DecodedVin): DecodedVin =>
