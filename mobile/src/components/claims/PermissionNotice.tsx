@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { CallButton } from '@/components/ui/CallButton';
 import { Notice } from '@/components/ui/Notice';
 import { space } from '@/constants/theme';
-import { useClaimPhone } from '@/hooks/useClaimPhone';
+import { useAuthorizationPhone } from '@/hooks/useContracts';
 import { t } from '@/i18n';
 
 /** Work that begins without authorization may not be paid for, so this is said before and after submitting. */
 export function PermissionNotice({ contract }: { contract: Contract | null | undefined }) {
-  const phone = useClaimPhone(contract);
+  const phone = useAuthorizationPhone(contract);
   const { title, body, noShopTitle, noShopBody } = t.claims.permission;
   const words = isRepairClaim(contract?.product?.kind ?? null)
     ? { title, message: body }

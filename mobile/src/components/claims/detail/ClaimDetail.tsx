@@ -5,9 +5,8 @@ import { useCallback, useState } from 'react';
 import { CallButton } from '@/components/ui/CallButton';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
-import { useClaimPhone } from '@/hooks/useClaimPhone';
 import { useClaimNews } from '@/hooks/useClaims';
-import { useContract } from '@/hooks/useContracts';
+import { useAuthorizationPhone, useContract } from '@/hooks/useContracts';
 import { t } from '@/i18n';
 
 import { PermissionNotice } from '../PermissionNotice';
@@ -21,7 +20,7 @@ const words = t.claims.detail;
 /** Mount it once the seen marks have loaded: what was news on arrival stays marked for this visit. */
 export function ClaimDetail({ claim }: { claim: Claim }) {
   const { data: contract } = useContract(claim.contractId);
-  const phone = useClaimPhone(contract);
+  const phone = useAuthorizationPhone(contract);
   const { eventsSeen, markSeen } = useClaimNews();
   const [newFrom] = useState(eventsSeen(claim));
   useFocusEffect(useCallback(() => markSeen(claim), [markSeen, claim]));
