@@ -1,6 +1,8 @@
 import { randomBytes } from 'node:crypto';
+import { buffer } from 'node:stream/consumers';
 
 import type { Page } from '@playwright/test';
+import PdfDocument from 'pdfkit';
 
 import { sampleManualPdf } from '../server/sandbox/manuals/manual-pdf';
 import { samplePhoto, uploadDocument } from '../server/test/documents';
@@ -49,6 +51,23 @@ test('a page shows before most of the file has arrived', async ({ page, owner })
   await expect(page.locator('mark')).toHaveText('flatbed');
   expect(ranges.length).toBeGreaterThan(0);
   expect(ranges.reduce((sum, bytes) => sum + bytes)).toBeLessThan(pdf.length / 10);
+});
+
+test('a page that was lost with the signal is retried in place', async ({ page, owner }) => {
+  const pdf = new PdfDocument({ autoFirstPage: false, compress: false });
+  for (let number = 1; number <= 12; number++) pdf.addPage().text(`Step ${number}`).addContent(' '.repeat(200_000));
+  pdf.end();
+  await page.goto(await linkTo(owner, await buffer(pdf)));
+  await expect(shown(page, 'Step 2')).toBeVisible();
+
+  await page.route('**/linked-file/content', (route) => route.abort());
+  await pageField(page).fill('9');
+  await pageField(page).press('Enter');
+  await expect(shown(page, /A page couldn’t be loaded/)).toBeVisible();
+  await expectAccessible(page, 'reader-page-failed');
+  await page.unrouteAll();
+  await button(page, 'Retry').click();
+  await expect(shown(page, 'Step 9')).toBeInViewport();
 });
 
 test('a locked PDF asks for its password', async ({ page, owner }) => {

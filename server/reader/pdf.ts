@@ -22,7 +22,8 @@ interface PdfSource {
   words: string[];
 }
 
-const RANGE_BYTES = 128 * 1024;
+/** Small, since a PDF that lists its pages flatly costs one range a page before any can be shown. */
+const RANGE_BYTES = 32 * 1024;
 /** Phones refuse a larger canvas. */
 const MAX_CANVAS_PIXELS = 5_000_000;
 
@@ -55,6 +56,19 @@ function load({ url, headers }: PdfSource): Promise<PDFDocumentProxy> {
   return loading.promise;
 }
 
+/** pdf.js never asks again for a range that failed, so a retry opens the file anew at the same page. */
+function offerRetry(pdf: PDFDocumentProxy, viewer: PDFViewer, eventBus: EventBus): void {
+  const offer = () => void (byId('page-failed').hidden = false);
+  eventBus.on('pagechanging', ({ pageNumber }: { pageNumber: number }) => void pdf.getPage(pageNumber).catch(offer));
+  eventBus.on('pagerendered', ({ error }: { error: Error | null }) => error && offer());
+  byId('retry-page').onclick = () => {
+    const place = new URLSearchParams(location.hash.slice(1));
+    place.set('page', String(viewer.currentPageNumber));
+    history.replaceState(null, '', `#${place}`);
+    location.reload();
+  };
+}
+
 function display(pdf: PDFDocumentProxy, { page, words }: PdfSource): void {
   const eventBus = new EventBus();
   const links = new PDFLinkService({ eventBus, externalLinkTarget: LinkTarget.BLANK });
@@ -73,9 +87,7 @@ function display(pdf: PDFDocumentProxy, { page, words }: PdfSource): void {
     viewer.currentScaleValue = 'auto';
     if (Number.isInteger(page) && page > 1) viewer.currentPageNumber = Math.min(page, pdf.numPages);
   });
-  eventBus.on('pagerendered', ({ error }: { error: Error | null }) => {
-    if (error) byId('page-failed').hidden = false;
-  });
+  offerRetry(pdf, viewer, eventBus);
   highlightWords(eventBus, words);
   addPageControls(viewer, eventBus, pdf.numPages);
   addZoom(viewer);

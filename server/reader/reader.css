@@ -32,11 +32,24 @@ main {
   flex: 1;
 }
 .banner {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  gap: 8px;
   padding: 8px 16px;
   background: #f59e0b26;
   color: var(--warning);
   font-size: 0.875rem;
   font-weight: 600;
+}
+.banner button {
+  flex: none;
+  min-width: 44px;
+  min-height: 44px;
+  border: 0;
+  background: none;
+  color: var(--accent-text);
+  font: inherit;
 }
 
 #scroller {

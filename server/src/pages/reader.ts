@@ -58,7 +58,9 @@ const BODY = html`<link rel="stylesheet" href="/reader/reader.css" />
   </header>
   <div role="status">
     <p id="scanned" class="banner" hidden>This is a scan, so it can’t be searched.</p>
-    <p id="page-failed" class="banner" hidden>A page couldn’t be loaded. Check your connection and reload.</p>
+    <p id="page-failed" class="banner" hidden>
+      A page couldn’t be loaded. Check your connection. <button id="retry-page">Retry</button>
+    </p>
   </div>
   <main>
     <div id="scroller" role="region" aria-label="Pages" tabindex="0" data-state="open" hidden>
