@@ -15,7 +15,7 @@ export type Paragraph = { pieces: Piece[] } & (
 
 /** A short paragraph that isn't a sentence, a list item or a table's row. */
 export const looksLikeHeading = (paragraph: string): boolean =>
-  paragraph.length <= LONGEST_HEADING && /^\p{Lu}[^…·]*[\p{L}?]$/u.test(paragraph);
+  paragraph.length <= LONGEST_HEADING && /^(?:\d+(?:[.-]\d+)+\.? )?\p{Lu}[^…·]*[\p{L}?]$/u.test(paragraph);
 
 function splitPieces(pieces: Piece[], separator: string): Piece[][] {
   const parts: Piece[][] = [[]];

@@ -1,6 +1,6 @@
 import type { Asset, Manual } from '@warranty-garage/domain';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useDeferredValue, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Library } from '@/components/manuals/Library';
@@ -13,12 +13,12 @@ import { ScrollBody } from '@/components/ui/ScrollBody';
 import { SearchBox } from '@/components/ui/SearchBox';
 import { QueryState } from '@/components/ui/States';
 import { space } from '@/constants/theme';
-import { useManualIndex } from '@/hooks/useManualIndex';
+import { type ManualSearch, useManualIndex } from '@/hooks/useManualIndex';
 import { useManuals, useManualSuggestions } from '@/hooks/useManuals';
 import { useRefresh } from '@/hooks/useRefresh';
 import { t } from '@/i18n';
 
-const NO_MANUALS: Manual[] = [];
+const NOT_LOADED: Manual[] = [];
 /** Too little to search for. */
 const LONE_LETTER = /^[a-z]$/i;
 const words = t.manuals.search;
@@ -34,14 +34,19 @@ function useSearchText(): [string, (text: string) => void] {
   return [typeof q === 'string' ? q : typed, change];
 }
 
-function Manuals({ asset }: { asset: Asset }) {
-  const list = useManuals(asset.id);
-  const suggestions = useManualSuggestions(asset.id);
-  const onRefresh = useRefresh(list, suggestions);
-  const manuals = list.data ?? NO_MANUALS;
-  const search = useManualIndex(asset.id, manuals);
+interface SearchableProps {
+  asset: Asset;
+  manuals: Manual[];
+  search: ManualSearch;
+  onRefresh: () => Promise<unknown>;
+  /** What shows while nothing is searched for. */
+  children: ReactNode;
+}
+
+/** Holds the typed text apart from the queries, so that a keystroke draws only the box and the results. */
+function Searchable({ asset, manuals, search, onRefresh, children }: SearchableProps) {
   const [text, setText] = useSearchText();
-  const query = useDeferredValue(text.trim().replace(LONE_LETTER, ''));
+  const query = text.trim().replace(LONE_LETTER, '');
 
   return (
     <>
@@ -56,19 +61,27 @@ function Manuals({ asset }: { asset: Asset }) {
         </ScrollBody>
       ) : (
         <ScrollBody onRefresh={onRefresh}>
-          <QueryState query={list}>
-            {() => (
-              <>
-                {query ? <Notice icon="search" message={words.impossible(query)} /> : null}
-                {search.canSearch && <Topics type={asset.type} onChoose={setText} />}
-                {search.canSearch && <Readiness isKept={search.worksOffline} />}
-                <Library asset={asset} manuals={manuals} suggestions={suggestions.data} />
-              </>
-            )}
-          </QueryState>
+          {query && manuals !== NOT_LOADED ? <Notice icon="search" message={words.impossible(query)} /> : null}
+          {search.canSearch && <Topics type={asset.type} onChoose={setText} />}
+          {search.canSearch && <Readiness isKept={search.worksOffline} />}
+          {children}
         </ScrollBody>
       )}
     </>
+  );
+}
+
+function Manuals({ asset }: { asset: Asset }) {
+  const list = useManuals(asset.id);
+  const suggestions = useManualSuggestions(asset.id);
+  const manuals = list.data ?? NOT_LOADED;
+  const search = useManualIndex(asset.id, manuals);
+  return (
+    <Searchable asset={asset} manuals={manuals} search={search} onRefresh={useRefresh(list, suggestions)}>
+      <QueryState query={list}>
+        {() => <Library asset={asset} manuals={manuals} suggestions={suggestions.data} />}
+      </QueryState>
+    </Searchable>
   );
 }
 

@@ -5,7 +5,7 @@ import { toParagraphs } from '../paragraphs';
 const plain = (text) => ({ text, marked: false });
 
 it('tells headings, steps, bullets and table rows from running text', () => {
-  const page = 'Fuses\n2. Pull it.\n• Look.\nHorn · 15A\n2.5 liters will do.\n–20 °F or less';
+  const page = '6.3 Fuses\n2. Pull it.\n• Look.\nHorn · 15A\n2.5 liters will do.\n–20 °F or less';
   expect(toParagraphs([plain(page)])).toMatchObject([
     { kind: 'heading' },
     { kind: 'item', step: '2', pieces: [plain('Pull it.')] },

@@ -64,6 +64,11 @@ describe('searching manuals', () => {
     expect(hit.words).toEqual(['bonnet']);
   });
 
+  it('starts the snippet under the heading that was searched for, wherever on the page that is', async () => {
+    const { search } = await indexOf({ m: { pages: ['Stop before towing.\nTowing\nUse a flatbed.'], outline: [] } });
+    expect(bracketed(search('towing', 1).hits[0].snippet)).toBe('Use a flatbed.');
+  });
+
   it('marks a whole page', () => {
     expect(bracketed(index.markPage('owner', 3, 'jump start'))).toBe(`[Jump starting]\n${SECTIONS['Jump starting']}`);
   });

@@ -1,5 +1,5 @@
 import type { ManualText } from '../schemas';
-import { markedPieces, type Piece, snippetAt, wordAfterHeading } from './marks';
+import { markedPieces, type Piece, snippetAt, wordUnder } from './marks';
 import { type IndexedPage, indexPages, sectionAt } from './pages';
 import { readQuery, stemsToMark, type Wanted } from './query';
 import { type RankedPage, rankPages } from './ranking';
@@ -51,10 +51,12 @@ export async function indexManuals(manuals: Map<string, ManualText>, pause: () =
   const marksOn = ({ from, to }: IndexedPage, wanted: Wanted[]) =>
     stemsToMark(wanted, vocabulary.sequence.slice(from, to));
 
-  function toHit({ page, at, heading }: RankedPage, wanted: Wanted[]): PageHit {
+  function toHit({ page, at, heading, isHeaded }: RankedPage, wanted: Wanted[]): PageHit {
     const stems = marksOn(page, wanted);
-    // A heading may be in the outline and not in the page's text.
-    const first = at < page.words().length ? at : 0;
+    // A hit already shows its heading, so the snippet starts with the text underneath.
+    const under = heading && isHeaded ? wordUnder(page, heading) : -1;
+    // The run may be in a heading that only the outline has.
+    const first = [under, at].find((word) => word >= 0 && word < page.words().length) ?? 0;
     const manual = manuals.get(page.manualId);
     const words = page
       .words()
@@ -64,7 +66,7 @@ export async function indexManuals(manuals: Map<string, ManualText>, pause: () =
       manualId: page.manualId,
       page: page.number,
       section: heading ?? (manual ? sectionAt(manual, page.number) : null),
-      snippet: snippetAt(page, stems, heading ? wordAfterHeading(page, heading, first) : first),
+      snippet: snippetAt(page, stems, first),
       words: [...new Set(words)].slice(0, MAX_HIGHLIGHTED_WORDS),
     };
   }

@@ -39,11 +39,8 @@ export function snippetAt(page: IndexedPage, stems: Set<string>, word: number): 
   ].map((piece) => ({ ...piece, text: piece.text.replace(/([.:!?]) · /g, '$1 ') }));
 }
 
-/** A hit already shows its heading, so a snippet that would repeat it starts with the text underneath. */
-export function wordAfterHeading({ text, words }: IndexedPage, heading: string, word: number): number {
-  const at = words()[word]?.start ?? 0;
-  const lineEnd = text.indexOf('\n', at);
-  const line = text.slice(text.lastIndexOf('\n', at) + 1, lineEnd);
-  const next = words().findIndex(({ start }) => start > lineEnd);
-  return lineEnd >= 0 && next >= 0 && line.endsWith(heading) ? next : word;
+/** The first word under a heading, or -1 if the page's text has no such line. */
+export function wordUnder({ text, words }: IndexedPage, heading: string): number {
+  const at = text.indexOf(`${heading}\n`);
+  return at < 0 ? -1 : words().findIndex(({ start }) => start > at + heading.length);
 }

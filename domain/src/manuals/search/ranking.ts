@@ -16,6 +16,8 @@ export interface RankedPage {
   at: number;
   /** The heading that has most of the typed words. */
   heading: string | null;
+  /** Whether that heading is about what was typed, and doesn't merely share a word with it. */
+  isHeaded: boolean;
 }
 
 const sum = (numbers: number[]) => numbers.reduce((total, number) => total + number, 0);
@@ -42,7 +44,13 @@ function scorer(wanted: Wanted[], needed: Wanted[]) {
     }
     const phrase = PHRASE_BOOST ** (runLength * (runLength / wanted.length));
     const boost = (sum(weights) / needed.length) ** 2 * phrase * (1 + HEADING_BOOST * bestFit);
-    return { page, score: bm25 * boost * (page.isListing ? LISTING_SHARE : 1), at: runStart - page.from, heading };
+    return {
+      page,
+      score: bm25 * boost * (page.isListing ? LISTING_SHARE : 1),
+      at: runStart - page.from,
+      heading,
+      isHeaded: bestFit >= 1,
+    };
   };
 }
 

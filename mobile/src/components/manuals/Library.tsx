@@ -1,6 +1,5 @@
 import type { Asset, Manual, ManualSuggestions } from '@warranty-garage/domain';
 import { router } from 'expo-router';
-import { memo } from 'react';
 
 import { useQueued } from '@/hooks/useQueue';
 import { t } from '@/i18n';
@@ -23,7 +22,7 @@ interface Props {
 const { list, none } = t.manuals;
 
 /** An asset's manuals and saved pages or, when the catalog has none for it, where else to look. */
-export const Library = memo(function Library({ asset, manuals, suggestions }: Props) {
+export function Library({ asset, manuals, suggestions }: Props) {
   const { id, year, make, model, vin } = asset;
   const queued = useQueued('document', id).filter(({ category }) => category === 'manual');
   const { openManual } = useOpenManual(id);
@@ -59,4 +58,4 @@ export const Library = memo(function Library({ asset, manuals, suggestions }: Pr
       {!!elsewhere?.nearMisses.length && <NearMisses assetId={id} manuals={elsewhere.nearMisses} />}
     </>
   );
-});
+}

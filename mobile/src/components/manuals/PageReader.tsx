@@ -94,7 +94,7 @@ export function PageReader({ file, text, page, pieces, onTurn }: Props) {
 }
 
 const useStyles = themedStyles(({ hairline }) => ({
-  above: { paddingLeft: space.md, paddingRight: space.sm, borderTopWidth: 1, borderColor: hairline },
+  above: { paddingLeft: space.md, paddingRight: space.sm, borderBottomWidth: 1, borderColor: hairline },
   below: { paddingHorizontal: space.md, paddingVertical: space.xs, borderTopWidth: 1, borderColor: hairline },
   grow: { flex: 1 },
 }));

@@ -15,7 +15,9 @@ export function ParagraphText({ paragraph }: { paragraph: Paragraph }) {
   const { pieces } = paragraph;
   switch (paragraph.kind) {
     case 'heading':
-      return <MarkedText selectable pieces={pieces} variant="heading" role="heading" aria-level={2} />;
+      return (
+        <MarkedText selectable pieces={pieces} variant="heading" role="heading" aria-level={2} style={styles.heading} />
+      );
     case 'body':
       return <MarkedText selectable pieces={pieces} style={styles.text} />;
     case 'item':
@@ -41,6 +43,7 @@ export function ParagraphText({ paragraph }: { paragraph: Paragraph }) {
 }
 
 const useStyles = themedStyles(({ accent, hairline }) => ({
+  heading: { marginTop: space.sm },
   text: { lineHeight: LINE_HEIGHT },
   grow: { flex: 1 },
   step: { minWidth: LINE_HEIGHT, paddingHorizontal: space.sm, borderRadius: radius.pill, backgroundColor: accent.tint },

@@ -1,6 +1,6 @@
 import type { Asset, Manual } from '@warranty-garage/domain';
 import type { ManualResults } from '@warranty-garage/domain/manuals/search/manual-index';
-import { memo, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import type { ManualSearch } from '@/hooks/useManualIndex';
 import { useManualPlaces } from '@/hooks/useManualPlaces';
@@ -28,7 +28,7 @@ const FIRST_HITS = 4;
 const MORE_HITS = 12;
 const words = t.manuals.search;
 
-const Hits = memo(function Hits({ asset, manuals, query, results }: Props & { results: ManualResults }) {
+function Hits({ asset, manuals, query, results }: Props & { results: ManualResults }) {
   const online = useOnline();
   const places = useManualPlaces(asset.id);
   const { openPage, openText } = useOpenManual(asset.id);
@@ -58,7 +58,7 @@ const Hits = memo(function Hits({ asset, manuals, query, results }: Props & { re
       })}
     </Column>
   );
-});
+}
 
 export function NoTextYet({ error, retry }: { error: unknown; retry: () => unknown }) {
   if (!error) return <LoadingState label={words.preparing} />;
