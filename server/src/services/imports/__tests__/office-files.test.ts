@@ -192,6 +192,11 @@ describe('files as offices save them', () => {
     }
   });
 
+  it('does not take a mileage for a date’s serial number', async () => {
+    const file = csv('Contract,Surname,Plan,Effective,Expires', 'A-7,Roy,Key,2025-04-09,60000');
+    expect((await importFile((await testServer()).admin, 'contracts', file)).body.detail).toContain('or a distance');
+  });
+
   it('takes a product code for a name, a distance that the heading says is added, and a currency from its sign', async () => {
     const server = await testServer();
     await publishProduct(server.admin, 'PT', { name: 'Powertrain' });

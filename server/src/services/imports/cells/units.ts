@@ -24,6 +24,7 @@ export interface HeadingUnits {
   distance: DistanceUnit[];
   currency: string[];
   inCents: boolean;
+  saysDate: boolean;
 }
 
 export function headingUnits(heading: string): HeadingUnits {
@@ -32,6 +33,7 @@ export function headingUnits(heading: string): HeadingUnits {
     distance: words.flatMap((word) => distanceUnit(word) ?? []),
     currency: [...words.slice(1), ...(heading.match(/\p{Sc}/gu) ?? [])].flatMap((word) => currency(word) ?? []),
     inCents: words.includes('cents'),
+    saysDate: /date|dt/i.test(heading),
   };
 }
 

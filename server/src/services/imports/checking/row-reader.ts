@@ -26,6 +26,9 @@ export interface RowKind<Field extends string, Change> {
 /** How databases and clerks write an empty cell. Names are exempt: Na and Null are real ones. */
 const NOTHING = /^(?:n\/?a|n\.a\.|null|nil|nan|\\n|[-–—]+)$/i;
 
+/** A spreadsheet's serial for a day, and as likely a plan's mileage. */
+const ROUND_THOUSANDS = /^[2-7]\d000$/;
+
 export type Row<Field extends string> = ReturnType<ReturnType<typeof rowReader<Field>>['open']>;
 
 /** Turns a table's cells into values. `observe` must have seen every row before `open` reads one. */
@@ -42,7 +45,10 @@ export function rowReader<Field extends string>(table: Table<Field>, options: Im
   }
 
   const parsers = {
-    day: (cell: Cell): Day | null => dates.read(cell),
+    day(cell: Cell, field: Field): Day | null {
+      if (unitsOf(field).saysDate || !ROUND_THOUSANDS.test(String(cell))) return dates.read(cell);
+      throw new Unreadable('This could be a date or a distance. Add "date", "miles" or "km" to the heading.', true);
+    },
     number: (cell: Cell, field: Field): number => numbers.read(field, cell).value,
     km(cell: Cell, field: Field): number {
       const { value, units } = numbers.read(field, cell);
