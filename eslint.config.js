@@ -70,7 +70,14 @@ export default defineConfig(
       'max-lines': ['error', { max: 300, skipBlankLines: true, skipComments: true }],
     },
   },
-  { files: TESTS.map((glob) => `${glob}/*.{ts,tsx}`), rules: { '@typescript-eslint/no-explicit-any': 'off' } },
+  {
+    files: TESTS.map((glob) => `${glob}/*.{ts,tsx}`),
+    languageOptions: {
+      globals: { ...globals.node, ...globals.browser, ...globals.jest, NodeJS: false, PDFKit: false },
+    },
+    // `tsc` doesn't see these files.
+    rules: { '@typescript-eslint/no-explicit-any': 'off', 'no-undef': 'error' },
+  },
   // Jest runs a mock's factory before the file's imports.
   { files: ['mobile/test/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   { files: ['mobile/scripts/**'], languageOptions: { globals: globals.node } },
