@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { type Asset, recentFirst, searchAssets, twinTails } from '@warranty-garage/domain';
 import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
@@ -12,6 +11,7 @@ import { t } from '@/i18n';
 
 import { Button } from '../ui/Button';
 import { Divider } from '../ui/Card';
+import { List } from '../ui/List';
 import { SearchBox } from '../ui/SearchBox';
 import { Touchable } from '../ui/Touchable';
 import { AssetSummary } from './AssetSummary';
@@ -51,14 +51,13 @@ export function SwitcherMenu({ activeId, onChoose, onLeave }: Props) {
             <SearchBox {...t.garage.search} value={query} onChangeText={setQuery} />
           </View>
           <View style={styles.longList}>
-            <FlashList
+            <List
               data={shown}
               keyExtractor={({ id }) => id}
               renderItem={({ item }) => row(item)}
               ItemSeparatorComponent={Divider}
               ListEmptyComponent={NoMatch}
               keyboardShouldPersistTaps="handled"
-              maintainVisibleContentPosition={{ disabled: true }}
             />
           </View>
         </>

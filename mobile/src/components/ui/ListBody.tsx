@@ -1,14 +1,13 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactNode, Ref } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { space } from '@/constants/theme';
 
 import { Column } from './Layout';
+import { List, type ListProps } from './List';
 import { type Refreshable, useScrollProps } from './ScrollBody';
 
-interface Props<Item> extends Omit<FlashListProps<Item>, 'onRefresh'>, Refreshable {
-  ref?: Ref<FlashListRef<Item>>;
+interface Props<Item> extends Omit<ListProps<Item>, 'onRefresh'>, Refreshable {
   /** Scrolls with the list, above and below its rows. */
   header?: ReactNode;
   footer?: ReactNode;
@@ -19,11 +18,9 @@ const Gap = () => <View style={styles.gap} />;
 /** A screen's content when it is a list of cards. */
 export function ListBody<Item>({ onRefresh, header, footer, ...props }: Props<Item>) {
   return (
-    <FlashList
+    <List
       contentContainerStyle={styles.content}
       ItemSeparatorComponent={Gap}
-      // Otherwise a row that arrives at the top is added out of sight.
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={
         header ? (
           <Column gap="md" style={styles.header}>
