@@ -57,6 +57,7 @@ function formatMoney(amount: number, currency: string): string {
 }
 
 const KB = 1024;
+const NO_BREAK_SPACE = '\u00a0';
 
 const formatFileSize = (bytes: number): string =>
   bytes < KB * KB ? `${formatNumber(Math.ceil(bytes / KB))} KB` : `${tenths().format(bytes / KB / KB)} MB`;
@@ -75,8 +76,8 @@ export function formatIn({ distanceUnit, pressureUnit }: Units) {
     pressureUnit,
     distanceFigure,
     pressureFigure,
-    distance: (km: number) => `${distanceFigure(km)} ${distanceUnit}`,
-    pressure: (kPa: number) => `${pressureFigure(kPa)} ${pressureUnit}`,
+    distance: (km: number) => distanceFigure(km) + NO_BREAK_SPACE + distanceUnit,
+    pressure: (kPa: number) => pressureFigure(kPa) + NO_BREAK_SPACE + pressureUnit,
     number: formatNumber,
     day: formatDay,
     month: formatMonth,
