@@ -5,7 +5,7 @@ import { uploadDocument } from '../server/test/documents';
 import { addAsset, CAMRY } from '../server/test/owners';
 import { shown, switcher } from './support/garage';
 import { expectAccessible } from './support/looks';
-import { goOffline, goOnline, openTab } from './support/phone';
+import { goOffline, goOnline, openTab, pullToRefresh } from './support/phone';
 import { expect, test } from './support/test';
 
 const today = localDay(new Date());
@@ -123,14 +123,19 @@ test('deleting lists what goes and the terms of running contracts, then falls ba
     transfer: 'Within 30 days of a private sale, for $50.',
     cancellation: 'Prorated refund.',
   });
-  await linkedContract({ admin }, owner, car, { ...IN_FORCE, productCode: 'MOVABLE' });
+  const contract = await linkedContract({ admin }, owner, car, { ...IN_FORCE, productCode: 'MOVABLE' });
   await uploadDocument(owner, car.id);
+  await page.goto(`/claim-form/${contract.id}`);
+  await page.getByLabel('What happened?').fill('It rattles');
+  await button(page, 'Back').click();
+  await expect(shown(page, 'Continue')).toBeVisible();
 
   await page.goto(`/asset/${car.id}`);
   await button(page, /^Edit asset/).click();
   await page.getByLabel('Nickname').fill('Half typed');
   await button(page, 'Delete asset').click();
-  for (const words of ['1 glovebox document', '1 linked contract', 'doesn’t cancel or transfer', 'Within 30 days']) {
+  const losses = ['1 glovebox document', '1 linked contract', '1 draft claim'];
+  for (const words of [...losses, 'doesn’t cancel or transfer', 'Within 30 days']) {
     await expect(page.getByRole('dialog')).toContainText(words);
   }
   await expectAccessible(page, 'asset-delete');
@@ -138,6 +143,30 @@ test('deleting lists what goes and the terms of running contracts, then falls ba
   await expect(page).toHaveURL('/');
   await expect(page.getByTestId('asset-card')).toHaveCount(1);
   await expect(switcher(page)).toContainText('Reel Time');
+});
+
+test('a pull on any tab notices an asset that another phone deleted', async ({ page, owner }) => {
+  await addAsset(owner, BOAT);
+  for (const tab of ['Dashboard', 'Manuals', 'Glovebox']) {
+    const car = await addAsset(owner, { nickname: 'Sold' });
+    await page.goto(`/asset/${car.id}`);
+    await expect(switcher(page)).toContainText('Sold');
+    await openTab(page, tab);
+    await page.waitForLoadState('networkidle');
+    await owner.delete(`/assets/${car.id}`);
+    await pullToRefresh(page);
+    await expect(switcher(page)).toContainText('Reel Time');
+  }
+});
+
+test('two assets with one nickname are told apart in headers and before deleting', async ({ page, owner }) => {
+  await addAsset(owner, { nickname: 'Van', vin: '1FTBW3XM0PKA00001' });
+  const second = await addAsset(owner, { nickname: 'Van', vin: '1FTBW3XM0PKA00002' });
+  await page.goto(`/asset/${second.id}`);
+  await expect(switcher(page)).toContainText('Van …A00002');
+  await button(page, /^Edit asset/).click();
+  await button(page, 'Delete asset').click();
+  await expect(page.getByRole('dialog')).toContainText('Delete Van …A00002?');
 });
 
 test('the Garage shows what needs attention, each a tap from its screen, and filters and sorts', async ({

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
-import { plusMonths, PRODUCT_KINDS, utcDay } from '@warranty-garage/domain';
+import { plusMonths, utcDay } from '@warranty-garage/domain';
+import { PRODUCT_KINDS } from '@warranty-garage/domain/schemas';
 
 import { linkedContract, publishProduct } from '../server/test/contracts';
 import { addAsset } from '../server/test/owners';

@@ -1,4 +1,5 @@
-import { type Contract, productInputSchema } from '../src';
+import type { Contract } from '../src';
+import { productInputSchema } from '../src/products/schemas';
 
 export const TODAY = '2027-01-06';
 

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
-import { DISTANCE_UNITS, instantSchema, PRESSURE_UNITS, requiredText } from '../common';
+import { DISTANCE_UNITS, PRESSURE_UNITS } from '../common';
+import { instantSchema, requiredText } from '../common/fields';
 
 export const userSchema = z.object({
   id: z.string(),

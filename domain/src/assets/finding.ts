@@ -51,3 +51,14 @@ export function twinTails(assets: Named[]): Map<string, string> {
   }
   return tails;
 }
+
+/** For an asset that shares its nickname with another: its year if that tells them apart, or else the end of its VIN. */
+export function namesakeMark(asset: Named, assets: Named[]): string | undefined {
+  const nickname = asset.nickname.toLowerCase();
+  const others = assets.filter((other) => other.id !== asset.id && other.nickname.toLowerCase() === nickname);
+  if (others.length === 0) return undefined;
+  if (others.every(({ year }) => year !== asset.year)) return `(${asset.year})`;
+  const length = shortestDistinctTail([asset, ...others].map((each) => identifierOf(each) ?? ''));
+  const tail = identifierOf(asset)?.slice(-length);
+  return tail && `…${tail}`;
+}

@@ -1,5 +1,5 @@
 export * from './concerns';
 export * from './finding';
-export * from './schemas';
+export type * from './schemas';
 export * from './traits';
-export * from './vin';
+export type * from './vin';

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
-import { type Day, daySchema, type FieldError, instantSchema, optional, requiredText } from '../common';
+import type { Day, FieldError } from '../common';
+import { daySchema, instantSchema, optional, requiredText } from '../common/fields';
 import { readingSchema } from '../readings/schemas';
 import { coverageSchema } from '../warranty/schemas';
 import { ASSET_TYPES } from './traits';

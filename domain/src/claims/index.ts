@@ -1,3 +1,4 @@
 export * from './filing';
+export * from './limits';
 export * from './progress';
-export * from './schemas';
+export type * from './schemas';

@@ -9,18 +9,11 @@ import {
   optional,
   requiredText,
   storable,
-} from '../common';
+} from '../common/fields';
 import { benefitUsesSchema } from '../products/schemas';
+import { MAX_CLAIM_PHOTOS, MAX_DESCRIPTION_LENGTH, MAX_PHOTOS_AT_ONCE, MIN_DESCRIPTION_LENGTH } from './limits';
 
 export const CLAIM_STATUSES = ['submitted', 'in_review', 'approved', 'denied', 'paid', 'closed'] as const;
-
-export const MIN_DESCRIPTION_LENGTH = 20;
-export const MAX_DESCRIPTION_LENGTH = 1000;
-export const MAX_PHOTOS_AT_ONCE = 10;
-/** Photos and attached glovebox documents together. */
-export const MAX_CLAIM_PHOTOS = 30;
-/** The server no longer has a photo that a request names. Uploading it again mends that. */
-export const PHOTOS_MISSING = 'photos_missing';
 
 /** An emoji is one character, and space at either end is none. */
 const descriptionLength = (description: string): number => [...description.trim()].length;

@@ -1,7 +1,7 @@
 export * from './day';
-export * from './fields';
+export type * from './fields';
 export * from './money';
-export * from './problem';
+export type * from './problem';
 export * from './text';
 export * from './typed-number';
 export * from './units';

@@ -1,3 +1,3 @@
-export * from './schemas';
+export type * from './schemas';
 export * from './standing';
 export * from './status';

@@ -1,16 +1,16 @@
 import * as z from 'zod';
 
 import { normalizeIdentifier } from '../assets/vin';
+import { looseKey } from '../common';
 import {
   amountSchema,
   daySchema,
   idSchema,
   instantSchema,
-  looseKey,
   odometerKmSchema,
   requiredText,
   storable,
-} from '../common';
+} from '../common/fields';
 import { benefitTotalSchema, productCodeSchema, productSchema } from '../products/schemas';
 
 export const CONTRACT_STATUSES = ['pending', 'active', 'expired', 'cancelled'] as const;

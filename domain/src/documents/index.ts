@@ -1,2 +1,2 @@
 export * from './files';
-export * from './schemas';
+export type * from './schemas';

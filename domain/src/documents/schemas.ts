@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
-import { type FieldError, instantSchema, optional, requiredText, webLinkSchema } from '../common';
+import type { FieldError } from '../common';
+import { instantSchema, optional, requiredText, webLinkSchema } from '../common/fields';
 
 export const MAX_DOCUMENTS_PER_ASSET = 200;
 const MAX_TITLE_LENGTH = 120;

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
-import { type FieldError, foldText, instantSchema, looseKey, optional, requiredText, webLinkSchema } from '../common';
+import { type FieldError, foldText, looseKey } from '../common';
+import { instantSchema, optional, requiredText, webLinkSchema } from '../common/fields';
 import { makeKey } from './makes';
 import { modelKey } from './models';
 import { MANUAL_KINDS, TEXT_STATES } from './schemas';

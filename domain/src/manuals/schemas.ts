@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { idSchema, instantSchema } from '../common';
+import { idSchema, instantSchema } from '../common/fields';
 
 export const MAX_MANUAL_BYTES = 200 * 1024 * 1024;
 

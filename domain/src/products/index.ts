@@ -1,3 +1,3 @@
 export * from './benefits';
-export * from './schemas';
+export type * from './schemas';
 export * from './traits';

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
-import { amountSchema, instantSchema, looseKey, odometerKmSchema, requiredText } from '../common';
+import { looseKey } from '../common';
+import { amountSchema, instantSchema, odometerKmSchema, requiredText } from '../common/fields';
 
 export const PRODUCT_KINDS = [
   'service_contract',

@@ -1,4 +1,4 @@
-export * from './connect';
+export type * from './connect';
 export * from './gauges';
-export * from './schemas';
+export type * from './schemas';
 export * from './status';

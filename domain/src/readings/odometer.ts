@@ -1,4 +1,5 @@
-import { HOUR_MS, MAX_ODOMETER_KM, utcDay } from '../common';
+import { HOUR_MS, utcDay } from '../common';
+import { MAX_ODOMETER_KM } from '../common/fields';
 
 /** `at` is an ISO instant in UTC, so times compare as text. */
 export interface Timed<Value> {

@@ -1,11 +1,10 @@
 import * as z from 'zod';
 
-import { daySchema, instantSchema, odometerKmSchema } from '../common';
+import { daySchema, instantSchema, odometerKmSchema } from '../common/fields';
+import { SIGNALS, type TIRE_POSITIONS } from './status';
 
-export const TIRE_POSITIONS = ['fl', 'fr', 'rl', 'rr'] as const;
 export const CHARGING_STATES = ['charging', 'plugged', 'unplugged'] as const;
 export const CONNECTION_STATUSES = ['active', 'revoked', 'error'] as const;
-export const SIGNALS = ['odometer', 'fuel', 'battery', 'charging', 'tires'] as const;
 
 const MISSING_REASONS = ['unsupported', 'declined'] as const;
 const TROUBLES = ['asleep', 'provider', 'maker_account', 'remote_access_off', 'unsupported', 'different_car'] as const;

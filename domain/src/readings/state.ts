@@ -1,14 +1,6 @@
 import { type CarOdometer, judgeOdometer, type Timed } from './odometer';
-import {
-  type ChargingState,
-  type MissingReason,
-  type Reading,
-  type Signal,
-  SIGNALS,
-  TIRE_POSITIONS,
-  type TirePosition,
-} from './schemas';
-import { withTimes } from './status';
+import type { ChargingState, MissingReason, Reading, Signal, TirePosition } from './schemas';
+import { SIGNALS, TIRE_POSITIONS, withTimes } from './status';
 
 type Gauge = 'fuel' | 'battery' | TirePosition;
 type CarValues = Partial<Record<Gauge, Timed<number>> & { charging: Timed<ChargingState> }>;

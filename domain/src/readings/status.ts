@@ -1,5 +1,8 @@
 import { MINUTE_MS } from '../common';
-import { type Reading, type Signal, SIGNALS, TIRE_POSITIONS, type TirePosition } from './schemas';
+import type { Reading, Signal, TirePosition } from './schemas';
+
+export const SIGNALS = ['odometer', 'fuel', 'battery', 'charging', 'tires'] as const;
+export const TIRE_POSITIONS = ['fl', 'fr', 'rl', 'rr'] as const;
 
 const LOW_TIRE_KPA = 200;
 const STALE_AFTER_MS = 15 * MINUTE_MS;

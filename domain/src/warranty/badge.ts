@@ -1,7 +1,10 @@
 import type { Asset } from '../assets/schemas';
 import { type Day, daysBetween } from '../common';
-import { type Coverage, COVERAGE_KINDS } from './schemas';
+import type { Coverage } from './schemas';
 import { coverageStanding, type CoverageStanding, type CoverageStatus, EXPIRING_DAYS, EXPIRING_KM } from './standing';
+
+/** Broadest first. `other` goes by the owner's own label, such as "Hull". */
+export const COVERAGE_KINDS = ['basic', 'powertrain', 'ev_battery', 'corrosion', 'other'] as const;
 
 export type RatedCoverage = Coverage & CoverageStanding;
 

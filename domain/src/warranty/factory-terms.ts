@@ -1,8 +1,10 @@
 import * as z from 'zod';
 
 import { type Fuel, FUELS } from '../assets/schemas';
-import { looseKey, requiredText, toKm } from '../common';
-import { COVERAGE_KINDS, coverageInputSchema, TERMS_QUESTIONS, type TypicalTerms } from './schemas';
+import { looseKey, toKm } from '../common';
+import { requiredText } from '../common/fields';
+import { COVERAGE_KINDS } from './badge';
+import { coverageInputSchema, TERMS_QUESTIONS, type TypicalTerms } from './schemas';
 
 const MAX_TERMS_PER_MAKE = 300;
 const MAX_MILES = 1_000_000;

@@ -1,4 +1,4 @@
 export * from './badge';
-export * from './decoded-vin';
-export * from './schemas';
+export type * from './decoded-vin';
+export type * from './schemas';
 export * from './standing';

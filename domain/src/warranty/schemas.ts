@@ -1,9 +1,9 @@
 import * as z from 'zod';
 
-import { type FieldError, MAX_ODOMETER_KM, optional, requiredText } from '../common';
+import type { FieldError } from '../common';
+import { MAX_ODOMETER_KM, optional, requiredText } from '../common/fields';
+import { COVERAGE_KINDS } from './badge';
 
-/** Broadest first. `other` goes by the owner's own label, such as "Hull". */
-export const COVERAGE_KINDS = ['basic', 'powertrain', 'ev_battery', 'corrosion', 'other'] as const;
 export const MAX_COVERAGES_PER_ASSET = 20;
 const MAX_COVERAGE_MONTHS = 600;
 

@@ -2,11 +2,11 @@ import {
   type Asset,
   ASSET_TRAITS,
   type ClaimFacts,
-  claimReportSchema,
   type Contract,
   lastLossDay,
   MAX_PHOTOS_AT_ONCE,
 } from '@warranty-garage/domain';
+import { claimReportSchema } from '@warranty-garage/domain/schemas';
 import { useEffect, useRef, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 

@@ -1,5 +1,5 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { CONNECT_ERRORS } from '@warranty-garage/domain';
+import { CONNECT_ERRORS } from '@warranty-garage/domain/schemas';
 import { router, useLocalSearchParams } from 'expo-router';
 
 import { disconnect, finishConnect, startConnect } from '@/services/api/readings';

@@ -2,12 +2,12 @@ import {
   claimErrors,
   type ClaimFacts,
   type ClaimReport,
-  claimReportSchema,
   type Day,
   type DistanceUnit,
   fromKm,
   toKm,
 } from '@warranty-garage/domain';
+import { claimReportSchema } from '@warranty-garage/domain/schemas';
 
 /** A report as it is being filled in. */
 export type TypedReport = Omit<ClaimReport, 'lossDate'> & { lossDate: Day | null };

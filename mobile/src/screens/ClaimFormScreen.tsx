@@ -7,6 +7,7 @@ import { Confirmation } from '@/components/claims/form/Confirmation';
 import { DeadEnd } from '@/components/shell/DeadEnd';
 import { goBack, Screen } from '@/components/ui/Screen';
 import { LoadingState, QueryState } from '@/components/ui/States';
+import { useAssetName } from '@/hooks/useAssetName';
 import { useAssets } from '@/hooks/useAssets';
 import { useToday } from '@/hooks/useClock';
 import { useContract } from '@/hooks/useContracts';
@@ -23,6 +24,7 @@ const Page = ({ children }: { children: ReactNode }) => (
 
 /** One claim's way from form to number. Its record in the queue says which of them to show. */
 function ClaimFlow({ contractId, itemId }: { contractId: string; itemId: string | undefined }) {
+  const nameOf = useAssetName();
   const queue = useQueue();
   const { records, entries } = useQueueSnapshot();
   const contractQuery = useContract(contractId);
@@ -44,7 +46,12 @@ function ClaimFlow({ contractId, itemId }: { contractId: string; itemId: string 
 
   if (submitted && !(editing && entry?.refusal)) {
     return (
-      <Confirmation claim={submitted} contract={contract} eyebrow={asset?.nickname} onEdit={() => setEditing(true)} />
+      <Confirmation
+        claim={submitted}
+        contract={contract}
+        eyebrow={asset && nameOf(asset)}
+        onEdit={() => setEditing(true)}
+      />
     );
   }
   if (!contract || !asset) {

@@ -15,6 +15,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/Toast';
+import { useAssetName } from '@/hooks/useAssetName';
 import { useConnect, useDisconnect } from '@/hooks/useConnect';
 import { useDeployment } from '@/hooks/useMe';
 import { useOnline } from '@/hooks/useOnline';
@@ -66,6 +67,7 @@ function ConnectButton({ asset, connect: { start, finish, refusal } }: { asset: 
 }
 
 function Disconnect({ asset }: { asset: Asset }) {
+  const nameOf = useAssetName();
   const [asking, setAsking] = useState(false);
   const disconnect = useDisconnect(asset.id);
   const openAsset = useOpenAsset();
@@ -82,7 +84,7 @@ function Disconnect({ asset }: { asset: Asset }) {
       <ConfirmSheet
         destructive
         visible={asking}
-        title={words.disconnectTitle(asset.nickname)}
+        title={words.disconnectTitle(nameOf(asset))}
         message={words.disconnectBody}
         confirmLabel={words.disconnectYes}
         onConfirm={confirm}
@@ -93,6 +95,7 @@ function Disconnect({ asset }: { asset: Asset }) {
 }
 
 function Consent({ asset }: { asset: Asset }) {
+  const nameOf = useAssetName();
   const connect = useConnect(asset.id);
   const openAsset = useOpenAsset();
   const done = useIsFocused() && connect.finish.isSuccess;
@@ -111,7 +114,7 @@ function Consent({ asset }: { asset: Asset }) {
     </>
   );
   return (
-    <Screen title={status ? words.manage : words.action} eyebrow={asset.nickname} back="/dashboard" footer={footer}>
+    <Screen title={status ? words.manage : words.action} eyebrow={nameOf(asset)} back="/dashboard" footer={footer}>
       <ScrollBody>
         <Failure {...connect} />
         <LinkNotice reading={asset.reading} />
@@ -131,11 +134,12 @@ function Consent({ asset }: { asset: Asset }) {
 }
 
 function ConnectAsset({ asset }: { asset: Asset }) {
+  const nameOf = useAssetName();
   const notSetUp = useDeployment()?.canConnectVehicles === false && !asset.reading?.status;
   const { connectable } = ASSET_TRAITS[asset.type];
   if (connectable && !notSetUp) return <Consent asset={asset} />;
   return (
-    <Screen title={words.action} eyebrow={asset.nickname} back="/dashboard">
+    <Screen title={words.action} eyebrow={nameOf(asset)} back="/dashboard">
       <DeadEnd {...(connectable ? words.notSetUp : words.notForThis)} />
     </Screen>
   );

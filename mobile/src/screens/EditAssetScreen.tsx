@@ -8,6 +8,7 @@ import { RouteAsset } from '@/components/shell/RouteAsset';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { FormScreen } from '@/components/ui/form/FormScreen';
 import { useAssetChanges } from '@/hooks/useAssetChanges';
+import { useAssetName } from '@/hooks/useAssetName';
 import { useOpenAsset } from '@/hooks/useOpenAsset';
 import { t } from '@/i18n';
 import { isApiError } from '@/services/api/errors';
@@ -15,6 +16,7 @@ import { isApiError } from '@/services/api/errors';
 const words = t.garage.form;
 
 function EditAsset({ asset }: { asset: Asset }) {
+  const nameOf = useAssetName();
   const [opened] = useState(asset);
   const form = useAssetForm(opened);
   const { change } = useAssetChanges();
@@ -40,7 +42,7 @@ function EditAsset({ asset }: { asset: Asset }) {
   }
 
   return (
-    <FormScreen form={form} eyebrow={asset.nickname} title={words.editTitle} back="/dashboard" onSubmit={save}>
+    <FormScreen form={form} eyebrow={nameOf(asset)} title={words.editTitle} back="/dashboard" onSubmit={save}>
       <AssetFields form={form} editedId={asset.id} />
       <DeleteAsset asset={asset} form={form} />
       <ConfirmSheet

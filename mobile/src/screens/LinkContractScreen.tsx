@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type Asset, lastNameSchema, linkInputSchema } from '@warranty-garage/domain';
+import type { Asset } from '@warranty-garage/domain';
+import { lastNameSchema, linkInputSchema } from '@warranty-garage/domain/schemas';
 import { useForm } from 'react-hook-form';
 
 import { SampleContracts } from '@/components/contracts/SampleContracts';
@@ -10,6 +11,7 @@ import { TextField } from '@/components/ui/form/TextField';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/Toast';
+import { useAssetName } from '@/hooks/useAssetName';
 import { useLinkContract } from '@/hooks/useContracts';
 import { useDeployment } from '@/hooks/useMe';
 import { useOpenAsset } from '@/hooks/useOpenAsset';
@@ -19,6 +21,7 @@ const words = t.contracts.link;
 const formSchema = linkInputSchema.extend({ lastName: lastNameSchema });
 
 function LinkForm({ asset }: { asset: Asset }) {
+  const nameOf = useAssetName();
   const form = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { assetId: asset.id, contractNumber: '', lastName: '' },
@@ -30,7 +33,7 @@ function LinkForm({ asset }: { asset: Asset }) {
   return (
     <FormScreen
       form={form}
-      eyebrow={asset.nickname}
+      eyebrow={nameOf(asset)}
       title={words.title}
       back="/contracts"
       submitLabel={words.title}

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type Asset, ASSET_TRAITS, type DistanceUnit, odometerKmSchema, timeOf, toKm } from '@warranty-garage/domain';
+import { type Asset, ASSET_TRAITS, type DistanceUnit, timeOf, toKm } from '@warranty-garage/domain';
+import { odometerKmSchema } from '@warranty-garage/domain/schemas';
 import { couldFollow, type Timed } from '@warranty-garage/domain/readings/odometer';
 import { useForm, useWatch } from 'react-hook-form';
 import * as z from 'zod';
@@ -14,6 +15,7 @@ import { goBack, Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/Toast';
 import { typeScale } from '@/constants/theme';
+import { useAssetName } from '@/hooks/useAssetName';
 import { useNow } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { useQueue } from '@/hooks/useQueue';
@@ -44,6 +46,7 @@ function SecondLook({ km, last }: { km: number; last: Timed<number> }) {
 }
 
 function OdometerForm({ asset }: { asset: Asset }) {
+  const nameOf = useAssetName();
   const format = useFormat();
   const now = useNow();
   const queue = useQueue();
@@ -59,7 +62,7 @@ function OdometerForm({ asset }: { asset: Asset }) {
   }
 
   return (
-    <FormScreen form={form} title={words.updateLabel} eyebrow={asset.nickname} back="/dashboard" onSubmit={save}>
+    <FormScreen form={form} title={words.updateLabel} eyebrow={nameOf(asset)} back="/dashboard" onSubmit={save}>
       <NumberField
         autoFocus
         control={form.control}

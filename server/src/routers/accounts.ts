@@ -4,7 +4,7 @@ import {
   sessionSchema,
   userChangesSchema,
   userSchema,
-} from '@warranty-garage/domain';
+} from '@warranty-garage/domain/schemas';
 import * as z from 'zod';
 
 import type { Router } from '../core/subject';

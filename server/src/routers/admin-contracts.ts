@@ -1,10 +1,10 @@
+import { MAX_DOCUMENT_BYTES } from '@warranty-garage/domain';
 import {
   adminContractSchema,
   contractInputSchema,
   contractNumberSchema,
   lastNameSchema,
-  MAX_DOCUMENT_BYTES,
-} from '@warranty-garage/domain';
+} from '@warranty-garage/domain/schemas';
 import * as z from 'zod';
 
 import type { Router } from '../core/subject';

@@ -1,4 +1,9 @@
-import { productCodeSchema, productHeadingSchema, productInputSchema, productSchema } from '@warranty-garage/domain';
+import {
+  productCodeSchema,
+  productHeadingSchema,
+  productInputSchema,
+  productSchema,
+} from '@warranty-garage/domain/schemas';
 import * as z from 'zod';
 
 import type { Router } from '../core/subject';

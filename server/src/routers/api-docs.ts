@@ -1,6 +1,6 @@
 import swagger from '@fastify/swagger';
 import swaggerUi from '@fastify/swagger-ui';
-import { problemSchema } from '@warranty-garage/domain';
+import { problemSchema } from '@warranty-garage/domain/schemas';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 
 import { version } from '../../../package.json';

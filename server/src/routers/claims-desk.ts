@@ -1,6 +1,6 @@
 import { Readable } from 'node:stream';
 
-import { claimRecordSchema, claimReportSchema, contractNumberSchema, idSchema } from '@warranty-garage/domain';
+import { claimRecordSchema, claimReportSchema, contractNumberSchema, idSchema } from '@warranty-garage/domain/schemas';
 import * as z from 'zod';
 
 import type { Router } from '../core/subject';

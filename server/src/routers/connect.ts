@@ -1,4 +1,9 @@
-import { connectFinishSchema, connectStartedSchema, connectStartSchema, readingSchema } from '@warranty-garage/domain';
+import {
+  connectFinishSchema,
+  connectStartedSchema,
+  connectStartSchema,
+  readingSchema,
+} from '@warranty-garage/domain/schemas';
 
 import type { Router } from '../core/subject';
 import { usedConnectLinkPage } from '../pages/connect';

@@ -1,4 +1,4 @@
-import { contractSchema, contractSummarySchema, linkInputSchema, productSchema } from '@warranty-garage/domain';
+import { contractSchema, contractSummarySchema, linkInputSchema, productSchema } from '@warranty-garage/domain/schemas';
 import * as z from 'zod';
 
 import type { Router } from '../core/subject';

@@ -1,9 +1,5 @@
-import {
-  documentChangesSchema,
-  documentInputSchema,
-  documentSchema,
-  MAX_DOCUMENT_BYTES,
-} from '@warranty-garage/domain';
+import { MAX_DOCUMENT_BYTES } from '@warranty-garage/domain';
+import { documentChangesSchema, documentInputSchema, documentSchema } from '@warranty-garage/domain/schemas';
 import * as z from 'zod';
 
 import type { Router } from '../core/subject';

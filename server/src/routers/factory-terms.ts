@@ -1,4 +1,4 @@
-import { requiredText } from '@warranty-garage/domain';
+import { requiredText } from '@warranty-garage/domain/schemas';
 import { factoryTermsSchema } from '@warranty-garage/domain/warranty/factory-terms';
 import * as z from 'zod';
 

@@ -1,4 +1,4 @@
-import { fileLinkSchema, fileRefSchema, linkedFileSchema } from '@warranty-garage/domain';
+import { fileLinkSchema, fileRefSchema, linkedFileSchema } from '@warranty-garage/domain/schemas';
 
 import type { Router } from '../core/subject';
 import { createFileLink, linkedFile } from '../services/file-links/links';

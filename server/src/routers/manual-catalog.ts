@@ -1,4 +1,4 @@
-import { MAX_MANUAL_BYTES, webLinkSchema } from '@warranty-garage/domain';
+import { MAX_MANUAL_BYTES, webLinkSchema } from '@warranty-garage/domain/schemas';
 import {
   catalogEntrySchema,
   makerPageSchema,

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { idSchema } from '@warranty-garage/domain';
+import { idSchema } from '@warranty-garage/domain/schemas';
 
 export const idParams = z.object({ id: idSchema });
 

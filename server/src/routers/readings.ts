@@ -1,4 +1,4 @@
-import { odometerPointSchema, readingSchema, typedOdometerSchema } from '@warranty-garage/domain';
+import { odometerPointSchema, readingSchema, typedOdometerSchema } from '@warranty-garage/domain/schemas';
 import type { FastifyReply } from 'fastify';
 import * as z from 'zod';
 

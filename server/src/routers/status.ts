@@ -1,4 +1,4 @@
-import { deploymentSchema } from '@warranty-garage/domain';
+import { deploymentSchema } from '@warranty-garage/domain/schemas';
 import * as z from 'zod';
 
 import type { Router } from '../core/subject';

@@ -5,7 +5,7 @@ import {
   idSchema,
   typicalTermsSchema,
   vinSchema,
-} from '@warranty-garage/domain';
+} from '@warranty-garage/domain/schemas';
 import * as z from 'zod';
 
 import type { Router } from '../core/subject';

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { recentFirst, searchAssets, twinTails } from '../finding';
+import { namesakeMark, recentFirst, searchAssets, twinTails } from '../finding';
 
 const truck = {
   id: 't',
@@ -67,4 +67,11 @@ test('twins with different VINs never show the same end', () => {
       for (const [vin, tail] of tails) expect(vin.endsWith(tail)).toBe(true);
     }),
   );
+});
+
+test('a shared nickname is marked by the year, or else by the end of the VIN', () => {
+  const newer = { ...truck, id: 'n', nickname: 'JOSÉ’S TRUCK', year: 2024, vin: '1FTFW1E50RFA00002' };
+  const twin = { ...truck, id: 'w', vin: '1FTFW1E50MKA00001' };
+  const all = [truck, newer, twin, boat];
+  expect(all.map((asset) => namesakeMark(asset, all))).toEqual(['…FA00001', '(2024)', '…KA00001', undefined]);
 });

@@ -3,9 +3,7 @@ import { describe, expect, test } from 'vitest';
 
 import { earliestDayAnywhere, plusDays } from '../../common';
 import {
-  CLAIM_STATUSES,
   claimErrors,
-  claimReportSchema,
   type ClaimStatus,
   claimSteps,
   claimTiming,
@@ -15,6 +13,7 @@ import {
   stepsAhead,
   stepsOfMove,
 } from '..';
+import { CLAIM_STATUSES, claimReportSchema } from '../schemas';
 
 const FACTS = {
   startDate: '2026-01-01',

@@ -2,7 +2,8 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { aContract, TODAY } from '../../../test/contracts';
-import { CONTRACT_STATUSES, contractStanding, contractStatus, plusDays, toKm } from '../..';
+import { contractStanding, contractStatus, plusDays, toKm } from '../..';
+import { CONTRACT_STATUSES } from '../schemas';
 
 const LIMIT = toKm(100_000, 'mi');
 

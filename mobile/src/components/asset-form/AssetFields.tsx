@@ -1,4 +1,5 @@
-import { ASSET_TRAITS, ASSET_TYPES, FUELS } from '@warranty-garage/domain';
+import { ASSET_TRAITS, ASSET_TYPES } from '@warranty-garage/domain';
+import { FUELS } from '@warranty-garage/domain/schemas';
 import { useWatch } from 'react-hook-form';
 
 import { t } from '@/i18n';

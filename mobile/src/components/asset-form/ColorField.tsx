@@ -1,4 +1,4 @@
-import { ASSET_COLORS } from '@warranty-garage/domain';
+import { ASSET_COLORS } from '@warranty-garage/domain/schemas';
 import { useController, useWatch } from 'react-hook-form';
 
 import { radius } from '@/constants/theme';

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { useAssetChanges } from '@/hooks/useAssetChanges';
+import { useAssetName } from '@/hooks/useAssetName';
 import { t } from '@/i18n';
 
 import { Button } from '../ui/Button';
@@ -14,6 +15,7 @@ import { DeletionEffects } from './DeletionEffects';
 const words = t.garage.removal;
 
 export function DeleteAsset({ asset, form }: { asset: Asset; form: AssetFormState }) {
+  const nameOf = useAssetName();
   const [asking, setAsking] = useState(false);
   const { remove } = useAssetChanges();
 
@@ -21,7 +23,7 @@ export function DeleteAsset({ asset, form }: { asset: Asset; form: AssetFormStat
     await remove(asset.id);
     // Unsaved edits go with the asset, so leaving asks no second question.
     form.reset();
-    showToast(words.done(asset.nickname));
+    showToast(words.done(nameOf(asset)));
     router.dismissTo('/');
   }
 
@@ -31,7 +33,7 @@ export function DeleteAsset({ asset, form }: { asset: Asset; form: AssetFormStat
       <ConfirmSheet
         destructive
         visible={asking}
-        title={words.title(asset.nickname)}
+        title={words.title(nameOf(asset))}
         message={words.goes}
         confirmLabel={t.common.delete}
         onConfirm={confirm}

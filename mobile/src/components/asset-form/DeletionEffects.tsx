@@ -6,7 +6,7 @@ import { useToday } from '@/hooks/useClock';
 import { useContracts } from '@/hooks/useContracts';
 import { useDocuments } from '@/hooks/useDocuments';
 import { useDeployment } from '@/hooks/useMe';
-import { useQueueEntries } from '@/hooks/useQueue';
+import { useDrafts, useQueueEntries } from '@/hooks/useQueue';
 import { t } from '@/i18n';
 
 import { CallButton } from '../ui/CallButton';
@@ -46,6 +46,7 @@ export function DeletionEffects({ asset }: { asset: Asset }) {
   const { data: contracts = [] } = useContracts(asset.id);
   const { data: claims = [] } = useClaims(asset.id);
   const queued = useQueueEntries().filter(({ assetId }) => assetId === asset.id);
+  const drafts = useDrafts().filter(({ assetId }) => assetId === asset.id);
   const phone = useDeployment()?.administratorPhone;
   const today = useToday();
 
@@ -58,6 +59,7 @@ export function DeletionEffects({ asset }: { asset: Asset }) {
     ['contract', counted(contracts.length, words.contracts)],
     ['claim', counted(claims.filter(isClaimOpen).length, words.openClaims)],
     ['warning', counted(queuedClaims, words.queuedClaims)],
+    ['edit', counted(drafts.length, words.drafts)],
     ['upload', counted(queued.length - queuedClaims, words.queuedOthers)],
   ];
   const running = contracts.filter((contract) =>

@@ -1,4 +1,5 @@
-import { ASSET_TRAITS, normalizeIdentifier } from '@warranty-garage/domain';
+import { ASSET_TRAITS } from '@warranty-garage/domain';
+import { normalizeIdentifier } from '@warranty-garage/domain/schemas';
 import { useFormState, useWatch } from 'react-hook-form';
 
 import { useAssets } from '@/hooks/useAssets';

@@ -1,4 +1,5 @@
-import { type DecodedVin, hasValidCheckDigit, vinSchema } from '@warranty-garage/domain';
+import type { DecodedVin } from '@warranty-garage/domain';
+import { hasValidCheckDigit, vinSchema } from '@warranty-garage/domain/schemas';
 import { useWatch } from 'react-hook-form';
 
 import { useVinDecode } from '@/hooks/useVinDecode';

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type Asset, ASSET_TRAITS, assetErrors, type AssetInput, assetInputSchema } from '@warranty-garage/domain';
+import { type Asset, ASSET_TRAITS, type AssetInput } from '@warranty-garage/domain';
+import { assetErrors, assetInputSchema } from '@warranty-garage/domain/schemas';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import * as z from 'zod';
 

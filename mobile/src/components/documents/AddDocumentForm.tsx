@@ -1,11 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import {
-  type Asset,
-  type GloveboxCategory,
-  MAX_DOCUMENT_MB,
-  MAX_DOCUMENTS_PER_ASSET,
-  withoutExtension,
-} from '@warranty-garage/domain';
+import { type Asset, type GloveboxCategory, MAX_DOCUMENT_MB, withoutExtension } from '@warranty-garage/domain';
+import { MAX_DOCUMENTS_PER_ASSET } from '@warranty-garage/domain/schemas';
 import { useState } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 
@@ -17,6 +12,7 @@ import { Notice } from '@/components/ui/Notice';
 import { goBack } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { showToast } from '@/components/ui/Toast';
+import { useAssetName } from '@/hooks/useAssetName';
 import { useDocuments } from '@/hooks/useDocuments';
 import { useOnline } from '@/hooks/useOnline';
 import { useQueue } from '@/hooks/useQueue';
@@ -43,6 +39,7 @@ interface Props {
 }
 
 export function AddDocumentForm({ asset, category, refused }: Props) {
+  const nameOf = useAssetName();
   const queue = useQueue();
   const online = useOnline();
   const isFull = (useDocuments(asset.id).data?.length ?? 0) >= MAX_DOCUMENTS_PER_ASSET;
@@ -83,7 +80,7 @@ export function AddDocumentForm({ asset, category, refused }: Props) {
   return (
     <FormScreen
       form={form}
-      eyebrow={asset.nickname}
+      eyebrow={nameOf(asset)}
       title={t.documents.add}
       back="/glovebox"
       submitLabel={words.submit}

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type AssetDocument, documentChangesSchema } from '@warranty-garage/domain';
+import type { AssetDocument } from '@warranty-garage/domain';
+import { documentChangesSchema } from '@warranty-garage/domain/schemas';
 import { useForm } from 'react-hook-form';
 
 import { Button } from '@/components/ui/Button';

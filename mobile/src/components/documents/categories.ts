@@ -1,4 +1,5 @@
-import { GLOVEBOX_CATEGORIES, type GloveboxCategory } from '@warranty-garage/domain';
+import type { GloveboxCategory } from '@warranty-garage/domain';
+import { GLOVEBOX_CATEGORIES } from '@warranty-garage/domain/schemas';
 
 import type { IconName } from '@/constants/icons';
 import { t } from '@/i18n';

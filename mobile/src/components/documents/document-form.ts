@@ -1,10 +1,10 @@
+import type { GloveboxCategory } from '@warranty-garage/domain';
 import {
   documentErrors,
   documentTitleSchema,
-  type GloveboxCategory,
   gloveboxCategorySchema,
   webLinkSchema,
-} from '@warranty-garage/domain';
+} from '@warranty-garage/domain/schemas';
 import * as z from 'zod';
 
 import type { PickedFile } from '@/services/device/pickers';

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { space } from '@/constants/theme';
 import { useSetActiveAsset } from '@/hooks/useActiveAsset';
+import { useAssetName } from '@/hooks/useAssetName';
 import { t } from '@/i18n';
 
 import { Dropdown } from '../ui/Dropdown';
@@ -20,6 +21,7 @@ interface Props {
 
 /** A header's title: the active asset's name, which drops down the others. Choosing one stays on the same screen. */
 export function AssetSwitcher({ active, compact }: Props) {
+  const nameOf = useAssetName();
   const [open, setOpen] = useState(false);
   const setActiveAsset = useSetActiveAsset();
   const close = () => setOpen(false);
@@ -32,13 +34,13 @@ export function AssetSwitcher({ active, compact }: Props) {
   return (
     <>
       <Touchable
-        aria-label={t.garage.switcher.open(active.nickname)}
+        aria-label={t.garage.switcher.open(nameOf(active))}
         aria-expanded={open}
         onPress={() => setOpen(true)}
         style={styles.button}
       >
         <Text variant={compact ? 'heading' : 'title'} numberOfLines={1} style={styles.name}>
-          {active.nickname}
+          {nameOf(active)}
         </Text>
         <Icon name="expand" tone="accent" />
       </Touchable>

@@ -4,14 +4,13 @@ import {
   ASSET_TRAITS,
   type Coverage,
   COVERAGE_KINDS,
-  coverageErrors,
   type CoverageInput,
-  coverageInputSchema,
   type CoverageKind,
   fromKm,
   limitAsWrittenKm,
   toKm,
 } from '@warranty-garage/domain';
+import { coverageErrors, coverageInputSchema } from '@warranty-garage/domain/schemas';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import * as z from 'zod';
@@ -24,6 +23,7 @@ import { NumberField } from '@/components/ui/form/NumberField';
 import { TextField } from '@/components/ui/form/TextField';
 import { goBack } from '@/components/ui/Screen';
 import { showToast } from '@/components/ui/Toast';
+import { useAssetName } from '@/hooks/useAssetName';
 import { useMe } from '@/hooks/useMe';
 import { useCoverageChanges } from '@/hooks/useWarranty';
 import { t } from '@/i18n';
@@ -53,6 +53,7 @@ const suggestedKind = ({ type, coverages }: Asset): CoverageKind =>
   'other';
 
 export function CoverageForm({ asset, coverage }: { asset: Asset; coverage?: Coverage }) {
+  const nameOf = useAssetName();
   const { distanceUnit } = useMe();
   const { save, remove } = useCoverageChanges(asset.id);
   const [isRemoving, setIsRemoving] = useState(false);
@@ -91,7 +92,7 @@ export function CoverageForm({ asset, coverage }: { asset: Asset; coverage?: Cov
   return (
     <FormScreen
       form={form}
-      eyebrow={asset.nickname}
+      eyebrow={nameOf(asset)}
       title={coverage ? words.editTitle : t.warranty.add}
       back="/warranty"
       keepsDraft={isRemoving}

@@ -1,4 +1,5 @@
-import { FUELS, type TypicalTerms } from '@warranty-garage/domain';
+import type { TypicalTerms } from '@warranty-garage/domain';
+import { FUELS } from '@warranty-garage/domain/schemas';
 
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Layout';

@@ -90,6 +90,7 @@ export const garage = {
     contracts: (count: number) => plural(count, 'linked contract'),
     openClaims: (count: number) => plural(count, 'open claim'),
     queuedClaims: (count: number) => `${plural(count, 'queued claim')}, which will never be sent`,
+    drafts: (count: number) => plural(count, 'draft claim'),
     queuedOthers: (count: number) => `${plural(count, 'other item')} waiting to be sent`,
     kept: 'The administrator keeps your contracts, claims and their photos.',
     notCancelled: 'This doesn’t cancel or transfer a contract',

@@ -2,7 +2,8 @@ import { anAsset, aReading } from '@test/fixtures';
 import { press, renderApp, setOnline } from '@test/render';
 import { problem, server } from '@test/server';
 import { screen } from '@testing-library/react-native';
-import { CONNECT_ERRORS, emptyReading } from '@warranty-garage/domain';
+import { emptyReading } from '@warranty-garage/domain';
+import { CONNECT_ERRORS } from '@warranty-garage/domain/schemas';
 import { openAuthSessionAsync } from 'expo-web-browser';
 
 import { t } from '@/i18n';

@@ -1,7 +1,7 @@
 import { readdir, realpath, stat } from 'node:fs/promises';
 import path from 'node:path';
 
-import { MAX_MANUAL_BYTES } from '@warranty-garage/domain';
+import { MAX_MANUAL_BYTES } from '@warranty-garage/domain/schemas';
 import { catalogInputSchema, type PublishedEntry, settledEntry } from '@warranty-garage/domain/manuals/catalog';
 
 import { importOptionsSchema } from '../../services/imports/options';

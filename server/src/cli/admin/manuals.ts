@@ -1,4 +1,4 @@
-import { MANUAL_KINDS } from '@warranty-garage/domain';
+import { MANUAL_KINDS } from '@warranty-garage/domain/schemas';
 import type { CatalogEntry, MakerPage, PublishedEntry } from '@warranty-garage/domain/manuals/catalog';
 import type { Command } from 'commander';
 

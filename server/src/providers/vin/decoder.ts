@@ -1,4 +1,5 @@
-import { type AssetType, type DecodedVin, type Fuel, hasValidCheckDigit } from '@warranty-garage/domain';
+import type { AssetType, DecodedVin, Fuel } from '@warranty-garage/domain';
+import { hasValidCheckDigit } from '@warranty-garage/domain/schemas';
 import type { Database } from 'better-sqlite3';
 
 /** The tenth character names a model year, and repeats every 30 years from 1980. */

@@ -1,4 +1,4 @@
-import { MAX_ASSETS } from '@warranty-garage/domain';
+import { MAX_ASSETS } from '@warranty-garage/domain/schemas';
 import { expect, test } from 'vitest';
 
 import { linkedContract } from '../../../test/contracts';

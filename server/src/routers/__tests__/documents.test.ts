@@ -1,4 +1,5 @@
-import { DAY_MS, MAX_DOCUMENT_BYTES, MAX_DOCUMENTS_PER_ASSET } from '@warranty-garage/domain';
+import { DAY_MS, MAX_DOCUMENT_BYTES } from '@warranty-garage/domain';
+import { MAX_DOCUMENTS_PER_ASSET } from '@warranty-garage/domain/schemas';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 

@@ -1,4 +1,4 @@
-import { MAX_COVERAGES_PER_ASSET } from '@warranty-garage/domain';
+import { MAX_COVERAGES_PER_ASSET } from '@warranty-garage/domain/schemas';
 import { describe, expect, test } from 'vitest';
 
 import { addAsset, CAMRY, testServer } from '../../../test/harness';

@@ -1,5 +1,5 @@
 import { hash, verify } from '@node-rs/argon2';
-import { requiredText } from '@warranty-garage/domain';
+import { requiredText } from '@warranty-garage/domain/schemas';
 import * as z from 'zod';
 
 export const MIN_PASSWORD_LENGTH = 8;

@@ -1,4 +1,5 @@
-import { HOUR_MS, MINUTE_MS, requiredText } from '@warranty-garage/domain';
+import { HOUR_MS, MINUTE_MS } from '@warranty-garage/domain';
+import { requiredText } from '@warranty-garage/domain/schemas';
 import * as z from 'zod';
 
 import type { Context } from '../../core/context';

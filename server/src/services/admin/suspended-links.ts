@@ -1,4 +1,4 @@
-import { instantSchema } from '@warranty-garage/domain';
+import { instantSchema } from '@warranty-garage/domain/schemas';
 import * as z from 'zod';
 
 import type { Context } from '../../core/context';

@@ -1,14 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import {
-  type Asset,
-  ASSET_TRAITS,
-  assetErrors,
-  type AssetInput,
-  assetInputSchema,
-  latestDayAnywhere,
-  MAX_ASSETS,
-} from '@warranty-garage/domain';
+import { type Asset, ASSET_TRAITS, type AssetInput, latestDayAnywhere } from '@warranty-garage/domain';
+import { assetErrors, assetInputSchema, MAX_ASSETS } from '@warranty-garage/domain/schemas';
 
 import type { Context } from '../../core/context';
 import { conflict, refuseIfAny } from '../../core/problems';

@@ -1,4 +1,5 @@
-import { benefitUseSchema, documentFileName } from '@warranty-garage/domain';
+import { documentFileName } from '@warranty-garage/domain';
+import { benefitUseSchema } from '@warranty-garage/domain/schemas';
 import * as z from 'zod';
 
 import type { Context } from '../../core/context';

@@ -1,4 +1,5 @@
-import { CLAIM_STATUSES, claimRecordSchema, contractKey, DAY_MS, requiredText } from '@warranty-garage/domain';
+import { DAY_MS } from '@warranty-garage/domain';
+import { CLAIM_STATUSES, claimRecordSchema, contractKey, requiredText } from '@warranty-garage/domain/schemas';
 import { sql } from 'kysely';
 import * as z from 'zod';
 

@@ -1,4 +1,5 @@
-import { type Contract, contractKey, type LinkInput, looseKey, MINUTE_MS } from '@warranty-garage/domain';
+import { type Contract, type LinkInput, looseKey, MINUTE_MS } from '@warranty-garage/domain';
+import { contractKey } from '@warranty-garage/domain/schemas';
 
 import type { Context } from '../../core/context';
 import { conflict, Problem } from '../../core/problems';

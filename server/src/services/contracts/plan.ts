@@ -1,11 +1,5 @@
-import {
-  type ContractInput,
-  contractKey,
-  type FieldError,
-  fromMinorUnits,
-  looseKey,
-  toMinorUnits,
-} from '@warranty-garage/domain';
+import { type ContractInput, type FieldError, fromMinorUnits, looseKey, toMinorUnits } from '@warranty-garage/domain';
+import { contractKey } from '@warranty-garage/domain/schemas';
 
 import type { ContractRow, ProductRow } from '../../models/contracts';
 import { orderedId } from '../ordered-id';

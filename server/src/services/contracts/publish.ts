@@ -1,4 +1,5 @@
-import { contractKey, type FieldError } from '@warranty-garage/domain';
+import type { FieldError } from '@warranty-garage/domain';
+import { contractKey } from '@warranty-garage/domain/schemas';
 
 import type { Context } from '../../core/context';
 import { conflict, Problem } from '../../core/problems';

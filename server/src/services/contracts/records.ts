@@ -1,4 +1,4 @@
-import { contractKey } from '@warranty-garage/domain';
+import { contractKey } from '@warranty-garage/domain/schemas';
 
 import { found } from '../../core/problems';
 import type { ContractRow } from '../../models/contracts';

@@ -1,4 +1,5 @@
-import { type DocumentCategory, MAX_DOCUMENTS_PER_ASSET } from '@warranty-garage/domain';
+import type { DocumentCategory } from '@warranty-garage/domain';
+import { MAX_DOCUMENTS_PER_ASSET } from '@warranty-garage/domain/schemas';
 
 import { conflict } from '../../core/problems';
 import type { Allowance } from '../../models/documents';

@@ -1,4 +1,5 @@
-import { type AssetDocument, type DocumentChanges, documentErrors } from '@warranty-garage/domain';
+import type { AssetDocument, DocumentChanges } from '@warranty-garage/domain';
+import { documentErrors } from '@warranty-garage/domain/schemas';
 
 import type { Context } from '../../core/context';
 import { conflict, found, refuseIfAny } from '../../core/problems';

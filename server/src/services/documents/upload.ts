@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { createReadStream } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 
-import { acceptedType, type AssetDocument, documentErrors, type DocumentInput, isPhoto } from '@warranty-garage/domain';
+import { acceptedType, type AssetDocument, type DocumentInput, isPhoto } from '@warranty-garage/domain';
+import { documentErrors } from '@warranty-garage/domain/schemas';
 import { fileTypeFromFile } from 'file-type';
 
 import type { Context } from '../../core/context';

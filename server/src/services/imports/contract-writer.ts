@@ -1,4 +1,4 @@
-import { contractKey } from '@warranty-garage/domain';
+import { contractKey } from '@warranty-garage/domain/schemas';
 import { sql } from 'kysely';
 
 import type { Context } from '../../core/context';

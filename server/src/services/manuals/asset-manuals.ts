@@ -1,4 +1,5 @@
-import { isPhoto, type Manual, MANUAL_KINDS, type ManualSuggestions, type TextState } from '@warranty-garage/domain';
+import { isPhoto, type Manual, type ManualSuggestions, type TextState } from '@warranty-garage/domain';
+import { MANUAL_KINDS } from '@warranty-garage/domain/schemas';
 import { makeKey } from '@warranty-garage/domain/manuals/makes';
 import { matchManuals, NEAR_YEARS } from '@warranty-garage/domain/manuals/matching';
 import { modelKeyStarts } from '@warranty-garage/domain/manuals/models';

@@ -1,14 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import {
-  ASSET_TRAITS,
-  broadestFirst,
-  type Coverage,
-  coverageErrors,
-  type CoverageInput,
-  coverageInputSchema,
-  MAX_COVERAGES_PER_ASSET,
-} from '@warranty-garage/domain';
+import { ASSET_TRAITS, broadestFirst, type Coverage, type CoverageInput } from '@warranty-garage/domain';
+import { coverageErrors, coverageInputSchema, MAX_COVERAGES_PER_ASSET } from '@warranty-garage/domain/schemas';
 
 import type { Context } from '../../core/context';
 import { conflict, found, refuseIfAny } from '../../core/problems';

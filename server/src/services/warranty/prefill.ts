@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { type DecodedVin, hasValidCheckDigit, looseKey, type TypicalTerms } from '@warranty-garage/domain';
+import { type DecodedVin, looseKey, type TypicalTerms } from '@warranty-garage/domain';
+import { hasValidCheckDigit } from '@warranty-garage/domain/schemas';
 import { makeKey } from '@warranty-garage/domain/manuals/makes';
 import { type FactoryTerm, resolveTerms, termsForModel } from '@warranty-garage/domain/warranty/factory-terms';
 

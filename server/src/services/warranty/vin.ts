@@ -1,4 +1,5 @@
-import { type DecodedVin, MODEL_YEARS_AHEAD } from '@warranty-garage/domain';
+import type { DecodedVin } from '@warranty-garage/domain';
+import { MODEL_YEARS_AHEAD } from '@warranty-garage/domain/schemas';
 import Sqlite from 'better-sqlite3';
 
 import { type Context, perContext } from '../../core/context';

@@ -17,6 +17,7 @@ import { FormScreen } from '@/components/ui/form/FormScreen';
 import { NumberField } from '@/components/ui/form/NumberField';
 import { TextField } from '@/components/ui/form/TextField';
 import { Notice } from '@/components/ui/Notice';
+import { useAssetName } from '@/hooks/useAssetName';
 import { type ClaimFormSubject, useClaimForm } from '@/hooks/useClaimForm';
 import { useNow } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
@@ -35,6 +36,7 @@ interface Props extends ClaimFormSubject {
 const words = t.claims.form;
 
 export function ClaimForm({ isActive, onQueued, onStartOver, ...subject }: Props) {
+  const nameOf = useAssetName();
   const { asset, contract } = subject;
   const { form, facts, photos, room, odometerKm, addPhotos, removePhoto, submit } = useClaimForm(subject);
   const { control } = form;
@@ -51,7 +53,7 @@ export function ClaimForm({ isActive, onQueued, onStartOver, ...subject }: Props
   return (
     <FormScreen
       form={form}
-      eyebrow={`${asset.nickname} · ${contract.productName}`}
+      eyebrow={`${nameOf(asset)} · ${contract.productName}`}
       title={refusal ? words.editTitle : words.title}
       back="/claims"
       submitLabel={words.submit}

@@ -1,4 +1,5 @@
-import { CLAIM_STATUSES, type ClaimRecord, type ClaimStatus } from '@warranty-garage/domain';
+import type { ClaimRecord, ClaimStatus } from '@warranty-garage/domain';
+import { CLAIM_STATUSES } from '@warranty-garage/domain/schemas';
 import { Argument, type Command, InvalidArgumentError, Option } from 'commander';
 
 import { type CommandGroup, type Desk, examples, route } from '../frame';

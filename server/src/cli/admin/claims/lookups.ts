@@ -1,7 +1,8 @@
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 
-import { CLAIM_STATUSES, isClaimOpen } from '@warranty-garage/domain';
+import { isClaimOpen } from '@warranty-garage/domain';
+import { CLAIM_STATUSES } from '@warranty-garage/domain/schemas';
 import type { Command } from 'commander';
 
 import type { ClaimDetails } from '../../../services/claims-desk/details';

@@ -1,7 +1,8 @@
 import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 
-import { type AdminContract, contractKey } from '@warranty-garage/domain';
+import type { AdminContract } from '@warranty-garage/domain';
+import { contractKey } from '@warranty-garage/domain/schemas';
 
 import { type CommandGroup, type Desk, examples, Failure, fileForm, route, table } from '../frame';
 import { saveAs } from '../frame/download';

@@ -1,4 +1,5 @@
-import { type AdminContract, CONTRACT_STATUSES } from '@warranty-garage/domain';
+import type { AdminContract } from '@warranty-garage/domain';
+import { CONTRACT_STATUSES } from '@warranty-garage/domain/schemas';
 import { Option } from 'commander';
 
 import type { SuspendedLink } from '../../../services/admin/suspended-links';

@@ -1,4 +1,5 @@
-import { type ConnectError, idSchema } from '@warranty-garage/domain';
+import type { ConnectError } from '@warranty-garage/domain';
+import { idSchema } from '@warranty-garage/domain/schemas';
 import * as z from 'zod';
 
 import type { ConsentRequest, ConsentResult } from '../provider';

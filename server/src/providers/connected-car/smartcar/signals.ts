@@ -1,4 +1,5 @@
-import { type Signal, TIRE_POSITIONS, vinSchema } from '@warranty-garage/domain';
+import { type Signal, TIRE_POSITIONS } from '@warranty-garage/domain';
+import { vinSchema } from '@warranty-garage/domain/schemas';
 import type { CarNews } from '@warranty-garage/domain/readings/link';
 import type { Timed } from '@warranty-garage/domain/readings/odometer';
 import type { CarReport } from '@warranty-garage/domain/readings/state';

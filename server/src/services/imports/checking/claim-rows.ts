@@ -1,4 +1,5 @@
-import { type ClaimUpdate, claimUpdateSchema } from '@warranty-garage/domain';
+import type { ClaimUpdate } from '@warranty-garage/domain';
+import { claimUpdateSchema } from '@warranty-garage/domain/schemas';
 
 import { claimKey } from '../../claims/records';
 import { readIdentifier, readText, wordReader } from '../cells/text';

@@ -1,10 +1,5 @@
-import {
-  contractInputSchema,
-  contractKey,
-  contractNumberSchema,
-  type Day,
-  roundToMetre,
-} from '@warranty-garage/domain';
+import { type Day, roundToMetre } from '@warranty-garage/domain';
+import { contractInputSchema, contractKey, contractNumberSchema } from '@warranty-garage/domain/schemas';
 
 import { type ContractChange, planContract } from '../../contracts/plan';
 import type { Cell } from '../../tables/source';

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { MAX_ASSETS, MINUTE_MS } from '@warranty-garage/domain';
+import { MINUTE_MS } from '@warranty-garage/domain';
+import { MAX_ASSETS } from '@warranty-garage/domain/schemas';
 import { newsOf } from '@warranty-garage/domain/readings/link';
 import { expect, test } from 'vitest';
 

@@ -1,4 +1,5 @@
-import { FUELS, fromKm } from '@warranty-garage/domain';
+import { fromKm } from '@warranty-garage/domain';
+import { FUELS } from '@warranty-garage/domain/schemas';
 import { factoryTermsSchema, resolveTerms, termsForModel } from '@warranty-garage/domain/warranty/factory-terms';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
