@@ -1,7 +1,7 @@
 import type { Asset } from '../assets/schemas';
 import { foldText } from '../common';
 import { makeKey } from './makes';
-import { namesAnotherModel, withoutLastTrim } from './trims';
+import { isAlsoSoldWithEngine, namesAnotherModel, withoutLastTrim } from './trims';
 
 export type NamedAsset = Pick<Asset, 'type' | 'make' | 'model' | 'fuel'>;
 
@@ -60,7 +60,8 @@ export function modelKeysOf({ type, make, model, fuel }: NamedAsset): string[] {
   if (type !== 'vehicle') return [modelKey(make, model)];
   const keys = keysWithoutTrim(make, modelWords(make, model));
   const powertrains = (fuel && POWERTRAIN_KEYS[fuel]) ?? [];
-  return [...powertrains.flatMap((powertrain) => keys.map((key) => key + powertrain)), ...keys];
+  const plainKeys = fuel === 'bev' ? keys.filter((key) => !isAlsoSoldWithEngine(key)) : keys;
+  return [...powertrains.flatMap((powertrain) => keys.map((key) => key + powertrain)), ...plainKeys];
 }
 
 /** The key of every model that matches the asset, or is related to it, starts with one of these. */

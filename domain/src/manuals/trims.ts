@@ -40,6 +40,16 @@ const SEPARATE_MODELS = new Set(
   }).flatMap(([word, models]) => models.split(',').map((model) => looseKey(model + word))),
 );
 
+/** Sold both with an engine and as an electric model, which has a manual of its own. */
+const ALSO_WITH_ENGINE = new Set(
+  `500, B, Blazer, Charger, Clarity, Cooper, Countryman, Equinox, Escalade, F-150, Fit, Focus, Fortwo, G, G80, Golf, GV70,
+  Hardtop, Ioniq, Kona, Macan, Niro, ProMaster, RAV4, Sierra, Silverado, Soul, Spark, Sprinter, Transit, XC40`
+    .split(',')
+    .map(looseKey),
+);
+
+export const isAlsoSoldWithEngine = (key: string): boolean => ALSO_WITH_ENGINE.has(key);
+
 /** A model's words without the trim that ends them, or null if none does. */
 export function withoutLastTrim(words: string[]): string[] | null {
   const last = words.at(-1) ?? '';

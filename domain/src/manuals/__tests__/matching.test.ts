@@ -85,6 +85,20 @@ describe('matching manuals to an asset', () => {
     expect(listedFor('Prius', 'hybrid')).toEqual(['Prius']);
   });
 
+  it('gives an electric model its gasoline namesake’s manual only as a near miss', () => {
+    const electric = (make, model, ...listed) =>
+      match(
+        make,
+        model,
+        listed.map((name) => entry(make, name)),
+        2020,
+        { fuel: 'bev' },
+      );
+    expect(electric('Ford', 'F-150 XLT', 'F-150')).toMatchObject({ matches: [], nearMisses: [{ differs: 'model' }] });
+    expect(electric('Ford', 'F-150', 'F-150', 'F-150 Lightning').matches).toMatchObject([{ model: 'F-150 Lightning' }]);
+    expect(electric('Nissan', 'Leaf SV', 'Leaf').matches).toHaveLength(1);
+  });
+
   it('takes a longer name for a model of its own when the catalog lists it', () => {
     const { matches, nearMisses } = match('Honda', 'Civic Si', [entry('Honda', 'Civic'), entry('Honda', 'Civic Si')]);
     expect(matches).toEqual([entry('Honda', 'Civic Si')]);
