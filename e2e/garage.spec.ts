@@ -88,6 +88,23 @@ test.describe('in Honolulu', () => {
   });
 });
 
+test.describe('in the system’s zone', () => {
+  test.use({ timezoneId: [async ({}, use) => use(undefined), { scope: 'test' }] });
+
+  test('a day stays the same when the phone travels east', async ({ page, context, owner }) => {
+    const { id } = await addAsset(owner, { inServiceDate: '2024-03-01' });
+    await owner.post(`/assets/${id}/warranty`, { kind: 'other', label: 'Hitch', months: 240 });
+    await page.goto('/warranty');
+    await expect(shown(page, 'Ends Mar 1, 2044')).toBeVisible();
+    await (
+      await context.newCDPSession(page)
+    ).send('Emulation.setTimezoneOverride', { timezoneId: 'Pacific/Kiritimati' });
+    await owner.post(`/assets/${id}/warranty`, { kind: 'other', label: 'Rack', months: 252 });
+    await pullToRefresh(page);
+    await expect(shown(page, 'Ends Mar 1, 2045')).toBeVisible();
+  });
+});
+
 test('a VIN that is already in the garage offers to open that asset', async ({ page, owner }) => {
   await addAsset(owner, BOAT);
   await addAsset(owner, { nickname: 'Commuter' });
@@ -191,7 +208,7 @@ test('the Garage shows what needs attention, each a tap from its screen, and fil
 
   await page.goto('/');
   const cards = page.getByTestId('asset-card');
-  await expect(cards).toHaveText([/Camry/, /Grandpa.*29,956 mi/, /Reel Time/]);
+  await expect(cards).toHaveText([/Camry/, /Grandpa.*29,956\smi/, /Reel Time/]);
   await expect(shown(page, 'Platinum Service Contract ends soon')).toBeVisible();
   await expectAccessible(page, 'garage');
 

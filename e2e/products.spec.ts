@@ -120,7 +120,7 @@ test('each kind shows what suits it', async ({ page, server, owner, admin }) => 
     await shown(page, `A ${kind} plan`).click();
     await expect(shown(page, `Term of ${kind}`)).toBeVisible();
     const visible = kind !== 'gap' && kind !== 'theft';
-    await expect(shown(page, /100,000 mi/).first()).toBeVisible({ visible });
+    await expect(shown(page, /100,000\smi/).first()).toBeVisible({ visible });
     await expect(button(page, 'Shop card')).toBeVisible({ visible });
     await button(page, 'Back').click();
   }

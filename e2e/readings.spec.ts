@@ -19,7 +19,7 @@ test('live readings show in the owner’s units, and a low tire is flagged', asy
 
   await report({ tires: { fl: 180 } });
   await pullToRefresh(page);
-  await expect(tile(page, 'Front left')).toContainText(/26\.1 psi.*Low/);
+  await expect(tile(page, 'Front left')).toContainText(/26\.1\spsi.*Low/);
   await expect(tile(page, 'Front right')).not.toContainText('Low');
   await expectAccessible(page, 'dashboard');
 
@@ -73,10 +73,10 @@ test('an odometer typed offline shows at once, and reaches the server on reconne
   await page.getByLabel('Odometer now').fill('59,001');
   await expectAccessible(page, 'odometer');
   await button(page, 'Save').click();
-  await expect(tile(page, 'Odometer')).toContainText(/59,001 mi.*Typed by you.*Queued/);
+  await expect(tile(page, 'Odometer')).toContainText(/59,001\smi.*Typed by you.*Queued/);
 
   await relaunch(page, '/dashboard');
-  await expect(tile(page, 'Odometer')).toContainText(/59,001 mi.*Queued/);
+  await expect(tile(page, 'Odometer')).toContainText(/59,001\smi.*Queued/);
   await goOnline(page);
   await expect.poll(async () => (await owner.get(`/assets/${id}/reading`)).body.odometerKm).toBe(94_952.905);
   await expect(tile(page, 'Odometer')).toContainText('59,001 mi');

@@ -47,7 +47,7 @@ test('the second asset is picked in the switcher, and is still active after a re
   await page.goto('/dashboard');
   await expect(shown(page, '1,777')).toBeVisible();
   await switcher(page).click();
-  await expect(page.getByTestId('switcher-row')).toHaveText([/Van 1.*…A00001.*1,777 mi/, /Van 2.*…A00002.*2,777 mi/]);
+  await expect(page.getByTestId('switcher-row')).toHaveText([/Van 1.*…A00001.*1,777\smi/, /Van 2.*…A00002.*2,777\smi/]);
   await expectAccessible(page, 'switcher');
   await page.getByTestId('switcher-row').last().click();
   await expect(shown(page, '2,777')).toBeVisible();

@@ -5,7 +5,6 @@ import {
   fromKm,
   fromKpa,
   HOUR_MS,
-  localDate,
   MINUTE_MS,
   type PressureUnit,
 } from '@warranty-garage/domain';
@@ -23,7 +22,9 @@ function lazy<Value>(build: () => Value): () => Value {
   return () => (value ??= build());
 }
 
-const dates = (options: Intl.DateTimeFormatOptions) => lazy(() => new Intl.DateTimeFormat(undefined, options));
+/** A formatter keeps the zone that it was built in, and a phone travels. So a day is read and shown in UTC. */
+const dates = (options: Intl.DateTimeFormatOptions) =>
+  lazy(() => new Intl.DateTimeFormat(undefined, { ...options, timeZone: 'UTC' }));
 const decimals = (digits: number) =>
   lazy(() => new Intl.NumberFormat(undefined, { minimumFractionDigits: digits, maximumFractionDigits: digits }));
 
@@ -31,15 +32,21 @@ const whole = decimals(0);
 const tenths = decimals(1);
 const days = dates({ year: 'numeric', month: 'short', day: 'numeric' });
 const months = dates({ year: 'numeric', month: 'short' });
-const instants = dates({ year: 'numeric', month: 'short', day: 'numeric', hour: 'numeric', minute: '2-digit' });
 
 export const formatNumber = (value: number): string => whole().format(value);
 
-export const formatDay = (day: Day): string => days().format(localDate(day));
+export const formatDay = (day: Day): string => days().format(new Date(day));
 
-const formatMonth = (day: Day): string => months().format(localDate(day));
+const formatMonth = (day: Day): string => months().format(new Date(day));
 
-const formatInstant = (instant: string): string => instants().format(new Date(instant));
+const formatInstant = (instant: string): string =>
+  new Date(instant).toLocaleString(undefined, {
+    year: 'numeric',
+    month: 'short',
+    day: 'numeric',
+    hour: 'numeric',
+    minute: '2-digit',
+  });
 
 function formatAge(instant: string, now: Date): string {
   const elapsed = now.getTime() - Date.parse(instant);
@@ -59,8 +66,11 @@ function formatMoney(amount: number, currency: string): string {
 const KB = 1024;
 const NO_BREAK_SPACE = '\u00a0';
 
+/** Rounded up, so that a file over a limit never reads as the limit itself. */
 const formatFileSize = (bytes: number): string =>
-  bytes < KB * KB ? `${formatNumber(Math.ceil(bytes / KB))} KB` : `${tenths().format(bytes / KB / KB)} MB`;
+  bytes < KB * KB
+    ? `${formatNumber(Math.ceil(bytes / KB))} KB`
+    : `${tenths().format(Math.ceil((bytes * 10) / KB / KB) / 10)} MB`;
 
 /** Everything that turns a stored value into text, in an owner's units. */
 export function formatIn({ distanceUnit, pressureUnit }: Units) {
