@@ -24,7 +24,7 @@ test('units change on every open screen at once', async ({ page, owner }) => {
   const tires = { fl: 230, fr: 230, rl: 230, rr: 230 };
   await owner.put(`/stand-in/assets/${id}/vehicle`, { odometerKm: 48_210, tires });
   await page.goto('/');
-  await expect(visible(page, /29,956 mi/)).toBeVisible();
+  await expect(visible(page, /29,956\smi/)).toBeVisible();
   await openTab(page, 'Dashboard');
   await expect(visible(page, /^33\.3/)).toBeVisible();
 
@@ -35,7 +35,7 @@ test('units change on every open screen at once', async ({ page, owner }) => {
   await button(page, 'Back').click();
   await expect(visible(page, /^230/)).toBeVisible();
   await openTab(page, 'Garage');
-  await expect(visible(page, /48,210 km/)).toBeVisible();
+  await expect(visible(page, /48,210\skm/)).toBeVisible();
   expect((await owner.get('/me')).body).toMatchObject({ distanceUnit: 'km', pressureUnit: 'kPa' });
 });
 
@@ -51,6 +51,20 @@ test('signing out ends the session, and leaves nothing in the browser', async ({
   await expect(button(page, 'Create account')).toBeVisible();
   expect(await stored(page)).toEqual([]);
   expect((await owner.get('/me')).status).toBe(401);
+});
+
+test('an account deleted elsewhere takes its records and papers off this phone', async ({ page, owner }) => {
+  await uploadDocument(owner, (await addAsset(owner)).id, { title: 'Policy', category: 'insurance' });
+  await page.goto('/glovebox');
+  await page.getByRole('button', { name: /^Policy/ }).click();
+  await expect(page.getByText('On this phone')).toBeVisible();
+  const copies = async () => (await stored(page)).filter((name) => /kept-files|cache/.test(name));
+  expect(await copies()).not.toEqual([]);
+
+  await owner.delete('/me');
+  await page.reload();
+  await expect(page.getByText('Your session ended.')).toBeVisible();
+  await expect.poll(copies).toEqual([]);
 });
 
 test('an unsent upload outlasts sign-out, is hidden from another account, and is then sent', async ({

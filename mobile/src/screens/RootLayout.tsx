@@ -9,6 +9,7 @@ import { SchemeProvider, useScheme } from '@/context/SchemeProvider';
 import { useStore } from '@/hooks/useStore';
 import { watchConnection } from '@/services/connection';
 import { startCrashReports } from '@/services/crashes/reports';
+import { forgetExpiredAccounts } from '@/services/session/expiry';
 import { restoreSession, session } from '@/services/session/session';
 
 startCrashReports();
@@ -25,6 +26,7 @@ function App() {
   const restoring = useStore(session).status === 'restoring';
 
   useEffect(watchConnection, []);
+  useEffect(forgetExpiredAccounts, []);
   useEffect(() => {
     void (restoring ? restoreSession() : SplashScreen.hideAsync());
   }, [restoring]);

@@ -99,10 +99,10 @@ function createKeptFiles(shelf: FileShelf) {
     retain: (assetId: string, kind: KeptKind, versions: string[]) =>
       removeWhere((kept) => kept.assetId === assetId && kept.kind === kind && !versions.includes(kept.version)),
     retainAssets: (assetIds: string[]) => removeWhere(({ assetId }) => !assetIds.includes(assetId)),
-    /** At sign-out: removes everything, and keeps nothing that is still on its way. */
-    erase() {
+    /** When the session ends: removes every other kind, and keeps nothing that is still on its way. */
+    erase(spared?: KeptKind) {
       closed = true;
-      return removeWhere(() => true);
+      return removeWhere(({ kind }) => kind !== spared);
     },
   };
 }

@@ -54,7 +54,7 @@ export async function endSession(reason: SignedOutReason): Promise<void> {
   await Promise.all([removeSecret(TOKEN), deviceStorage.remove(USER)]);
 }
 
-/** After a 401. The account's queue and cache stay on the phone for its next sign-in. */
+/** After a 401. The account's queue stays on the phone for its next sign-in. */
 export async function expireSession(refusedToken: string): Promise<void> {
   if (refusedToken === currentToken()) await endSession('expired');
 }

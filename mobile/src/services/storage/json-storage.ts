@@ -23,5 +23,5 @@ export type JsonStorage = ReturnType<typeof jsonStorage>;
 
 export const deviceStorage = jsonStorage('device/');
 
-/** What one account keeps on this phone. It outlasts an expired session, and goes at sign-out. */
+/** What one account keeps on this phone. It all goes at sign-out. */
 export const accountStorage = (accountId: string): JsonStorage => jsonStorage(`account/${accountId}/`);

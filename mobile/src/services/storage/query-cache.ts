@@ -46,6 +46,8 @@ export async function saveQueries(client: QueryClient, storage: JsonStorage): Pr
   );
 }
 
+export const forgetQueries = (storage: JsonStorage): Promise<void> => AsyncStorage.multiRemove(pieceKeys(storage));
+
 /** Fills the client with what was saved, however long ago. A cache that can't be read is simply fetched again. */
 export async function restoreQueries(client: QueryClient, storage: JsonStorage): Promise<void> {
   try {
