@@ -53,6 +53,11 @@ test('a page shows before most of the file has arrived', async ({ page, owner })
   expect(ranges.reduce((sum, bytes) => sum + bytes)).toBeLessThan(pdf.length / 10);
 });
 
+test('a word that is split across lines is highlighted on both', async ({ page, owner }) => {
+  await page.goto(`${await linkTo(owner, await pdfOf(['Towing\nUse a flat-\nbed truck.']))}&find=flatbed`);
+  await expect(page.locator('mark')).toHaveText(['flat', 'bed']);
+});
+
 test('a page that was lost with the signal is retried in place', async ({ page, owner }) => {
   const pdf = new PdfDocument({ autoFirstPage: false, compress: false });
   for (let number = 1; number <= 12; number++) pdf.addPage().text(`Step ${number}`).addContent(' '.repeat(200_000));

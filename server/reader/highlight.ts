@@ -3,13 +3,21 @@ import type { EventBus, PDFPageView } from 'pdfjs-dist/legacy/web/pdf_viewer.mjs
 
 import { create } from './page';
 
-function markIn(node: Text, wanted: Set<string>): void {
+const LINE_END_HYPHEN = /^[-\u2010]\s*$/;
+
+function markIn(runs: Text[], wanted: Set<string>): void {
+  const words = runs.flatMap((run) => placedWords(run.data).map((word) => ({ ...word, run })));
+  const found = words.flatMap((word, at) => {
+    const next = words[at + 1];
+    const isSplit = next && LINE_END_HYPHEN.test(word.run.data.slice(word.end));
+    if (isSplit && wanted.has(plainWord(word.written + next.written))) return [word, next];
+    return wanted.has(plainWord(word.written)) ? [word] : [];
+  });
   // Last first, so that cutting one out leaves the offsets of the others as they are.
-  for (const { written, start, end } of placedWords(node.data).reverse()) {
-    if (!wanted.has(plainWord(written))) continue;
+  for (const { run, start, end } of [...new Set(found)].reverse()) {
     const range = new Range();
-    range.setStart(node, start);
-    range.setEnd(node, end);
+    range.setStart(run, start);
+    range.setEnd(run, end);
     range.surroundContents(create('mark'));
   }
 }
@@ -19,9 +27,10 @@ export function highlightWords(eventBus: EventBus, words: string[]): void {
   const wanted = new Set(words.map(plainWord));
   if (wanted.size === 0) return;
   eventBus.on('textlayerrendered', ({ source }: { source: PDFPageView }) => {
-    const runs = source.div.querySelectorAll('.textLayer span[role="presentation"]');
-    for (const { childNodes } of runs) {
-      if (childNodes.length === 1 && childNodes[0] instanceof Text) markIn(childNodes[0], wanted);
-    }
+    const spans = [...source.div.querySelectorAll('.textLayer span[role="presentation"]')];
+    const unmarked = spans.flatMap(({ childNodes: [first, second] }) =>
+      first instanceof Text && !second ? first : [],
+    );
+    markIn(unmarked, wanted);
   });
 }
