@@ -1,5 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
-import { type ConfigPlugin, withAndroidManifest } from 'expo/config-plugins';
+import { AndroidConfig, type ConfigPlugin, withAndroidManifest } from 'expo/config-plugins';
 
 const APP_ID = process.env.APP_ID ?? 'com.example.warrantygarage';
 
@@ -26,6 +26,14 @@ const withStorageOnOldAndroidOnly: ConfigPlugin = (config) =>
       'tools:replace': 'android:maxSdkVersion',
     };
     manifest['uses-permission'] = [...others, { $: limited }];
+    return mod;
+  });
+
+/** Sentry's Android library reports a frozen app by itself, past the filter that every other report goes through. */
+const withoutFreezeReports: ConfigPlugin = (config) =>
+  withAndroidManifest(config, (mod) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults);
+    AndroidConfig.Manifest.addMetaDataItemToMainApplication(application, 'io.sentry.anr.enable', 'false');
     return mod;
   });
 
@@ -73,4 +81,4 @@ const config: ExpoConfig = {
   extra: { serverUrl: process.env.EXPO_PUBLIC_SERVER_URL, sentryDsn: process.env.SENTRY_DSN },
 };
 
-export default withStorageOnOldAndroidOnly(config);
+export default withoutFreezeReports(withStorageOnOldAndroidOnly(config));

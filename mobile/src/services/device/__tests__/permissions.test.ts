@@ -42,4 +42,10 @@ if (Platform.OS === 'ios') {
     expect(own.get('android.permission.WRITE_EXTERNAL_STORAGE')['android:maxSdkVersion']).toBe('28');
     expect(application[0].$['android:allowBackup']).toBe('false');
   });
+
+  test('Android sends no freeze reports of its own', () => {
+    expect(android.manifest.manifest.application[0]['meta-data']).toContainEqual({
+      $: { 'android:name': 'io.sentry.anr.enable', 'android:value': 'false' },
+    });
+  });
 }
