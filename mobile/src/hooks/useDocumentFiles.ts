@@ -1,11 +1,10 @@
 import type { AssetDocument } from '@warranty-garage/domain';
 import { useEffect } from 'react';
 
-import { view } from '@/services/device/viewer';
 import { documentFile } from '@/services/kept/remote-file';
 
 import { useKeptFiles } from './useKeptFiles';
-import { useOpenFile } from './useOpenFile';
+import { openLink, useOpenFile } from './useOpenFile';
 
 /** Opens a document or its link. A file is also kept, so that it opens offline from then on. */
 export function useOpenDocument(): (document: AssetDocument) => Promise<void> {
@@ -13,7 +12,7 @@ export function useOpenDocument(): (document: AssetDocument) => Promise<void> {
   const kept = useKeptFiles();
   return (document) => {
     const file = documentFile(document);
-    if (!file) return view({ url: document.url ?? '' });
+    if (!file) return openLink(document.url ?? '');
     kept.keep(file).catch(() => undefined);
     return open(file);
   };

@@ -2,6 +2,8 @@ import { useStored } from './useStored';
 
 export interface Place {
   manualId: string;
+  /** The file that the page was in. A new edition may have moved it. */
+  version: string;
   page: number;
   section: string | null;
 }
@@ -9,14 +11,14 @@ export interface Place {
 const MAX_RECENT = 5;
 
 export const isSamePlace = (one: Place, other: Place): boolean =>
-  one.manualId === other.manualId && one.page === other.page;
+  one.version === other.version && one.page === other.page;
 
 /** An asset's bookmarks and recently opened pages, which stay on this phone. */
 export function useManualPlaces(assetId: string) {
   const [storedBookmarks, saveBookmarks] = useStored<Place[]>(`manual-bookmarks/${assetId}`);
   const [storedRecent, saveRecent] = useStored<Place[]>(`manual-recent/${assetId}`);
   const [bookmarks, recent] = [storedBookmarks ?? [], storedRecent ?? []];
-  const bare = ({ manualId, page, section }: Place) => ({ manualId, page, section });
+  const bare = ({ manualId, version, page, section }: Place) => ({ manualId, version, page, section });
   const isBookmarked = (place: Place) => bookmarks.some((each) => isSamePlace(each, place));
 
   return {

@@ -10,6 +10,9 @@ import type { RemoteFile } from '@/services/kept/remote-file';
 
 import { useKeptFiles } from './useKeptFiles';
 
+/** A signal that can't fetch a link in this time won't fetch the reader and a page either. */
+export const WEAK_SIGNAL_MS = 2500;
+
 /** Where the reader opens. A phone's own viewer takes neither. */
 export interface ReaderPlace {
   page?: number;
@@ -28,11 +31,12 @@ export async function readerLink(
 }
 
 async function locate(kept: KeptFiles, file: RemoteFile, place: ReaderPlace): Promise<Viewable> {
+  const isKept = await kept.has(file);
   try {
-    return await readerLink(file, place);
+    return await readerLink(file, place, isKept ? WEAK_SIGNAL_MS : undefined);
   } catch (error) {
     if (!isApiError(error) || !error.isTemporary) throw error;
-    if (await kept.has(file)) return kept.local(file);
+    if (isKept) return kept.local(file);
     throw error.isOffline ? new ApiError(0, { detail: t.manuals.files.notKept }) : error;
   }
 }
@@ -44,4 +48,10 @@ async function locate(kept: KeptFiles, file: RemoteFile, place: ReaderPlace): Pr
 export function useOpenFile(): (file: RemoteFile, place?: ReaderPlace) => Promise<void> {
   const kept = useKeptFiles();
   return useCallback((file, place = {}) => view(locate(kept, file, place)), [kept]);
+}
+
+/** For a manual that is only a link. */
+export async function openLink(url: string): Promise<void> {
+  if (!onlineManager.isOnline()) throw new ApiError(0, { detail: t.manuals.list.linkOffline });
+  await view({ url });
 }

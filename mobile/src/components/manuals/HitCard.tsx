@@ -2,7 +2,7 @@ import type { PageHit } from '@warranty-garage/domain/manuals/search/manual-inde
 import { StyleSheet } from 'react-native';
 
 import { space } from '@/constants/theme';
-import type { Places } from '@/hooks/useManualPlaces';
+import type { Place, Places } from '@/hooks/useManualPlaces';
 import { t } from '@/i18n';
 
 import { Button } from '../ui/Button';
@@ -15,7 +15,7 @@ import { BookmarkButton } from './BookmarkButton';
 import { MarkedText } from './MarkedText';
 
 interface Props {
-  hit: PageHit;
+  hit: PageHit & Place;
   manualTitle: string;
   isBest: boolean;
   places: Places;

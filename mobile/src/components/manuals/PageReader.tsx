@@ -53,7 +53,12 @@ export function PageReader({ file, text, page, pieces, onTurn }: Props) {
   const styles = useStyles();
   const places = useManualPlaces(file.assetId);
   const [showsContents, setShowsContents] = useState(false);
-  const placeAt = (number: number) => ({ manualId: file.id, page: number, section: sectionAt(text, number) });
+  const placeAt = (number: number) => ({
+    manualId: file.id,
+    version: file.version,
+    page: number,
+    section: sectionAt(text, number),
+  });
   const count = text.pages.length;
 
   function turnTo(number: number) {

@@ -1,4 +1,5 @@
 import type { Manual } from '@warranty-garage/domain';
+import { router } from 'expo-router';
 
 import { space } from '@/constants/theme';
 import { type Place, useManualPlaces } from '@/hooks/useManualPlaces';
@@ -22,14 +23,18 @@ export function SavedPlaces({ assetId, manuals }: { assetId: string; manuals: Ma
     const rows = listed.flatMap((place) => {
       const manual = manuals.find(({ id }) => id === place.manualId);
       if (!manual) return [];
+      const isOutdated = place.version !== manual.file?.storageId;
+      const where = isOutdated ? words.inEarlierEdition(place.page) : words.number(place.page);
+      const open = () =>
+        isOutdated && place.section ? router.setParams({ q: place.section }) : openPage(manual, place);
       return (
-        <Row key={`${place.manualId} ${place.page}`} gap="none" style={{ marginRight: -space.gap }}>
+        <Row key={`${place.version} ${place.page}`} gap="none" style={{ marginRight: -space.gap }}>
           <Column grow>
             <ListRow
               title={place.section ?? manual.title}
-              subtitle={[words.number(place.page), place.section && manual.title].filter(Boolean).join(' · ')}
+              subtitle={[where, place.section && manual.title].filter(Boolean).join(' · ')}
               trailing={<></>}
-              onPress={() => openPage(manual, place)}
+              onPress={open}
             />
           </Column>
           <BookmarkButton place={place} places={places} />

@@ -39,21 +39,21 @@ function Hits({ asset, manuals, query, results }: Props & { results: ManualResul
       <Text variant="caption" aria-live="polite">
         {hasEveryWord ? words.found(total) : words.partial}
       </Text>
-      {hits.map((hit, rank) => {
-        const manual = manuals.find(({ id }) => id === hit.manualId);
+      {hits.map((found, rank) => {
+        const manual = manuals.find(({ id }) => id === found.manualId);
+        if (!manual?.file) return null;
+        const hit = { ...found, version: manual.file.storageId };
         return (
-          manual && (
-            <HitCard
-              // By rank, so that each keystroke updates the cards instead of making new ones.
-              key={rank}
-              hit={hit}
-              manualTitle={manual.title}
-              isBest={rank === 0 && hasEveryWord}
-              places={places}
-              onOpen={() => openPage(manual, hit, { query, words: hit.words })}
-              onReadText={online ? () => openText(hit, query) : undefined}
-            />
-          )
+          <HitCard
+            // By rank, so that each keystroke updates the cards instead of making new ones.
+            key={rank}
+            hit={hit}
+            manualTitle={manual.title}
+            isBest={rank === 0 && hasEveryWord}
+            places={places}
+            onOpen={() => openPage(manual, hit, { query, words: hit.words })}
+            onReadText={online ? () => openText(hit, query) : undefined}
+          />
         );
       })}
     </Column>

@@ -4,16 +4,12 @@ import { router } from 'expo-router';
 import { useKeptFiles } from '@/hooks/useKeptFiles';
 import { type Place, useManualPlaces } from '@/hooks/useManualPlaces';
 import { useOnline } from '@/hooks/useOnline';
-import { readerLink, useOpenFile } from '@/hooks/useOpenFile';
-import { t } from '@/i18n';
+import { openLink, readerLink, useOpenFile, WEAK_SIGNAL_MS } from '@/hooks/useOpenFile';
 import { errorMessage, isApiError } from '@/services/api/errors';
 import { view } from '@/services/device/viewer';
 import { manualFile } from '@/services/kept/remote-file';
 
 import { showToast } from '../ui/Toast';
-
-/** A signal that can't fetch a link in this time won't fetch the reader and a page either. */
-const WEAK_SIGNAL_MS = 2500;
 
 export const showFailure = (error: unknown): void => showToast(errorMessage(error), 'bad');
 
@@ -29,10 +25,8 @@ export function useOpenManual(assetId: string) {
 
   function openManual(manual: Manual): void {
     const file = manualFile(assetId, manual);
-    if (!file) {
-      if (online) view({ url: manual.url }).catch(showFailure);
-      else showToast(t.manuals.list.linkOffline, 'bad');
-    } else if (!online && kept.hasOnlyText(file)) showText(manual.id, 1);
+    if (!file) openLink(manual.url).catch(showFailure);
+    else if (!online && kept.hasOnlyText(file)) showText(manual.id, 1);
     else openFile(file).catch(showFailure);
   }
 

@@ -12,8 +12,8 @@ import { Row } from './Layout';
 import { Text } from './Text';
 
 const SHOWN_MS = { good: 3000, bad: 6000 };
-/** Clears the tab bar and a form's button. */
-const LIFT = 88;
+/** Clears the tab bar and a button above it. */
+const LIFT = 144;
 
 const toast = createStore<{ message: string; tone: 'good' | 'bad' } | null>(null);
 

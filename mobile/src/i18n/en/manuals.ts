@@ -7,7 +7,7 @@ export const manuals = {
     label: 'Search your manuals',
     preparing: 'Getting your manuals ready to search',
     worksOffline: 'Search works without a signal',
-    found: (count: number) => `Found on ${plural(count, 'page')}`,
+    found: (count: number) => plural(count, 'result'),
     partial: 'No page has all of those words. These come closest.',
     more: 'Show more pages',
     none: (query: string) => `Nothing found for “${query}”`,
@@ -74,6 +74,7 @@ export const manuals = {
   },
   page: {
     number: (page: number) => `Page ${page}`,
+    inEarlierEdition: (page: number) => `Page ${page} of an earlier edition`,
     of: (page: number, count: number) => `Page ${page} of ${count}`,
     asText: 'Text',
     asTextLabel: (page: number) => `Read page ${page} as text`,

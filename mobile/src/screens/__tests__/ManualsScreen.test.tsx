@@ -49,7 +49,7 @@ test('a link fills the search, and clearing it goes back to the list', async () 
 
 test('a search shows a screenful of pages, and the rest when asked', async () => {
   await open('/manuals?q=fuse', { 'GET /manuals/m1/text': { pages: Array(9).fill('Check the fuse.'), outline: [] } });
-  expect(await screen.findByText('Found on 9 pages')).toBeOnTheScreen();
+  expect(await screen.findByText('9 results')).toBeOnTheScreen();
   expect(screen.getAllByTestId('manual-hit')).toHaveLength(4);
   await press('Show more pages');
   expect(screen.getAllByTestId('manual-hit')).toHaveLength(9);
@@ -84,6 +84,18 @@ test('text is kept without a visit, and offline a hit shows its page, which can 
   expect(await screen.findByRole('button', { name: 'Remove the bookmark on page 3' })).toBeOnTheScreen();
   expect(screen.getByText('Page 1 · Accord guide')).toBeOnTheScreen();
   expect(server.requests('GET /manuals/m1/text')).toHaveLength(1);
+});
+
+test('a bookmark from an earlier edition searches for its section', async () => {
+  let storageId = 's1';
+  await open('/manuals?q=flatbed', { [LIST]: () => [aManual({ file: aManualFile({ storageId }) })] });
+  await press('Bookmark page 3');
+  await press('Clear search');
+  storageId = 's2';
+  await pullToRefresh();
+  await press(/Page 3 of an earlier edition/);
+  expect(screen.getByLabelText(SEARCH)).toHaveDisplayValue('Towing');
+  expect(openBrowserAsync).not.toHaveBeenCalled();
 });
 
 test('a download that isn’t the file fails; once saved it opens offline in the phone’s viewer', async () => {
