@@ -41,7 +41,7 @@ export function eventsKnownAtFirst({ source, events }: Pick<Claim, 'source' | 'e
   return source === 'app' ? 1 : 0;
 }
 
-export const SETTLEMENT_FIELDS = ['approvedAmount', 'paidAmount', 'authorizationNumber', 'benefits'] as const;
+const SETTLEMENT_FIELDS = ['approvedAmount', 'paidAmount', 'authorizationNumber', 'benefits'] as const;
 
 /** What is wrong with an update whose move, if it has one, is allowed. */
 export function claimUpdateErrors(

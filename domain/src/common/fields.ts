@@ -5,7 +5,7 @@ import { roundToMetre } from './units';
 
 export const MAX_ODOMETER_KM = 9_999_999;
 /** Keeps hundredths inside a 32-bit database integer. */
-export const MAX_AMOUNT = 10_000_000;
+const MAX_AMOUNT = 10_000_000;
 
 /** PostgreSQL refuses NUL in text, and no owner types it. */
 export const storable = z.refine<string>((text) => !text.includes('\0'), 'Remove the unreadable character.');

@@ -17,7 +17,7 @@ export const PRODUCT_KINDS = [
   'other',
 ] as const;
 
-export const MAX_PRODUCT_TERMS = 5000;
+const MAX_PRODUCT_TERMS = 5000;
 const MAX_BENEFITS = 50;
 const MAX_COUNT = 10_000;
 

@@ -49,7 +49,6 @@ export const typicalTermsSchema = z.object({
 export type CoverageKind = (typeof COVERAGE_KINDS)[number];
 export type CoverageInput = z.infer<typeof coverageInputSchema>;
 export type Coverage = z.infer<typeof coverageSchema>;
-export type TermsQuestion = (typeof TERMS_QUESTIONS)[number];
 export type TypicalTerms = z.infer<typeof typicalTermsSchema>;
 
 /** The rules that span fields. The form and the server both run them. */

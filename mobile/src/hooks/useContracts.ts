@@ -20,7 +20,7 @@ import { claimsQuery } from './useClaims';
 import { useToday } from './useClock';
 import { useDeployment } from './useMe';
 
-export const contractKeys = { all: ['contracts'], samples: ['sample-contracts'] };
+const contractKeys = { all: ['contracts'], samples: ['sample-contracts'] };
 
 function withProducts({ contracts, products }: ContractShelf): Contract[] {
   const byId = new Map(products.map((product) => [product.id, product]));

@@ -10,8 +10,7 @@ export interface Place {
 
 const MAX_RECENT = 5;
 
-export const isSamePlace = (one: Place, other: Place): boolean =>
-  one.version === other.version && one.page === other.page;
+const isSamePlace = (one: Place, other: Place): boolean => one.version === other.version && one.page === other.page;
 
 /** An asset's bookmarks and recently opened pages, which stay on this phone. */
 export function useManualPlaces(assetId: string) {

@@ -5,6 +5,6 @@ export interface PlatformTables {
   newFiles: { id: string; writtenAt: string };
   /** While a backup runs, no file is removed. */
   backupHolds: { id: string; expiresAt: string };
-  /** What the first start settles: the mode, and the signing secrets. */
+  /** What the first start settles: the mode. */
   deployment: { name: string; value: string };
 }

@@ -1,33 +1,20 @@
 import type { Deployment } from '@warranty-garage/domain';
 
-import { type Context, perContext } from '../core/context';
-import { newToken } from '../core/tokens';
+import type { Context } from '../core/context';
 
-/** The first server to propose a value settles it for all of them. */
-async function settle({ db }: Context, name: string, proposed: string): Promise<string> {
+/** Keeps sample contracts out of real data, and real owners out of a sandbox. The first server to start settles it. */
+export async function refuseOtherModesData({ db, settings }: Context): Promise<void> {
   await db
     .insertInto('deployment')
-    .values({ name, value: proposed })
+    .values({ name: 'mode', value: settings.mode })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
-  const row = await db.selectFrom('deployment').select('value').where('name', '=', name).executeTakeFirstOrThrow();
-  return row.value;
-}
-
-const knownSecrets = perContext(() => new Map<string, string>());
-
-/** A random key for one purpose, made on first use and shared by every server. Call it outside a transaction. */
-export async function serverSecret(ctx: Context, purpose: string): Promise<string> {
-  const known = knownSecrets(ctx);
-  const secret = known.get(purpose) ?? (await settle(ctx, `secret:${purpose}`, newToken()));
-  known.set(purpose, secret);
-  return secret;
-}
-
-/** Keeps sample contracts out of real data, and real owners out of a sandbox. */
-export async function refuseOtherModesData(ctx: Context): Promise<void> {
-  const mode = await settle(ctx, 'mode', ctx.settings.mode);
-  if (mode === ctx.settings.mode) return;
+  const { value: mode } = await db
+    .selectFrom('deployment')
+    .select('value')
+    .where('name', '=', 'mode')
+    .executeTakeFirstOrThrow();
+  if (mode === settings.mode) return;
   throw new Error(
     `This is ${mode} data. Start ${mode === 'sandbox' ? 'with' : 'without'} --sandbox, or use another DATA_DIR or DATABASE_URL.`,
   );

@@ -39,7 +39,7 @@ function cut(text: string, index: number): number {
   return (text.codePointAt(at - 1) ?? 0) > 0xffff ? at + 1 : at;
 }
 
-export async function saveQueries(client: QueryClient, storage: JsonStorage): Promise<void> {
+async function saveQueries(client: QueryClient, storage: JsonStorage): Promise<void> {
   const text = serialize(client);
   await AsyncStorage.multiSet(
     pieceKeys(storage).map((key, index) => [key, text.slice(cut(text, index), cut(text, index + 1))]),

@@ -10,7 +10,7 @@ import { newestProducts } from '../products/revisions';
 import { type ContractChange, type ContractPlan, planContract } from './plan';
 
 /** Keeps a batch within both databases' limits on bound values, and its transaction short. */
-export const MAX_PUBLISH_BATCH = 500;
+const MAX_PUBLISH_BATCH = 500;
 const ATTEMPTS = 5;
 const RACED = 'contract_changed_meanwhile';
 

@@ -6,7 +6,7 @@ import { type Cell, type ReadOptions, type Source, TableError } from './source';
 import { textSources } from './text-sources';
 import { workbookSources } from './workbook-sources';
 
-export const MAX_TABLE_ROWS = 1_000_000;
+const MAX_TABLE_ROWS = 1_000_000;
 
 export interface TableRow<Field extends string> {
   line: number;

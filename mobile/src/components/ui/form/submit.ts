@@ -6,7 +6,7 @@ import { errorMessage, isApiError } from '@/services/api/errors';
 type Form<Values extends FieldValues> = Pick<UseFormReturn<Values>, 'setError' | 'getValues'>;
 
 /** Puts each error beside its field. One that names no field of this form becomes the form's own error. */
-export function showFieldErrors<Values extends FieldValues>(form: Form<Values>, errors: FieldError[]): void {
+function showFieldErrors<Values extends FieldValues>(form: Form<Values>, errors: FieldError[]): void {
   for (const { field, message } of errors) {
     const known = get(form.getValues(), field) !== undefined;
     form.setError(known ? (field as FieldPath<Values>) : 'root', { message });
