@@ -1,4 +1,4 @@
-import { existsSync, readdirSync } from 'node:fs';
+import { existsSync, readdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { sql } from 'kysely';
@@ -6,7 +6,7 @@ import { sql } from 'kysely';
 import { SQLITE_FILE } from '../core/database';
 import { createLog } from '../core/log';
 import type { Settings } from '../core/settings';
-import { openStores, type Stores } from '../core/stores';
+import { movedMarker, openStores, type Stores } from '../core/stores';
 import type { Db } from '../models/tables';
 import { copyDeployment, modeOf } from '../services/backup/copy';
 
@@ -65,5 +65,6 @@ export const restore = (settings: Settings, folder: string) => copy(inFolder(set
 export async function move(settings: Settings): Promise<void> {
   if (!settings.databaseUrl) throw new Error('Set DATABASE_URL to the empty PostgreSQL database to move to.');
   await copy(inFolder(settings, settings.dataDir), settings, { exclusive: true, rowsOnly: !settings.s3 });
+  writeFileSync(movedMarker(settings), '');
   console.log('Start the server with these same settings. The SQLite file is unchanged, and no longer used.');
 }

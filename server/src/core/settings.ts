@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import path from 'node:path';
 
 import * as z from 'zod';
@@ -35,7 +36,7 @@ const environmentSchema = z
       z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'Use IP addresses or ranges, like 10.0.0.0/8.'),
     ),
     APP_URLS: commaList(address(/./, 'mybrand://')),
-    WEB_APP_DIR: z.string().optional(),
+    WEB_APP_DIR: z.string().refine(existsSync, 'There is no such folder.').optional(),
     DATA_DIR: z.string().optional(),
     DATABASE_URL: address(/^postgres(ql)?$/, 'postgres://user:password@host/database').optional(),
     S3_BUCKET: z.string().optional(),
@@ -44,7 +45,7 @@ const environmentSchema = z
     S3_ACCESS_KEY_ID: z.string().optional(),
     S3_SECRET_ACCESS_KEY: z.string().optional(),
     SMTP_URL: address(/^smtps?$/, 'smtps://user:password@host').optional(),
-    MAIL_FROM: z.string().optional(),
+    MAIL_FROM: z.string().regex(/.@./, 'Use an address like care@example.com.').optional(),
     ADMINISTRATOR_NAME: z.string().optional(),
     ADMINISTRATOR_PHONE: z.string().optional(),
     REQUESTS_PER_MINUTE: wholeNumber(1_000_000_000).default(3000),

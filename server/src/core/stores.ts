@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 
@@ -18,6 +19,9 @@ export interface Stores {
 
 export const filesFolder = ({ dataDir }: Settings) => path.join(dataDir, 'files');
 
+/** Left by `move`, so that a command without DATABASE_URL doesn't serve or back up the old database. */
+export const movedMarker = ({ dataDir }: Settings) => path.join(dataDir, 'moved-to-postgres');
+
 async function openFiles(settings: Settings): Promise<FileStore> {
   if (!settings.s3) return diskStore(filesFolder(settings));
   const { s3Store } = await import('../providers/files/s3-store');
@@ -25,6 +29,11 @@ async function openFiles(settings: Settings): Promise<FileStore> {
 }
 
 export async function openStores(settings: Settings, log: Logger): Promise<Stores> {
+  if (!settings.databaseUrl && existsSync(movedMarker(settings))) {
+    throw new Error(
+      `This data was moved to PostgreSQL. Set DATABASE_URL, or delete ${movedMarker(settings)} to go back.`,
+    );
+  }
   await mkdir(settings.dataDir, { recursive: true, mode: 0o700 }).catch((cause: unknown) => {
     throw new Error(`Can’t keep data in the folder ${settings.dataDir}.`, { cause });
   });

@@ -112,4 +112,6 @@ it.runIf(inject('postgresUrl'))('moves SQLite to PostgreSQL, but not from under 
   await close();
   await move(settingsOf(env));
   expect(await ownersView(clientFor((await testServer({ env })).app, owner.token), garage)).toEqual(before);
+  await expect(backup(settingsOf({ DATA_DIR }), testFolder())).rejects.toThrow('moved to PostgreSQL');
+  await expect(testServer({ env: { DATA_DIR } })).rejects.toThrow('moved to PostgreSQL');
 });

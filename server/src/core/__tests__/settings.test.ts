@@ -30,6 +30,7 @@ describe('settings', () => {
     [{ TRUSTED_PROXIES: '10.0.0.0/8, proxy' }, ['TRUSTED_PROXIES']],
     [{ S3_BUCKET: 'files' }, ['S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY']],
     [{ SMTP_URL: 'smtp://relay' }, ['MAIL_FROM']],
+    [{ WEB_APP_DIR: 'no/such/folder', MAIL_FROM: 'care' }, ['WEB_APP_DIR', 'MAIL_FROM']],
   ])('name what is wrong in %o', (env, names) => {
     expect(wrongSettings(env)).toEqual(names);
   });
