@@ -2,7 +2,7 @@ import { type Day, daysBetween, type FieldError } from '../common';
 import type { Claim, ClaimEvent, ClaimStatus, ClaimUpdate } from './schemas';
 
 /** The first of each list is the usual way forward. */
-export const NEXT_STATUSES: Record<ClaimStatus, ClaimStatus[]> = {
+const NEXT_STATUSES: Record<ClaimStatus, ClaimStatus[]> = {
   submitted: ['in_review'],
   in_review: ['approved', 'denied'],
   approved: ['paid'],
@@ -18,6 +18,10 @@ export function stepsOfMove(from: ClaimStatus, to: ClaimStatus): ClaimStatus[] |
   if (NEXT_STATUSES[from].includes(to)) return [to];
   return from === 'submitted' && NEXT_STATUSES.in_review.includes(to) ? ['in_review', to] : null;
 }
+
+/** Where staff may move a claim. */
+export const movesFrom = (status: ClaimStatus): ClaimStatus[] =>
+  (Object.keys(NEXT_STATUSES) as ClaimStatus[]).filter((to) => stepsOfMove(status, to));
 
 /** What is still to come if all goes well. After a denial that is only the close. */
 export function stepsAhead(status: ClaimStatus): ClaimStatus[] {

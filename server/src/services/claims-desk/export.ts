@@ -32,6 +32,7 @@ const COLUMNS: Record<string, (claim: DeskClaim) => string | number | null | und
   authorization_number: (claim) => claim.authorizationNumber,
   denial_reason: (claim) => denialOf(claim)?.note,
   message: () => null,
+  export_version: (claim) => claim.events.length,
 };
 
 /** A semicolon is quoted too, since some spreadsheets split at it and would find a formula after it. */

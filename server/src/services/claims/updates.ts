@@ -3,7 +3,7 @@ import {
   type ClaimStatus,
   type ClaimUpdate,
   claimUpdateErrors,
-  NEXT_STATUSES,
+  movesFrom,
   stepsOfMove,
   toMinorUnits,
 } from '@warranty-garage/domain';
@@ -24,7 +24,7 @@ function stepsOf(
   }
   const steps = to ? stepsOfMove(from, to) : [from];
   if (steps) return steps;
-  const allowed = NEXT_STATUSES[from].join(' or ');
+  const allowed = movesFrom(from).join(' or ');
   const hint = allowed ? `It can move to ${allowed}.` : 'It can’t move any further.';
   throw conflict('invalid_move', `${claimNumber} is ${from}, so it can’t move to ${to}. ${hint}`);
 }

@@ -1,4 +1,4 @@
-import { NEXT_STATUSES } from '@warranty-garage/domain';
+import { movesFrom } from '@warranty-garage/domain';
 
 import type { ClaimDetails } from '../../../services/claims-desk/details';
 import type { DeskClaim } from '../../../services/claims-desk/search';
@@ -34,7 +34,7 @@ export function claimSheet(claim: ClaimDetails): string {
   const facts = record({
     Claim: claim.claimNumber + (claim.source === 'phone' ? ', phoned in' : ''),
     Status: claim.status,
-    'Can move to': NEXT_STATUSES[claim.status].join(' or '),
+    'Can move to': movesFrom(claim.status).join(' or '),
     Late: claim.late ? 'It arrived after the contract ran out, for a loss within the term' : null,
     Contract: `${claim.contractNumber}, ${claim.productName}`,
     Holder: claim.lastName,

@@ -71,6 +71,48 @@ describe('importing claim updates', () => {
     expect((await claims())[0].status).toBe('submitted');
   });
 
+  it('refuses an export that would undo a later change at the desk', async () => {
+    const { admin, send, claims } = await deskWithClaims(1);
+    const change = (body: object) => admin.post('/admin/claims/CL-100001/events', body);
+    await change({ status: 'approved', approvedAmount: 450 });
+    const paid = (await admin.get('/admin/claims.csv')).body.replace(',approved,', ',paid,');
+    await change({ approvedAmount: 610 });
+    expect((await send(paid)).errors).toMatchObject([
+      { column: 'approved_amount', message: expect.stringContaining('now has 610') },
+    ]);
+    expect(await send(paid.replace('450.00', '610.00'))).toMatchObject({ changed: 1 });
+    expect(await claims()).toMatchObject([{ status: 'paid', approvedAmount: 610 }]);
+  });
+
+  it('refuses a row in another currency, or for another contract', async () => {
+    const { send } = await deskWithClaims(2);
+    const file = csv(
+      'claim,status,approved,currency,contract',
+      'CL-100001,approved,100,eur,',
+      'CL-100002,approved,100,,X-9',
+    );
+    expect((await send(file)).errors).toMatchObject([
+      { row: 2, message: 'This claim’s amounts are in USD.' },
+      { row: 3, column: 'contract', value: 'X-9' },
+    ]);
+  });
+
+  it('records a payment that arrives after the claim is closed, and a denial’s reason only once', async () => {
+    const { admin, send, claims } = await deskWithClaims(3);
+    await send(DECISIONS);
+    for (const status of ['paid', 'closed']) await admin.post('/admin/claims/CL-100001/events', { status });
+    await send(
+      csv(
+        'claim,status,paid,denial_reason,message',
+        'CL-100001,paid,450,,',
+        'CL-100002,denied,,Brake pads wear out,Call us',
+      ),
+    );
+    const [closed, denied] = await claims();
+    expect(closed).toMatchObject({ status: 'closed', paidAmount: 450 });
+    expect(denied.events.at(-1).note).toBe('Call us');
+  });
+
   it('reads its own export back as unchanged', async () => {
     const { admin, send } = await deskWithClaims(3);
     await send(DECISIONS.replace('Brake', '-Brake'));

@@ -35,14 +35,14 @@ export function readLastName(cell: Cell): string {
   return name;
 }
 
-/** A contract number or the like, which spreadsheets damage by taking it for a quantity or a date. */
+/** Whether a spreadsheet took a contract number or the like for a quantity or a date. */
+export const isDamaged = (cell: Cell): boolean =>
+  typeof cell === 'number'
+    ? cell >= LARGEST_EXACT || !Number.isInteger(cell)
+    : [SCIENTIFIC, FORMATTED_AS_NUMBER, FORMATTED_AS_DATE].some((damage) => damage.test(cell));
+
 export function readIdentifier(cell: Cell): string {
-  const text = readName(cell);
-  const isDamaged =
-    typeof cell === 'number'
-      ? cell >= LARGEST_EXACT || !Number.isInteger(cell)
-      : [SCIENTIFIC, FORMATTED_AS_NUMBER, FORMATTED_AS_DATE].some((damage) => damage.test(text));
-  if (!isDamaged) return text;
+  if (!isDamaged(cell)) return readName(cell);
   throw new Unreadable(
     'A spreadsheet has changed this, to scientific notation, a quantity or a date. Export the column again as text.',
   );

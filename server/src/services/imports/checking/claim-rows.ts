@@ -2,7 +2,7 @@ import type { ClaimUpdate } from '@warranty-garage/domain';
 import { claimUpdateSchema } from '@warranty-garage/domain/schemas';
 
 import { claimKey } from '../../claims/records';
-import { readIdentifier, readText, wordReader } from '../cells/text';
+import { isDamaged, readIdentifier, readText, wordReader } from '../cells/text';
 import type { Row, RowKind } from './row-reader';
 
 const columns = {
@@ -22,6 +22,10 @@ const columns = {
     'auth code',
     'authorization code',
   ],
+  // These three change nothing, and are compared with the claim.
+  contractNumber: ['contract_number', 'contract'],
+  currency: ['currency', 'currency code', 'ccy'],
+  version: ['export_version'],
 } as const;
 
 type ClaimField = keyof typeof columns;
@@ -31,6 +35,9 @@ export interface ClaimChange {
   update: ClaimUpdate;
   /** The currency signs or codes that the amounts were written with. */
   currencies: string[];
+  contractNumber?: string;
+  /** How many events the claim had when it was exported. */
+  version?: number;
 }
 
 const readStatus = wordReader({
@@ -61,7 +68,11 @@ function read(row: Row<ClaimField>): ClaimChange {
   return {
     claimNumber: claimKey(number ?? ''),
     update,
-    currencies: [approved, paid].flatMap((m) => m?.currency ?? []),
+    currencies: [approved?.currency, paid?.currency, row.value('currency', readText)?.toUpperCase()].flatMap(
+      (mark) => mark ?? [],
+    ),
+    contractNumber: row.value('contractNumber', (cell) => (isDamaged(cell) ? null : String(cell))) ?? undefined,
+    version: row.value('version', row.parsers.number) ?? undefined,
   };
 }
 
