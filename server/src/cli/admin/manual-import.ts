@@ -4,6 +4,7 @@ import path from 'node:path';
 import { MAX_MANUAL_BYTES } from '@warranty-garage/domain/schemas';
 import { catalogInputSchema, type PublishedEntry, settledEntry } from '@warranty-garage/domain/manuals/catalog';
 
+import { readIdentifier, readText } from '../../services/imports/cells/text';
 import { importOptionsSchema } from '../../services/imports/options';
 import type { TableRow } from '../../services/tables/read-table';
 import { type ReadOptions, TableError } from '../../services/tables/source';
@@ -81,10 +82,20 @@ function toFields(cells: TableRow<Field>['cells']): ManualFields {
   return yearTo && !fields.yearTo ? { ...fields, yearFrom, yearTo } : fields;
 }
 
+/** What a spreadsheet or a wrong encoding did to the words that owners will read. */
+function damageIn({ make = '', model = '', title = '' }: TableRow<Field>['cells']): string | undefined {
+  try {
+    [make, title].forEach(readText);
+    readIdentifier(String(model));
+  } catch (unreadable) {
+    return (unreadable as Error).message;
+  }
+}
+
 /** A second row for one manual would replace the first one's file without a word. */
 function toIndexRows(records: TableRow<Field>[]): IndexRow[] {
   const lineByIdentity = new Map<string, number>();
-  return records.map(({ line, cells, problem }) => {
+  return records.map(({ line, cells, problem = damageIn(cells) }) => {
     const fields = toFields(cells);
     const { data } = catalogInputSchema.safeParse(fields);
     if (problem || !data) return { line, fields, problem };

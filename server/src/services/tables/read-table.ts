@@ -22,7 +22,6 @@ export interface Table<Field extends string> {
   columns: Partial<Record<Field, Column>>;
   /** Headings that were not recognized. Their cells are never handed out. */
   ignored: string[];
-  headerLine: number;
   /** Absent for a workbook. */
   separator?: string;
   /** The rows under the header that aren't empty. Starts again from the top on each call. */
@@ -30,6 +29,7 @@ export interface Table<Field extends string> {
 }
 
 const TOTALS = /^(?:(?:grand|sub|page|report)[ -]?)?(?:totals?|sum|summe|count)(?: [\p{L} ]+)?(?::.*| \(.*\))?$/iu;
+const LINE_BREAK = /[\r\n]+/;
 const RULE = /^[-=_*+ ]{3,}$/;
 /** `="0041207"` and `'0041207` keep a spreadsheet from changing a value, and are no part of it. */
 const TEXT_GUARD = /^="(.*)"$|^'([\d=+@-].*)$/s;
@@ -51,7 +51,21 @@ async function sourcesOf(file: string, options: ReadOptions): Promise<Source[]> 
   return textSources(file, options);
 }
 
-function shapeProblem(cells: Cell[], width: number, lastRead: number): string | undefined {
+/** Two stray quotation marks in a column make one cell of the rest of a row, any rows between, and the start of another. */
+function swallowsRows(cells: Cell[], separator: string): boolean {
+  return cells.some((cell, index) => {
+    if (!LINE_BREAK.test(String(cell))) return false;
+    const counts = String(cell)
+      .split(LINE_BREAK)
+      .map((line) => line.split(separator).length);
+    return counts[0] === cells.length - index && counts.at(-1) === index + 1;
+  });
+}
+
+function shapeProblem(cells: Cell[], width: number, lastRead: number, separator?: string): string | undefined {
+  if (separator && swallowsRows(cells, separator)) {
+    return 'A quotation mark in this row is closed only in a later one, which joins them. Remove it, or save as XLSX.';
+  }
   if (cells.slice(width).some(isFilled)) {
     return 'The row has more cells than there are headings. A value that holds the separator needs quotation marks.';
   }
@@ -80,7 +94,9 @@ async function* rowsUnder<Field extends string>(
     const skipped =
       (hasNoNumber && (TOTALS.test(label) || RULE.test(label))) ||
       read.every(([field, { heading }]) => cells[field] === heading);
-    yield skipped ? { line, cells: {}, skipped } : { line, cells, problem: shapeProblem(raw, width, lastRead) };
+    yield skipped
+      ? { line, cells: {}, skipped }
+      : { line, cells, problem: shapeProblem(raw, width, lastRead, header.source.separator) };
   }
 }
 
@@ -96,7 +112,6 @@ export async function readTable<Field extends string>(
   return {
     columns,
     ignored: header.cells.filter((cell, index) => isFilled(cell) && !used.has(index)).map((cell) => String(tidy(cell))),
-    headerLine: header.line,
     separator: header.source.separator,
     rows: () => rowsUnder(header, columns, layout.required),
   };

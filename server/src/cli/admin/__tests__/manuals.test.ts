@@ -60,6 +60,17 @@ describe('admin manuals', { timeout: 60_000 }, () => {
     ]);
   });
 
+  it('skips rows that a spreadsheet damaged', async () => {
+    const manuals = await desk();
+    const rows = ['CitroÃ«n,C4', 'Ford,#N/A', 'Saab,3-Sep', 'Saab,9-3'].map(
+      (name) => `${name},2010,Guide,${MANUAL_LINK}`,
+    );
+    const index = ['Make,Model,Year,Title,Link', ...rows].join('\n');
+    expect((await manuals('import', (await scratchFiles({ 'index.csv': index }))())).stdout).toMatch(
+      /1 added.*3 skipped/,
+    );
+  });
+
   it('names what an index lacks, and takes the option that it suggests', async () => {
     const manuals = await desk();
     expect((await manuals('import', (await scratchFiles())())).stderr).toContain('has no index.csv');

@@ -82,6 +82,43 @@ describe('importing contracts', () => {
     expect(await numbers()).toEqual(['0077310', '77311']);
   });
 
+  it('refuses a holder’s number that is spelled another way', async () => {
+    const { send, numbers } = await importer();
+    await send([contractRow('GAP-5530'), contractRow('777'), contractRow('12-345')]);
+    const rows = [contractRow('GAP5530'), contractRow('000777'), contractRow('123-45', { name: 'Roy' })];
+    const { errors } = await send(rows, { skipBadRows: true });
+    expect(errors).toMatchObject([{ message: expect.stringContaining('GAP-5530') }, { value: '000777' }]);
+    expect(await numbers()).toEqual(['12-345', '123-45', '777', 'GAP-5530']);
+  });
+
+  it('refuses rows that two stray quotation marks have joined, but takes a cell of several lines', async () => {
+    const { server, numbers } = await importer();
+    const send = async (...benefits: string[]) => {
+      const rows = benefits.map((cell, n) => `${contractRow(`N${n}`)},${cell}`);
+      return (await importFile(server.admin, 'contracts', csv(`${HEADER},benefits`, ...rows))).body;
+    };
+    expect((await send('"Towing', 'Keys', 'Wheels to 20"')).detail).toContain('quotation mark');
+    expect(await numbers()).toEqual([]);
+    expect(await send('"Towing\nKeys, fobs"')).toMatchObject({ created: 1 });
+  });
+
+  it('does not take a cancellation’s effective date for the start', async () => {
+    const { server, send } = await importer();
+    await send([contractRow('A')]);
+    const file = csv('Contract Number,Effective Date,Reason', 'A,2026-03-04,Sold');
+    expect((await importFile(server.admin, 'contracts', file)).body.detail).toContain('--column cancel_date');
+    await importFile(server.admin, 'contracts', file, { column: 'cancel_date=Effective Date' });
+    expect((await storedContracts(server)).A).toMatchObject({ status: 'cancelled', startDate: '2025-06-21' });
+    expect((await server.admin.get('/admin/audit?target=A')).body[0].details.was).toEqual({ status: 'active' });
+  });
+
+  it('refuses a VIN that no asset can have', async () => {
+    const { send } = await importer();
+    const vins = ['UNKNOWN', '1HGCM82633A00435', '1HGCM82633AOO4352', 'SERV1234A919'];
+    const { errors } = await send(vins.map((vin, n) => contractRow(`N${n}`).replace(',,', `,${vin},`)));
+    expect(errors).toMatchObject(vins.slice(0, 3).map((value) => ({ column: 'vin', value })));
+  });
+
   it('keeps links and claims, and suspends a link whose holder changes', async () => {
     const { server, owner, contract } = await claimant({ contractNumber: 'A' });
     await fileClaim(owner, contract.id);

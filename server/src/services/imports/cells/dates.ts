@@ -57,6 +57,10 @@ function readingsOf(text: string): Readings {
   return { pattern, days: { mdy: dayOf(c, a, b), dmy: dayOf(c, b, a), ymd } };
 }
 
+/** 31/04/30 is a real date only with the year first, but is far likelier a slip. */
+const isOnlyYearFirst = (readings: Readings): boolean =>
+  'days' in readings && readings.pattern !== '' && !!readings.days.ymd && !readings.days.mdy && !readings.days.dmy;
+
 /** The date without its weekday and time of day. */
 function datePart(cell: Cell): { text: string; isUtcInstant: boolean } {
   const whole = foldText(String(cell)).replace(/\s+/g, ' ').replace(WEEKDAY, '');
@@ -76,6 +80,7 @@ export function dateReader(given: DateOrder | undefined) {
   function observe(cell: Cell): void {
     const readings = String(cell).length > MAX_DATE_CHARACTERS ? null : readingsOf(datePart(cell).text);
     if (!readings || 'day' in readings || !DATE_ORDERS.some((order) => readings.days[order])) return;
+    if (isOnlyYearFirst(readings)) return;
     const before = possible.get(readings.pattern) ?? DATE_ORDERS;
     possible.set(
       readings.pattern,
@@ -98,8 +103,13 @@ export function dateReader(given: DateOrder | undefined) {
     const { text, isUtcInstant } = datePart(cell);
     if (isUtcInstant)
       throw new Unreadable('This is a time in UTC, whose day depends on the place. Write the day alone.');
-    const [day, ...others] = meanings(readingsOf(text));
-    if (!day) throw new Unreadable(`This is not a real date${given ? ` in the order ${given}` : ''}.`);
+    const readings = readingsOf(text);
+    if (!given && isOnlyYearFirst(readings)) {
+      throw new Unreadable('This is not a real date, unless the year comes first. If so, give --date-order ymd.', true);
+    }
+    const [day, ...others] = meanings(readings);
+    if (!day)
+      throw new Unreadable(`This is not a real date${given ? ` in the order ${given}` : ''}.`);
     if (others.length === 0) return ZERO_DAYS.includes(day) ? null : day;
     throw new Unreadable(
       `Day and month can’t be told apart: this could be ${[day, ...others].join(' or ')}. ` +

@@ -69,6 +69,7 @@ export async function checkFile<Field extends string, Change>(
   { file, spool: spoolFile, options, today, gauge }: CheckRequest,
 ): Promise<CheckedFile> {
   const table = await readTable(file, kind.layout, { ...options, columns: options.column });
+  kind.checkColumns?.(table.columns, options);
   const reader = rowReader(table, options);
   const result = emptyResult(table, kind.layout);
   const reject = rejecter(result);

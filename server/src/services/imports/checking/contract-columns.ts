@@ -1,4 +1,9 @@
+import { looseKey } from '@warranty-garage/domain';
+
 import type { Layout } from '../../tables/headings';
+import type { Table } from '../../tables/read-table';
+import { TableError } from '../../tables/source';
+import type { ImportOptions } from '../options';
 
 const columns = {
   contractNumber: [
@@ -78,3 +83,13 @@ const columns = {
 export type ContractField = keyof typeof columns;
 
 export const CONTRACT_LAYOUT: Layout<ContractField> = { columns, required: ['contractNumber'] };
+
+/** Lists of cancellations and transfers have an effective date too. */
+export function checkContractColumns({ startDate, endDate }: Table<ContractField>['columns'], options: ImportOptions) {
+  if (!startDate || endDate || !/effective/i.test(startDate.heading)) return;
+  if (Object.values(options.column ?? {}).some((named) => looseKey(named) === looseKey(startDate.heading))) return;
+  throw new TableError(
+    `With no end date beside it, "${startDate.heading}" could be the day of a cancellation or a transfer. ` +
+      'Remove it, or name it with --column start_date=HEADING or --column cancel_date=HEADING.',
+  );
+}

@@ -1,5 +1,11 @@
 import { type Day, roundToMetre } from '@warranty-garage/domain';
-import { contractInputSchema, contractKey, contractNumberSchema } from '@warranty-garage/domain/schemas';
+import {
+  contractInputSchema,
+  contractKey,
+  contractNumberSchema,
+  normalizeIdentifier,
+  vinSchema,
+} from '@warranty-garage/domain/schemas';
 
 import { type ContractChange, planContract } from '../../contracts/plan';
 import type { Cell } from '../../tables/source';
@@ -7,7 +13,7 @@ import { readIdentifier, readLastName, readName, readText, wordReader } from '..
 import { fitsCurrency } from '../cells/units';
 import { Unreadable } from '../cells/unreadable';
 import type { ImportOptions } from '../options';
-import { CONTRACT_LAYOUT, type ContractField } from './contract-columns';
+import { checkContractColumns, CONTRACT_LAYOUT, type ContractField } from './contract-columns';
 import type { Row, RowKind } from './row-reader';
 
 type ContractRow = Row<ContractField>;
@@ -30,6 +36,17 @@ const readList = (cell: Cell) =>
     .split(/[;|\n]/)
     .map((item) => item.trim())
     .filter(Boolean);
+
+const LONGEST_HULL_NUMBER = 14;
+
+/** No owner could link a contract whose VIN no asset can have. */
+function readVin(cell: Cell): string {
+  const vin = normalizeIdentifier(readIdentifier(cell));
+  if (!/\d/.test(vin)) throw new Unreadable('This is no VIN or hull number. Leave it empty if there is none.');
+  const [issue] = (vin.length > LONGEST_HULL_NUMBER && vinSchema.safeParse(vin).error?.issues) || [];
+  if (issue) throw new Unreadable(issue.message);
+  return vin;
+}
 
 function readNumber(row: ContractRow): string | undefined {
   const number = row.literal('contractNumber', readIdentifier);
@@ -108,7 +125,7 @@ function read(row: ContractRow, options: ImportOptions, today: Day): Partial<Con
   const change = row.checked(changeSchema, {
     contractNumber,
     lastName: row.literal('lastName', readLastName) ?? undefined,
-    vin: row.value('vin', readIdentifier),
+    vin: row.value('vin', readVin),
     productName: row.value('productName', readName) ?? undefined,
     productCode: row.value('productCode', readIdentifier) ?? undefined,
     status: readState(row, today),
@@ -125,6 +142,7 @@ function read(row: ContractRow, options: ImportOptions, today: Day): Partial<Con
 
 export const contractRows: RowKind<ContractField, Partial<ContractChange>> = {
   layout: CONTRACT_LAYOUT,
+  checkColumns: checkContractColumns,
   dateFields: ['startDate', 'endDate', 'cancelDate'],
   numberFields: ['startOdometerKm', 'maxOdometerKm', 'addedDistance', 'termDistance', 'deductible'],
   keyField: 'contractNumber',

@@ -14,6 +14,8 @@ import { type RowError, shortened } from '../report';
 /** What one kind of import makes of a file's rows. */
 export interface RowKind<Field extends string, Change> {
   layout: Layout<Field>;
+  /** Throws a `TableError` if the columns, taken together, could mean two things. */
+  checkColumns?: (columns: Table<Field>['columns'], options: ImportOptions) => void;
   dateFields: Field[];
   numberFields: Field[];
   /** The field that names the record, and the key under which two rows are the same record. */
