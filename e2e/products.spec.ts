@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { plusMonths, utcDay } from '@warranty-garage/domain';
 import { PRODUCT_KINDS } from '@warranty-garage/domain/schemas';
 
+import { SAMPLE_VIN } from '../server/sandbox/contracts/samples';
 import { linkedContract, publishProduct } from '../server/test/contracts';
 import { addAsset } from '../server/test/owners';
 import { button, shown } from './support/actions';
@@ -18,7 +19,7 @@ const ask = (page: Page, phrase: string) => page.getByRole('searchbox').fill(phr
 
 test('the samples answer at a service desk with no signal', async ({ page, owner, context }) => {
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
-  const asset = await addAsset(owner, { year: 2024, inServiceDate: plusMonths(today, -20) });
+  const asset = await addAsset(owner, { vin: SAMPLE_VIN, year: 2024, inServiceDate: plusMonths(today, -20) });
   await owner.post(`/assets/${asset.id}/odometer`, { odometerKm: 48_210 });
   await owner.post(`/assets/${asset.id}/warranty`, { kind: 'basic', months: 36, distanceKm: 58_000 });
   const [, ...others] = (await owner.get('/sandbox/contracts')).body;

@@ -88,6 +88,7 @@ export const adminContractSchema = contractSchema.omit({ assetId: true, sample: 
   lastName: z.string(),
   vin: z.string().nullable(),
   productCode: z.string().nullable(),
+  copyWithheld: z.boolean().describe('The copy is an earlier holder’s, so only staff get it.'),
   link: z.object({ status: z.enum(['active', 'suspended']), linkedAt: instantSchema, email: z.string() }).nullable(),
 });
 

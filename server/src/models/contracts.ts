@@ -26,6 +26,8 @@ export interface ContractRow {
   benefits: string;
   copyStorageId: string | null;
   copySizeBytes: number | null;
+  /** The holder whose copy it is. */
+  copyLastName: string | null;
   /** Rises with each published change, so that two at once can't overwrite each other. */
   version: number;
   updatedAt: string;
@@ -45,7 +47,15 @@ export interface ProductRow {
 export interface ContractTables {
   products: ProductRow;
   contracts: ContractRow;
-  contractLinks: { contractId: string; assetId: string; userId: string; linkedAt: string; suspendedAt: string | null };
+  contractLinks: {
+    contractId: string;
+    assetId: string;
+    userId: string;
+    /** The contract's last name when it was linked, or when staff last confirmed the link. */
+    holderName: string;
+    linkedAt: string;
+    suspendedAt: string | null;
+  };
   benefitUses: {
     claimId: string;
     benefit: string;

@@ -36,6 +36,7 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
     .addColumn('benefits', 'text', required)
     .addColumn('copyStorageId', 'text')
     .addColumn('copySizeBytes', 'integer')
+    .addColumn('copyLastName', 'text')
     .addColumn('version', 'integer', required)
     .addColumn('updatedAt', 'text', required)
     .execute();
@@ -47,6 +48,7 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
     .addColumn('contractId', 'text', (column) => ownedBy('contracts.id')(column).primaryKey())
     .addColumn('assetId', 'text', ownedBy('assets.id'))
     .addColumn('userId', 'text', ownedBy('users.id'))
+    .addColumn('holderName', 'text', required)
     .addColumn('linkedAt', 'text', required)
     .addColumn('suspendedAt', 'text')
     .execute();

@@ -154,6 +154,35 @@ describe('the product catalog', () => {
 });
 
 describe('a contract’s copy', () => {
+  it('outlasts a corrected name, and is kept from a buyer', async () => {
+    const server = await testServer();
+    const { admin } = server;
+    const [seller, buyer] = [await server.newOwner(), await server.newOwner()];
+    const { id } = await linkedContract(server, seller, await addAsset(seller), { contractNumber: 'A1' });
+    await admin.put('/admin/contracts/A1/copy', form('%PDF-1.4 seller'));
+    const correctName = async (lastName: string) => {
+      await admin.put('/admin/contracts/A1', { lastName });
+      await admin.post('/admin/contracts/A1/confirm');
+    };
+    await correctName('Munos');
+    expect((await seller.get(`/contracts/${id}/copy`)).body).toBe('%PDF-1.4 seller');
+
+    expect((await admin.post('/admin/contracts/A1/transfer', { lastName: 'Byer' })).body.copyWithheld).toBe(true);
+    await buyer.post('/contracts/link', {
+      assetId: (await addAsset(buyer)).id,
+      contractNumber: 'A1',
+      lastName: 'Byer',
+    });
+    await correctName('Buyer');
+    expect((await buyer.get('/contracts')).body).toMatchObject([{ copy: null, pdfUrl: null }]);
+    expect((await buyer.get(`/contracts/${id}/copy`)).status).toBe(404);
+    expect((await buyer.post('/file-links', { kind: 'contract', id })).status).toBe(404);
+    expect((await admin.get('/admin/contracts/A1/copy')).body).toBe('%PDF-1.4 seller');
+
+    await admin.put('/admin/contracts/A1/copy', form('%PDF-1.4 buyer'));
+    expect((await buyer.get(`/contracts/${id}/copy`)).body).toBe('%PDF-1.4 buyer');
+  });
+
   it('reaches only its holder, and replaces the one before', async () => {
     const server = await testServer();
     const { admin, anonymous, ctx } = server;

@@ -33,9 +33,9 @@ export async function setCopy(ctx: Context, actor: string, contractId: string, s
     // Writing first locks the row, so two uploads at once each remove the right predecessor.
     const before = await contract
       .set({ updatedAt: ctx.now().toISOString() })
-      .returning(['contractNumber', 'copyStorageId'])
+      .returning(['contractNumber', 'copyStorageId', 'lastName'])
       .executeTakeFirstOrThrow();
-    await contract.set({ copyStorageId: storageId, copySizeBytes: sizeBytes }).execute();
+    await contract.set({ copyStorageId: storageId, copySizeBytes: sizeBytes, copyLastName: before.lastName }).execute();
     if (before.copyStorageId) await defer(trx, removeFiles, { storageIds: [before.copyStorageId] }, ctx.now());
     await recordAudit(trx, ctx.now(), { actor, action: 'contract.copy_attached', target: before.contractNumber });
   });

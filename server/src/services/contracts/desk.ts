@@ -6,7 +6,7 @@ import type { ContractRow } from '../../models/contracts';
 import type { Db } from '../../models/tables';
 import { recordAudit } from '../admin/audit';
 import { publishContracts, publishWithin } from './publish';
-import { contractByNumber } from './records';
+import { contractByNumber, isCopyWithheld } from './records';
 import { getAdminContract } from './views';
 
 /** Staff name this one contract on purpose, so unlike an import it may put a cancelled one back in force. */
@@ -46,16 +46,21 @@ export const releaseLink = (ctx: Context, actor: string, contractNumber: string)
     if (!(await removeLink(trx, id))) throw conflict('not_linked', 'No account holds this contract.');
   });
 
-/** Gives a suspended link back to its holder, as after a corrected spelling. */
+/** Gives a suspended link back to its holder, with their copy, as after a corrected spelling. */
 export const confirmLink = (ctx: Context, actor: string, contractNumber: string) =>
-  act(ctx, { actor, action: 'contract.confirmed', contractNumber }, async (trx, { id }) => {
-    const confirmed = await trx
-      .updateTable('contractLinks')
+  act(ctx, { actor, action: 'contract.confirmed', contractNumber }, async (trx, contract) => {
+    const { id, lastName } = contract;
+    const link = trx.updateTable('contractLinks').where('contractId', '=', id);
+    const held = await link
       .set({ suspendedAt: null })
-      .where('contractId', '=', id)
       .where('suspendedAt', 'is not', null)
+      .returning('holderName')
       .executeTakeFirst();
-    if (confirmed.numUpdatedRows === 0n) throw conflict('not_suspended', 'This contract has no suspended link.');
+    if (!held) throw conflict('not_suspended', 'This contract has no suspended link.');
+    await link.set({ holderName: lastName }).execute();
+    if (contract.copyStorageId && !isCopyWithheld({ ...contract, lastName: held.holderName })) {
+      await trx.updateTable('contracts').set({ copyLastName: lastName }).where('id', '=', id).execute();
+    }
   });
 
 /** Puts the contract in a buyer's name and takes it from the seller, in one step. */

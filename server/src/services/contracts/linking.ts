@@ -65,7 +65,14 @@ async function addLink(trx: Db, contract: ContractRow, asset: AssetRow, linkedAt
     .where('contractId', '=', contract.id)
     .executeTakeFirst();
   if (!link) {
-    const row = { contractId: contract.id, assetId: asset.id, userId: asset.userId, linkedAt, suspendedAt: null };
+    const row = {
+      contractId: contract.id,
+      assetId: asset.id,
+      userId: asset.userId,
+      holderName: contract.lastName,
+      linkedAt,
+      suspendedAt: null,
+    };
     await trx.insertInto('contractLinks').values(row).execute();
     return true;
   }

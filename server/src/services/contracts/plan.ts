@@ -13,7 +13,7 @@ type Fields = { [Field in keyof ContractInput]-?: Exclude<ContractInput[Field], 
 export type ContractPlan =
   | { result: 'refused'; errors: FieldError[] }
   | { result: 'unchanged' }
-  | { result: 'created' | 'changed'; row: ContractRow; changed: ContractInput; newHolder: boolean };
+  | { result: 'created' | 'changed'; row: ContractRow; changed: ContractInput; was: ContractInput; newHolder: boolean };
 
 export interface PlanFacts {
   stored: ContractRow | undefined;
@@ -109,9 +109,11 @@ export function planContract({ contractNumber, ...given }: ContractChange, facts
     benefits: JSON.stringify(benefits),
     copyStorageId: null,
     copySizeBytes: null,
+    copyLastName: null,
     version: (stored?.version ?? 0) + 1,
     updatedAt: now,
   };
   const newHolder = !!stored && (looseKey(stored.lastName) !== looseKey(row.lastName) || stored.vin !== row.vin);
-  return { result: stored ? 'changed' : 'created', row, changed, newHolder };
+  const was = stored ? differences(merged, before) : {};
+  return { result: stored ? 'changed' : 'created', row, changed, was, newHolder };
 }

@@ -104,11 +104,11 @@ export async function publishWithin(
   }
   const suspended = await suspendLinks(trx, writes, now, dryRun);
   if (!dryRun) {
-    const events = writes.map(({ result, row, changed }) => ({
+    const events = writes.map(({ result, row, changed, was }) => ({
       actor,
       action: `contract.${result}`,
       target: row.contractNumber,
-      details: result === 'created' ? {} : { ...changed, ...(suspended.has(row.id) && { linkSuspended: true }) },
+      details: result === 'created' ? {} : { ...changed, was, ...(suspended.has(row.id) && { linkSuspended: true }) },
     }));
     await recordAudit(trx, at, ...events);
   }

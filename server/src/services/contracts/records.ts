@@ -1,3 +1,4 @@
+import { looseKey } from '@warranty-garage/domain';
 import { contractKey } from '@warranty-garage/domain/schemas';
 
 import { found } from '../../core/problems';
@@ -5,6 +6,13 @@ import type { ContractRow } from '../../models/contracts';
 import type { Db } from '../../models/tables';
 
 export type LinkedContract = ContractRow & { assetId: string };
+
+/** A signed copy has its holder's address and signature, so a later holder doesn't get it. */
+export const isCopyWithheld = ({ copyLastName, lastName }: ContractRow): boolean =>
+  copyLastName !== null && looseKey(copyLastName) !== looseKey(lastName);
+
+export const asOwnerSeesIt = (contract: LinkedContract): LinkedContract =>
+  isCopyWithheld(contract) ? { ...contract, copyStorageId: null, copySizeBytes: null } : contract;
 
 /** The contracts that an owner may see. A suspended link shows nothing. */
 export function selectLinked(db: Db, ownerId: string) {
@@ -22,7 +30,7 @@ export async function ownedContract(db: Db, ownerId: string, contractId: string)
     .select('contractLinks.assetId')
     .where('contracts.id', '=', contractId)
     .executeTakeFirst();
-  return found(contract, 'contract');
+  return asOwnerSeesIt(found(contract, 'contract'));
 }
 
 /** For staff. */

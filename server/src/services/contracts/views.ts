@@ -14,7 +14,14 @@ import type { Db } from '../../models/tables';
 import { ownedAsset } from '../assets/ownership';
 import { productsById } from '../products/revisions';
 import { publishedFields } from './plan';
-import { contractByNumber, type LinkedContract, ownedContract, selectLinked } from './records';
+import {
+  asOwnerSeesIt,
+  contractByNumber,
+  isCopyWithheld,
+  type LinkedContract,
+  ownedContract,
+  selectLinked,
+} from './records';
 
 /** Totals every claim on each contract, whoever made it: a cap is the contract's, not the holder's. */
 async function benefitTotals(db: Db, contracts: ContractRow[]): Promise<(contract: ContractRow) => BenefitTotal[]> {
@@ -53,7 +60,7 @@ function splitFields(row: ContractRow, totals: BenefitTotal[], pdfUrl: string) {
 async function toSummaries({ db, settings }: Context, rows: LinkedContract[]): Promise<ContractSummary[]> {
   const totalsOf = await benefitTotals(db, rows);
   return rows.map((row) => ({
-    ...splitFields(row, totalsOf(row), `${settings.publicUrl}/api/contracts/${row.id}/copy`).forAll,
+    ...splitFields(asOwnerSeesIt(row), totalsOf(row), `${settings.publicUrl}/api/contracts/${row.id}/copy`).forAll,
     assetId: row.assetId,
     sample: settings.mode === 'sandbox',
   }));
@@ -112,6 +119,7 @@ export async function getAdminContract({ db, settings }: Context, contractNumber
     ...forAll,
     ...forStaff,
     product,
+    copyWithheld: isCopyWithheld(row),
     link: link
       ? { status: link.suspendedAt ? 'suspended' : 'active', linkedAt: link.linkedAt, email: link.email }
       : null,

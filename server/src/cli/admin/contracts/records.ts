@@ -61,6 +61,7 @@ const sheet = (contract: AdminContract) =>
     Deductible: money(contract.deductible, contract.currency),
     Benefits: contract.benefits.join('\n'),
     'Signed copy': contract.copy ? `${count(contract.copy.sizeBytes)} bytes` : 'none',
+    'Copy withheld': contract.copyWithheld ? 'it is in an earlier name; attach one for this holder' : null,
     Account: linkOf(contract),
   });
 
