@@ -26,7 +26,8 @@ function assemble(rows: RowWithReading[], coverages: Coverage[]): Asset[] {
   for (const row of rows) {
     const boughtNew = row.boughtNew === null ? null : row.boughtNew === 1;
     const reading = row.reading === null ? null : (JSON.parse(row.reading) as Reading);
-    assets.set(row.id, { ...row, boughtNew, reading, coverages: [] });
+    // In place: under load, spread copies fill V8's old space.
+    assets.set(row.id, Object.assign(row, { boughtNew, reading, coverages: [] }));
   }
   for (const coverage of coverages) assets.get(coverage.assetId)?.coverages.push(coverage);
   return [...assets.values()];
