@@ -145,7 +145,7 @@ test('deleting lists what goes and the terms of running contracts, then falls ba
   await page.goto(`/claim-form/${contract.id}`);
   await page.getByLabel('What happened?').fill('It rattles');
   await button(page, 'Back').click();
-  await expect(shown(page, 'Continue')).toBeVisible();
+  await expect(switcher(page)).toBeVisible();
 
   await page.goto(`/asset/${car.id}`);
   await button(page, /^Edit asset/).click();

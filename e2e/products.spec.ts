@@ -65,7 +65,7 @@ test('the samples answer at a service desk with no signal', async ({ page, owner
     await button(page, 'Share').click();
     await expect(button(page, 'Copied')).toBeVisible();
     const card = await page.evaluate(() => navigator.clipboard.readText());
-    for (const fact of ['VSC-1001', asset.vin, '29,956 mi', '$100 per visit', '(800) 555-0142'])
+    for (const fact of ['VSC-1001', asset.vin, '29,956\u00a0mi', '$100 per visit', '(800) 555-0142'])
       expect(card).toContain(fact);
     await button(page, 'Close').click();
   });

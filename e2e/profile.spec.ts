@@ -58,7 +58,7 @@ test('an account deleted elsewhere takes its records and papers off this phone',
   await page.goto('/glovebox');
   await page.getByRole('button', { name: /^Policy/ }).click();
   await expect(page.getByText('On this phone')).toBeVisible();
-  const copies = async () => (await stored(page)).filter((name) => /kept-files|cache/.test(name));
+  const copies = async () => (await stored(page)).filter((name) => /kept-files|cache|picture/.test(name));
   expect(await copies()).not.toEqual([]);
 
   await owner.delete('/me');

@@ -9,6 +9,7 @@ import { ListBody } from '../ui/ListBody';
 import { AssetCard } from './AssetCard';
 import { AttentionList } from './AttentionList';
 import { GarageControls } from './GarageControls';
+import { LaunchPicture } from './LaunchPicture';
 import { NoMatch } from './NoMatch';
 import { StrandedItems } from './StrandedItems';
 
@@ -35,6 +36,7 @@ export const GarageList = memo(function GarageList({ assets, recentIds, onRefres
           <StrandedItems assets={assets} />
           <AttentionList items={attention} tails={tails} />
           <GarageControls view={view} total={assets.length} />
+          {view.shown.length === assets.length && <LaunchPicture />}
         </>
       }
     />

@@ -2,6 +2,9 @@ import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
 import { type ComponentType, createElement, useEffect } from 'react';
 
 import { QueryState } from '@/components/ui/States';
+import { useAssets } from '@/hooks/useAssets';
+
+const AFTER_GARAGE_MS = 50;
 
 // One file for them all. Expo Router's async routes would put whatever two screens share into the first download.
 const screensQuery = queryOptions({
@@ -22,5 +25,10 @@ export function laterScreen(name: keyof typeof import('./screens')): ComponentTy
 
 export function useLaterScreensAhead(): void {
   const client = useQueryClient();
-  useEffect(() => void client.prefetchQuery(screensQuery), [client]);
+  const isGarageComing = useAssets().isLoading;
+  useEffect(() => {
+    if (isGarageComing) return;
+    const timer = setTimeout(() => void client.prefetchQuery(screensQuery), AFTER_GARAGE_MS);
+    return () => clearTimeout(timer);
+  }, [client, isGarageComing]);
 }

@@ -1,5 +1,6 @@
 import { dropAllCopies } from '../device/local-file';
 import { keptFilesOf } from '../kept/kept-files';
+import { forgetLaunchPicture } from '../storage/launch-picture';
 import { forgetQueries } from '../storage/query-cache';
 import { currentAccount, session } from './session';
 
@@ -12,7 +13,12 @@ export function forgetExpiredAccounts(): () => void {
   return session.subscribe(() => {
     const state = session.get();
     if (account && state.status === 'signedOut' && state.reason === 'expired') {
-      void Promise.allSettled([forgetQueries(account.storage), keptFilesOf(account).erase('manual'), dropAllCopies()]);
+      void Promise.allSettled([
+        forgetQueries(account.storage),
+        forgetLaunchPicture(account.storage),
+        keptFilesOf(account).erase('manual'),
+        dropAllCopies(),
+      ]);
     }
     account = currentAccount();
   });
