@@ -1,7 +1,7 @@
 import { type Asset, leadingCoverage, rateCoverages } from '@warranty-garage/domain';
 import { drivingPace } from '@warranty-garage/domain/warranty/forecast';
 import { router } from 'expo-router';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 
 import { CoverageSections } from '@/components/coverage/CoverageSections';
 import { AssetScreen } from '@/components/shell/AssetScreen';
@@ -28,6 +28,8 @@ function Warranty({ asset }: { asset: Asset }) {
   const terms = useTypicalTerms(asset.id);
   const history = useOdometerHistory(asset);
   const onRefresh = useRefresh(useAssets(), terms, history);
+  // The chart lies below the screen's first view, so it is drawn after it.
+  const isWhole = useDeferredValue(true, false);
 
   const typical = terms.data;
   const coverages = rateCoverages(asset, today);
@@ -66,7 +68,7 @@ function Warranty({ asset }: { asset: Asset }) {
               />
             ))}
           </Section>
-          <Forecast asset={asset} coverages={coverages} history={history.points} pace={pace} />
+          {isWhole && <Forecast asset={asset} coverages={coverages} history={history.points} pace={pace} />}
         </>
       ) : terms.isLoading ? (
         <LoadingState />
