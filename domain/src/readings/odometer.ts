@@ -17,11 +17,12 @@ export interface CarOdometer {
 const JUMP_ALLOWANCE_KM = 1000;
 const TOP_SPEED_KM_PER_HOUR = 200;
 
-/** Whether a car could have been driven from one figure to the other in the time between them. */
+/** Whether a car could have been driven from one figure to a later one in the time between them. */
 export function couldFollow(before: Timed<number>, after: Timed<number>): boolean {
-  const hours = (Date.parse(after.at) - Date.parse(before.at)) / HOUR_MS;
   const driven = after.value - before.value;
-  return driven >= 0 && driven <= JUMP_ALLOWANCE_KM + TOP_SPEED_KM_PER_HOUR * hours;
+  if (driven <= JUMP_ALLOWANCE_KM) return driven >= 0;
+  const hours = (Date.parse(after.at) - Date.parse(before.at)) / HOUR_MS;
+  return driven <= JUMP_ALLOWANCE_KM + TOP_SPEED_KM_PER_HOUR * hours;
 }
 
 /**

@@ -21,7 +21,7 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
     .addColumn('sha256', 'text')
     .addColumn('updatedAt', 'text', required)
     .execute();
-  await schema.createIndex('manualsByMake').on('manuals').columns(['makeKey', 'yearTo']).execute();
+  await schema.createIndex('manualsByMake').on('manuals').columns(['makeKey', 'identity']).execute();
 
   await schema
     .createTable('pdfTexts')
