@@ -53,14 +53,15 @@ export async function startSeaweed() {
   const launch = () => spawn(weedProgram(), args, { cwd: home, stdio: 'ignore' });
   let child = launch();
 
-  /** Each bucket gets volumes of its own, and takes writes only once they exist. */
+  /** A bucket takes writes once it has volumes. Just after a start, the write after the first can stall for 15 seconds. */
   async function readyBucket(Bucket: string) {
-    const probe = { Bucket, Key: 'probe' };
-    await until('SeaweedFS', async () => {
-      await client.send(new CreateBucketCommand({ Bucket })).catch(() => undefined);
-      return client.send(new PutObjectCommand({ ...probe, Body: 'x' })).catch(() => false);
-    });
-    await client.send(new DeleteObjectCommand(probe));
+    for (const Key of ['first', 'second']) {
+      await until('SeaweedFS', async () => {
+        await client.send(new CreateBucketCommand({ Bucket })).catch(() => undefined);
+        return client.send(new PutObjectCommand({ Bucket, Key, Body: 'x' })).catch(() => false);
+      });
+      await client.send(new DeleteObjectCommand({ Bucket, Key }));
+    }
   }
 
   async function stop() {
