@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { readdirSync, statSync } from 'node:fs';
-import { request as httpRequest } from 'node:http';
+import { Agent, request as httpRequest } from 'node:http';
 import path from 'node:path';
 
 import { expect, it } from 'vitest';
@@ -17,7 +17,9 @@ it('finishes a request in hand when it is told to stop, and exits cleanly', asyn
   const server = await runningServer(await emptyStores());
   const { token } = await signUp(server.url);
   const headers = { authorization: `Bearer ${token}`, 'content-type': 'application/json', expect: '100-continue' };
-  const inHand = httpRequest(`${server.url}/api/assets`, { method: 'POST', headers });
+  // As a proxy does, it keeps the connection open afterwards.
+  const agent = new Agent({ keepAlive: true });
+  const inHand = httpRequest(`${server.url}/api/assets`, { method: 'POST', headers, agent });
   await once(inHand, 'continue');
 
   const stopped = server.stop();

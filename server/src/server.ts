@@ -11,6 +11,8 @@ import { refuseOtherModesData } from './services/deployment';
 import { watchedForStrays } from './services/stray-files';
 import { subjects as productSubjects } from './subjects';
 
+const HANG_UP_EVERY_MS = 100;
+
 export interface ServerOptions extends AppOptions {
   now?: () => Date;
   /** The sandbox's and the stand-in's additions. */
@@ -50,7 +52,9 @@ export async function openServer(
   const { app, routes } = await inTurn(db, () => buildApp(ctx, subjects, appOptions));
 
   async function close() {
-    await app.close();
+    // A kept-alive connection that is busy now would otherwise stay open after its reply, and hold up the close.
+    const hangingUp = setInterval(() => app.server.closeIdleConnections(), HANG_UP_EVERY_MS);
+    await app.close().finally(() => clearInterval(hangingUp));
     await background.stop();
     for (const release of releases) await release();
     await db.destroy();
