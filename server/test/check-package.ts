@@ -46,7 +46,7 @@ async function useSandbox({ url }: ServerProcess) {
   const owner = clientFor(url, (await enterThrough(url, 'create-account')).token);
   const { year, make, model } = accepted(await owner.get(`/vin/${SAMPLE_VIN}/decode`));
   assert.deepEqual([year, make, model], [2025, 'Toyota', 'Camry']);
-  const { id: assetId } = await addAsset(owner);
+  const { id: assetId } = await addAsset(owner, { vin: SAMPLE_VIN });
   const [sample] = accepted(await owner.get('/sandbox/contracts'));
   const contract = accepted(await owner.post('/contracts/link', { ...sample, assetId }));
 
