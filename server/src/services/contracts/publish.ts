@@ -9,8 +9,6 @@ import { recordAudit } from '../admin/audit';
 import { newestProducts } from '../products/revisions';
 import { type ContractChange, type ContractPlan, planContract } from './plan';
 
-/** Keeps a batch within both databases' limits on bound values, and its transaction short. */
-const MAX_PUBLISH_BATCH = 500;
 const ATTEMPTS = 5;
 const RACED = 'contract_changed_meanwhile';
 
@@ -120,7 +118,8 @@ export async function publishWithin(
 }
 
 /**
- * Creates or changes up to `MAX_PUBLISH_BATCH` contracts with distinct numbers, in one transaction.
+ * Creates or changes contracts with distinct numbers, in one transaction.
+ * Give it at most 500, which keeps within both databases' limits on bound values.
  * The outcomes are in the order of the changes. A refused change is left out, and the others are written.
  */
 export async function publishContracts(
