@@ -69,7 +69,7 @@ test('shares the shop card as text', async () => {
       'Contract number: VSC-1',
       'Authorization phone: 555-0142',
       'VIN: 1HGCM82633A004352',
-      'Odometer: 29,956 mi on Jun 15, 2026',
+      'Odometer: 29,956\u00a0mi on Jun 15, 2026',
       'Deductible: $100',
       expect.stringMatching(/^Active: Through /),
     ]),
