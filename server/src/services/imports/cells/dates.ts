@@ -108,8 +108,7 @@ export function dateReader(given: DateOrder | undefined) {
       throw new Unreadable('This is not a real date, unless the year comes first. If so, give --date-order ymd.', true);
     }
     const [day, ...others] = meanings(readings);
-    if (!day)
-      throw new Unreadable(`This is not a real date${given ? ` in the order ${given}` : ''}.`);
+    if (!day) throw new Unreadable(`This is not a real date${given ? ` in the order ${given}` : ''}.`);
     if (others.length === 0) return ZERO_DAYS.includes(day) ? null : day;
     throw new Unreadable(
       `Day and month can’t be told apart: this could be ${[day, ...others].join(' or ')}. ` +
