@@ -41,6 +41,19 @@ test('the reader has contents, go to page and zoom', async ({ page, owner }) => 
   await expect(pageField(page)).toHaveValue('5');
 });
 
+test('a chapter that is drawn late doesn’t interrupt typing a page number', async ({ page, owner }) => {
+  await page.goto(await linkTo(owner, await sampleManualPdf()));
+  await button(page, 'Contents').click();
+  await button(page, 'Sections of At the roadside').click();
+  // In one step, so that the chapter can't be drawn in between.
+  await button(page, 'Towing').evaluate((entry: HTMLElement) => {
+    entry.click();
+    document.getElementById('page')!.focus();
+  });
+  await expect(shown(page, 'Pulling a trailer')).toBeInViewport();
+  await expect(pageField(page)).toBeFocused();
+});
+
 test('a page shows before most of the file has arrived', async ({ page, owner }) => {
   // Unused bytes stand in for the pictures on other pages.
   const filler = randomBytes(4_000_000).toString('hex');

@@ -69,9 +69,18 @@ function offerRetry(pdf: PDFDocumentProxy, viewer: PDFViewer, eventBus: EventBus
   };
 }
 
+/** A followed link focuses its page once that is drawn, which scrolls. It is told only if the owner is still there. */
+function relayDrawnPages(viewer: PDFViewer, eventBus: EventBus, linkEvents: EventBus): void {
+  eventBus.on('textlayerrendered', (drawn: { pageNumber: number }) => {
+    const isTyping = document.activeElement === byId('page');
+    if (drawn.pageNumber === viewer.currentPageNumber && !isTyping) linkEvents.dispatch('textlayerrendered', drawn);
+  });
+}
+
 function display(pdf: PDFDocumentProxy, { page, words }: PdfSource): void {
   const eventBus = new EventBus();
-  const links = new PDFLinkService({ eventBus, externalLinkTarget: LinkTarget.BLANK });
+  const linkEvents = new EventBus();
+  const links = new PDFLinkService({ eventBus: linkEvents, externalLinkTarget: LinkTarget.BLANK });
   const viewer = new PDFViewer({
     container: byId<HTMLDivElement>('scroller'),
     eventBus,
@@ -88,6 +97,7 @@ function display(pdf: PDFDocumentProxy, { page, words }: PdfSource): void {
     if (Number.isInteger(page) && page > 1) viewer.currentPageNumber = Math.min(page, pdf.numPages);
   });
   offerRetry(pdf, viewer, eventBus);
+  relayDrawnPages(viewer, eventBus, linkEvents);
   highlightWords(eventBus, words);
   addPageControls(viewer, eventBus, pdf.numPages);
   addZoom(viewer);
