@@ -22,7 +22,7 @@ const SERVER_FLOORS = [
   ['services', 'workers'],
   ['pages'],
   ['routers'],
-  ['subjects'],
+  ['modules'],
   ['cli'],
 ];
 
@@ -44,6 +44,7 @@ const noServer = {
   regex: '(^@warranty-garage|\\.\\.)/server(/|$)',
   message: 'The app shares only `domain` with the server.',
 };
+const noParent = { regex: '^(\\.\\./)+(?!\\.|assets/)', message: 'Import across folders with `@/`.' };
 const noApp = {
   regex: '(^@warranty-garage|\\.\\.)/mobile(/|$)',
   message: 'The server shares only `domain` with the app.',
@@ -87,6 +88,19 @@ export default defineConfig(
     noServer,
     noApp,
   ),
-  floorRules('mobile/src', MOBILE_FLOORS, '(@/|(\\.\\./)+)', noServer),
+  {
+    files: ['server/src/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'CallExpression[callee.property.name="where"] > Literal[value=/(^|\\.)userId$/]',
+          message: 'Filter by owner with `ownedBy`, from services/ownership.',
+        },
+      ],
+    },
+  },
+  floorRules('mobile/src', MOBILE_FLOORS, '@/', noServer, noParent),
   floorRules('server/src', SERVER_FLOORS, '(\\.\\./)+', noApp),
 );

@@ -1,7 +1,12 @@
+import { fileURLToPath } from 'node:url';
+
 import { defineConfig } from 'vitest/config';
 
+/** The fault runs drive the app's own queue. */
+export const alias = { '@': fileURLToPath(new URL('mobile/src', import.meta.url)) };
+
 const seeded = { setupFiles: 'domain/test/seed.ts' };
-const server = { ...seeded, include: ['{server,faults}/**/__tests__/**/*.test.ts'], testTimeout: 60_000 };
+const server = { ...seeded, alias, include: ['{server,faults}/**/__tests__/**/*.test.ts'], testTimeout: 60_000 };
 
 export default defineConfig({
   test: {

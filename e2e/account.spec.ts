@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { button, signIn } from './support/actions';
-import { expectAccessible } from './support/looks';
+import { expectAccessible } from './support/accessibility';
 import { newCredentials } from './support/owner';
 import { relaunch } from './support/phone';
 import { expect, test } from './support/test';

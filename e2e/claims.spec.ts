@@ -7,7 +7,7 @@ import { linkedContract, publishProduct } from '../server/test/contracts';
 import { samplePhoto, uploadDocument } from '../server/test/documents';
 import { addAsset } from '../server/test/owners';
 import { button, pick, shown, signIn } from './support/actions';
-import { expectAccessible } from './support/looks';
+import { expectAccessible } from './support/accessibility';
 import { createOwner } from './support/owner';
 import { goOffline, goOnline, openTab, pullToRefresh, relaunch } from './support/phone';
 import { expect, test } from './support/test';

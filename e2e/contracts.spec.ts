@@ -4,7 +4,7 @@ import { plusDays, plusMonths, toKm, utcDay } from '@warranty-garage/domain';
 import { linkedContract, publishContract, publishProduct } from '../server/test/contracts';
 import { addAsset } from '../server/test/owners';
 import { button, shown } from './support/actions';
-import { expectAccessible } from './support/looks';
+import { expectAccessible } from './support/accessibility';
 import { goOffline, goOnline, openTab, pullToRefresh, relaunch } from './support/phone';
 import { expect, test } from './support/test';
 

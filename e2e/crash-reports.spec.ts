@@ -8,7 +8,7 @@ import { writeSentryDsn } from '../mobile/scripts/sentry-dsn.mjs';
 import { addAsset, CAMRY } from '../server/test/owners';
 import { removeFolder, temporaryFolder } from '../server/test/process';
 import { button } from './support/actions';
-import { expectAccessible } from './support/looks';
+import { expectAccessible } from './support/accessibility';
 import { createOwner, signedInState } from './support/owner';
 import { openTab } from './support/phone';
 import { startAppServer } from './support/server';

@@ -2,7 +2,7 @@ import getPort from 'get-port';
 
 import { startMailRelay } from '../server/test/mail-relay';
 import { button, signIn } from './support/actions';
-import { expectAccessible } from './support/looks';
+import { expectAccessible } from './support/accessibility';
 import { createOwner } from './support/owner';
 import { startAppServer } from './support/server';
 import { expect, test } from './support/test';

@@ -4,7 +4,7 @@ import { linkedContract, publishProduct } from '../server/test/contracts';
 import { uploadDocument } from '../server/test/documents';
 import { addAsset, CAMRY } from '../server/test/owners';
 import { shown, switcher } from './support/garage';
-import { expectAccessible } from './support/looks';
+import { expectAccessible } from './support/accessibility';
 import { goOffline, goOnline, openTab, pullToRefresh } from './support/phone';
 import { expect, test } from './support/test';
 

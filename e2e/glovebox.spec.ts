@@ -4,7 +4,7 @@ import sharp from 'sharp';
 import { locatedPhoto, PLACE, samplePdf, uploadDocument } from '../server/test/documents';
 import { addAsset } from '../server/test/owners';
 import { button, pick } from './support/actions';
-import { expectAccessible } from './support/looks';
+import { expectAccessible } from './support/accessibility';
 import { goOffline, goOnline, relaunch } from './support/phone';
 import { expect, test } from './support/test';
 

@@ -5,7 +5,7 @@ import { uploadDocument } from '../server/test/documents';
 import { damagedPdf, lockedPdf, pdfOf, publishManual, scannedPdf } from '../server/test/manuals';
 import { addAsset } from '../server/test/owners';
 import { button, pick, shown } from './support/actions';
-import { expectAccessible } from './support/looks';
+import { expectAccessible } from './support/accessibility';
 import { goOffline, openTab, relaunch } from './support/phone';
 import { expect, test } from './support/test';
 

@@ -6,7 +6,7 @@ import { SAMPLE_VIN } from '../server/sandbox/contracts/samples';
 import { linkedContract, publishProduct } from '../server/test/contracts';
 import { addAsset } from '../server/test/owners';
 import { button, shown } from './support/actions';
-import { expectAccessible } from './support/looks';
+import { expectAccessible } from './support/accessibility';
 import { goOffline, relaunch } from './support/phone';
 import { expect, test } from './support/test';
 

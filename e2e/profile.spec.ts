@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { samplePdf, uploadDocument } from '../server/test/documents';
 import { addAsset } from '../server/test/owners';
 import { button, pick, signIn } from './support/actions';
-import { expectAccessible } from './support/looks';
+import { expectAccessible } from './support/accessibility';
 import { createOwner } from './support/owner';
 import { openTab } from './support/phone';
 import { expect, test } from './support/test';

@@ -9,7 +9,7 @@ import { samplePhoto, uploadDocument } from '../server/test/documents';
 import { damagedPdf, lockedPdf, pdfOf } from '../server/test/manuals';
 import { addAsset } from '../server/test/owners';
 import { button, shown } from './support/actions';
-import { expectAccessible } from './support/looks';
+import { expectAccessible } from './support/accessibility';
 import type { Owner } from './support/owner';
 import { expect, test } from './support/test';
 

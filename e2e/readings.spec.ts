@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { addAsset } from '../server/test/owners';
-import { expectAccessible } from './support/looks';
+import { expectAccessible } from './support/accessibility';
 import { goOffline, goOnline, pullToRefresh, relaunch } from './support/phone';
 import { expect, test } from './support/test';
 

@@ -6,7 +6,7 @@ import type { Client } from '../server/test/client';
 import { linkedContract, publishProduct } from '../server/test/contracts';
 import { uploadDocument } from '../server/test/documents';
 import { addVan, shown, switcher, switchTo } from './support/garage';
-import { expectAccessible } from './support/looks';
+import { expectAccessible } from './support/accessibility';
 import { goOffline, openTab, relaunch } from './support/phone';
 import { expect, test } from './support/test';
 

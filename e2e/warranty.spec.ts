@@ -2,7 +2,7 @@ import { DAY_MS, plusDays, plusMonths, utcDay } from '@warranty-garage/domain';
 
 import { linkedContract } from '../server/test/contracts';
 import { addAsset } from '../server/test/owners';
-import { expectAccessible } from './support/looks';
+import { expectAccessible } from './support/accessibility';
 import { goOffline, relaunch } from './support/phone';
 import { expect, test } from './support/test';
 

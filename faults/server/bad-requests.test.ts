@@ -17,7 +17,7 @@ const postgres = forThisFile(startPostgres);
 it.for(['SQLite', 'PostgreSQL'])('no generated bad request gets a 5xx on %s', async (database, { annotate }) => {
   const env = await emptyStores(database === 'PostgreSQL' ? postgres().url : undefined);
   const { routes, failures } = await serverErrors(
-    await testServer({ env, extraSubjects: [simulator()] }),
+    await testServer({ env, extraModules: [simulator()] }),
     REQUESTS_PER_ROUTE,
   );
   expect(failures).toEqual([]);

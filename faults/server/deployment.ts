@@ -7,7 +7,7 @@ import { afterAll, beforeAll, onTestFinished } from 'vitest';
 
 import { readSettings } from '../../server/src/core/settings';
 import { openStores } from '../../server/src/core/stores';
-import { keptFiles } from '../../server/src/models/any-table';
+import { referencedFiles } from '../../server/src/models/any-table';
 import { clientFor, type Target } from '../../server/test/client';
 import { storedFileIds } from '../../server/test/documents';
 import { cleanEnv, CLI, startServer } from '../../server/test/process';
@@ -39,7 +39,7 @@ export async function signUp(target: Target) {
 /** The files that rows name and the store lacks. */
 export async function missingFiles(env: Record<string, string>) {
   const stores = await openStores(readSettings(env, 'production'), pino({ level: 'silent' }));
-  const named = await keptFiles(stores.db).finally(() => stores.db.destroy());
+  const named = await referencedFiles(stores.db).finally(() => stores.db.destroy());
   const stored = new Set(await storedFileIds(stores));
   return [...named].filter((storageId) => !stored.has(storageId));
 }

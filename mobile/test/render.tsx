@@ -29,9 +29,9 @@ let app: ReturnType<typeof renderRouter> | undefined;
 
 function quit() {
   currentAccount()?.close();
-  session.set({ status: 'restoring' });
-  signInProgress.set({ busy: false });
-  destination.set('/');
+  session.setState({ status: 'restoring' }, true);
+  signInProgress.setState({ busy: false }, true);
+  destination.setState('/');
   onlineManager.setOnline(true);
 }
 

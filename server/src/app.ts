@@ -5,12 +5,12 @@ import formBody from '@fastify/formbody';
 import multipart from '@fastify/multipart';
 import { MINUTE_MS } from '@warranty-garage/domain';
 import Fastify, { type FastifyBaseLogger, LogController, type onRequestAsyncHookHandler } from 'fastify';
-import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 
 import type { Context } from './core/context';
 import { sendProblem } from './core/error-handler';
 import { notFound } from './core/problems';
-import type { Api, Subject } from './core/subject';
+import type { Api, Module } from './core/module';
 import { registerApiDocs } from './routers/api-docs';
 import { adminGuard, ownerGuard } from './routers/guards';
 import { ignoreTypeOfEmptyBody, refuseDeepNesting } from './routers/hooks/body-checks';
@@ -25,11 +25,6 @@ const ARRIVAL_TIMEOUT_MS = 30 * MINUTE_MS;
 /** Smaller replies fit a few packets anyway. */
 const COMPRESS_FROM_BYTES = 4096;
 
-export interface AppOptions {
-  /** Checks each reply against its schema. Tests do; it is too slow for production. */
-  checkReplies?: boolean;
-}
-
 export type Audience = 'owner' | 'admin' | 'open' | 'pages';
 
 export interface RouteEntry {
@@ -38,7 +33,7 @@ export interface RouteEntry {
   audience: Audience;
 }
 
-function createFastify({ log, settings }: Context, { checkReplies = false }: AppOptions): Api {
+function createFastify({ log, settings }: Context): Api {
   const app = Fastify({
     loggerInstance: log as FastifyBaseLogger,
     logController: new LogController({ disableRequestLogging: true }),
@@ -51,7 +46,8 @@ function createFastify({ log, settings }: Context, { checkReplies = false }: App
   }).withTypeProvider<ZodTypeProvider>();
 
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(checkReplies ? serializerCompiler : () => JSON.stringify);
+  // Replies are not filtered by their schemas, so a service names its columns. Tests fail on an undeclared key.
+  app.setSerializerCompiler(() => JSON.stringify);
   app.setErrorHandler(sendProblem);
   app.setNotFoundHandler((request, reply) => sendProblem(notFound('route'), request, reply));
   for (const name of ['ownerId', 'sessionId', 'adminName']) app.decorateRequest(name, '');
@@ -63,9 +59,9 @@ function createFastify({ log, settings }: Context, { checkReplies = false }: App
   return app;
 }
 
-/** The HTTP application, apart from its listener, and the list of its subjects' routes. */
-export async function buildApp(ctx: Context, subjects: Subject[], options: AppOptions = {}) {
-  const app = createFastify(ctx, options);
+/** The HTTP application, apart from its listener, and the list of its modules' routes. */
+export async function buildApp(ctx: Context, modules: Module[]) {
+  const app = createFastify(ctx);
   await app.register(multipart);
   await app.register(compress, {
     encodings: ['br', 'gzip'],
@@ -84,7 +80,7 @@ export async function buildApp(ctx: Context, subjects: Subject[], options: AppOp
 
   const routes: RouteEntry[] = [];
   for (const { audience, prefix, checks } of mounts) {
-    for (const router of subjects.flatMap((subject) => subject[audience] ?? [])) {
+    for (const router of modules.flatMap((subject) => subject[audience] ?? [])) {
       await app.register(
         async (scope) => {
           for (const check of checks) scope.addHook('onRequest', check);

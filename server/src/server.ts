@@ -1,22 +1,22 @@
-import { type AppOptions, buildApp } from './app';
+import { buildApp } from './app';
 import { createBackground } from './core/background';
 import type { Context } from './core/context';
-import { inTurn } from './core/database';
+import { withAdvisoryLock } from './core/database';
 import { createLog } from './core/log';
 import { migrate } from './core/migrate';
 import type { Settings } from './core/settings';
 import { openStores } from './core/stores';
-import type { Subject } from './core/subject';
+import type { Module } from './core/module';
 import { refuseOtherModesData } from './services/deployment';
-import { watchedForStrays } from './services/stray-files';
-import { subjects as productSubjects } from './subjects';
+import { trackingOrphans } from './services/orphan-files';
+import { modules as productModules } from './modules';
 
 const HANG_UP_EVERY_MS = 100;
 
-export interface ServerOptions extends AppOptions {
+export interface ServerOptions {
   now?: () => Date;
   /** The sandbox's and the stand-in's additions. */
-  extraSubjects?: Subject[];
+  extraModules?: Module[];
 }
 
 export type Server = Awaited<ReturnType<typeof openServer>>;
@@ -24,7 +24,7 @@ export type Server = Awaited<ReturnType<typeof openServer>>;
 /** Opens the stores and builds the application. The caller listens, and starts the background work. */
 export async function openServer(
   settings: Settings,
-  { now = () => new Date(), extraSubjects = [], ...appOptions }: ServerOptions = {},
+  { now = () => new Date(), extraModules = [] }: ServerOptions = {},
 ) {
   const log = createLog(settings);
   const { db, files } = await openStores(settings, log);
@@ -34,7 +34,7 @@ export async function openServer(
   const ctx: Context = {
     settings,
     db,
-    files: watchedForStrays(files, db, now),
+    files: trackingOrphans(files, db, now),
     log,
     now,
     wakeOutbox: () => void background.runJobs(),
@@ -43,13 +43,13 @@ export async function openServer(
 
   await refuseOtherModesData(ctx);
 
-  const subjects = [...productSubjects, ...extraSubjects];
+  const modules = [...productModules, ...extraModules];
   const background = createBackground(
     ctx,
-    subjects.flatMap(({ jobs = [] }) => jobs),
-    subjects.flatMap(({ sweeps = [] }) => sweeps),
+    modules.flatMap(({ jobs = [] }) => jobs),
+    modules.flatMap(({ sweeps = [] }) => sweeps),
   );
-  const { app, routes } = await inTurn(db, () => buildApp(ctx, subjects, appOptions));
+  const { app, routes } = await withAdvisoryLock(db, () => buildApp(ctx, modules));
 
   async function close() {
     // A kept-alive connection that is busy now would otherwise stay open after its reply, and hold up the close.

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import getPort from 'get-port';
-import { inject, onTestFinished } from 'vitest';
+import { expect, inject, onTestFinished } from 'vitest';
 
 import { type Mode, readSettings } from '../src/core/settings';
 import { openServer, type ServerOptions } from '../src/server';
@@ -10,6 +10,7 @@ import { clientFor } from './client';
 import { newOwner } from './owners';
 import { freshPostgresDatabase } from './postgres';
 import { removeFolder, temporaryFolder } from './process';
+import { watchReplies } from './reply-check';
 
 export { addAsset, CAMRY } from './owners';
 
@@ -27,14 +28,14 @@ export async function emptyStores(postgresUrl = inject('postgresUrl')) {
   return { DATA_DIR: testFolder(), ...(postgresUrl && { DATABASE_URL: await freshPostgresDatabase(postgresUrl) }) };
 }
 
-interface TestServerOptions extends Pick<ServerOptions, 'extraSubjects'> {
+interface TestServerOptions extends Pick<ServerOptions, 'extraModules'> {
   /** Pass another test server's `env` to share its database and files. */
   env?: Record<string, string>;
   mode?: Mode;
 }
 
 /** The real server on an empty database, SQLite or PostgreSQL as the Vitest project says. It closes with the test. */
-export async function testServer({ env: given = {}, mode = 'production', extraSubjects }: TestServerOptions = {}) {
+export async function testServer({ env: given = {}, mode = 'production', extraModules }: TestServerOptions = {}) {
   const env: Record<string, string> = {
     LOG_LEVEL: 'error',
     REQUESTS_PER_MINUTE: '0',
@@ -46,15 +47,17 @@ export async function testServer({ env: given = {}, mode = 'production', extraSu
   let time = Date.parse(TEST_START);
   const server = await openServer(readSettings(env, mode), {
     now: () => new Date(time),
-    checkReplies: true,
-    extraSubjects,
+    extraModules,
   });
   onTestFinished(server.close);
   const { app, ctx } = server;
+  const replyFaults = watchReplies(app);
+  onTestFinished(() => expect(replyFaults, 'replies that differ from their schemas').toEqual([]));
 
   return {
     ...server,
     env,
+    replyFaults,
     anonymous: clientFor(app, null),
     admin: clientFor(app, await createAdminKey(ctx, `clerk-${randomUUID().slice(0, 8)}`)),
     newOwner: () => newOwner(ctx, app),

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Db } from '../src/models/tables';
-import { holdChoices } from '../src/services/warranty/choices';
+import { lockChoices } from '../src/services/warranty/choices';
 
 /** Copies an asset as cars that follow the typical terms, and have no coverages yet. */
 export const copyPrefilled = (db: Db, assetId: string, copies: number) =>
@@ -12,6 +12,6 @@ export const copyPrefilled = (db: Db, assetId: string, copies: number) =>
         .insertInto('assets')
         .values({ ...asset, id })
         .execute();
-      await holdChoices(trx, id, { typicalTerms: 1 });
+      await lockChoices(trx, id, { typicalTerms: 1 });
     }
   });

@@ -10,12 +10,12 @@ import { addAsset, testServer } from './harness';
 
 type Answer = (request: FastifyRequest, reply: FastifyReply) => unknown;
 
-/** The real server, whose adapter calls the simulator over HTTP under the real provider's ration. */
+/** The real server, whose adapter calls the simulator over HTTP under the real provider's rate limit. */
 export async function serverWithCars({ env }: { env?: Record<string, string> } = {}) {
   /** Every call that reached the provider, with the status of its answer. */
   const calls: { call: string; status: number }[] = [];
   const answers = new Map<string, Answer>();
-  const subject = simulator({
+  const provider = simulator({
     requestsPerMinute: 2,
     instrument(api) {
       api.addHook('onRequest', async (request, reply) => {
@@ -26,7 +26,7 @@ export async function serverWithCars({ env }: { env?: Record<string, string> } =
       });
     },
   });
-  const server = await testServer({ env, extraSubjects: [subject] });
+  const server = await testServer({ env, extraModules: [provider] });
   const simulation = simulationOf(server.ctx);
 
   async function visit(link: string, form?: Record<string, string | string[]>) {

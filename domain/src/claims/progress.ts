@@ -33,7 +33,7 @@ export function stepsAhead(status: ClaimStatus): ClaimStatus[] {
 export const denialOf = ({ events }: Pick<Claim, 'events'>): ClaimEvent | undefined =>
   events.find(({ status }) => status === 'denied');
 
-const OLD_NEWS_DAYS = 90;
+const UNREAD_MAX_AGE_DAYS = 90;
 
 /**
  * How many events are not news on a phone that has never shown the claim. The owner knows of their own submission,
@@ -41,7 +41,7 @@ const OLD_NEWS_DAYS = 90;
  */
 export function eventsKnownAtFirst({ source, events }: Pick<Claim, 'source' | 'events'>, today: Day): number {
   const last = events.at(-1);
-  if (last?.status === 'closed' && daysBetween(last.at.slice(0, 10), today) > OLD_NEWS_DAYS) return events.length;
+  if (last?.status === 'closed' && daysBetween(last.at.slice(0, 10), today) > UNREAD_MAX_AGE_DAYS) return events.length;
   return source === 'app' ? 1 : 0;
 }
 

@@ -1,4 +1,4 @@
-import type { Piece } from './search/marks';
+import type { Piece } from './piece';
 
 /** Parts the cells of a table's row in a page's text. */
 export const CELL_BREAK = ' · ';

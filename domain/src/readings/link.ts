@@ -5,7 +5,7 @@ import { newest } from './status';
 /** What a provider can say is wrong with a car or its link. */
 export type Condition = 'revoked' | Exclude<Trouble, 'different_car'>;
 
-export interface CarNews {
+export interface Telemetry {
   report: CarReport;
   vin?: string;
   /** Absent when nothing is known to be wrong. */
@@ -24,29 +24,30 @@ export interface LinkStanding {
 /** These pass by themselves. The others last until the owner acts. */
 const isPassing = (trouble: Trouble | null) => trouble === 'asleep' || trouble === 'provider';
 
-export const newsOf = (condition: Condition | undefined, sentAt: string): CarNews => ({
+export const emptyTelemetry = (condition: Condition | undefined, sentAt: string): Telemetry => ({
   report: { sentAt, values: {}, missing: {} },
   condition,
 });
 
 /** A provider can go on serving its stored copy of a lost car, so only a newer report shows that the link is back. */
-function hasRecovered({ status, trouble, statusAt }: LinkStanding, { report, resolved = [] }: CarNews): boolean {
+function hasRecovered({ status, trouble, statusAt }: LinkStanding, { report, resolved = [] }: Telemetry): boolean {
   if (resolved.some((condition) => condition === (trouble ?? status))) return true;
   const heardAt = newest([report.odometer, ...Object.values(report.values)].map((value) => value?.at));
   return status === 'revoked' ? heardAt !== null && heardAt > statusAt : heardAt !== null;
 }
 
 /** The link's standing after news of its car. `vin` is the asset's. */
-export function linkAfter(link: LinkStanding, vin: string, news: CarNews): LinkStanding {
-  const { condition, report } = news;
+export function linkAfter(link: LinkStanding, vin: string, telemetry: Telemetry): LinkStanding {
+  const { condition, report } = telemetry;
   const { status, trouble } = link;
   const unchanged = { status, trouble, statusAt: link.statusAt };
   const statusAt = report.sentAt;
 
   if (trouble === 'different_car') return unchanged;
-  if (news.vin !== undefined && news.vin !== vin) return { status: 'error', trouble: 'different_car', statusAt };
+  if (telemetry.vin !== undefined && telemetry.vin !== vin)
+    return { status: 'error', trouble: 'different_car', statusAt };
   if (statusAt < link.statusAt) return unchanged;
-  if (!condition) return hasRecovered(link, news) ? { status: 'active', trouble: null, statusAt } : unchanged;
+  if (!condition) return hasRecovered(link, telemetry) ? { status: 'active', trouble: null, statusAt } : unchanged;
   if (status === 'revoked') return unchanged;
   if (condition === 'revoked') return { status: 'revoked', trouble: null, statusAt };
   if (!isPassing(condition)) return { status: 'error', trouble: condition, statusAt };

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import { daySchema, instantSchema, odometerKmSchema } from '../common/fields';
-import { SIGNALS, type TIRE_POSITIONS } from './status';
+import { SIGNALS, type TIRE_POSITIONS } from './signals';
 
 export const CHARGING_STATES = ['charging', 'plugged', 'unplugged'] as const;
 export const CONNECTION_STATUSES = ['active', 'revoked', 'error'] as const;

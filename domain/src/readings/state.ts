@@ -1,6 +1,7 @@
 import { type CarOdometer, judgeOdometer, type Timed } from './odometer';
 import type { ChargingState, MissingReason, Reading, Signal, TirePosition } from './schemas';
-import { SIGNALS, TIRE_POSITIONS, withTimes } from './status';
+import { SIGNALS, TIRE_POSITIONS } from './signals';
+import { withTimes } from './status';
 
 type Gauge = 'fuel' | 'battery' | TirePosition;
 type CarValues = Partial<Record<Gauge, Timed<number>> & { charging: Timed<ChargingState> }>;
@@ -55,7 +56,7 @@ function mergeMissing(known: ReadingState['missing'], report: CarReport): Readin
 }
 
 /** An implausible value never replaces a good one, nor an old value a newer one. */
-export function takeReport(state: ReadingState, report: CarReport): ReadingState {
+export function applyReport(state: ReadingState, report: CarReport): ReadingState {
   const before = state.carOdometer ?? {};
   const carOdometer = report.odometer ? judgeOdometer(before, report.odometer) : before;
   const accepted = carOdometer.accepted === before.accepted ? undefined : carOdometer.accepted;
@@ -68,7 +69,7 @@ export function takeReport(state: ReadingState, report: CarReport): ReadingState
 }
 
 /** Always believed, so that a typo can be corrected downwards. */
-export const takeTypedOdometer = (state: ReadingState, typed: Timed<number>): ReadingState => ({
+export const applyTypedOdometer = (state: ReadingState, typed: Timed<number>): ReadingState => ({
   ...state,
   odometer: later(state.odometer, { ...typed, source: 'typed' as const }),
 });

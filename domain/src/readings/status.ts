@@ -1,8 +1,6 @@
 import { MINUTE_MS } from '../common';
 import type { Reading, Signal, TirePosition } from './schemas';
-
-export const SIGNALS = ['odometer', 'fuel', 'battery', 'charging', 'tires'] as const;
-export const TIRE_POSITIONS = ['fl', 'fr', 'rl', 'rr'] as const;
+import { SIGNALS, TIRE_POSITIONS } from './signals';
 
 const LOW_TIRE_KPA = 200;
 const STALE_AFTER_MS = 15 * MINUTE_MS;

@@ -1,10 +1,8 @@
 import type { Asset } from '../assets/schemas';
 import { type Day, daysBetween } from '../common';
+import { COVERAGE_KINDS } from './kinds';
 import type { Coverage } from './schemas';
 import { coverageStanding, type CoverageStanding, type CoverageStatus, EXPIRING_DAYS, EXPIRING_KM } from './standing';
-
-/** Broadest first. `other` goes by the owner's own label, such as "Hull". */
-export const COVERAGE_KINDS = ['basic', 'powertrain', 'ev_battery', 'corrosion', 'other'] as const;
 
 export type RatedCoverage = Coverage & CoverageStanding;
 

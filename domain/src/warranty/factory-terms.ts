@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { type Fuel, FUELS } from '../assets/schemas';
 import { looseKey, toKm } from '../common';
 import { requiredText } from '../common/fields';
-import { COVERAGE_KINDS } from './badge';
+import { COVERAGE_KINDS } from './kinds';
 import { coverageInputSchema, TERMS_QUESTIONS, type TypicalTerms } from './schemas';
 
 const MAX_TERMS_PER_MAKE = 300;

@@ -1,4 +1,5 @@
 export * from './badge';
 export type * from './decoded-vin';
+export * from './kinds';
 export type * from './schemas';
 export * from './standing';

@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import type { FieldError } from '../common';
 import { MAX_ODOMETER_KM, optional, requiredText } from '../common/fields';
-import { COVERAGE_KINDS } from './badge';
+import { COVERAGE_KINDS } from './kinds';
 
 export const MAX_COVERAGES_PER_ASSET = 20;
 const MAX_COVERAGE_MONTHS = 600;

@@ -5,7 +5,7 @@ import { testServer } from '../../../server/test/harness';
 import { serverErrors } from '../bad-requests';
 
 it('answers a few generated bad requests to every route without a 5xx', { timeout: 180_000 }, async () => {
-  const { routes, failures } = await serverErrors(await testServer({ extraSubjects: [simulator()] }), 12);
+  const { routes, failures } = await serverErrors(await testServer({ extraModules: [simulator()] }), 12);
   expect(failures).toEqual([]);
   expect(routes).toBeGreaterThan(80);
 });

@@ -1,10 +1,10 @@
 import type { Asset } from '@warranty-garage/domain';
 import { useCallback } from 'react';
+import { useStore } from 'zustand';
 
 import { useAccount } from '@/context/AccountProvider';
 
 import { useAssets } from './useAssets';
-import { useStore } from './useStore';
 
 const MAX_RECENT = 20;
 
@@ -21,9 +21,9 @@ export function useSetActiveAsset(): (assetId: string) => void {
   const { recentAssets } = useAccount();
   return useCallback(
     (assetId) => {
-      const recent = recentAssets.get();
+      const recent = recentAssets.getState();
       if (recent[0] === assetId) return;
-      recentAssets.set([assetId, ...recent.filter((id) => id !== assetId)].slice(0, MAX_RECENT));
+      recentAssets.setState([assetId, ...recent.filter((id) => id !== assetId)].slice(0, MAX_RECENT), true);
     },
     [recentAssets],
   );

@@ -5,7 +5,7 @@ import { t } from '@/i18n';
 import { type AttentionRow, concernRow } from '@/lib/concern-rows';
 import type { QueueEntry } from '@/services/sync/queue';
 
-import { useAllClaims, useClaimNews } from './useClaims';
+import { useAllClaims, useUnreadEvents } from './useClaims';
 import { useToday } from './useClock';
 import { useAllContracts } from './useContracts';
 import { useFormat } from './useFormat';
@@ -30,7 +30,7 @@ const refusalRow = ({ id, kind }: QueueEntry): AttentionRow => ({
   href: QUEUE_SCREENS[kind],
 });
 
-const newsRow = ({ id, claimNumber, status }: Claim): AttentionRow => ({
+const unreadRow = ({ id, claimNumber, status }: Claim): AttentionRow => ({
   key: id,
   title: t.garage.attention.claimNews(claimNumber),
   detail: t.claims.statuses[status],
@@ -49,22 +49,22 @@ function byAsset<Each extends { assetId: string }>(records: Each[] = []): (asset
 export function useAttention(assets: Asset[]): AttentionItem[] {
   const { data: contracts } = useAllContracts();
   const { data: claims } = useAllClaims();
-  const { hasNews } = useClaimNews();
+  const { hasUnread } = useUnreadEvents();
   const entries = useQueueEntries();
   const format = useFormat();
   const today = useToday();
 
   return useMemo(() => {
     const contractsOf = byAsset(contracts);
-    const newsOf = byAsset(claims?.filter(hasNews));
+    const emptyTelemetry = byAsset(claims?.filter(hasUnread));
     const refusalsOf = byAsset(entries.filter(({ refusal }) => refusal));
     const items = assets.flatMap((asset) =>
       [
         ...refusalsOf(asset.id).map(refusalRow),
-        ...newsOf(asset.id).map(newsRow),
+        ...emptyTelemetry(asset.id).map(unreadRow),
         ...concernsOf(asset, contractsOf(asset.id), today).map((concern) => concernRow(concern, format)),
       ].map((row) => ({ ...row, key: `${asset.id}/${row.key}`, asset })),
     );
     return items.sort((a, b) => MOST_URGENT_FIRST.indexOf(a.tone) - MOST_URGENT_FIRST.indexOf(b.tone));
-  }, [assets, contracts, claims, hasNews, entries, format, today]);
+  }, [assets, contracts, claims, hasUnread, entries, format, today]);
 }

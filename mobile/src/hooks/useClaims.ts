@@ -22,7 +22,7 @@ export const useKnownClaim = (claimId: string | null): Claim | undefined =>
   useQuery({ ...claimsQuery, enabled: false }).data?.find(({ id }) => id === claimId);
 
 /** Tracks what the owner has read of each claim on this phone. */
-export function useClaimNews() {
+export function useUnreadEvents() {
   const [seen, save] = useStored<Record<string, number>>('claim-events-seen');
   const today = useToday();
 
@@ -32,11 +32,11 @@ export function useClaimNews() {
       seen === undefined ? claim.events.length : (seen?.[claim.id] ?? eventsKnownAtFirst(claim, today)),
     [seen, today],
   );
-  const hasNews = useCallback((claim: Claim) => claim.events.length > eventsSeen(claim), [eventsSeen]);
+  const hasUnread = useCallback((claim: Claim) => claim.events.length > eventsSeen(claim), [eventsSeen]);
   const markSeen = useCallback(
-    (claim: Claim) => void (hasNews(claim) && save({ ...seen, [claim.id]: claim.events.length })),
-    [hasNews, save, seen],
+    (claim: Claim) => void (hasUnread(claim) && save({ ...seen, [claim.id]: claim.events.length })),
+    [hasUnread, save, seen],
   );
 
-  return { isLoaded: seen !== undefined, eventsSeen, hasNews, markSeen };
+  return { isLoaded: seen !== undefined, eventsSeen, hasUnread, markSeen };
 }

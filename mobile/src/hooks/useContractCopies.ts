@@ -2,12 +2,12 @@ import type { Contract } from '@warranty-garage/domain';
 import { useEffect } from 'react';
 
 import { t } from '@/i18n';
-import type { KeptFiles } from '@/services/kept/kept-files';
-import type { RemoteFile } from '@/services/kept/remote-file';
+import type { FileCache } from '@/services/file-cache/file-cache';
+import type { RemoteFile } from '@/services/file-cache/remote-file';
 
 import { useAssets } from './useAssets';
 import { useAllContracts } from './useContracts';
-import { useKeptFiles } from './useKeptFiles';
+import { useFileCache } from './useFileCache';
 import { useOnline } from './useOnline';
 
 export function copyOf({ id, assetId, contractNumber, copy }: Contract): RemoteFile | null {
@@ -24,16 +24,16 @@ export function copyOf({ id, assetId, contractNumber, copy }: Contract): RemoteF
   };
 }
 
-async function keepInTurn(kept: KeptFiles, copies: RemoteFile[], signal: AbortSignal): Promise<void> {
+async function cacheOneByOne(fileCache: FileCache, copies: RemoteFile[], signal: AbortSignal): Promise<void> {
   for (const copy of copies) {
     // A failed download is tried again after the next refresh of the contracts.
-    if (!signal.aborted) await kept.keep(copy).catch(() => undefined);
+    if (!signal.aborted) await fileCache.save(copy).catch(() => undefined);
   }
 }
 
 /** Keeps every linked contract's copy on the phone, and drops one that is replaced or no longer the owner's. */
 export function useContractCopies(): void {
-  const kept = useKeptFiles();
+  const fileCache = useFileCache();
   const online = useOnline();
   const { data: contracts, dataUpdatedAt } = useAllContracts();
   const assetIds = useAssets()
@@ -45,10 +45,10 @@ export function useContractCopies(): void {
     const copies = contracts.flatMap((contract) => copyOf(contract) ?? []);
     for (const assetId of assetIds.split(' ')) {
       const versions = copies.filter((copy) => copy.assetId === assetId).map(({ version }) => version);
-      void kept.retain(assetId, 'contract', versions);
+      void fileCache.retain(assetId, 'contract', versions);
     }
     const stop = new AbortController();
-    if (online) void keepInTurn(kept, copies, stop.signal);
+    if (online) void cacheOneByOne(fileCache, copies, stop.signal);
     return () => stop.abort();
-  }, [kept, contracts, assetIds, online, dataUpdatedAt]);
+  }, [fileCache, contracts, assetIds, online, dataUpdatedAt]);
 }

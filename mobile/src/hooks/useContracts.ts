@@ -9,7 +9,7 @@ import {
 import { useCallback } from 'react';
 
 import {
-  type ContractShelf,
+  type ContractsResponse,
   fetchContracts,
   fetchSampleContracts,
   linkContract,
@@ -22,30 +22,34 @@ import { useDeployment } from './useMe';
 
 const contractKeys = { all: ['contracts'], samples: ['sample-contracts'] };
 
-function withProducts({ contracts, products }: ContractShelf): Contract[] {
+function withProducts({ contracts, products }: ContractsResponse): Contract[] {
   const byId = new Map(products.map((product) => [product.id, product]));
   return contracts.map((contract) => ({ ...contract, product: byId.get(contract.productId ?? '') ?? null }));
 }
 
 /** One query serves every screen, so a switch of asset waits for nothing. Screens refresh it with `useRefresh`. */
-function useShelf<Data>(select: (shelf: ContractShelf) => Data) {
+function useContractsResponse<Data>(select: (response: ContractsResponse) => Data) {
   return useQuery({
     queryKey: contractKeys.all,
     queryFn: ({ client, signal }) =>
-      fetchContracts(client.getQueryData<ContractShelf>(contractKeys.all)?.products ?? [], signal),
+      fetchContracts(client.getQueryData<ContractsResponse>(contractKeys.all)?.products ?? [], signal),
     refetchOnMount: (query) => query.state.isInvalidated,
     select,
   });
 }
 
-export const useAllContracts = () => useShelf(withProducts);
+export const useAllContracts = () => useContractsResponse(withProducts);
 
 export const useContracts = (assetId: string) =>
-  useShelf(useCallback((shelf) => withProducts(shelf).filter((contract) => contract.assetId === assetId), [assetId]));
+  useContractsResponse(
+    useCallback((response) => withProducts(response).filter((contract) => contract.assetId === assetId), [assetId]),
+  );
 
 /** Its data is null when the garage has no such contract. */
 export const useContract = (contractId: string) =>
-  useShelf(useCallback((shelf) => withProducts(shelf).find(({ id }) => id === contractId) ?? null, [contractId]));
+  useContractsResponse(
+    useCallback((response) => withProducts(response).find(({ id }) => id === contractId) ?? null, [contractId]),
+  );
 
 export function useContractStanding(contract: Contract, asset: Asset): ContractStanding {
   return contractStanding(contract, asset.reading?.odometerKm ?? null, useToday());
@@ -64,9 +68,12 @@ export function useSampleContracts() {
 }
 
 /** Shows a saved change at once, then checks it, with the claims that come and go with a contract. */
-async function changeShelf(queryClient: QueryClient, change: (shelf: ContractShelf) => ContractShelf) {
+async function patchCachedContracts(
+  queryClient: QueryClient,
+  change: (response: ContractsResponse) => ContractsResponse,
+) {
   await queryClient.cancelQueries({ queryKey: contractKeys.all });
-  queryClient.setQueryData<ContractShelf>(contractKeys.all, (shelf) => shelf && change(shelf));
+  queryClient.setQueryData<ContractsResponse>(contractKeys.all, (response) => response && change(response));
   for (const queryKey of [contractKeys.all, claimsQuery.queryKey]) void queryClient.invalidateQueries({ queryKey });
 }
 
@@ -77,7 +84,7 @@ export function useLinkContract() {
   return useMutation({
     mutationFn: linkContract,
     onSuccess: ({ product, ...contract }) =>
-      changeShelf(queryClient, ({ contracts, products }) => ({
+      patchCachedContracts(queryClient, ({ contracts, products }) => ({
         contracts: [...without(contracts, contract.id), contract],
         products: product ? [...without(products, product.id), product] : products,
       })),
@@ -89,6 +96,9 @@ export function useUnlinkContract() {
   return useMutation({
     mutationFn: unlinkContract,
     onSuccess: (_, contractId) =>
-      changeShelf(queryClient, (shelf) => ({ ...shelf, contracts: without(shelf.contracts, contractId) })),
+      patchCachedContracts(queryClient, (response) => ({
+        ...response,
+        contracts: without(response.contracts, contractId),
+      })),
   });
 }

@@ -1,32 +1,32 @@
 import type { AssetDocument } from '@warranty-garage/domain';
 import { useEffect } from 'react';
 
-import { documentFile } from '@/services/kept/remote-file';
+import { documentFile } from '@/services/file-cache/remote-file';
 
-import { useKeptFiles } from './useKeptFiles';
+import { useFileCache } from './useFileCache';
 import { openLink, useOpenFile } from './useOpenFile';
 
 /** Opens a document or its link. A file is also kept, so that it opens offline from then on. */
 export function useOpenDocument(): (document: AssetDocument) => Promise<void> {
   const open = useOpenFile();
-  const kept = useKeptFiles();
+  const fileCache = useFileCache();
   return (document) => {
     const file = documentFile(document);
     if (!file) return openLink(document.url ?? '');
-    kept.keep(file).catch(() => undefined);
+    fileCache.save(file).catch(() => undefined);
     return open(file);
   };
 }
 
 /** Frees the phone's copies of documents that were deleted, here or on another phone. */
 export function useDropDeletedFiles(assetId: string, documents: AssetDocument[] | undefined): void {
-  const kept = useKeptFiles();
+  const fileCache = useFileCache();
   useEffect(() => {
     if (documents)
-      void kept.retain(
+      void fileCache.retain(
         assetId,
         'document',
         documents.flatMap(({ storageId }) => storageId ?? []),
       );
-  }, [kept, assetId, documents]);
+  }, [fileCache, assetId, documents]);
 }

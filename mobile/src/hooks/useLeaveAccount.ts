@@ -1,7 +1,7 @@
 import { useAccount } from '@/context/AccountProvider';
 import { deleteMe, deleteSession } from '@/services/api/account';
 import { dropAllCopies } from '@/services/device/local-file';
-import { keptFilesOf } from '@/services/kept/kept-files';
+import { fileCacheOf } from '@/services/file-cache/file-cache';
 import { endSession } from '@/services/session/session';
 
 import { useQueue } from './useQueue';
@@ -13,7 +13,7 @@ export function useLeaveAccount() {
   async function clearPhone(...alongside: Promise<void>[]) {
     // First, so that nothing is saved again behind the clearing.
     account.close();
-    await Promise.allSettled([account.storage.clear(), keptFilesOf(account).erase(), dropAllCopies(), ...alongside]);
+    await Promise.allSettled([account.storage.clear(), fileCacheOf(account).erase(), dropAllCopies(), ...alongside]);
     await endSession('left');
   }
 

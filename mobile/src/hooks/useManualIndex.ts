@@ -3,10 +3,10 @@ import type { Manual } from '@warranty-garage/domain';
 import { indexManuals } from '@warranty-garage/domain/manuals/search/manual-index';
 import { useSyncExternalStore } from 'react';
 
-import { searchableFiles } from '@/services/kept/manual-text';
-import { keptTextName } from '@/services/kept/remote-file';
+import { searchableFiles } from '@/services/file-cache/manual-text';
+import { textCacheKey } from '@/services/file-cache/remote-file';
 
-import { useKeptFiles } from './useKeptFiles';
+import { useFileCache } from './useFileCache';
 import { BULKY, manualTextQuery } from './useManuals';
 
 /** Indexing hands the thread back after this long, so that typing and scrolling stay smooth. */
@@ -24,9 +24,9 @@ function pauser(signal: AbortSignal): () => Promise<void> {
 
 /** The search over those of an asset's manuals whose text is at hand. It is the same online and offline. */
 export function useManualIndex(assetId: string, manuals: Manual[]) {
-  const kept = useKeptFiles();
+  const fileCache = useFileCache();
   const files = searchableFiles(assetId, manuals);
-  const texts = useQueries({ queries: files.map((file) => manualTextQuery(kept, file)) });
+  const texts = useQueries({ queries: files.map((file) => manualTextQuery(fileCache, file)) });
   const loaded = files.flatMap((file, at) => {
     const text = texts[at]?.data;
     return text ? { file, text } : [];
@@ -40,7 +40,7 @@ export function useManualIndex(assetId: string, manuals: Manual[]) {
     ...BULKY,
   });
 
-  const isKept = () => files.every((file) => keptTextName(file) in kept.states.get());
+  const isCached = () => files.every((file) => textCacheKey(file) in fileCache.states.getState());
   return {
     canSearch: files.length > 0,
     index: index.data,
@@ -49,7 +49,7 @@ export function useManualIndex(assetId: string, manuals: Manual[]) {
     retry: () => Promise.all(texts.map((text) => text.refetch())),
     /** The manuals that the search doesn't cover. */
     leftOut: manuals.filter(({ id }) => !loaded.some(({ file }) => file.id === id)),
-    worksOffline: useSyncExternalStore(kept.states.subscribe, isKept),
+    worksOffline: useSyncExternalStore(fileCache.states.subscribe, isCached),
   };
 }
 

@@ -2,9 +2,9 @@ import { queryOptions, useQuery } from '@tanstack/react-query';
 import { MINUTE_MS } from '@warranty-garage/domain';
 
 import { fetchManuals, fetchManualSuggestions } from '@/services/api/manuals';
-import type { KeptFiles } from '@/services/kept/kept-files';
-import { loadManualText } from '@/services/kept/manual-text';
-import type { RemoteFile } from '@/services/kept/remote-file';
+import type { FileCache } from '@/services/file-cache/file-cache';
+import { loadManualText } from '@/services/file-cache/manual-text';
+import type { RemoteFile } from '@/services/file-cache/remote-file';
 
 const WHILE_READING_MS = 2000;
 
@@ -31,9 +31,9 @@ export const BULKY = {
   meta: { persist: false },
 } as const;
 
-export const manualTextQuery = (kept: KeptFiles, file: RemoteFile) =>
+export const manualTextQuery = (fileCache: FileCache, file: RemoteFile) =>
   queryOptions({
     queryKey: ['manual-text', file.assetId, file.version],
-    queryFn: () => loadManualText(kept, file),
+    queryFn: () => loadManualText(fileCache, file),
     ...BULKY,
   });

@@ -5,10 +5,10 @@ import { t } from '@/i18n';
 import { ApiError, isApiError } from '@/services/api/errors';
 import { createFileLink } from '@/services/api/manuals';
 import { view, type Viewable } from '@/services/device/viewer';
-import type { KeptFiles } from '@/services/kept/kept-files';
-import type { RemoteFile } from '@/services/kept/remote-file';
+import type { FileCache } from '@/services/file-cache/file-cache';
+import type { RemoteFile } from '@/services/file-cache/remote-file';
 
-import { useKeptFiles } from './useKeptFiles';
+import { useFileCache } from './useFileCache';
 
 /** A signal that can't fetch a link in this time won't fetch the reader and a page either. */
 export const WEAK_SIGNAL_MS = 2500;
@@ -30,14 +30,14 @@ export async function readerLink(
   return { url: `${url}${page ? `&page=${page}` : ''}${words}` };
 }
 
-async function locate(kept: KeptFiles, file: RemoteFile, place: ReaderPlace): Promise<Viewable> {
-  const isKept = await kept.has(file);
+async function locate(fileCache: FileCache, file: RemoteFile, place: ReaderPlace): Promise<Viewable> {
+  const isCached = await fileCache.has(file);
   try {
-    return await readerLink(file, place, isKept ? WEAK_SIGNAL_MS : undefined);
+    return await readerLink(file, place, isCached ? WEAK_SIGNAL_MS : undefined);
   } catch (error) {
     if (!isApiError(error) || !error.isTemporary) throw error;
-    if (isKept) return kept.local(file);
-    throw error.isOffline ? new ApiError(0, { detail: t.manuals.files.notKept }) : error;
+    if (isCached) return fileCache.local(file);
+    throw error.isOffline ? new ApiError(0, { detail: t.manuals.files.notCached }) : error;
   }
 }
 
@@ -46,8 +46,8 @@ async function locate(kept: KeptFiles, file: RemoteFile, place: ReaderPlace): Pr
  * Call it straight from a tap. It rejects with an error for `errorMessage`.
  */
 export function useOpenFile(): (file: RemoteFile, place?: ReaderPlace) => Promise<void> {
-  const kept = useKeptFiles();
-  return useCallback((file, place = {}) => view(locate(kept, file, place)), [kept]);
+  const fileCache = useFileCache();
+  return useCallback((file, place = {}) => view(locate(fileCache, file, place)), [fileCache]);
 }
 
 /** For a manual that is only a link. */

@@ -1,21 +1,21 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { useAccount } from '@/context/AccountProvider';
-import type { RemoteFile } from '@/services/kept/remote-file';
+import type { RemoteFile } from '@/services/file-cache/remote-file';
 import { queuedFileUri } from '@/services/sync/device/disk';
 import type { QueuedFile } from '@/services/sync/records';
 
-import { useKeptFiles } from './useKeptFiles';
+import { useFileCache } from './useFileCache';
 
 export type Photo = QueuedFile | RemoteFile;
 
 /** Where to draw a photo from, whether it is in the queue or on the server. Once shown, it also shows offline. */
 export function usePhotoUri(photo: Photo) {
   const account = useAccount();
-  const kept = useKeptFiles();
+  const fileCache = useFileCache();
   return useQuery({
     queryKey: ['photo-uri', photo.id],
-    queryFn: async () => ('kind' in photo ? (await kept.local(photo)).uri : queuedFileUri(account.id, photo)),
+    queryFn: async () => ('kind' in photo ? (await fileCache.local(photo)).uri : queuedFileUri(account.id, photo)),
     networkMode: 'offlineFirst',
     staleTime: Infinity,
     meta: { persist: false },

@@ -5,7 +5,7 @@ import type { IconName } from '@/constants/icons';
 import type { Tone } from '@/constants/theme';
 import { t } from '@/i18n';
 
-import { coverageName, spanOfDays } from './coverage-words';
+import { coverageName, spanOfDays } from './coverage-text';
 import type { Format } from './format';
 
 /** One thing that needs the owner, and the screen that deals with it. */

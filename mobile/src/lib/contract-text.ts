@@ -2,7 +2,7 @@ import { type Contract, type ContractStanding, isRepairClaim, type Waiting } fro
 
 import { t } from '@/i18n';
 
-import { spanOfDays } from './coverage-words';
+import { spanOfDays } from './coverage-text';
 import type { Format } from './format';
 
 function waitingText({ daysLeft, untilKm, kmLeft }: Waiting, format: Format): string {

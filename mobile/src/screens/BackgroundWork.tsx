@@ -1,19 +1,19 @@
 import { useAfterFirstFrame } from '@/hooks/useAfterFirstFrame';
 import { useAllClaims } from '@/hooks/useClaims';
 import { useContractCopies } from '@/hooks/useContractCopies';
-import { useManualsAhead } from '@/hooks/useManualsAhead';
+import { usePrefetchManuals } from '@/hooks/usePrefetchManuals';
 import { useDeployment } from '@/hooks/useMe';
 import { useQueueSending } from '@/hooks/useQueueSending';
 
-import { useLaterScreensAhead } from './later';
+import { usePrefetchScreens } from './lazy';
 
 function Work() {
-  useLaterScreensAhead();
+  usePrefetchScreens();
   useDeployment();
   useQueueSending();
   useAllClaims();
   useContractCopies();
-  useManualsAhead();
+  usePrefetchManuals();
   return null;
 }
 

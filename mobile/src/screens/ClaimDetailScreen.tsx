@@ -5,7 +5,7 @@ import { AssetScreen } from '@/components/shell/AssetScreen';
 import { DeadEnd } from '@/components/shell/DeadEnd';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { LoadingState, QueryState } from '@/components/ui/States';
-import { useAllClaims, useClaimNews } from '@/hooks/useClaims';
+import { useAllClaims, useUnreadEvents } from '@/hooks/useClaims';
 import { useRefresh } from '@/hooks/useRefresh';
 import { t } from '@/i18n';
 
@@ -13,7 +13,7 @@ export function ClaimDetailScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const claims = useAllClaims();
   const onRefresh = useRefresh(claims);
-  const { isLoaded } = useClaimNews();
+  const { isLoaded } = useUnreadEvents();
   const claim = claims.data?.find((each) => each.id === id);
 
   function body() {

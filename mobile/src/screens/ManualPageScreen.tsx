@@ -7,18 +7,18 @@ import { NoTextYet } from '@/components/manuals/SearchResults';
 import { AssetScreen } from '@/components/shell/AssetScreen';
 import { DeadEnd } from '@/components/shell/DeadEnd';
 import { QueryState } from '@/components/ui/States';
-import { useKeptFiles } from '@/hooks/useKeptFiles';
+import { useFileCache } from '@/hooks/useFileCache';
 import { useManualIndex } from '@/hooks/useManualIndex';
 import { manualTextQuery, useManuals } from '@/hooks/useManuals';
 import { t } from '@/i18n';
-import { searchableFiles } from '@/services/kept/manual-text';
-import type { RemoteFile } from '@/services/kept/remote-file';
+import { searchableFiles } from '@/services/file-cache/manual-text';
+import type { RemoteFile } from '@/services/file-cache/remote-file';
 
 type Params = { id: string; asset?: string; page?: string; q?: string };
 
 function TextOfPage({ file, manuals }: { file: RemoteFile; manuals: Manual[] }) {
   const { page: asked, q = '' } = useLocalSearchParams<Params>();
-  const { data: text, error, refetch } = useQuery(manualTextQuery(useKeptFiles(), file));
+  const { data: text, error, refetch } = useQuery(manualTextQuery(useFileCache(), file));
   const { index } = useManualIndex(file.assetId, q ? manuals : []);
   if (!text) return <NoTextYet error={error} retry={refetch} />;
 

@@ -63,7 +63,7 @@ function Searchable({ asset, manuals, search, onRefresh, children }: SearchableP
         <ScrollBody onRefresh={onRefresh}>
           {query && manuals !== NOT_LOADED ? <Notice icon="search" message={words.impossible(query)} /> : null}
           {search.canSearch && <Topics type={asset.type} onChoose={setText} />}
-          {search.canSearch && <Readiness isKept={search.worksOffline} />}
+          {search.canSearch && <Readiness isCached={search.worksOffline} />}
           {children}
         </ScrollBody>
       )}
@@ -85,9 +85,9 @@ function Manuals({ asset }: { asset: Asset }) {
   );
 }
 
-const Readiness = ({ isKept }: { isKept: boolean }) => (
-  <Remark icon={isKept ? 'kept' : 'download'} tone={isKept ? 'good' : 'muted'}>
-    {isKept ? words.worksOffline : words.notHere}
+const Readiness = ({ isCached }: { isCached: boolean }) => (
+  <Remark icon={isCached ? 'kept' : 'download'} tone={isCached ? 'good' : 'muted'}>
+    {isCached ? words.worksOffline : words.notHere}
   </Remark>
 );
 

@@ -1,10 +1,10 @@
 import { Redirect, useUnstableGlobalHref } from 'expo-router';
 import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
 
 import { PlainStack } from '@/components/shell/PlainStack';
 import { AccountProvider } from '@/context/AccountProvider';
 import { UserProvider } from '@/context/UserProvider';
-import { useStore } from '@/hooks/useStore';
 import { session } from '@/services/session/session';
 import { destination } from '@/services/session/sign-in';
 
@@ -13,7 +13,7 @@ import { BackgroundWork } from './BackgroundWork';
 /** Sends a visitor to Welcome. A link that they followed is remembered for after sign-in. */
 function ToWelcome({ remember }: { remember: boolean }) {
   const [href] = useState(useUnstableGlobalHref());
-  useEffect(() => destination.set(remember ? href : '/'), [href, remember]);
+  useEffect(() => destination.setState(remember ? href : '/'), [href, remember]);
   return <Redirect href="/welcome" />;
 }
 

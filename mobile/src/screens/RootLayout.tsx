@@ -1,12 +1,12 @@
 import { DarkTheme, DefaultTheme, Slot, SplashScreen, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo } from 'react';
+import { useStore } from 'zustand';
 
 import { NewVersionBar } from '@/components/shell/NewVersionBar';
 import { ToastHost } from '@/components/ui/Toast';
 import { palettes } from '@/constants/theme';
 import { SchemeProvider, useScheme } from '@/context/SchemeProvider';
-import { useStore } from '@/hooks/useStore';
 import { watchConnection } from '@/services/connection';
 import { startCrashReports } from '@/services/crashes/reports';
 import { forgetExpiredAccounts } from '@/services/session/expiry';

@@ -2,6 +2,7 @@ import { Redirect } from 'expo-router';
 import { useState } from 'react';
 import { Image, ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
@@ -9,7 +10,6 @@ import { ListRow } from '@/components/ui/ListCard';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
-import { useStore } from '@/hooks/useStore';
 import { t } from '@/i18n';
 import { session } from '@/services/session/session';
 import { destination, type SignInPage, signInProgress, startSignIn } from '@/services/session/sign-in';
@@ -26,7 +26,7 @@ export function WelcomeScreen() {
   const state = useStore(session);
   const { busy, error } = useStore(signInProgress);
   const [page, setPage] = useState<SignInPage>('sign-in');
-  if (state.status === 'signedIn') return <Redirect href={destination.get()} />;
+  if (state.status === 'signedIn') return <Redirect href={destination.getState()} />;
   const expired = state.status === 'signedOut' && state.reason === 'expired';
 
   function open(chosen: SignInPage) {

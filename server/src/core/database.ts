@@ -56,7 +56,7 @@ async function postgresDialect(connectionString: string, log: Logger): Promise<D
 export const isSqlite = (db: Db): boolean => db.getExecutor().adapter instanceof SqliteAdapter;
 
 /** Servers that start together on one PostgreSQL do this work one after another. */
-export function inTurn<Result>(db: Db, work: () => Promise<Result>): Promise<Result> {
+export function withAdvisoryLock<Result>(db: Db, work: () => Promise<Result>): Promise<Result> {
   if (isSqlite(db)) return work();
   return db.transaction().execute(async (trx) => {
     await sql`select pg_advisory_xact_lock(hashtext('warranty-garage start'))`.execute(trx);

@@ -19,7 +19,7 @@ async function fileColumns(db: Db): Promise<{ table: string; column: string }[]>
 }
 
 /** The stored files that rows keep: all of them, or those among `candidates`. */
-export async function keptFiles(db: Db, candidates?: string[]): Promise<Set<string>> {
+export async function referencedFiles(db: Db, candidates?: string[]): Promise<Set<string>> {
   const kept = new Set<string>();
   for (const { table, column } of await fileColumns(db)) {
     const all = untyped(db).selectFrom(table).select(column).where(column, 'is not', null);

@@ -8,9 +8,9 @@ export type DocumentRow = Omit<AssetDocument, 'assetId'> & {
 };
 
 /** What an asset holds against its two limits: the glovebox, and photos that no claim has taken yet. */
-export type Allowance = 'glovebox' | 'waiting_photos';
+export type Quota = 'glovebox' | 'waiting_photos';
 
 export interface DocumentTables {
   documents: DocumentRow;
-  documentCounts: { assetId: string; allowance: Allowance; used: number };
+  documentCounts: { assetId: string; allowance: Quota; used: number };
 }

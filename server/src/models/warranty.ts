@@ -1,4 +1,8 @@
 import type { Coverage } from '@warranty-garage/domain';
+import { coverageSchema } from '@warranty-garage/domain/schemas';
+
+/** The columns that a reply carries. */
+export const COVERAGE_COLUMNS = coverageSchema.keyof().options.map((column) => `coverages.${column}` as const);
 
 export interface WarrantyChoiceRow {
   assetId: string;

@@ -3,7 +3,7 @@ import * as z from 'zod';
 
 import { beginProblemReply } from '../core/error-handler';
 import { notFound } from '../core/problems';
-import type { Router } from '../core/subject';
+import type { Router } from '../core/module';
 import * as pages from '../pages/account-pages';
 import { type Page, sendPage } from '../pages/layout';
 import { grantCode, readAuthorization } from '../services/accounts/codes';

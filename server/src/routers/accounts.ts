@@ -7,7 +7,7 @@ import {
 } from '@warranty-garage/domain/schemas';
 import * as z from 'zod';
 
-import type { Router } from '../core/subject';
+import type { Router } from '../core/module';
 import { redeemCode } from '../services/accounts/codes';
 import { deleteAccount } from '../services/accounts/deletion';
 import { emailFormSchema, issueResetLink } from '../services/accounts/password-reset';

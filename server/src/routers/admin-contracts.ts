@@ -7,7 +7,7 @@ import {
 } from '@warranty-garage/domain/schemas';
 import * as z from 'zod';
 
-import type { Router } from '../core/subject';
+import type { Router } from '../core/module';
 import { requiredFile, withUpload } from '../core/upload';
 import { attachCopy, copyFile } from '../services/contracts/copies';
 import {

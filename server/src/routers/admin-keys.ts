@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import type { Router } from '../core/subject';
+import type { Router } from '../core/module';
 import { auditEntrySchema, auditQuerySchema, listAudit } from '../services/admin/audit';
 import {
   adminKeySchema,

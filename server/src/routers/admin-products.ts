@@ -6,7 +6,7 @@ import {
 } from '@warranty-garage/domain/schemas';
 import * as z from 'zod';
 
-import type { Router } from '../core/subject';
+import type { Router } from '../core/module';
 import { getProduct, listProducts, publishProduct } from '../services/products/catalog';
 
 const tags = ['Admin: products'];

@@ -4,7 +4,7 @@ import { problemSchema } from '@warranty-garage/domain/schemas';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 
 import { version } from '../../../package.json';
-import type { Api } from '../core/subject';
+import type { Api } from '../core/module';
 
 const DESCRIPTION =
   'Distances are in km, pressures in kPa and money in major units. Every error is an RFC 9457 problem with a stable `code`.';

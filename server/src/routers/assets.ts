@@ -1,10 +1,10 @@
 import { assetInputSchema, assetSchema } from '@warranty-garage/domain/schemas';
 import * as z from 'zod';
 
-import type { Router } from '../core/subject';
-import { createAsset, updateAsset } from '../services/assets/changes';
+import type { Router } from '../core/module';
+import { createAsset, updateAsset } from '../services/asset-lifecycle/changes';
 import { getAsset, listAssets } from '../services/assets/garage';
-import { deleteAsset } from '../services/assets/removal';
+import { deleteAsset } from '../services/asset-lifecycle/removal';
 import { idParams, noContent } from './params';
 
 const tags = ['Assets'];

@@ -3,7 +3,7 @@ import { Readable } from 'node:stream';
 import { claimRecordSchema, claimReportSchema, contractNumberSchema, idSchema } from '@warranty-garage/domain/schemas';
 import * as z from 'zod';
 
-import type { Router } from '../core/subject';
+import type { Router } from '../core/module';
 import { claimDetails, claimDetailsSchema, claimFile } from '../services/claims-desk/details';
 import { claimsAsCsv } from '../services/claims-desk/export';
 import { claimFilterSchema, claimPageSchema, deskClaimSchema, findClaims } from '../services/claims-desk/search';

@@ -8,7 +8,7 @@ import {
 } from '@warranty-garage/domain/schemas';
 import * as z from 'zod';
 
-import type { Router } from '../core/subject';
+import type { Router } from '../core/module';
 import { addToClaim } from '../services/claims/files';
 import { submitClaim } from '../services/claims/filing';
 import { listAssetClaims, listClaims, ownedClaim } from '../services/claims/owned';

@@ -5,7 +5,7 @@ import {
   readingSchema,
 } from '@warranty-garage/domain/schemas';
 
-import type { Router } from '../core/subject';
+import type { Router } from '../core/module';
 import { usedConnectLinkPage } from '../pages/connect';
 import { sendPage } from '../pages/layout';
 import { returnFromConsent, startConnect } from '../services/readings/connect';

@@ -1,7 +1,7 @@
 import { contractSchema, contractSummarySchema, linkInputSchema, productSchema } from '@warranty-garage/domain/schemas';
 import * as z from 'zod';
 
-import type { Router } from '../core/subject';
+import type { Router } from '../core/module';
 import { copyFile } from '../services/contracts/copies';
 import { linkContract, unlinkContract } from '../services/contracts/linking';
 import { ownedContract } from '../services/contracts/records';

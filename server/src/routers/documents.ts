@@ -2,7 +2,7 @@ import { MAX_DOCUMENT_BYTES } from '@warranty-garage/domain';
 import { documentChangesSchema, documentInputSchema, documentSchema } from '@warranty-garage/domain/schemas';
 import * as z from 'zod';
 
-import type { Router } from '../core/subject';
+import type { Router } from '../core/module';
 import { withUpload } from '../core/upload';
 import { deleteDocument, listDocuments, updateDocument } from '../services/documents/glovebox';
 import { addDocument } from '../services/documents/upload';

@@ -2,7 +2,7 @@ import { requiredText } from '@warranty-garage/domain/schemas';
 import { factoryTermsSchema } from '@warranty-garage/domain/warranty/factory-terms';
 import * as z from 'zod';
 
-import type { Router } from '../core/subject';
+import type { Router } from '../core/module';
 import { replaceTerms } from '../services/warranty/operator-terms';
 import { termsOfMake } from '../services/warranty/terms-table';
 

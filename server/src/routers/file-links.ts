@@ -1,6 +1,6 @@
 import { fileLinkSchema, fileRefSchema, linkedFileSchema } from '@warranty-garage/domain/schemas';
 
-import type { Router } from '../core/subject';
+import type { Router } from '../core/module';
 import { createFileLink, linkedFile } from '../services/file-links/links';
 import { textStateOf } from '../services/manuals/texts';
 import { bearerToken } from './guards';

@@ -4,7 +4,7 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 
 import { outageOf } from '../core/outages';
 import { Problem } from '../core/problems';
-import type { Api, Router } from '../core/subject';
+import type { Api, Router } from '../core/module';
 import { requiredFile, withUpload } from '../core/upload';
 import { type ImportKind, importOptionsSchema, MAX_IMPORT_BYTES, TOO_LARGE } from '../services/imports/options';
 import { type ImportEvent, newGauge, PROGRESS_TYPE, readGauge } from '../services/imports/progress';

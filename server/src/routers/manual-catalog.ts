@@ -7,7 +7,7 @@ import {
 } from '@warranty-garage/domain/manuals/catalog';
 import * as z from 'zod';
 
-import type { Router } from '../core/subject';
+import type { Router } from '../core/module';
 import { withUpload } from '../core/upload';
 import { listCatalog } from '../services/manuals/catalog';
 import { listMakerPages, restoreMakerPage, setMakerPage } from '../services/manuals/maker-pages';

@@ -1,7 +1,7 @@
 import { manualSchema, manualSuggestionsSchema } from '@warranty-garage/domain/schemas';
 import * as z from 'zod';
 
-import type { Router } from '../core/subject';
+import type { Router } from '../core/module';
 import { accessibleFile } from '../services/file-links/access';
 import { listManuals, suggestManuals } from '../services/manuals/asset-manuals';
 import { storedText } from '../services/manuals/texts';

@@ -1,7 +1,7 @@
 import staticFiles from '@fastify/static';
 
 import { builtFile } from '../core/package-files';
-import type { Router } from '../core/subject';
+import type { Router } from '../core/module';
 import { sendPage } from '../pages/layout';
 import { readerPage } from '../pages/reader';
 

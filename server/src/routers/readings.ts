@@ -2,7 +2,7 @@ import { odometerPointSchema, readingSchema, typedOdometerSchema } from '@warran
 import type { FastifyReply } from 'fastify';
 import * as z from 'zod';
 
-import type { Router } from '../core/subject';
+import type { Router } from '../core/module';
 import { odometerHistory, typeOdometer } from '../services/readings/odometer';
 import { readingJson, refreshedReadingJson } from '../services/readings/reading';
 import { idParams } from './params';

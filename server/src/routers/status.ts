@@ -1,7 +1,7 @@
 import { deploymentSchema } from '@warranty-garage/domain/schemas';
 import * as z from 'zod';
 
-import type { Router } from '../core/subject';
+import type { Router } from '../core/module';
 import { checkReady, describeDeployment } from '../services/deployment';
 import { noContent } from './params';
 

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import type { Router } from '../core/subject';
+import type { Router } from '../core/module';
 import { listSuspendedLinks, suspendedLinkSchema } from '../services/admin/suspended-links';
 
 export const suspendedLinkRoutes: Router = (api, ctx) => {

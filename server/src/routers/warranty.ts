@@ -8,7 +8,7 @@ import {
 } from '@warranty-garage/domain/schemas';
 import * as z from 'zod';
 
-import type { Router } from '../core/subject';
+import type { Router } from '../core/module';
 import { addCoverage, deleteCoverage, listCoverages, updateCoverage } from '../services/warranty/coverages';
 import { applyTypicalTerms, getTypicalTerms } from '../services/warranty/prefill';
 import { decodeVin } from '../services/warranty/vin';

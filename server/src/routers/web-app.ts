@@ -4,7 +4,7 @@ import path from 'node:path';
 
 import staticFiles from '@fastify/static';
 
-import type { Router } from '../core/subject';
+import type { Router } from '../core/module';
 
 /** The export names these by their content. */
 const FINGERPRINTED = /[.-][0-9a-f]{32}(@\dx)?\./;

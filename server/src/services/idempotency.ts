@@ -4,6 +4,7 @@ import * as z from 'zod';
 
 import { Problem } from '../core/problems';
 import type { Db } from '../models/tables';
+import { ownedBy } from './ownership';
 
 /** The `headers` schema of a route whose requests may be sent again. */
 export const idempotencyHeaders = z.looseObject({
@@ -62,7 +63,7 @@ async function firstReply<Reply>(db: Db, ownerId: string, key: string, fingerpri
   const used = await db
     .selectFrom('idempotencyKeys')
     .select(['fingerprint', 'reply'])
-    .where('userId', '=', ownerId)
+    .where(ownedBy('idempotencyKeys', ownerId))
     .where('key', '=', key)
     .executeTakeFirst();
   if (!used) return undefined;

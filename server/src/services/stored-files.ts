@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { createReadStream } from 'node:fs';
 
 import type { Job } from '../core/outbox';
-import { backupIsRunning } from './backup/hold';
+import { backupIsRunning } from './backup/lease';
 
 export interface StoredFile {
   storageId: string;

@@ -4,7 +4,7 @@ import { addAsset, TEST_START, testServer } from '../../test/harness';
 import { simulatedVehicles } from '../vehicle';
 
 test('a stand-in car is connected on first use, keeps omitted fields, and is judged like any other', async () => {
-  const server = await testServer({ extraSubjects: simulatedVehicles });
+  const server = await testServer({ extraModules: simulatedVehicles });
   const owner = await server.newOwner();
   const { id } = await addAsset(owner);
   async function report(fields: object) {
@@ -23,7 +23,7 @@ test('a stand-in car is connected on first use, keeps omitted fields, and is jud
 });
 
 test('the car answers to its owner and to the admin key, and to nobody else', async () => {
-  const server = await testServer({ extraSubjects: simulatedVehicles });
+  const server = await testServer({ extraModules: simulatedVehicles });
   const owner = await server.newOwner();
   const { id } = await addAsset(owner);
   const statuses = [];
@@ -34,7 +34,7 @@ test('the car answers to its owner and to the admin key, and to nobody else', as
 });
 
 test('first calls that arrive together connect one car', async () => {
-  const owner = await (await testServer({ extraSubjects: simulatedVehicles })).newOwner();
+  const owner = await (await testServer({ extraModules: simulatedVehicles })).newOwner();
   const { id } = await addAsset(owner);
   const reports = [{ odometerKm: 500 }, { fuelPct: 32 }, { batteryPct: 70 }];
   await Promise.all(reports.map((values) => owner.put(`/stand-in/assets/${id}/vehicle`, values)));

@@ -1,10 +1,7 @@
+import type { Piece } from '../piece';
 import type { IndexedPage } from './pages';
 
-/** A stretch of text, marked if it is a word that was searched for. */
-export interface Piece {
-  text: string;
-  marked: boolean;
-}
+export type { Piece };
 
 const WORDS_BEFORE = 5;
 const SNIPPET_WORDS = 28;

@@ -3,9 +3,9 @@ import { describe, expect, test } from 'vitest';
 
 import { MINUTE_MS } from '../../common';
 import { gaugesFor } from '../gauges';
-import { type CarNews, linkAfter, type LinkStanding, newsOf } from '../link';
+import { type Telemetry, linkAfter, type LinkStanding, emptyTelemetry } from '../link';
 import { readingSchema } from '../schemas';
-import { type CarReport, type ReadingState, takeReport, takeTypedOdometer, toReading } from '../state';
+import { type CarReport, type ReadingState, applyReport, applyTypedOdometer, toReading } from '../state';
 import { emptyReading, isLowTire, isStale, lastHeardFromCar, timeOf, withTypedOdometer } from '../status';
 
 const at = (minute: number) => new Date(Date.parse('2027-01-06T00:00:00Z') + minute * MINUTE_MS).toISOString();
@@ -20,7 +20,7 @@ function report(minute: number, { odometer, ...values }: Record<string, number>,
   };
 }
 
-const after = (...reports: CarReport[]) => reports.reduce(takeReport, {});
+const after = (...reports: CarReport[]) => reports.reduce(applyReport, {});
 const shown = (state: ReadingState) => toReading('a1', state, { status: 'active' });
 
 describe('a reading', () => {
@@ -46,22 +46,22 @@ describe('a reading', () => {
   test('a declined value is hidden until it is shared again, however old it is by then', () => {
     const declined = after(report(0, { fuel: 32 }), report(5, {}, { fuel: 'declined' }));
     expect(shown(declined)).toMatchObject({ fuelPct: null, missing: { fuel: 'declined' } });
-    const shared = takeReport(declined, { ...report(0, { fuel: 32 }), sentAt: at(9) });
+    const shared = applyReport(declined, { ...report(0, { fuel: 32 }), sentAt: at(9) });
     expect(shown(shared)).toMatchObject({ fuelPct: 32, missing: undefined });
   });
 
   test('the latest odometer counts, and a typo does not make the car look wrong', () => {
     const first = report(0, { odometer: 60_000 });
-    const typo = takeTypedOdometer(after(first), { value: 600_000, at: at(0) });
-    expect(shown(takeReport(typo, first))).toMatchObject({ odometerKm: 600_000, odometerSource: 'typed' });
-    expect(shown(takeReport(typo, report(9, { odometer: 60_005 })))).toMatchObject({
+    const typo = applyTypedOdometer(after(first), { value: 600_000, at: at(0) });
+    expect(shown(applyReport(typo, first))).toMatchObject({ odometerKm: 600_000, odometerSource: 'typed' });
+    expect(shown(applyReport(typo, report(9, { odometer: 60_005 })))).toMatchObject({
       odometerKm: 60_005,
       odometerSource: 'car',
     });
   });
 
   test('typing the odometer does not make a parked car look fresh', () => {
-    const state = takeTypedOdometer(after(report(0, { fuel: 32 })), { value: 100, at: at(60) });
+    const state = applyTypedOdometer(after(report(0, { fuel: 32 })), { value: 100, at: at(60) });
     expect(lastHeardFromCar(shown(state))).toBe(at(0));
   });
 
@@ -90,7 +90,7 @@ describe('a reading', () => {
     fc.assert(
       fc.property(reports, fc.nat(20), fc.nat(20), (all, carMinute, typedMinute) => {
         const state = after(...all, report(carMinute, { odometer: 5000 }));
-        const answered = shown(takeTypedOdometer(state, { value: 77, at: at(typedMinute) }));
+        const answered = shown(applyTypedOdometer(state, { value: 77, at: at(typedMinute) }));
         expect(withTypedOdometer(shown(state), 77, at(typedMinute))).toEqual(answered);
       }),
     );
@@ -107,27 +107,30 @@ test('stale is older than 15 minutes', () => {
 
 describe('a link', () => {
   const VIN = '4T1BF1FK5GU000001';
-  const standing = (...all: CarNews[]) => {
+  const standing = (...all: Telemetry[]) => {
     const linked: LinkStanding = { status: 'active', trouble: null, statusAt: at(10) };
-    const { status, trouble } = all.reduce((link, news) => linkAfter(link, VIN, news), linked);
+    const { status, trouble } = all.reduce((link, telemetry) => linkAfter(link, VIN, telemetry), linked);
     return [status, trouble];
   };
-  const revoked = newsOf('revoked', at(20));
+  const revoked = emptyTelemetry('revoked', at(20));
 
   test('a passing fault leaves it active, and never hides a lasting one', () => {
-    expect(standing(newsOf('asleep', at(20)))).toEqual(['active', 'asleep']);
-    expect(standing(newsOf('maker_account', at(20)), newsOf('provider', at(21)))).toEqual(['error', 'maker_account']);
-    expect(standing(revoked, newsOf('provider', at(21)))).toEqual(['revoked', null]);
+    expect(standing(emptyTelemetry('asleep', at(20)))).toEqual(['active', 'asleep']);
+    expect(standing(emptyTelemetry('maker_account', at(20)), emptyTelemetry('provider', at(21)))).toEqual([
+      'error',
+      'maker_account',
+    ]);
+    expect(standing(revoked, emptyTelemetry('provider', at(21)))).toEqual(['revoked', null]);
   });
 
   test('a revocation from before the link was made is ignored', () => {
-    expect(standing(newsOf('revoked', at(5)))).toEqual(['active', null]);
+    expect(standing(emptyTelemetry('revoked', at(5)))).toEqual(['active', null]);
   });
 
   test('only a newer report, or the fault’s own end, undoes a revocation', () => {
     expect(standing(revoked, { report: { ...report(15, { fuel: 30 }), sentAt: at(25) } })[0]).toBe('revoked');
-    expect(standing(revoked, { ...newsOf(undefined, at(25)), resolved: ['asleep'] })[0]).toBe('revoked');
-    expect(standing(revoked, { ...newsOf(undefined, at(25)), resolved: ['revoked'] })[0]).toBe('active');
+    expect(standing(revoked, { ...emptyTelemetry(undefined, at(25)), resolved: ['asleep'] })[0]).toBe('revoked');
+    expect(standing(revoked, { ...emptyTelemetry(undefined, at(25)), resolved: ['revoked'] })[0]).toBe('active');
     expect(standing(revoked, { report: report(25, { fuel: 30 }) })[0]).toBe('active');
   });
 

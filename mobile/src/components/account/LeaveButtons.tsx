@@ -6,11 +6,11 @@ import { useDeployment } from '@/hooks/useMe';
 import { useQueueSnapshot } from '@/hooks/useQueue';
 import { t } from '@/i18n';
 
-import { Button } from '../ui/Button';
-import { ConfirmSheet } from '../ui/ConfirmSheet';
-import { Notice } from '../ui/Notice';
-import { Section } from '../ui/Section';
-import { showToast } from '../ui/Toast';
+import { Button } from '@/components/ui/Button';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { Notice } from '@/components/ui/Notice';
+import { Section } from '@/components/ui/Section';
+import { showToast } from '@/components/ui/Toast';
 
 const { signOut: signOutWords, deletion } = t.account;
 

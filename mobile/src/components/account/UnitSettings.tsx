@@ -4,12 +4,12 @@ import { useMe, useUpdateMe } from '@/hooks/useMe';
 import { t } from '@/i18n';
 import { errorMessage } from '@/services/api/errors';
 
-import { Card } from '../ui/Card';
-import { Column } from '../ui/Layout';
-import { Notice } from '../ui/Notice';
-import { Section } from '../ui/Section';
-import { SegmentedControl } from '../ui/SegmentedControl';
-import { Text } from '../ui/Text';
+import { Card } from '@/components/ui/Card';
+import { Column } from '@/components/ui/Layout';
+import { Notice } from '@/components/ui/Notice';
+import { Section } from '@/components/ui/Section';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { Text } from '@/components/ui/Text';
 
 const words = t.account.units;
 

@@ -4,9 +4,9 @@ import { useWatch } from 'react-hook-form';
 
 import { t } from '@/i18n';
 
-import { NumberField } from '../ui/form/NumberField';
-import { PickerField } from '../ui/form/PickerField';
-import { TextField } from '../ui/form/TextField';
+import { NumberField } from '@/components/ui/form/NumberField';
+import { PickerField } from '@/components/ui/form/PickerField';
+import { TextField } from '@/components/ui/form/TextField';
 import type { AssetFormState } from './asset-form';
 import { ColorField } from './ColorField';
 import { DateFields } from './DateFields';

@@ -5,10 +5,10 @@ import { radius } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
 import { t } from '@/i18n';
 
-import { AssetAvatar } from '../garage/AssetAvatar';
-import { Field } from '../ui/form/Field';
-import { Row } from '../ui/Layout';
-import { Touchable } from '../ui/Touchable';
+import { AssetAvatar } from '@/components/garage/AssetAvatar';
+import { Field } from '@/components/ui/form/Field';
+import { Row } from '@/components/ui/Layout';
+import { Touchable } from '@/components/ui/Touchable';
 import type { AssetFormState } from './asset-form';
 
 const words = t.garage.form;

@@ -3,11 +3,11 @@ import { useWatch } from 'react-hook-form';
 import { useToday } from '@/hooks/useClock';
 import { t } from '@/i18n';
 
-import { Button } from '../ui/Button';
-import { ChoiceField } from '../ui/form/ChoiceField';
-import { DateField } from '../ui/form/DateField';
-import { Column } from '../ui/Layout';
-import { Section } from '../ui/Section';
+import { Button } from '@/components/ui/Button';
+import { ChoiceField } from '@/components/ui/form/ChoiceField';
+import { DateField } from '@/components/ui/form/DateField';
+import { Column } from '@/components/ui/Layout';
+import { Section } from '@/components/ui/Section';
 import type { AssetFormState } from './asset-form';
 
 const words = t.garage.form;

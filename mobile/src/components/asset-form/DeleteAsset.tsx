@@ -6,9 +6,9 @@ import { useAssetChanges } from '@/hooks/useAssetChanges';
 import { useAssetName } from '@/hooks/useAssetName';
 import { t } from '@/i18n';
 
-import { Button } from '../ui/Button';
-import { ConfirmSheet } from '../ui/ConfirmSheet';
-import { showToast } from '../ui/Toast';
+import { Button } from '@/components/ui/Button';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { showToast } from '@/components/ui/Toast';
 import type { AssetFormState } from './asset-form';
 import { DeletionEffects } from './DeletionEffects';
 

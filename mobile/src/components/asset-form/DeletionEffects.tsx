@@ -9,11 +9,11 @@ import { useDeployment } from '@/hooks/useMe';
 import { useDrafts, useQueueEntries } from '@/hooks/useQueue';
 import { t } from '@/i18n';
 
-import { CallButton } from '../ui/CallButton';
-import { Icon } from '../ui/Icon';
-import { Column, Row } from '../ui/Layout';
-import { Notice } from '../ui/Notice';
-import { Text } from '../ui/Text';
+import { CallButton } from '@/components/ui/CallButton';
+import { Icon } from '@/components/ui/Icon';
+import { Column, Row } from '@/components/ui/Layout';
+import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
 
 const words = t.garage.removal;
 

@@ -6,7 +6,7 @@ import { useAssets } from '@/hooks/useAssets';
 import { useOpenAsset } from '@/hooks/useOpenAsset';
 import { t } from '@/i18n';
 
-import { Notice } from '../ui/Notice';
+import { Notice } from '@/components/ui/Notice';
 import type { AssetFormState } from './asset-form';
 
 /** Offers to open the asset that already has the VIN or hull number being typed. */

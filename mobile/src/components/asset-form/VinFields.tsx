@@ -4,12 +4,12 @@ import { useWatch } from 'react-hook-form';
 
 import { useVinDecode } from '@/hooks/useVinDecode';
 import { t } from '@/i18n';
-import { describeAsset } from '@/lib/asset-words';
+import { describeAsset } from '@/lib/asset-text';
 import { isApiError } from '@/services/api/errors';
 
-import { Button } from '../ui/Button';
-import { TextField } from '../ui/form/TextField';
-import { Notice } from '../ui/Notice';
+import { Button } from '@/components/ui/Button';
+import { TextField } from '@/components/ui/form/TextField';
+import { Notice } from '@/components/ui/Notice';
 import type { AssetFormState } from './asset-form';
 
 const words = t.garage.form;

@@ -5,12 +5,12 @@ import { Chip } from '@/components/ui/Chip';
 import { Row } from '@/components/ui/Layout';
 import { ListCard } from '@/components/ui/ListCard';
 import { Text } from '@/components/ui/Text';
-import { useClaimNews } from '@/hooks/useClaims';
+import { useUnreadEvents } from '@/hooks/useClaims';
 import { useFormat } from '@/hooks/useFormat';
 import { t } from '@/i18n';
 import type { Format } from '@/lib/format';
 
-import { CLAIM_LOOKS } from './looks';
+import { CLAIM_STYLES } from './status-styles';
 
 function outcomeSoFar(claim: Claim, format: Format): string | null {
   const { status, paidAmount, approvedAmount, currency } = claim;
@@ -21,8 +21,8 @@ function outcomeSoFar(claim: Claim, format: Format): string | null {
 
 export function ClaimCard({ claim }: { claim: Claim }) {
   const format = useFormat();
-  const hasNews = useClaimNews().hasNews(claim);
-  const look = CLAIM_LOOKS[claim.status];
+  const hasUnread = useUnreadEvents().hasUnread(claim);
+  const look = CLAIM_STYLES[claim.status];
   const outcome = outcomeSoFar(claim, format);
   return (
     <ListCard
@@ -34,10 +34,10 @@ export function ClaimCard({ claim }: { claim: Claim }) {
       onPress={() => router.push(`/claims/${claim.id}`)}
     >
       <Text numberOfLines={2}>{claim.description}</Text>
-      {(outcome !== null || hasNews) && (
+      {(outcome !== null || hasUnread) && (
         <Row wrap between>
           {outcome !== null && <Text variant="label">{outcome}</Text>}
-          {hasNews && <Chip label={t.claims.news} tone="accent" icon="news" />}
+          {hasUnread && <Chip label={t.claims.news} tone="accent" icon="news" />}
         </Row>
       )}
     </ListCard>

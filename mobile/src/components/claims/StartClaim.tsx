@@ -2,7 +2,7 @@ import type { Contract } from '@warranty-garage/domain';
 import { router } from 'expo-router';
 import { useState } from 'react';
 
-import { contractIcon } from '@/components/contracts/looks';
+import { contractIcon } from '@/components/contracts/status-styles';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { RowsCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListCard';

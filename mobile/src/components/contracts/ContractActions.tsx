@@ -8,9 +8,9 @@ import { useAuthorizationPhone } from '@/hooks/useContracts';
 import { t } from '@/i18n';
 import { showsMileage } from '@/lib/contract-text';
 
-import { Button } from '../ui/Button';
-import { CallButton } from '../ui/CallButton';
-import { Column, Row } from '../ui/Layout';
+import { Button } from '@/components/ui/Button';
+import { CallButton } from '@/components/ui/CallButton';
+import { Column, Row } from '@/components/ui/Layout';
 import { ShopCard } from './ShopCard';
 
 interface Props {

@@ -5,12 +5,12 @@ import type { Tone } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 import { t } from '@/i18n';
 import { showsMileage } from '@/lib/contract-text';
-import { spanOfDays } from '@/lib/coverage-words';
+import { spanOfDays } from '@/lib/coverage-text';
 
-import { Button } from '../ui/Button';
-import { Row } from '../ui/Layout';
-import { ProgressBar } from '../ui/ProgressBar';
-import { Text } from '../ui/Text';
+import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Layout';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Text } from '@/components/ui/Text';
 
 interface Props {
   contract: Contract;

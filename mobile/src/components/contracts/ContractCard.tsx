@@ -7,12 +7,12 @@ import { useFormat } from '@/hooks/useFormat';
 import { t } from '@/i18n';
 import { leftText, reasonText } from '@/lib/contract-text';
 
-import { Chip } from '../ui/Chip';
-import { Row } from '../ui/Layout';
-import { ListCard } from '../ui/ListCard';
-import { Text } from '../ui/Text';
+import { Chip } from '@/components/ui/Chip';
+import { Row } from '@/components/ui/Layout';
+import { ListCard } from '@/components/ui/ListCard';
+import { Text } from '@/components/ui/Text';
 import { ContractChip } from './ContractChip';
-import { contractIcon, standingTone } from './looks';
+import { contractIcon, standingTone } from './status-styles';
 
 export const openContract = ({ id }: Contract) => router.push(`/contracts/${id}`);
 

@@ -2,8 +2,8 @@ import type { ContractStanding } from '@warranty-garage/domain';
 
 import { t } from '@/i18n';
 
-import { Chip } from '../ui/Chip';
-import { standingTone } from './looks';
+import { Chip } from '@/components/ui/Chip';
+import { standingTone } from './status-styles';
 
 export function ContractChip({ standing }: { standing: ContractStanding }) {
   const tone = standingTone(standing);

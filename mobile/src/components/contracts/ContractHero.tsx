@@ -7,14 +7,14 @@ import { t } from '@/i18n';
 import { leftText, reasonText } from '@/lib/contract-text';
 import type { Format } from '@/lib/format';
 
-import { HeroCard } from '../ui/Card';
-import { Column } from '../ui/Layout';
-import { ListRow } from '../ui/ListCard';
-import { Text } from '../ui/Text';
+import { HeroCard } from '@/components/ui/Card';
+import { Column } from '@/components/ui/Layout';
+import { ListRow } from '@/components/ui/ListCard';
+import { Text } from '@/components/ui/Text';
 import { ContractBars } from './ContractBars';
 import { numberLine } from './ContractCard';
 import { ContractChip } from './ContractChip';
-import { contractIcon, standingTone } from './looks';
+import { contractIcon, standingTone } from './status-styles';
 
 /** A maintenance plan is bought by the visit, and its first counted benefit is its main one. */
 function visitsLeft(contract: Contract, today: Day) {

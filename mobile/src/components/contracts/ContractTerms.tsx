@@ -5,11 +5,11 @@ import { t } from '@/i18n';
 import { showsMileage } from '@/lib/contract-text';
 import type { Format } from '@/lib/format';
 
-import { RowsCard } from '../ui/Card';
-import { Disclosure } from '../ui/Disclosure';
-import { KeyValue } from '../ui/KeyValue';
-import { Section } from '../ui/Section';
-import { Text } from '../ui/Text';
+import { RowsCard } from '@/components/ui/Card';
+import { Disclosure } from '@/components/ui/Disclosure';
+import { KeyValue } from '@/components/ui/KeyValue';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
 
 const words = t.contracts.terms;
 

@@ -4,7 +4,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { t } from '@/i18n';
 import { deductibleLine, isWaivedAtSeller } from '@/lib/contract-text';
 
-import { ListRow } from '../ui/ListCard';
+import { ListRow } from '@/components/ui/ListCard';
 
 export function DeductibleRow({ contract }: { contract: Contract }) {
   const words = t.contracts.deductible;

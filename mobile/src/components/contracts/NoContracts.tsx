@@ -3,8 +3,8 @@ import { router } from 'expo-router';
 
 import { t } from '@/i18n';
 
-import type { ButtonProps } from '../ui/Button';
-import { EmptyState } from '../ui/States';
+import type { ButtonProps } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/States';
 
 export const linkContractAction = ({ id }: Asset): ButtonProps => ({
   label: t.contracts.link.title,

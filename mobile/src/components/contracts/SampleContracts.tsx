@@ -3,9 +3,9 @@ import type { SampleContract } from '@warranty-garage/domain';
 import { useSampleContracts } from '@/hooks/useContracts';
 import { t } from '@/i18n';
 
-import { RowsCard } from '../ui/Card';
-import { ListRow } from '../ui/ListCard';
-import { Section } from '../ui/Section';
+import { RowsCard } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListCard';
+import { Section } from '@/components/ui/Section';
 
 /** In the sandbox, the samples that are free to link. A tap fills in the form. */
 export function SampleContracts({ onPick }: { onPick: (sample: SampleContract) => void }) {

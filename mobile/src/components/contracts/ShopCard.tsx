@@ -4,16 +4,16 @@ import { useState } from 'react';
 import { useAuthorizationPhone, useContractStanding } from '@/hooks/useContracts';
 import { useFormat } from '@/hooks/useFormat';
 import { t } from '@/i18n';
-import { describeAsset } from '@/lib/asset-words';
+import { describeAsset } from '@/lib/asset-text';
 import { deductibleText, isWaivedAtSeller, reasonText } from '@/lib/contract-text';
 import type { Format } from '@/lib/format';
 import { shareText } from '@/services/device/share-text';
 
-import { Button } from '../ui/Button';
-import { HeroCard } from '../ui/Card';
-import { Column, Row } from '../ui/Layout';
-import { Sheet } from '../ui/Sheet';
-import { Text } from '../ui/Text';
+import { Button } from '@/components/ui/Button';
+import { HeroCard } from '@/components/ui/Card';
+import { Column, Row } from '@/components/ui/Layout';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
 import { ContractChip } from './ContractChip';
 
 const words = t.contracts.shopCard;

@@ -6,10 +6,10 @@ import { useUnlinkContract } from '@/hooks/useContracts';
 import { useQueued } from '@/hooks/useQueue';
 import { t } from '@/i18n';
 
-import { Button } from '../ui/Button';
-import { ConfirmSheet } from '../ui/ConfirmSheet';
-import { Notice } from '../ui/Notice';
-import { showToast } from '../ui/Toast';
+import { Button } from '@/components/ui/Button';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { Notice } from '@/components/ui/Notice';
+import { showToast } from '@/components/ui/Toast';
 
 export function UnlinkContract({ contract }: { contract: Contract }) {
   const words = t.contracts.unlink;

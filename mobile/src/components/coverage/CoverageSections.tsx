@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 
 import { t } from '@/i18n';
 
-import { Column } from '../ui/Layout';
-import { SegmentedControl } from '../ui/SegmentedControl';
+import { Column } from '@/components/ui/Layout';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { CoveredEntry } from './CoveredEntry';
 
 const SECTIONS = ['warranty', 'contracts', 'claims'] as const;

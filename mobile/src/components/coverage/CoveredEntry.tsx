@@ -4,10 +4,10 @@ import { radius, space } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
 import { t } from '@/i18n';
 
-import { Icon } from '../ui/Icon';
-import { Row } from '../ui/Layout';
-import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 
 /** Looks like a search box, and opens "Is it covered?". */
 export function CoveredEntry() {

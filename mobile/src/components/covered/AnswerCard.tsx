@@ -7,19 +7,19 @@ import { useFormat } from '@/hooks/useFormat';
 import { t } from '@/i18n';
 import { deductibleLine, hasEnded } from '@/lib/contract-text';
 
-import { DeskActions } from '../contracts/ContractActions';
-import { openContract } from '../contracts/ContractCard';
-import { ContractChip } from '../contracts/ContractChip';
-import { BenefitCaps } from '../products/BenefitCaps';
-import { TermList } from '../products/TermList';
-import { Button } from '../ui/Button';
-import { Card, Divider, HeroCard } from '../ui/Card';
-import { Icon } from '../ui/Icon';
-import { Column, Row } from '../ui/Layout';
-import { ListRow } from '../ui/ListCard';
-import { Text } from '../ui/Text';
+import { DeskActions } from '@/components/contracts/ContractActions';
+import { openContract } from '@/components/contracts/ContractCard';
+import { ContractChip } from '@/components/contracts/ContractChip';
+import { BenefitCaps } from '@/components/products/BenefitCaps';
+import { TermList } from '@/components/products/TermList';
+import { Button } from '@/components/ui/Button';
+import { Card, Divider, HeroCard } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Column, Row } from '@/components/ui/Layout';
+import { ListRow } from '@/components/ui/ListCard';
+import { Text } from '@/components/ui/Text';
 import { QuotedTerm } from './QuotedTerm';
-import { adviceFor, cautionsFor, sharperPhrase, verdictLook } from './verdicts';
+import { adviceFor, cautionsFor, sharperPhrase, verdictStyle } from './verdicts';
 
 const words = t.products.ask;
 
@@ -51,7 +51,7 @@ interface Props {
 export function AnswerCard({ answer, asset, leads, phrase, onAsk }: Props) {
   const format = useFormat();
   const { contract, standing, term } = answer;
-  const { label, tone, icon } = verdictLook(answer);
+  const { label, tone, icon } = verdictStyle(answer);
   const Frame = leads ? HeroCard : Card;
   const mayPay = term?.list !== 'excluded';
   const doubt = answer.verdict === 'suggestion' && answer.doubt;

@@ -3,11 +3,11 @@ import { type Asset, limitsUsed, rateCoverages } from '@warranty-garage/domain';
 import { useToday } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { t } from '@/i18n';
-import { amountsLeft, coverageName } from '@/lib/coverage-words';
+import { amountsLeft, coverageName } from '@/lib/coverage-text';
 
-import { Row } from '../ui/Layout';
-import { Notice } from '../ui/Notice';
-import { Text } from '../ui/Text';
+import { Row } from '@/components/ui/Layout';
+import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
 
 const words = t.products.ask.factory;
 

@@ -2,9 +2,9 @@ import type { Answer } from '@warranty-garage/domain/products/covered/answers';
 
 import { t } from '@/i18n';
 
-import { MarkedText } from '../manuals/MarkedText';
-import { Column } from '../ui/Layout';
-import { Text } from '../ui/Text';
+import { MarkedText } from '@/components/manuals/MarkedText';
+import { Column } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
 
 const words = t.products.ask;
 

@@ -20,7 +20,7 @@ export function sharperPhrase({ term, span }: Answer, asked: string): string | n
   return term.system && `${term.system} ${text}`;
 }
 
-export function verdictLook(answer: Answer): { label: string; tone: Tone; icon: IconName } {
+export function verdictStyle(answer: Answer): { label: string; tone: Tone; icon: IconName } {
   if (answer.verdict === 'covered') return { label: words.verdicts.covered, tone: 'good', icon: 'good' };
   if (answer.verdict === 'excluded') return { label: words.verdicts.excluded, tone: 'bad', icon: 'excluded' };
   if (answer.verdict !== 'suggestion') return { label: words.verdicts[answer.verdict], tone: 'neutral', icon: 'info' };

@@ -6,7 +6,7 @@ import { RowsCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListCard';
 import { useDeployment } from '@/hooks/useMe';
 import { t } from '@/i18n';
-import { describeAsset } from '@/lib/asset-words';
+import { describeAsset } from '@/lib/asset-text';
 import { serverUrl } from '@/services/api/address';
 
 const words = t.readings;

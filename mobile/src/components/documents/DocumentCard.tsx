@@ -11,10 +11,10 @@ import { Touchable } from '@/components/ui/Touchable';
 import { space } from '@/constants/theme';
 import { useOpenDocument } from '@/hooks/useDocumentFiles';
 import { useFormat } from '@/hooks/useFormat';
-import { useKeptState } from '@/hooks/useKeptFiles';
+import { useCacheState } from '@/hooks/useFileCache';
 import { t } from '@/i18n';
 import { errorMessage } from '@/services/api/errors';
-import { documentFile } from '@/services/kept/remote-file';
+import { documentFile } from '@/services/file-cache/remote-file';
 
 import { asCategory, CATEGORY_ICONS } from './categories';
 
@@ -22,10 +22,10 @@ export function DocumentCard({ document, onMore }: { document: AssetDocument; on
   const format = useFormat();
   const open = useOpenDocument();
   const file = documentFile(document);
-  const isKept = useKeptState(file).status === 'kept';
+  const isCached = useCacheState(file).status === 'cached';
   const category = asCategory(document.category) ?? 'other';
   const facts = [t.documents.categories[category], file ? format.fileSize(file.sizeBytes) : t.documents.link];
-  if (isKept) facts.push(t.documents.kept);
+  if (isCached) facts.push(t.documents.kept);
 
   return (
     <Card style={styles.card}>

@@ -8,13 +8,13 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/Toast';
 import { useDocumentChanges } from '@/hooks/useDocuments';
-import { useKeptFiles } from '@/hooks/useKeptFiles';
+import { useFileCache } from '@/hooks/useFileCache';
 import { t } from '@/i18n';
 import { formatDay } from '@/lib/format';
 import { errorMessage } from '@/services/api/errors';
 import { shareFile } from '@/services/device/share';
 import { shareText } from '@/services/device/share-text';
-import { documentFile } from '@/services/kept/remote-file';
+import { documentFile } from '@/services/file-cache/remote-file';
 
 import { RenameForm } from './RenameForm';
 
@@ -22,12 +22,12 @@ const words = t.documents;
 
 /** One sheet serves every step, and stays open behind the system's own: iOS can't present one while another closes. */
 export function DocumentSheet({ document, onClose }: { document: AssetDocument; onClose: () => void }) {
-  const kept = useKeptFiles();
+  const fileCache = useFileCache();
   const [step, setStep] = useState<'menu' | 'rename' | 'delete'>('menu');
   const share = useMutation({
     async mutationFn() {
       const file = documentFile(document);
-      if (file) await shareFile(await kept.local(file));
+      if (file) await shareFile(await fileCache.local(file));
       else if ((await shareText(document.title, document.url ?? '')) === 'copied') showToast(words.linkCopied);
     },
     onSuccess: onClose,

@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { space } from '@/constants/theme';
 import { useOpenAsset } from '@/hooks/useOpenAsset';
 
-import { Card, HeroCard } from '../ui/Card';
+import { Card, HeroCard } from '@/components/ui/Card';
 import { AssetSummary, type AssetSummaryProps } from './AssetSummary';
 
 export const AssetCard = memo(function AssetCard(props: AssetSummaryProps) {

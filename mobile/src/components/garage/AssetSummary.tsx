@@ -2,12 +2,12 @@ import { type Asset, ASSET_TRAITS } from '@warranty-garage/domain';
 
 import { useFormat } from '@/hooks/useFormat';
 import { t } from '@/i18n';
-import { describeAsset } from '@/lib/asset-words';
+import { describeAsset } from '@/lib/asset-text';
 
-import { Icon } from '../ui/Icon';
-import { Column, Row } from '../ui/Layout';
-import { Text } from '../ui/Text';
-import { WarrantyBadge } from '../warranty/WarrantyBadge';
+import { Icon } from '@/components/ui/Icon';
+import { Column, Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { WarrantyBadge } from '@/components/warranty/WarrantyBadge';
 import { AssetAvatar } from './AssetAvatar';
 
 export interface AssetSummaryProps {

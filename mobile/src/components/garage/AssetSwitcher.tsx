@@ -7,10 +7,10 @@ import { useSetActiveAsset } from '@/hooks/useActiveAsset';
 import { useAssetName } from '@/hooks/useAssetName';
 import { t } from '@/i18n';
 
-import { Dropdown } from '../ui/Dropdown';
-import { Icon } from '../ui/Icon';
-import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
+import { Dropdown } from '@/components/ui/Dropdown';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { SwitcherMenu } from './SwitcherMenu';
 
 interface Props {

@@ -4,9 +4,9 @@ import type { AttentionItem } from '@/hooks/useAttention';
 import { useOpenAsset } from '@/hooks/useOpenAsset';
 import { t } from '@/i18n';
 
-import { RowsCard } from '../ui/Card';
-import { ListRow } from '../ui/ListCard';
-import { Section } from '../ui/Section';
+import { RowsCard } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListCard';
+import { Section } from '@/components/ui/Section';
 
 const SHOWN_AT_FIRST = 3;
 

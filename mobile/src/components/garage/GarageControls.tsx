@@ -3,11 +3,11 @@ import { useState } from 'react';
 import { GARAGE_ORDERS, type GarageOrder, type GarageView } from '@/hooks/useGarageView';
 import { t } from '@/i18n';
 
-import { FilterPills } from '../ui/FilterPills';
-import { SearchBox } from '../ui/SearchBox';
-import { Section } from '../ui/Section';
-import { SegmentedControl } from '../ui/SegmentedControl';
-import { Sheet } from '../ui/Sheet';
+import { FilterPills } from '@/components/ui/FilterPills';
+import { SearchBox } from '@/components/ui/SearchBox';
+import { Section } from '@/components/ui/Section';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { Sheet } from '@/components/ui/Sheet';
 
 const { sort, filter } = t.garage;
 

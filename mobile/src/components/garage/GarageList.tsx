@@ -5,7 +5,7 @@ import { activeAmong } from '@/hooks/useActiveAsset';
 import { useAttention } from '@/hooks/useAttention';
 import { useGarageView } from '@/hooks/useGarageView';
 
-import { ListBody } from '../ui/ListBody';
+import { ListBody } from '@/components/ui/ListBody';
 import { AssetCard } from './AssetCard';
 import { AttentionList } from './AttentionList';
 import { GarageControls } from './GarageControls';

@@ -3,8 +3,8 @@ import type { Asset } from '@warranty-garage/domain';
 import { useQueueEntries } from '@/hooks/useQueue';
 import { t } from '@/i18n';
 
-import { QueuedItemCard } from '../queue/QueuedItemCard';
-import { Section } from '../ui/Section';
+import { QueuedItemCard } from '@/components/queue/QueuedItemCard';
+import { Section } from '@/components/ui/Section';
 
 /** Unsent work for an asset that was deleted on another phone. No other screen would show it. */
 export function StrandedItems({ assets }: { assets: Asset[] }) {

@@ -9,11 +9,11 @@ import { useAssets } from '@/hooks/useAssets';
 import { SEARCH_ABOVE } from '@/hooks/useGarageView';
 import { t } from '@/i18n';
 
-import { Button } from '../ui/Button';
-import { Divider } from '../ui/Card';
-import { List } from '../ui/List';
-import { SearchBox } from '../ui/SearchBox';
-import { Touchable } from '../ui/Touchable';
+import { Button } from '@/components/ui/Button';
+import { Divider } from '@/components/ui/Card';
+import { List } from '@/components/ui/List';
+import { SearchBox } from '@/components/ui/SearchBox';
+import { Touchable } from '@/components/ui/Touchable';
 import { AssetSummary } from './AssetSummary';
 import { NoMatch } from './NoMatch';
 

@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 import type { Place, Places } from '@/hooks/useManualPlaces';
 import { t } from '@/i18n';
 
-import { Icon } from '../ui/Icon';
-import { Touchable } from '../ui/Touchable';
+import { Icon } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
 
 export function BookmarkButton({ place, places }: { place: Place; places: Places }) {
   const isOn = places.isBookmarked(place);

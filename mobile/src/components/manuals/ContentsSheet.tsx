@@ -5,13 +5,13 @@ import { space } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
 import { t } from '@/i18n';
 
-import { Button } from '../ui/Button';
-import { Chip } from '../ui/Chip';
-import { Input } from '../ui/Input';
-import { Column, Row } from '../ui/Layout';
-import { Sheet } from '../ui/Sheet';
-import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
+import { Button } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
+import { Input } from '@/components/ui/Input';
+import { Column, Row } from '@/components/ui/Layout';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 
 interface Props {
   text: ManualText;

@@ -5,12 +5,12 @@ import { space } from '@/constants/theme';
 import type { Place, Places } from '@/hooks/useManualPlaces';
 import { t } from '@/i18n';
 
-import { Button } from '../ui/Button';
-import { Card, HeroCard } from '../ui/Card';
-import { Chip } from '../ui/Chip';
-import { Row } from '../ui/Layout';
-import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
+import { Button } from '@/components/ui/Button';
+import { Card, HeroCard } from '@/components/ui/Card';
+import { Chip } from '@/components/ui/Chip';
+import { Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { BookmarkButton } from './BookmarkButton';
 import { MarkedText } from './MarkedText';
 

@@ -4,10 +4,10 @@ import { router } from 'expo-router';
 import { useQueued } from '@/hooks/useQueue';
 import { t } from '@/i18n';
 
-import { QueuedItemCard } from '../queue/QueuedItemCard';
-import { Column } from '../ui/Layout';
-import { Section } from '../ui/Section';
-import { EmptyState } from '../ui/States';
+import { QueuedItemCard } from '@/components/queue/QueuedItemCard';
+import { Column } from '@/components/ui/Layout';
+import { Section } from '@/components/ui/Section';
+import { EmptyState } from '@/components/ui/States';
 import { ManualCard } from './ManualCard';
 import { SavedPlaces } from './SavedPlaces';
 import { MakerCard, NearMisses } from './Suggestions';

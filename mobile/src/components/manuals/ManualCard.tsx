@@ -2,11 +2,11 @@ import { looseKey, type Manual } from '@warranty-garage/domain';
 
 import { space } from '@/constants/theme';
 import { t } from '@/i18n';
-import { manualFile } from '@/services/kept/remote-file';
+import { manualFile } from '@/services/file-cache/remote-file';
 
-import { RowsCard } from '../ui/Card';
-import { Column } from '../ui/Layout';
-import { ListRow } from '../ui/ListCard';
+import { RowsCard } from '@/components/ui/Card';
+import { Column } from '@/components/ui/Layout';
+import { ListRow } from '@/components/ui/ListCard';
 import { OfflineCopy } from './OfflineCopy';
 import { Remark } from './Remark';
 

@@ -4,7 +4,7 @@ import { Text as Span } from 'react-native';
 
 import { themedStyles } from '@/hooks/useTheme';
 
-import { Text } from '../ui/Text';
+import { Text } from '@/components/ui/Text';
 
 /** Text in which the words searched for are bold on a tint. */
 export function MarkedText({ pieces, ...props }: ComponentProps<typeof Text> & { pieces: Piece[] }) {

@@ -3,15 +3,15 @@ import { StyleSheet } from 'react-native';
 
 import { space } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
-import { useKeptFiles, useKeptState } from '@/hooks/useKeptFiles';
+import { useFileCache, useCacheState } from '@/hooks/useFileCache';
 import { useOnline } from '@/hooks/useOnline';
 import { t } from '@/i18n';
-import type { RemoteFile } from '@/services/kept/remote-file';
+import type { RemoteFile } from '@/services/file-cache/remote-file';
 
-import { Button } from '../ui/Button';
-import { Column, Row } from '../ui/Layout';
-import { ProgressBar } from '../ui/ProgressBar';
-import { Text } from '../ui/Text';
+import { Button } from '@/components/ui/Button';
+import { Column, Row } from '@/components/ui/Layout';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Text } from '@/components/ui/Text';
 import { Remark } from './Remark';
 import { showFailure } from './useOpenManual';
 
@@ -19,15 +19,15 @@ const words = t.manuals.files;
 
 /** Saves a file for use without a signal: its size, the download's progress, a retry, and removal. */
 export function OfflineCopy({ file }: { file: RemoteFile }) {
-  const kept = useKeptFiles();
-  const state = useKeptState(file);
+  const fileCache = useFileCache();
+  const state = useCacheState(file);
   const online = useOnline();
   const { fileSize } = useFormat();
   const size = fileSize(file.sizeBytes);
 
   // A failure shows in `state`.
-  const save = { onPress: () => kept.keep(file).catch(() => undefined), disabled: !online };
-  const remove = { onPress: () => kept.remove(file).catch(showFailure) };
+  const save = { onPress: () => fileCache.save(file).catch(() => undefined), disabled: !online };
+  const remove = { onPress: () => fileCache.remove(file).catch(showFailure) };
   const named = (label: string) => ({ label, 'aria-label': words.about(label, file.title) });
   const line = (status: ReactNode, label: string, action: typeof remove) => (
     <Row>
@@ -57,7 +57,7 @@ export function OfflineCopy({ file }: { file: RemoteFile }) {
         t.common.retry,
         save,
       );
-    case 'kept':
+    case 'cached':
       return line(<Remark icon="kept" tone="good">{`${words.saved} · ${size}`}</Remark>, words.remove, remove);
   }
 }

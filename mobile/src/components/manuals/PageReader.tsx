@@ -4,18 +4,18 @@ import { sectionAt } from '@warranty-garage/domain/manuals/search/pages';
 import { useState } from 'react';
 
 import { space } from '@/constants/theme';
-import { useKeptState } from '@/hooks/useKeptFiles';
+import { useCacheState } from '@/hooks/useFileCache';
 import { useManualPlaces } from '@/hooks/useManualPlaces';
 import { useOnline } from '@/hooks/useOnline';
 import { useOpenFile } from '@/hooks/useOpenFile';
 import { themedStyles } from '@/hooks/useTheme';
 import { t } from '@/i18n';
-import type { RemoteFile } from '@/services/kept/remote-file';
+import type { RemoteFile } from '@/services/file-cache/remote-file';
 
-import { Button } from '../ui/Button';
-import { IconButton } from '../ui/IconButton';
-import { Row } from '../ui/Layout';
-import { Text } from '../ui/Text';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
 import { BookmarkButton } from './BookmarkButton';
 import { ContentsSheet } from './ContentsSheet';
 import { PageText } from './PageText';
@@ -34,9 +34,9 @@ const words = t.manuals.page;
 
 function Original({ file, page }: Pick<Props, 'file' | 'page'>) {
   const online = useOnline();
-  const isKept = useKeptState(file).status === 'kept';
+  const isCached = useCacheState(file).status === 'cached';
   const openFile = useOpenFile();
-  if (!online && !isKept) return <Remark icon="photo">{words.textOnly}</Remark>;
+  if (!online && !isCached) return <Remark icon="photo">{words.textOnly}</Remark>;
   const label = online ? words.original : words.savedOriginal;
   return (
     <Button

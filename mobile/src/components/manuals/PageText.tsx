@@ -6,8 +6,8 @@ import { type LayoutChangeEvent, type ScrollView, useWindowDimensions, View } fr
 import { space } from '@/constants/theme';
 import { t } from '@/i18n';
 
-import { ScrollBody } from '../ui/ScrollBody';
-import { Text } from '../ui/Text';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { Text } from '@/components/ui/Text';
 import { ParagraphText } from './ParagraphText';
 
 const distinctMarks = ({ pieces }: Paragraph) =>

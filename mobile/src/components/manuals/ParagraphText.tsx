@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { radius, space } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
 
-import { Row } from '../ui/Layout';
-import { Text } from '../ui/Text';
+import { Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
 import { MarkedText } from './MarkedText';
 
 const LINE_HEIGHT = 25;

@@ -2,9 +2,9 @@ import { StyleSheet } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
 
-import { Icon } from '../ui/Icon';
-import { Row } from '../ui/Layout';
-import { type Ink, Text } from '../ui/Text';
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Layout';
+import { type Ink, Text } from '@/components/ui/Text';
 
 /** A small line of status after its icon. */
 export function Remark({ icon, tone = 'muted', children }: { icon: IconName; tone?: Ink; children: string }) {

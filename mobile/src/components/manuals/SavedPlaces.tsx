@@ -5,10 +5,10 @@ import { space } from '@/constants/theme';
 import { type Place, useManualPlaces } from '@/hooks/useManualPlaces';
 import { t } from '@/i18n';
 
-import { RowsCard } from '../ui/Card';
-import { Column, Row } from '../ui/Layout';
-import { ListRow } from '../ui/ListCard';
-import { Section } from '../ui/Section';
+import { RowsCard } from '@/components/ui/Card';
+import { Column, Row } from '@/components/ui/Layout';
+import { ListRow } from '@/components/ui/ListCard';
+import { Section } from '@/components/ui/Section';
 import { BookmarkButton } from './BookmarkButton';
 import { useOpenManual } from './useOpenManual';
 

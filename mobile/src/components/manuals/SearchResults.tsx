@@ -8,10 +8,10 @@ import { useOnline } from '@/hooks/useOnline';
 import { t } from '@/i18n';
 import { isApiError } from '@/services/api/errors';
 
-import { Button } from '../ui/Button';
-import { Column } from '../ui/Layout';
-import { EmptyState, ErrorState, LoadingState } from '../ui/States';
-import { Text } from '../ui/Text';
+import { Button } from '@/components/ui/Button';
+import { Column } from '@/components/ui/Layout';
+import { EmptyState, ErrorState, LoadingState } from '@/components/ui/States';
+import { Text } from '@/components/ui/Text';
 import { HitCard } from './HitCard';
 import { Remark } from './Remark';
 import { Topics } from './Topics';

@@ -6,15 +6,15 @@ import { space } from '@/constants/theme';
 import { t } from '@/i18n';
 import { view } from '@/services/device/viewer';
 
-import { Button } from '../ui/Button';
-import { RowsCard } from '../ui/Card';
-import { Chip } from '../ui/Chip';
-import { Icon } from '../ui/Icon';
-import { Column, Row } from '../ui/Layout';
-import { ListRow } from '../ui/ListCard';
-import { Section } from '../ui/Section';
-import { Text } from '../ui/Text';
-import { showToast } from '../ui/Toast';
+import { Button } from '@/components/ui/Button';
+import { RowsCard } from '@/components/ui/Card';
+import { Chip } from '@/components/ui/Chip';
+import { Icon } from '@/components/ui/Icon';
+import { Column, Row } from '@/components/ui/Layout';
+import { ListRow } from '@/components/ui/ListCard';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { showToast } from '@/components/ui/Toast';
 import { showFailure, useOpenManual } from './useOpenManual';
 
 const { maker, near } = t.manuals;

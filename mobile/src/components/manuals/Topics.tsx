@@ -5,10 +5,10 @@ import type { IconName } from '@/constants/icons';
 import { space } from '@/constants/theme';
 import { t } from '@/i18n';
 
-import { Card } from '../ui/Card';
-import { Icon } from '../ui/Icon';
-import { Row } from '../ui/Layout';
-import { Text } from '../ui/Text';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
 
 const ICONS = {
   flatTire: 'tire',

@@ -1,22 +1,22 @@
 import type { Manual } from '@warranty-garage/domain';
 import { router } from 'expo-router';
 
-import { useKeptFiles } from '@/hooks/useKeptFiles';
+import { useFileCache } from '@/hooks/useFileCache';
 import { type Place, useManualPlaces } from '@/hooks/useManualPlaces';
 import { useOnline } from '@/hooks/useOnline';
 import { openLink, readerLink, useOpenFile, WEAK_SIGNAL_MS } from '@/hooks/useOpenFile';
 import { errorMessage, isApiError } from '@/services/api/errors';
 import { view } from '@/services/device/viewer';
-import { manualFile } from '@/services/kept/remote-file';
+import { manualFile } from '@/services/file-cache/remote-file';
 
-import { showToast } from '../ui/Toast';
+import { showToast } from '@/components/ui/Toast';
 
 export const showFailure = (error: unknown): void => showToast(errorMessage(error), 'bad');
 
 /** The ways into an asset's manuals. Each takes the best that the signal allows. */
 export function useOpenManual(assetId: string) {
   const online = useOnline();
-  const kept = useKeptFiles();
+  const fileCache = useFileCache();
   const openFile = useOpenFile();
   const { visit } = useManualPlaces(assetId);
 
@@ -26,7 +26,7 @@ export function useOpenManual(assetId: string) {
   function openManual(manual: Manual): void {
     const file = manualFile(assetId, manual);
     if (!file) openLink(manual.url).catch(showFailure);
-    else if (!online && kept.hasOnlyText(file)) showText(manual.id, 1);
+    else if (!online && fileCache.hasOnlyText(file)) showText(manual.id, 1);
     else openFile(file).catch(showFailure);
   }
 

@@ -3,9 +3,9 @@ import type { BenefitBalance, CapBalance } from '@warranty-garage/domain';
 import { useFormat } from '@/hooks/useFormat';
 import { t } from '@/i18n';
 
-import { Column } from '../ui/Layout';
-import { ProgressBar } from '../ui/ProgressBar';
-import { Text } from '../ui/Text';
+import { Column } from '@/components/ui/Layout';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Text } from '@/components/ui/Text';
 
 const words = t.products.benefits;
 

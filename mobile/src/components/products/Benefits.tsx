@@ -5,10 +5,10 @@ import { space } from '@/constants/theme';
 import { useToday } from '@/hooks/useClock';
 import { t } from '@/i18n';
 
-import { RowsCard } from '../ui/Card';
-import { Column } from '../ui/Layout';
-import { Section } from '../ui/Section';
-import { Text } from '../ui/Text';
+import { RowsCard } from '@/components/ui/Card';
+import { Column } from '@/components/ui/Layout';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
 import { BenefitCaps } from './BenefitCaps';
 
 export function Benefits({ contract, ended }: { contract: Contract; ended: boolean }) {

@@ -3,12 +3,12 @@ import { useState } from 'react';
 
 import { t } from '@/i18n';
 
-import { Card, RowsCard } from '../ui/Card';
-import { Disclosure } from '../ui/Disclosure';
-import { Notice } from '../ui/Notice';
-import { Section } from '../ui/Section';
-import { SegmentedControl } from '../ui/SegmentedControl';
-import { Text } from '../ui/Text';
+import { Card, RowsCard } from '@/components/ui/Card';
+import { Disclosure } from '@/components/ui/Disclosure';
+import { Notice } from '@/components/ui/Notice';
+import { Section } from '@/components/ui/Section';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { Text } from '@/components/ui/Text';
 import { TermList } from './TermList';
 
 const words = t.products.lists;

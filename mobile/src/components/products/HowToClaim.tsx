@@ -6,12 +6,12 @@ import { useDeployment } from '@/hooks/useMe';
 import { themedStyles } from '@/hooks/useTheme';
 import { t } from '@/i18n';
 
-import { CallButton } from '../ui/CallButton';
-import { Card, RowsCard } from '../ui/Card';
-import { Row } from '../ui/Layout';
-import { ListRow } from '../ui/ListCard';
-import { Section } from '../ui/Section';
-import { Text } from '../ui/Text';
+import { CallButton } from '@/components/ui/CallButton';
+import { Card, RowsCard } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Layout';
+import { ListRow } from '@/components/ui/ListCard';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
 
 export function ClaimSteps({ steps }: { steps: string[] }) {
   const styles = useStyles();

@@ -3,10 +3,10 @@ import { StyleSheet } from 'react-native';
 
 import { t } from '@/i18n';
 
-import { Button } from '../ui/Button';
-import { Icon } from '../ui/Icon';
-import { Column, Row } from '../ui/Layout';
-import { Text } from '../ui/Text';
+import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { Column, Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
 
 const AT_FIRST = 10;
 /** A product can list thousands of parts, and a phone draws only so many rows at once. */

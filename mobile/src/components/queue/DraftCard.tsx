@@ -10,7 +10,7 @@ import { t } from '@/i18n';
 import type { RecordOf } from '@/services/sync/records';
 
 import { DiscardButton } from './DiscardButton';
-import { claimFormOf } from './looks';
+import { claimFormOf } from './status-styles';
 
 const words = t.queue.draft;
 

@@ -19,7 +19,7 @@ import { errorMessage } from '@/services/api/errors';
 import type { QueueEntry } from '@/services/sync/queue';
 
 import { DiscardButton } from './DiscardButton';
-import { describeEntry, refusalReason, STATE_LOOKS } from './looks';
+import { describeEntry, refusalReason, STATE_STYLES } from './status-styles';
 
 interface Props {
   entry: QueueEntry;
@@ -65,7 +65,7 @@ export function QueuedItemCard({ entry, onEdit }: Props) {
   const claim = useKnownClaim(entry.kind === 'claim_photos' ? entry.claimId : null);
   const { edit, ...summary } = describeEntry(entry, useFormat());
   const { id, kind, state, files } = entry;
-  const look = STATE_LOOKS[state];
+  const look = STATE_STYLES[state];
   const reason = refusalReason(entry);
 
   return (

@@ -7,10 +7,10 @@ import { useAssets } from '@/hooks/useAssets';
 import { useRecordAsset } from '@/hooks/useRecordAsset';
 import { t } from '@/i18n';
 
-import { AssetSwitcher } from '../garage/AssetSwitcher';
-import { Screen, type ScreenProps } from '../ui/Screen';
-import { ScrollBody } from '../ui/ScrollBody';
-import { EmptyState, QueryState } from '../ui/States';
+import { AssetSwitcher } from '@/components/garage/AssetSwitcher';
+import { Screen, type ScreenProps } from '@/components/ui/Screen';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { EmptyState, QueryState } from '@/components/ui/States';
 import { ProfileButton } from './ProfileButton';
 
 interface Props extends Pick<ScreenProps, 'back' | 'actions'> {

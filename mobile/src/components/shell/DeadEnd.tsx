@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 
 import { t } from '@/i18n';
 
-import { EmptyState } from '../ui/States';
+import { EmptyState } from '@/components/ui/States';
 
 /** For a link to something that isn't there. */
 export function DeadEnd({ title, body }: { title: string; body: string }) {

@@ -5,9 +5,9 @@ import { themedStyles } from '@/hooks/useTheme';
 import { t } from '@/i18n';
 import { watchForNewVersion } from '@/services/device/app-version';
 
-import { Button } from '../ui/Button';
-import { Row } from '../ui/Layout';
-import { Text } from '../ui/Text';
+import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
 
 export function NewVersionBar() {
   const styles = useStyles();

@@ -5,8 +5,8 @@ import { Fragment, type ReactNode } from 'react';
 import { useAssets } from '@/hooks/useAssets';
 import { t } from '@/i18n';
 
-import { Screen } from '../ui/Screen';
-import { LoadingState, QueryState } from '../ui/States';
+import { Screen } from '@/components/ui/Screen';
+import { LoadingState, QueryState } from '@/components/ui/States';
 import { DeadEnd } from './DeadEnd';
 
 /** Gives a screen under `/asset/[id]` the asset in its address, whichever one is active. */

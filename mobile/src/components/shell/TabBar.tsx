@@ -5,9 +5,9 @@ import { MAX_PAGE_WIDTH, radius, space } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
 import { t } from '@/i18n';
 
-import { Icon } from '../ui/Icon';
-import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 
 /** Each tab's route, and the name of its icon and label. */
 export const TABS = {

@@ -6,7 +6,7 @@ import { Column } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
 import { t } from '@/i18n';
-import { spanOfDays } from '@/lib/coverage-words';
+import { spanOfDays } from '@/lib/coverage-text';
 
 import { isEstimate, shownEnd, spanName } from './words';
 

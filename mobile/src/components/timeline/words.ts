@@ -3,7 +3,7 @@ import type { CoverPeriod, CoverSpan } from '@warranty-garage/domain/warranty/ti
 
 import type { Tone } from '@/constants/theme';
 import { t } from '@/i18n';
-import { coverageName } from '@/lib/coverage-words';
+import { coverageName } from '@/lib/coverage-text';
 
 export const PERIOD_TONES: Record<CoverPeriod['kind'], Tone> = { covered: 'good', overlap: 'accent', gap: 'warning' };
 

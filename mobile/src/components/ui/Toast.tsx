@@ -1,11 +1,10 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStore, useStore } from 'zustand';
 
 import { palettes, radius, space } from '@/constants/theme';
-import { useStore } from '@/hooks/useStore';
 import { themedStyles } from '@/hooks/useTheme';
-import { createStore } from '@/lib/store';
 
 import { Icon } from './Icon';
 import { Row } from './Layout';
@@ -15,10 +14,10 @@ const SHOWN_MS = { good: 3000, bad: 6000 };
 /** Clears the tab bar and a button above it. */
 const LIFT = 144;
 
-const toast = createStore<{ message: string; tone: 'good' | 'bad' } | null>(null);
+const toast = createStore<{ message: string; tone: 'good' | 'bad' } | null>(() => null);
 
 /** Reports an action's result for a moment, on whichever screen comes next. */
-export const showToast = (message: string, tone: 'good' | 'bad' = 'good'): void => toast.set({ message, tone });
+export const showToast = (message: string, tone: 'good' | 'bad' = 'good'): void => toast.setState({ message, tone });
 
 export function ToastHost() {
   const styles = useStyles();
@@ -28,10 +27,10 @@ export function ToastHost() {
   useEffect(() => {
     if (!shown) return;
     AccessibilityInfo.announceForAccessibility(shown.message);
-    const timer = setTimeout(() => toast.set(null), SHOWN_MS[shown.tone]);
+    const timer = setTimeout(() => toast.setState(null), SHOWN_MS[shown.tone]);
     return () => clearTimeout(timer);
   }, [shown]);
-  useEffect(() => () => toast.set(null), []);
+  useEffect(() => () => toast.setState(null), []);
 
   return (
     <View role="status" style={[styles.host, { bottom: bottom + LIFT }]}>

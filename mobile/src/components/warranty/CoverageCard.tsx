@@ -6,10 +6,10 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
 import { t } from '@/i18n';
-import { coverageName, distanceLimit, limitsInWords, spanOfDays } from '@/lib/coverage-words';
+import { coverageName, distanceLimit, limitsInWords, spanOfDays } from '@/lib/coverage-text';
 
 import { openCoverageForm } from './coverage-route';
-import { KIND_ICONS, STATUS_LOOKS, urgencyTone } from './looks';
+import { KIND_ICONS, STATUS_STYLES, urgencyTone } from './status-styles';
 
 interface Props {
   asset: Asset;
@@ -67,7 +67,7 @@ export function CoverageCard({ asset, coverage, note }: Props & { note?: string 
       tone={status === 'expired' ? 'neutral' : 'accent'}
       title={coverageName(coverage)}
       subtitle={source === 'decoded' ? t.warranty.typical(limits) : limits}
-      trailing={<Chip label={t.warranty.statuses[status]} tone={STATUS_LOOKS[status].tone} />}
+      trailing={<Chip label={t.warranty.statuses[status]} tone={STATUS_STYLES[status].tone} />}
       onPress={() => openCoverageForm(asset.id, id)}
     >
       {status === 'expired' ? <WhyEnded coverage={coverage} /> : <LimitBars asset={asset} coverage={coverage} />}

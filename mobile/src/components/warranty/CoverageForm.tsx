@@ -27,9 +27,9 @@ import { useAssetName } from '@/hooks/useAssetName';
 import { useMe } from '@/hooks/useMe';
 import { useCoverageChanges } from '@/hooks/useWarranty';
 import { t } from '@/i18n';
-import { coverageName } from '@/lib/coverage-words';
+import { coverageName } from '@/lib/coverage-text';
 
-import { KIND_ICONS } from './looks';
+import { KIND_ICONS } from './status-styles';
 
 const words = t.warranty.form;
 const KIND_CHOICES = COVERAGE_KINDS.map((value) => ({

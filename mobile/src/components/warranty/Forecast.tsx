@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { useToday } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { t } from '@/i18n';
-import { coverageName, DAYS_PER_MONTH, spanOfDays } from '@/lib/coverage-words';
+import { coverageName, DAYS_PER_MONTH, spanOfDays } from '@/lib/coverage-text';
 import { formatDay } from '@/lib/format';
 
 import { type ChartLimit, OdometerChart } from './OdometerChart';

@@ -4,9 +4,9 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { useToday } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { t } from '@/i18n';
-import { amountsLeft, coverageName } from '@/lib/coverage-words';
+import { amountsLeft, coverageName } from '@/lib/coverage-text';
 
-import { urgencyTone } from './looks';
+import { urgencyTone } from './status-styles';
 
 /** One bar for the limit that the leading coverage is nearest to. Nothing when no coverage is running. */
 export function NearestLimit({ asset }: { asset: Asset }) {

@@ -10,12 +10,12 @@ import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
 import { useApplyTypicalTerms } from '@/hooks/useWarranty';
 import { t } from '@/i18n';
-import { describeAsset } from '@/lib/asset-words';
-import { coverageName, limitsInWords } from '@/lib/coverage-words';
+import { describeAsset } from '@/lib/asset-text';
+import { coverageName, limitsInWords } from '@/lib/coverage-text';
 import { errorMessage } from '@/services/api/errors';
 
 import { openCoverageForm } from './coverage-route';
-import { KIND_ICONS } from './looks';
+import { KIND_ICONS } from './status-styles';
 
 /** Offers the typical terms where there are some, and otherwise the form. */
 export function NoCoverages({ asset, offer }: { asset: Asset; offer: TypicalTerms['terms'] }) {

@@ -10,7 +10,7 @@ import { space } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 import { useColors } from '@/hooks/useTheme';
 import { t } from '@/i18n';
-import { distanceLimit } from '@/lib/coverage-words';
+import { distanceLimit } from '@/lib/coverage-text';
 
 export interface ChartLimit {
   name: string;

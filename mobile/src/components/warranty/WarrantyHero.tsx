@@ -11,10 +11,10 @@ import { Text } from '@/components/ui/Text';
 import { useToday } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { t } from '@/i18n';
-import { amountsLeft, coverageName } from '@/lib/coverage-words';
+import { amountsLeft, coverageName } from '@/lib/coverage-text';
 
 import { InServiceQuestion } from './InServiceQuestion';
-import { STATUS_LOOKS, urgencyTone } from './looks';
+import { STATUS_STYLES, urgencyTone } from './status-styles';
 
 interface Props {
   asset: Asset;
@@ -48,7 +48,7 @@ function WhatIsLeft({ asset, coverage, pace }: Props) {
         <Text variant="label" tone="muted">
           {t.warranty.coverageNamed(coverageName(coverage))}
         </Text>
-        <Chip label={t.warranty.statuses[status]} {...STATUS_LOOKS[status]} />
+        <Chip label={t.warranty.statuses[status]} {...STATUS_STYLES[status]} />
       </Row>
       <Column gap="none">
         <Text variant="hero">{nearer}</Text>

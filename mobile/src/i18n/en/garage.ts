@@ -1,4 +1,4 @@
-import { plural } from '../plural';
+import { plural } from '@/i18n/plural';
 
 export const garage = {
   types: { vehicle: 'Vehicle', motorcycle: 'Motorcycle', boat: 'Boat', rv: 'RV', other: 'Other' },

@@ -1,6 +1,6 @@
 import type { ManualKind, TextState } from '@warranty-garage/domain';
 
-import { plural } from '../plural';
+import { plural } from '@/i18n/plural';
 
 export const manuals = {
   search: {
@@ -96,7 +96,7 @@ export const manuals = {
     gone: { title: 'This manual isn’t here', body: 'It may have been removed.' },
   },
   files: {
-    notKept: 'This file isn’t saved on this phone. It will open when you’re back online.',
+    notCached: 'This file isn’t saved on this phone. It will open when you’re back online.',
     save: 'Save for offline',
     saving: 'Saving',
     progress: (done: string, total: string) => `${done} of ${total}`,

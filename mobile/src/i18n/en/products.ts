@@ -1,4 +1,4 @@
-import { plural } from '../plural';
+import { plural } from '@/i18n/plural';
 
 export const products = {
   kinds: {

@@ -1,4 +1,4 @@
-import { plural } from '../plural';
+import { plural } from '@/i18n/plural';
 
 export const queue = {
   states: { queued: 'Queued', sending: 'Sending', needs_attention: 'Needs attention' },

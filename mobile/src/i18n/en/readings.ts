@@ -1,6 +1,6 @@
 import type { ChargingState, ConnectError, TirePosition, Trouble } from '@warranty-garage/domain';
 
-import { plural } from '../plural';
+import { plural } from '@/i18n/plural';
 
 interface Explanation {
   title: string;

@@ -1,4 +1,4 @@
-import { plural } from '../plural';
+import { plural } from '@/i18n/plural';
 
 export const warranty = {
   kinds: { basic: 'Basic', powertrain: 'Powertrain', ev_battery: 'EV battery', corrosion: 'Corrosion', other: 'Other' },

@@ -18,7 +18,7 @@ const LIST = 'GET /assets/:id/manuals';
 const SEARCH = 'Search your manuals';
 const READER = 'http://localhost:3000/reader#link=abc';
 
-const keptFolder = () => new Directory(Paths.document, 'kept', 'u1');
+const cacheFolder = () => new Directory(Paths.document, 'kept', 'u1');
 const download = () => jest.spyOn(File, 'downloadFileAsync');
 const arrives = (bytes) => async (_url, target) => target.write(bytes);
 
@@ -29,7 +29,7 @@ const open = (url = '/manuals', api = {}, assets = [anAsset()]) =>
   });
 
 beforeEach(() => {
-  if (keptFolder().exists) keptFolder().delete();
+  if (cacheFolder().exists) cacheFolder().delete();
 });
 
 test('a topic searches, and its hit opens the reader at the page with the words to highlight', async () => {
@@ -129,13 +129,13 @@ test('a manual that is being read becomes searchable, and one that is withdrawn 
   server.on(LIST, [aManual()]);
   await advance(2500);
   expect(await screen.findByText('Search works without a signal')).toBeOnTheScreen();
-  expect(keptFolder().list()).toHaveLength(1);
+  expect(cacheFolder().list()).toHaveLength(1);
 
   server.on(LIST, []);
   await pullToRefresh();
   await screen.findByText('No manual on file');
   await advance(50);
-  expect(keptFolder().list()).toEqual([]);
+  expect(cacheFolder().list()).toEqual([]);
 });
 
 test('a link opens online only, and says so', async () => {

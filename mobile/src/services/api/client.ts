@@ -1,5 +1,5 @@
-import { doubtConnection } from '../connection';
-import { currentToken, expireSession } from '../session/session';
+import { doubtConnection } from '@/services/connection';
+import { currentToken, expireSession } from '@/services/session/session';
 import { apiUrl } from './address';
 import { createApi } from './http';
 

@@ -3,13 +3,13 @@ import type { Contract, ContractSummary, LinkInput, Product, SampleContract } fr
 import { api } from './client';
 
 /** The garage's contracts, with the terms that they share kept once. */
-export interface ContractShelf {
+export interface ContractsResponse {
   contracts: ContractSummary[];
   products: Product[];
 }
 
 /** A product's revision never changes, so terms are asked for only when a contract names one that isn't `known`. */
-export async function fetchContracts(known: Product[], signal: AbortSignal): Promise<ContractShelf> {
+export async function fetchContracts(known: Product[], signal: AbortSignal): Promise<ContractsResponse> {
   const contracts = await api.get<ContractSummary[]>('/contracts', { signal });
   const wanted = new Set(contracts.flatMap(({ productId }) => productId ?? []));
   const kept = known.filter(({ id }) => wanted.has(id));

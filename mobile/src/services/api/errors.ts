@@ -1,6 +1,6 @@
 import type { FieldError, ProblemBody } from '@warranty-garage/domain';
 
-import { t } from '../../i18n';
+import { t } from '@/i18n';
 
 /** A request that failed. Its message is fit to show to the owner. */
 export class ApiError extends Error {

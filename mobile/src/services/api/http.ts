@@ -1,7 +1,7 @@
 import type { ProblemBody } from '@warranty-garage/domain';
 import { type AxiosRequestConfig, type AxiosResponse, create, isAxiosError, isCancel } from 'axios';
 
-import { t } from '../../i18n';
+import { t } from '@/i18n';
 import { ApiError } from './errors';
 
 const TIMEOUT_MS = 20_000;

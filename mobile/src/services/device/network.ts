@@ -1,6 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 
-import { apiUrl } from '../api/address';
+import { apiUrl } from '@/services/api/address';
 
 // Left alone, NetInfo polls a Google host on iOS. The app makes its own check, against its own server.
 NetInfo.configure({ reachabilityUrl: `${apiUrl}/health/live`, reachabilityShouldRun: () => false });

@@ -1,12 +1,11 @@
 import { QueryClient } from '@tanstack/react-query';
 import type { User } from '@warranty-garage/domain';
 import { AppState } from 'react-native';
+import { createStore, type StoreApi } from 'zustand';
 
-import { createStore, type Store } from '@/lib/store';
-
-import { isApiError } from '../api/errors';
-import { accountStorage, type JsonStorage } from '../storage/json-storage';
-import { keepQueriesSaved, restoreQueries } from '../storage/query-cache';
+import { isApiError } from '@/services/api/errors';
+import { accountStorage, type JsonStorage } from '@/services/storage/json-storage';
+import { keepQueriesSaved, restoreQueries } from '@/services/storage/query-cache';
 
 const RECENT_ASSETS = 'recent-assets';
 
@@ -18,7 +17,7 @@ export interface Account {
   storage: JsonStorage;
   queryClient: QueryClient;
   /** Asset ids, the active one first and then by latest use. */
-  recentAssets: Store<string[]>;
+  recentAssets: StoreApi<string[]>;
   close: () => void;
 }
 
@@ -43,9 +42,9 @@ export async function openAccount(user: User): Promise<Account> {
     restoreQueries(queryClient, storage),
   ]);
 
-  const recentAssets = createStore(recent ?? []);
+  const recentAssets = createStore(() => recent ?? []);
   const stopSavingRecent = recentAssets.subscribe(() => {
-    storage.write(RECENT_ASSETS, recentAssets.get()).catch(() => undefined);
+    storage.write(RECENT_ASSETS, recentAssets.getState()).catch(() => undefined);
   });
   const saving = keepQueriesSaved(queryClient, storage);
   const appState = AppState.addEventListener('change', saving.flush);

@@ -1,7 +1,7 @@
-import { dropAllCopies } from '../device/local-file';
-import { keptFilesOf } from '../kept/kept-files';
-import { forgetLaunchPicture } from '../storage/launch-picture';
-import { forgetQueries } from '../storage/query-cache';
+import { dropAllCopies } from '@/services/device/local-file';
+import { fileCacheOf } from '@/services/file-cache/file-cache';
+import { forgetLaunchPicture } from '@/services/storage/launch-picture';
+import { forgetQueries } from '@/services/storage/query-cache';
 import { currentAccount, session } from './session';
 
 /**
@@ -11,12 +11,12 @@ import { currentAccount, session } from './session';
 export function forgetExpiredAccounts(): () => void {
   let account = currentAccount();
   return session.subscribe(() => {
-    const state = session.get();
+    const state = session.getState();
     if (account && state.status === 'signedOut' && state.reason === 'expired') {
       void Promise.allSettled([
         forgetQueries(account.storage),
         forgetLaunchPicture(account.storage),
-        keptFilesOf(account).erase('manual'),
+        fileCacheOf(account).erase('manual'),
         dropAllCopies(),
       ]);
     }

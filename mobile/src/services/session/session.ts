@@ -1,9 +1,8 @@
 import type { Session, User } from '@warranty-garage/domain';
+import { createStore } from 'zustand';
 
-import { createStore } from '@/lib/store';
-
-import { readSecret, removeSecret, writeSecret } from '../device/secrets';
-import { deviceStorage } from '../storage/json-storage';
+import { readSecret, removeSecret, writeSecret } from '@/services/device/secrets';
+import { deviceStorage } from '@/services/storage/json-storage';
 import { type Account, openAccount } from './account';
 
 const TOKEN = 'session-token';
@@ -16,10 +15,10 @@ export type SessionState =
   | { status: 'signedOut'; reason: SignedOutReason }
   | { status: 'signedIn'; token: string; account: Account };
 
-export const session = createStore<SessionState>({ status: 'restoring' });
+export const session = createStore<SessionState>(() => ({ status: 'restoring' }));
 
 function signedIn() {
-  const state = session.get();
+  const state = session.getState();
   return state.status === 'signedIn' ? state : undefined;
 }
 
@@ -30,7 +29,7 @@ export const currentAccount = (): Account | undefined => signedIn()?.account;
 async function enter({ token, user }: Session): Promise<void> {
   const account = await openAccount(user);
   currentAccount()?.close();
-  session.set({ status: 'signedIn', token, account });
+  session.setState({ status: 'signedIn', token, account }, true);
 }
 
 export async function restoreSession(): Promise<void> {
@@ -38,7 +37,7 @@ export async function restoreSession(): Promise<void> {
   if (token && user) return enter({ token, user });
   // The iOS keychain outlives a reinstall. A token with no user beside it is left from an earlier one.
   if (token) await removeSecret(TOKEN);
-  session.set({ status: 'signedOut', reason: 'never' });
+  session.setState({ status: 'signedOut', reason: 'never' }, true);
 }
 
 export async function beginSession(started: Session): Promise<void> {
@@ -50,7 +49,7 @@ export async function beginSession(started: Session): Promise<void> {
 
 export async function endSession(reason: SignedOutReason): Promise<void> {
   currentAccount()?.close();
-  session.set({ status: 'signedOut', reason });
+  session.setState({ status: 'signedOut', reason }, true);
   await Promise.all([removeSecret(TOKEN), deviceStorage.remove(USER)]);
 }
 

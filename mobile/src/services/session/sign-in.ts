@@ -1,16 +1,16 @@
 import * as Crypto from 'expo-crypto';
 import { getLocales } from 'expo-localization';
+import { createStore } from 'zustand';
 
 import { t } from '@/i18n';
 import type { Units } from '@/lib/format';
-import { createStore } from '@/lib/store';
 
-import { createSession } from '../api/account';
-import { serverUrl } from '../api/address';
-import { ApiError, isApiError } from '../api/errors';
-import { checkConnection } from '../connection';
-import { returnUrl, visitHostedPage } from '../device/hosted-page';
-import { readSecret, removeSecret, writeSecret } from '../device/secrets';
+import { createSession } from '@/services/api/account';
+import { serverUrl } from '@/services/api/address';
+import { ApiError, isApiError } from '@/services/api/errors';
+import { checkConnection } from '@/services/connection';
+import { returnUrl, visitHostedPage } from '@/services/device/hosted-page';
+import { readSecret, removeSecret, writeSecret } from '@/services/device/secrets';
 import { beginSession } from './session';
 
 const ATTEMPT = 'sign-in-attempt';
@@ -25,10 +25,10 @@ interface Attempt {
   destination: string;
 }
 
-export const signInProgress = createStore<{ busy: boolean; error?: string }>({ busy: false });
+export const signInProgress = createStore<{ busy: boolean; error?: string }>(() => ({ busy: false }));
 
 /** Where to go once signed in: the link that the owner followed, or the Garage. */
-export const destination = createStore('/');
+export const destination = createStore(() => '/');
 
 const randomText = () => Array.from(Crypto.getRandomBytes(32), (byte) => byte.toString(16).padStart(2, '0')).join('');
 
@@ -50,13 +50,13 @@ function regionalUnits(): Units {
 }
 
 async function reportingProgress(work: () => Promise<void>): Promise<void> {
-  signInProgress.set({ busy: true });
+  signInProgress.setState({ busy: true }, true);
   try {
     await work();
-    signInProgress.set({ busy: false, error: signInProgress.get().error });
+    signInProgress.setState({ busy: false, error: signInProgress.getState().error }, true);
   } catch (error) {
     const unreachable = isApiError(error) && error.isOffline;
-    signInProgress.set({ busy: false, error: unreachable ? error.message : t.account.welcome.failed });
+    signInProgress.setState({ busy: false, error: unreachable ? error.message : t.account.welcome.failed }, true);
   }
 }
 
@@ -65,7 +65,7 @@ async function redeem({ code, state }: Record<string, unknown>): Promise<void> {
   if (!attempt || attempt.state !== state || typeof code !== 'string') throw new Error('Not the sign-in we started.');
   await removeSecret(ATTEMPT);
   const started = await createSession({ code, codeVerifier: attempt.codeVerifier, redirectUri: attempt.redirectUri });
-  destination.set(attempt.destination);
+  destination.setState(attempt.destination);
   await beginSession(started);
 }
 
@@ -88,7 +88,7 @@ export const startSignIn = (page: SignInPage): Promise<void> =>
       state: randomText(),
       codeVerifier: randomText(),
       redirectUri: returnUrl('auth-callback'),
-      destination: destination.get(),
+      destination: destination.getState(),
     };
     await writeSecret(ATTEMPT, JSON.stringify(attempt));
     const query = new URLSearchParams({

@@ -1,4 +1,4 @@
-import { takeLaunchPicture } from '../device/launch-picture';
+import { takeLaunchPicture } from '@/services/device/launch-picture';
 import type { JsonStorage } from './json-storage';
 
 /** `index.html` reads this entry too. */

@@ -1,6 +1,6 @@
 import type { AssetDocument, Claim, Reading } from '@warranty-garage/domain';
 
-import type { Api } from '../api/http';
+import type { Api } from '@/services/api/http';
 import type { QueuedFile } from './records';
 
 /** One account's records. Each is written whole under its own id, so two browser tabs never overwrite a list. */

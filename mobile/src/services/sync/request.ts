@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@warranty-garage/domain';
 
-import { isApiError } from '../api/errors';
+import { isApiError } from '@/services/api/errors';
 import type { QueuePorts } from './ports';
 import type { Refusal } from './records';
 

@@ -1,6 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from '@warranty-garage/domain';
 
-import { isApiError } from '../api/errors';
+import { isApiError } from '@/services/api/errors';
 import { deliver } from './delivery';
 import type { Acknowledgement, OnAcknowledged, QueuePorts } from './ports';
 import { isItem, type QueueItem, type QueueRecord } from './records';

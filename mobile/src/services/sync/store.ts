@@ -14,7 +14,7 @@ export function createStore({ records, files, now, newId }: QueuePorts, onChange
   let known = new Map<string, QueueRecord>();
   let last: Promise<unknown> = Promise.resolve();
 
-  function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
+  function withAdvisoryLock<Result>(work: () => Promise<Result>): Promise<Result> {
     const result = last.then(() => records.lock?.(work) ?? work());
     last = result.catch(() => undefined);
     return result;
@@ -25,14 +25,14 @@ export function createStore({ records, files, now, newId }: QueuePorts, onChange
 
   /** Resolves with whether every record could be read. One that can't is left as it is, for a later release. */
   const load = () =>
-    inTurn(async () => {
+    withAdvisoryLock(async () => {
       const parsed = (await records.readAll()).map(parseRecord);
       known = new Map(parsed.flatMap((record) => (record ? [[record.id, record]] : [])));
       return known.size === parsed.length;
     });
 
   const change = (id: string, apply: Change) =>
-    inTurn(async () => {
+    withAdvisoryLock(async () => {
       const before = parseRecord(await records.read(id));
       const after = apply(before);
       if (after !== before) await (after ? records.write(id, JSON.stringify(after)) : records.remove(id));

@@ -7,7 +7,7 @@ import { prepareSampleContracts, sampleContracts } from '..';
 import { SAMPLE_VIN } from '../samples';
 
 it('offers samples of at least six kinds, each with a filled-in copy marked as a sample', async () => {
-  const server = await testServer({ mode: 'sandbox', extraSubjects: [sampleContracts] });
+  const server = await testServer({ mode: 'sandbox', extraModules: [sampleContracts] });
   expect((await prepareSampleContracts(server.ctx)).join('\n')).toMatch(new RegExp(`VSC-1001 +Rivera.*${SAMPLE_VIN}`));
   const owner = await server.newOwner();
   const { id: assetId } = await addAsset(owner, { vin: SAMPLE_VIN });

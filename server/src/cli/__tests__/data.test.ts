@@ -44,7 +44,7 @@ it('restores every row and file, and carries on from there', async () => {
 });
 
 it('keeps a sandbox a sandbox, with its simulated cars', async () => {
-  const { ctx, folder } = await furnishedServer({ mode: 'sandbox', extraSubjects: [simulator()] });
+  const { ctx, folder } = await furnishedServer({ mode: 'sandbox', extraModules: [simulator()] });
   await backup(ctx.settings, folder);
   const env = await emptyStores();
   await restore(settingsOf(env), folder);

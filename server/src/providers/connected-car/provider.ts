@@ -1,5 +1,5 @@
 import type { ConnectError } from '@warranty-garage/domain';
-import type { CarNews, Condition } from '@warranty-garage/domain/readings/link';
+import type { Telemetry, Condition } from '@warranty-garage/domain/readings/link';
 import type { CarReport } from '@warranty-garage/domain/readings/state';
 
 /** The provider's own ids for one car of one of its users. */
@@ -38,7 +38,7 @@ export class ProviderError extends Error {
 
 export type Delivery =
   | { kind: 'challenge'; answer: object }
-  | { kind: 'news'; eventId: string; car: CarAddress; news: CarNews; mayBeUnlinked: boolean }
+  | { kind: 'telemetry'; eventId: string; car: CarAddress; telemetry: Telemetry; mayBeUnlinked: boolean }
   | { kind: 'ignored' }
   | { kind: 'forged' };
 
@@ -55,15 +55,15 @@ export type ConsentResult = { state: string } & ({ providerUserId: string } | { 
 /** The calls that count against the provider's allowance. Each throws `ProviderError`. */
 export interface ProviderCalls {
   grants(filter: { providerUserId: string; externalId?: string; providerVehicleId?: string }): Promise<Grant[]>;
-  read(car: CarAddress): Promise<CarNews>;
+  read(car: CarAddress): Promise<Telemetry>;
   subscribe(car: CarAddress): Promise<void>;
   unlink(providerConnectionId: string): Promise<void>;
 }
 
 /** All that the server asks of a connected-car service. */
 export interface CarProvider {
-  /** For the whole application, across servers. Null for no ration. */
-  ration: { burst: number; refillMs: number } | null;
+  /** For the whole application, across servers. Null for no rate limit. */
+  rateLimit: { burst: number; refillMs: number } | null;
   consentUrl(request: ConsentRequest): string;
   readCallback(query: unknown): ConsentResult;
   readWebhook(rawBody: Buffer, headers: Record<string, string | string[] | undefined>): Delivery;

@@ -27,7 +27,7 @@ export interface SmartcarSettings {
   /** Null when the provider subscribes each car by itself. */
   webhookId: string | null;
   mode: 'live' | 'simulated';
-  /** Null for no ration. */
+  /** Null for no rate limit. */
   requestsPerMinute: number | null;
   origins: Record<'connect' | 'token' | 'vehicles' | 'management', string>;
 }

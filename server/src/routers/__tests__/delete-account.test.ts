@@ -6,7 +6,7 @@ import { storedFileIds } from '../../../test/documents';
 import { everyRow, furnish, ownersView } from '../../../test/furnished';
 import { serverWithCars } from '../../../test/readings';
 import { ADA, enterThrough, newAuthorization, submitForm } from '../../../test/sign-in';
-import { keptFiles } from '../../models/any-table';
+import { referencedFiles } from '../../models/any-table';
 
 /** The contract, the claim with its photo, and the staff's own trail. */
 const KEPT_BY_THE_ADMINISTRATOR = ['auditEvents', 'claimEvents', 'claimFiles', 'claims', 'contracts', 'documents'];
@@ -47,7 +47,7 @@ it('leaves nothing in any table or in the file store but what the administrator 
   expect(left.auditEvents!.join()).not.toMatch(new RegExp(`${ADA.email}|${ADA.name}`));
 
   const files = await storedFileIds(ctx);
-  expect([files.length, new Set(files)]).toEqual([2, await keptFiles(ctx.db)]);
+  expect([files.length, new Set(files)]).toEqual([2, await referencedFiles(ctx.db)]);
   expect(unlinks(calls)).toEqual([204]);
   expect((await ada.get('/me')).status).toBe(401);
 });

@@ -8,7 +8,7 @@ import { describe, expect, it } from 'vitest';
 
 import { request } from '../../../test/client';
 import { addAsset, testFolder, testServer } from '../../../test/harness';
-import type { Router } from '../../core/subject';
+import type { Router } from '../../core/module';
 import { incomingFolder, withUpload } from '../../core/upload';
 
 const JSON_TYPE = { 'content-type': 'application/json' };
@@ -102,7 +102,7 @@ describe('an upload', () => {
     );
 
   async function send(payload: unknown, headers?: Record<string, string>) {
-    const { anonymous, ctx } = await testServer({ extraSubjects: [{ open: [echo] }] });
+    const { anonymous, ctx } = await testServer({ extraModules: [{ open: [echo] }] });
     const reply = await anonymous.post('/echo', payload, headers);
     expect(await readdir(incomingFolder(ctx.settings))).toEqual([]);
     return reply;

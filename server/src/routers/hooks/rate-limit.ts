@@ -4,7 +4,7 @@ import type { onRequestAsyncHookHandler } from 'fastify';
 
 import { Problem } from '../../core/problems';
 import type { Settings } from '../../core/settings';
-import type { Api } from '../../core/subject';
+import type { Api } from '../../core/module';
 
 const REMEMBERED_ADDRESSES = 50_000;
 

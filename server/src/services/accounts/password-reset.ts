@@ -8,6 +8,7 @@ import { hashToken, newToken } from '../../core/tokens';
 import type { Db } from '../../models/tables';
 import { sendMail } from '../../providers/mail/smtp';
 import { recordAudit } from '../admin/audit';
+import { ownedBy } from '../ownership';
 import { spendTry } from '../throttle';
 import { emailSchema, hashPassword, newPasswordSchema } from './credentials';
 import { CREDENTIAL_TABLES } from './sessions';
@@ -84,6 +85,6 @@ export async function resetPassword(ctx: Context, token: string, form: unknown):
       .returning('userId')
       .executeTakeFirstOrThrow(deadLink);
     await trx.updateTable('users').set({ passwordHash }).where('id', '=', userId).execute();
-    for (const table of CREDENTIAL_TABLES) await trx.deleteFrom(table).where('userId', '=', userId).execute();
+    for (const table of CREDENTIAL_TABLES) await trx.deleteFrom(table).where(ownedBy(table, userId)).execute();
   });
 }

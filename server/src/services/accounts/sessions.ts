@@ -35,12 +35,12 @@ async function renew(ctx: Context, sessionId: string): Promise<void> {
     .catch((err: unknown) => ctx.log.warn({ err }, 'could not renew a session'));
 }
 
-const sessionsWith = prepared((db, tokenHash: string) =>
+const sessionsWith = prepared(['tokenHash'], (db, { tokenHash }) =>
   db.selectFrom('sessions').select(['id', 'userId', 'expiresAt']).where('tokenHash', '=', tokenHash),
 );
 
 export async function findSession(ctx: Context, token: string) {
-  const [session] = await sessionsWith(ctx, hashToken(token));
+  const [session] = await sessionsWith(ctx, { tokenHash: hashToken(token) });
   if (!session) return undefined;
   const leftMs = Date.parse(session.expiresAt) - ctx.now().getTime();
   if (leftMs <= 0) return undefined;

@@ -54,7 +54,7 @@ export async function listAudit(
   { db }: Context,
   { target, actor, before, limit }: z.infer<typeof auditQuerySchema>,
 ): Promise<AuditEntry[]> {
-  let query = db.selectFrom('auditEvents').selectAll().orderBy('id', 'desc').limit(limit);
+  let query = db.selectFrom('auditEvents').select(auditEntrySchema.keyof().options).orderBy('id', 'desc').limit(limit);
   if (target) query = query.where('target', 'in', [target, target.toUpperCase()]);
   if (actor) query = query.where('actor', '=', actor.toLowerCase());
   if (before) query = query.where('id', '<', before);

@@ -3,23 +3,23 @@ import type { Asset, Coverage, Reading } from '@warranty-garage/domain';
 import type { Context } from '../../core/context';
 import { prepared } from '../../core/prepared';
 import { found } from '../../core/problems';
-import type { AssetRow } from '../../models/assets';
+import { ASSET_COLUMNS, type AssetRow } from '../../models/assets';
 import type { Db } from '../../models/tables';
+import { COVERAGE_COLUMNS } from '../../models/warranty';
+import { ownedAssets } from '../ownership';
 
 type RowWithReading = AssetRow & { connectionId: string | null; reading: string | null };
-
-const ownedAssets = (db: Db, ownerId: string) => db.selectFrom('assets').where('assets.userId', '=', ownerId);
 
 const selectAssets = (db: Db, ownerId: string) =>
   ownedAssets(db, ownerId)
     .leftJoin('readings', 'readings.assetId', 'assets.id')
-    .selectAll('assets')
+    .select(ASSET_COLUMNS)
     .select(['readings.connectionId', 'readings.json as reading'])
     .orderBy('assets.createdAt')
     .orderBy('assets.id');
 
 const selectCoverages = (db: Db, ownerId: string) =>
-  ownedAssets(db, ownerId).innerJoin('coverages', 'coverages.assetId', 'assets.id').selectAll('coverages');
+  ownedAssets(db, ownerId).innerJoin('coverages', 'coverages.assetId', 'assets.id').select(COVERAGE_COLUMNS);
 
 function assemble(rows: RowWithReading[], coverages: Coverage[]): Asset[] {
   const assets = new Map<string, Asset>();
@@ -33,12 +33,12 @@ function assemble(rows: RowWithReading[], coverages: Coverage[]): Asset[] {
   return [...assets.values()];
 }
 
-const allAssets = prepared(selectAssets);
-const allCoverages = prepared(selectCoverages);
+const allAssets = prepared(['ownerId'], (db, { ownerId }) => selectAssets(db, ownerId));
+const allCoverages = prepared(['ownerId'], (db, { ownerId }) => selectCoverages(db, ownerId));
 
 /** Two queries, however many assets there are. */
 export async function listAssets(ctx: Context, ownerId: string): Promise<Asset[]> {
-  return assemble(await allAssets(ctx, ownerId), await allCoverages(ctx, ownerId));
+  return assemble(await allAssets(ctx, { ownerId }), await allCoverages(ctx, { ownerId }));
 }
 
 export async function getAsset(db: Db, ownerId: string, assetId: string): Promise<Asset> {

@@ -1,9 +1,9 @@
 import { migrate } from '../../core/migrate';
 import type { Stores } from '../../core/stores';
-import { keptFiles, untyped } from '../../models/any-table';
+import { referencedFiles, untyped } from '../../models/any-table';
 import type { Db } from '../../models/tables';
 import { type FileStore, MissingFile } from '../../providers/files/file-store';
-import { holdingFiles } from './hold';
+import { withBackupLease } from './lease';
 import { copyRows, tableNames } from './rows';
 
 const FILES_AT_ONCE = 8;
@@ -39,7 +39,7 @@ async function lastMigration(db: Db): Promise<string> {
 async function copyFiles(source: FileStore, target: FileStore, storageIds: Set<string>): Promise<string[]> {
   const waiting = storageIds.values();
   const missing: string[] = [];
-  async function copyInTurn() {
+  async function copyRemaining() {
     for (const storageId of waiting) {
       try {
         await target.put(storageId, await source.read(storageId));
@@ -49,7 +49,7 @@ async function copyFiles(source: FileStore, target: FileStore, storageIds: Set<s
       }
     }
   }
-  await Promise.all(Array.from({ length: FILES_AT_ONCE }, copyInTurn));
+  await Promise.all(Array.from({ length: FILES_AT_ONCE }, copyRemaining));
   return missing;
 }
 
@@ -66,9 +66,9 @@ export async function copyDeployment(source: Stores, target: Stores, options: Co
     target.db.transaction().execute(async (trx) => {
       const rows = await copyRows(source.db, trx);
       await trx.deleteFrom('backupHolds').execute();
-      const storageIds = options.rowsOnly ? new Set<string>() : await keptFiles(trx);
+      const storageIds = options.rowsOnly ? new Set<string>() : await referencedFiles(trx);
       const missing = await copyFiles(source.files, target.files, storageIds);
       return { rows, files: storageIds.size - missing.length, missing };
     });
-  return options.live ? holdingFiles(source.db, copy) : copy();
+  return options.live ? withBackupLease(source.db, copy) : copy();
 }

@@ -13,7 +13,7 @@ import { conflict, invalid, Problem } from '../../core/problems';
 import type { DocumentRow } from '../../models/documents';
 import type { Db } from '../../models/tables';
 import { attachPhotos } from '../documents/claim-photos';
-import { ownedDocument } from '../documents/ownership';
+import { ownedDocument } from '../ownership';
 import { ownedClaim } from './owned';
 import { lockClaim } from './records';
 

@@ -22,7 +22,7 @@ import type { ClaimRow } from '../../models/claims';
 import type { ContractRow } from '../../models/contracts';
 import type { Db } from '../../models/tables';
 import { recordAudit } from '../admin/audit';
-import { ownedAsset } from '../assets/ownership';
+import { ownedAsset } from '../ownership';
 import { contractByNumber, currentHolder, ownedContract } from '../contracts/records';
 import { oncePerKey } from '../idempotency';
 import { productsById } from '../products/revisions';

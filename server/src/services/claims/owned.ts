@@ -4,7 +4,7 @@ import type { Context } from '../../core/context';
 import { prepared } from '../../core/prepared';
 import { found } from '../../core/problems';
 import type { Db } from '../../models/tables';
-import { ownedAsset } from '../assets/ownership';
+import { ownedAsset, ownedBy } from '../ownership';
 import { assembleClaims, selectClaims, selectEvents, selectFiles, toClaimRecords } from './records';
 
 /**
@@ -20,7 +20,7 @@ const selectOwned = (db: Db, ownerId: string) =>
         .on('contractLinks.suspendedAt', 'is', null),
     )
     .select((eb) => eb.fn.coalesce('contractLinks.assetId', 'claims.assetId').as('shownOn'))
-    .where('claims.userId', '=', ownerId);
+    .where(ownedBy('claims', ownerId));
 
 const onTheirAssets = (rows: { shownOn: string | null }[], records: ClaimRecord[]): Claim[] =>
   records.flatMap((record, at) => {
@@ -28,18 +28,25 @@ const onTheirAssets = (rows: { shownOn: string | null }[], records: ClaimRecord[
     return assetId ? [{ ...record, assetId }] : [];
   });
 
-const ownedIds = (db: Db, ownerId: string) => db.selectFrom('claims').select('id').where('userId', '=', ownerId);
-const ownedRows = prepared((db, ownerId: string) =>
+const ownedIds = (db: Db, ownerId: string) => db.selectFrom('claims').select('id').where(ownedBy('claims', ownerId));
+const ownedRows = prepared(['ownerId'], (db, { ownerId }) =>
   selectOwned(db, ownerId).orderBy('submittedAt', 'desc').orderBy('claimNumber', 'desc'),
 );
-const ownedEvents = prepared((db, ownerId: string) => selectEvents(db).where('claimId', 'in', ownedIds(db, ownerId)));
-const ownedFiles = prepared((db, ownerId: string) => selectFiles(db).where('claimId', 'in', ownedIds(db, ownerId)));
+const ownedEvents = prepared(['ownerId'], (db, { ownerId }) =>
+  selectEvents(db).where('claimId', 'in', ownedIds(db, ownerId)),
+);
+const ownedFiles = prepared(['ownerId'], (db, { ownerId }) =>
+  selectFiles(db).where('claimId', 'in', ownedIds(db, ownerId)),
+);
 
 /** Newest first. */
 export async function listClaims(ctx: Context, ownerId: string): Promise<Claim[]> {
-  const rows = await ownedRows(ctx, ownerId);
+  const rows = await ownedRows(ctx, { ownerId });
   if (rows.length === 0) return [];
-  return onTheirAssets(rows, assembleClaims(rows, await ownedEvents(ctx, ownerId), await ownedFiles(ctx, ownerId)));
+  return onTheirAssets(
+    rows,
+    assembleClaims(rows, await ownedEvents(ctx, { ownerId }), await ownedFiles(ctx, { ownerId })),
+  );
 }
 
 /** Anyone else's claim is a 404. */
@@ -50,6 +57,6 @@ export async function ownedClaim(db: Db, ownerId: string, claimId: string): Prom
 
 export async function listAssetClaims(ctx: Context, ownerId: string, assetId: string): Promise<Claim[]> {
   await ownedAsset(ctx.db, ownerId, assetId);
-  const rows = (await ownedRows(ctx, ownerId)).filter(({ shownOn }) => shownOn === assetId);
+  const rows = (await ownedRows(ctx, { ownerId })).filter(({ shownOn }) => shownOn === assetId);
   return onTheirAssets(rows, await toClaimRecords(ctx.db, rows));
 }

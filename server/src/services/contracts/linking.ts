@@ -6,7 +6,7 @@ import { conflict, Problem } from '../../core/problems';
 import type { AssetRow } from '../../models/assets';
 import type { ContractRow } from '../../models/contracts';
 import type { Db } from '../../models/tables';
-import { ownedAsset } from '../assets/ownership';
+import { ownedAsset, ownedBy } from '../ownership';
 import { type Limit, throttleMisses } from '../throttle';
 import { ownedContract } from './records';
 import { getContract } from './views';
@@ -41,7 +41,7 @@ async function findMatch(db: Db, { contractNumber, lastName }: LinkInput): Promi
 }
 
 /** Holds the row until the link is in, so that a change of holder either is seen here or suspends the new link. */
-async function holdContract(trx: Db, { id, lastName, vin }: ContractRow): Promise<void> {
+async function lockContract(trx: Db, { id, lastName, vin }: ContractRow): Promise<void> {
   const held = await trx
     .updateTable('contracts')
     .set((eb) => ({ version: eb.ref('version') }))
@@ -102,7 +102,7 @@ export async function linkContract(
   const match = await throttleMisses(ctx, limits, () => findMatch(ctx.db, input));
   if (!match) throw noMatch();
   const created = await ctx.db.transaction().execute(async (trx) => {
-    await holdContract(trx, match);
+    await lockContract(trx, match);
     return addLink(trx, match, await ownedAsset(trx, ownerId, input.assetId), ctx.now().toISOString());
   });
   return { created, contract: await getContract(ctx, ownerId, match.id) };
@@ -111,5 +111,9 @@ export async function linkContract(
 /** The administrator keeps the contract and its claims, and the owner can link it again. */
 export async function unlinkContract({ db }: Context, ownerId: string, contractId: string): Promise<void> {
   await ownedContract(db, ownerId, contractId);
-  await db.deleteFrom('contractLinks').where('contractId', '=', contractId).where('userId', '=', ownerId).execute();
+  await db
+    .deleteFrom('contractLinks')
+    .where('contractId', '=', contractId)
+    .where(ownedBy('contractLinks', ownerId))
+    .execute();
 }

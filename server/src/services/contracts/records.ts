@@ -4,6 +4,7 @@ import { contractKey } from '@warranty-garage/domain/schemas';
 import { found } from '../../core/problems';
 import type { ContractRow } from '../../models/contracts';
 import type { Db } from '../../models/tables';
+import { ownedBy } from '../ownership';
 
 export type LinkedContract = ContractRow & { assetId: string };
 
@@ -19,7 +20,7 @@ export function selectLinked(db: Db, ownerId: string) {
   return db
     .selectFrom('contractLinks')
     .innerJoin('contracts', 'contracts.id', 'contractLinks.contractId')
-    .where('contractLinks.userId', '=', ownerId)
+    .where(ownedBy('contractLinks', ownerId))
     .where('contractLinks.suspendedAt', 'is', null);
 }
 

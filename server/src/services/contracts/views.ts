@@ -11,7 +11,7 @@ import {
 import type { Context } from '../../core/context';
 import type { ContractRow } from '../../models/contracts';
 import type { Db } from '../../models/tables';
-import { ownedAsset } from '../assets/ownership';
+import { ownedAsset } from '../ownership';
 import { productsById } from '../products/revisions';
 import { publishedFields } from './plan';
 import {

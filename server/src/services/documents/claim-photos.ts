@@ -1,5 +1,5 @@
 import type { Db } from '../../models/tables';
-import { freePlaces } from './allowance';
+import { releaseQuota } from './quota';
 
 /**
  * Hands uploaded photos to a claim, after which they outlive the asset and the account.
@@ -16,6 +16,6 @@ export async function attachPhotos(trx: Db, assetId: string, photoIds: string[])
     .where('onClaim', '=', 0)
     .returning('id')
     .execute();
-  await freePlaces(trx, assetId, 'waiting_photos', attached.length);
+  await releaseQuota(trx, assetId, 'waiting_photos', attached.length);
   return photoIds.filter((photoId) => !attached.some(({ id }) => id === photoId));
 }

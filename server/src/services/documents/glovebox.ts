@@ -4,9 +4,9 @@ import { documentErrors } from '@warranty-garage/domain/schemas';
 import type { Context } from '../../core/context';
 import { conflict, found, refuseIfAny } from '../../core/problems';
 import type { DocumentRow } from '../../models/documents';
-import { ownedAsset } from '../assets/ownership';
+import { ownedAsset } from '../ownership';
 import { deferDocumentText } from '../manuals/texts';
-import { ownedDocument } from './ownership';
+import { ownedDocument } from '../ownership';
 import { removeDocument } from './removal';
 
 export function toDocument(row: DocumentRow): AssetDocument {

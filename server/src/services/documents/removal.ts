@@ -3,7 +3,7 @@ import { defer } from '../../core/outbox';
 import type { DocumentRow } from '../../models/documents';
 import type { Db } from '../../models/tables';
 import { removeFiles } from '../stored-files';
-import { allowanceOf, freePlaces } from './allowance';
+import { quotaOf, releaseQuota } from './quota';
 
 /** A photo on a claim belongs to the administrator's record, so nothing here deletes one. */
 const removable = (trx: Db) =>
@@ -28,7 +28,7 @@ export async function removeDocument(
   const removed = await ctx.db.transaction().execute(async (trx) => {
     const gone = await removable(trx).where('id', '=', documentId).executeTakeFirst();
     if (!gone) return false;
-    if (gone.assetId !== null) await freePlaces(trx, gone.assetId, allowanceOf(gone.category), 1);
+    if (gone.assetId !== null) await releaseQuota(trx, gone.assetId, quotaOf(gone.category), 1);
     await forget(ctx, trx, [gone]);
     await alongside?.(trx);
     return true;

@@ -11,11 +11,11 @@ import { Problem, refuseIfAny } from '../../core/problems';
 import type { UploadedFile } from '../../core/upload';
 import type { DocumentRow } from '../../models/documents';
 import type { Db } from '../../models/tables';
-import { ownedAsset } from '../assets/ownership';
+import { ownedAsset } from '../ownership';
 import { oncePerKey } from '../idempotency';
 import { deferDocumentText } from '../manuals/texts';
 import { contentHash } from '../stored-files';
-import { allowanceOf, takePlace } from './allowance';
+import { quotaOf, reserveQuota } from './quota';
 import { toDocument } from './glovebox';
 import { withoutLocation } from './location';
 
@@ -40,7 +40,7 @@ async function storeFile({ files }: Context, file: UploadedFile, photosOnly: boo
 async function insertDocument(trx: Db, ownerId: string, assetId: string, row: DocumentRow): Promise<void> {
   // The asset may have been deleted while the file was stored.
   await ownedAsset(trx, ownerId, assetId);
-  await takePlace(trx, assetId, allowanceOf(row.category));
+  await reserveQuota(trx, assetId, quotaOf(row.category));
   await trx.insertInto('documents').values(row).execute();
 }
 

@@ -3,7 +3,7 @@ import { documentFileName, type FileRef } from '@warranty-garage/domain';
 import { found } from '../../core/problems';
 import type { Db } from '../../models/tables';
 import { ownedContract } from '../contracts/records';
-import { ownedDocument } from '../documents/ownership';
+import { ownedDocument } from '../ownership';
 import { catalogRow } from '../manuals/catalog';
 import type { StoredFile } from '../stored-files';
 

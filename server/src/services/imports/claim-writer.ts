@@ -6,7 +6,7 @@ import type { Db } from '../../models/tables';
 import { selectClaims, toClaimRecords } from '../claims/records';
 import { updateClaimWithin } from '../claims/updates';
 import type { ClaimChange } from './checking/claim-rows';
-import { errorsOf, newsIn } from './claim-news';
+import { errorsOf, changesIn } from './claim-diff';
 import type { Outcome, Writer } from './writer';
 
 const BATCH_SIZE = { alone: 50, shared: 3 };
@@ -24,13 +24,13 @@ export function claimWriter(ctx: Context, actor: string): Writer<ClaimChange> {
     dryRun: boolean,
   ): Promise<Outcome> {
     if (!claim) return refused(change, [{ field: 'claimNumber', message: 'No claim has this number.' }]);
-    const news = newsIn(change.update, claim);
-    if (Object.keys(news).length === 0) return { result: 'unchanged' };
-    const errors = errorsOf(news, claim, change);
+    const changes = changesIn(change.update, claim);
+    if (Object.keys(changes).length === 0) return { result: 'unchanged' };
+    const errors = errorsOf(changes, claim, change);
     if (errors.length > 0) return refused(change, errors);
     try {
       if (!dryRun)
-        await updateClaimWithin(trx, ctx.now(), actor, claim.claimNumber, { ...news, expectedStatus: claim.status });
+        await updateClaimWithin(trx, ctx.now(), actor, claim.claimNumber, { ...changes, expectedStatus: claim.status });
       return { result: 'changed' };
     } catch (error) {
       // A clerk changed the claim since it was read.

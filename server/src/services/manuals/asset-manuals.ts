@@ -7,7 +7,7 @@ import { modelKeyStarts } from '@warranty-garage/domain/manuals/models';
 import type { Context } from '../../core/context';
 import type { AssetRow } from '../../models/assets';
 import type { Db } from '../../models/tables';
-import { ownedAsset } from '../assets/ownership';
+import { ownedAsset } from '../ownership';
 import { selectEntries } from './catalog';
 import { makerPageOf } from './maker-pages';
 

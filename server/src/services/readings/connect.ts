@@ -7,7 +7,7 @@ import { type Context, fromNow } from '../../core/context';
 import { conflict, invalid } from '../../core/problems';
 import { hashToken, newToken } from '../../core/tokens';
 import type { Db } from '../../models/tables';
-import { ownedAsset } from '../assets/ownership';
+import { ownedAsset } from '../ownership';
 import { requiredProvider } from './provider';
 
 /** Long enough to reset a forgotten password with the car's maker. */

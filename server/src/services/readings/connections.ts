@@ -1,18 +1,18 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Reading } from '@warranty-garage/domain';
-import type { CarNews } from '@warranty-garage/domain/readings/link';
-import { takeReport, withoutLiveValues } from '@warranty-garage/domain/readings/state';
+import type { Telemetry } from '@warranty-garage/domain/readings/link';
+import { applyReport, withoutLiveValues } from '@warranty-garage/domain/readings/state';
 
 import type { Context } from '../../core/context';
 import { defer, type Job } from '../../core/outbox';
 import { found } from '../../core/problems';
 import type { Db } from '../../models/tables';
 import type { Grant } from '../../providers/connected-car/provider';
-import { ownedAsset } from '../assets/ownership';
-import { takeNews } from './news';
+import { ownedAsset } from '../ownership';
+import { ingestTelemetry } from './telemetry';
 import { forgetCar } from './odometer';
-import { withProvider } from './ration';
+import { withProvider } from './rate-limit';
 import { findConnection, lockReading, saveReading } from './store';
 
 /** Retried until the provider confirms. A connection that any asset uses, or uses again, is left alone. */
@@ -54,11 +54,11 @@ export async function addLink(
   trx: Db,
   { id: assetId, vin }: { id: string; vin: string },
   { providerConnectionId, providerVehicleId, providerUserId, missing }: Grant,
-  news: CarNews,
+  telemetry: Telemetry,
 ): Promise<Reading> {
   const state = await lockReading(trx, assetId);
   await removeLink(ctx, trx, assetId);
-  const { sentAt } = news.report;
+  const { sentAt } = telemetry.report;
   const link = { id: randomUUID(), assetId, vin, providerConnectionId, providerVehicleId, providerUserId };
   const times = { statusAt: sentAt, linkedAt: sentAt, checkedAt: sentAt, readAfter: sentAt };
   await trx
@@ -66,8 +66,8 @@ export async function addLink(
     .values({ ...link, ...times, status: 'active', trouble: null, wanted: 0 })
     .execute();
   await defer(trx, subscribeCar, { assetId }, ctx.now());
-  await saveReading(trx, assetId, takeReport(withoutLiveValues(state), { sentAt, values: {}, missing }));
-  return found(await takeNews(ctx, trx, link, news), 'link');
+  await saveReading(trx, assetId, applyReport(withoutLiveValues(state), { sentAt, values: {}, missing }));
+  return found(await ingestTelemetry(ctx, trx, link, telemetry), 'link');
 }
 
 export async function disconnect(ctx: Context, ownerId: string, assetId: string): Promise<void> {

@@ -1,16 +1,16 @@
 import { HOUR_MS } from '@warranty-garage/domain';
-import { type CarNews, type Condition, newsOf } from '@warranty-garage/domain/readings/link';
+import { type Telemetry, type Condition, emptyTelemetry } from '@warranty-garage/domain/readings/link';
 
 import { type Context, fromNow } from '../../core/context';
 import type { Sweep } from '../../core/outbox';
 import type { ConnectionRow } from '../../models/readings';
 import { type Failure, type ProviderCalls, ProviderError } from '../../providers/connected-car/provider';
-import { takeNews } from './news';
+import { ingestTelemetry } from './telemetry';
 import { carProvider } from './provider';
-import { hasRation, type Priority, RationSpent, withProvider } from './ration';
+import { isWithinRateLimit, type Priority, RateLimitExceeded, withProvider } from './rate-limit';
 
 const SWEEP_MS = 5000;
-/** Ends a sweep in good time for a shutdown, however large the ration. */
+/** Ends a sweep in good time for a shutdown, however large the rate limit. */
 const READS_PER_SWEEP = 20;
 /** One car's pulls can take at most half of the refill. */
 const REFILLS_BETWEEN_READS = 2;
@@ -21,7 +21,7 @@ export const conditionOfFailure = (failure: Failure) =>
   (NOT_THE_CARS.includes(failure) ? 'provider' : failure) as Condition;
 
 /** A refusal alone proves nothing. The link is revoked only if the provider no longer lists it. */
-async function ask(calls: ProviderCalls, connection: ConnectionRow, askedAt: string): Promise<CarNews> {
+async function ask(calls: ProviderCalls, connection: ConnectionRow, askedAt: string): Promise<Telemetry> {
   try {
     return await calls.read(connection);
   } catch (error) {
@@ -29,14 +29,14 @@ async function ask(calls: ProviderCalls, connection: ConnectionRow, askedAt: str
     const { providerUserId, providerVehicleId } = connection;
     const grants = await calls.grants({ providerUserId, providerVehicleId });
     const grant = grants.find((listed) => listed.providerVehicleId === providerVehicleId);
-    if (!grant) return newsOf('revoked', askedAt);
+    if (!grant) return emptyTelemetry('revoked', askedAt);
     return { condition: 'provider', report: { sentAt: askedAt, values: {}, missing: grant.missing } };
   }
 }
 
 /** Only one server wins a car's turn. */
 async function claimTurn(ctx: Context, { id }: ConnectionRow): Promise<boolean> {
-  const gapMs = (carProvider(ctx)?.ration?.refillMs ?? 0) * REFILLS_BETWEEN_READS;
+  const gapMs = (carProvider(ctx)?.rateLimit?.refillMs ?? 0) * REFILLS_BETWEEN_READS;
   const claim = await ctx.db
     .updateTable('connections')
     .set({ readAfter: fromNow(ctx, gapMs), wanted: 0 })
@@ -46,34 +46,36 @@ async function claimTurn(ctx: Context, { id }: ConnectionRow): Promise<boolean> 
   return claim.numUpdatedRows > 0n;
 }
 
-async function newsOfFailure(ctx: Context, { id }: ConnectionRow, error: ProviderError, askedAt: string) {
+async function telemetryOfFailure(ctx: Context, { id }: ConnectionRow, error: ProviderError, askedAt: string) {
   ctx.log.warn({ connectionId: id, reason: error.message }, 'the provider did not give a reading');
   if (error.retryAfterMs > 0) {
     const readAfter = fromNow(ctx, Math.min(error.retryAfterMs, HOUR_MS));
     await ctx.db.updateTable('connections').set({ readAfter }).where('id', '=', id).execute();
   }
-  return newsOf(conditionOfFailure(error.failure), askedAt);
+  return emptyTelemetry(conditionOfFailure(error.failure), askedAt);
 }
 
-/** Asks the provider for one car, if the ration and the car's turn allow. */
+/** Asks the provider for one car, if the rate limit and the car's turn allow. */
 export async function readCar(ctx: Context, connection: ConnectionRow, priority: Priority): Promise<void> {
-  if (!(await hasRation(ctx, priority)) || !(await claimTurn(ctx, connection))) return;
+  if (!(await isWithinRateLimit(ctx, priority)) || !(await claimTurn(ctx, connection))) return;
   const askedAt = ctx.now().toISOString();
-  const news = await withProvider(ctx, priority, (calls) => ask(calls, connection, askedAt)).catch((error: unknown) => {
-    if (error instanceof RationSpent) return undefined;
-    if (error instanceof ProviderError) return newsOfFailure(ctx, connection, error, askedAt);
-    throw error;
-  });
-  if (news) await ctx.db.transaction().execute((trx) => takeNews(ctx, trx, connection, news));
+  const telemetry = await withProvider(ctx, priority, (calls) => ask(calls, connection, askedAt)).catch(
+    (error: unknown) => {
+      if (error instanceof RateLimitExceeded) return undefined;
+      if (error instanceof ProviderError) return telemetryOfFailure(ctx, connection, error, askedAt);
+      throw error;
+    },
+  );
+  if (telemetry) await ctx.db.transaction().execute((trx) => ingestTelemetry(ctx, trx, connection, telemetry));
 }
 
-/** Spends what pulls leave of the ration on watched cars that have gone quiet, the longest unheard first. */
+/** Spends what pulls leave of the rate limit on watched cars that have gone quiet, the longest unheard first. */
 export const readWantedCars: Sweep = {
   name: 'read_wanted_cars',
   everyMs: SWEEP_MS,
   async run(ctx) {
     if (!carProvider(ctx)) return;
-    for (let reads = 0; reads < READS_PER_SWEEP && (await hasRation(ctx, 'poll')); reads++) {
+    for (let reads = 0; reads < READS_PER_SWEEP && (await isWithinRateLimit(ctx, 'poll')); reads++) {
       const next = await ctx.db
         .selectFrom('connections')
         .selectAll()

@@ -1,11 +1,11 @@
 import { looseKey } from '@warranty-garage/domain';
-import { type CarNews, newsOf } from '@warranty-garage/domain/readings/link';
+import { type Telemetry, emptyTelemetry } from '@warranty-garage/domain/readings/link';
 
 import type { Context } from '../../core/context';
 import { type Grant, type ProviderCalls, ProviderError } from '../../providers/connected-car/provider';
 import { conditionOfFailure } from './direct-reads';
 
-/** Each costs one call of the ration. */
+/** Each costs one call of the rate limit. */
 const MAX_CARS_ASKED = 4;
 
 interface Wanted {
@@ -16,7 +16,7 @@ interface Wanted {
 
 interface FoundCar {
   grant: Grant;
-  news: CarNews;
+  telemetry: Telemetry;
 }
 
 const likeness = (grant: Grant, { make, year }: Wanted) =>
@@ -43,16 +43,16 @@ async function candidates({ db }: Context, grants: Grant[], wanted: Wanted): Pro
 }
 
 /** A sleeping or silent car can still be linked. A provider that is down says nothing of the car, so that throws. */
-async function firstNews(ctx: Context, calls: ProviderCalls, grant: Grant): Promise<CarNews> {
+async function firstTelemetry(ctx: Context, calls: ProviderCalls, grant: Grant): Promise<Telemetry> {
   const askedAt = ctx.now().toISOString();
   try {
     return await calls.read(grant);
   } catch (error) {
     if (!(error instanceof ProviderError)) throw error;
-    if (error.failure === 'refused') return newsOf(undefined, askedAt);
+    if (error.failure === 'refused') return emptyTelemetry(undefined, askedAt);
     const condition = conditionOfFailure(error.failure);
     if (condition === 'provider') throw error;
-    return newsOf(condition, askedAt);
+    return emptyTelemetry(condition, askedAt);
   }
 }
 
@@ -68,9 +68,9 @@ export async function findCar(
 ): Promise<FoundCar | undefined> {
   const withoutVin: FoundCar[] = [];
   for (const grant of (await candidates(ctx, grants, wanted)).slice(0, MAX_CARS_ASKED)) {
-    const news = await firstNews(ctx, calls, grant);
-    if (news.vin === wanted.vin) return { grant, news };
-    if (news.vin === undefined && likeness(grant, wanted) > 0) withoutVin.push({ grant, news });
+    const telemetry = await firstTelemetry(ctx, calls, grant);
+    if (telemetry.vin === wanted.vin) return { grant, telemetry };
+    if (telemetry.vin === undefined && likeness(grant, wanted) > 0) withoutVin.push({ grant, telemetry });
   }
   return withoutVin.length === 1 ? withoutVin[0] : undefined;
 }

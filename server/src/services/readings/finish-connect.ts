@@ -12,16 +12,16 @@ import { connectableAsset } from './connect';
 import { addLink, unlinkCar } from './connections';
 import { findCar } from './find-car';
 import { carProvider } from './provider';
-import { RationSpent, withProvider } from './ration';
+import { RateLimitExceeded, withProvider } from './rate-limit';
 
-/** Each try spends the ration that all owners share. */
+/** Each try spends the rate limit that all owners share. */
 const TRIES_AN_HOUR = 15;
 const SWEEP_MS = 10 * MINUTE_MS;
 const ATTEMPTS_PER_SWEEP = 200;
 
 const expired = () => conflict('connect_expired', 'That took too long. Connect again.');
 
-const isUnavailable = (error: unknown) => error instanceof ProviderError || error instanceof RationSpent;
+const isUnavailable = (error: unknown) => error instanceof ProviderError || error instanceof RateLimitExceeded;
 
 function explainUnavailable(error: unknown): never {
   if (!isUnavailable(error)) throw error;
@@ -61,7 +61,7 @@ export async function finishConnect(ctx: Context, ownerId: string, assetId: stri
   const reading = await ctx.db.transaction().execute(async (trx) => {
     const { vin } = await connectableAsset(trx, ownerId, assetId);
     if (!(await closeAttempt(ctx, trx, attempt, grants)) || vin !== asset.vin) throw expired();
-    return car && addLink(ctx, trx, asset, car.grant, car.news);
+    return car && addLink(ctx, trx, asset, car.grant, car.telemetry);
   });
   ctx.wakeOutbox();
 

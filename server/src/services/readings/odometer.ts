@@ -1,11 +1,11 @@
 import { ASSET_TRAITS, MINUTE_MS, type OdometerPoint, type Reading, type TypedOdometer } from '@warranty-garage/domain';
 import { believableHistory } from '@warranty-garage/domain/readings/history';
-import { type ReadingState, takeTypedOdometer } from '@warranty-garage/domain/readings/state';
+import { type ReadingState, applyTypedOdometer } from '@warranty-garage/domain/readings/state';
 
 import type { Context } from '../../core/context';
 import { conflict } from '../../core/problems';
 import type { Db } from '../../models/tables';
-import { ownedAsset } from '../assets/ownership';
+import { ownedAsset } from '../ownership';
 import { lockReading, saveReading } from './store';
 
 type SourcedOdometer = NonNullable<ReadingState['odometer']>;
@@ -66,7 +66,7 @@ export function typeOdometer(ctx: Context, ownerId: string, assetId: string, inp
     const state = await lockReading(trx, assetId);
     const typed = { value: input.odometerKm, at: new Date(timeTyped(input, ctx.now().getTime(), state)).toISOString() };
     await recordPoint(trx, assetId, { ...typed, source: 'typed' });
-    return saveReading(trx, assetId, takeTypedOdometer(state, typed));
+    return saveReading(trx, assetId, applyTypedOdometer(state, typed));
   });
 }
 

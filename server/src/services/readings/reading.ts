@@ -5,7 +5,7 @@ import { emptyReading, isStale } from '@warranty-garage/domain';
 import type { Context } from '../../core/context';
 import { prepared } from '../../core/prepared';
 import { found } from '../../core/problems';
-import { ownedAsset } from '../assets/ownership';
+import { ownedAsset, ownedAssets } from '../ownership';
 import { readCar } from './direct-reads';
 import { carProvider, detached } from './provider';
 import { findConnection } from './store';
@@ -13,14 +13,12 @@ import { findConnection } from './store';
 /** A read that takes longer still lands, and the next poll shows it. */
 const PULL_WAIT_MS = 2000;
 
-const selectReading = prepared((db, ownerId: string, assetId: string) =>
-  db
-    .selectFrom('assets')
+const selectReading = prepared(['ownerId', 'assetId'], (db, { ownerId, assetId }) =>
+  ownedAssets(db, ownerId)
     .leftJoin('readings', 'readings.assetId', 'assets.id')
     .leftJoin('connections', 'connections.assetId', 'assets.id')
     .select(['json', 'status', 'wanted', 'checkedAt'])
-    .where('assets.id', '=', assetId)
-    .where('userId', '=', ownerId),
+    .where('assets.id', '=', assetId),
 );
 
 /**
@@ -28,7 +26,7 @@ const selectReading = prepared((db, ownerId: string, assetId: string) =>
  * a car that has gone quiet only joins the line for a direct read.
  */
 export async function readingJson(ctx: Context, ownerId: string, assetId: string): Promise<string> {
-  const [row] = await selectReading(ctx, ownerId, assetId);
+  const [row] = await selectReading(ctx, { ownerId, assetId });
   const { json, status, wanted, checkedAt } = found(row, 'asset');
   if (wanted === 0 && status !== 'revoked' && checkedAt !== null && isStale(checkedAt, ctx.now())) {
     await ctx.db.updateTable('connections').set({ wanted: 1 }).where('assetId', '=', assetId).execute();
@@ -36,7 +34,7 @@ export async function readingJson(ctx: Context, ownerId: string, assetId: string
   return json ?? JSON.stringify(emptyReading(assetId));
 }
 
-/** Pull to refresh: asks the provider first, if the ration allows. */
+/** Pull to refresh: asks the provider first, if the rate limit allows. */
 export async function refreshedReadingJson(ctx: Context, ownerId: string, assetId: string): Promise<string> {
   await ownedAsset(ctx.db, ownerId, assetId);
   const connection = await findConnection(ctx.db, assetId);

@@ -4,14 +4,17 @@ import { type Context, fromNow } from '../../core/context';
 import type { Sweep } from '../../core/outbox';
 import { Problem } from '../../core/problems';
 import type { CarProvider, Delivery } from '../../providers/connected-car/provider';
-import { takeNews } from './news';
+import { ingestTelemetry } from './telemetry';
 import { requiredProvider } from './provider';
 
 /** The provider gives up on an event within minutes. */
 const REMEMBER_EVENTS_MS = HOUR_MS;
 const FRONT_OF_THE_LINE = new Date(0).toISOString();
 
-function takeEvent(ctx: Context, { eventId, car, news, mayBeUnlinked }: Extract<Delivery, { kind: 'news' }>) {
+function ingestEvent(
+  ctx: Context,
+  { eventId, car, telemetry, mayBeUnlinked }: Extract<Delivery, { kind: 'telemetry' }>,
+) {
   return ctx.db.transaction().execute(async (trx) => {
     const isNew = await trx
       .insertInto('webhookEvents')
@@ -29,7 +32,7 @@ function takeEvent(ctx: Context, { eventId, car, news, mayBeUnlinked }: Extract<
       .orderBy('assetId')
       .execute();
     for (const connection of connections) {
-      await takeNews(ctx, trx, connection, news);
+      await ingestTelemetry(ctx, trx, connection, telemetry);
       if (!mayBeUnlinked) continue;
       await trx
         .updateTable('connections')
@@ -44,7 +47,7 @@ function takeEvent(ctx: Context, { eventId, car, news, mayBeUnlinked }: Extract<
 export async function receiveWebhook(ctx: Context, ...request: Parameters<CarProvider['readWebhook']>) {
   const delivery = requiredProvider(ctx).readWebhook(...request);
   if (delivery.kind === 'forged') throw new Problem(401, 'bad_signature', 'The signature does not match.');
-  if (delivery.kind === 'news') await takeEvent(ctx, delivery);
+  if (delivery.kind === 'telemetry') await ingestEvent(ctx, delivery);
   return delivery.kind === 'challenge' ? delivery.answer : {};
 }
 

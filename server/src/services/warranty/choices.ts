@@ -26,7 +26,7 @@ export async function readChoices(db: Db, assetId: string): Promise<WarrantyChoi
  * Saves any changes, and holds the row until the transaction ends. Every write to an asset's coverages starts here,
  * so a prefill can't slip between an owner's edit and its commit.
  */
-export async function holdChoices(
+export async function lockChoices(
   trx: Db,
   assetId: string,
   changes: Partial<WarrantyChoiceRow> = {},
@@ -42,6 +42,6 @@ export async function holdChoices(
 
 /** From now on the typical terms leave these kinds to the owner. */
 export async function ownKinds(trx: Db, assetId: string, kinds: CoverageKind[]): Promise<void> {
-  const { ownedKinds } = await holdChoices(trx, assetId);
-  await holdChoices(trx, assetId, { ownedKinds: JSON.stringify([...new Set([...ownedKinds, ...kinds])]) });
+  const { ownedKinds } = await lockChoices(trx, assetId);
+  await lockChoices(trx, assetId, { ownedKinds: JSON.stringify([...new Set([...ownedKinds, ...kinds])]) });
 }

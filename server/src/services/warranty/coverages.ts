@@ -7,11 +7,12 @@ import type { Context } from '../../core/context';
 import { conflict, found, refuseIfAny } from '../../core/problems';
 import type { AssetRow } from '../../models/assets';
 import type { Db } from '../../models/tables';
-import { ownedAsset } from '../assets/ownership';
-import { holdChoices, ownKinds } from './choices';
+import { COVERAGE_COLUMNS } from '../../models/warranty';
+import { ownedAsset } from '../ownership';
+import { lockChoices, ownKinds } from './choices';
 
 export const coveragesOf = (db: Db, assetId: string): Promise<Coverage[]> =>
-  db.selectFrom('coverages').selectAll().where('assetId', '=', assetId).execute();
+  db.selectFrom('coverages').select(COVERAGE_COLUMNS).where('assetId', '=', assetId).execute();
 
 export async function listCoverages({ db }: Context, ownerId: string, assetId: string): Promise<Coverage[]> {
   await ownedAsset(db, ownerId, assetId);
@@ -26,7 +27,7 @@ function changeCoverages<Result>(
 ): Promise<Result> {
   return ctx.db.transaction().execute(async (trx) => {
     const asset = await ownedAsset(trx, ownerId, assetId);
-    await holdChoices(trx, assetId);
+    await lockChoices(trx, assetId);
     return change(trx, asset, await coveragesOf(trx, assetId));
   });
 }

@@ -9,8 +9,8 @@ import type { Context } from '../../core/context';
 import { conflict, invalid } from '../../core/problems';
 import type { AssetRow } from '../../models/assets';
 import type { WarrantyChoiceRow } from '../../models/warranty';
-import { ownedAsset } from '../assets/ownership';
-import { holdChoices, readChoices, type WarrantyChoices } from './choices';
+import { ownedAsset } from '../ownership';
+import { lockChoices, readChoices, type WarrantyChoices } from './choices';
 import { coveragesOf } from './coverages';
 import { termsOfMake } from './terms-table';
 import { readVin } from './vin';
@@ -41,7 +41,7 @@ export async function followTable(
 ): Promise<TypicalTerms> {
   const table = await tableFor(ctx, asset);
   return ctx.db.transaction().execute(async (trx) => {
-    const typical = resolveFor(asset, table, await holdChoices(trx, asset.id, changes));
+    const typical = resolveFor(asset, table, await lockChoices(trx, asset.id, changes));
     const before = (await coveragesOf(trx, asset.id)).filter(({ source }) => source === 'decoded');
     await trx.deleteFrom('coverages').where('assetId', '=', asset.id).where('source', '=', 'decoded').execute();
     for (const { kind, label, months, distanceKm } of typical.applied ? typical.terms : []) {

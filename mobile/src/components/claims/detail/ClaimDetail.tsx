@@ -5,11 +5,11 @@ import { useCallback, useState } from 'react';
 import { CallButton } from '@/components/ui/CallButton';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
-import { useClaimNews } from '@/hooks/useClaims';
+import { useUnreadEvents } from '@/hooks/useClaims';
 import { useAuthorizationPhone, useContract } from '@/hooks/useContracts';
 import { t } from '@/i18n';
 
-import { PermissionNotice } from '../PermissionNotice';
+import { PermissionNotice } from '@/components/claims/PermissionNotice';
 import { ClaimFacts } from './ClaimFacts';
 import { ClaimFiles } from './ClaimFiles';
 import { ClaimHero } from './ClaimHero';
@@ -21,7 +21,7 @@ const words = t.claims.detail;
 export function ClaimDetail({ claim }: { claim: Claim }) {
   const { data: contract } = useContract(claim.contractId);
   const phone = useAuthorizationPhone(contract);
-  const { eventsSeen, markSeen } = useClaimNews();
+  const { eventsSeen, markSeen } = useUnreadEvents();
   const [newFrom] = useState(eventsSeen(claim));
   useFocusEffect(useCallback(() => markSeen(claim), [markSeen, claim]));
 

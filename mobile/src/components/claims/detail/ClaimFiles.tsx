@@ -12,9 +12,9 @@ import { useOpenFile } from '@/hooks/useOpenFile';
 import { useQueued } from '@/hooks/useQueue';
 import { t } from '@/i18n';
 import { errorMessage } from '@/services/api/errors';
-import type { RemoteFile } from '@/services/kept/remote-file';
+import type { RemoteFile } from '@/services/file-cache/remote-file';
 
-import { PhotoGrid } from '../photos/PhotoGrid';
+import { PhotoGrid } from '@/components/claims/photos/PhotoGrid';
 import { AddToClaimSheet } from './AddToClaimSheet';
 
 /** A claim's photos and documents, those still on the phone, and the way to add more while it is open. */
@@ -35,7 +35,7 @@ export function ClaimFiles({ claim }: { claim: Claim }) {
     ...file,
     assetId,
     kind: 'document',
-    keptAs: 'claim',
+    cachedAs: 'claim',
     version: file.id,
   });
   const open = (file: ClaimFile) =>

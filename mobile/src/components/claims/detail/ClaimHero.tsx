@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
 import { t } from '@/i18n';
 
-import { CLAIM_LOOKS } from '../looks';
+import { CLAIM_STYLES } from '@/components/claims/status-styles';
 
 const words = t.claims.detail;
 
@@ -26,7 +26,7 @@ function Figure({ label, value }: { label: string; value: string }) {
 /** Answers "where is my claim?": its status, what happens next, and the money or the reason. */
 export function ClaimHero({ claim }: { claim: Claim }) {
   const format = useFormat();
-  const { tone, icon } = CLAIM_LOOKS[claim.status];
+  const { tone, icon } = CLAIM_STYLES[claim.status];
   const denial = denialOf(claim);
   const money = (amount: number | null) => (amount === null || denial ? null : format.money(amount, claim.currency));
   const figures = [

@@ -12,7 +12,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { themedStyles, useColors } from '@/hooks/useTheme';
 import { t } from '@/i18n';
 
-import { CLAIM_LOOKS } from '../looks';
+import { CLAIM_STYLES } from '@/components/claims/status-styles';
 
 const words = t.claims.detail;
 const BUBBLE = 40;
@@ -28,7 +28,7 @@ interface StepProps {
 function Reached({ step: { status, events }, isCurrent, newFrom }: StepProps) {
   const styles = useStyles();
   const format = useFormat();
-  const { fill } = useColors()[CLAIM_LOOKS[status].tone];
+  const { fill } = useColors()[CLAIM_STYLES[status].tone];
   const news = <Chip label={t.claims.news} tone="accent" icon="news" />;
   return (
     <Card style={[styles.card, isCurrent && { borderColor: fill, boxShadow: `0 0 0 1px ${fill}` }]}>
@@ -53,7 +53,7 @@ function Step(props: StepProps) {
   const styles = useStyles();
   const colors = useColors();
   const { step, isCurrent, isLast } = props;
-  const { tone, icon } = CLAIM_LOOKS[step.status];
+  const { tone, icon } = CLAIM_STYLES[step.status];
   const isAhead = step.events.length === 0;
   const isPassed = !isAhead && !isCurrent;
   // A step that is behind the claim is done, whatever it meant at the time. A denial stays what it was.

@@ -10,7 +10,7 @@ import {
 import { useState } from 'react';
 
 import { FileSourceSheet } from '@/components/documents/FileSourceSheet';
-import { refusalReason } from '@/components/queue/looks';
+import { refusalReason } from '@/components/queue/status-styles';
 import { DateField } from '@/components/ui/form/DateField';
 import { Field } from '@/components/ui/form/Field';
 import { FormScreen } from '@/components/ui/form/FormScreen';
@@ -23,8 +23,8 @@ import { useNow } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { t } from '@/i18n';
 
-import { PermissionNotice } from '../PermissionNotice';
-import { PhotoGrid } from '../photos/PhotoGrid';
+import { PermissionNotice } from '@/components/claims/PermissionNotice';
+import { PhotoGrid } from '@/components/claims/photos/PhotoGrid';
 import { DraftNotice } from './DraftNotice';
 
 interface Props extends ClaimFormSubject {

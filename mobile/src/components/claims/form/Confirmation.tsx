@@ -15,8 +15,8 @@ import { t } from '@/i18n';
 import type { EntryOf } from '@/services/sync/queue';
 import type { RecordOf } from '@/services/sync/records';
 
-import { ClaimTimeline } from '../detail/ClaimTimeline';
-import { PermissionNotice } from '../PermissionNotice';
+import { ClaimTimeline } from '@/components/claims/detail/ClaimTimeline';
+import { PermissionNotice } from '@/components/claims/PermissionNotice';
 
 interface Props {
   claim: EntryOf<'claim'> | RecordOf<'receipt'>;

@@ -1,7 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
-import { List } from '../List';
+import { List } from '@/components/ui/List';
 
 const listOf = (...rows) => <List data={rows} keyExtractor={String} renderItem={({ item }) => <Text>{item}</Text>} />;
 

@@ -1,7 +1,7 @@
 import { type FieldValues, useController } from 'react-hook-form';
 
-import type { Choice } from '../choices';
-import { FilterPills } from '../FilterPills';
+import type { Choice } from '@/components/ui/choices';
+import { FilterPills } from '@/components/ui/FilterPills';
 import { Field, type FieldProps } from './Field';
 
 interface Props<Values extends FieldValues> extends FieldProps<Values> {

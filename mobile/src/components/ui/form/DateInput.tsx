@@ -8,13 +8,13 @@ import { useColors } from '@/hooks/useTheme';
 import { t } from '@/i18n';
 import { formatDay } from '@/lib/format';
 
-import { Button } from '../Button';
-import { Icon } from '../Icon';
-import { IconButton } from '../IconButton';
-import { useInputStyles } from '../Input';
-import { Sheet } from '../Sheet';
-import { Text } from '../Text';
-import { Touchable } from '../Touchable';
+import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { useInputStyles } from '@/components/ui/Input';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 
 export interface DateInputProps {
   label: string;

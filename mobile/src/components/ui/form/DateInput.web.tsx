@@ -4,7 +4,7 @@ import { TOUCH_TARGET, typeScale } from '@/constants/theme';
 import { useScheme } from '@/context/SchemeProvider';
 import { useColors } from '@/hooks/useTheme';
 
-import { useInputStyles } from '../Input';
+import { useInputStyles } from '@/components/ui/Input';
 import type { DateInputProps } from './DateInput';
 
 const BARE = {

@@ -3,9 +3,9 @@ import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 
 import { t } from '@/i18n';
 
-import { Icon } from '../Icon';
-import { Column, Row } from '../Layout';
-import { Text } from '../Text';
+import { Icon } from '@/components/ui/Icon';
+import { Column, Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
 
 export interface FieldLabels {
   label: string;

@@ -2,11 +2,11 @@ import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-f
 
 import { t } from '@/i18n';
 
-import { Button } from '../Button';
-import { Notice } from '../Notice';
-import { Screen, type ScreenProps } from '../Screen';
-import { ScrollBody } from '../ScrollBody';
-import { Text } from '../Text';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { Screen, type ScreenProps } from '@/components/ui/Screen';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { Text } from '@/components/ui/Text';
 import { LeaveGuard } from './LeaveGuard';
 import { submitWith } from './submit';
 

@@ -4,7 +4,7 @@ import { useState } from 'react';
 
 import { t } from '@/i18n';
 
-import { ConfirmSheet } from '../ConfirmSheet';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 
 /** While `active`, asks before a back button or gesture throws away what was typed. */
 export function LeaveGuard({ active }: { active: boolean }) {

@@ -2,8 +2,8 @@ import { parseTypedNumber } from '@warranty-garage/domain';
 import { useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 
-import { Input, type InputProps } from '../Input';
-import { Text } from '../Text';
+import { Input, type InputProps } from '@/components/ui/Input';
+import { Text } from '@/components/ui/Text';
 import { Field, type FieldProps } from './Field';
 
 interface Props<Values extends FieldValues> extends FieldProps<Values>, InputProps {

@@ -6,12 +6,12 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { useColors } from '@/hooks/useTheme';
 import { t } from '@/i18n';
 
-import type { Choice } from '../choices';
-import { Icon } from '../Icon';
-import { useInputStyles } from '../Input';
-import { Column } from '../Layout';
-import { Text } from '../Text';
-import { Touchable } from '../Touchable';
+import type { Choice } from '@/components/ui/choices';
+import { Icon } from '@/components/ui/Icon';
+import { useInputStyles } from '@/components/ui/Input';
+import { Column } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { Field, type FieldProps } from './Field';
 
 interface Props<Values extends FieldValues> extends FieldProps<Values> {

@@ -2,7 +2,7 @@ import { type FieldValues, useController } from 'react-hook-form';
 
 import { t } from '@/i18n';
 
-import { Input, type InputProps } from '../Input';
+import { Input, type InputProps } from '@/components/ui/Input';
 import { Field, type FieldProps } from './Field';
 
 interface Props<Values extends FieldValues> extends FieldProps<Values>, InputProps {

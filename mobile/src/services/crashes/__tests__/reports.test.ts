@@ -2,7 +2,7 @@ import { waitFor } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { NativeModules } from 'react-native';
 
-import { startCrashReports } from '../reports';
+import { startCrashReports } from '@/services/crashes/reports';
 
 jest.mock('expo-constants', () => ({ __esModule: true, default: { expoConfig: { extra: {} } } }));
 

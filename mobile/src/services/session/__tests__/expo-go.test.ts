@@ -3,8 +3,8 @@ import { openAuthSessionAsync } from 'expo-web-browser';
 import { aUser } from '@test/fixtures';
 import { server } from '@test/server';
 
-import { currentToken, endSession } from '../session';
-import { startSignIn } from '../sign-in';
+import { currentToken, endSession } from '@/services/session/session';
+import { startSignIn } from '@/services/session/sign-in';
 
 // The real app.config.ts under the settings of `npm run phone`, with what Expo's dev server adds for Expo Go.
 jest.mock('expo-constants', () => {

@@ -3,12 +3,12 @@ import { randomUUID } from 'expo-crypto';
 
 import { t } from '@/i18n';
 
-import { api } from '../../api/client';
-import { ApiError } from '../../api/errors';
-import type { Account } from '../../session/account';
-import { currentAccount } from '../../session/session';
-import type { QueuePorts } from '../ports';
-import { createQueue, type Queue } from '../queue';
+import { api } from '@/services/api/client';
+import { ApiError } from '@/services/api/errors';
+import type { Account } from '@/services/session/account';
+import { currentAccount } from '@/services/session/session';
+import type { QueuePorts } from '@/services/sync/ports';
+import { createQueue, type Queue } from '@/services/sync/queue';
 import { fileStorage, recordStorage } from './disk';
 
 const INSUFFICIENT_STORAGE = 507;

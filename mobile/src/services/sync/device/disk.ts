@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Directory, File, Paths } from 'expo-file-system';
 
-import type { FileStorage, RecordStorage } from '../ports';
-import type { QueuedFile } from '../records';
+import type { FileStorage, RecordStorage } from '@/services/sync/ports';
+import type { QueuedFile } from '@/services/sync/records';
 
 /** On iOS a value that shrinks to 1,024 characters has its file deleted before it is saved elsewhere. */
 const OWN_FILE_LENGTH = 1025;

@@ -1,8 +1,8 @@
 import { onlineManager } from '@tanstack/react-query';
 import { createStore, del, get, keys, set, values } from 'idb-keyval';
 
-import type { FileStorage, RecordStorage } from '../ports';
-import type { QueuedFile } from '../records';
+import type { FileStorage, RecordStorage } from '@/services/sync/ports';
+import type { QueuedFile } from '@/services/sync/records';
 
 /** IndexedDB, since a browser writes `localStorage` to disk only some seconds later. */
 export function recordStorage(accountId: string): RecordStorage {

@@ -1,4 +1,4 @@
-import { takeReport, toReading } from '@warranty-garage/domain/readings/state';
+import { applyReport, toReading } from '@warranty-garage/domain/readings/state';
 import { describe, expect, test } from 'vitest';
 
 import { readSmartcarSettings } from '../settings';
@@ -10,9 +10,9 @@ const EARLIER = '2027-01-05T08:10:00.000Z';
 const signal = (code: string, body?: object, more = {}) => ({ code, body, meta: { oemUpdatedAt: NOW }, ...more });
 const failed = (type: string, code: string | null = null) => ({ status: { value: 'ERROR', error: { type, code } } });
 const old = { meta: { oemUpdatedAt: EARLIER } };
-const news = (...signals: unknown[]) => readSignals(signals, new Date(NOW));
+const telemetry = (...signals: unknown[]) => readSignals(signals, new Date(NOW));
 const reading = (...signals: unknown[]) =>
-  toReading('a1', takeReport({}, news(...signals).report), { status: 'active' });
+  toReading('a1', applyReport({}, telemetry(...signals).report), { status: 'active' });
 
 describe('values', () => {
   test.each([
@@ -92,7 +92,7 @@ describe('failed signals', () => {
     ];
     expect(reading(...signals)).toMatchObject({ fuelPct: 32, batteryPct: null, odometerKm: null });
     expect(reading(...signals).missing).toEqual({ battery: 'declined', tires: 'unsupported' });
-    expect(news(...signals)).toMatchObject({ condition: undefined, vin: undefined });
+    expect(telemetry(...signals)).toMatchObject({ condition: undefined, vin: undefined });
   });
 
   test('an old body keeps its old time, and without one is dropped', () => {
@@ -103,7 +103,7 @@ describe('failed signals', () => {
 
   test('a fault is the whole car’s only when no signal succeeds', () => {
     const signedOut = signal(CODES.odometer, undefined, failed('CONNECTED_SERVICES_ACCOUNT', 'AUTHENTICATION_FAILED'));
-    expect([news(signedOut).condition, news(signedOut, fuel).condition]).toEqual(['revoked', undefined]);
+    expect([telemetry(signedOut).condition, telemetry(signedOut, fuel).condition]).toEqual(['revoked', undefined]);
   });
 });
 

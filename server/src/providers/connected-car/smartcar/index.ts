@@ -74,7 +74,7 @@ export function smartcar(settings: SmartcarSettings, surroundings: Surroundings)
   const { now } = surroundings;
   const send = smartcarHttp(settings, surroundings);
   return {
-    ration: requestsPerMinute === null ? null : { burst: BURST, refillMs: MINUTE_MS / requestsPerMinute },
+    rateLimit: requestsPerMinute === null ? null : { burst: BURST, refillMs: MINUTE_MS / requestsPerMinute },
     consentUrl: (request) => consentUrl(settings, request),
     readCallback,
     readWebhook: (rawBody, headers) => readWebhook(managementToken, rawBody, headers['sc-signature'], now()),

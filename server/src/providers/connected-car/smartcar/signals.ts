@@ -1,6 +1,6 @@
 import { type Signal, TIRE_POSITIONS } from '@warranty-garage/domain';
 import { vinSchema } from '@warranty-garage/domain/schemas';
-import type { CarNews } from '@warranty-garage/domain/readings/link';
+import type { Telemetry } from '@warranty-garage/domain/readings/link';
 import type { Timed } from '@warranty-garage/domain/readings/odometer';
 import type { CarReport } from '@warranty-garage/domain/readings/state';
 import * as z from 'zod';
@@ -81,7 +81,7 @@ function toReport(signals: Map<string, RawSignal>, sentAt: Date): CarReport {
 }
 
 /** One signal's fault is that signal's alone. Only when none succeeds is something wrong with the car or its link. */
-function conditionOfAll(signals: RawSignal[]): CarNews['condition'] {
+function conditionOfAll(signals: RawSignal[]): Telemetry['condition'] {
   const live = signals.filter(({ code }) => code !== CODES.vin);
   if (live.some(succeeded)) return undefined;
   const conditions = live.flatMap((signal) =>
@@ -91,7 +91,7 @@ function conditionOfAll(signals: RawSignal[]): CarNews['condition'] {
 }
 
 /** A signal of an unexpected shape is skipped, so that it can't cost the others. */
-export function readSignals(raw: unknown[], sentAt: Date): CarNews {
+export function readSignals(raw: unknown[], sentAt: Date): Telemetry {
   const signals = raw.flatMap((signal) => signalSchema.safeParse(signal).data ?? []);
   const byCode = new Map(signals.map((signal) => [signal.code, signal]));
   return {

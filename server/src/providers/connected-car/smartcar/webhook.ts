@@ -1,6 +1,6 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
 
-import type { CarNews } from '@warranty-garage/domain/readings/link';
+import type { Telemetry } from '@warranty-garage/domain/readings/link';
 import * as z from 'zod';
 
 import type { Delivery } from '../provider';
@@ -49,17 +49,17 @@ function parseJson(rawBody: Buffer): unknown {
 
 const concernsWholeCar = (error: EventError) => !error.signals?.length || !missingReasonOf(error);
 
-function readErrors(errors: EventError[], sentAt: Date): CarNews {
-  const news = readSignals([], sentAt);
+function readErrors(errors: EventError[], sentAt: Date): Telemetry {
+  const telemetry = readSignals([], sentAt);
   const current = errors.filter(({ state }) => state !== 'RESOLVED');
   for (const error of current) {
     for (const signal of error.signals?.flatMap((code) => signalOfCode(code) ?? []) ?? []) {
-      news.report.missing[signal] = missingReasonOf(error);
+      telemetry.report.missing[signal] = missingReasonOf(error);
     }
   }
   const conditions = current.filter((error) => concernsWholeCar(error) && error.type !== 'PERMISSION').map(conditionOf);
   return {
-    ...news,
+    ...telemetry,
     condition: conditions.includes('revoked') ? 'revoked' : conditions[0],
     resolved: errors
       .filter(({ state }) => state === 'RESOLVED')
@@ -79,10 +79,10 @@ export function readWebhook(key: string, rawBody: Buffer, signature: unknown, no
   const { user, vehicle, signals, errors } = event.data;
   const sentAt = new Date(Math.min(event.meta?.deliveredAt ?? Infinity, now.getTime()));
   return {
-    kind: 'news',
+    kind: 'telemetry',
     eventId: event.eventId,
     car: { providerUserId: user.id, providerVehicleId: vehicle.id },
-    news: event.eventType === 'VEHICLE_STATE' ? readSignals(signals, sentAt) : readErrors(errors, sentAt),
+    telemetry: event.eventType === 'VEHICLE_STATE' ? readSignals(signals, sentAt) : readErrors(errors, sentAt),
     mayBeUnlinked: errors.some(
       (error) => error.type === 'PERMISSION' && error.state !== 'RESOLVED' && concernsWholeCar(error),
     ),

@@ -1,3 +1,3 @@
-import { laterScreen } from '@/screens/later';
+import { lazyScreen } from '@/screens/lazy';
 
-export default laterScreen('ManualsScreen');
+export default lazyScreen('ManualsScreen');

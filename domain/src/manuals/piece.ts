@@ -1,0 +1,5 @@
+/** A run of text, marked if it matches the search. */
+export interface Piece {
+  text: string;
+  marked: boolean;
+}

@@ -1,0 +1,53 @@
+import type { Href } from 'expo-router';
+
+import type { IconName } from '@/constants/icons';
+import type { Tone } from '@/constants/theme';
+import { t } from '@/i18n';
+import type { Format } from '@/lib/format';
+import type { QueueEntry } from '@/services/sync/queue';
+import type { QueueItem } from '@/services/sync/records';
+
+export const STATE_STYLES: Record<QueueEntry['state'], { tone: Tone; icon: IconName }> = {
+  queued: { tone: 'warning', icon: 'time' },
+  sending: { tone: 'accent', icon: 'upload' },
+  needs_attention: { tone: 'bad', icon: 'error' },
+};
+
+interface EntryWords {
+  title: string;
+  subtitle?: string;
+  icon: IconName;
+  /** The form that takes the item back. */
+  edit?: Href;
+}
+
+export const claimFormOf = ({ id, contractId }: { id: string; contractId: string }): Href =>
+  `/claim-form/${contractId}?item=${id}`;
+
+export function describeEntry(entry: QueueEntry, format: Format): EntryWords {
+  switch (entry.kind) {
+    case 'claim':
+      return {
+        title: t.queue.claim,
+        subtitle: t.claims.lossOn(format.day(entry.report.lossDate)),
+        icon: 'claim',
+        edit: claimFormOf(entry),
+      };
+    case 'claim_photos':
+      return { title: t.queue.additions(entry.files.length, entry.documentIds.length), icon: 'photos' };
+    case 'document':
+      return { title: entry.title, icon: 'document', edit: `/asset/${entry.assetId}/add-document?item=${entry.id}` };
+    case 'odometer':
+      return { title: t.queue.odometer(format.distance(entry.odometerKm)), icon: 'odometer' };
+  }
+}
+
+/** Null for an item that wasn't refused. */
+export function refusalReason({ kind, files, refusal }: QueueItem): string | null {
+  if (!refusal) return null;
+  const { code, detail, errors, photoId } = refusal;
+  if (kind === 'claim' && code === 'not_found') return t.queue.contractGone;
+  const reason = t.queue.reasons[code] ?? ([...new Set(errors.map(({ message }) => message))].join(' ') || detail);
+  const place = files.findIndex(({ id }) => id === photoId);
+  return place < 0 ? reason : t.queue.aboutPhoto(place + 1, reason);
+}

@@ -1,0 +1,53 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import type { Asset } from '@warranty-garage/domain';
+import { useEffect } from 'react';
+
+import { searchableFiles } from '@/services/file-cache/manual-text';
+
+import { useActiveAsset } from './useActiveAsset';
+import { useAssets } from './useAssets';
+import { documentsQuery } from './useDocuments';
+import { useFileCache } from './useFileCache';
+import { manualsQuery, manualTextQuery } from './useManuals';
+
+/** The list depends on what the asset is, and on the manuals in its glovebox. */
+function useCurrentManuals(asset: Asset | undefined) {
+  const id = asset?.id ?? '';
+  const { data: documents = [] } = useQuery({ ...documentsQuery(id), enabled: false });
+  const manuals = useQuery({ ...manualsQuery(id), enabled: !!asset });
+  const own = documents.filter(({ category }) => category === 'manual').map((each) => [each.id, each.title]);
+  const basis = asset && JSON.stringify([id, asset.year, asset.make, asset.model, own]);
+  const { refetch } = manuals;
+  useEffect(() => {
+    if (basis) void refetch();
+  }, [basis, refetch]);
+  return manuals;
+}
+
+/** Keeps the text of the active asset's manuals on the phone, and clears out files that have lost their use. */
+export function usePrefetchManuals(): void {
+  const fileCache = useFileCache();
+  const client = useQueryClient();
+  const asset = useActiveAsset();
+  const assetId = asset?.id;
+  const { data: manuals, dataUpdatedAt } = useCurrentManuals(asset);
+  const assetIds = useAssets()
+    .data?.map(({ id }) => id)
+    .join();
+
+  useEffect(() => {
+    if (assetIds !== undefined) void fileCache.retainAssets(assetIds.split(','));
+  }, [fileCache, assetIds]);
+
+  // Each refresh of the list also retries a text that failed to arrive.
+  useEffect(() => {
+    if (!assetId || !manuals) return;
+    const versions = manuals.flatMap(({ file }) => file?.storageId ?? []);
+    for (const kind of ['manual', 'text'] as const) void fileCache.retain(assetId, kind, versions);
+    for (const file of searchableFiles(assetId, manuals)) {
+      void fileCache
+        .hasText(file)
+        .then((isCached) => (isCached ? undefined : client.prefetchQuery(manualTextQuery(fileCache, file))));
+    }
+  }, [fileCache, client, assetId, manuals, dataUpdatedAt]);
+}

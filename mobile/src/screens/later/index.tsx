@@ -1,8 +1,0 @@
-import type { ComponentType } from 'react';
-
-import * as screens from './screens';
-
-/** A phone has the whole app installed, so there is nothing to fetch. */
-export const laterScreen = (name: keyof typeof screens): ComponentType => screens[name];
-
-export function useLaterScreensAhead(): void {}

@@ -1,0 +1,22 @@
+// Every screen that comes after the Garage.
+export { AddAssetScreen } from '@/screens/AddAssetScreen';
+export { AddDocumentScreen } from '@/screens/AddDocumentScreen';
+export { AssetLinkScreen } from '@/screens/AssetLinkScreen';
+export { ClaimDetailScreen } from '@/screens/ClaimDetailScreen';
+export { ClaimFormScreen } from '@/screens/ClaimFormScreen';
+export { ClaimsScreen } from '@/screens/ClaimsScreen';
+export { ConnectScreen } from '@/screens/ConnectScreen';
+export { ContractScreen } from '@/screens/ContractScreen';
+export { ContractsScreen } from '@/screens/ContractsScreen';
+export { CoverageFormScreen } from '@/screens/CoverageFormScreen';
+export { CoveredScreen } from '@/screens/CoveredScreen';
+export { DashboardScreen } from '@/screens/DashboardScreen';
+export { EditAssetScreen } from '@/screens/EditAssetScreen';
+export { GloveboxScreen } from '@/screens/GloveboxScreen';
+export { LinkContractScreen } from '@/screens/LinkContractScreen';
+export { ManualPageScreen } from '@/screens/ManualPageScreen';
+export { ManualsScreen } from '@/screens/ManualsScreen';
+export { OdometerScreen } from '@/screens/OdometerScreen';
+export { ProfileScreen } from '@/screens/ProfileScreen';
+export { TimelineScreen } from '@/screens/TimelineScreen';
+export { WarrantyScreen } from '@/screens/WarrantyScreen';

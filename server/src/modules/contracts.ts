@@ -1,0 +1,6 @@
+import type { Module } from '../core/module';
+import { adminContractRoutes } from '../routers/admin-contracts';
+import { adminProductRoutes } from '../routers/admin-products';
+import { contractRoutes } from '../routers/contracts';
+
+export const contracts: Module = { owner: [contractRoutes], admin: [adminContractRoutes, adminProductRoutes] };

@@ -1,0 +1,16 @@
+import type { Module } from '../core/module';
+import { fileLinkRoutes, linkedFileRoutes } from '../routers/file-links';
+import { catalogRoutes, makerPageRoutes } from '../routers/manual-catalog';
+import { manualRoutes } from '../routers/manuals';
+import { readerRoutes } from '../routers/reader';
+import { sweepFileLinks } from '../services/file-links/links';
+import { extractText } from '../services/manuals/texts';
+
+export const manuals: Module = {
+  owner: [manualRoutes, fileLinkRoutes],
+  admin: [catalogRoutes, makerPageRoutes],
+  open: [linkedFileRoutes],
+  pages: [readerRoutes],
+  jobs: [extractText],
+  sweeps: [sweepFileLinks],
+};

@@ -1,4 +1,0 @@
-import type { Subject } from '../core/subject';
-import { assetRoutes } from '../routers/assets';
-
-export const assets: Subject = { owner: [assetRoutes] };

@@ -1,9 +1,0 @@
-import type { Subject } from '../core/subject';
-import { adminKeyRoutes, auditRoutes } from '../routers/admin-keys';
-import { claimsDeskRoutes } from '../routers/claims-desk';
-import { importRoutes } from '../routers/imports';
-import { suspendedLinkRoutes } from '../routers/suspended-links';
-
-export const backOffice: Subject = {
-  admin: [adminKeyRoutes, auditRoutes, claimsDeskRoutes, importRoutes, suspendedLinkRoutes],
-};
