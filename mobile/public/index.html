@@ -35,12 +35,6 @@
       #root {
         display: flex;
       }
-      #launch-picture {
-        position: fixed;
-        inset: 0;
-        display: flex;
-        z-index: 1;
-      }
     </style>
     <script>
       // Zod would otherwise try `new Function`, which the page's security policy forbids.
@@ -50,21 +44,5 @@
   <body>
     <noscript>Warranty Garage needs JavaScript.</noscript>
     <div id="root"></div>
-    <div id="launch-picture" inert aria-hidden="true"></div>
-    <script>
-      // Shows the Garage as this account last saw it, until the app has started and drawn a screen.
-      {
-        const [root, frame] = ['root', 'launch-picture'].map((id) => document.getElementById(id));
-        new MutationObserver((_, observer) => {
-          if (!root.textContent) return;
-          observer.disconnect();
-          frame.remove();
-        }).observe(root, { childList: true, subtree: true });
-
-        const read = (key) => JSON.parse(localStorage.getItem(key));
-        const picture = location.pathname === '/' && read(`account/${read('device/user')?.id}/launch-picture`);
-        if (picture && matchMedia(picture.media).matches) frame.innerHTML = picture.html;
-      }
-    </script>
   </body>
 </html>

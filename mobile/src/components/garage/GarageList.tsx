@@ -9,7 +9,6 @@ import { ListBody } from '@/components/ui/ListBody';
 import { AssetCard } from './AssetCard';
 import { AttentionList } from './AttentionList';
 import { GarageControls } from './GarageControls';
-import { LaunchPicture } from './LaunchPicture';
 import { NoMatch } from './NoMatch';
 import { StrandedItems } from './StrandedItems';
 
@@ -36,7 +35,6 @@ export const GarageList = memo(function GarageList({ assets, recentIds, onRefres
           <StrandedItems assets={assets} />
           <AttentionList items={attention} tails={tails} />
           <GarageControls view={view} total={assets.length} />
-          {view.shown.length === assets.length && <LaunchPicture />}
         </>
       }
     />

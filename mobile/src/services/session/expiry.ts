@@ -1,6 +1,5 @@
 import { dropAllCopies } from '@/services/device/local-file';
 import { fileCacheOf } from '@/services/file-cache/file-cache';
-import { forgetLaunchPicture } from '@/services/storage/launch-picture';
 import { forgetQueries } from '@/services/storage/query-cache';
 import { currentAccount, session } from './session';
 
@@ -13,12 +12,7 @@ export function forgetExpiredAccounts(): () => void {
   return session.subscribe(() => {
     const state = session.getState();
     if (account && state.status === 'signedOut' && state.reason === 'expired') {
-      void Promise.allSettled([
-        forgetQueries(account.storage),
-        forgetLaunchPicture(account.storage),
-        fileCacheOf(account).erase('manual'),
-        dropAllCopies(),
-      ]);
+      void Promise.allSettled([forgetQueries(account.storage), fileCacheOf(account).erase('manual'), dropAllCopies()]);
     }
     account = currentAccount();
   });
