@@ -19,6 +19,21 @@ export function acceptedType(sniffed: string | undefined): DocumentType | null {
   return DOCUMENT_TYPES.find((accepted) => accepted === type) ?? null;
 }
 
+/** How much of a file `detectDocumentType` needs. PDF readers look this far for the header. */
+export const FILE_HEAD_BYTES = 1024;
+
+const PDF_HEADER = /%PDF-\d\.\d/;
+/** These can hold an uncompressed PDF near their start. */
+const ARCHIVE_TYPE = /\b(zip|tar|rar|7z)\b/;
+
+/** A file's accepted type, from its first bytes and the MIME types that their signature matches. */
+export function detectDocumentType(head: Uint8Array, signatureTypes: string[]): DocumentType | null {
+  const bySignature = signatureTypes.map(acceptedType).find(Boolean);
+  if (bySignature) return bySignature;
+  if (signatureTypes.some((type) => ARCHIVE_TYPE.test(type))) return null;
+  return PDF_HEADER.test(String.fromCharCode(...head.subarray(0, FILE_HEAD_BYTES))) ? 'application/pdf' : null;
+}
+
 export const isPhoto = (mimeType: string | null): boolean => mimeType?.startsWith('image/') ?? false;
 
 const KNOWN_EXTENSION = /\.(pdf|jpe?g|png|hei[cf])$/i;

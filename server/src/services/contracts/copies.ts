@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { createReadStream } from 'node:fs';
 
 import { type AdminContract, documentFileName } from '@warranty-garage/domain';
-import { fileTypeFromFile } from 'file-type';
 
 import type { Context } from '../../core/context';
 import { defer } from '../../core/outbox';
@@ -10,6 +9,7 @@ import { found, Problem } from '../../core/problems';
 import type { UploadedFile } from '../../core/upload';
 import type { ContractRow } from '../../models/contracts';
 import { recordAudit } from '../admin/audit';
+import { documentTypeOf } from '../document-type';
 import { removeFiles, type StoredFile } from '../stored-files';
 import { contractByNumber } from './records';
 import { getAdminContract } from './views';
@@ -49,7 +49,7 @@ export async function attachCopy(
   file: UploadedFile,
 ): Promise<AdminContract> {
   const { id } = await contractByNumber(ctx.db, contractNumber);
-  if ((await fileTypeFromFile(file.path))?.mime !== PDF) {
+  if ((await documentTypeOf(file.path)) !== PDF) {
     throw new Problem(415, 'unsupported_type', 'A contract’s copy must be a PDF.');
   }
   const storageId = randomUUID();

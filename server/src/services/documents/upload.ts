@@ -2,15 +2,15 @@ import { randomUUID } from 'node:crypto';
 import { createReadStream } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 
-import { acceptedType, type AssetDocument, type DocumentInput, isPhoto } from '@warranty-garage/domain';
+import { type AssetDocument, type DocumentInput, isPhoto } from '@warranty-garage/domain';
 import { documentErrors } from '@warranty-garage/domain/schemas';
-import { fileTypeFromFile } from 'file-type';
 
 import type { Context } from '../../core/context';
 import { Problem, refuseIfAny } from '../../core/problems';
 import type { UploadedFile } from '../../core/upload';
 import type { DocumentRow } from '../../models/documents';
 import type { Db } from '../../models/tables';
+import { documentTypeOf } from '../document-type';
 import { ownedAsset } from '../ownership';
 import { oncePerKey } from '../idempotency';
 import { deferDocumentText } from '../manuals/texts';
@@ -27,7 +27,7 @@ export interface DocumentUpload extends DocumentInput {
 const NO_FILE = { storageId: null, mimeType: null, sizeBytes: null };
 
 async function storeFile({ files }: Context, file: UploadedFile, photosOnly: boolean) {
-  const mimeType = acceptedType((await fileTypeFromFile(file.path))?.mime);
+  const mimeType = await documentTypeOf(file.path);
   if (mimeType === null || (photosOnly && !isPhoto(mimeType))) {
     throw new Problem(415, 'unsupported_type', `Choose a ${photosOnly ? '' : 'PDF, '}JPEG, PNG or HEIC file.`);
   }

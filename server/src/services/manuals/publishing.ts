@@ -7,7 +7,6 @@ import {
   type PublishedEntry,
   settledEntry,
 } from '@warranty-garage/domain/manuals/catalog';
-import { fileTypeFromFile } from 'file-type';
 
 import type { Context } from '../../core/context';
 import { defer } from '../../core/outbox';
@@ -16,6 +15,7 @@ import type { Upload, UploadedFile } from '../../core/upload';
 import type { ManualRow } from '../../models/manuals';
 import type { Db } from '../../models/tables';
 import { recordAudit } from '../admin/audit';
+import { documentTypeOf } from '../document-type';
 import { contentHash, removeFiles } from '../stored-files';
 import { catalogEntry, catalogRow } from './catalog';
 import { deferTextExtraction } from './texts';
@@ -35,7 +35,7 @@ const pdfOf = ({ storageId, sizeBytes, sha256 }: Pdf): Pdf => ({ storageId, size
 
 /** The same bytes again keep their stored file, so phones needn't fetch it anew. */
 async function storePdf({ files }: Context, file: UploadedFile, before: ManualRow | undefined): Promise<Pdf> {
-  if ((await fileTypeFromFile(file.path))?.mime !== 'application/pdf') {
+  if ((await documentTypeOf(file.path)) !== 'application/pdf') {
     throw new Problem(415, 'unsupported_type', 'That file is not a PDF.');
   }
   const sha256 = await contentHash(file.path);
