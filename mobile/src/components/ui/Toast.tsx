@@ -9,15 +9,41 @@ import { themedStyles } from '@/hooks/useTheme';
 import { Icon } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
-const SHOWN_MS = { good: 3000, bad: 6000 };
+const SHOWN_MS = { good: 3000, bad: 6000, withAction: 10_000 };
 /** Clears the tab bar and a button above it. */
 const LIFT = 144;
 
-const toast = createStore<{ message: string; tone: 'good' | 'bad' } | null>(() => null);
+export interface ToastAction {
+  label: string;
+  onPress: () => unknown;
+}
 
-/** Reports an action's result for a moment, on whichever screen comes next. */
-export const showToast = (message: string, tone: 'good' | 'bad' = 'good'): void => toast.setState({ message, tone });
+interface Toast {
+  message: string;
+  tone: 'good' | 'bad';
+  action?: ToastAction;
+}
+
+const toast = createStore<Toast | null>(() => null);
+
+/** Says whether it was still showing. */
+function dismiss(shown: Toast): boolean {
+  const isShowing = toast.getState() === shown;
+  if (isShowing) toast.setState(null, true);
+  return isShowing;
+}
+
+/** Reports a result for a moment, on whichever screen comes next. The action, such as Undo, runs at most once. */
+export function showToast(message: string, tone: Toast['tone'] = 'good', action?: ToastAction): void {
+  toast.setState({ message, tone, action }, true);
+}
+
+/** Hides the toast if it has an action. Call it when that action no longer applies. */
+export function dismissActionToast(): void {
+  if (toast.getState()?.action) toast.setState(null, true);
+}
 
 export function ToastHost() {
   const styles = useStyles();
@@ -27,19 +53,26 @@ export function ToastHost() {
   useEffect(() => {
     if (!shown) return;
     AccessibilityInfo.announceForAccessibility(shown.message);
-    const timer = setTimeout(() => toast.setState(null), SHOWN_MS[shown.tone]);
+    const timer = setTimeout(() => dismiss(shown), SHOWN_MS[shown.action ? 'withAction' : shown.tone]);
     return () => clearTimeout(timer);
   }, [shown]);
   useEffect(() => () => toast.setState(null), []);
 
   return (
-    <View role="status" style={[styles.host, { bottom: bottom + LIFT }]}>
+    <View role="status" style={[styles.host, shown?.action && styles.interactive, { bottom: bottom + LIFT }]}>
       {shown && (
         <Row style={styles.toast}>
           <Icon filled name={shown.tone === 'good' ? 'good' : 'error'} color={palettes.dark[shown.tone].text} />
           <Text variant="label" tone="onButton" style={styles.message}>
             {shown.message}
           </Text>
+          {shown.action && (
+            <Touchable onPress={() => dismiss(shown) && shown.action?.onPress()} style={styles.action}>
+              <Text variant="strong" tone="onButton" style={styles.actionLabel}>
+                {shown.action.label}
+              </Text>
+            </Touchable>
+          )}
         </Row>
       )}
     </View>
@@ -48,6 +81,7 @@ export function ToastHost() {
 
 const useStyles = themedStyles((colors) => ({
   host: { position: 'absolute', left: space.md, right: space.md, alignItems: 'center', pointerEvents: 'none' },
+  interactive: { pointerEvents: 'box-none' },
   toast: {
     maxWidth: '100%',
     paddingHorizontal: space.md,
@@ -57,4 +91,6 @@ const useStyles = themedStyles((colors) => ({
     boxShadow: `0 8px 24px -8px ${colors.scrim}`,
   },
   message: { flexShrink: 1 },
+  action: { justifyContent: 'center', marginVertical: -space.gap, marginRight: -space.sm, paddingHorizontal: space.sm },
+  actionLabel: { textDecorationLine: 'underline' },
 }));

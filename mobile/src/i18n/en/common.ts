@@ -11,6 +11,7 @@ export const common = {
   edit: 'Edit',
   retry: 'Retry',
   save: 'Save',
+  undo: 'Undo',
   loading: 'Loading',
   refreshing: 'Refreshing',
   unknown: 'Unknown',
