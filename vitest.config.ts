@@ -5,7 +5,8 @@ import { defineConfig } from 'vitest/config';
 /** The fault runs drive the app's own queue. */
 export const alias = { '@': fileURLToPath(new URL('mobile/src', import.meta.url)) };
 
-const seeded = { setupFiles: 'domain/test/seed.ts' };
+// Files share a worker's modules, since loading the server takes longer than most tests.
+const seeded = { setupFiles: 'domain/test/seed.ts', isolate: false, restoreMocks: true, unstubEnvs: true };
 const server = { ...seeded, alias, include: ['{server,faults}/**/__tests__/**/*.test.ts'], testTimeout: 60_000 };
 
 export default defineConfig({

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import getPort from 'get-port';
 import { expect, inject, onTestFinished } from 'vitest';
 
 import { type Mode, readSettings } from '../src/core/settings';
@@ -8,6 +7,7 @@ import { openServer, type ServerOptions } from '../src/server';
 import { createAdminKey } from '../src/services/admin/keys';
 import { clientFor } from './client';
 import { newOwner } from './owners';
+import { reservePort } from './ports';
 import { freshPostgresDatabase } from './postgres';
 import { removeFolder, temporaryFolder } from './process';
 import { watchReplies } from './reply-check';
@@ -40,7 +40,7 @@ export async function testServer({ env: given = {}, mode = 'production', extraMo
     LOG_LEVEL: 'error',
     REQUESTS_PER_MINUTE: '0',
     ...given,
-    PORT: String(await getPort()),
+    PORT: String(await reservePort()),
   };
   if (!env.DATA_DIR) Object.assign(env, await emptyStores());
 

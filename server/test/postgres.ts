@@ -4,15 +4,15 @@ import { chmodSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import getPort from 'get-port';
 import pg from 'pg';
+import { reservePort } from './ports';
 
 /** A throw-away PostgreSQL on loopback, from the programs that `pg_config` points to. */
 export async function startPostgres({ durable = false } = {}) {
   const bin = execFileSync('pg_config', ['--bindir'], { encoding: 'utf8' }).trim();
   const home = mkdtempSync(path.join(tmpdir(), 'warranty-garage-pg-'));
   const data = path.join(home, 'data');
-  const port = await getPort();
+  const port = await reservePort();
   // PostgreSQL refuses to run as root.
   const asUser = process.getuid?.() === 0 ? ['runuser', '-u', 'postgres', '--'] : [];
   chmodSync(home, asUser.length > 0 ? 0o777 : 0o700);

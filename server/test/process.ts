@@ -5,10 +5,9 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { setTimeout as delay } from 'node:timers/promises';
 
-import getPort from 'get-port';
-
 import { builtFile } from '../src/core/package-files';
 import { clientFor } from './client';
+import { reservePort } from './ports';
 
 const START_TIMEOUT_MS = 90_000;
 
@@ -42,7 +41,7 @@ export async function startServer(
   given: Record<string, string> & { DATA_DIR: string },
   { sandbox = false, command = [process.execPath, CLI], cwd }: ProcessOptions = {},
 ) {
-  const env = { PORT: String(await getPort()), REQUESTS_PER_MINUTE: '0', ...given };
+  const env = { PORT: String(await reservePort()), REQUESTS_PER_MINUTE: '0', ...given };
   const url = `http://127.0.0.1:${env.PORT}`;
   const logFolder = temporaryFolder();
   const logFile = path.join(logFolder, 'server.log');
