@@ -9,7 +9,8 @@ import { type Context, fromNow } from './context';
 export interface Job<Payload = never> {
   /** Stored in the database: never rename it. */
   kind: string;
-  run: (ctx: Context, payload: Payload) => Promise<void>;
+  /** `attempt` counts from 1. */
+  run: (ctx: Context, payload: Payload, attempt: number) => Promise<void>;
 }
 
 /** Housekeeping that every server runs now and then. */
@@ -61,7 +62,7 @@ export async function runDueJobs(ctx: Context, job: Job, stop: AbortSignal): Pro
     if (lease.numUpdatedRows === 0n) continue;
 
     try {
-      await job.run(ctx, JSON.parse(due.payload) as never);
+      await job.run(ctx, JSON.parse(due.payload) as never, attempts);
       await db.deleteFrom('outbox').where('id', '=', due.id).execute();
     } catch (err) {
       ctx.log.warn({ err, kind: job.kind, attempts }, 'deferred work failed and will be retried');

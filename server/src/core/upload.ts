@@ -33,8 +33,14 @@ export interface Upload {
 /** Holds uploads while they arrive. A sweep removes what a killed server left there. */
 export const incomingFolder = ({ dataDir }: Settings) => path.join(dataDir, 'incoming');
 
+/** Gives `use` an unused path in the incoming folder, and removes the file afterwards. */
+export async function withTempFile<Result>(settings: Settings, use: (file: string) => Promise<Result>): Promise<Result> {
+  await mkdir(incomingFolder(settings), { recursive: true });
+  const file = path.join(incomingFolder(settings), randomUUID());
+  return use(file).finally(() => rm(file, { force: true }));
+}
+
 async function save(part: MultipartFile, target: string, maxBytes: number): Promise<UploadedFile> {
-  await mkdir(path.dirname(target), { recursive: true });
   const output = createWriteStream(target, { mode: 0o600 });
   await pipeline(part.file, output);
   if (part.file.truncated) {
@@ -71,14 +77,14 @@ export async function withUpload<Result>(
   use: (upload: Upload) => Promise<Result>,
 ): Promise<Result> {
   if (!request.isMultipart()) return use({ fields: { ...(request.body as object) }, file: null });
-  const target = path.join(incomingFolder(ctx.settings), randomUUID());
-  try {
-    return await use(await receive(request, target, maxBytes).catch(explain));
-  } finally {
-    // The unread rest of a refused upload would hold up the next request on its connection.
-    request.raw.unpipe().resume();
-    await rm(target, { force: true });
-  }
+  return withTempFile(ctx.settings, async (target) => {
+    try {
+      return await use(await receive(request, target, maxBytes).catch(explain));
+    } finally {
+      // The unread rest of a refused upload would hold up the next request on its connection.
+      request.raw.unpipe().resume();
+    }
+  });
 }
 
 export function requiredFile({ file }: Upload): UploadedFile {

@@ -1,6 +1,4 @@
-import { randomUUID } from 'node:crypto';
-import { mkdir, rm, writeFile } from 'node:fs/promises';
-import path from 'node:path';
+import { writeFile } from 'node:fs/promises';
 
 import { DAY_MS, MINUTE_MS, type TextState } from '@warranty-garage/domain';
 
@@ -8,65 +6,38 @@ import type { Context } from '../../core/context';
 import { defer, type Job } from '../../core/outbox';
 import { builtFile } from '../../core/package-files';
 import { conflict, found } from '../../core/problems';
-import { incomingFolder } from '../../core/upload';
-import { workerPool } from '../../core/workers';
+import { withTempFile } from '../../core/upload';
+import { type ProcessLimits, runIsolated, WorkerKilled } from '../../core/workers';
 import type { DocumentRow } from '../../models/documents';
 import type { Db } from '../../models/tables';
 import type { PdfReading, PdfToRead } from '../../workers/pdf-text';
 
-export interface ReadingLimits {
-  ms: number;
-  heapMb: number;
-  /** By how much the whole process may grow. A PDF's unpacked streams lie outside the heap. */
-  growthMb: number;
+export interface ReadingLimits extends ProcessLimits {
   pages: number;
   characters: number;
 }
 
 /** Several times what a 1,000-page manual needs. */
 export const READING_LIMITS: ReadingLimits = {
-  ms: 4 * MINUTE_MS,
+  cpuMs: 4 * MINUTE_MS,
   heapMb: 512,
-  growthMb: 1024,
+  memoryMb: 1024,
+  // Within the outbox's lease.
+  timeoutMs: 9 * MINUTE_MS,
   pages: 5000,
   characters: 10_000_000,
 };
 
-const MEMORY_CHECK_MS = 50;
-const BYTES_PER_MB = 1024 * 1024;
+/** About a day of retries. A PDF whose process is still killed then needs more than this machine has. */
+const MAX_ATTEMPTS = 32;
 
-function watchLimits({ ms, growthMb }: ReadingLimits) {
-  const exceeded = new AbortController();
-  let lowest = process.memoryUsage.rss();
-  const deadline = setTimeout(() => exceeded.abort(), ms);
-  const check = setInterval(() => {
-    const now = process.memoryUsage.rss();
-    lowest = Math.min(lowest, now);
-    if (now - lowest > growthMb * BYTES_PER_MB) exceeded.abort();
-  }, MEMORY_CHECK_MS);
-  function stop() {
-    clearTimeout(deadline);
-    clearInterval(check);
-  }
-  return { signal: exceeded.signal, stop };
-}
+const TOO_LARGE: PdfReading = { state: 'too_large', pageCount: null, content: null };
 
-/** Each PDF gets a thread of its own, which ends with it and gives all of its memory back. */
+/** Each PDF is read in a process of its own, so the server's other work doesn't count against its limits. */
 export async function readPdf(file: string, limits: ReadingLimits): Promise<PdfReading> {
-  const pool = workerPool<PdfToRead, PdfReading>('pdf-text', {
-    resourceLimits: { maxOldGenerationSizeMb: limits.heapMb },
-  });
-  const { signal, stop } = watchLimits(limits);
-  try {
-    return await pool.run({ file, cMapUrl: builtFile('reader/cmaps/'), limits }, { signal });
-  } catch (error) {
-    const outOfMemory = (error as NodeJS.ErrnoException).code === 'ERR_WORKER_OUT_OF_MEMORY';
-    if (signal.aborted || outOfMemory) return { state: 'too_large', pageCount: null, content: null };
-    throw error;
-  } finally {
-    stop();
-    await pool.destroy();
-  }
+  const input = { file, cMapUrl: builtFile('reader/cmaps/'), limits };
+  const result = await runIsolated<PdfToRead, PdfReading>('pdf-text', input, limits);
+  return 'output' in result ? result.output : TOO_LARGE;
 }
 
 const pendingText = (db: Db, storageId: string) =>
@@ -74,21 +45,17 @@ const pendingText = (db: Db, storageId: string) =>
 
 export const extractText: Job<{ storageId: string }> = {
   kind: 'extract_pdf_text',
-  async run({ db, files, settings }, { storageId }) {
+  async run({ db, files, settings }, { storageId }, attempt) {
     if (!(await pendingText(db, storageId).executeTakeFirst())) return;
-    const copy = path.join(incomingFolder(settings), randomUUID());
-    await mkdir(path.dirname(copy), { recursive: true });
-    try {
+    const reading = await withTempFile(settings, async (copy) => {
       await writeFile(copy, await files.read(storageId), { mode: 0o600 });
-      // An update, so that the text of a file removed meanwhile is not stored.
-      await db
-        .updateTable('pdfTexts')
-        .set(await readPdf(copy, READING_LIMITS))
-        .where('storageId', '=', storageId)
-        .execute();
-    } finally {
-      await rm(copy, { force: true });
-    }
+      return readPdf(copy, READING_LIMITS);
+    }).catch((error: unknown) => {
+      if (error instanceof WorkerKilled && attempt >= MAX_ATTEMPTS) return TOO_LARGE;
+      throw error;
+    });
+    // An update, so that the text of a file removed meanwhile is not stored.
+    await db.updateTable('pdfTexts').set(reading).where('storageId', '=', storageId).execute();
   },
 };
 

@@ -71,10 +71,21 @@ describe('reading a PDF', { timeout: 60_000 }, () => {
     const pdf = new PdfDocument();
     pdf.page.write(Buffer.alloc(200_000_000, ' '));
     pdf.end();
-    expect((await read(buffer(pdf), { growthMb: 150 })).state).toBe('too_large');
+    expect((await read(buffer(pdf), { memoryMb: 350 })).state).toBe('too_large');
   });
 
-  it.each([{ pages: 1 }, { characters: 20 }, { ms: 1 }, { heapMb: 8 }])('stops at the limit %o', async (limit) => {
+  it('doesn’t count the memory that the server uses meanwhile', async () => {
+    const file = (await scratchFiles({ pdf: await pdfOf(TWO_PAGES) }))('pdf');
+    const reading = readPdf(file, { ...READING_LIMITS, memoryMb: 350 });
+    const uploads = Buffer.alloc(400 * 1024 * 1024, 1);
+    expect([(await reading).state, uploads.at(-1)]).toEqual(['ready', 1]);
+  });
+
+  it('fails, to be retried, when a busy machine makes it late', async () => {
+    await expect(read(pdfOf(TWO_PAGES), { timeoutMs: 1 })).rejects.toThrow('ended early');
+  });
+
+  it.each([{ pages: 1 }, { characters: 20 }, { cpuMs: 1 }, { heapMb: 8 }])('stops at the limit %o', async (limit) => {
     expect(await read(pdfOf(TWO_PAGES), limit)).toMatchObject({ state: 'too_large', content: null });
   });
 });
