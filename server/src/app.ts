@@ -67,6 +67,7 @@ export async function buildApp(ctx: Context, modules: Module[]) {
     encodings: ['br', 'gzip'],
     threshold: COMPRESS_FROM_BYTES,
     globalDecompression: false,
+    respectNoTransform: true,
   });
   await registerApiDocs(app);
 

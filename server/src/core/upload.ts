@@ -34,7 +34,10 @@ export interface Upload {
 export const incomingFolder = ({ dataDir }: Settings) => path.join(dataDir, 'incoming');
 
 /** Gives `use` an unused path in the incoming folder, and removes the file afterwards. */
-export async function withTempFile<Result>(settings: Settings, use: (file: string) => Promise<Result>): Promise<Result> {
+export async function withTempFile<Result>(
+  settings: Settings,
+  use: (file: string) => Promise<Result>,
+): Promise<Result> {
   await mkdir(incomingFolder(settings), { recursive: true });
   const file = path.join(incomingFolder(settings), randomUUID());
   return use(file).finally(() => rm(file, { force: true }));

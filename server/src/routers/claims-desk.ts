@@ -1,5 +1,3 @@
-import { Readable } from 'node:stream';
-
 import { claimRecordSchema, claimReportSchema, contractNumberSchema, idSchema } from '@warranty-garage/domain/schemas';
 import * as z from 'zod';
 
@@ -9,7 +7,7 @@ import { claimsAsCsv } from '../services/claims-desk/export';
 import { claimFilterSchema, claimPageSchema, deskClaimSchema, findClaims } from '../services/claims-desk/search';
 import { enterPhonedClaim } from '../services/claims/filing';
 import { claimNumberParams } from './claims';
-import { sendStoredFile } from './send-file';
+import { sendCsv, sendStoredFile } from './send-file';
 
 const tags = ['Admin: claims'];
 
@@ -30,11 +28,7 @@ export const claimsDeskRoutes: Router = (api, ctx) => {
   api.get(
     '/claims.csv',
     { schema: { tags, summary: 'Export claims as CSV, with formulas neutralized', querystring: claimFilterSchema } },
-    ({ query }, reply) =>
-      reply
-        .type('text/csv; charset=utf-8')
-        .header('content-disposition', 'attachment; filename="claims.csv"')
-        .send(Readable.from(claimsAsCsv(ctx, query), { objectMode: false })),
+    ({ query }, reply) => sendCsv(ctx, reply, 'claims.csv', claimsAsCsv(ctx, query)),
   );
 
   api.get(

@@ -1,9 +1,13 @@
+import { open, stat, writeFile } from 'node:fs/promises';
+
 import contentDisposition from 'content-disposition';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import parseRange from 'range-parser';
 
 import type { Context } from '../core/context';
+import { FILE_SIZE_HEADER } from '../core/file-size-header';
 import { Problem } from '../core/problems';
+import { withTempFile } from '../core/upload';
 import type { ByteRange } from '../providers/files/file-store';
 import type { StoredFile } from '../services/stored-files';
 
@@ -39,7 +43,38 @@ export async function sendStoredFile(ctx: Context, reply: FastifyReply, file: St
       'content-length': range ? range.end - range.start + 1 : sizeBytes,
       'content-type': mimeType,
       'x-content-type-options': 'nosniff',
+      [FILE_SIZE_HEADER]: sizeBytes,
       etag,
     })
     .send(content);
+}
+
+/** Writes an export to disk before sending it, so that the reply states its size and a client can detect a cut. */
+export async function sendCsv(
+  ctx: Context,
+  reply: FastifyReply,
+  fileName: string,
+  csv: AsyncIterable<string>,
+): Promise<FastifyReply> {
+  async function* whileClientWaits() {
+    for await (const chunk of csv) {
+      if (reply.raw.destroyed) throw new Problem(400, 'bad_request', 'The client closed the connection.');
+      yield chunk;
+    }
+  }
+  // The open handle keeps the file readable after it is removed.
+  const { size, handle } = await withTempFile(ctx.settings, async (file) => {
+    await writeFile(file, whileClientWaits(), { mode: 0o600 });
+    return { size: (await stat(file)).size, handle: await open(file) };
+  });
+  return reply
+    .headers({
+      // Compression would drop Content-Length, which is what ordinary HTTP clients check.
+      'cache-control': 'no-store, no-transform',
+      'content-disposition': contentDisposition(fileName),
+      'content-length': size,
+      'content-type': 'text/csv; charset=utf-8',
+      [FILE_SIZE_HEADER]: size,
+    })
+    .send(handle.createReadStream());
 }

@@ -8,7 +8,7 @@ import type { Command } from 'commander';
 import type { ClaimDetails } from '../../../services/claims-desk/details';
 import type { DeskClaim } from '../../../services/claims-desk/search';
 import { type CommandGroup, examples, route } from '../frame';
-import { passThrough, saveAs } from '../frame/download';
+import { saveAs, writeExport } from '../frame/download';
 import { parseCount } from '../frame/values';
 import { claimList, claimSheet } from './views';
 
@@ -72,7 +72,7 @@ export const claimLookupCommands: CommandGroup = (claims, action) => {
         for (const { id, fileName } of files) {
           const file = path.join(out ?? path.basename(claimNumber), path.basename(fileName));
           await mkdir(path.dirname(file), { recursive: true });
-          await saveAs(file, await api.stream({ url: route`/claims/${number}/files/${id}` }));
+          await saveAs(file, api.download(route`/claims/${number}/files/${id}`));
           saved.push(file);
         }
         show(saved, saved.join('\n') || `${claimNumber} has no photos.`);
@@ -83,11 +83,8 @@ export const claimLookupCommands: CommandGroup = (claims, action) => {
     .option('--out <file>', 'where to write it (default: standard output)')
     .addHelpText('after', examples('claims export --status approved --out to-pay.csv'))
     .action(
-      action(async ({ api, show, terminal }, options: Filters & { out?: string }) => {
-        const csv = await api.stream({ url: '/claims.csv', params: queryOf(options) });
-        if (!options.out) return passThrough(csv, terminal);
-        await saveAs(options.out, csv);
-        show({ file: options.out }, `Saved ${options.out}.`);
-      }),
+      action((desk, options: Filters & { out?: string }) =>
+        writeExport(desk, desk.api.download('/claims.csv', queryOf(options)), options.out),
+      ),
     );
 };

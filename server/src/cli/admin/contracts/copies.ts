@@ -78,7 +78,7 @@ export const copyCommands: CommandGroup = (contracts, action) => {
     .addHelpText('after', examples('contracts copy VSC-1042 --out copy.pdf'))
     .action(
       action(async ({ api, show }, number: string, { out }: { out: string }) => {
-        await saveAs(out, await api.stream({ url: route`/contracts/${number}/copy` }));
+        await saveAs(out, api.download(route`/contracts/${number}/copy`));
         show({ file: out }, `Saved ${out}.`);
       }),
     );

@@ -5,10 +5,11 @@ import type { Readable } from 'node:stream';
 import { text } from 'node:stream/consumers';
 
 import type { ProblemBody } from '@warranty-garage/domain';
-import type { AxiosRequestConfig } from 'axios';
+import type { AxiosRequestConfig, AxiosResponse } from 'axios';
 
+import { FILE_SIZE_HEADER } from '../../../core/file-size-header';
 import type { Access } from '../../../services/admin/access-file';
-import { Failure, kindOfStatus } from './failure';
+import { connectionLost, Failure, kindOfStatus } from './failure';
 
 type Fields = Record<string, string | number | boolean | undefined>;
 
@@ -28,6 +29,9 @@ export async function fileForm(file: string, fields: Fields = {}): Promise<FormD
   return form;
 }
 
+/** A file's bytes as they arrive. Iterating throws unless they all do. */
+export type Download = AsyncGenerator<Buffer>;
+
 export type AdminClient = ReturnType<typeof adminClient>;
 
 /** Calls the admin API. A refusal throws a `Failure` that carries the server's reason. */
@@ -35,10 +39,10 @@ export function adminClient({ url, key }: Access) {
   const notOurs = (status: number) =>
     new Failure('server', `${url} answered ${status}, but not as a Warranty Garage server does.`);
 
-  async function stream(request: AxiosRequestConfig): Promise<Readable> {
+  async function send(request: AxiosRequestConfig): Promise<AxiosResponse<Readable>> {
     // Loaded here, so that `serve` doesn't carry it.
     const { default: axios } = await import('axios');
-    const { status, headers, data } = await axios<Readable>({
+    const response = await axios<Readable>({
       ...request,
       baseURL: `${url}/api/admin`,
       headers: { authorization: `Bearer ${key}`, ...request.headers },
@@ -50,7 +54,8 @@ export function adminClient({ url, key }: Access) {
     }).catch(({ code, message }: NodeJS.ErrnoException) => {
       throw new Failure('server', `Could not reach ${url} (${code ?? message}). Is the server running?`);
     });
-    if (status < 300) return data;
+    const { status, headers, data } = response;
+    if (status < 300) return response;
     const body = await text(data);
     if (!String(headers['content-type']).includes('problem+json')) throw notOurs(status);
     const problem = JSON.parse(body) as ProblemBody;
@@ -58,12 +63,28 @@ export function adminClient({ url, key }: Access) {
   }
 
   async function json<Reply>(request: AxiosRequestConfig): Promise<Reply> {
-    const body = await text(await stream(request));
+    const { status, data } = await send(request);
+    const body = await text(data);
     try {
-      return JSON.parse(body || 'null') as Reply;
+      return JSON.parse(status === 204 ? 'null' : body) as Reply;
     } catch {
-      throw notOurs(200);
+      throw notOurs(status);
     }
+  }
+
+  async function* download(path: string, params?: Fields): Download {
+    const { status, headers, data } = await send({ url: path, params });
+    let received = 0;
+    try {
+      for await (const chunk of data as AsyncIterable<Buffer>) {
+        received += chunk.length;
+        yield chunk;
+      }
+    } catch {
+      throw connectionLost();
+    }
+    if (headers[FILE_SIZE_HEADER] === undefined) throw notOurs(status);
+    if (received !== Number(headers[FILE_SIZE_HEADER])) throw connectionLost();
   }
 
   const withBody =
@@ -78,7 +99,8 @@ export function adminClient({ url, key }: Access) {
     put: withBody('PUT'),
     patch: withBody('PATCH'),
     delete: <Reply>(path: string) => json<Reply>({ method: 'DELETE', url: path }),
-    /** The reply's bytes as they arrive. */
-    stream,
+    download,
+    /** For a reply that marks its own end. Use `download` for a file. */
+    stream: async (request: AxiosRequestConfig) => (await send(request)).data,
   };
 }

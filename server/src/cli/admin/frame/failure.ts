@@ -27,12 +27,13 @@ const KIND_BY_STATUS: Record<number, FailureKind> = { 401: 'key', 403: 'key', 40
 export const kindOfStatus = (status: number): FailureKind =>
   KIND_BY_STATUS[status] ?? (status >= 400 && status < 500 ? 'refused' : 'server');
 
+export const connectionLost = () =>
+  new Failure('server', 'The connection to the server was lost before it had finished.');
+
 export function toFailure(error: unknown): Failure {
   if (error instanceof Failure) return error;
   const isFileError = error instanceof Error && 'syscall' in error && 'path' in error;
   if (isFileError) return new Failure('usage', error.message);
-  if ((error as NodeJS.ErrnoException).code === 'ECONNRESET') {
-    return new Failure('server', 'The connection to the server was lost before it had finished.');
-  }
+  if ((error as NodeJS.ErrnoException).code === 'ECONNRESET') return connectionLost();
   throw error;
 }
