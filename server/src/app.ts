@@ -9,6 +9,7 @@ import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-z
 
 import type { Context } from './core/context';
 import { sendProblem } from './core/error-handler';
+import { refuseUnknownFields } from './core/known-fields';
 import { notFound } from './core/problems';
 import type { Api, Module } from './core/module';
 import { registerApiDocs } from './routers/api-docs';
@@ -90,6 +91,7 @@ export async function buildApp(ctx: Context, modules: Module[]) {
             if (audience === 'owner' || audience === 'admin')
               route.schema = { security: [{ [audience]: [] }], ...route.schema };
           });
+          if (audience === 'admin') scope.addHook('preValidation', refuseUnknownFields);
           if (audience === 'pages') await scope.register(formBody);
           await router(scope.withTypeProvider<ZodTypeProvider>(), ctx);
         },

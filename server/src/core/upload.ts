@@ -8,6 +8,7 @@ import type { MultipartFile } from '@fastify/multipart';
 import type { FastifyRequest } from 'fastify';
 
 import type { Context } from './context';
+import { knownFields } from './known-fields';
 import { invalid, Problem } from './problems';
 import type { Settings } from './settings';
 
@@ -71,7 +72,7 @@ function explain(error: Error & { syscall?: string; statusCode?: number }): neve
 
 /**
  * Streams a multipart request's one file to disk, and hands it over with the other fields, whatever their order.
- * A JSON body counts as fields without a file. Give the route no `body` schema.
+ * A JSON body counts as fields without a file. Give the route no `body` schema, and an admin route `config.form`.
  */
 export async function withUpload<Result>(
   ctx: Context,
@@ -82,7 +83,8 @@ export async function withUpload<Result>(
   if (!request.isMultipart()) return use({ fields: { ...(request.body as object) }, file: null });
   return withTempFile(ctx.settings, async (target) => {
     try {
-      return await use(await receive(request, target, maxBytes).catch(explain));
+      const { fields, file } = await receive(request, target, maxBytes).catch(explain);
+      return await use({ fields: request.routeOptions.config.form ? knownFields(request, fields) : fields, file });
     } finally {
       // The unread rest of a refused upload would hold up the next request on its connection.
       request.raw.unpipe().resume();

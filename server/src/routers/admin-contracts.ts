@@ -57,7 +57,10 @@ export const adminContractRoutes: Router = (api, ctx) => {
 
   api.put(
     '/contracts/:number/copy',
-    { schema: { tags, summary: 'Attach the signed PDF, of up to 20 MB, as the part `file`', params, response } },
+    {
+      config: { form: z.object({}) },
+      schema: { tags, summary: 'Attach the signed PDF, of up to 20 MB, as the part `file`', params, response },
+    },
     (request) =>
       withUpload(ctx, request, MAX_DOCUMENT_BYTES, (upload) =>
         attachCopy(ctx, request.adminName, request.params.number, requiredFile(upload)),

@@ -81,7 +81,8 @@ export const importRoutes: Router = (api, ctx) => {
       description: DESCRIPTION,
       response: { 200: importReportSchema },
     };
-    api.post(`/imports/${kind}`, { schema }, (request, reply) => {
+    const config = { form: importOptionsSchema, query: importOptionsSchema };
+    api.post(`/imports/${kind}`, { schema, config }, (request, reply) => {
       if (Number(request.headers['content-length']) > MAX_IMPORT_BYTES + FORM_OVERHEAD_BYTES) {
         throw new Problem(413, 'too_large', TOO_LARGE);
       }

@@ -1,6 +1,7 @@
 import { MAX_MANUAL_BYTES, webLinkSchema } from '@warranty-garage/domain/schemas';
 import {
   catalogEntrySchema,
+  catalogInputSchema,
   makerPageSchema,
   nameSchema,
   publishedEntrySchema,
@@ -19,6 +20,8 @@ const tags = ['Manual catalog'];
 const description =
   'Takes `make`, `model`, `yearFrom`, `yearTo`, `title`, `kind`, `language` and `url` as JSON, ' +
   'or as a multipart form with a PDF of up to 200 MB as the part `file` in place of `url`.';
+
+const config = { form: catalogInputSchema, resource: publishedEntrySchema };
 
 const makeParams = z.object({ make: nameSchema('make') });
 
@@ -39,6 +42,7 @@ export const catalogRoutes: Router = (api, ctx) => {
   api.post(
     '/manuals',
     {
+      config,
       schema: {
         tags,
         summary: 'Add a manual, or update the one with the same make, model, years, language and title',
@@ -57,6 +61,7 @@ export const catalogRoutes: Router = (api, ctx) => {
   api.patch(
     '/manuals/:id',
     {
+      config,
       schema: {
         tags,
         summary: 'Correct a manual; omitted fields stay',
