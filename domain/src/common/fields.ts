@@ -40,7 +40,14 @@ export const amountSchema = z
   .max(MAX_AMOUNT, 'That amount is too large.')
   .refine((amount) => fromMinorUnits(toMinorUnits(amount)) === amount, 'Use at most two decimal places.');
 
+const NOT_A_LINK = 'Enter a link that starts with http://, https:// or www.';
+/** `www.example.com` or `example.com/page`, but not a file name such as `manual.pdf`. */
+const LINK_WITHOUT_SCHEME = /^(www\.[\w-]+\.|[\w-]+(\.[\w-]+)*\.[a-z]{2,}\/)/i;
+
 export const webLinkSchema = z
-  .url({ protocol: /^https?$/, error: 'Enter a link that starts with http:// or https://.' })
+  .string(NOT_A_LINK)
+  .trim()
+  .overwrite((link) => (LINK_WITHOUT_SCHEME.test(link) ? `https://${link}` : link))
+  .check(z.url({ protocol: /^https?$/, error: NOT_A_LINK }))
   .max(2000, 'Use at most 2000 characters.')
   .check(storable);

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { documentFileName } from '../files';
+import { detectDocumentType, documentFileName } from '../files';
 
 test.each([
   ['TÜV Prüfung.pdf', 'application/pdf', 'TÜV Prüfung.pdf'],
@@ -21,4 +21,14 @@ test('any title gives one visible file name that fits a file system', () => {
       expect(encodeURIComponent(name).replace(/%../g, '.').length).toBeLessThanOrEqual(255);
     }),
   );
+});
+
+test.each([
+  [[], 'application/pdf'],
+  [['image/jpeg'], 'image/jpeg'],
+  [['application/zip'], null],
+  [['application/x-tar'], null],
+])('with a late PDF header, a file whose signature says %o is %s', (signatureTypes, type) => {
+  const head = Uint8Array.from(`${'x'.repeat(512)}%PDF-1.7`, (letter) => letter.charCodeAt(0));
+  expect(detectDocumentType(head, signatureTypes)).toBe(type);
 });

@@ -1,3 +1,4 @@
+import { characterCount } from '@warranty-garage/domain';
 import { type FieldValues, useController } from 'react-hook-form';
 
 import { t } from '@/i18n';
@@ -17,7 +18,7 @@ export function TextField<Values extends FieldValues>(props: Props<Values>) {
     fieldState: { error },
   } = useController({ control, name });
   const text = String(value ?? '');
-  const count = countTo === undefined ? undefined : t.common.characters(text.trim().length, countTo);
+  const count = countTo === undefined ? undefined : t.common.characters(characterCount(text), countTo);
   return (
     <Field label={label} hint={hint} optional={optional} error={error?.message} note={count}>
       <Input
