@@ -74,6 +74,7 @@ export const RECORD_CALLS: Record<string, Calls> = {
     [`/contracts/${contract.id}/claims`, { ...REPORT, lossDate: contract.startDate, photoIds: [] }],
   ],
   'GET /claims/:id': ({ claim }) => [[`/claims/${claim.id}`]],
+  'PUT /claims/:id/read': ({ claim }) => [[`/claims/${claim.id}/read`, { eventsRead: 1 }]],
   'POST /claims/:id/photos': (theirs, mine) => [
     [`/claims/${theirs.claim.id}/photos`, { photoIds: [mine.waitingPhotoId] }],
     [`/claims/${mine.claim.id}/photos`, { documentIds: [theirs.document.id] }],

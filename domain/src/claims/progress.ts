@@ -35,14 +35,12 @@ export const denialOf = ({ events }: Pick<Claim, 'events'>): ClaimEvent | undefi
 
 const UNREAD_MAX_AGE_DAYS = 90;
 
-/**
- * How many events are not news on a phone that has never shown the claim. The owner knows of their own submission,
- * and a new phone shouldn't raise every claim that was closed long ago.
- */
-export function eventsKnownAtFirst({ source, events }: Pick<Claim, 'source' | 'events'>, today: Day): number {
+/** How many of a claim's events count as read. The owner's own submission does, and so does a long-closed claim. */
+export function readEventCount(claim: Pick<Claim, 'source' | 'events' | 'eventsRead'>, today: Day): number {
+  const { source, events, eventsRead = 0 } = claim;
   const last = events.at(-1);
   if (last?.status === 'closed' && daysBetween(last.at.slice(0, 10), today) > UNREAD_MAX_AGE_DAYS) return events.length;
-  return source === 'app' ? 1 : 0;
+  return Math.max(eventsRead, source === 'app' ? 1 : 0);
 }
 
 const SETTLEMENT_FIELDS = ['approvedAmount', 'paidAmount', 'authorizationNumber', 'benefits'] as const;

@@ -10,24 +10,19 @@ import {
   requiredText,
   storable,
 } from '../common/fields';
+import { characterCount } from '../common/text';
 import { benefitUsesSchema } from '../products/schemas';
 import { MAX_CLAIM_PHOTOS, MAX_DESCRIPTION_LENGTH, MAX_PHOTOS_AT_ONCE, MIN_DESCRIPTION_LENGTH } from './limits';
 
 export const CLAIM_STATUSES = ['submitted', 'in_review', 'approved', 'denied', 'paid', 'closed'] as const;
-
-/** An emoji is one character, and space at either end is none. */
-const descriptionLength = (description: string): number => [...description.trim()].length;
 
 const TOO_SHORT = `Describe what happened in at least ${MIN_DESCRIPTION_LENGTH} characters.`;
 
 const descriptionSchema = z
   .string(TOO_SHORT)
   .trim()
-  .refine((text) => descriptionLength(text) >= MIN_DESCRIPTION_LENGTH, TOO_SHORT)
-  .refine(
-    (text) => descriptionLength(text) <= MAX_DESCRIPTION_LENGTH,
-    `Use at most ${MAX_DESCRIPTION_LENGTH} characters.`,
-  )
+  .refine((text) => characterCount(text) >= MIN_DESCRIPTION_LENGTH, TOO_SHORT)
+  .refine((text) => characterCount(text) <= MAX_DESCRIPTION_LENGTH, `Use at most ${MAX_DESCRIPTION_LENGTH} characters.`)
   .check(storable);
 
 const idsSchema = (max: number) =>
@@ -56,6 +51,8 @@ export const claimAdditionsSchema = z
     path: ['photoIds'],
     error: 'Name a photo or a document.',
   });
+
+export const claimReadSchema = z.object({ eventsRead: z.int().min(0) });
 
 /** What staff record. Strict, since a misspelled amount would otherwise be dropped without a word. */
 export const claimUpdateSchema = z.strictObject({
@@ -97,10 +94,11 @@ export const claimSchema = z.object({
   submittedAt: instantSchema,
   updatedAt: instantSchema,
   events: z.array(claimEventSchema),
+  eventsRead: z.int().optional().describe('How many of the events the owner has read.'),
 });
 
 /** The administrator's record, which outlives the owner's asset and account. */
-export const claimRecordSchema = claimSchema.omit({ assetId: true });
+export const claimRecordSchema = claimSchema.omit({ assetId: true, eventsRead: true });
 
 export type ClaimStatus = (typeof CLAIM_STATUSES)[number];
 export type ClaimReport = z.infer<typeof claimReportSchema>;

@@ -1,5 +1,5 @@
 import { useAfterFirstFrame } from '@/hooks/useAfterFirstFrame';
-import { useAllClaims } from '@/hooks/useClaims';
+import { useSyncReadMarks } from '@/hooks/useClaims';
 import { useContractCopies } from '@/hooks/useContractCopies';
 import { usePrefetchManuals } from '@/hooks/usePrefetchManuals';
 import { useDeployment } from '@/hooks/useMe';
@@ -11,7 +11,7 @@ function Work() {
   usePrefetchScreens();
   useDeployment();
   useQueueSending();
-  useAllClaims();
+  useSyncReadMarks();
   useContractCopies();
   usePrefetchManuals();
   return null;

@@ -1,4 +1,5 @@
 import type { Claim, ClaimEvent, ClaimStatus } from '@warranty-garage/domain';
+import type { Generated } from 'kysely';
 
 export interface ClaimRow {
   id: string;
@@ -24,7 +25,8 @@ export interface ClaimRow {
 export interface ClaimTables {
   idempotencyKeys: { userId: string; key: string; fingerprint: string; recordId: string; reply: string };
   claimCounter: { last: number };
-  claims: ClaimRow;
+  /** `eventsRead` is how many of the claim's events its owner has read. */
+  claims: ClaimRow & { eventsRead: Generated<number> };
   claimEvents: ClaimEvent & { claimId: string; position: number };
   /** `copiedFrom` is the glovebox document that this one is a copy of, which may be gone. */
   claimFiles: { claimId: string; position: number; documentId: string; copiedFrom: string | null };

@@ -1,6 +1,7 @@
 import {
   claimAdditionsSchema,
   claimInputSchema,
+  claimReadSchema,
   claimRecordSchema,
   claimSchema,
   claimUpdateSchema,
@@ -12,9 +13,10 @@ import type { Router } from '../core/module';
 import { addToClaim } from '../services/claims/files';
 import { submitClaim } from '../services/claims/filing';
 import { listAssetClaims, listClaims, ownedClaim } from '../services/claims/owned';
+import { markClaimRead } from '../services/claims/read-marks';
 import { updateClaim } from '../services/claims/updates';
 import { idempotencyHeaders } from '../services/idempotency';
-import { idParams } from './params';
+import { idParams, noContent } from './params';
 
 const tags = ['Claims'];
 const claimList = { 200: z.array(claimSchema) };
@@ -68,6 +70,23 @@ export const claimRoutes: Router = (api, ctx) => {
       },
     },
     ({ ownerId, params, body }) => addToClaim(ctx, ownerId, params.id, body),
+  );
+
+  api.put(
+    '/claims/:id/read',
+    {
+      schema: {
+        tags,
+        summary: 'Record how many of a claim’s events the owner has read; the count never goes down',
+        params: idParams,
+        body: claimReadSchema,
+        response: noContent,
+      },
+    },
+    async ({ ownerId, params, body }, reply) => {
+      await markClaimRead(ctx.db, ownerId, params.id, body.eventsRead);
+      return reply.status(204).send();
+    },
   );
 };
 

@@ -206,3 +206,19 @@ describe('who sees a claim', () => {
     expect((await owner.get('/claims')).body).toMatchObject([{ id, source: 'phone' }]);
   });
 });
+
+test('the count of read events only grows, and never passes the events there are', async () => {
+  const { server, owner, contract } = await claimant();
+  const { id, claimNumber } = (await fileClaim(owner, contract.id)).body;
+  await server.admin.post(`/admin/claims/${claimNumber}/events`, { note: 'We have it.' });
+  for (const eventsRead of [99, 1]) expect((await owner.put(`/claims/${id}/read`, { eventsRead })).status).toBe(204);
+  await server.admin.post(`/admin/claims/${claimNumber}/events`, { status: 'in_review' });
+  expect((await owner.get('/claims')).body).toMatchObject([{ eventsRead: 2, events: { length: 3 } }]);
+});
+
+test('an attachment that was deleted is named as the cause, not the claim', async () => {
+  const { owner, contract } = await claimant();
+  const { id } = (await fileClaim(owner, contract.id)).body;
+  const reply = await owner.post(`/claims/${id}/photos`, { documentIds: ['deleted'] });
+  expect([reply.status, wrongFields(reply)]).toEqual([404, ['documentIds']]);
+});

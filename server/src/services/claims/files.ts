@@ -51,9 +51,16 @@ async function newTo(db: Db, claim: Pick<Claim, 'id' | 'status'>, additions: Cla
   return { photoIds, documentIds, next: files.length };
 }
 
+/** Names the field, so that a missing attachment can be told from a missing claim. */
+function explainMissingDocument(error: unknown): never {
+  if (!(error instanceof Problem)) throw error;
+  const message = 'This document is no longer in the glovebox, so it can’t be attached.';
+  throw new Problem(error.status, error.code, message, { errors: [{ field: 'documentIds', message }] });
+}
+
 /** The claim gets a file of its own, so that the owner can still rename or delete the one in the glovebox. */
 async function copyForClaim(ctx: Context, ownerId: string, claim: ClaimOnAsset, documentId: string): Promise<Copy> {
-  const source = await ownedDocument(ctx.db, ownerId, documentId);
+  const source = await ownedDocument(ctx.db, ownerId, documentId).catch(explainMissingDocument);
   if (source.storageId === null || source.category === 'claim_photo' || source.assetId !== claim.assetId) {
     throw invalid([{ field: 'documentIds', message: 'Choose a file from this asset’s glovebox.' }]);
   }

@@ -22,10 +22,10 @@ const selectOwned = (db: Db, ownerId: string) =>
     .select((eb) => eb.fn.coalesce('contractLinks.assetId', 'claims.assetId').as('shownOn'))
     .where(ownedBy('claims', ownerId));
 
-const onTheirAssets = (rows: { shownOn: string | null }[], records: ClaimRecord[]): Claim[] =>
+const toOwnersClaims = (rows: { shownOn: string | null; eventsRead: number }[], records: ClaimRecord[]): Claim[] =>
   records.flatMap((record, at) => {
-    const assetId = rows[at]?.shownOn;
-    return assetId ? [{ ...record, assetId }] : [];
+    const row = rows[at];
+    return row?.shownOn ? [{ ...record, assetId: row.shownOn, eventsRead: row.eventsRead }] : [];
   });
 
 const ownedIds = (db: Db, ownerId: string) => db.selectFrom('claims').select('id').where(ownedBy('claims', ownerId));
@@ -43,7 +43,7 @@ const ownedFiles = prepared(['ownerId'], (db, { ownerId }) =>
 export async function listClaims(ctx: Context, ownerId: string): Promise<Claim[]> {
   const rows = await ownedRows(ctx, { ownerId });
   if (rows.length === 0) return [];
-  return onTheirAssets(
+  return toOwnersClaims(
     rows,
     assembleClaims(rows, await ownedEvents(ctx, { ownerId }), await ownedFiles(ctx, { ownerId })),
   );
@@ -52,11 +52,11 @@ export async function listClaims(ctx: Context, ownerId: string): Promise<Claim[]
 /** Anyone else's claim is a 404. */
 export async function ownedClaim(db: Db, ownerId: string, claimId: string): Promise<Claim> {
   const rows = await selectOwned(db, ownerId).where('claims.id', '=', claimId).execute();
-  return found(onTheirAssets(rows, await toClaimRecords(db, rows))[0], 'claim');
+  return found(toOwnersClaims(rows, await toClaimRecords(db, rows))[0], 'claim');
 }
 
 export async function listAssetClaims(ctx: Context, ownerId: string, assetId: string): Promise<Claim[]> {
   await ownedAsset(ctx.db, ownerId, assetId);
   const rows = (await ownedRows(ctx, { ownerId })).filter(({ shownOn }) => shownOn === assetId);
-  return onTheirAssets(rows, await toClaimRecords(ctx.db, rows));
+  return toOwnersClaims(rows, await toClaimRecords(ctx.db, rows));
 }

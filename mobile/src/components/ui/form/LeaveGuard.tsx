@@ -7,10 +7,15 @@ import { t } from '@/i18n';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 
 /** While `active`, asks before a back button or gesture throws away what was typed. */
-export function LeaveGuard({ active }: { active: boolean }) {
+export function LeaveGuard({ active, onDiscard }: { active: boolean; onDiscard?: () => unknown }) {
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
   usePreventRemove(active, ({ data }) => setLeaving(data.action));
+
+  function discard() {
+    if (leaving) navigation.dispatch(leaving);
+    return onDiscard?.();
+  }
 
   return (
     <ConfirmSheet
@@ -20,7 +25,7 @@ export function LeaveGuard({ active }: { active: boolean }) {
       message={t.common.leave.body}
       confirmLabel={t.common.leave.discard}
       cancelLabel={t.common.leave.stay}
-      onConfirm={() => leaving && navigation.dispatch(leaving)}
+      onConfirm={discard}
       onClose={() => setLeaving(null)}
     />
   );
