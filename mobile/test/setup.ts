@@ -10,4 +10,5 @@ beforeEach(async () => {
   server.reset();
   require('expo-secure-store').secrets.clear();
   await require('@react-native-async-storage/async-storage').clear();
+  await require('@/services/storage/query-storage').queryStorage('u1').remove(['']);
 });

@@ -91,6 +91,7 @@ export const ACCOUNT_CALLS: Record<string, Call> = {
   'PATCH /me': ['/me', { name: 'Renamed', distanceUnit: 'km' }],
   'GET /assets': ['/assets'],
   'POST /assets': ['/assets', CAMRY],
+  'GET /file-lists': ['/file-lists'],
   'GET /contracts': ['/contracts'],
   'GET /products': ['/products'],
   'GET /claims': ['/claims'],

@@ -1,8 +1,9 @@
 import { useAfterFirstFrame } from '@/hooks/useAfterFirstFrame';
 import { useSyncReadMarks } from '@/hooks/useClaims';
 import { useContractCopies } from '@/hooks/useContractCopies';
-import { usePrefetchManuals } from '@/hooks/usePrefetchManuals';
 import { useDeployment } from '@/hooks/useMe';
+import { usePrefetchFileLists } from '@/hooks/usePrefetchFileLists';
+import { usePrefetchManuals } from '@/hooks/usePrefetchManuals';
 import { useQueueSending } from '@/hooks/useQueueSending';
 
 import { usePrefetchScreens } from './lazy';
@@ -13,6 +14,7 @@ function Work() {
   useQueueSending();
   useSyncReadMarks();
   useContractCopies();
+  usePrefetchFileLists();
   usePrefetchManuals();
   return null;
 }

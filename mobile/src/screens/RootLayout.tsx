@@ -9,8 +9,8 @@ import { palettes } from '@/constants/theme';
 import { SchemeProvider, useScheme } from '@/context/SchemeProvider';
 import { watchConnection } from '@/services/connection';
 import { startCrashReports } from '@/services/crashes/reports';
-import { forgetExpiredAccounts } from '@/services/session/expiry';
 import { restoreSession, session } from '@/services/session/session';
+import { wipeExpiredAccounts } from '@/services/session/wipe';
 
 startCrashReports();
 void SplashScreen.preventAutoHideAsync();
@@ -26,7 +26,7 @@ function App() {
   const restoring = useStore(session).status === 'restoring';
 
   useEffect(watchConnection, []);
-  useEffect(forgetExpiredAccounts, []);
+  useEffect(wipeExpiredAccounts, []);
   useEffect(() => {
     void (restoring ? restoreSession() : SplashScreen.hideAsync());
   }, [restoring]);

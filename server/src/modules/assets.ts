@@ -1,4 +1,5 @@
 import type { Module } from '../core/module';
 import { assetRoutes } from '../routers/assets';
+import { fileListRoutes } from '../routers/file-lists';
 
-export const assets: Module = { owner: [assetRoutes] };
+export const assets: Module = { owner: [assetRoutes, fileListRoutes] };

@@ -1,20 +1,26 @@
+import { useStore } from 'zustand';
+
 import { space } from '@/constants/theme';
 import { useOnline } from '@/hooks/useOnline';
 import { themedStyles } from '@/hooks/useTheme';
 import { t } from '@/i18n';
+import { isDiskFull } from '@/services/storage/json-storage';
 
 import { Icon } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
 
+/** Says that the app is offline, or that it can't save for offline use. */
 export function OfflineBanner() {
   const styles = useStyles();
-  if (useOnline()) return null;
+  const isOnline = useOnline();
+  const isFull = useStore(isDiskFull);
+  if (isOnline && !isFull) return null;
   return (
     <Row role="status" aria-live="polite" style={styles.banner}>
-      <Icon name="offline" tone="warning" size={16} filled />
+      <Icon name={isOnline ? 'error' : 'offline'} tone="warning" size={16} filled />
       <Text variant="chip" tone="warning" style={styles.words}>
-        {t.common.offlineBanner}
+        {[!isOnline && t.common.offlineBanner, isFull && t.common.diskFull].filter(Boolean).join(' ')}
       </Text>
     </Row>
   );

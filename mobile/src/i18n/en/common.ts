@@ -24,6 +24,7 @@ export const common = {
   cannotCall: (phone: string) => `This device can’t make calls. Dial ${phone} on a phone.`,
   characters: (used: number, max: number) => `${used} / ${max}`,
   offlineBanner: 'You’re offline. Showing what’s saved.',
+  diskFull: 'This phone’s storage is full. Free some space to keep your garage offline.',
   offlineTitle: 'Not saved on this phone yet',
   offlineBody: 'This will load when you’re back online.',
   newVersion: { ready: 'A new version is ready.', reload: 'Reload' },

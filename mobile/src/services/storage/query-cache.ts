@@ -1,87 +1,62 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { dehydrate, type DehydratedState, hydrate, type QueryClient } from '@tanstack/react-query';
+import { experimental_createQueryPersister, type PersistedQuery } from '@tanstack/query-persist-client-core';
+import { hashKey, onlineManager, type Query, QueryClient, type QueryKey } from '@tanstack/react-query';
 
-import type { JsonStorage } from './json-storage';
+import { ApiError, isApiError } from '@/services/api/errors';
 
-/** Raise the number when a cached reply changes shape. */
-const KEY = 'cache/1/';
+import { queryStorage } from './query-storage';
+import { writeBehind } from './write-behind';
 
-/** Android can't read an entry over 2 MB, and a character takes up to three bytes. */
-const PIECE_LENGTH = 500_000;
-/** Android holds 6 MB in all and a browser 5. The rest is left for the queue and drafts. */
-const MAX_PIECES = 7;
-const SAVE_DELAY_MS = 200;
+const RETRY_MS = 1000;
 
-const pieceKeys = (storage: JsonStorage) =>
-  Array.from({ length: MAX_PIECES }, (_, index) => storage.prefix + KEY + index);
+const isPersisted = ({ meta }: Query) => meta?.persist !== false;
 
-/** The queries as JSON, freshest first, leaving out those that don't fit. */
-function serialize(client: QueryClient): string {
-  const { queries } = dehydrate(client, {
-    // A query whose last refresh failed still holds good data.
-    shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && meta?.persist !== false,
-  });
-  let room = PIECE_LENGTH * MAX_PIECES - 2;
-  const kept: string[] = [];
-  for (const query of queries.sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)) {
-    const state = { ...query.state, status: 'success', error: null, fetchFailureReason: null };
-    const text = JSON.stringify({ ...query, state });
-    if (text.length >= room) continue;
-    room -= text.length + 1;
-    kept.push(text);
-  }
-  return `[${kept.join(',')}]`;
-}
+const failOffline = () => Promise.reject(new ApiError(0));
 
-/** Cuts between characters, never inside an emoji's surrogate pair. */
-function cut(text: string, index: number): number {
-  const at = index * PIECE_LENGTH;
-  return (text.codePointAt(at - 1) ?? 0) > 0xffff ? at + 1 : at;
-}
-
-async function saveQueries(client: QueryClient, storage: JsonStorage): Promise<void> {
-  const text = serialize(client);
-  await AsyncStorage.multiSet(
-    pieceKeys(storage).map((key, index) => [key, text.slice(cut(text, index), cut(text, index + 1))]),
-  );
-}
-
-export const forgetQueries = (storage: JsonStorage): Promise<void> => AsyncStorage.multiRemove(pieceKeys(storage));
-
-/** Fills the client with what was saved, however long ago. A cache that can't be read is simply fetched again. */
-export async function restoreQueries(client: QueryClient, storage: JsonStorage): Promise<void> {
-  try {
-    const pieces = await AsyncStorage.multiGet(pieceKeys(storage));
-    const queries = JSON.parse(pieces.map(([, piece]) => piece ?? '').join('') || '[]') as DehydratedState['queries'];
-    hydrate(client, { queries, mutations: [] });
-    await client.invalidateQueries({ refetchType: 'none' });
-  } catch {
-    client.clear();
-  }
-}
-
-/** Saves the cache shortly after each change. */
-export function keepQueriesSaved(client: QueryClient, storage: JsonStorage) {
-  let timer: ReturnType<typeof setTimeout> | undefined;
-
-  function flush() {
-    if (timer === undefined) return;
-    clearTimeout(timer);
-    timer = undefined;
-    // On a full disk the app carries on from memory.
-    saveQueries(client, storage).catch(() => undefined);
-  }
-
-  const unsubscribe = client.getQueryCache().subscribe((event) => {
-    const changed = event.type === 'removed' || (event.type === 'updated' && event.action.type === 'success');
-    if (changed) timer ??= setTimeout(flush, SAVE_DELAY_MS);
+/** An account's query client. Each query is saved by itself, and read back when a screen first asks for it. */
+export function openQueryCache(accountId: string) {
+  const storage = writeBehind(queryStorage(accountId));
+  const persister = experimental_createQueryPersister<PersistedQuery>({
+    storage,
+    serialize: (query) => query,
+    deserialize: (query) => query,
+    prefix: 'v2',
+    maxAge: Infinity,
+    refetchOnRestore: 'always',
+    filters: { predicate: isPersisted },
   });
 
-  function stop() {
-    unsubscribe();
-    clearTimeout(timer);
-    timer = undefined;
+  const client = new QueryClient({
+    defaultOptions: {
+      queries: {
+        gcTime: Infinity,
+        staleTime: 5000,
+        // Offline, a query still starts, to read what was saved. Its request fails unsent, and its retry pauses.
+        persister(fetch, context, query) {
+          const canFetch = onlineManager.isOnline() || query.options.networkMode === 'always';
+          return persister.persisterFn(canFetch ? fetch : failOffline, context, query);
+        },
+        retry: (failures, error) => failures < 1 && isApiError(error) && error.isTemporary,
+        retryDelay: () => (onlineManager.isOnline() ? RETRY_MS : 0),
+      },
+      // Offline, a change fails at once and its form keeps the input. What must wait goes through the queue.
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+
+  // The persister saves what is fetched, but not what `setQueryData` writes.
+  client.getQueryCache().subscribe((event) => {
+    const isManual = event.type === 'updated' && event.action.type === 'success' && event.action.manual;
+    if (isManual && isPersisted(event.query)) void persister.persistQuery(event.query);
+  });
+
+  /** Reads a saved query ahead of its first use. It is then fetched again as usual. */
+  async function preload(queryKey: QueryKey): Promise<void> {
+    client.setQueryData(queryKey, await persister.retrieveQuery(hashKey(queryKey)));
+    await client.invalidateQueries({ queryKey, refetchType: 'none' });
   }
 
-  return { flush, stop };
+  const { flush, forget, close } = storage;
+  return { client, preload, flush, forget, close };
 }
+
+export type QueryCache = ReturnType<typeof openQueryCache>;

@@ -4,6 +4,7 @@ import { documentErrors } from '@warranty-garage/domain/schemas';
 import type { Context } from '../../core/context';
 import { conflict, found, refuseIfAny } from '../../core/problems';
 import type { DocumentRow } from '../../models/documents';
+import type { Db } from '../../models/tables';
 import { ownedAsset } from '../ownership';
 import { deferDocumentText } from '../manuals/texts';
 import { ownedDocument } from '../ownership';
@@ -25,17 +26,23 @@ export function toDocument(row: DocumentRow): AssetDocument {
 }
 
 /** Newest first, without claims' photos. */
-export async function listDocuments({ db }: Context, ownerId: string, assetId: string): Promise<AssetDocument[]> {
-  await ownedAsset(db, ownerId, assetId);
+export async function documentsByAsset(db: Db, assetIds: string[]): Promise<Map<string, AssetDocument[]>> {
   const rows = await db
     .selectFrom('documents')
     .selectAll()
-    .where('assetId', '=', assetId)
+    .where('assetId', 'in', assetIds)
     .where('category', '!=', 'claim_photo')
     .orderBy('uploadedAt', 'desc')
     .orderBy('id')
     .execute();
-  return rows.map(toDocument);
+  const byAsset = new Map(assetIds.map((id) => [id, [] as AssetDocument[]]));
+  for (const document of rows.map(toDocument)) byAsset.get(document.assetId)?.push(document);
+  return byAsset;
+}
+
+export async function listDocuments({ db }: Context, ownerId: string, assetId: string): Promise<AssetDocument[]> {
+  await ownedAsset(db, ownerId, assetId);
+  return (await documentsByAsset(db, [assetId])).get(assetId) ?? [];
 }
 
 export async function updateDocument(

@@ -5,6 +5,7 @@ import { matchManuals, NEAR_YEARS } from '@warranty-garage/domain/manuals/matchi
 import { modelKeyStarts } from '@warranty-garage/domain/manuals/models';
 
 import type { Context } from '../../core/context';
+import { found } from '../../core/problems';
 import type { AssetRow } from '../../models/assets';
 import type { Db } from '../../models/tables';
 import { ownedAsset } from '../ownership';
@@ -56,31 +57,50 @@ async function matchCatalog({ db, settings }: Context, asset: AssetRow, yearsAro
   return { ...matchManuals(asset, entries), toManual };
 }
 
-const gloveboxManuals = (db: Db, assetId: string) =>
+const gloveboxManuals = (db: Db, assetIds: string[]) =>
   db
     .selectFrom('documents')
     .leftJoin('pdfTexts', 'pdfTexts.storageId', 'documents.storageId')
     .select(['id', 'title', 'url', 'documents.storageId', 'mimeType', 'sizeBytes', 'state as textState', 'pageCount'])
-    .where('assetId', '=', assetId)
+    .select('assetId')
+    .where('assetId', 'in', assetIds)
     .where('category', '=', 'manual')
     .orderBy('uploadedAt')
     .orderBy('id')
     .execute();
 
 /** The catalog's true matches, then the manuals that the owner added. */
+export async function manualsByAsset(ctx: Context, assets: AssetRow[]): Promise<Map<string, Manual[]>> {
+  const byAsset = new Map<string, Manual[]>();
+  // A fleet has many of one model.
+  const byModel = new Map<string, Manual[]>();
+  for (const asset of assets) {
+    const key = JSON.stringify([asset.type, asset.make, asset.model, asset.year, asset.fuel]);
+    if (!byModel.has(key)) {
+      const { matches, toManual } = await matchCatalog(ctx, asset, 0);
+      byModel.set(key, matches.map(toManual));
+    }
+    byAsset.set(asset.id, [...(byModel.get(key) ?? [])]);
+  }
+  for (const document of await gloveboxManuals(ctx.db, [...byAsset.keys()])) {
+    const { id, make, model, year } = found(
+      assets.find((asset) => asset.id === document.assetId),
+      'asset',
+    );
+    byAsset.get(id)?.push({
+      ...{ make, model, year, yearFrom: year, yearTo: year, kind: null, language: null },
+      id: document.id,
+      source: 'glovebox',
+      title: document.title,
+      url: document.url ?? `${ctx.settings.publicUrl}/api/documents/${document.id}/file`,
+      file: fileOf(document),
+    });
+  }
+  return byAsset;
+}
+
 export async function listManuals(ctx: Context, ownerId: string, assetId: string): Promise<Manual[]> {
-  const asset = await ownedAsset(ctx.db, ownerId, assetId);
-  const { make, model, year } = asset;
-  const { matches, toManual } = await matchCatalog(ctx, asset, 0);
-  const own = (await gloveboxManuals(ctx.db, assetId)).map((document): Manual => ({
-    ...{ make, model, year, yearFrom: year, yearTo: year, kind: null, language: null },
-    id: document.id,
-    source: 'glovebox',
-    title: document.title,
-    url: document.url ?? `${ctx.settings.publicUrl}/api/documents/${document.id}/file`,
-    file: fileOf(document),
-  }));
-  return [...matches.map(toManual), ...own];
+  return (await manualsByAsset(ctx, [await ownedAsset(ctx.db, ownerId, assetId)])).get(assetId) ?? [];
 }
 
 export async function suggestManuals(ctx: Context, ownerId: string, assetId: string): Promise<ManualSuggestions> {

@@ -1,0 +1,31 @@
+import { dropAllCopies } from '@/services/device/local-file';
+import { fileCacheOf } from '@/services/file-cache/file-cache';
+import { queueOf } from '@/services/sync/device/account-queue';
+
+import type { Account } from './account';
+import { currentAccount, session } from './session';
+
+/**
+ * Everything that leaves the phone when a session ends.
+ * An expired one may be a deleted account's or a lost phone's, so its records and papers go. Its settings and the
+ * catalog's manuals stay. The queue stays for the next sign-in, unless the account was deleted.
+ */
+export async function wipeAccount(account: Account, reason: 'expired' | 'signedOut' | 'deleted'): Promise<void> {
+  // First, so that nothing is saved again meanwhile.
+  account.close();
+  await Promise.allSettled([
+    account.queryCache.forget(),
+    dropAllCopies(),
+    fileCacheOf(account).erase(reason === 'expired' ? 'manual' : undefined),
+    reason !== 'expired' && account.storage.clear(),
+    reason === 'deleted' && queueOf(account).discardAll(),
+  ]);
+}
+
+export function wipeExpiredAccounts(): () => void {
+  let account = currentAccount();
+  return session.subscribe((state) => {
+    if (account && state.status === 'signedOut' && state.reason === 'expired') void wipeAccount(account, 'expired');
+    account = currentAccount();
+  });
+}
