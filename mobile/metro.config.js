@@ -7,4 +7,14 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
+// Set by `npm run dev`. The web app expects the API and the hosted pages at its own origin.
+if (process.env.DEV_SERVER_PORT) {
+  const toServer = require('http-proxy-middleware').createProxyMiddleware({
+    target: `http://127.0.0.1:${process.env.DEV_SERVER_PORT}`,
+    pathFilter: (path) => /^\/(api|auth|docs|reader|sandbox)(\/|$)/.test(path),
+  });
+  config.server.enhanceMiddleware = (metro) => (request, response, next) =>
+    toServer(request, response, () => metro(request, response, next));
+}
+
 module.exports = config;

@@ -1,7 +1,11 @@
 import { spawnSync } from 'node:child_process';
+import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 export const ROOT = fileURLToPath(new URL('..', import.meta.url));
+
+/** @param {string[]} names */
+export const inRoot = (...names) => path.join(ROOT, ...names);
 
 /** Keeps Expo's tools off the network. */
 export const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
