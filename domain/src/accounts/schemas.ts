@@ -34,6 +34,7 @@ export const sessionSchema = z.object({ token: z.string(), user: userSchema });
 export const deploymentSchema = z.object({
   administratorName: z.string().nullable(),
   administratorPhone: z.string().nullable(),
+  privacyUrl: z.string().optional(),
   sandbox: z.boolean(),
   canConnectVehicles: z.boolean(),
 });

@@ -4,6 +4,7 @@ import { Image, ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import { ProvidedBy } from '@/components/account/ProvidedBy';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListCard';
@@ -53,6 +54,7 @@ export function WelcomeScreen() {
               <ListRow key={icon} icon={icon} title={title} subtitle={body} />
             ))}
           </Column>
+          <ProvidedBy />
         </Column>
         <Column gap="gap">
           {error && <Notice tone="bad" message={error} action={{ label: t.common.retry, onPress: () => open(page) }} />}

@@ -48,6 +48,7 @@ const environmentSchema = z
     MAIL_FROM: z.string().regex(/.@./, 'Use an address like care@example.com.').optional(),
     ADMINISTRATOR_NAME: z.string().optional(),
     ADMINISTRATOR_PHONE: z.string().optional(),
+    PRIVACY_URL: address(/^https?$/, 'https://example.com/privacy').optional(),
     REQUESTS_PER_MINUTE: wholeNumber(1_000_000_000).default(3000),
     LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).optional(),
   })
@@ -93,6 +94,7 @@ export function readSettings(variables: NodeJS.ProcessEnv, mode: Mode) {
     smartcar: mode === 'production' ? readSmartcarSettings(environment) : null,
     administratorName: env.ADMINISTRATOR_NAME ?? null,
     administratorPhone: env.ADMINISTRATOR_PHONE ?? null,
+    privacyUrl: env.PRIVACY_URL,
     /** For each address. 0 turns the limit off. */
     requestsPerMinute: env.REQUESTS_PER_MINUTE,
     logLevel: env.LOG_LEVEL ?? (mode === 'production' ? 'info' : 'warn'),

@@ -25,6 +25,7 @@ export function describeDeployment({ settings }: Context): Deployment {
   return {
     administratorName: settings.administratorName,
     administratorPhone: settings.administratorPhone,
+    privacyUrl: settings.privacyUrl,
     sandbox,
     canConnectVehicles: sandbox || settings.smartcar !== null,
   };

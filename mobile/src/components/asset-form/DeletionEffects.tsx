@@ -87,7 +87,7 @@ export function DeletionEffects({ asset }: { asset: Asset }) {
           {running.map((contract) => (
             <ContractTerms key={contract.id} contract={contract} />
           ))}
-          {phone && <CallButton compact variant="primary" phone={phone} />}
+          <CallButton compact variant="primary" phone={phone} />
         </Notice>
       )}
     </>

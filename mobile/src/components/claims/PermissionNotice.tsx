@@ -16,11 +16,9 @@ export function PermissionNotice({ contract }: { contract: Contract | null | und
     : { title: noShopTitle, message: noShopBody };
   return (
     <Notice tone="warning" {...words}>
-      {phone && (
-        <View style={styles.call}>
-          <CallButton compact variant="plain" phone={phone} />
-        </View>
-      )}
+      <View style={phone !== null && styles.call}>
+        <CallButton compact variant="plain" phone={phone} />
+      </View>
     </Notice>
   );
 }

@@ -24,11 +24,9 @@ export function DeskActions({ contract, asset, atRoadside }: Props & { atRoadsid
   const [showingCard, showCard] = useState(false);
   return (
     <Row wrap align="stretch">
-      {phone && (
-        <View style={styles.half}>
-          <CallButton phone={phone} label={t.contracts.call} />
-        </View>
-      )}
+      <View style={styles.half}>
+        <CallButton phone={phone} label={t.contracts.call} />
+      </View>
       {showsMileage(contract) && (
         <View style={styles.half}>
           <Button variant="secondary" icon="shop" label={t.contracts.shopCard.title} onPress={() => showCard(true)} />

@@ -49,7 +49,7 @@ function NothingFound({ phrase, contract }: { phrase: string; contract: Contract
         <Text variant="strong">{words.nothing(phrase)}</Text>
         <Text tone="muted">{words.nothingBody}</Text>
       </Column>
-      {phone ? <CallButton phone={phone} /> : null}
+      <CallButton phone={phone} />
     </HeroCard>
   );
 }

@@ -8,6 +8,8 @@ export const account = {
     readings: { title: 'How is my car now?', body: 'Odometer, fuel, charge and tires.' },
     coverage: { title: 'What is still covered?', body: 'Factory warranty and your contracts.' },
     claims: { title: 'Where is my claim?', body: 'Every step, from opening to close.' },
+    providedBy: (administrator: string) => `Provided by ${administrator}`,
+    privacy: 'Privacy policy',
     signIn: 'Sign in',
     createAccount: 'Create account',
     signingIn: 'Signing you in',
@@ -15,6 +17,7 @@ export const account = {
     needsHttps: 'A browser can sign in only at an https:// address, or at localhost.',
     expired: 'Your session ended. Sign in again to carry on.',
   },
+  noPhone: 'Look for the phone number on your contract.',
   profile: {
     title: 'Profile',
     account: 'Account',

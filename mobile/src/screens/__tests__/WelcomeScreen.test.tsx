@@ -2,10 +2,10 @@ import { act, screen } from '@testing-library/react-native';
 import { getLocales } from 'expo-localization';
 import { router } from 'expo-router';
 import * as SecureStore from 'expo-secure-store';
-import { openAuthSessionAsync } from 'expo-web-browser';
+import { openAuthSessionAsync, openBrowserAsync } from 'expo-web-browser';
 import { hash } from 'node:crypto';
 
-import { aUser } from '@test/fixtures';
+import { aDeployment, aUser } from '@test/fixtures';
 import { press, relaunch, renderApp, setOnline } from '@test/render';
 import { problem, server } from '@test/server';
 
@@ -21,6 +21,14 @@ function signInPageAnswers(state?: string) {
 }
 
 const pageOpened = () => new URL(jest.mocked(openAuthSessionAsync).mock.lastCall[0]);
+
+test('names the administrator, and links to its privacy policy', async () => {
+  const privacyUrl = 'https://example.com/privacy';
+  await renderApp('/', { user: null, deployment: aDeployment({ privacyUrl }) });
+  expect(await screen.findByText('Provided by Example Protection')).toBeOnTheScreen();
+  await press('Privacy policy', 'link');
+  expect(openBrowserAsync).toHaveBeenCalledWith(privacyUrl);
+});
 
 test('signs in with PKCE, keeps the token in the keychain, and is still signed in after a relaunch', async () => {
   const app = await renderApp('/', { user: null, api });

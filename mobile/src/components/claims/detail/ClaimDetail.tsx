@@ -32,7 +32,7 @@ export function ClaimDetail({ claim }: { claim: Claim }) {
       {isUndecided && <PermissionNotice contract={contract} />}
       {denialOf(claim) && (
         <Notice title={words.review} message={words.reviewBody(claim.claimNumber)}>
-          {phone && <CallButton compact variant="primary" phone={phone} />}
+          <CallButton compact variant="primary" phone={phone} />
         </Notice>
       )}
       <ClaimTimeline claim={claim} newFrom={newFrom} />
