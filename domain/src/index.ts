@@ -4,6 +4,7 @@ export * from './claims';
 export * from './common';
 export * from './contracts';
 export * from './documents';
+export * from './limits';
 export * from './manuals';
 export * from './products';
 export * from './readings';

@@ -1,6 +1,5 @@
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 
@@ -33,5 +32,5 @@ export const plusMonths = (day: Day, months: number): Day => localDay(addMonths(
 
 export const plusDays = (day: Day, days: number): Day => localDay(addDays(localDate(day), days));
 
-/** Negative when `to` is before `from`. */
-export const daysBetween = (from: Day, to: Day): number => differenceInCalendarDays(localDate(to), localDate(from));
+/** Negative when `to` is before `from`. A day parses as midnight in UTC, which has no daylight saving. */
+export const daysBetween = (from: Day, to: Day): number => (Date.parse(to) - Date.parse(from)) / DAY_MS;

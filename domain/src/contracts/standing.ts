@@ -1,7 +1,8 @@
+import type { Asset } from '../assets/schemas';
 import { type Day, daysBetween, plusDays, roundToMetre } from '../common';
-import { EXPIRING_DAYS, EXPIRING_KM } from '../warranty/standing';
+import { type Limit, type OutdatedOdometer, outdatedOdometer } from '../limits';
 import type { Contract, ContractStatus } from './schemas';
-import { contractStatus } from './status';
+import { contractLimits, contractStatus } from './status';
 
 /** What is left of a waiting period. Both parts must pass; a part that has passed is null. */
 export interface Waiting {
@@ -15,21 +16,13 @@ export interface Waiting {
 /** Why a contract has its status. Only `running` means that it would pay today. */
 export type ContractReason =
   | { kind: 'running' | 'pending' | 'not_started' | 'past_end_date' | 'ended_early' | 'cancelled' }
-  | { kind: 'past_limit'; limitKm: number }
+  | { kind: 'past_limit'; limit: Limit }
   | ({ kind: 'waiting' } & Waiting);
 
 export interface ContractStanding {
   status: ContractStatus;
   reason: ContractReason;
-  /** Zero on its last day. */
-  daysLeft: number;
-  /** Null without a limit or an odometer. */
-  kmLeft: number | null;
-  /** Shares of the term, from 0 to 1. */
-  timeUsed: number;
-  distanceUsed: number | null;
-  /** The limit that looks set to end it. */
-  nearer: 'time' | 'distance';
+  limits: Limit[];
   /** Running, and as near a limit as an expiring factory coverage. */
   endingSoon: boolean;
 }
@@ -47,41 +40,33 @@ function waitingLeft(contract: Contract, odometerKm: number | null, today: Day):
   return { daysLeft: days > 0 ? days : null, untilKm, kmLeft };
 }
 
-function reasonFor(status: ContractStatus, contract: Contract, odometerKm: number | null, today: Day): ContractReason {
-  if (status === 'cancelled' || status === 'pending') return { kind: status };
-  if (status === 'expired') {
-    const limitKm = contract.maxOdometerKm;
-    if (today > contract.endDate) return { kind: 'past_end_date' };
-    return limitKm !== null && (odometerKm ?? 0) > limitKm ? { kind: 'past_limit', limitKm } : { kind: 'ended_early' };
-  }
+function whyExpired(limits: Limit[]): ContractReason {
+  const limit = limits.find(({ reached }) => reached);
+  if (!limit) return { kind: 'ended_early' };
+  return limit.kind === 'time' ? { kind: 'past_end_date' } : { kind: 'past_limit', limit };
+}
+
+function activeReason(contract: Contract, odometerKm: number | null, today: Day): ContractReason {
   if (today < contract.startDate) return { kind: 'not_started' };
   const waiting = waitingLeft(contract, odometerKm, today);
   return waiting ? { kind: 'waiting', ...waiting } : { kind: 'running' };
 }
 
-const shareUsed = (left: number, whole: number) => Math.min(1, Math.max(0, whole > 0 ? 1 - left / whole : 1));
-
 /** A contract's status on a day, with its reason and what is left. */
 export function contractStanding(contract: Contract, odometerKm: number | null, today: Day): ContractStanding {
-  const status = contractStatus({ ...contract, odometerKm, today });
-  const reason = reasonFor(status, contract, odometerKm, today);
-  const daysLeft = daysBetween(today, contract.endDate);
-  const { maxOdometerKm } = contract;
-  const kmLeft = maxOdometerKm === null || odometerKm === null ? null : roundToMetre(maxOdometerKm - odometerKm);
-  const timeUsed = shareUsed(daysLeft, daysBetween(contract.startDate, contract.endDate));
-  const distanceUsed =
-    kmLeft === null ? null : shareUsed(kmLeft, (maxOdometerKm ?? 0) - (contract.startOdometerKm ?? 0));
-  const fewDays = daysLeft <= EXPIRING_DAYS;
-  const fewKm = kmLeft !== null && kmLeft <= EXPIRING_KM;
-  const byDistance = fewKm === fewDays ? (distanceUsed ?? 0) > timeUsed : fewKm;
-  return {
-    status,
-    reason,
-    daysLeft,
-    kmLeft,
-    timeUsed,
-    distanceUsed,
-    nearer: byDistance ? 'distance' : 'time',
-    endingSoon: reason.kind === 'running' && (fewDays || fewKm),
-  };
+  const facts = { ...contract, odometerKm, today };
+  const status = contractStatus(facts);
+  const limits = contractLimits(facts);
+  if (status !== 'active') {
+    return { status, reason: status === 'expired' ? whyExpired(limits) : { kind: status }, limits, endingSoon: false };
+  }
+  const reason = activeReason(contract, odometerKm, today);
+  return { status, reason, limits, endingSoon: reason.kind === 'running' && limits.some((limit) => limit.endingSoon) };
 }
+
+/** `outdatedOdometer` for a contract. Only an active one's status rests on the odometer. */
+export const outdatedContractOdometer = (
+  asset: Pick<Asset, 'reading' | 'inServiceDate'>,
+  { status, limits }: ContractStanding,
+  today: Day,
+): OutdatedOdometer | null => (status === 'active' ? outdatedOdometer(asset, limits, today) : null);

@@ -24,6 +24,7 @@ export const readingSchema = z.object({
   recordedAt: instantSchema.nullable().describe('The time of the newest value.'),
   earlier: bySignal(instantSchema).optional().describe('The time of each value that is older than `recordedAt`.'),
   odometerSource: z.enum(['car', 'typed']).optional(),
+  kmPerDay: z.number().optional().describe('The usual pace, over the six months up to the last odometer.'),
   heldOdometerKm: z.number().optional().describe('A doubtful report that does not count yet.'),
   missing: bySignal(z.enum(MISSING_REASONS)).optional().describe('A null value that is not listed here is unknown.'),
   trouble: z.enum(TROUBLES).optional().describe('Why the car is not reporting.'),

@@ -1,15 +1,12 @@
 import { type Day, daysBetween, localDay, plusDays } from '../common';
+import type { LimitKind } from '../limits';
+import { lifetimeKmPerDay, recentKmPerDay } from '../readings/pace';
 import type { OdometerPoint, Reading } from '../readings/schemas';
 import { timeOf } from '../readings/status';
 import type { RatedCoverage } from './badge';
 
-const RECENT_DAYS = 180;
-/** Shorter stretches say more about one trip than about a habit. */
-const SHORTEST_STRETCH_DAYS = 28;
 /** A last reading older than this says too little about today. */
 const OLDEST_READING_DAYS = 365;
-/** Only a mistyped odometer keeps this up for weeks. */
-const IMPLAUSIBLE_KM_PER_DAY = 1000;
 
 export interface Pace {
   kmPerDay: number;
@@ -27,42 +24,21 @@ export function endingInReading(history: OdometerPoint[], reading: Reading | nul
   return [...history.filter((point) => point.day < day && point.odometerKm <= odometerKm), { day, odometerKm }];
 }
 
-const plausible = (kmPerDay: number) => kmPerDay >= 0 && kmPerDay < IMPLAUSIBLE_KM_PER_DAY;
-
-/** The median slope between readings (Theil and Sen), which one road trip or typo can't move far. */
-function recentKmPerDay(history: OdometerPoint[], last: OdometerPoint): number | undefined {
-  const since = plusDays(last.day, -RECENT_DAYS);
-  const points = history
-    .filter(({ day }) => day >= since)
-    .map(({ day, odometerKm }) => ({ at: daysBetween(since, day), odometerKm }));
-  const slopes = points
-    .flatMap((a) =>
-      points
-        .filter((b) => b.at - a.at >= SHORTEST_STRETCH_DAYS)
-        .map((b) => (b.odometerKm - a.odometerKm) / (b.at - a.at)),
-    )
-    .filter(plausible)
-    .sort((a, b) => a - b);
-  return slopes[Math.floor(slopes.length / 2)];
-}
-
 /** How far the asset goes in a day: lately, else on average since it went into service. `history` is oldest first. */
 export function drivingPace(history: OdometerPoint[], inServiceDate: Day | null, today: Day): Pace | null {
   const from = history.at(-1);
   if (!from || daysBetween(from.day, today) > OLDEST_READING_DAYS) return null;
-  const recent = recentKmPerDay(history, from);
+  const recent = recentKmPerDay(history);
   if (recent !== undefined) return { kmPerDay: recent, basis: 'recent', from };
-
-  const daysInService = inServiceDate === null ? 0 : daysBetween(inServiceDate, from.day);
-  const kmPerDay = from.odometerKm / daysInService;
-  return daysInService >= SHORTEST_STRETCH_DAYS && plausible(kmPerDay) ? { kmPerDay, basis: 'lifetime', from } : null;
+  const lifetime = lifetimeKmPerDay(from, inServiceDate);
+  return lifetime === undefined ? null : { kmPerDay: lifetime, basis: 'lifetime', from };
 }
 
 export const projectedKm = ({ kmPerDay, from }: Pace, day: Day): number =>
   from.odometerKm + kmPerDay * daysBetween(from.day, day);
 
 export interface CoverageForecast {
-  limit: 'time' | 'distance';
+  limit: LimitKind;
   /** Before today when the last reading is old enough that the limit has probably been passed. */
   endDate: Day;
   /** How long before the time limit. */

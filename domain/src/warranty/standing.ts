@@ -1,7 +1,5 @@
-import { type Day, daysBetween, type DistanceUnit, fromKm, plusMonths, roundToMetre, toKm } from '../common';
-
-export const EXPIRING_DAYS = 60;
-export const EXPIRING_KM = 1600;
+import { type Day, type DistanceUnit, fromKm, plusMonths, toKm } from '../common';
+import { type Limit, limitOfKind, measureLimits } from '../limits/limits';
 
 export type CoverageStatus = 'active' | 'expiring' | 'expired' | 'unknown';
 
@@ -20,27 +18,34 @@ export interface CoverageStanding {
   kmLeft: number | null;
 }
 
-const within = (left: number | null, limit: number) => left !== null && left <= limit;
+/** Without an in-service date, the time limit is left out. */
+export function coverageLimits({ inServiceDate, months, distanceKm, odometerKm, today }: CoverageFacts): Limit[] {
+  return measureLimits(
+    {
+      time:
+        inServiceDate === null
+          ? null
+          : { start: inServiceDate, end: plusMonths(inServiceDate, months), current: today },
+      distance: distanceKm === null ? null : { start: 0, end: distanceKm, current: odometerKm, roundedDown: true },
+    },
+    'exclusive',
+  );
+}
 
-function statusOf(daysLeft: number | null, kmLeft: number | null): CoverageStatus {
-  if (within(daysLeft, 0) || within(kmLeft, 0)) return 'expired';
-  if (daysLeft === null) return 'unknown';
-  return within(daysLeft, EXPIRING_DAYS) || within(kmLeft, EXPIRING_KM) ? 'expiring' : 'active';
+function statusOf(limits: Limit[]): CoverageStatus {
+  if (limits.some(({ reached }) => reached)) return 'expired';
+  if (!limitOfKind(limits, 'time')) return 'unknown';
+  return limits.some(({ endingSoon }) => endingSoon) ? 'expiring' : 'active';
+}
+
+export function standingFromLimits(limits: Limit[]): CoverageStanding {
+  const time = limitOfKind(limits, 'time');
+  const kmLeft = limitOfKind(limits, 'distance')?.left ?? null;
+  return { status: statusOf(limits), endDate: time?.end ?? null, daysLeft: time?.left ?? null, kmLeft };
 }
 
 /** What is left of one factory coverage. The first limit reached ends it. */
-export function coverageStanding({
-  inServiceDate,
-  months,
-  distanceKm,
-  odometerKm,
-  today,
-}: CoverageFacts): CoverageStanding {
-  const endDate = inServiceDate === null ? null : plusMonths(inServiceDate, months);
-  const daysLeft = endDate === null ? null : daysBetween(today, endDate);
-  const kmLeft = distanceKm === null || odometerKm === null ? null : roundToMetre(distanceKm - odometerKm);
-  return { status: statusOf(daysLeft, kmLeft), endDate, daysLeft, kmLeft };
-}
+export const coverageStanding = (facts: CoverageFacts): CoverageStanding => standingFromLimits(coverageLimits(facts));
 
 /** A limit is stored rounded down to whole km. This undoes that for showing it, so that 20,000 mi never reads 19,999. */
 export function limitAsWrittenKm(distanceKm: number, unit: DistanceUnit): number {

@@ -2,6 +2,7 @@ import type { Asset } from '../assets/schemas';
 import { type Day, plusDays } from '../common';
 import type { Contract } from '../contracts/schemas';
 import { contractStanding } from '../contracts/standing';
+import { type Limit, type LimitKind, limitOfKind } from '../limits';
 import type { OdometerPoint } from '../readings/schemas';
 import { rateCoverages } from './badge';
 import { drivingPace, forecastCoverage, type Pace } from './forecast';
@@ -11,7 +12,7 @@ interface SpanEnd {
   /** The first day without this cover. */
   end: Day;
   /** `forecast` is a distance limit that the pace will reach; `early` is the administrator's doing. */
-  endsBy: 'time' | 'distance' | 'forecast' | 'early';
+  endsBy: LimitKind | 'forecast' | 'early';
 }
 
 export type CoverSpan = SpanEnd & {
@@ -20,6 +21,7 @@ export type CoverSpan = SpanEnd & {
   start: Day;
   /** The first day past its time limit. */
   timeLimit: Day;
+  limits: Limit[];
   /** Rust cover or a key plan doesn't close a gap in cover for breakdowns. */
   paysForRepairs: boolean;
 } & ({ coverage: Coverage; contract?: undefined } | { contract: Contract; coverage?: undefined });
@@ -41,41 +43,51 @@ interface Driving {
 
 const earliest = (a: Day, b: Day) => (a < b ? a : b);
 
-/** The first day on which the odometer was seen past a limit. The car may have passed it sooner. */
-function passedLimit(limitKm: number, timeLimit: Day, { history, today }: Driving): SpanEnd {
-  const seen = earliest(history.find(({ odometerKm }) => odometerKm >= limitKm)?.day ?? today, today);
-  return seen < timeLimit ? { end: seen, endsBy: 'distance' } : { end: timeLimit, endsBy: 'time' };
-}
+/** The first day on which a limit was seen to be reached. It may have been reached sooner. */
+const REACHED_ON: { [Kind in LimitKind]: (limit: Limit<Kind>, history: OdometerPoint[]) => Day | undefined } = {
+  time: ({ end }) => plusDays(end, 1),
+  distance: ({ end }, history) => history.find(({ odometerKm }) => odometerKm >= end)?.day,
+};
+
+const reachedOn = <Kind extends LimitKind>(limit: Limit<Kind>, { history, today }: Driving): Day =>
+  earliest(REACHED_ON[limit.kind](limit, history) ?? today, today);
 
 /** A running cover lasts through today, whatever the estimate says. */
-function likelyEnd(distanceKm: number | null, timeLimit: Day, { pace, today }: Driving): SpanEnd {
+function spanEnd(limits: Limit[], timeLimit: Day, driving: Driving): SpanEnd {
+  const byTime: SpanEnd = { end: timeLimit, endsBy: 'time' };
+  const ends = limits
+    .filter(({ reached }) => reached)
+    .map((limit): SpanEnd => ({ end: reachedOn(limit, driving), endsBy: limit.kind }));
+  if (ends.length > 0) return ends.reduce((first, next) => (next.end < first.end ? next : first), byTime);
+
+  const { pace, today } = driving;
+  const distanceKm = limitOfKind(limits, 'distance')?.end ?? null;
   const forecast = forecastCoverage({ status: 'active', endDate: timeLimit, distanceKm }, pace);
-  if (forecast?.limit !== 'distance' || timeLimit <= today) return { end: timeLimit, endsBy: 'time' };
+  if (forecast?.limit !== 'distance') return byTime;
   return { end: forecast.endDate > today ? forecast.endDate : plusDays(today, 1), endsBy: 'forecast' };
 }
 
 function factorySpans(asset: Asset, driving: Driving): CoverSpan[] {
-  const start = asset.inServiceDate;
   return rateCoverages(asset, driving.today).flatMap((coverage) => {
-    const { id, kind, endDate: timeLimit, distanceKm, kmLeft } = coverage;
-    if (start === null || timeLimit === null) return [];
-    const isUsedUp = distanceKm !== null && kmLeft !== null && kmLeft <= 0;
-    const end = isUsedUp ? passedLimit(distanceKm, timeLimit, driving) : likelyEnd(distanceKm, timeLimit, driving);
-    return { id, coverage, start, timeLimit, ...end, paysForRepairs: kind !== 'corrosion' && kind !== 'ev_battery' };
+    const { id, kind, limits } = coverage;
+    const time = limitOfKind(limits, 'time');
+    if (!time) return [];
+    const paysForRepairs = kind !== 'corrosion' && kind !== 'ev_battery';
+    const end = spanEnd(limits, time.end, driving);
+    return { id, coverage, start: time.start, timeLimit: time.end, limits, ...end, paysForRepairs };
   });
 }
 
 function contractSpan(contract: Contract, odometerKm: number | null, driving: Driving): CoverSpan[] {
-  const { reason } = contractStanding(contract, odometerKm, driving.today);
+  const { reason, limits } = contractStanding(contract, odometerKm, driving.today);
   if (reason.kind === 'cancelled' || reason.kind === 'pending') return [];
   const timeLimit = plusDays(contract.endDate, 1);
-  let end = likelyEnd(contract.maxOdometerKm, timeLimit, driving);
-  if (reason.kind === 'past_limit') end = passedLimit(reason.limitKm, timeLimit, driving);
-  if (reason.kind === 'ended_early') end = { end: driving.today, endsBy: 'early' };
+  const end: SpanEnd =
+    reason.kind === 'ended_early' ? { end: driving.today, endsBy: 'early' } : spanEnd(limits, timeLimit, driving);
   // A contract with no product terms on file is most often a service contract.
   const paysForRepairs = (contract.product?.kind ?? 'service_contract') === 'service_contract';
   const start = earliest(plusDays(contract.startDate, contract.product?.waitingPeriod?.days ?? 0), timeLimit);
-  return [{ id: contract.id, contract, start, timeLimit, ...end, paysForRepairs }];
+  return [{ id: contract.id, contract, start, timeLimit, limits, ...end, paysForRepairs }];
 }
 
 function periodKind(spans: CoverSpan[]): CoverPeriod['kind'] {

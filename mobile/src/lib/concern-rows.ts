@@ -1,12 +1,14 @@
-import { type Concern, EXPIRING_KM } from '@warranty-garage/domain';
+import type { Concern } from '@warranty-garage/domain';
 import type { Href } from 'expo-router';
 
 import type { IconName } from '@/constants/icons';
 import type { Tone } from '@/constants/theme';
 import { t } from '@/i18n';
 
-import { coverageName, spanOfDays } from './coverage-text';
+import { leftText } from './contract-text';
+import { coverageTitle } from './coverage-text';
 import type { Format } from './format';
+import { amountsLeft } from './limit-text';
 
 /** One thing that needs the owner, and the screen that deals with it. */
 export interface AttentionRow {
@@ -19,11 +21,6 @@ export interface AttentionRow {
 }
 
 const words = t.garage.attention;
-
-function nearLimit({ daysLeft, kmLeft }: { daysLeft: number | null; kmLeft: number | null }, format: Format): string {
-  const byDistance = kmLeft !== null && kmLeft <= EXPIRING_KM;
-  return t.warranty.left(byDistance ? format.distance(kmLeft) : spanOfDays(daysLeft ?? 0));
-}
 
 export function concernRow(concern: Concern, format: Format): AttentionRow {
   const key = concern.kind;
@@ -43,11 +40,11 @@ export function concernRow(concern: Concern, format: Format): AttentionRow {
       return { key, title: words.reconnect, icon: 'connect', tone: 'warning', href: '/dashboard' };
     case 'coverage_ending': {
       const { coverage } = concern;
-      const title = words.ending(t.warranty.coverageNamed(coverageName(coverage)));
+      const title = words.ending(coverageTitle(coverage));
       return {
         key: coverage.id,
         title,
-        detail: nearLimit(coverage, format),
+        detail: t.warranty.left(amountsLeft(coverage.limits, format)[0] ?? ''),
         icon: 'warranty',
         tone: 'warning',
         href: '/warranty',
@@ -55,7 +52,7 @@ export function concernRow(concern: Concern, format: Format): AttentionRow {
     }
     case 'contract_ending': {
       const { id, productName } = concern.contract;
-      const detail = nearLimit(concern.standing, format);
+      const detail = leftText(concern.contract, concern.standing, format);
       return {
         key: id,
         title: words.ending(productName),

@@ -1,16 +1,22 @@
-import { type Contract, type ContractStanding, isRepairClaim, type Waiting } from '@warranty-garage/domain';
+import {
+  type Contract,
+  type ContractStanding,
+  isRepairClaim,
+  type Limit,
+  limitOfKind,
+  type Waiting,
+} from '@warranty-garage/domain';
 
 import { t } from '@/i18n';
 
-import { spanOfDays } from './coverage-text';
 import type { Format } from './format';
+import { amountsLeft, limitText } from './limit-text';
 
 function waitingText({ daysLeft, untilKm, kmLeft }: Waiting, format: Format): string {
   const days = daysLeft === null ? null : t.contracts.days(daysLeft);
   if (untilKm !== null && kmLeft === null) return t.contracts.reason.waitingUntil(days, format.distance(untilKm));
-  return t.contracts.reason.waiting(
-    [days, kmLeft === null ? null : format.distance(kmLeft)].filter((part) => part !== null),
-  );
+  const distance = untilKm === null || kmLeft === null ? null : format.distanceBetween(untilKm - kmLeft, untilKm);
+  return t.contracts.reason.waiting([days, distance].filter((part) => part !== null));
 }
 
 /** A contract's status with its reason, such as "Expired: passed 100,000 mi". */
@@ -29,7 +35,7 @@ export function reasonText(contract: Contract, { reason }: ContractStanding, for
     case 'past_end_date':
       return words.pastEndDate(end);
     case 'past_limit':
-      return words.pastLimit(format.distance(reason.limitKm));
+      return words.pastLimit(limitText(reason.limit, format).end);
     case 'ended_early':
       return words.endedEarly;
     default:
@@ -37,12 +43,17 @@ export function reasonText(contract: Contract, { reason }: ContractStanding, for
   }
 }
 
-/** What is left of a running contract, by the limit that looks set to end it. */
-export function leftText(contract: Contract, { daysLeft, kmLeft, nearer }: ContractStanding, format: Format): string {
-  const words = t.contracts.headline;
-  if (daysLeft === 0) return words.lastDay;
-  const byDistance = nearer === 'distance' && kmLeft !== null && showsMileage(contract);
-  return words.left(byDistance ? format.distance(kmLeft) : spanOfDays(daysLeft));
+/** A product that doesn't go by mileage shows a distance limit only once it is close or passed. */
+export const shownLimits = (contract: Contract, limits: Limit[]): Limit[] =>
+  limits.filter(
+    ({ kind, endingSoon, reached }) => kind !== 'distance' || showsMileage(contract) || endingSoon || reached,
+  );
+
+/** What is left of a running contract's nearest limit. */
+export function leftText(contract: Contract, { limits }: ContractStanding, format: Format): string {
+  if (limitOfKind(limits, 'time')?.left === 0) return t.contracts.headline.lastDay;
+  const [nearest = ''] = amountsLeft(shownLimits(contract, limits), format);
+  return t.contracts.headline.left(nearest);
 }
 
 export const hasEnded = ({ status }: ContractStanding): boolean => status === 'expired' || status === 'cancelled';

@@ -1,4 +1,4 @@
-import { type Coverage, limitAsWrittenKm, type LimitsUsed, type RatedCoverage } from '@warranty-garage/domain';
+import { type Coverage, limitAsWrittenKm, toKm } from '@warranty-garage/domain';
 
 import { t } from '@/i18n';
 
@@ -10,6 +10,10 @@ const COUNT_MONTHS_UP_TO = 23;
 
 export const coverageName = ({ kind, label }: Pick<Coverage, 'kind' | 'label'>): string =>
   label ?? t.warranty.kinds[kind];
+
+/** "Basic warranty". */
+export const coverageTitle = (coverage: Pick<Coverage, 'kind' | 'label'>): string =>
+  t.warranty.coverageNamed(coverageName(coverage));
 
 /** Rounded down, so that it never promises more than is left: "31 days", "14 months", "3 yr 2 mo". */
 export function spanOfDays(days: number): string {
@@ -34,8 +38,8 @@ export function limitsInWords(
   return hasOdometer ? t.warranty.unlimited(time) : time;
 }
 
-/** What is left of each limit that is known, the nearer one first. */
-export function amountsLeft({ daysLeft, kmLeft }: RatedCoverage, { nearer }: LimitsUsed, format: Format): string[] {
-  const amounts = [daysLeft === null ? [] : spanOfDays(daysLeft), kmLeft === null ? [] : format.distance(kmLeft)];
-  return (nearer === 'time' ? amounts : amounts.reverse()).flat();
-}
+/** Notes on typical terms are written in miles, as US booklets are. */
+export const noteInUnits = (note: string, format: Format): string =>
+  note.replace(/\b(\d+(?:,\d{3})*)[\s-]mi(?:les?)?\b/gi, (_, miles: string) =>
+    format.distance(toKm(Number(miles.replaceAll(',', '')), 'mi')),
+  );

@@ -74,7 +74,8 @@ const formatFileSize = (bytes: number): string =>
 
 /** Everything that turns a stored value into text, in an owner's units. */
 export function formatIn({ distanceUnit, pressureUnit }: Units) {
-  const distanceFigure = (km: number) => formatNumber(fromKm(km, distanceUnit));
+  const wholeUnits = (km: number) => Math.round(fromKm(km, distanceUnit));
+  const distanceFigure = (km: number) => formatNumber(wholeUnits(km));
   // Rounded down, so that a low tire never reads as the limit itself: 199.9 kPa is 199 kPa and 28.9 psi.
   const pressureFigure = (kPa: number) =>
     pressureUnit === 'kPa'
@@ -87,6 +88,9 @@ export function formatIn({ distanceUnit, pressureUnit }: Units) {
     distanceFigure,
     pressureFigure,
     distance: (km: number) => distanceFigure(km) + NO_BREAK_SPACE + distanceUnit,
+    /** The difference of the two figures as they are shown, so that what is on screen adds up. */
+    distanceBetween: (startKm: number, endKm: number) =>
+      formatNumber(wholeUnits(endKm) - wholeUnits(startKm)) + NO_BREAK_SPACE + distanceUnit,
     pressure: (kPa: number) => pressureFigure(kPa) + NO_BREAK_SPACE + pressureUnit,
     number: formatNumber,
     day: formatDay,

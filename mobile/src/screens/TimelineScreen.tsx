@@ -1,11 +1,13 @@
-import type { Asset, Contract, OdometerPoint } from '@warranty-garage/domain';
+import { type Asset, type Contract, firstOutdated, type OdometerPoint } from '@warranty-garage/domain';
 import { coverSpans, periodsFrom, repairPeriods } from '@warranty-garage/domain/warranty/timeline';
 import { router } from 'expo-router';
 
+import { OutdatedOdometerNotice } from '@/components/limits/OutdatedOdometer';
 import { AssetScreen } from '@/components/shell/AssetScreen';
 import { PeriodList } from '@/components/timeline/PeriodList';
 import { TimelineChart } from '@/components/timeline/TimelineChart';
 import { TimelineHero } from '@/components/timeline/TimelineHero';
+import { spanName } from '@/components/timeline/words';
 import { Notice } from '@/components/ui/Notice';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { EmptyState, QueryState } from '@/components/ui/States';
@@ -23,6 +25,14 @@ function Timeline({ asset, contracts, history }: { asset: Asset; contracts: Cont
   const spans = coverSpans(asset, contracts, history, today);
   const periods = repairPeriods(spans);
   const ahead = periodsFrom(periods, today);
+  const outdated = firstOutdated(
+    asset,
+    spans.filter(({ end }) => end > today),
+    today,
+  );
+  const outdatedNotice = outdated && (
+    <OutdatedOdometerNotice outdated={outdated} name={spanName(outdated.cover)} assetId={asset.id} />
+  );
   const { needsDate, empty } = t.timeline;
 
   // With the factory's cover missing, any word on gaps could be wrong.
@@ -30,6 +40,7 @@ function Timeline({ asset, contracts, history }: { asset: Asset; contracts: Cont
     return (
       <>
         <Notice message={needsDate.message} action={{ label: needsDate.action, onPress: toWarranty }} />
+        {outdatedNotice}
         {spans.length > 0 && <TimelineChart spans={spans} periods={[]} today={today} />}
       </>
     );
@@ -47,6 +58,7 @@ function Timeline({ asset, contracts, history }: { asset: Asset; contracts: Cont
   return (
     <>
       <TimelineHero spans={spans} ahead={ahead} />
+      {outdatedNotice}
       <TimelineChart spans={spans} periods={periods} today={today} />
       <PeriodList spans={spans} ahead={ahead} />
     </>

@@ -51,9 +51,9 @@ describe('contractStanding', () => {
     [{ status: 'expired' }, { kind: 'ended_early' }],
     [{ startDate: '2027-01-07' }, { kind: 'not_started' }],
     [{ endDate: '2027-01-05' }, { kind: 'past_end_date' }],
-    [{ maxOdometerKm: 40_000 }, { kind: 'past_limit', limitKm: 40_000 }],
+    [{ maxOdometerKm: 40_000 }, { kind: 'past_limit', limit: { kind: 'distance', end: 40_000 } }],
   ] as const)('explains %o', (fields, reason) => {
-    expect(contractStanding(aContract(fields), 50_000, TODAY).reason).toEqual(reason);
+    expect(contractStanding(aContract(fields), 50_000, TODAY).reason).toMatchObject(reason);
   });
 
   it('waits for both the days and the distance', () => {

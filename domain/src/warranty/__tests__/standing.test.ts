@@ -72,7 +72,7 @@ test('a limit reads as it was typed, though it is stored rounded down', () => {
   );
 });
 
-describe('the coverage that speaks for an asset', () => {
+describe('the leading coverage', () => {
   const leader = (inServiceDate: string | null, months: Record<string, number>) => {
     const coverages: any = Object.entries(months).map(([kind, months]) => ({ kind, months, distanceKm: null }));
     const coverage = leadingCoverage({ coverages, inServiceDate, reading: null }, today);
@@ -82,6 +82,21 @@ describe('the coverage that speaks for an asset', () => {
   test('is one that is expiring, else the broadest active one', () => {
     expect(leader('2024-02-06', { basic: 60, corrosion: 36 })).toEqual(['corrosion', 'expiring']);
     expect(leader('2024-02-06', { corrosion: 60, powertrain: 60, basic: 12 })).toEqual(['powertrain', 'active']);
+  });
+
+  test('among equals is the one that ends first, by time or by distance', () => {
+    const lead = (...terms: [string, number, number?][]) => {
+      const coverages: any = terms.map(([label, months, distanceKm = null]) => ({
+        kind: 'other',
+        label,
+        months,
+        distanceKm,
+      }));
+      const reading: any = { odometerKm: 27_000 };
+      return leadingCoverage({ coverages, inServiceDate: '2024-04-06', reading }, today)?.label;
+    };
+    expect(lead(['Hull', 120], ['Canvas', 60], ['Engine', 36], ['Battery', 12])).toBe('Engine');
+    expect(lead(['Awning', 48], ['Tires', 72, 30_000])).toBe('Tires');
   });
 
   test('is otherwise unknown, expired or missing', () => {

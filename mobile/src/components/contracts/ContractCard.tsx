@@ -1,12 +1,14 @@
-import type { Asset, Contract } from '@warranty-garage/domain';
+import { type Asset, type Contract, outdatedContractOdometer } from '@warranty-garage/domain';
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
+import { useToday } from '@/hooks/useClock';
 import { useContractStanding } from '@/hooks/useContracts';
 import { useFormat } from '@/hooks/useFormat';
 import { t } from '@/i18n';
 import { leftText, reasonText } from '@/lib/contract-text';
 
+import { OutdatedOdometerLine } from '@/components/limits/OutdatedOdometer';
 import { Chip } from '@/components/ui/Chip';
 import { Row } from '@/components/ui/Layout';
 import { ListCard } from '@/components/ui/ListCard';
@@ -23,6 +25,7 @@ export const numberLine = ({ contractNumber, sample }: Contract): string =>
 export function ContractCard({ contract, asset }: { contract: Contract; asset: Asset }) {
   const format = useFormat();
   const standing = useContractStanding(contract, asset);
+  const outdated = outdatedContractOdometer(asset, standing, useToday());
   const tone = standingTone(standing);
   const reasonHasEnd = ['running', 'past_end_date'].includes(standing.reason.kind);
   return (
@@ -31,16 +34,19 @@ export function ContractCard({ contract, asset }: { contract: Contract; asset: A
       tone={tone === 'good' || tone === 'warning' ? 'accent' : 'neutral'}
       title={contract.productName}
       subtitle={numberLine(contract)}
-      trailing={<ContractChip standing={standing} />}
+      trailing={<ContractChip standing={standing} outdated={outdated} />}
       onPress={() => openContract(contract)}
     >
       <Row between wrap gap="xs">
         <Text variant="label" tone={tone === 'warning' ? tone : 'muted'} style={styles.reason}>
           {reasonText(contract, standing, format)}
         </Text>
-        {standing.endingSoon && <Chip tone="warning" icon="time" label={leftText(contract, standing, format)} />}
+        {standing.endingSoon && !outdated?.probablyPassed && (
+          <Chip tone="warning" icon="time" label={leftText(contract, standing, format)} />
+        )}
         {!reasonHasEnd && <Text variant="caption">{t.contracts.endDate(format.day(contract.endDate))}</Text>}
       </Row>
+      {outdated && <OutdatedOdometerLine outdated={outdated} />}
     </ListCard>
   );
 }

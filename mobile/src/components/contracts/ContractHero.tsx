@@ -1,17 +1,27 @@
-import { type Asset, benefitBalances, type Contract, type ContractStanding, type Day } from '@warranty-garage/domain';
+import {
+  type Asset,
+  ASSET_TRAITS,
+  benefitBalances,
+  type Contract,
+  type ContractStanding,
+  type Day,
+  outdatedContractOdometer,
+} from '@warranty-garage/domain';
 import { StyleSheet } from 'react-native';
 
 import { useToday } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { t } from '@/i18n';
-import { leftText, reasonText } from '@/lib/contract-text';
+import { leftText, reasonText, shownLimits } from '@/lib/contract-text';
 import type { Format } from '@/lib/format';
 
+import { LimitBars } from '@/components/limits/LimitBars';
+import { MissingReadings } from '@/components/limits/MissingReadings';
+import { OutdatedOdometerNotice } from '@/components/limits/OutdatedOdometer';
 import { HeroCard } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListCard';
 import { Text } from '@/components/ui/Text';
-import { ContractBars } from './ContractBars';
 import { numberLine } from './ContractCard';
 import { ContractChip } from './ContractChip';
 import { contractIcon, standingTone } from './status-styles';
@@ -44,15 +54,19 @@ export function ContractHero({ contract, asset, standing }: Props) {
   const format = useFormat();
   const today = useToday();
   const tone = standingTone(standing);
-  const glow = standing.endingSoon ? 'warning' : tone === 'good' ? 'accent' : tone;
-  const answer = headline(contract, standing, today, format);
+  const outdated = outdatedContractOdometer(asset, standing, today);
+  const glow = standing.endingSoon || outdated?.probablyPassed ? 'warning' : tone === 'good' ? 'accent' : tone;
+  const answer = outdated?.probablyPassed ? t.limits.outdated.headline : headline(contract, standing, today, format);
+  const limits = shownLimits(contract, standing.limits).filter(
+    ({ kind }) => kind !== 'distance' || ASSET_TRAITS[asset.type].hasOdometer,
+  );
   return (
     <HeroCard tone={glow} style={styles.card}>
       <ListRow
         icon={contractIcon(contract)}
         title={contract.productName}
         subtitle={numberLine(contract)}
-        trailing={<ContractChip standing={standing} />}
+        trailing={<ContractChip standing={standing} outdated={outdated} />}
       />
       <Column gap="none">
         <Text variant="display">{answer}</Text>
@@ -60,8 +74,19 @@ export function ContractHero({ contract, asset, standing }: Props) {
           {reasonText(contract, standing, format)}
         </Text>
       </Column>
+      {outdated && <OutdatedOdometerNotice outdated={outdated} assetId={asset.id} />}
       {standing.status !== 'cancelled' && standing.reason.kind !== 'ended_early' && (
-        <ContractBars contract={contract} asset={asset} standing={standing} tone={glow} headline={answer} />
+        <>
+          <LimitBars
+            limits={limits}
+            tone={glow}
+            captions={({ name, left, ends, progress }) => [
+              standing.status === 'expired' || outdated?.probablyPassed || left === answer ? name : left,
+              outdated ? ends : progress,
+            ]}
+          />
+          <MissingReadings assetId={asset.id} limits={limits} />
+        </>
       )}
     </HeroCard>
   );

@@ -1,6 +1,14 @@
-import { type Asset, ASSET_TRAITS, type Contract, localDay, timeOf } from '@warranty-garage/domain';
+import {
+  type Asset,
+  ASSET_TRAITS,
+  type Contract,
+  localDay,
+  outdatedContractOdometer,
+  timeOf,
+} from '@warranty-garage/domain';
 import { useState } from 'react';
 
+import { useToday } from '@/hooks/useClock';
 import { useAuthorizationPhone, useContractStanding } from '@/hooks/useContracts';
 import { useFormat } from '@/hooks/useFormat';
 import { t } from '@/i18n';
@@ -29,6 +37,7 @@ function odometerText({ reading, type }: Asset, format: Format): string | null {
 export function ShopCard({ contract, asset, onClose }: { contract: Contract; asset: Asset; onClose: () => void }) {
   const format = useFormat();
   const standing = useContractStanding(contract, asset);
+  const outdated = outdatedContractOdometer(asset, standing, useToday());
   const phone = useAuthorizationPhone(contract);
   const [copied, setCopied] = useState(false);
 
@@ -66,7 +75,7 @@ export function ShopCard({ contract, asset, onClose }: { contract: Contract; ass
             <Text variant="strong">{name}</Text>
             <Text variant="caption">{describeAsset(asset)}</Text>
           </Column>
-          <ContractChip standing={standing} />
+          <ContractChip standing={standing} outdated={outdated} />
         </Row>
         {facts.map(({ label, value, large }) => (
           <Column key={label} gap="none">

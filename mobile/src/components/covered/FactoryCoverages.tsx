@@ -1,9 +1,10 @@
-import { type Asset, limitsUsed, rateCoverages } from '@warranty-garage/domain';
+import { type Asset, rateCoverages } from '@warranty-garage/domain';
 
 import { useToday } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { t } from '@/i18n';
-import { amountsLeft, coverageName } from '@/lib/coverage-text';
+import { coverageName } from '@/lib/coverage-text';
+import { amountsLeft } from '@/lib/limit-text';
 
 import { Row } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
@@ -22,7 +23,7 @@ export function FactoryCoverages({ asset }: { asset: Asset }) {
         <Row key={coverage.id} between wrap gap="xs">
           <Text variant="label">{coverageName(coverage)}</Text>
           <Text variant="caption" tone="text">
-            {words.left(amountsLeft(coverage, limitsUsed(coverage, asset.inServiceDate), format))}
+            {words.left(amountsLeft(coverage.limits, format))}
           </Text>
         </Row>
       ))}

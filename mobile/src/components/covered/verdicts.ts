@@ -41,7 +41,8 @@ export function adviceFor(answer: Answer): string | undefined {
 export function cautionsFor({ contract, standing, benefits, term, verdict }: Answer, format: Format): string[] {
   if (term?.list === 'excluded') return [];
   const { maxOdometerKm, startOdometerKm, product } = contract;
-  const mayBePastLimit = verdict === 'covered' && maxOdometerKm !== null && standing.kmLeft === null;
+  const mayBePastLimit =
+    verdict === 'covered' && maxOdometerKm !== null && standing.limits.some(({ left }) => left === null);
   const uncheckedKm = verdict === 'covered' && startOdometerKm === null && product?.waitingPeriod?.distanceKm;
   return [
     standing.reason.kind === 'running' ? [] : reasonText(contract, standing, format),

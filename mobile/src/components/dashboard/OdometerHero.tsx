@@ -1,8 +1,8 @@
 import { type Asset, type Reading, timeOf } from '@warranty-garage/domain';
-import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
 import { QueuedItemCard } from '@/components/queue/QueuedItemCard';
+import { openOdometerForm } from '@/components/readings/odometer-route';
 import { Button } from '@/components/ui/Button';
 import { HeroCard } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
@@ -85,7 +85,7 @@ export function OdometerHero({ asset }: { asset: Asset }) {
   const format = useFormat();
   const { reading } = asset;
   const km = reading?.odometerKm ?? null;
-  const type = () => router.push(`/asset/${asset.id}/odometer`);
+  const type = () => openOdometerForm(asset.id);
   return (
     <HeroCard aria-label={words.label}>
       {reading && km !== null ? (

@@ -5,6 +5,7 @@ import {
   contractStanding,
   type Day,
   isClaimOpen,
+  outdatedOdometer,
 } from '@warranty-garage/domain';
 import { type Href, router } from 'expo-router';
 import { type Ref, useImperativeHandle } from 'react';
@@ -26,11 +27,14 @@ const words = t.readings.shortcuts;
 
 const goTo = (route: Href) => () => router.navigate(route);
 
-function contractsSummary(contracts: Contract[], { reading }: Asset, today: Day): string {
+function contractsSummary(contracts: Contract[], asset: Asset, today: Day): string {
   if (contracts.length === 0) return words.noContracts;
-  const km = reading?.odometerKm ?? null;
-  const active = contracts.filter((contract) => contractStanding(contract, km, today).status === 'active');
-  return words.activeContracts(active.length, contracts.length);
+  const active = contracts
+    .map((contract) => contractStanding(contract, asset.reading?.odometerKm ?? null, today))
+    .filter(({ status }) => status === 'active');
+  const probablyEnded = active.filter(({ limits }) => outdatedOdometer(asset, limits, today)?.probablyPassed).length;
+  const summary = words.activeContracts(active.length, contracts.length);
+  return probablyEnded > 0 ? words.probablyEnded(summary, probablyEnded) : summary;
 }
 
 function claimsSummary(claims: Claim[]): string {

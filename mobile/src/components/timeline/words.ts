@@ -2,13 +2,12 @@ import { type Day, plusDays } from '@warranty-garage/domain';
 import type { CoverPeriod, CoverSpan } from '@warranty-garage/domain/warranty/timeline';
 
 import type { Tone } from '@/constants/theme';
-import { t } from '@/i18n';
-import { coverageName } from '@/lib/coverage-text';
+import { coverageTitle } from '@/lib/coverage-text';
 
 export const PERIOD_TONES: Record<CoverPeriod['kind'], Tone> = { covered: 'good', overlap: 'accent', gap: 'warning' };
 
 export const spanName = ({ coverage, contract }: CoverSpan): string =>
-  coverage ? t.warranty.coverageNamed(coverageName(coverage)) : contract.productName;
+  coverage ? coverageTitle(coverage) : contract.productName;
 
 /** The date that its own screen shows: a contract runs through its end date, and a factory coverage up to it. */
 export const shownEnd = ({ contract, end, endsBy }: CoverSpan): Day =>

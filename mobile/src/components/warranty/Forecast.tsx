@@ -38,8 +38,8 @@ function nextLimits(coverages: RatedCoverage[], pace: Pace | null): Outlook[] {
   return next ? [lowest, next] : [lowest];
 }
 
-function sentence(name: string, { limit, endDate, daysEarly }: CoverageForecast, today: Day): string {
-  if (limit === 'time') return words.byTime(name, formatDay(endDate));
+function sentence(name: string, { endDate, daysEarly }: CoverageForecast, today: Day): string {
+  if (daysEarly === 0) return words.byTime(name, formatDay(endDate));
   return endDate <= today ? words.overdue(name) : words.byDistance(name, formatDay(endDate), spanOfDays(daysEarly));
 }
 

@@ -1,28 +1,24 @@
-import { type Asset, leadingCoverage, limitsUsed } from '@warranty-garage/domain';
+import { type Asset, firstOutdated, leadingCoverage, nearestFirst, rateCoverages } from '@warranty-garage/domain';
 
-import { ProgressBar } from '@/components/ui/ProgressBar';
+import { LimitBars } from '@/components/limits/LimitBars';
+import { OutdatedOdometerNotice } from '@/components/limits/OutdatedOdometer';
 import { useToday } from '@/hooks/useClock';
-import { useFormat } from '@/hooks/useFormat';
-import { t } from '@/i18n';
-import { amountsLeft, coverageName } from '@/lib/coverage-text';
+import { coverageName, coverageTitle } from '@/lib/coverage-text';
 
-import { urgencyTone } from './status-styles';
-
-/** One bar for the limit that the leading coverage is nearest to. Nothing when no coverage is running. */
+/** The leading coverage's nearest limit, or a limit that has probably passed. Nothing when no coverage is running. */
 export function NearestLimit({ asset }: { asset: Asset }) {
-  const format = useFormat();
-  const coverage = leadingCoverage(asset, useToday());
+  const today = useToday();
+  const outdated = firstOutdated(asset, rateCoverages(asset, today), today);
+  if (outdated?.probablyPassed)
+    return <OutdatedOdometerNotice outdated={outdated} name={coverageTitle(outdated.cover)} />;
+
+  const coverage = leadingCoverage(asset, today);
   if (coverage?.status !== 'active' && coverage?.status !== 'expiring') return null;
-  const used = limitsUsed(coverage, asset.inServiceDate);
-  const name = coverageName(coverage);
-  const [nearest = ''] = amountsLeft(coverage, used, format);
   return (
-    <ProgressBar
-      value={used[used.nearer] ?? 0}
-      label={used.nearer === 'time' ? t.warranty.timeUsed(name) : t.warranty.distanceUsed(name)}
-      tone={urgencyTone(coverage.status)}
-      start={t.warranty.coverageNamed(name)}
-      end={t.warranty.left(nearest)}
+    <LimitBars
+      limits={nearestFirst(coverage.limits).slice(0, 1)}
+      name={coverageName(coverage)}
+      captions={({ left }) => [coverageTitle(coverage), left]}
     />
   );
 }

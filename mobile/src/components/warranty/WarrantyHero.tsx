@@ -1,7 +1,9 @@
-import { type Asset, limitsUsed, type RatedCoverage } from '@warranty-garage/domain';
+import { type Asset, outdatedOdometer, type RatedCoverage } from '@warranty-garage/domain';
 import { forecastCoverage, type Pace } from '@warranty-garage/domain/warranty/forecast';
 import { router } from 'expo-router';
 
+import { MissingReadings } from '@/components/limits/MissingReadings';
+import { CheckOdometerChip, OutdatedOdometerNotice } from '@/components/limits/OutdatedOdometer';
 import { Button } from '@/components/ui/Button';
 import { HeroCard } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
@@ -11,14 +13,15 @@ import { Text } from '@/components/ui/Text';
 import { useToday } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { t } from '@/i18n';
-import { amountsLeft, coverageName } from '@/lib/coverage-text';
+import { coverageTitle } from '@/lib/coverage-text';
+import { amountsLeft } from '@/lib/limit-text';
 
 import { InServiceQuestion } from './InServiceQuestion';
-import { STATUS_STYLES, urgencyTone } from './status-styles';
+import { STATUS_STYLES } from './status-styles';
 
 interface Props {
   asset: Asset;
-  /** The coverage that speaks for the asset. */
+  /** The asset's leading coverage. */
   coverage: RatedCoverage;
   pace: Pace | null;
 }
@@ -36,27 +39,20 @@ function AllEnded() {
   );
 }
 
-function WhatIsLeft({ asset, coverage, pace }: Props) {
+function WhatIsLeft({ coverage, pace }: Omit<Props, 'asset'>) {
   const format = useFormat();
   const today = useToday();
   const forecast = forecastCoverage(coverage, pace);
-  const { status, endDate, distanceKm, kmLeft } = coverage;
-  const [nearer, farther] = amountsLeft(coverage, limitsUsed(coverage, asset.inServiceDate), format);
+  const [nearest, ...others] = amountsLeft(coverage.limits, format);
   return (
-    <HeroCard tone={urgencyTone(status)}>
-      <Row between wrap>
-        <Text variant="label" tone="muted">
-          {t.warranty.coverageNamed(coverageName(coverage))}
-        </Text>
-        <Chip label={t.warranty.statuses[status]} {...STATUS_STYLES[status]} />
-      </Row>
+    <>
       <Column gap="none">
-        <Text variant="hero">{nearer}</Text>
+        <Text variant="hero">{nearest}</Text>
         <Text tone="muted">
-          {farther ? t.warranty.orLeft(farther) : t.warranty.leftUntil(format.day(endDate ?? today))}
+          {others.length > 0 ? t.warranty.orLeft(others) : t.warranty.leftUntil(format.day(coverage.endDate ?? today))}
         </Text>
       </Column>
-      {forecast?.limit === 'distance' && forecast.endDate > today && (
+      {forecast && forecast.daysEarly > 0 && forecast.endDate > today && (
         <Row>
           <Icon name="forecast" tone="accent" size={18} />
           <Column grow>
@@ -66,15 +62,33 @@ function WhatIsLeft({ asset, coverage, pace }: Props) {
           </Column>
         </Row>
       )}
-      {distanceKm !== null && kmLeft === null && (
-        <Button
-          compact
-          variant="secondary"
-          icon="odometer"
-          label={t.warranty.addOdometer}
-          onPress={() => router.push(`/asset/${asset.id}/odometer`)}
-        />
+    </>
+  );
+}
+
+function Running({ asset, coverage, pace }: Props) {
+  const { status, limits } = coverage;
+  const outdated = outdatedOdometer(asset, limits, useToday());
+  const probablyEnded = outdated?.probablyPassed;
+  return (
+    <HeroCard tone={status === 'expiring' || probablyEnded ? 'warning' : 'accent'}>
+      <Row between wrap>
+        <Text variant="label" tone="muted">
+          {coverageTitle(coverage)}
+        </Text>
+        {probablyEnded ? (
+          <CheckOdometerChip />
+        ) : (
+          <Chip label={t.warranty.statuses[status]} {...STATUS_STYLES[status]} />
+        )}
+      </Row>
+      {probablyEnded ? (
+        <Text variant="display">{t.limits.outdated.headline}</Text>
+      ) : (
+        <WhatIsLeft coverage={coverage} pace={pace} />
       )}
+      {outdated && <OutdatedOdometerNotice outdated={outdated} assetId={asset.id} />}
+      <MissingReadings assetId={asset.id} limits={limits} />
     </HeroCard>
   );
 }
@@ -85,6 +99,6 @@ export function WarrantyHero({ asset, coverage, pace }: Props) {
   return coverage.status === 'unknown' ? (
     <InServiceQuestion asset={asset} />
   ) : (
-    <WhatIsLeft asset={asset} coverage={coverage} pace={pace} />
+    <Running asset={asset} coverage={coverage} pace={pace} />
   );
 }

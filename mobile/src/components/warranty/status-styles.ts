@@ -17,6 +17,3 @@ export const KIND_ICONS: Record<CoverageKind, IconName> = {
   corrosion: 'corrosion',
   other: 'shield',
 };
-
-/** Bars and glows stay in the accent until a limit is close. */
-export const urgencyTone = (status: CoverageStatus): Tone => (status === 'expiring' ? 'warning' : 'accent');

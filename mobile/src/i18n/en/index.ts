@@ -4,6 +4,7 @@ import { common } from './common';
 import { contracts } from './contracts';
 import { documents } from './documents';
 import { garage } from './garage';
+import { limits } from './limits';
 import { manuals } from './manuals';
 import { products } from './products';
 import { queue } from './queue';
@@ -18,6 +19,7 @@ export const en = {
   contracts,
   documents,
   garage,
+  limits,
   manuals,
   products,
   queue,

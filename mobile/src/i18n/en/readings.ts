@@ -163,6 +163,7 @@ export const readings = {
     noContracts: 'Link a protection contract',
     activeContracts: (active: number, all: number) =>
       active === all ? `${active} active` : `${active} of ${all} active`,
+    probablyEnded: (summary: string, count: number) => `${summary}, but ${count} probably ended`,
     noClaims: 'No claims',
     openClaims: (count: number, status: string) => `${count} open · ${count > 1 ? 'Newest: ' : ''}${status}`,
     closedClaims: (count: number) => `${count} closed`,

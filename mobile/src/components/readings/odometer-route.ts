@@ -1,0 +1,3 @@
+import { router } from 'expo-router';
+
+export const openOdometerForm = (assetId: string) => router.push(`/asset/${assetId}/odometer`);
