@@ -120,8 +120,8 @@ export async function sendClaimsUnderFaults(claims: number, seed: number) {
     await through.saveDraft({ ...place, id, typed: { description } });
     const onTheForm = () => through.getSnapshot().records.find((record) => record.id === id)!.files;
     const picked = photos.map((photo) => phone.pick(photo));
-    if (onTheForm().length === 0) await through.addFiles(id, picked);
-    await through.add({ ...place, kind: 'claim', files: onTheForm(), report: { ...REPORT, description } }, id);
+    if (onTheForm().length === 0) await through.addDraftFiles(id, picked);
+    await through.submitClaim({ ...place, id, report: { ...REPORT, description } });
   }
 
   const plans: Plan[] = [];

@@ -2,19 +2,20 @@ import {
   type Asset,
   ASSET_TRAITS,
   type ClaimFacts,
+  type ClaimReport,
   type Contract,
   lastLossDay,
-  MAX_PHOTOS_AT_ONCE,
 } from '@warranty-garage/domain';
 import { claimReportSchema } from '@warranty-garage/domain/schemas';
 import { useEffect, useRef, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
+import { t } from '@/i18n';
 import { type ClaimValues, mistakesIn, toClaimValues, toTypedReport } from '@/lib/claim-values';
 import { errorMessage } from '@/services/api/errors';
-import type { PickedFile } from '@/services/device/pickers';
-import type { RecordOf } from '@/services/sync/records';
+import { draftOf, type RecordOf } from '@/services/sync/records';
 
+import { useClaimPhotos } from './useClaimPhotos';
 import { useToday } from './useClock';
 import { useMe } from './useMe';
 import { useQueue } from './useQueue';
@@ -24,7 +25,7 @@ export interface ClaimFormSubject {
   id: string;
   contract: Contract;
   asset: Asset;
-  /** A draft to go on with, or a refused claim to mend. */
+  /** A draft to go on with, or an unsent claim that is being edited. */
   saved: RecordOf<'draft' | 'claim'> | undefined;
 }
 
@@ -39,10 +40,12 @@ export function useClaimForm({ id, contract, asset, saved }: ClaimFormSubject) {
 
   const [start] = useState(() => ({
     lossDate: lastLossDay(contract, today) as string | null,
-    odometerKm: hasOdometer ? (asset.reading?.odometerKm ?? null) : null,
+    odometerKm: asset.reading?.odometerKm ?? null,
     description: '',
     facility: null,
-    ...(saved?.kind === 'claim' ? saved.report : saved?.typed),
+    ...(saved?.kind === 'claim' && saved.report),
+    ...draftOf(saved)?.typed,
+    ...(!hasOdometer && { odometerKm: null }),
   }));
   const typedIn = (values: ClaimValues) => toTypedReport(values, unit, start.odometerKm);
 
@@ -70,32 +73,23 @@ export function useClaimForm({ id, contract, asset, saved }: ClaimFormSubject) {
     saveDraft().catch(showFailure);
   });
 
-  const [photoChanges] = useState(() => new Set<Promise<void>>());
-  function follow(change: Promise<void>) {
-    photoChanges.add(change);
-    void change.catch(showFailure).finally(() => photoChanges.delete(change));
-  }
+  const photos = useClaimPhotos(id, draftOf(saved)?.files ?? [], saveDraft);
 
-  async function keepPhotos(picked: PickedFile[]) {
-    await saveDraft();
-    await queue.addFiles(id, picked);
-  }
-
-  const photos = saved?.files ?? [];
   return {
     form,
     facts,
     photos,
-    room: MAX_PHOTOS_AT_ONCE - photos.length,
     odometerKm: typed.odometerKm,
-    addPhotos: (picked: PickedFile[]) => follow(keepPhotos(picked)),
-    removePhoto: (photo: { id: string }) => follow(queue.removeFile(id, photo.id)),
-    /** Resolves once the claim and its photos are on disk. It doesn't go without a photo that fails meanwhile. */
-    async submit(submitted: ClaimValues) {
-      await Promise.all(photoChanges);
-      const report = claimReportSchema.parse(typedIn(submitted));
-      const files = queue.getSnapshot().records.find((record) => record.id === id)?.files ?? [];
-      await queue.add({ ...place, kind: 'claim', report, files }, id);
+    /** Waits for photos that are being prepared, then gives the report, or null after showing what is wrong. */
+    async checkedReport(): Promise<ClaimReport | null> {
+      if (!(await photos.picker.wait())) {
+        form.setError('root', { message: t.claims.form.photosNotAdded });
+        return null;
+      }
+      // The fields may have changed during the wait.
+      return (await form.trigger()) ? claimReportSchema.parse(typedIn(form.getValues())) : null;
     },
+    /** Resolves once the claim and its photos are on disk. */
+    submit: (report: ClaimReport) => queue.submitClaim({ ...place, id, report }),
   };
 }

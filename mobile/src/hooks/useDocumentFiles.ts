@@ -1,21 +1,45 @@
-import type { AssetDocument } from '@warranty-garage/domain';
+import { type AssetDocument, documentFileName } from '@warranty-garage/domain';
 import { useEffect } from 'react';
 
-import { documentFile } from '@/services/file-cache/remote-file';
+import { useAccount } from '@/context/AccountProvider';
+import { t } from '@/i18n';
+import { ApiError } from '@/services/api/errors';
+import { view, type Viewable } from '@/services/device/viewer';
+import { documentFile, type RemoteFile } from '@/services/file-cache/remote-file';
+import { queuedFileUri } from '@/services/sync/device/disk';
+import { FILE_LOST, type QueuedFile, type RecordOf } from '@/services/sync/records';
 
 import { useFileCache } from './useFileCache';
 import { openLink, useOpenFile } from './useOpenFile';
 
-/** Opens a document or its link. A file is also kept, so that it opens offline from then on. */
-export function useOpenDocument(): (document: AssetDocument) => Promise<void> {
+/** Opens a file and saves it on the phone, so that it opens offline from then on. */
+export function useOpenAndSaveFile(): (file: RemoteFile) => Promise<void> {
   const open = useOpenFile();
   const fileCache = useFileCache();
-  return (document) => {
-    const file = documentFile(document);
-    if (!file) return openLink(document.url ?? '');
+  return (file) => {
     fileCache.save(file).catch(() => undefined);
     return open(file);
   };
+}
+
+/** Opens a document or its link. */
+export function useOpenDocument(): (document: AssetDocument) => Promise<void> {
+  const open = useOpenAndSaveFile();
+  return (document) => {
+    const file = documentFile(document);
+    return file ? open(file) : openLink(document.url ?? '');
+  };
+}
+
+/** Opens a document that hasn't been sent yet, from the queue's copy. */
+export function useOpenQueuedDocument(): (document: RecordOf<'document'>) => Promise<void> {
+  const account = useAccount();
+  async function locate(title: string, file: QueuedFile): Promise<Viewable> {
+    const uri = await queuedFileUri(account.id, file);
+    if (uri === null) throw new ApiError(0, { code: FILE_LOST, detail: t.queue.reasons[FILE_LOST] });
+    return { uri, fileName: documentFileName(title, file.mimeType), mimeType: file.mimeType };
+  }
+  return ({ title, url, files: [file] }) => (file ? view(locate(title, file)) : openLink(url ?? ''));
 }
 
 /** Frees the phone's copies of documents that were deleted, here or on another phone. */

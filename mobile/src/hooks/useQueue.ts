@@ -13,6 +13,11 @@ export function useQueueSnapshot(): QueueSnapshot {
   return useSyncExternalStore(subscribe, getSnapshot);
 }
 
+export function useIsQueueLoaded(): boolean {
+  const { subscribe, getSnapshot } = useQueue();
+  return useSyncExternalStore(subscribe, () => getSnapshot().loaded);
+}
+
 /** Draws the screen again only when this part changes, and not at each keystroke of a draft. */
 function useQueuePart<Part>(select: (snapshot: QueueSnapshot) => Part[]): Part[] {
   const { subscribe, getSnapshot } = useQueue();

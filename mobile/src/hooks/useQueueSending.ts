@@ -1,11 +1,14 @@
 import { focusManager, onlineManager, type QueryClient, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
+import { useAccount } from '@/context/AccountProvider';
+import { cacheUploads } from '@/services/file-cache/uploads';
 import type { Acknowledgement } from '@/services/sync/ports';
 
 import { assetsQuery, patchCachedAsset } from './useAssets';
 import { claimsQuery } from './useClaims';
 import { documentsQuery } from './useDocuments';
+import { useFollowContracts } from './useFollowContracts';
 import { useQueue } from './useQueue';
 
 const putFirst =
@@ -32,15 +35,20 @@ function writeToCache(client: QueryClient, reply: Acknowledgement): readonly unk
 /** Sends the queue for as long as the account is signed in: at launch, on reconnecting and in the foreground. */
 export function useQueueSending(): void {
   const queue = useQueue();
+  const account = useAccount();
   const client = useQueryClient();
+  useFollowContracts();
 
   useEffect(() => {
     const stops = [
-      // The reply may be a replay of an older one, and a fetch that began before it would write over it.
-      queue.open((reply) => void client.invalidateQueries({ queryKey: writeToCache(client, reply) })),
+      queue.open(async (reply) => {
+        await cacheUploads(account, reply);
+        // The reply may be a replay of an older one, and a fetch that began before it would write over it.
+        void client.invalidateQueries({ queryKey: writeToCache(client, reply) });
+      }),
       onlineManager.subscribe(() => void queue.wake()),
       focusManager.subscribe((focused) => void (focused && queue.wake())),
     ];
     return () => stops.forEach((stop) => stop());
-  }, [queue, client]);
+  }, [queue, account, client]);
 }

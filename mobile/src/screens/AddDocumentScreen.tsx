@@ -4,11 +4,11 @@ import { AddDocumentForm } from '@/components/documents/AddDocumentForm';
 import { asCategory } from '@/components/documents/categories';
 import { RouteAsset } from '@/components/shell/RouteAsset';
 import { LoadingState } from '@/components/ui/States';
-import { useQueued, useQueueSnapshot } from '@/hooks/useQueue';
+import { useIsQueueLoaded, useQueued } from '@/hooks/useQueue';
 
 export function AddDocumentScreen() {
   const { id, category, item } = useLocalSearchParams<{ id: string; category?: string; item?: string }>();
-  const { loaded } = useQueueSnapshot();
+  const loaded = useIsQueueLoaded();
   const refused = useQueued('document', id).find((entry) => entry.id === item && entry.refusal !== null);
   if (item !== undefined && !loaded) return <LoadingState />;
   return (

@@ -1,17 +1,19 @@
 import { canStartClaim } from '@warranty-garage/domain';
-import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { useFocusEffect, useLocalSearchParams, useNavigation } from 'expo-router';
 import { type ReactNode, useCallback, useState } from 'react';
 
+import { ClaimRow } from '@/components/claims/ClaimRow';
 import { ClaimForm } from '@/components/claims/form/ClaimForm';
 import { Confirmation } from '@/components/claims/form/Confirmation';
 import { DeadEnd } from '@/components/shell/DeadEnd';
 import { goBack, Screen } from '@/components/ui/Screen';
+import { ScrollBody } from '@/components/ui/ScrollBody';
 import { LoadingState, QueryState } from '@/components/ui/States';
 import { useAssetName } from '@/hooks/useAssetName';
 import { useAssets } from '@/hooks/useAssets';
 import { useToday } from '@/hooks/useClock';
 import { useContract } from '@/hooks/useContracts';
-import { useQueue, useQueueSnapshot } from '@/hooks/useQueue';
+import { useIsQueueLoaded, useQueue, useQueueSnapshot } from '@/hooks/useQueue';
 import { t } from '@/i18n';
 
 const words = t.claims.form;
@@ -22,9 +24,11 @@ const Page = ({ children }: { children: ReactNode }) => (
   </Screen>
 );
 
-/** One claim's way from form to number. Its record in the queue says which of them to show. */
+/** Shows a claim's form or its confirmation, according to its record in the queue. */
 function ClaimFlow({ contractId, itemId }: { contractId: string; itemId: string | undefined }) {
   const nameOf = useAssetName();
+  // Not the router, which would change whichever screen is open when a slow submit ends.
+  const navigation = useNavigation<{ setParams(params: { item?: string }): void }>();
   const queue = useQueue();
   const { records, entries } = useQueueSnapshot();
   const contractQuery = useContract(contractId);
@@ -32,7 +36,6 @@ function ClaimFlow({ contractId, itemId }: { contractId: string; itemId: string 
   const today = useToday();
   const draft = records.find((record) => record.kind === 'draft' && record.contractId === contractId);
   const [id, setId] = useState(() => itemId ?? draft?.id ?? queue.newId());
-  const [editing, setEditing] = useState(itemId !== undefined);
 
   const record = records.find((each) => each.id === id);
   const contract = contractQuery.data;
@@ -44,23 +47,22 @@ function ClaimFlow({ contractId, itemId }: { contractId: string; itemId: string 
   useFocusEffect(useCallback(() => void (wasDiscarded && goBack('/claims')), [wasDiscarded]));
   if (wasDiscarded) return null;
 
-  if (submitted && !(editing && entry?.refusal)) {
-    return (
-      <Confirmation
-        claim={submitted}
-        contract={contract}
-        eyebrow={asset && nameOf(asset)}
-        onEdit={() => setEditing(true)}
-      />
-    );
+  if (submitted && !entry?.edit) {
+    return <Confirmation claim={submitted} contract={contract} eyebrow={asset && nameOf(asset)} />;
   }
   if (!contract || !asset) {
     const query = contract ? assetsQuery : contractQuery;
+    const unsent = record?.kind === 'draft' ? record : entry;
+    const missing = unsent ? (
+      <ScrollBody>
+        <ClaimRow row={unsent} />
+      </ScrollBody>
+    ) : (
+      <DeadEnd {...words.noContract} />
+    );
     return (
       <Page>
-        <QueryState<unknown> query={query}>
-          {() => (query.isFetching ? <LoadingState /> : <DeadEnd {...words.noContract} />)}
-        </QueryState>
+        <QueryState<unknown> query={query}>{() => (query.isFetching ? <LoadingState /> : missing)}</QueryState>
       </Page>
     );
   }
@@ -74,13 +76,10 @@ function ClaimFlow({ contractId, itemId }: { contractId: string; itemId: string 
     );
   }
 
-  function onQueued() {
-    setEditing(false);
-    router.setParams({ item: id });
-  }
+  const onQueued = () => navigation.setParams({ item: id });
   function startOver() {
     setId(queue.newId());
-    router.setParams({ item: undefined });
+    navigation.setParams({ item: undefined });
     return queue.discard(id);
   }
   const saved = record?.kind === 'draft' || record?.kind === 'claim' ? record : undefined;
@@ -89,7 +88,7 @@ function ClaimFlow({ contractId, itemId }: { contractId: string; itemId: string 
 
 export function ClaimFormScreen() {
   const { contractId, item } = useLocalSearchParams<{ contractId: string; item?: string }>();
-  if (useQueueSnapshot().loaded) return <ClaimFlow key={contractId} contractId={contractId} itemId={item} />;
+  if (useIsQueueLoaded()) return <ClaimFlow key={contractId} contractId={contractId} itemId={item} />;
   return (
     <Page>
       <LoadingState />

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { CATEGORY_CHOICES, CATEGORY_ICONS } from '@/components/documents/categories';
 import { DocumentCard } from '@/components/documents/DocumentCard';
 import { DocumentSheet } from '@/components/documents/DocumentSheet';
-import { QueuedItemCard } from '@/components/queue/QueuedItemCard';
+import { QueuedDocumentCard } from '@/components/documents/QueuedDocumentCard';
 import { AssetScreen } from '@/components/shell/AssetScreen';
 import { Button } from '@/components/ui/Button';
 import { FilterPills } from '@/components/ui/FilterPills';
@@ -31,13 +31,15 @@ function Nothing({ category }: { category: GloveboxCategory | null }) {
 
 function Glovebox({ asset: { id } }: { asset: Asset }) {
   const documents = useDocuments(id);
-  const queued = useQueued('document', id);
+  const allQueued = useQueued('document', id);
   const onRefresh = useRefresh(documents);
   const [category, setCategory] = useState<GloveboxCategory | null>(null);
   const [chosenId, setChosenId] = useState<string | null>(null);
   useDropDeletedFiles(id, documents.isFetching ? undefined : documents.data);
 
   const all = documents.data ?? [];
+  const isShown = (document: { category: string }) => category === null || document.category === category;
+  const queued = allQueued.filter(isShown);
   const chosen = all.find((document) => document.id === chosenId);
 
   function add() {
@@ -49,17 +51,17 @@ function Glovebox({ asset: { id } }: { asset: Asset }) {
   return (
     <>
       <ListBody
-        data={all.filter((document) => category === null || document.category === category)}
+        data={all.filter(isShown)}
         keyExtractor={(document) => document.id}
         renderItem={({ item }) => <DocumentCard document={item} onMore={() => setChosenId(item.id)} />}
         onRefresh={onRefresh}
         header={
           <>
-            {(all.length > 0 || category !== null) && (
+            {(all.length + allQueued.length > 0 || category !== null) && (
               <FilterPills label={t.documents.filter} options={FILTERS} value={category} onChange={setCategory} />
             )}
             {queued.map((entry) => (
-              <QueuedItemCard key={entry.id} entry={entry} />
+              <QueuedDocumentCard key={entry.id} entry={entry} />
             ))}
           </>
         }

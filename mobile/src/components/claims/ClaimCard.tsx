@@ -29,7 +29,7 @@ export function ClaimCard({ claim }: { claim: Claim }) {
       icon="claim"
       tone={look.tone}
       title={claim.claimNumber}
-      subtitle={t.claims.lossOn(format.day(claim.lossDate))}
+      subtitle={t.claims.summary(claim.productName, format.day(claim.lossDate))}
       trailing={<Chip label={t.claims.statuses[claim.status]} {...look} />}
       onPress={() => router.push(`/claims/${claim.id}`)}
     >

@@ -40,7 +40,7 @@ export function ClaimList({ asset }: { asset: Asset }) {
       )}
     </EmptyState>
   );
-  const startAnother = active.length > 0 && <StartClaim contracts={active} variant="secondary" />;
+  const startAnother = rows.length > 0 && active.length > 0 && <StartClaim contracts={active} variant="secondary" />;
 
   return (
     <ListBody
@@ -48,8 +48,13 @@ export function ClaimList({ asset }: { asset: Asset }) {
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <ClaimRow row={item} />}
       onRefresh={useRefresh(claims, contracts)}
-      header={<CoverageSections current="claims" />}
-      footer={<QueryState query={claims}>{() => (rows.length === 0 ? nothingYet : startAnother)}</QueryState>}
+      header={
+        <>
+          <CoverageSections current="claims" />
+          {startAnother}
+        </>
+      }
+      footer={<QueryState query={claims}>{() => rows.length === 0 && nothingYet}</QueryState>}
     />
   );
 }

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { useUnlinkContract } from '@/hooks/useContracts';
-import { useQueued } from '@/hooks/useQueue';
+import { useDrafts, useQueued } from '@/hooks/useQueue';
 import { t } from '@/i18n';
 
 import { Button } from '@/components/ui/Button';
@@ -15,7 +15,7 @@ export function UnlinkContract({ contract }: { contract: Contract }) {
   const words = t.contracts.unlink;
   const [asking, ask] = useState(false);
   const { mutateAsync } = useUnlinkContract();
-  const hasQueuedClaim = useQueued('claim').some(({ contractId }) => contractId === contract.id);
+  const hasUnsentClaim = [...useDrafts(), ...useQueued('claim')].some(({ contractId }) => contractId === contract.id);
 
   async function unlink() {
     await mutateAsync(contract.id);
@@ -35,7 +35,7 @@ export function UnlinkContract({ contract }: { contract: Contract }) {
         onConfirm={unlink}
         onClose={() => ask(false)}
       >
-        {hasQueuedClaim && <Notice tone="warning" message={words.queued} />}
+        {hasUnsentClaim && <Notice tone="warning" message={words.queued} />}
       </ConfirmSheet>
     </>
   );

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type Asset, type GloveboxCategory, MAX_DOCUMENT_MB, withoutExtension } from '@warranty-garage/domain';
 import { MAX_DOCUMENTS_PER_ASSET } from '@warranty-garage/domain/schemas';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 
 import { Field } from '@/components/ui/form/Field';
@@ -14,10 +14,11 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { showToast } from '@/components/ui/Toast';
 import { useAssetName } from '@/hooks/useAssetName';
 import { useDocuments } from '@/hooks/useDocuments';
+import { useFilePicker } from '@/hooks/useFilePicker';
 import { useOnline } from '@/hooks/useOnline';
 import { useQueue } from '@/hooks/useQueue';
 import { t } from '@/i18n';
-import type { PickedFile } from '@/services/device/pickers';
+import type { PickedFile } from '@/services/device/picked-file';
 import type { EntryOf } from '@/services/sync/queue';
 
 import { CATEGORY_CHOICES } from './categories';
@@ -59,10 +60,16 @@ export function AddDocumentForm({ asset, category, refused }: Props) {
   const source = useController({ control, name: 'source' }).field;
   const chosenCategory = useWatch({ control, name: 'category' });
 
-  function take([picked]: PickedFile[]) {
+  const suggestedTitle = useRef(withoutExtension(refused?.files[0]?.name ?? ''));
+  const picker = useFilePicker(itemId, { onPicked: ([picked]) => picked && takeFile(picked) });
+
+  /** The title follows the file's name until the owner types another. */
+  function takeFile(picked: PickedFile) {
     file.field.onChange(picked);
-    if (picked && form.getValues('title').trim() === '')
-      form.setValue('title', withoutExtension(picked.name), { shouldValidate: true });
+    const title = form.getValues('title');
+    if (title.trim() !== '' && title !== suggestedTitle.current) return;
+    suggestedTitle.current = withoutExtension(picked.name);
+    form.setValue('title', suggestedTitle.current, { shouldValidate: true });
   }
 
   function switchToLink() {
@@ -109,13 +116,7 @@ export function AddDocumentForm({ asset, category, refused }: Props) {
           {file.field.value ? (
             <ChosenFile file={file.field.value} onRemove={() => file.field.onChange(null)} />
           ) : (
-            <FileSources
-              onPicked={take}
-              whenTooLarge={{
-                message: words.offerLink,
-                action: { label: words.useLink, icon: 'link', onPress: switchToLink },
-              }}
-            />
+            <FileSources picker={picker} onUseLink={switchToLink} />
           )}
         </Field>
       )}

@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { radius } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 import { t } from '@/i18n';
-import type { PickedFile } from '@/services/device/pickers';
+import type { PickedFile } from '@/services/device/picked-file';
 import type { QueuedFile } from '@/services/sync/records';
 
 const SIZE = 56;

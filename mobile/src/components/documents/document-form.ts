@@ -7,7 +7,7 @@ import {
 } from '@warranty-garage/domain/schemas';
 import * as z from 'zod';
 
-import type { PickedFile } from '@/services/device/pickers';
+import type { PickedFile } from '@/services/device/picked-file';
 import type { QueuedFile } from '@/services/sync/records';
 
 export interface TypedDocument {
@@ -24,9 +24,7 @@ export const isLink = ({ category, source }: Pick<TypedDocument, 'category' | 's
 
 /** Only the chosen source is checked and sent. What was typed for the other stays on the form. */
 export const documentFormSchema = z
-  .transform((typed: TypedDocument): unknown =>
-    isLink(typed) ? { ...typed, file: null, url: typed.url.trim() } : { ...typed, url: null },
-  )
+  .transform((typed: TypedDocument): unknown => (isLink(typed) ? { ...typed, file: null } : { ...typed, url: null }))
   .pipe(
     z
       .object({

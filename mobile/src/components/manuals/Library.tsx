@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { useQueued } from '@/hooks/useQueue';
 import { t } from '@/i18n';
 
-import { QueuedItemCard } from '@/components/queue/QueuedItemCard';
+import { QueuedDocumentCard } from '@/components/documents/QueuedDocumentCard';
 import { Column } from '@/components/ui/Layout';
 import { Section } from '@/components/ui/Section';
 import { EmptyState } from '@/components/ui/States';
@@ -48,7 +48,7 @@ export function Library({ asset, manuals, suggestions }: Props) {
               <ManualCard key={manual.id} assetId={id} manual={manual} onOpen={() => openManual(manual)} />
             ))}
             {queued.map((entry) => (
-              <QueuedItemCard key={entry.id} entry={entry} />
+              <QueuedDocumentCard key={entry.id} entry={entry} />
             ))}
           </Column>
         </Section>

@@ -1,110 +1,91 @@
-import { router } from 'expo-router';
-import { lazy, Suspense } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Button, type ButtonProps } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { Column, Row } from '@/components/ui/Layout';
-import { ListCard } from '@/components/ui/ListCard';
+import { ListRow } from '@/components/ui/ListCard';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
-import { showToast } from '@/components/ui/Toast';
 import { space } from '@/constants/theme';
 import { useKnownClaim } from '@/hooks/useClaims';
+import { useContract } from '@/hooks/useContracts';
 import { useFormat } from '@/hooks/useFormat';
 import { useOnline } from '@/hooks/useOnline';
-import { useQueue } from '@/hooks/useQueue';
 import { t } from '@/i18n';
-import { errorMessage } from '@/services/api/errors';
 import type { QueueEntry } from '@/services/sync/queue';
 
 import { DiscardButton } from './DiscardButton';
+import { QueuedItemActions } from './QueuedItemActions';
+import { QueuedPhotos } from './QueuedPhotos';
 import { describeEntry, refusalReason, STATE_STYLES } from './status-styles';
 
 interface Props {
   entry: QueueEntry;
-  /** Stands in for going to the item's form. */
-  onEdit?: () => void;
+  /** A claim's own screen turns into its form, so Edit doesn't navigate there. */
+  isOnItsForm?: boolean;
+  onPress?: () => void;
 }
 
 const words = t.queue;
 
-/** The Garage draws this card too, and its first download shouldn't carry the image library. */
-const PhotoGrid = lazy(async () => {
-  // A browser that went offline on its first visit can't fetch it, and the card must still show.
-  const loaded = await import('@/components/claims/photos/PhotoGrid').catch(() => undefined);
-  return { default: loaded?.PhotoGrid ?? (() => <></>) };
-});
-
-const showFailure = (error: unknown) => showToast(errorMessage(error), 'bad');
-
-function Remedies({ entry: { id, files, refusal }, onEdit }: Props) {
-  const queue = useQueue();
-  const retry = () => queue.retry(id).catch(showFailure);
-
-  function mend(): ButtonProps | null {
-    if (onEdit) return { label: t.common.edit, onPress: onEdit };
-    const photoId = refusal?.photoId;
-    if (photoId === undefined || files.length === 1) return null;
-    return { label: words.sendOthers, onPress: () => queue.removeFile(id, photoId).then(retry, showFailure) };
-  }
-
-  const first = mend();
-  return (
-    <Row wrap gap="xs">
-      {first && <Button compact {...first} />}
-      <Button compact variant={first ? 'plain' : 'primary'} label={words.tryAgain} onPress={retry} />
-      <DiscardButton id={id} warning={words.confirmDiscard.refused} />
-    </Row>
-  );
-}
-
-/** Something that the server doesn't have yet: queued, sending, or refused with what to do about it. */
-export function QueuedItemCard({ entry, onEdit }: Props) {
+/** Something that the server doesn't have yet: queued, sending, being edited, or refused with what to do about it. */
+export function QueuedItemCard({ entry, isOnItsForm, onPress }: Props) {
   const online = useOnline();
+  const format = useFormat();
   const claim = useKnownClaim(entry.kind === 'claim_photos' ? entry.claimId : null);
-  const { edit, ...summary } = describeEntry(entry, useFormat());
+  const { data: contract } = useContract(entry.kind === 'claim' ? entry.contractId : '');
   const { id, kind, state, files } = entry;
+  const summary = describeEntry(entry, format);
   const look = STATE_STYLES[state];
   const reason = refusalReason(entry);
+  const subtitle =
+    entry.kind === 'claim'
+      ? t.claims.summary(contract?.productName, format.day(entry.report.lossDate))
+      : claim && words.forClaim(claim.claimNumber);
+  const hasActions = state === 'queued' ? kind === 'claim' : state !== 'sending';
 
   return (
-    <ListCard
-      subtitle={claim && words.forClaim(claim.claimNumber)}
-      {...summary}
-      tone={look.tone}
-      trailing={<Chip label={words.states[state]} {...look} />}
-    >
+    <Card>
+      <View style={styles.summary}>
+        <ListRow
+          {...summary}
+          subtitle={subtitle}
+          tone={look.tone}
+          trailing={<Chip label={words.states[state]} {...look} />}
+          onPress={onPress}
+        />
+      </View>
       {entry.kind === 'claim' && (
         // A refused claim may have to be made by phone, so all of it shows.
         <Text selectable={reason !== null} numberOfLines={reason ? undefined : 2}>
-          {entry.report.description}
+          {entry.edit?.typed.description ?? entry.report.description}
         </Text>
       )}
-      {kind !== 'document' && files.length > 0 && (
-        <Suspense>
-          <PhotoGrid small photos={files} />
-        </Suspense>
-      )}
+      {kind !== 'document' && <QueuedPhotos files={entry.edit?.files ?? files} />}
       {state === 'sending' && <ProgressBar value={entry.progress} label={words.progress(summary.title)} />}
+      {state === 'editing' && <Text variant="caption">{words.heldForEdit}</Text>}
       {state === 'queued' && (
-        <Row style={styles.footnote}>
+        <Row style={!hasActions && styles.footnote}>
           <Column grow>
             <Text variant="caption">{online ? words.willRetry : words.whenOnline}</Text>
           </Column>
-          <DiscardButton id={id} warning={words.confirmDiscard.waiting} />
+          {!hasActions && <DiscardButton id={id} warning={words.confirmDiscard.waiting} />}
         </Row>
       )}
       {reason !== null && (
-        <>
-          <Text role="alert" variant="label" tone="bad">
-            {reason}
-          </Text>
-          <Remedies entry={entry} onEdit={onEdit ?? (edit ? () => router.push(edit) : undefined)} />
-        </>
+        <Text role="alert" variant="label" tone="bad">
+          {reason}
+        </Text>
       )}
-    </ListCard>
+      {hasActions && (
+        <QueuedItemActions entry={entry} isUnlinked={kind === 'claim' && contract === null} isOnItsForm={isOnItsForm} />
+      )}
+    </Card>
   );
 }
 
-const styles = StyleSheet.create({ footnote: { marginTop: -space.xs, marginBottom: -space.sm } });
+const styles = StyleSheet.create({
+  // Cancels the row's own padding.
+  summary: { marginVertical: -10 },
+  footnote: { marginTop: -space.xs, marginBottom: -space.sm },
+});

@@ -5,20 +5,18 @@ import type { Tone } from '@/constants/theme';
 import { t } from '@/i18n';
 import type { Format } from '@/lib/format';
 import type { QueueEntry } from '@/services/sync/queue';
-import type { QueueItem } from '@/services/sync/records';
+import { ALREADY_RECEIVED, type QueueItem } from '@/services/sync/records';
 
 export const STATE_STYLES: Record<QueueEntry['state'], { tone: Tone; icon: IconName }> = {
   queued: { tone: 'warning', icon: 'time' },
   sending: { tone: 'accent', icon: 'upload' },
+  editing: { tone: 'warning', icon: 'edit' },
   needs_attention: { tone: 'bad', icon: 'error' },
 };
 
 interface EntryWords {
   title: string;
-  subtitle?: string;
   icon: IconName;
-  /** The form that takes the item back. */
-  edit?: Href;
 }
 
 export const claimFormOf = ({ id, contractId }: { id: string; contractId: string }): Href =>
@@ -27,16 +25,12 @@ export const claimFormOf = ({ id, contractId }: { id: string; contractId: string
 export function describeEntry(entry: QueueEntry, format: Format): EntryWords {
   switch (entry.kind) {
     case 'claim':
-      return {
-        title: t.queue.claim,
-        subtitle: t.claims.lossOn(format.day(entry.report.lossDate)),
-        icon: 'claim',
-        edit: claimFormOf(entry),
-      };
+      return { title: t.queue.claim, icon: 'claim' };
     case 'claim_photos':
+      if (entry.documentTitle) return { title: entry.documentTitle, icon: 'attach' };
       return { title: t.queue.additions(entry.files.length, entry.documentIds.length), icon: 'photos' };
     case 'document':
-      return { title: entry.title, icon: 'document', edit: `/asset/${entry.assetId}/add-document?item=${entry.id}` };
+      return { title: entry.title, icon: 'document' };
     case 'odometer':
       return { title: t.queue.odometer(format.distance(entry.odometerKm)), icon: 'odometer' };
   }
@@ -46,7 +40,8 @@ export function describeEntry(entry: QueueEntry, format: Format): EntryWords {
 export function refusalReason({ kind, files, refusal }: QueueItem): string | null {
   if (!refusal) return null;
   const { code, detail, errors, photoId } = refusal;
-  if (kind === 'claim' && code === 'not_found') return t.queue.contractGone;
+  if (code === 'not_found' && errors.length === 0) return t.queue.parentGone[kind] ?? t.queue.assetGone;
+  if (code === ALREADY_RECEIVED && kind === 'claim') return t.queue.claimAlreadyReceived;
   const reason = t.queue.reasons[code] ?? ([...new Set(errors.map(({ message }) => message))].join(' ') || detail);
   const place = files.findIndex(({ id }) => id === photoId);
   return place < 0 ? reason : t.queue.aboutPhoto(place + 1, reason);

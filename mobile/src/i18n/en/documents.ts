@@ -1,3 +1,5 @@
+import { plural } from '@/i18n/plural';
+
 export const documents = {
   categories: {
     registration: 'Registration',
@@ -27,9 +29,15 @@ export const documents = {
     openSettings: 'Open settings',
     newPhoto: 'Photo',
     unnamed: 'This file',
-    tooLarge: (name: string, size: string, limitMb: number) => `${name} is ${size}. The limit is ${limitMb} MB.`,
-    wrongType: (name: string) => `${name} isn’t a PDF, JPEG, PNG or HEIC file.`,
-    notPhoto: (name: string) => `${name} isn’t a JPEG, PNG or HEIC photo.`,
+    preparing: 'Preparing the file…',
+    refused: {
+      too_large: (name: string, size: string, limitMb: number) => `${name} is ${size}. The limit is ${limitMb} MB.`,
+      wrong_type: (name: string) => `${name} isn’t a PDF, JPEG, PNG or HEIC file.`,
+      not_photo: (name: string) => `${name} isn’t a JPEG, PNG or HEIC photo.`,
+      unreadable: (name: string) => `${name} couldn’t be read.`,
+    },
+    overLimit: (count: number, limit: number) =>
+      `${plural(count, 'photo wasn’t', 'photos weren’t')} added. There was room for ${limit}.`,
   },
   form: {
     file: 'File',

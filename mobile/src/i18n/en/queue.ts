@@ -1,11 +1,16 @@
 import { plural } from '@/i18n/plural';
 
 export const queue = {
-  states: { queued: 'Queued', sending: 'Sending', needs_attention: 'Needs attention' },
+  states: { queued: 'Queued', sending: 'Sending', editing: 'Editing', needs_attention: 'Needs attention' },
   claim: 'New claim',
-  draft: { chip: 'Draft', unfinished: 'Not finished', resume: 'Continue' },
+  draft: {
+    chip: 'Draft',
+    unfinished: (contract?: string) => `${contract ? `${contract}\n` : ''}Not finished`,
+    resume: 'Continue',
+  },
   forClaim: (claimNumber: string) => `For ${claimNumber}`,
   whenOnline: 'Sends when you’re back online',
+  heldForEdit: 'Not sent until you finish your changes',
   willRetry: 'Trying again shortly',
   progress: (what: string) => `Sending ${what}`,
   additions: (photos: number, documents: number) =>
@@ -17,10 +22,16 @@ export const queue = {
   reasons: {
     file_lost: 'The file is no longer on this phone. Choose it again.',
     photos_missing: 'The photos don’t match the asset that this contract is on now.',
-    not_found: 'What this belongs to is no longer in your garage.',
     idempotency_key_reused: 'An earlier version of this has already arrived. Check your list, then discard this one.',
   } as Partial<Record<string, string>>,
-  contractGone: 'Its contract is no longer in your garage. Link it again, or call the administrator.',
+  parentGone: {
+    claim: 'Its contract is no longer in your garage. Link it again, or call the administrator.',
+    claim_photos: 'Its claim is no longer in your garage.',
+  } as Partial<Record<string, string>>,
+  assetGone: 'Its asset is no longer in your garage.',
+  claimAlreadyReceived:
+    'This claim arrived before you changed it. Call the administrator with your changes, then discard them here.',
+  linkContract: 'Link contract',
   aboutPhoto: (number: number, reason: string) => `Photo ${number}: ${reason}`,
   sendOthers: 'Send the rest',
   tryAgain: 'Try again',

@@ -3,17 +3,24 @@ import { aClaim } from '@test/claims';
 import { anAsset, aReading, TODAY } from '@test/fixtures';
 import { advance, fill, press, relaunch, renderApp, setOnline } from '@test/render';
 import { problem, server } from '@test/server';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DAY_MS } from '@warranty-garage/domain';
 import { File, Paths } from 'expo-file-system';
-
-import { pickFiles } from '@/services/device/pickers';
+import { ImageManipulator } from 'expo-image-manipulator';
+import { launchImageLibraryAsync } from 'expo-image-picker';
+import { router } from 'expo-router';
 
 import { aContract } from '../../../../domain/test/contracts';
 
-jest.mock('@/services/device/pickers');
+jest.mock('expo-image-manipulator', () => ({ ImageManipulator: { manipulate: jest.fn() }, SaveFormat: {} }));
+jest.mock('expo-image-picker', () => ({
+  requestMediaLibraryPermissionsAsync: async () => ({ granted: true }),
+  getPendingResultAsync: async () => null,
+  launchImageLibraryAsync: jest.fn(),
+}));
 
 const SUBMIT = 'POST /contracts/c1/claims';
+const UPLOAD = 'POST /assets/a1/documents';
 const { description, facility } = aClaim();
 
 function openForm(fields = {}, terms?: object) {
@@ -29,18 +36,33 @@ async function fillIn() {
   await fill('Repair facility', facility);
 }
 
-test('a claim goes with today’s date, the exact reading and its photo, and gets a number', async () => {
-  await openForm();
-  server.on('POST /assets/a1/documents', { id: 'p1', uploadedAt: TODAY });
-  const photo = new File(Paths.cache, 'leak.jpg');
-  photo.write('a photo');
-  const picked = { uri: photo.uri, name: 'leak.jpg', mimeType: 'image/jpeg', sizeBytes: 7 } as const;
-  jest.mocked(pickFiles).mockResolvedValue({ files: [picked], refused: [] });
-
-  expect(await screen.findByText('From the last reading, just now')).toBeVisible();
-  await fillIn();
+/** Each photo takes `ms` to fail to decode, and then goes as it is. */
+async function pickPhotos(count: number, ms = 0) {
+  const assets = Array.from({ length: count }, (_, at) => {
+    const file = new File(Paths.cache, `${at + 1}.heic`);
+    file.write('\0\0\0\x18ftypheic');
+    return { uri: file.uri, fileName: file.name };
+  });
+  const renderAsync = () => new Promise((_, reject) => setTimeout(reject, ms));
+  jest.mocked(ImageManipulator.manipulate).mockReturnValue({ renderAsync } as any);
+  jest.mocked(launchImageLibraryAsync).mockResolvedValue({ assets } as any);
+  server.on(UPLOAD, () => ({ id: `p${server.requests(UPLOAD).length}`, uploadedAt: TODAY }));
   await press('Add photo');
   await press('Photos');
+}
+
+async function confirm(name: string) {
+  fireEvent.press(screen.getAllByRole('button', { name }).at(-1)!);
+  await advance(50);
+}
+
+const photoCount = () => screen.queryAllByLabelText(/^Remove photo/).length;
+
+test('a claim goes with today’s date, the exact reading and its photo, and gets a number', async () => {
+  await openForm();
+  expect(await screen.findByText('From the last reading, just now')).toBeVisible();
+  await fillIn();
+  await pickPhotos(1);
   await press('Submit claim');
 
   expect(await screen.findByText('CL-100001')).toBeVisible();
@@ -53,7 +75,7 @@ test('a claim goes with today’s date, the exact reading and its photo, and get
 
 test('every mistake shows at once, and what was typed outlives the app as a draft', async () => {
   await openForm();
-  await fill('What happened?', 'It broke');
+  await fill('What happened?', 'It broke 👎🏽');
   await fill('Odometer (mi)', 'abc');
   await press('Submit claim');
   for (const error of [
@@ -66,8 +88,8 @@ test('every mistake shows at once, and what was typed outlives the app as a draf
   expect(server.requests(SUBMIT)).toEqual([]);
 
   await relaunch('/claim-form/c1');
-  expect(await screen.findByLabelText('What happened?')).toHaveDisplayValue('It broke');
-  expect(screen.getByText('8 / 1000')).toBeVisible();
+  expect(await screen.findByLabelText('What happened?')).toHaveDisplayValue('It broke 👎🏽');
+  expect(screen.getByText('10 / 1000')).toBeVisible();
 });
 
 test('offline it is queued, and is sent on reconnecting', async () => {
@@ -147,8 +169,7 @@ test('starting over from a listed draft gives an empty form', async () => {
   await relaunch('/claims');
   await press('Continue');
   await press('Start over');
-  fireEvent.press(screen.getAllByRole('button', { name: 'Start over' }).at(-1)!);
-  await advance(50);
+  await confirm('Start over');
   expect(screen.getByLabelText('What happened?')).toHaveDisplayValue('');
   await relaunch('/claims');
   expect(await screen.findByText('No claims')).toBeVisible();
@@ -161,8 +182,134 @@ test('a queued claim that is discarded, after a question, is never sent', async 
   await press('Submit claim');
   await press('Discard');
   expect(screen.getByText('Discard this?')).toBeVisible();
-  fireEvent.press(screen.getAllByRole('button', { name: 'Discard' }).at(-1)!);
+  await confirm('Discard');
   expect(await screen.findByText('1 asset')).toBeVisible();
   await setOnline(true);
   expect(server.requests(SUBMIT)).toEqual([]);
+});
+
+describe('photos', () => {
+  test('show as being prepared, and Submit waits for them, even after leaving the form', async () => {
+    await openForm();
+    await fillIn();
+    await pickPhotos(6, 10_000);
+    await press('Back');
+    act(() => router.push('/claim-form/c1'));
+    await press('Submit claim');
+    expect(screen.getByText('Preparing 6 photos…')).toBeVisible();
+    expect(server.requests(SUBMIT)).toEqual([]);
+
+    await advance(61_000);
+    expect(server.requests(SUBMIT)).toMatchObject([{ body: { photoIds: { length: 6 } } }]);
+  });
+
+  test('that don’t fit are reported and stop a waiting Submit; a double tap removes one, with Undo', async () => {
+    await openForm();
+    await fillIn();
+    await pickPhotos(12, 1000);
+    await press('Submit claim');
+    await advance(11_000);
+    expect(screen.getByText('2 photos weren’t added. There was room for 10.')).toBeVisible();
+    expect(screen.getByText(/Not every photo could be added/)).toBeVisible();
+    expect(server.requests(SUBMIT)).toEqual([]);
+
+    await press('Remove photo 1');
+    await press('Remove photo 1');
+    expect(photoCount()).toBe(9);
+    await press('Undo');
+    expect(photoCount()).toBe(10);
+  });
+});
+
+describe('editing a queued claim', () => {
+  async function editQueuedClaim() {
+    await openForm();
+    await fillIn();
+    await pickPhotos(1);
+    await setOnline(false);
+    await press('Submit claim');
+    await press('Edit');
+    await setOnline(true);
+  }
+
+  test('holds it back and outlives the app, and Discard restores its text and photo', async () => {
+    await editQueuedClaim();
+    await fill('Repair facility', 'Another shop');
+    await press('Remove photo 1');
+    await relaunch('/claims');
+    expect(await screen.findByText('Editing')).toBeVisible();
+    await press('Continue');
+    expect(await screen.findByLabelText('Repair facility')).toHaveDisplayValue('Another shop');
+    expect([photoCount(), server.requests(SUBMIT)]).toEqual([0, []]);
+
+    await press('Back');
+    await confirm('Discard');
+    expect(server.requests(SUBMIT)).toMatchObject([{ body: { facility, photoIds: ['p1'] } }]);
+  });
+
+  test('and leaving without a change lets it go, with no question', async () => {
+    await editQueuedClaim();
+    await press('Back');
+    expect(server.requests(SUBMIT)).toHaveLength(1);
+  });
+
+  test('whose first version had arrived says that the changes weren’t sent', async () => {
+    await editQueuedClaim();
+    server.on(SUBMIT, problem(422, 'idempotency_key_reused', 'Used.'));
+    await press('Submit claim');
+    expect(await screen.findByText('Your changes weren’t sent')).toBeVisible();
+    expect(screen.queryByText('Try again')).toBeNull();
+  });
+});
+
+test('an odometer far from the last reading is questioned, and goes once confirmed', async () => {
+  await openForm();
+  await fillIn();
+  await fill('Odometer (mi)', '5');
+  await press('Submit claim');
+  expect(screen.getByText(/The last reading is 29,956\smi/)).toBeOnTheScreen();
+  expect(server.requests(SUBMIT)).toEqual([]);
+  await press('Yes, submit claim');
+  expect(server.requests(SUBMIT)).toMatchObject([{ body: { odometerKm: 8.047 } }]);
+});
+
+test('a reloaded confirmation shows the claim as it stands now', async () => {
+  const app = await openForm();
+  await fillIn();
+  await press('Submit claim');
+  server.on('GET /claims', [aClaim({}, ['in_review'], ['denied', 'Wear is excluded.'])]);
+  await advance(10_000);
+  await relaunch(app.getPathnameWithParams());
+  expect(await screen.findByText('Why it was denied')).toBeVisible();
+  expect(screen.queryByText(/waiting to be reviewed/)).toBeNull();
+});
+
+describe('a draft whose contract', () => {
+  async function draftThen(api: object, url: string) {
+    await openForm();
+    await fillIn();
+    for (const [route, answer] of Object.entries(api)) server.on(route, answer);
+    await advance(10_000);
+    await relaunch(url);
+  }
+
+  test.each([
+    ['was unlinked', '/claim-form/c1', {}, 1],
+    ['lost its asset', '/', { 'GET /assets': [] }, 0],
+  ])('%s shows whole, and can be discarded', async (_, url, api, linkButtons) => {
+    await draftThen({ 'GET /contracts': [], ...api }, url);
+    expect(await screen.findByText(/Its contract is no longer in your garage/)).toBeVisible();
+    expect(screen.getByText(description)).toBeVisible();
+    expect(screen.queryAllByText('Link contract')).toHaveLength(linkButtons);
+    await press('Discard');
+    await confirm('Discard');
+    expect(screen.queryByText(description)).toBeNull();
+  });
+
+  test('moved to another asset follows it', async () => {
+    const { product: _, ...moved } = aContract({ id: 'c1', assetId: 'a2' });
+    await draftThen({ 'GET /assets': [anAsset({ id: 'a2' })], 'GET /contracts': [moved] }, '/claims');
+    await relaunch('/claims');
+    expect(await screen.findByRole('button', { name: 'Continue' })).toBeVisible();
+  });
 });

@@ -1,6 +1,7 @@
 import { aClaim } from '@test/claims';
 import { anAsset } from '@test/fixtures';
 import { press, relaunch, renderApp } from '@test/render';
+import { server } from '@test/server';
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
@@ -17,6 +18,13 @@ test('the list has the active asset’s claims, and marks news until it is read'
   expect(await screen.findByText('Please send your service records.')).toBeVisible();
   await relaunch('/claims');
   expect(await screen.findByText('CL-100001')).toBeVisible();
+  expect(screen.queryByText('New')).toBeNull();
+  expect(server.requests('PUT /claims/cl1/read')[0].body).toEqual({ eventsRead: 2 });
+});
+
+test('a card names its contract, and a claim that was read before signing in is no news', async () => {
+  await open('/claims', aClaim({ eventsRead: 2 }, ['in_review']));
+  expect(await screen.findByText(/^Gold\sLoss on/)).toBeVisible();
   expect(screen.queryByText('New')).toBeNull();
 });
 

@@ -5,6 +5,7 @@ import { screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
+import { startActivityAsync } from 'expo-intent-launcher';
 import { shareAsync } from 'expo-sharing';
 import { openBrowserAsync } from 'expo-web-browser';
 import { Linking, Share } from 'react-native';
@@ -135,6 +136,52 @@ describe('adding a document', () => {
     await press('Save to glovebox');
     expect(await screen.findByText(/starts with http/)).toBeOnTheScreen();
     expect(server.requests('POST /assets/a1/documents')).toEqual([]);
+  });
+
+  test('an oversized photo gets no advice about manuals', async () => {
+    await renderApp('/asset/a1/add-document');
+    await pickFile('Dent.jpg', 25 * 1024 * 1024);
+    expect(await screen.findByText('Dent.jpg is 25.0 MB. The limit is 20 MB.')).toBeOnTheScreen();
+    expect(screen.queryByText(/a link/)).toBeNull();
+  });
+
+  test('the title follows the file until the owner types one', async () => {
+    await renderApp('/asset/a1/add-document');
+    await pickFile('Policy.pdf');
+    await press('Choose a different file');
+    await pickFile('Receipt.pdf');
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Receipt');
+    await fill('Title', 'Tires');
+    await press('Choose a different file');
+    await pickFile('Scan.pdf');
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Tires');
+  });
+
+  test('a file added here obeys the filter and opens while queued, and opens offline once sent', async () => {
+    const documents: object[] = [link];
+    const added = aDocument({ title: 'Policy', category: 'insurance', storageId: 'added-here' });
+    await openGlovebox(documents, { 'POST /assets/a1/documents': () => (documents[0] = added) });
+    async function openedText() {
+      jest.mocked(shareAsync).mockClear();
+      await press(/^Policy/);
+      return new File(jest.mocked(shareAsync).mock.lastCall![0]).text();
+    }
+    // Without a viewer, Android falls back to the share sheet that iOS uses.
+    jest.mocked(startActivityAsync).mockRejectedValue(new Error('No viewer'));
+    await setOnline(false);
+    await press('Insurance', 'radio');
+    await press('Add document');
+    await pickFile('Policy.pdf');
+    await press('Save to glovebox');
+    expect(await openedText()).toBe(PDF);
+    await press('Receipt', 'radio');
+    expect(screen.queryByText('Policy')).toBeNull();
+
+    await press('All', 'radio');
+    await setOnline(true);
+    await screen.findByRole('button', { name: 'More for Policy' });
+    await setOnline(false);
+    expect(await openedText()).toBe(PDF);
   });
 
   test('a refused upload stays with its reason, and is sent again once edited', async () => {

@@ -18,6 +18,7 @@ export interface Download {
 export interface FileCacheStorage {
   names(): Promise<string[]>;
   download(name: string, download: Download): Promise<void>;
+  copyFrom(name: string, uri: string): Promise<void>;
   writeText(name: string, text: string): Promise<void>;
   readText(name: string): Promise<string>;
   uri(name: string): Promise<string>;
@@ -58,6 +59,7 @@ export function fileCacheStorage(accountId: string): FileCacheStorage {
         });
         if (draft.size !== sizeBytes) throw new Error('The download is not the file that was asked for.');
       }),
+    copyFrom: (name, uri) => put(name, (draft) => new File(uri).copy(draft, { overwrite: true })),
     writeText: (name, text) => put(name, (draft) => draft.write(text)),
     readText: (name) => new File(folder, name).text(),
     uri: async (name) => new File(folder, name).uri,

@@ -25,6 +25,7 @@ export function fileCacheStorage(accountId: string): FileCacheStorage {
       if (blob.size !== sizeBytes) throw new Error('The download is not the file that was asked for.');
       await set(name, blob, store);
     },
+    copyFrom: async (name, uri) => set(name, await (await fetch(uri)).blob(), store),
     writeText: (name, text) => set(name, new Blob([text]), store),
     readText: async (name) => (await read(name)).text(),
     async uri(name) {

@@ -1,7 +1,8 @@
 import {
-  acceptedType,
+  detectDocumentType,
   documentFileName,
   type DocumentType,
+  FILE_HEAD_BYTES,
   isPhoto,
   MAX_DOCUMENT_BYTES,
 } from '@warranty-garage/domain';
@@ -16,10 +17,12 @@ export interface PickedFile {
   name: string;
   mimeType: DocumentType;
   sizeBytes: number;
+  /** A photo that was encoded anew, which leaves out its location. */
+  reencoded?: boolean;
 }
 
 export interface RefusedFile {
-  reason: 'too_large' | 'wrong_type';
+  reason: 'too_large' | 'wrong_type' | 'not_photo' | 'unreadable';
   name: string;
   sizeBytes: number;
 }
@@ -31,7 +34,6 @@ export interface ChosenFile {
   statedBytes: number | undefined;
 }
 
-const SIGNATURE_BYTES = 64;
 /** Keeps the small print of a photographed page readable. */
 const LONGEST_SIDE_PX = 2400;
 const JPEG_QUALITY = 0.8;
@@ -67,22 +69,40 @@ async function shrink(photo: PickedFile): Promise<PickedFile> {
   const { sizeBytes } = await peekFile(uri, 0);
   const isWorthIt = sizeBytes < photo.sizeBytes || photo.mimeType === 'image/heic';
   dropCopy(isWorthIt ? photo.uri : uri);
-  return isWorthIt ? { uri, name: documentFileName(photo.name, mimeType), mimeType, sizeBytes } : photo;
+  return isWorthIt
+    ? { uri, name: documentFileName(photo.name, mimeType), mimeType, sizeBytes, reencoded: true }
+    : photo;
 }
 
-/** Judges a file by its size and content, and compresses it if it is a photo. */
-export async function prepareFile(
+async function prepareFile(
   { uri, name, statedBytes = 0 }: ChosenFile,
   photosOnly: boolean,
 ): Promise<PickedFile | RefusedFile> {
   if (statedBytes > MAX_DOCUMENT_BYTES) return { reason: 'too_large', name, sizeBytes: statedBytes };
-  const { sizeBytes, head } = await peekFile(uri, SIGNATURE_BYTES);
+  const { sizeBytes, head } = await peekFile(uri, FILE_HEAD_BYTES);
   if (sizeBytes > MAX_DOCUMENT_BYTES) return { reason: 'too_large', name, sizeBytes };
 
-  const mimeType = filetypemime(head).map(acceptedType).find(Boolean);
-  if (!mimeType || (photosOnly && !isPhoto(mimeType))) return { reason: 'wrong_type', name, sizeBytes };
+  const mimeType = detectDocumentType(head, filetypemime(head));
+  if (!mimeType || (photosOnly && !isPhoto(mimeType)))
+    return { reason: photosOnly ? 'not_photo' : 'wrong_type', name, sizeBytes };
 
   const file = { uri, name: documentFileName(name, mimeType), mimeType, sizeBytes };
   // Most browsers can't decode HEIC. The original goes then, and the server removes its location.
   return isPhoto(mimeType) ? shrink(file).catch(() => file) : file;
+}
+
+/** Judges each file by its size and content, and compresses photos. A refused file doesn't affect the others. */
+export async function prepareFiles(chosen: ChosenFile[], photosOnly: boolean) {
+  const files: PickedFile[] = [];
+  const refused: RefusedFile[] = [];
+  // One at a time: a decoded photo takes tens of megabytes.
+  for (const file of chosen) {
+    const unreadable: RefusedFile = { reason: 'unreadable', name: file.name, sizeBytes: 0 };
+    const prepared = await prepareFile(file, photosOnly).catch(() => unreadable);
+    if ('reason' in prepared) {
+      refused.push(prepared);
+      dropCopy(file.uri);
+    } else files.push(prepared);
+  }
+  return { files, refused };
 }

@@ -5,21 +5,15 @@ import { Platform } from 'react-native';
 
 import { t } from '@/i18n';
 
-import { dropCopy } from './local-file';
-import { type ChosenFile, type PickedFile, prepareFile, type RefusedFile } from './picked-file';
-
-export type { PickedFile, RefusedFile };
+import type { ChosenFile } from './picked-file';
 
 export type FileSource = 'camera' | 'photos' | 'files';
 
 export interface PickOptions {
   photosOnly: boolean;
-  /** The most files to take. */
+  /** The most files to take. Not every picker enforces it. */
   limit: number;
 }
-
-/** Cancelling gives two empty lists. */
-export type PickResult = 'denied' | { files: PickedFile[]; refused: RefusedFile[] };
 
 type Chooser = (options: PickOptions) => Promise<ChosenFile[] | 'denied'>;
 
@@ -54,19 +48,8 @@ const CHOOSERS: Record<FileSource, Chooser> = {
   },
 };
 
-/** Asks for a permission only now that it is needed. Call it straight from a tap, or a browser blocks the picker. */
-export async function pickFiles(source: FileSource, options: PickOptions): Promise<PickResult> {
-  const chosen = await CHOOSERS[source](options);
-  if (chosen === 'denied') return chosen;
-  const files: PickedFile[] = [];
-  const refused: RefusedFile[] = [];
-  // One at a time: a decoded photo takes tens of megabytes.
-  for (const file of chosen.slice(0, options.limit)) {
-    const prepared = await prepareFile(file, options.photosOnly);
-    if ('reason' in prepared) {
-      refused.push(prepared);
-      dropCopy(file.uri);
-    } else files.push(prepared);
-  }
-  return { files, refused };
-}
+/**
+ * Opens a system picker, asking for its permission first. Cancelling gives an empty list.
+ * Call it straight from a tap, or a browser blocks the picker.
+ */
+export const chooseFiles = (source: FileSource, options: PickOptions) => CHOOSERS[source](options);

@@ -75,6 +75,18 @@ function createFileCache(storage: FileCacheStorage) {
   return {
     states,
     save,
+    /** Saves a file from a copy that is already on the phone. */
+    async saveCopy(file: RemoteFile, uri: string): Promise<void> {
+      if (closed) return;
+      await storage.copyFrom(cacheKey(file), uri);
+      report(cacheKey(file), CACHED);
+    },
+    /** How many files of these kinds are saved. */
+    async count(...kinds: CacheKind[]): Promise<number> {
+      await listed;
+      const saved = Object.entries(states.getState()).filter(([, state]) => state === CACHED);
+      return saved.filter(([name]) => kinds.includes(parseCacheKey(name).kind)).length;
+    },
     has: (file: RemoteFile) => has(cacheKey(file)),
     /** Also cancels its download. */
     remove: (file: RemoteFile) => remove(cacheKey(file)),

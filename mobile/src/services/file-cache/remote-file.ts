@@ -1,4 +1,10 @@
-import { type AssetDocument, documentFileName, type FileRef, type Manual } from '@warranty-garage/domain';
+import {
+  type AssetDocument,
+  type ClaimFile,
+  documentFileName,
+  type FileRef,
+  type Manual,
+} from '@warranty-garage/domain';
 
 /** A file on the server that the phone can open and keep. */
 export interface RemoteFile extends FileRef {
@@ -40,3 +46,11 @@ export function manualFile(assetId: string, { id, source, title, file }: Manual)
   const { storageId: version, mimeType, sizeBytes } = file;
   return { kind: source === 'catalog' ? 'manual' : 'document', id, assetId, title, version, mimeType, sizeBytes };
 }
+
+export const claimFile = (assetId: string, file: ClaimFile): RemoteFile => ({
+  ...file,
+  assetId,
+  kind: 'document',
+  cachedAs: 'claim',
+  version: file.id,
+});

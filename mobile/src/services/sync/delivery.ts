@@ -66,7 +66,7 @@ async function sendWithPhotos(
     files = await uploadPhotos(attempt, item.assetId, files);
     const body = { ...fields, photoIds: files.map(({ uploadedAs }) => uploadedAs) };
     try {
-      return { kind: 'claim', claim: await post<Claim>(attempt, 'claimNumber', { path, body, key: item.id }) };
+      return { kind: 'claim', claim: await post<Claim>(attempt, 'claimNumber', { path, body, key: item.id }), files };
     } catch (error) {
       if (!(error instanceof Refused && error.refusal.code === PHOTOS_MISSING) || round === PHOTO_ROUNDS) throw error;
       const missing = new Set(error.refusal.errors.map(({ field }) => field));
@@ -87,7 +87,7 @@ export async function deliver(attempt: Attempt, item: QueueItem): Promise<Acknow
     case 'document': {
       const fields = { title: item.title, category: item.category, url: item.url };
       const request = { assetId, fields, file: item.files[0], key, onProgress: attempt.onProgress };
-      return { kind: 'document', document: await upload(attempt, request) };
+      return { kind: 'document', document: await upload(attempt, request), files: item.files };
     }
     case 'odometer': {
       // Both times are the phone's, so the server can tell how long ago it was typed even if that clock is wrong.

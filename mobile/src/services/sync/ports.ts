@@ -26,12 +26,13 @@ export interface FileStorage {
   list(): Promise<string[]>;
 }
 
+/** `files` are the phone's copies of what was uploaded. */
 export type Acknowledgement =
-  | { kind: 'claim'; claim: Claim }
-  | { kind: 'document'; document: AssetDocument }
+  | { kind: 'claim'; claim: Claim; files: QueuedFile[] }
+  | { kind: 'document'; document: AssetDocument; files: QueuedFile[] }
   | { kind: 'odometer'; reading: Reading };
 
-/** Runs before the item leaves the queue, so that a list never shows neither. */
+/** Runs before the item and its files leave the queue, so that it is never missing from a list. */
 export type OnAcknowledged = (acknowledgement: Acknowledgement) => Promise<void> | void;
 
 /** All that the queue knows of the device, so that it also runs under Node. */

@@ -1,10 +1,13 @@
+import { PHOTOS_MISSING } from '@warranty-garage/domain';
+
+import { draftOperations } from './drafts';
 import type { OnAcknowledged, QueuePorts } from './ports';
-import { isItem, type NewDraft, type NewItem, type QueuedFile, type QueueItem, type QueueRecord } from './records';
+import { draftOf, isItem, isSendable, type NewItem, type QueueItem, type QueueRecord, type RecordOf } from './records';
 import { createSender } from './sender';
-import { createStore, type FileToKeep } from './store';
+import { createStore } from './store';
 
 export type QueueEntry = QueueItem & {
-  state: 'queued' | 'sending' | 'needs_attention';
+  state: 'queued' | 'sending' | 'editing' | 'needs_attention';
   /** From 0 to 1 while sending. */
   progress: number;
 };
@@ -24,7 +27,10 @@ export type Queue = ReturnType<typeof createQueue>;
 
 /** What is on its way, or has arrived, can't be written over. That makes a second tap on Submit harmless. */
 const isEditable = (record: QueueRecord | undefined) =>
-  record === undefined || record.kind === 'draft' || (isItem(record) && record.refusal !== null);
+  record === undefined || record.kind === 'draft' || (isItem(record) && !isSendable(record));
+
+/** Refusals that sending for the right asset can mend. */
+const WRONG_ASSET_CODES = ['not_found', PHOTOS_MISSING];
 
 /** One account's unsent work. An item leaves only when the server acknowledges it or the owner discards it. */
 export function createQueue(ports: QueuePorts) {
@@ -43,17 +49,26 @@ export function createQueue(ports: QueuePorts) {
     // Offline, a request that still hangs is getting nowhere.
     const progress = ports.isOnline() ? sender?.progressOf(item.id) : undefined;
     const state = item.refusal ? 'needs_attention' : progress === undefined ? 'queued' : 'sending';
-    return { ...item, state, progress: progress ?? 0 };
+    return { ...item, state: item.edit ? 'editing' : state, progress: progress ?? 0 };
   }
 
   const timestamp = () => new Date(ports.now()).toISOString();
   const discard = async (id: string) => void (await store.change(id, () => undefined));
 
-  /** Only a draft's or a refused item's. */
-  async function changeFiles(id: string, change: (files: QueuedFile[]) => QueuedFile[]): Promise<void> {
-    await store.change(id, (current) =>
-      current && isEditable(current) ? { ...current, files: change(current.files) } : current,
-    );
+  async function enqueue(id: string, itemFor: (current: QueueRecord | undefined) => NewItem): Promise<string> {
+    const savedAt = timestamp();
+    await store.change(id, (current) => {
+      if (!isEditable(current)) return current;
+      const item = itemFor(current);
+      return { ...item, id, files: item.files.map((file) => ({ ...file, uploadedAs: null })), savedAt, refusal: null };
+    });
+    sender?.drain();
+    return id;
+  }
+
+  async function changeItem(id: string, change: (item: QueueItem) => QueueItem): Promise<void> {
+    await store.change(id, (current) => (current && isItem(current) ? change(current) : current));
+    sender?.wake();
   }
 
   /** A disk that can't be read now is read again at the next wake. */
@@ -105,33 +120,34 @@ export function createQueue(ports: QueuePorts) {
     newId: ports.newId,
     keepFiles: store.keepFiles,
 
-    /** Resolves once the item is on disk. Given the id of a draft or a refused item, it takes that one's place. */
-    async add(item: NewItem, id = ports.newId()): Promise<string> {
-      const files = item.files.map((file) => ({ ...file, uploadedAs: null }));
-      const record = { ...item, id, files, savedAt: timestamp(), refusal: null };
-      await store.change(id, (current) => (isEditable(current) ? record : current));
-      sender?.drain();
-      return id;
-    },
+    /** Resolves once the item is on disk. It replaces a refused item with that id. */
+    add: (item: NewItem, id = ports.newId()) => enqueue(id, () => item),
 
-    /** The draft keeps the photos that it has, which another tab may have added. */
-    async saveDraft(draft: NewDraft): Promise<void> {
-      const record = { ...draft, kind: 'draft' as const, savedAt: timestamp() };
-      await store.change(draft.id, (current) =>
-        current && current.kind !== 'draft' ? current : { ...record, files: current?.files ?? [] },
-      );
-    },
+    /** Queues a claim with the photos that its draft has on disk, after any change that is still being written. */
+    submitClaim: ({ id, ...claim }: Pick<RecordOf<'claim'>, 'id' | 'assetId' | 'contractId' | 'report'>) =>
+      enqueue(id, (current) => ({ ...claim, kind: 'claim', files: (draftOf(current) ?? current)?.files ?? [] })),
 
-    async addFiles(id: string, picked: FileToKeep[]): Promise<void> {
-      const kept = await store.keepFiles(picked);
-      await changeFiles(id, (files) => [...files, ...kept]);
-    },
+    ...draftOperations(store, timestamp),
 
-    removeFile: (id: string, fileId: string) => changeFiles(id, (files) => files.filter((file) => file.id !== fileId)),
+    /** Holds a claim back until its changes are submitted with `submitClaim`, or dropped with `cancelEdit`. */
+    beginEdit: (id: string) =>
+      changeItem(id, (item) => ({ ...item, edit: item.edit ?? { typed: {}, files: item.files } })),
+    cancelEdit: (id: string) => changeItem(id, (item) => (item.edit ? { ...item, edit: undefined } : item)),
 
-    /** Sends a refused item again as it is. */
-    async retry(id: string): Promise<void> {
-      await store.change(id, (current) => (current && isItem(current) ? { ...current, refusal: null } : current));
+    /** Sends a refused item again, as it is or without one of its files. */
+    retry: (id: string, withoutFileId?: string) =>
+      changeItem(id, (item) => ({
+        ...item,
+        files: item.files.filter((file) => file.id !== withoutFileId),
+        refusal: null,
+      })),
+
+    /** For a record whose contract has been linked to another asset. */
+    async moveToAsset(id: string, assetId: string): Promise<void> {
+      await store.change(id, (current) => {
+        const isMended = current && isItem(current) && WRONG_ASSET_CODES.includes(current.refusal?.code ?? '');
+        return current && { ...current, assetId, ...(isMended && { refusal: null }) };
+      });
       sender?.wake();
     },
 

@@ -9,6 +9,8 @@ export interface QueuedFile {
   sizeBytes: number;
   /** The server's id for a photo that it already has. */
   uploadedAs: string | null;
+  /** A photo that the phone encoded anew, which leaves out its location. */
+  reencoded?: boolean;
 }
 
 export interface Refusal {
@@ -37,26 +39,54 @@ interface ForAsset {
   files: QueuedFile[];
 }
 
+/** The contents of a claim form that hasn't been submitted. */
+export interface ClaimDraft {
+  typed: Partial<Report<string | null>>;
+  files: QueuedFile[];
+  /** The photo that was removed last, kept for Undo. */
+  removed?: { file: QueuedFile; index: number };
+}
+
 export type NewItem = ForAsset &
   (
     | { kind: 'claim'; contractId: string; report: Report }
-    | { kind: 'claim_photos'; claimId: string; documentIds: string[] }
+    | { kind: 'claim_photos'; claimId: string; documentIds: string[]; documentTitle?: string }
     | { kind: 'document'; title: string; category: GloveboxCategory; url: string | null }
     | { kind: 'odometer'; odometerKm: number }
   );
 
 /** A record that is waiting to be sent. */
-export type QueueItem = Saved & NewItem & { refusal: Refusal | null };
+export type QueueItem = Saved &
+  NewItem & {
+    refusal: Refusal | null;
+    /** Changes to a claim, kept apart so that they can be discarded. The claim isn't sent while it has them. */
+    edit?: ClaimDraft;
+  };
 
 export type QueueRecord =
   | QueueItem
-  | (Saved & ForAsset & { kind: 'draft'; contractId: string; typed: Partial<Report<string | null>> })
+  | (Saved & ForAsset & ClaimDraft & { kind: 'draft'; contractId: string })
   | (Saved & ForAsset & { kind: 'receipt'; claimId: string; claimNumber: string });
 
 export type RecordOf<Kind extends QueueRecord['kind']> = Extract<QueueRecord, { kind: Kind }>;
-export type NewDraft = Omit<RecordOf<'draft'>, 'kind' | 'savedAt' | 'files'>;
+export type NewDraft = Pick<RecordOf<'draft'>, 'id' | 'assetId' | 'contractId' | 'typed'>;
 
 export const isItem = (record: QueueRecord): record is QueueItem => 'refusal' in record;
+
+export const isSendable = (record: QueueRecord): record is QueueItem =>
+  isItem(record) && !record.refusal && !record.edit;
+
+/** What the claim form shows: a new claim's draft, or the changes to a submitted one. */
+export function draftOf(record: QueueRecord | undefined): ClaimDraft | undefined {
+  if (record?.kind === 'draft') return record;
+  return record?.kind === 'claim' ? record.edit : undefined;
+}
+
+/** Every file that must stay on disk for a record. */
+export function fileIdsOf(record: QueueRecord | undefined): string[] {
+  const draft = draftOf(record);
+  return [record?.files, draft?.files, draft?.removed?.file].flat().flatMap((file) => file?.id ?? []);
+}
 
 const KNOWN_KINDS: Record<QueueRecord['kind'], true> = {
   claim: true,
@@ -79,3 +109,5 @@ export function parseRecord(json: string | null): QueueRecord | undefined {
 
 /** The refusal's code when the phone no longer has a file that an item names. */
 export const FILE_LOST = 'file_lost';
+/** The refusal's code for an edited item whose earlier version had reached the server. */
+export const ALREADY_RECEIVED = 'idempotency_key_reused';

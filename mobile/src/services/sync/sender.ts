@@ -3,7 +3,7 @@ import { HOUR_MS, MINUTE_MS } from '@warranty-garage/domain';
 import { isApiError } from '@/services/api/errors';
 import { deliver } from './delivery';
 import type { Acknowledgement, OnAcknowledged, QueuePorts } from './ports';
-import { isItem, type QueueItem, type QueueRecord } from './records';
+import { isItem, isSendable, type QueueItem, type QueueRecord } from './records';
 import { Refused } from './request';
 import type { QueueStore } from './store';
 
@@ -35,6 +35,9 @@ function afterAcknowledgement(item: QueueItem, reply: Acknowledgement, savedAt: 
   return { kind: 'receipt', id: item.id, assetId, savedAt, files: [], claimId, claimNumber };
 }
 
+/** Whether the owner has edited an item, or begun to, since an attempt read it. */
+const wasEdited = (item: QueueItem, current: QueueItem) => !!current.edit || current.savedAt !== item.savedAt;
+
 /** Decides when each item is tried. Nothing that it holds needs to outlive the app. */
 export function createSender(
   ports: QueuePorts,
@@ -48,10 +51,10 @@ export function createSender(
   let pause: Wait | undefined;
   let cancelTimer = () => {};
 
-  /** Changes an item unless it was edited, discarded or finished by another tab since this attempt began. */
+  /** Changes an item unless it was edited, moved, discarded or finished by another tab since this attempt began. */
   async function amend(item: QueueItem, fields: Partial<Pick<QueueItem, 'files' | 'refusal'>>): Promise<void> {
     const isSame = (record?: QueueRecord): record is QueueItem =>
-      !!record && isItem(record) && record.savedAt === item.savedAt;
+      !!record && isItem(record) && !wasEdited(item, record) && record.assetId === item.assetId;
     const after = await store.change(item.id, (current) => (isSame(current) ? { ...current, ...fields } : current));
     if (!isSame(after)) throw new Error('The item has changed.');
   }
@@ -66,7 +69,7 @@ export function createSender(
   async function send(id: string): Promise<void> {
     // Another tab may have got further, or the owner may have discarded the item there.
     const item = await store.change(id, (current) => current);
-    if (!item || !isItem(item) || item.refusal) return;
+    if (!item || !isSendable(item)) return;
     try {
       const reply = await deliver(
         {
@@ -79,7 +82,12 @@ export function createSender(
       );
       if (signal.aborted) return;
       await onAcknowledged(reply);
-      await store.change(item.id, () => afterAcknowledgement(item, reply, new Date(ports.now()).toISOString()));
+      // The server doesn't have an edit made meanwhile. It stays, and its own attempt will say so.
+      await store.change(item.id, (current) =>
+        current && isItem(current) && wasEdited(item, current)
+          ? current
+          : afterAcknowledgement(item, reply, new Date(ports.now()).toISOString()),
+      );
     } catch (error) {
       if (!(error instanceof Refused) || signal.aborted) throw error;
       await amend(item, { refusal: error.refusal });
@@ -117,8 +125,8 @@ export function createSender(
     const failures = ({ id }: QueueItem) => backoff.get(id)?.failures ?? 0;
     const waiting = store
       .all()
-      .filter(isItem)
-      .filter(({ id, refusal }) => refusal === null && !progress.has(id))
+      .filter(isSendable)
+      .filter(({ id }) => !progress.has(id))
       .sort((a, b) => failures(a) - failures(b));
     const due = waiting.filter((item) => dueIn(item) === 0);
     for (const item of due.slice(0, LANES - progress.size)) void run(item);

@@ -1,7 +1,7 @@
 import { DAY_MS } from '@warranty-garage/domain';
 
 import type { QueuePorts } from './ports';
-import { parseRecord, type QueuedFile, type QueueRecord } from './records';
+import { fileIdsOf, parseRecord, type QueuedFile, type QueueRecord } from './records';
 
 export type QueueStore = ReturnType<typeof createStore>;
 export type FileToKeep = Omit<QueuedFile, 'id' | 'uploadedAs'> & { uri: string };
@@ -14,7 +14,7 @@ export function createStore({ records, files, now, newId }: QueuePorts, onChange
   let known = new Map<string, QueueRecord>();
   let last: Promise<unknown> = Promise.resolve();
 
-  function withAdvisoryLock<Result>(work: () => Promise<Result>): Promise<Result> {
+  function withLock<Result>(work: () => Promise<Result>): Promise<Result> {
     const result = last.then(() => records.lock?.(work) ?? work());
     last = result.catch(() => undefined);
     return result;
@@ -25,22 +25,22 @@ export function createStore({ records, files, now, newId }: QueuePorts, onChange
 
   /** Resolves with whether every record could be read. One that can't is left as it is, for a later release. */
   const load = () =>
-    withAdvisoryLock(async () => {
+    withLock(async () => {
       const parsed = (await records.readAll()).map(parseRecord);
       known = new Map(parsed.flatMap((record) => (record ? [[record.id, record]] : [])));
       return known.size === parsed.length;
     });
 
   const change = (id: string, apply: Change) =>
-    withAdvisoryLock(async () => {
+    withLock(async () => {
       const before = parseRecord(await records.read(id));
       const after = apply(before);
       if (after !== before) await (after ? records.write(id, JSON.stringify(after)) : records.remove(id));
       if (after) known.set(id, after);
       else known.delete(id);
       onChange();
-      const released = before?.files.filter((file) => !after?.files.some((kept) => kept.id === file.id)) ?? [];
-      await dropFiles(released.map((file) => file.id));
+      const kept = fileIdsOf(after);
+      await dropFiles(fileIdsOf(before).filter((fileId) => !kept.includes(fileId)));
       return after;
     });
 
@@ -48,9 +48,9 @@ export function createStore({ records, files, now, newId }: QueuePorts, onChange
   async function keepFiles(picked: FileToKeep[]): Promise<QueuedFile[]> {
     const kept: QueuedFile[] = [];
     try {
-      for (const { uri, name, mimeType, sizeBytes } of picked) {
+      for (const { uri, ...file } of picked) {
         const id = `${now()}-${newId()}`;
-        kept.push({ id, name, mimeType, sizeBytes, uploadedAs: null });
+        kept.push({ ...file, id, uploadedAs: null });
         await files.keep(id, uri);
       }
       return kept;
@@ -66,7 +66,7 @@ export function createStore({ records, files, now, newId }: QueuePorts, onChange
     const stale = [...known.values()].filter(({ kind, savedAt }) => kind === 'receipt' && isOld(Date.parse(savedAt)));
     for (const { id } of stale) await change(id, () => undefined);
     const stored = await files.list();
-    const named = new Set([...known.values()].flatMap((record) => record.files.map(({ id }) => id)));
+    const named = new Set([...known.values()].flatMap(fileIdsOf));
     await dropFiles(stored.filter((id) => !named.has(id) && isOld(Number.parseInt(id, 10))));
   }
 

@@ -7,20 +7,23 @@ import { ListRow } from '@/components/ui/ListCard';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/Toast';
+import { useOpenAndSaveFile } from '@/hooks/useDocumentFiles';
+import { useFilePicker } from '@/hooks/useFilePicker';
 import { useFormat } from '@/hooks/useFormat';
-import { useOpenFile } from '@/hooks/useOpenFile';
-import { useQueued } from '@/hooks/useQueue';
+import { useQueue, useQueued } from '@/hooks/useQueue';
 import { t } from '@/i18n';
 import { errorMessage } from '@/services/api/errors';
-import type { RemoteFile } from '@/services/file-cache/remote-file';
+import { claimFile } from '@/services/file-cache/remote-file';
 
 import { PhotoGrid } from '@/components/claims/photos/PhotoGrid';
+import { PhotoPickStatus } from '@/components/claims/photos/PhotoPickStatus';
 import { AddToClaimSheet } from './AddToClaimSheet';
 
 /** A claim's photos and documents, those still on the phone, and the way to add more while it is open. */
 export function ClaimFiles({ claim }: { claim: Claim }) {
   const format = useFormat();
-  const openFile = useOpenFile();
+  const queue = useQueue();
+  const openFile = useOpenAndSaveFile();
   const [adding, setAdding] = useState(false);
   const { assetId, photos, documents } = claim;
   const queued = useQueued('claim_photos').filter(({ claimId }) => claimId === claim.id);
@@ -29,21 +32,29 @@ export function ClaimFiles({ claim }: { claim: Claim }) {
     photos.length + documents.length,
   );
   const room = isClaimOpen(claim) ? MAX_CLAIM_PHOTOS - held : 0;
+  const picker = useFilePicker(claim.id, {
+    photosOnly: true,
+    limit: room,
+    onChosen: () => setAdding(false),
+    async onPicked(picked) {
+      const files = await queue.keepFiles(picked);
+      await queue.add({ kind: 'claim_photos', assetId, claimId: claim.id, files, documentIds: [] });
+    },
+  });
   if (held === 0 && room === 0) return null;
 
-  const remote = (file: ClaimFile): RemoteFile => ({
-    ...file,
-    assetId,
-    kind: 'document',
-    cachedAs: 'claim',
-    version: file.id,
-  });
+  const remote = (file: ClaimFile) => claimFile(assetId, file);
   const open = (file: ClaimFile) =>
     openFile(remote(file)).catch((error: unknown) => showToast(errorMessage(error), 'bad'));
 
   return (
     <Section title={t.claims.form.photos} icon="photos">
-      <PhotoGrid photos={photos.map(remote)} onAdd={room > 0 ? () => setAdding(true) : undefined} />
+      {!adding && <PhotoPickStatus picker={picker} />}
+      <PhotoGrid
+        photos={photos.map(remote)}
+        preparing={picker.preparing}
+        onAdd={room > 0 ? () => setAdding(true) : undefined}
+      />
       {documents.length > 0 && (
         <RowsCard>
           {documents.map((file) => (
@@ -61,7 +72,7 @@ export function ClaimFiles({ claim }: { claim: Claim }) {
         <QueuedItemCard key={entry.id} entry={entry} />
       ))}
       {isClaimOpen(claim) && room <= 0 && <Text variant="caption">{t.claims.detail.full(MAX_CLAIM_PHOTOS)}</Text>}
-      {adding && room > 0 && <AddToClaimSheet claim={claim} room={room} onClose={() => setAdding(false)} />}
+      {adding && room > 0 && <AddToClaimSheet claim={claim} picker={picker} onClose={() => setAdding(false)} />}
     </Section>
   );
 }

@@ -1,18 +1,19 @@
 import {
+  type ClaimReport,
   isRepairClaim,
   lastLossDay,
   LATE_CLAIM_DAYS,
+  localDay,
   MAX_DESCRIPTION_LENGTH,
-  MAX_PHOTOS_AT_ONCE,
   MIN_DESCRIPTION_LENGTH,
   timeOf,
 } from '@warranty-garage/domain';
+import { conflictingOdometer, type OdometerReference } from '@warranty-garage/domain/claims/odometer-check';
 import { useState } from 'react';
 
-import { FileSourceSheet } from '@/components/documents/FileSourceSheet';
 import { refusalReason } from '@/components/queue/status-styles';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { DateField } from '@/components/ui/form/DateField';
-import { Field } from '@/components/ui/form/Field';
 import { FormScreen } from '@/components/ui/form/FormScreen';
 import { NumberField } from '@/components/ui/form/NumberField';
 import { TextField } from '@/components/ui/form/TextField';
@@ -24,8 +25,9 @@ import { useFormat } from '@/hooks/useFormat';
 import { t } from '@/i18n';
 
 import { PermissionNotice } from '@/components/claims/PermissionNotice';
-import { PhotoGrid } from '@/components/claims/photos/PhotoGrid';
+import { ClaimPhotosField } from './ClaimPhotosField';
 import { DraftNotice } from './DraftNotice';
+import { EditGuard } from './EditGuard';
 
 interface Props extends ClaimFormSubject {
   isActive: boolean;
@@ -33,34 +35,60 @@ interface Props extends ClaimFormSubject {
   onStartOver: () => Promise<void>;
 }
 
+interface OdometerQuestion {
+  report: ClaimReport;
+  typedKm: number;
+  reference: OdometerReference;
+}
+
 const words = t.claims.form;
 
 export function ClaimForm({ isActive, onQueued, onStartOver, ...subject }: Props) {
   const nameOf = useAssetName();
-  const { asset, contract } = subject;
-  const { form, facts, photos, room, odometerKm, addPhotos, removePhoto, submit } = useClaimForm(subject);
+  const { asset, contract, saved } = subject;
+  const { form, facts, photos, odometerKm, checkedReport, submit } = useClaimForm(subject);
   const { control } = form;
   const format = useFormat();
   const now = useNow();
-  const [openedWith] = useState(subject.saved);
-  const [picking, setPicking] = useState(false);
+  const [openedWith] = useState(saved);
+  const [question, setQuestion] = useState<OdometerQuestion | null>(null);
 
-  const refusal = openedWith?.kind === 'claim' ? refusalReason(openedWith) : null;
+  const edited = saved?.kind === 'claim' ? saved : undefined;
+  const refusal = edited && refusalReason(edited);
   const isRepair = isRepairClaim(facts.kind);
   const lastDay = lastLossDay(contract, facts.today);
-  const readAt = asset.reading?.odometerKm === odometerKm ? timeOf(asset.reading, 'odometer') : null;
+  const readKm = asset.reading?.odometerKm ?? null;
+  const readAt = asset.reading && timeOf(asset.reading, 'odometer');
+
+  function questionAbout(report: ClaimReport): OdometerQuestion | null {
+    const { odometerKm: typedKm, lossDate } = report;
+    if (typedKm === null) return null;
+    const reading = readAt && readKm !== null ? { odometerKm: readKm, day: localDay(new Date(readAt)) } : null;
+    const reference = conflictingOdometer({ odometerKm: typedKm, lossDate }, reading, contract.startOdometerKm);
+    return reference && { report, typedKm, reference };
+  }
+
+  const send = (report: ClaimReport) => submit(report).then(onQueued);
+
+  async function checkAndSend() {
+    const report = await checkedReport();
+    const toAsk = report && questionAbout(report);
+    if (toAsk) setQuestion(toAsk);
+    else if (report) await send(report);
+  }
 
   return (
     <FormScreen
       form={form}
       eyebrow={`${nameOf(asset)} · ${contract.productName}`}
-      title={refusal ? words.editTitle : words.title}
+      title={edited ? words.editTitle : words.title}
       back="/claims"
       submitLabel={words.submit}
-      keepsDraft={!refusal}
-      onSubmit={(values) => submit(values).then(onQueued)}
+      keepsDraft
+      onSubmit={checkAndSend}
     >
       {refusal && <Notice tone="bad" title={t.claims.confirmation.unsent.needs_attention.title} message={refusal} />}
+      {edited && !refusal && <Notice message={words.heldWhileEditing} />}
       {openedWith?.kind === 'draft' && <DraftNotice onStartOver={onStartOver} />}
       {!isActive && !refusal && <Notice message={words.noLongerActive(LATE_CLAIM_DAYS)} />}
       <PermissionNotice contract={contract} />
@@ -79,7 +107,7 @@ export function ClaimForm({ isActive, onQueued, onStartOver, ...subject }: Props
           label={words.odometer}
           unit={format.distanceUnit}
           optional={!isRepair}
-          hint={readAt ? words.odometerFrom(format.age(readAt, now)) : undefined}
+          hint={readAt && readKm === odometerKm ? words.odometerFrom(format.age(readAt, now)) : undefined}
         />
       )}
       <TextField
@@ -92,16 +120,19 @@ export function ClaimForm({ isActive, onQueued, onStartOver, ...subject }: Props
         countTo={MAX_DESCRIPTION_LENGTH}
       />
       {isRepair && <TextField control={control} name="facility" label={words.facility} autoCapitalize="words" />}
-      <Field label={words.photos} note={words.photoCount(photos.length, MAX_PHOTOS_AT_ONCE)}>
-        <PhotoGrid photos={photos} onAdd={room > 0 ? () => setPicking(true) : undefined} onRemove={removePhoto} />
-      </Field>
-      <FileSourceSheet
-        photosOnly
-        visible={picking && room > 0}
-        limit={room}
-        onPicked={addPhotos}
-        onClose={() => setPicking(false)}
-      />
+      <ClaimPhotosField {...photos} />
+      {edited && <EditGuard claim={edited} hasUnsavedChanges={!!photos.picker.preparing} />}
+      {question && (
+        <ConfirmSheet
+          visible
+          title={words.checkOdometer.title(format.distance(question.typedKm))}
+          message={words.checkOdometer[question.reference.source](format.distance(question.reference.odometerKm))}
+          confirmLabel={words.checkOdometer.confirm}
+          cancelLabel={words.checkOdometer.change}
+          onConfirm={() => send(question.report)}
+          onClose={() => setQuestion(null)}
+        />
+      )}
     </FormScreen>
   );
 }

@@ -13,8 +13,9 @@ import { Text } from '@/components/ui/Text';
 import { useKnownClaim } from '@/hooks/useClaims';
 import { t } from '@/i18n';
 import type { EntryOf } from '@/services/sync/queue';
-import type { RecordOf } from '@/services/sync/records';
+import { ALREADY_RECEIVED, type RecordOf } from '@/services/sync/records';
 
+import { ClaimHero } from '@/components/claims/detail/ClaimHero';
 import { ClaimTimeline } from '@/components/claims/detail/ClaimTimeline';
 import { PermissionNotice } from '@/components/claims/PermissionNotice';
 
@@ -22,12 +23,11 @@ interface Props {
   claim: EntryOf<'claim'> | RecordOf<'receipt'>;
   contract: Contract | null | undefined;
   eyebrow: string | undefined;
-  onEdit: () => void;
 }
 
 const words = t.claims.confirmation;
 
-function Received({ claimNumber }: { claimNumber: string }) {
+function Received({ claimNumber, isWaiting }: { claimNumber: string; isWaiting: boolean }) {
   return (
     <HeroCard tone="good" style={styles.hero}>
       <IconTile name="good" tone="good" size={64} />
@@ -40,32 +40,44 @@ function Received({ claimNumber }: { claimNumber: string }) {
           {claimNumber}
         </Text>
       </Column>
-      <Text tone="muted" center>
-        {t.claims.next.submitted}
-      </Text>
+      {isWaiting && (
+        <Text tone="muted" center>
+          {t.claims.next.submitted}
+        </Text>
+      )}
     </HeroCard>
   );
 }
 
-function OnThePhone({ state }: EntryOf<'claim'>) {
+function Unsent({ state, refusal }: EntryOf<'claim'>) {
+  const { title, body } =
+    refusal?.code === ALREADY_RECEIVED ? words.changesNotSent : words.unsent[state === 'editing' ? 'queued' : state];
   const refused = state === 'needs_attention';
   const tone = refused ? 'bad' : 'accent';
   return (
     <HeroCard tone={tone} style={styles.hero}>
       <IconTile name={refused ? 'error' : 'upload'} tone={tone} size={64} />
       <Text variant="title" role="heading" aria-level={2} center>
-        {words.unsent[state].title}
+        {title}
       </Text>
       <Text tone="muted" center>
-        {words.unsent[state].body}
+        {body}
       </Text>
     </HeroCard>
   );
 }
 
 /** Follows a submitted claim from the queue to its number. */
-export function Confirmation({ claim, contract, eyebrow, onEdit }: Props) {
+export function Confirmation({ claim, contract, eyebrow }: Props) {
   const received = useKnownClaim(claim.kind === 'receipt' ? claim.claimId : null);
+  const status = received?.status ?? 'submitted';
+
+  function hero() {
+    if (claim.kind === 'claim') return <Unsent {...claim} />;
+    if (received && status !== 'submitted') return <ClaimHero claim={received} />;
+    return <Received claimNumber={claim.claimNumber} isWaiting={!!received} />;
+  }
+
   const footer =
     claim.kind === 'receipt' ? (
       <Button label={words.view} onPress={() => router.dismissTo(`/claims/${claim.claimId}`)} />
@@ -75,11 +87,9 @@ export function Confirmation({ claim, contract, eyebrow, onEdit }: Props) {
   return (
     <Screen eyebrow={eyebrow} title={words.title} back="/claims" footer={footer}>
       <ScrollBody>
-        <Column aria-live="polite">
-          {claim.kind === 'receipt' ? <Received {...claim} /> : <OnThePhone {...claim} />}
-        </Column>
-        {claim.kind === 'claim' && <QueuedItemCard entry={claim} onEdit={onEdit} />}
-        <PermissionNotice contract={contract} />
+        <Column aria-live="polite">{hero()}</Column>
+        {claim.kind === 'claim' && <QueuedItemCard entry={claim} isOnItsForm />}
+        {(status === 'submitted' || status === 'in_review') && <PermissionNotice contract={contract} />}
         {received && <ClaimTimeline claim={received} newFrom={Infinity} />}
       </ScrollBody>
     </Screen>

@@ -35,8 +35,11 @@ export function recordStorage(accountId: string): RecordStorage {
 /** The system may empty the cache folder, but not this one. Its path changes when iOS updates the app. */
 const folderOf = (accountId: string) => new Directory(Paths.document, 'queue', accountId);
 
-export const queuedFileUri = async (accountId: string, { id }: QueuedFile): Promise<string | null> =>
-  new File(folderOf(accountId), id).uri;
+/** Null if the file is gone. */
+export async function queuedFileUri(accountId: string, { id }: QueuedFile): Promise<string | null> {
+  const file = new File(folderOf(accountId), id);
+  return file.exists ? file.uri : null;
+}
 
 export function fileStorage(accountId: string): FileStorage {
   const fileOf = (id: string) => new File(folderOf(accountId), id);

@@ -1,0 +1,38 @@
+import { type AssetDocument, isPhoto } from '@warranty-garage/domain';
+
+import { dropCopy } from '@/services/device/local-file';
+import type { Account } from '@/services/session/account';
+import { queuedFileUri } from '@/services/sync/device/disk';
+import type { Acknowledgement } from '@/services/sync/ports';
+import type { QueuedFile } from '@/services/sync/records';
+import { fileCacheOf } from './file-cache';
+import { claimFile, documentFile, type RemoteFile } from './remote-file';
+
+/** After this long a download goes on in the background. */
+const DOWNLOAD_WAIT_MS = 10_000;
+
+async function copyToCache(account: Account, file: RemoteFile, queued: QueuedFile | undefined): Promise<void> {
+  const uri = queued && (await queuedFileUri(account.id, queued));
+  if (!uri) return;
+  await fileCacheOf(account)
+    .saveCopy(file, uri)
+    .finally(() => dropCopy(uri));
+}
+
+async function cacheDocument(account: Account, document: AssetDocument, queued: QueuedFile | undefined) {
+  const file = documentFile(document);
+  if (!file) return;
+  if (!isPhoto(file.mimeType) || queued?.reencoded) return copyToCache(account, file, queued);
+  // A cached document can be shared, and only the server's copy of this photo is known to have no location.
+  await Promise.race([fileCacheOf(account).save(file), new Promise((done) => setTimeout(done, DOWNLOAD_WAIT_MS))]);
+}
+
+/** Keeps the files that this phone has just uploaded, so that they open offline. A full disk only skips this. */
+export async function cacheUploads(account: Account, reply: Acknowledgement): Promise<void> {
+  if (reply.kind === 'document') await cacheDocument(account, reply.document, reply.files[0]).catch(() => undefined);
+  if (reply.kind !== 'claim') return;
+  for (const photo of reply.claim.photos) {
+    const queued = reply.files.find(({ uploadedAs }) => uploadedAs === photo.id);
+    await copyToCache(account, claimFile(reply.claim.assetId, photo), queued).catch(() => undefined);
+  }
+}
