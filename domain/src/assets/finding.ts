@@ -1,21 +1,54 @@
-import { looseKey } from '../common';
+import { foldText, looseKey } from '../common';
 import type { Asset } from './schemas';
 
-type Named = Pick<Asset, 'id' | 'nickname' | 'year' | 'make' | 'model' | 'vin' | 'hullNumber'>;
+type Searchable = Pick<Asset, 'nickname' | 'year' | 'make' | 'model' | 'vin' | 'hullNumber'>;
 
-const SHORTEST_TAIL = 6;
+/** "F-150" gives "f150", "f" and "150". */
+function wordsOf(text: string): string[] {
+  const parts = foldText(text).match(/\p{L}+|\p{N}+/gu) ?? [];
+  return [...text.split(/\s+/).map(looseKey), ...parts];
+}
 
-const identifierOf = (asset: Named) => asset.vin ?? asset.hullNumber;
+function buildIndex({ nickname, year, make, model, vin, hullNumber }: Searchable) {
+  return {
+    name: looseKey(nickname),
+    nameWords: wordsOf(nickname),
+    otherWords: wordsOf(`${year} ${make} ${model}`),
+    text: [nickname, String(year), make, model, vin ?? hullNumber ?? ''].map(looseKey).join(' '),
+  };
+}
 
-/** Every word must be in the nickname, year, make, model or VIN. Case, accents and punctuation don't count. */
-export function searchAssets<Each extends Named>(assets: Each[], query: string): Each[] {
+type SearchIndex = ReturnType<typeof buildIndex>;
+
+const indexes = new WeakMap<Searchable, SearchIndex>();
+
+function indexOf(asset: Searchable): SearchIndex {
+  const index = indexes.get(asset) ?? buildIndex(asset);
+  indexes.set(asset, index);
+  return index;
+}
+
+function wordScore({ nameWords, otherWords }: SearchIndex, word: string): number {
+  if (nameWords.includes(word)) return 3;
+  if (nameWords.some((each) => each.startsWith(word))) return 2;
+  return otherWords.includes(word) ? 1 : 0;
+}
+
+const score = (index: SearchIndex, words: string[]) =>
+  index.name === words.join('') ? Number.MAX_VALUE : words.reduce((sum, word) => sum + wordScore(index, word), 0);
+
+/**
+ * Every word must be in the nickname, year, make, model or VIN. Case, accents and punctuation don't count.
+ * The exact nickname comes first, then whole words before parts of words. Equal matches keep their order.
+ */
+export function searchAssets<Each extends Searchable>(assets: Each[], query: string): Each[] {
   const words = query.split(/\s+/).map(looseKey).filter(Boolean);
   if (words.length === 0) return assets;
-  return assets.filter((asset) => {
-    const fields = [asset.nickname, String(asset.year), asset.make, asset.model, identifierOf(asset) ?? ''];
-    const text = fields.map(looseKey).join(' ');
-    return words.every((word) => text.includes(word));
-  });
+  return assets
+    .filter((asset) => words.every((word) => indexOf(asset).text.includes(word)))
+    .map((asset) => ({ asset, score: score(indexOf(asset), words) }))
+    .sort((a, b) => b.score - a.score)
+    .map(({ asset }) => asset);
 }
 
 /** Recently used assets first, latest on top; the rest keep their order. */
@@ -23,42 +56,4 @@ export function recentFirst<Each extends { id: string }>(assets: Each[], recentI
   const places = new Map(recentIds.map((id, place) => [id, place]));
   const placeOf = ({ id }: Each) => places.get(id) ?? recentIds.length;
   return [...assets].sort((a, b) => placeOf(a) - placeOf(b));
-}
-
-function shortestDistinctTail(identifiers: string[]): number {
-  const distinct = (length: number) => new Set(identifiers.map((each) => each.slice(-length))).size;
-  const all = new Set(identifiers).size;
-  let length = SHORTEST_TAIL;
-  while (distinct(length) < all) length += 1;
-  return length;
-}
-
-/** For assets that share a year, make and model with another: the end of the VIN that tells them apart, by asset id. */
-export function twinTails(assets: Named[]): Map<string, string> {
-  const families = new Map<string, [id: string, identifier: string][]>();
-  for (const asset of assets) {
-    const key = looseKey(`${asset.year}${asset.make}${asset.model}`);
-    const family = families.get(key) ?? [];
-    family.push([asset.id, identifierOf(asset) ?? '']);
-    families.set(key, family);
-  }
-
-  const tails = new Map<string, string>();
-  for (const family of families.values()) {
-    if (family.length < 2) continue;
-    const length = shortestDistinctTail(family.map(([, identifier]) => identifier));
-    for (const [id, identifier] of family) if (identifier) tails.set(id, identifier.slice(-length));
-  }
-  return tails;
-}
-
-/** For an asset that shares its nickname with another: its year if that tells them apart, or else the end of its VIN. */
-export function namesakeMark(asset: Named, assets: Named[]): string | undefined {
-  const nickname = asset.nickname.toLowerCase();
-  const others = assets.filter((other) => other.id !== asset.id && other.nickname.toLowerCase() === nickname);
-  if (others.length === 0) return undefined;
-  if (others.every(({ year }) => year !== asset.year)) return `(${asset.year})`;
-  const length = shortestDistinctTail([asset, ...others].map((each) => identifierOf(each) ?? ''));
-  const tail = identifierOf(asset)?.slice(-length);
-  return tail && `…${tail}`;
 }

@@ -1,5 +1,6 @@
 export * from './concerns';
 export * from './finding';
+export * from './names';
 export type * from './schemas';
 export * from './traits';
 export type * from './vin';

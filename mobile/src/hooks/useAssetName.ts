@@ -1,9 +1,11 @@
-import { type Asset, namesakeMark } from '@warranty-garage/domain';
+import type { Asset } from '@warranty-garage/domain';
+
+import { uniqueName } from '@/lib/asset-text';
 
 import { useAssets } from './useAssets';
 
-/** Gives an asset's nickname, for where it stands alone. One that two assets share gets what tells them apart. */
+/** Gives an asset's name for where it stands alone, which is never the same as another's. */
 export function useAssetName(): (asset: Asset) => string {
   const { data: assets = [] } = useAssets();
-  return (asset) => [asset.nickname, namesakeMark(asset, assets)].filter(Boolean).join(' ');
+  return (asset) => uniqueName(asset, assets);
 }

@@ -1,7 +1,18 @@
-import type { Asset } from '@warranty-garage/domain';
+import { type Asset, twinSuffixes, type TwinSuffixes } from '@warranty-garage/domain';
 
-import { t } from '@/i18n';
+/** "2021 Ford F-150", then what tells it from a twin. */
+export const describeAsset = ({ year, make, model }: Pick<Asset, 'year' | 'make' | 'model'>, suffix?: string): string =>
+  `${year} ${make} ${model}${suffix ? ` · ${suffix}` : ''}`;
 
-/** "2021 Ford F-150", then the end of the VIN if it has a twin. */
-export const describeAsset = ({ year, make, model }: Pick<Asset, 'year' | 'make' | 'model'>, tail?: string): string =>
-  `${year} ${make} ${model}${tail ? ` · ${t.garage.endingIn(tail)}` : ''}`;
+const suffixCache = new WeakMap<Asset[], TwinSuffixes>();
+
+/** Computed once for each version of the garage, however many screens ask. */
+export function suffixesOf(garage: Asset[]): TwinSuffixes {
+  const suffixes = suffixCache.get(garage) ?? twinSuffixes(garage);
+  suffixCache.set(garage, suffixes);
+  return suffixes;
+}
+
+/** The nickname, then what tells it from another asset with the same one. */
+export const uniqueName = ({ id, nickname }: Asset, garage: Asset[]): string =>
+  [nickname, suffixesOf(garage).name.get(id)].filter(Boolean).join(' ');

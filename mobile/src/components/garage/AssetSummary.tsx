@@ -12,13 +12,13 @@ import { AssetAvatar } from './AssetAvatar';
 
 export interface AssetSummaryProps {
   asset: Asset;
-  /** The end of the VIN, for an asset that has a twin. */
-  tail?: string;
+  /** What tells it from a twin, such as the end of its VIN. */
+  suffix?: string;
   active: boolean;
 }
 
 /** An asset as the Garage and the switcher both list it. */
-export function AssetSummary({ asset, tail, active }: AssetSummaryProps) {
+export function AssetSummary({ asset, suffix, active }: AssetSummaryProps) {
   const format = useFormat();
   const odometerKm = ASSET_TRAITS[asset.type].hasOdometer ? (asset.reading?.odometerKm ?? null) : null;
   return (
@@ -30,7 +30,7 @@ export function AssetSummary({ asset, tail, active }: AssetSummaryProps) {
             <Text variant="heading" numberOfLines={2}>
               {asset.nickname}
             </Text>
-            <Text variant="caption">{describeAsset(asset, tail)}</Text>
+            <Text variant="caption">{describeAsset(asset, suffix)}</Text>
           </Column>
           {active && (
             <Row role="img" aria-label={t.garage.active}>

@@ -4,14 +4,19 @@ import { StyleSheet } from 'react-native';
 
 import { space } from '@/constants/theme';
 import { useSetActiveAsset } from '@/hooks/useActiveAsset';
-import { useAssetName } from '@/hooks/useAssetName';
+import { useAssets } from '@/hooks/useAssets';
 import { t } from '@/i18n';
+import { suffixesOf, uniqueName } from '@/lib/asset-text';
 
 import { Dropdown } from '@/components/ui/Dropdown';
 import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { SwitcherMenu } from './SwitcherMenu';
+
+/** What a narrow header fits on one line at the title's size. */
+const TITLE_CHARACTERS = 12;
 
 interface Props {
   active: Asset;
@@ -21,7 +26,9 @@ interface Props {
 
 /** A header's title: the active asset's name, which drops down the others. Choosing one stays on the same screen. */
 export function AssetSwitcher({ active, compact }: Props) {
-  const nameOf = useAssetName();
+  const { data: assets = [] } = useAssets();
+  const suffix = suffixesOf(assets).name.get(active.id);
+  const name = uniqueName(active, assets);
   const [open, setOpen] = useState(false);
   const setActiveAsset = useSetActiveAsset();
   const close = () => setOpen(false);
@@ -34,14 +41,18 @@ export function AssetSwitcher({ active, compact }: Props) {
   return (
     <>
       <Touchable
-        aria-label={t.garage.switcher.open(nameOf(active))}
+        aria-label={t.garage.switcher.open(name)}
         aria-expanded={open}
         onPress={() => setOpen(true)}
         style={styles.button}
       >
-        <Text variant={compact ? 'heading' : 'title'} numberOfLines={1} style={styles.name}>
-          {nameOf(active)}
-        </Text>
+        <Row wrap gap="none" align="baseline" style={styles.shrinks}>
+          <Text variant={compact || name.length > TITLE_CHARACTERS ? 'heading' : 'title'} numberOfLines={2} style={styles.shrinks}>
+            {suffix ? `${active.nickname} ` : active.nickname}
+          </Text>
+          {/* Apart from the nickname, so that it is never cut off. */}
+          {suffix && <Text variant="label" tone="muted">{suffix}</Text>}
+        </Row>
         <Icon name="expand" tone="accent" />
       </Touchable>
       {open && (
@@ -62,6 +73,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     gap: space.xs,
     marginVertical: -7,
+    paddingVertical: 7,
   },
-  name: { flexShrink: 1 },
+  shrinks: { flexShrink: 1 },
 });

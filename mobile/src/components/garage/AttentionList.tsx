@@ -1,8 +1,10 @@
+import type { Asset } from '@warranty-garage/domain';
 import { useState } from 'react';
 
 import type { AttentionItem } from '@/hooks/useAttention';
 import { useOpenAsset } from '@/hooks/useOpenAsset';
 import { t } from '@/i18n';
+import { uniqueName } from '@/lib/asset-text';
 
 import { RowsCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListCard';
@@ -10,7 +12,7 @@ import { Section } from '@/components/ui/Section';
 
 const SHOWN_AT_FIRST = 3;
 
-export function AttentionList({ items, tails }: { items: AttentionItem[]; tails: Map<string, string> }) {
+export function AttentionList({ items, assets }: { items: AttentionItem[]; assets: Asset[] }) {
   const [unfolded, setUnfolded] = useState(false);
   const openAsset = useOpenAsset();
   if (items.length === 0) return null;
@@ -23,10 +25,9 @@ export function AttentionList({ items, tails }: { items: AttentionItem[]; tails:
   return (
     <Section title={words.title} action={items.length > SHOWN_AT_FIRST ? fold : undefined}>
       <RowsCard>
-        {items.slice(0, unfolded ? undefined : SHOWN_AT_FIRST).map(({ key, asset, href, detail, ...look }) => {
-          const tail = tails.get(asset.id);
-          const subtitle = [asset.nickname, tail && t.garage.endingIn(tail), detail].filter(Boolean).join(' · ');
-          return <ListRow key={key} {...look} subtitle={subtitle} onPress={() => openAsset(asset.id, href)} />;
+        {items.slice(0, unfolded ? undefined : SHOWN_AT_FIRST).map(({ key, asset, href, title, detail, icon, tone }) => {
+          const subtitle = [uniqueName(asset, assets), detail].filter(Boolean).join(' · ');
+          return <ListRow key={key} icon={icon} tone={tone} title={title} subtitle={subtitle} onPress={() => openAsset(asset.id, href)} />;
         })}
       </RowsCard>
     </Section>

@@ -1,9 +1,10 @@
-import { type Asset, twinTails } from '@warranty-garage/domain';
-import { memo, useMemo } from 'react';
+import type { Asset } from '@warranty-garage/domain';
+import { memo } from 'react';
 
 import { activeAmong } from '@/hooks/useActiveAsset';
 import { useAttention } from '@/hooks/useAttention';
 import { useGarageView } from '@/hooks/useGarageView';
+import { suffixesOf } from '@/lib/asset-text';
 
 import { ListBody } from '@/components/ui/ListBody';
 import { AssetCard } from './AssetCard';
@@ -22,18 +23,18 @@ export const GarageList = memo(function GarageList({ assets, recentIds, onRefres
   const activeId = activeAmong(assets, recentIds)?.id;
   const attention = useAttention(assets);
   const view = useGarageView(assets, attention, recentIds);
-  const tails = useMemo(() => twinTails(assets), [assets]);
+  const suffixes = suffixesOf(assets).description;
   return (
     <ListBody
       data={view.shown}
       keyExtractor={({ id }) => id}
-      renderItem={({ item }) => <AssetCard asset={item} tail={tails.get(item.id)} active={item.id === activeId} />}
+      renderItem={({ item }) => <AssetCard asset={item} suffix={suffixes.get(item.id)} active={item.id === activeId} />}
       ListEmptyComponent={NoMatch}
       onRefresh={onRefresh}
       header={
         <>
           <StrandedItems assets={assets} />
-          <AttentionList items={attention} tails={tails} />
+          <AttentionList items={attention} assets={assets} />
           <GarageControls view={view} total={assets.length} />
         </>
       }

@@ -1,4 +1,4 @@
-import { type Asset, recentFirst, searchAssets, twinTails } from '@warranty-garage/domain';
+import { type Asset, recentFirst, searchAssets } from '@warranty-garage/domain';
 import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -8,6 +8,7 @@ import { useRecentAssetIds } from '@/hooks/useActiveAsset';
 import { useAssets } from '@/hooks/useAssets';
 import { SEARCH_ABOVE } from '@/hooks/useGarageView';
 import { t } from '@/i18n';
+import { suffixesOf } from '@/lib/asset-text';
 
 import { Button } from '@/components/ui/Button';
 import { Divider } from '@/components/ui/Card';
@@ -29,12 +30,12 @@ export function SwitcherMenu({ activeId, onChoose, onLeave }: Props) {
   const { data: assets = NONE } = useAssets();
   const recentIds = useRecentAssetIds();
   const [query, setQuery] = useState('');
-  const tails = useMemo(() => twinTails(assets), [assets]);
+  const suffixes = suffixesOf(assets).description;
   const shown = useMemo(() => searchAssets(recentFirst(assets, recentIds), query), [assets, recentIds, query]);
 
   const row = (asset: Asset) => (
     <Touchable testID="switcher-row" onPress={() => onChoose(asset.id)} style={styles.row}>
-      <AssetSummary asset={asset} tail={tails.get(asset.id)} active={asset.id === activeId} />
+      <AssetSummary asset={asset} suffix={suffixes.get(asset.id)} active={asset.id === activeId} />
     </Touchable>
   );
 
