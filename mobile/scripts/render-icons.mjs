@@ -1,4 +1,4 @@
-// Draws the icons and the splash image from `assets/mark.svg`. Run it after changing the mark.
+// Draws the icons and the splash image from the SVG files in `assets/`. Run it after changing one.
 import { readFileSync } from 'node:fs';
 
 import sharp from 'sharp';
@@ -25,3 +25,5 @@ for (const { file, size, behind = '', scale = 1, opaque } of IMAGES) {
   const image = sharp(Buffer.from(svg));
   await (opaque ? image.removeAlpha() : image).png({ compressionLevel: 9 }).toFile(file);
 }
+
+await sharp('assets/motorcycle.svg').resize(144).png({ palette: true }).toFile('assets/motorcycle.png');

@@ -56,7 +56,6 @@ export const glyphs = {
   tip: 'bulb',
   // Assets
   vehicle: 'car-sport',
-  motorcycle: 'bicycle',
   boat: 'boat',
   rv: 'bus',
   other: 'cube',
@@ -111,4 +110,5 @@ export const glyphs = {
   web: 'globe',
 } as const;
 
-export type IconName = keyof typeof glyphs;
+/** Ionicons has no motorcycle, so `Icon` draws our own. */
+export type IconName = keyof typeof glyphs | 'motorcycle';
