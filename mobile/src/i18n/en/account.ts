@@ -20,6 +20,8 @@ export const account = {
   noPhone: 'Look for the phone number on your contract.',
   profile: {
     title: 'Profile',
+    name: 'Your name',
+    changeName: 'Change name',
     account: 'Account',
     help: 'Help',
     helpBody: (administrator: string | null) =>

@@ -6,7 +6,7 @@ import * as SecureStore from 'expo-secure-store';
 import { currentAccount } from '@/services/session/session';
 import { queueOf } from '@/services/sync/device/account-queue';
 import { anAsset, aReading, aUser } from '@test/fixtures';
-import { advance, press, renderApp, setOnline } from '@test/render';
+import { advance, fill, press, renderApp, setOnline } from '@test/render';
 import { problem, server } from '@test/server';
 
 const api = {
@@ -36,6 +36,17 @@ test('shows who is signed in, and a change of units reaches the Garage at once',
   await press('Kilometers', 'radio');
   await press('Back');
   expect(screen.getByText(/48,210 km/)).toBeOnTheScreen();
+});
+
+test('the name can be changed, but not to nothing', async () => {
+  await renderApp('/profile', { api: { 'PATCH /me': ({ body }) => aUser(body) } });
+  await press('Change name');
+  await fill('Your name', ' ');
+  await press('Save');
+  expect(screen.getByText('Enter your name.')).toBeOnTheScreen();
+  await fill('Your name', 'Dana Okafor');
+  await press('Save');
+  expect(screen.getByText('Dana Okafor')).toBeOnTheScreen();
 });
 
 test('offline, a change of units says that it wasn’t saved', async () => {
