@@ -36,11 +36,14 @@ export const coverageSchema = z.object({
 
 export const TERMS_QUESTIONS = ['fuel', 'boughtNew', 'trim'] as const;
 
+const typicalTermSchema = coverageSchema
+  .omit({ id: true, assetId: true, source: true })
+  .extend({ note: z.string().nullable() });
+
 export const typicalTermsSchema = z.object({
   applied: z.boolean().describe('Whether the asset’s coverages follow these terms. If not, they are an offer.'),
-  terms: z.array(
-    coverageSchema.omit({ id: true, assetId: true, source: true }).extend({ note: z.string().nullable() }),
-  ),
+  terms: z.array(typicalTermSchema),
+  restorable: z.array(typicalTermSchema).optional().describe('Terms that the owner removed, and can restore.'),
   questions: z.array(z.enum(TERMS_QUESTIONS)).describe('Unanswered facts that could lengthen a term.'),
   trims: z.array(z.string()).describe('The answers to the `trim` question.'),
   trim: z.string().nullable(),

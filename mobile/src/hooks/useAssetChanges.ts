@@ -1,8 +1,8 @@
 import { type QueryClient, useQueryClient } from '@tanstack/react-query';
 import type { Asset, AssetInput } from '@warranty-garage/domain';
+import { useState } from 'react';
 
-import { type AssetChanges, createAsset, deleteAsset, updateAsset } from '@/services/api/assets';
-import { isApiError } from '@/services/api/errors';
+import { type AssetChanges, createAssetOnce, deleteAsset, updateAsset } from '@/services/api/assets';
 
 import { assetsQuery } from './useAssets';
 import { useQueue } from './useQueue';
@@ -14,16 +14,21 @@ async function changeGarage(queryClient: QueryClient, change: (assets: Asset[]) 
   void queryClient.invalidateQueries();
 }
 
+/** For one asset's form: however often it saves, one asset is made. */
+export function useAddAsset(): (input: AssetInput) => Promise<Asset> {
+  const queryClient = useQueryClient();
+  const [create] = useState(createAssetOnce);
+  return async (input) => {
+    const added = await create(input);
+    await changeGarage(queryClient, (assets) => [...assets.filter(({ id }) => id !== added.id), added]);
+    return added;
+  };
+}
+
 export function useAssetChanges() {
   const queryClient = useQueryClient();
   const queue = useQueue();
   return {
-    async add(input: AssetInput): Promise<Asset> {
-      const added = await createAsset(input);
-      await changeGarage(queryClient, (assets) => [...assets.filter(({ id }) => id !== added.id), added]);
-      return added;
-    },
-
     async change(assetId: string, changes: AssetChanges): Promise<Asset> {
       const changed = await updateAsset(assetId, changes);
       await changeGarage(queryClient, (assets) => assets.map((asset) => (asset.id === assetId ? changed : asset)));
@@ -31,9 +36,7 @@ export function useAssetChanges() {
     },
 
     async remove(assetId: string): Promise<void> {
-      await deleteAsset(assetId).catch((error: unknown) => {
-        if (!isApiError(error, 'not_found')) throw error;
-      });
+      await deleteAsset(assetId);
       await queue.discardAll(assetId);
       queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey.includes(assetId) });
       await changeGarage(queryClient, (assets) => assets.filter(({ id }) => id !== assetId));

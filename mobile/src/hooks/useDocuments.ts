@@ -2,7 +2,6 @@ import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { AssetDocument, DocumentChanges } from '@warranty-garage/domain';
 
 import { deleteDocument, fetchDocuments, updateDocument } from '@/services/api/documents';
-import { isApiError } from '@/services/api/errors';
 
 export const documentsQuery = (assetId: string) =>
   queryOptions({ queryKey: ['documents', assetId], queryFn: () => fetchDocuments(assetId) });
@@ -23,10 +22,7 @@ export function useDocumentChanges({ id, assetId }: AssetDocument) {
   return {
     update: async (changes: DocumentChanges) => replaceWith(await updateDocument(id, changes)),
     async remove() {
-      // Deleted on another phone is deleted all the same.
-      await deleteDocument(id).catch((error: unknown) => {
-        if (!isApiError(error, 'not_found')) throw error;
-      });
+      await deleteDocument(id);
       await replaceWith();
     },
   };

@@ -1,14 +1,15 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { Asset, AssetInput, Coverage, CoverageInput } from '@warranty-garage/domain';
 import { endingInReading } from '@warranty-garage/domain/warranty/forecast';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 
 import {
   applyTypicalTerms,
-  createCoverage,
+  createCoverageOnce,
   deleteCoverage,
   fetchOdometerHistory,
   fetchTypicalTerms,
+  type TypicalTermsChoice,
   updateCoverage,
 } from '@/services/api/warranty';
 
@@ -35,9 +36,11 @@ function useReloadWarranty(assetId: string) {
     );
 }
 
+/** For one coverage's form: however often it saves a new coverage, one is made. */
 export function useCoverageChanges(assetId: string) {
   const queryClient = useQueryClient();
   const reload = useReloadWarranty(assetId);
+  const [create] = useState(() => createCoverageOnce(assetId));
 
   function replace(id: string, ...saved: Coverage[]) {
     patchCachedAsset(queryClient, assetId, ({ coverages }) => ({
@@ -48,7 +51,7 @@ export function useCoverageChanges(assetId: string) {
 
   return {
     async save(input: CoverageInput, existing: Coverage | undefined) {
-      const saved = await (existing ? updateCoverage(existing, input) : createCoverage(assetId, input));
+      const saved = await (existing ? updateCoverage(existing, input) : create(input));
       replace(saved.id, saved);
     },
     async remove(coverage: Coverage) {
@@ -58,10 +61,9 @@ export function useCoverageChanges(assetId: string) {
   };
 }
 
-/** Accepts the offered terms or, given a trim, answers that question. Null takes the answer back. */
 export function useApplyTypicalTerms(assetId: string) {
   const reload = useReloadWarranty(assetId);
-  return useMutation({ mutationFn: (trim?: string | null) => applyTypicalTerms(assetId, trim), onSuccess: reload });
+  return useMutation({ mutationFn: (choice: TypicalTermsChoice) => applyTypicalTerms(assetId, choice), onSuccess: reload });
 }
 
 /** Saves a fact about the asset that its warranty depends on. */

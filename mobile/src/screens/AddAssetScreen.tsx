@@ -1,20 +1,13 @@
 import type { AssetInput } from '@warranty-garage/domain';
 
-import { useAssetForm } from '@/components/asset-form/asset-form';
-import { AssetFields } from '@/components/asset-form/AssetFields';
-import { FormScreen } from '@/components/ui/form/FormScreen';
-import { useAssetChanges } from '@/hooks/useAssetChanges';
+import { AssetForm } from '@/components/asset-form/AssetForm';
+import { useAddAsset } from '@/hooks/useAssetChanges';
 import { useOpenAsset } from '@/hooks/useOpenAsset';
 import { t } from '@/i18n';
 
 export function AddAssetScreen() {
-  const form = useAssetForm();
-  const { add } = useAssetChanges();
+  const add = useAddAsset();
   const openAsset = useOpenAsset();
   const save = async (input: AssetInput) => openAsset((await add(input)).id);
-  return (
-    <FormScreen form={form} eyebrow={t.common.tabs.garage} title={t.garage.form.addTitle} onSubmit={save}>
-      <AssetFields form={form} />
-    </FormScreen>
-  );
+  return <AssetForm eyebrow={t.common.tabs.garage} title={t.garage.form.addTitle} onSave={save} />;
 }

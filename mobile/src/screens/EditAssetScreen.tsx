@@ -1,12 +1,10 @@
-import type { Asset, AssetInput } from '@warranty-garage/domain';
-import { useState } from 'react';
+import { type Asset, type AssetInput, type FieldError, typedNickname } from '@warranty-garage/domain';
+import { DECODED_FIELDS } from '@warranty-garage/domain/assets/decoded-fields';
+import { useRef, useState } from 'react';
 
-import { useAssetForm } from '@/components/asset-form/asset-form';
-import { AssetFields } from '@/components/asset-form/AssetFields';
-import { DeleteAsset } from '@/components/asset-form/DeleteAsset';
+import { AssetForm, type Confirm, type Question } from '@/components/asset-form/AssetForm';
+import { LossRow } from '@/components/asset-form/LossRow';
 import { RouteAsset } from '@/components/shell/RouteAsset';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { FormScreen } from '@/components/ui/form/FormScreen';
 import { useAssetChanges } from '@/hooks/useAssetChanges';
 import { useAssetName } from '@/hooks/useAssetName';
 import { useOpenAsset } from '@/hooks/useOpenAsset';
@@ -15,47 +13,46 @@ import { isApiError } from '@/services/api/errors';
 
 const words = t.garage.form;
 
+function lossQuestion({ type }: AssetInput, losses: FieldError[]): Question {
+  const isNewType = losses.some(({ field }) => field === 'type');
+  return {
+    ...(isNewType ? words.newType(t.garage.types[type]) : words.newIdentifier),
+    destructive: true,
+    message: words.losses,
+    children: losses.map(({ message }) => <LossRow key={message} icon="excluded" text={message} />),
+  };
+}
+
 function EditAsset({ asset }: { asset: Asset }) {
   const nameOf = useAssetName();
-  const [opened] = useState(asset);
-  const form = useAssetForm(opened);
+  const [opened] = useState({ ...asset, nickname: typedNickname(asset) });
   const { change } = useAssetChanges();
   const openAsset = useOpenAsset();
-  const [question, setQuestion] = useState<{ message: string; answer: (drop: boolean) => void } | null>(null);
+  /** Kept across tries, since one whose reply was lost may have saved a value that the owner then undid. */
+  const editedFields = useRef(new Set<keyof AssetInput>());
 
-  const askToDropLinks = (message: string) =>
-    new Promise<boolean>((answer) => setQuestion({ message, answer })).finally(() => setQuestion(null));
+  /** Only what was edited here is sent, so a change made meanwhile on another phone stays. */
+  function changesIn(input: AssetInput) {
+    const edited = editedFields.current;
+    for (const field of Object.keys(input) as (keyof AssetInput)[]) if (input[field] !== opened[field]) edited.add(field);
+    // Left out, these would follow the VIN on the server, whatever the form shows.
+    if (edited.has('vin')) for (const field of DECODED_FIELDS) edited.add(field);
+    return Object.fromEntries([...edited].map((field) => [field, input[field]]));
+  }
 
-  async function save(input: AssetInput) {
-    // Only what was changed here is sent, so a change made meanwhile on another phone stays.
-    const changes = Object.fromEntries(
-      Object.entries(input).filter(([field, value]) => value !== opened[field as keyof AssetInput]),
-    );
+  async function save(input: AssetInput, confirm: Confirm) {
+    const changes = changesIn(input);
     try {
       await change(asset.id, changes);
     } catch (error) {
-      if (!isApiError(error) || error.code !== 'links_would_drop') throw error;
-      if (!(await askToDropLinks(error.message))) return form.setError('root', { message: words.dropLinks.declined });
+      if (!isApiError(error, 'links_would_drop')) throw error;
+      if (!(await confirm(lossQuestion(input, error.fieldErrors)))) return;
       await change(asset.id, { ...changes, dropLinks: true });
     }
     openAsset(asset.id);
   }
 
-  return (
-    <FormScreen form={form} eyebrow={nameOf(asset)} title={words.editTitle} back="/dashboard" onSubmit={save}>
-      <AssetFields form={form} editedId={asset.id} />
-      <DeleteAsset asset={asset} form={form} />
-      <ConfirmSheet
-        destructive
-        visible={question !== null}
-        title={words.dropLinks.title}
-        message={question?.message}
-        confirmLabel={words.dropLinks.confirm}
-        onConfirm={() => question?.answer(true)}
-        onClose={() => question?.answer(false)}
-      />
-    </FormScreen>
-  );
+  return <AssetForm asset={asset} eyebrow={nameOf(asset)} title={words.editTitle} back="/dashboard" onSave={save} />;
 }
 
 export function EditAssetScreen() {

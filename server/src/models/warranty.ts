@@ -9,7 +9,7 @@ export interface WarrantyChoiceRow {
   /** Whether the asset follows the table of typical terms. Null until a decode or the owner decides. */
   typicalTerms: 0 | 1 | null;
   trim: string | null;
-  /** JSON list of the kinds that the owner has edited or removed, which the table never touches again. */
+  /** JSON list of the kinds that the owner has edited or removed, which the table leaves alone until restored. */
   ownedKinds: string;
 }
 

@@ -7,6 +7,7 @@ import {
 } from '@warranty-garage/domain/schemas';
 import * as z from 'zod';
 
+import { sendProblem } from '../core/error-handler';
 import type { Router } from '../core/module';
 import { redeemCode } from '../services/accounts/codes';
 import { deleteAccount } from '../services/accounts/deletion';
@@ -54,7 +55,14 @@ export const accountRoutes: Router = (api, ctx) => {
 
   api.delete(
     '/me',
-    { schema: { tags, summary: 'Delete the account with its assets, documents and links', response: noContent } },
+    {
+      schema: { tags, summary: 'Delete the account with its assets, documents and links', response: noContent },
+      // A repeat is stopped by the guard, and has still succeeded.
+      errorHandler(error, request, reply) {
+        if (error.code === 'account_deleted') void reply.status(204).send();
+        else void sendProblem(error, request, reply);
+      },
+    },
     async ({ ownerId }, reply) => {
       await deleteAccount(ctx, ownerId);
       return reply.status(204).send();

@@ -5,6 +5,7 @@ import type { Router } from '../core/module';
 import { createAsset, updateAsset } from '../services/asset-lifecycle/changes';
 import { getAsset, listAssets } from '../services/assets/garage';
 import { deleteAsset } from '../services/asset-lifecycle/removal';
+import { idempotencyHeaders } from '../services/idempotency';
 import { idParams, noContent } from './params';
 
 const tags = ['Assets'];
@@ -14,7 +15,7 @@ const changesSchema = z.looseObject({
   dropLinks: z
     .boolean()
     .optional()
-    .describe('Confirms that a new VIN may drop the car link and the contracts tied to the old one.'),
+    .describe('Confirms the losses that a 409 `links_would_drop` listed for a new type, VIN or hull number.'),
 });
 
 export const assetRoutes: Router = (api, ctx) => {
@@ -32,8 +33,8 @@ export const assetRoutes: Router = (api, ctx) => {
 
   api.post(
     '/assets',
-    { schema: { tags, summary: 'Add an asset', body: assetInputSchema, response: { 201: assetSchema } } },
-    async ({ ownerId, body }, reply) => reply.status(201).send(await createAsset(ctx, ownerId, body)),
+    { schema: { tags, summary: 'Add an asset', headers: idempotencyHeaders, body: assetInputSchema, response: { 201: assetSchema } } },
+    async ({ ownerId, body, headers }, reply) => reply.status(201).send(await createAsset(ctx, ownerId, body, headers['idempotency-key'])),
   );
 
   api.get(
@@ -48,6 +49,7 @@ export const assetRoutes: Router = (api, ctx) => {
     schema: {
       tags,
       summary: 'Change any of the fields of a new asset; omitted ones stay',
+      description: 'Omitted values that came from the VIN follow a new one, and a blank nickname follows the model.',
       params: idParams,
       body: changesSchema,
       response: { 200: assetSchema },

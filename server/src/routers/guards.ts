@@ -2,6 +2,7 @@ import type { FastifyRequest } from 'fastify';
 
 import type { Context } from '../core/context';
 import { Problem } from '../core/problems';
+import { isTokenOfDeletedAccount } from '../services/accounts/deletion';
 import { findSession } from '../services/accounts/sessions';
 import { findAdminKey } from '../services/admin/keys';
 
@@ -9,8 +10,13 @@ export const bearerToken = (request: FastifyRequest) =>
   /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
 
 export const ownerGuard = (ctx: Context) => async (request: FastifyRequest) => {
-  const session = await findSession(ctx, bearerToken(request));
-  if (!session) throw new Problem(401, 'unauthenticated', 'Sign in to continue.');
+  const token = bearerToken(request);
+  const session = await findSession(ctx, token);
+  if (!session) {
+    throw (await isTokenOfDeletedAccount(ctx, token))
+      ? new Problem(401, 'account_deleted', 'This account was deleted.')
+      : new Problem(401, 'unauthenticated', 'Sign in to continue.');
+  }
   request.ownerId = session.userId;
   request.sessionId = session.id;
 };

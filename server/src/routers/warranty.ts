@@ -9,6 +9,7 @@ import {
 import * as z from 'zod';
 
 import type { Router } from '../core/module';
+import { idempotencyHeaders } from '../services/idempotency';
 import { addCoverage, deleteCoverage, listCoverages, updateCoverage } from '../services/warranty/coverages';
 import { applyTypicalTerms, getTypicalTerms } from '../services/warranty/prefill';
 import { decodeVin } from '../services/warranty/vin';
@@ -51,12 +52,13 @@ export const warrantyRoutes: Router = (api, ctx) => {
         tags,
         summary: 'Add a coverage; without a label it replaces the prefilled one of its kind',
         params: idParams,
+        headers: idempotencyHeaders,
         body: coverageInputSchema,
         response: { 201: coverageSchema },
       },
     },
-    async ({ ownerId, params, body }, reply) =>
-      reply.status(201).send(await addCoverage(ctx, ownerId, params.id, body)),
+    async ({ ownerId, params, body, headers }, reply) =>
+      reply.status(201).send(await addCoverage(ctx, ownerId, params.id, body, headers['idempotency-key'])),
   );
 
   api.route({
@@ -77,7 +79,7 @@ export const warrantyRoutes: Router = (api, ctx) => {
     {
       schema: {
         tags,
-        summary: 'Remove a coverage; a prefilled one does not come back',
+        summary: 'Remove a coverage; a prefilled one comes back only if restored',
         params: coverageParams,
         response: noContent,
       },
@@ -106,9 +108,9 @@ export const warrantyRoutes: Router = (api, ctx) => {
     {
       schema: {
         tags,
-        summary: 'Use the typical terms, optionally naming the trim',
+        summary: 'Use the typical terms, optionally naming the trim or restoring removed ones',
         params: idParams,
-        body: z.object({ trim: z.string().nullable().optional() }),
+        body: z.object({ trim: z.string().nullable().optional(), restore: z.boolean().optional() }),
         response: { 200: typicalTermsSchema },
       },
     },

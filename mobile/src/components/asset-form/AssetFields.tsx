@@ -11,6 +11,7 @@ import type { AssetFormState } from './asset-form';
 import { ColorField } from './ColorField';
 import { DateFields } from './DateFields';
 import { DuplicateNotice } from './DuplicateNotice';
+import type { VinDecode } from './useVinDecode';
 import { IDENTIFIER_KEYBOARD, VinFields } from './VinFields';
 
 const words = t.garage.form;
@@ -18,14 +19,20 @@ const words = t.garage.form;
 const TYPE_CHOICES = ASSET_TYPES.map((value) => ({ value, label: t.garage.types[value] }));
 const FUEL_CHOICES = FUELS.map((value) => ({ value, label: t.garage.fuels[value] }));
 
-export function AssetFields({ form, editedId }: { form: AssetFormState; editedId?: string }) {
+interface Props {
+  form: AssetFormState;
+  vinDecode: VinDecode;
+  editedId?: string;
+}
+
+export function AssetFields({ form, vinDecode, editedId }: Props) {
   const { control } = form;
   const [type, model] = useWatch({ control, name: ['type', 'model'] });
   return (
     <>
       <PickerField control={control} name="type" label={words.type} options={TYPE_CHOICES} />
       {ASSET_TRAITS[type].identifier === 'vin' ? (
-        <VinFields form={form} />
+        <VinFields form={form} vinDecode={vinDecode} />
       ) : (
         <TextField
           control={control}

@@ -2,11 +2,13 @@ import { useWatch } from 'react-hook-form';
 
 import { useToday } from '@/hooks/useClock';
 import { t } from '@/i18n';
+import { inServiceWarningText } from '@/lib/asset-warnings';
 
 import { Button } from '@/components/ui/Button';
 import { ChoiceField } from '@/components/ui/form/ChoiceField';
 import { DateField } from '@/components/ui/form/DateField';
 import { Column } from '@/components/ui/Layout';
+import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import type { AssetFormState } from './asset-form';
 
@@ -20,10 +22,11 @@ const CONDITIONS = [
 export function DateFields({ form }: { form: AssetFormState }) {
   const { control } = form;
   const today = useToday();
-  const [boughtNew, purchaseDate, inServiceDate] = useWatch({
+  const [year, boughtNew, purchaseDate, inServiceDate] = useWatch({
     control,
-    name: ['boughtNew', 'purchaseDate', 'inServiceDate'],
+    name: ['year', 'boughtNew', 'purchaseDate', 'inServiceDate'],
   });
+  const warning = inServiceWarningText({ year, purchaseDate, inServiceDate });
   // A used asset's warranty started with its first owner, so its purchase date would overstate what is left.
   const offerPurchaseDate = boughtNew === true && purchaseDate !== null && inServiceDate === null;
   const copyPurchaseDate = () => form.setValue('inServiceDate', purchaseDate, { shouldDirty: true });
@@ -41,6 +44,7 @@ export function DateFields({ form }: { form: AssetFormState }) {
           max={today}
           optional
         />
+        {warning && <Notice tone="warning" message={warning} />}
         {offerPurchaseDate && (
           <Button compact variant="secondary" label={words.usePurchaseDate} onPress={copyPurchaseDate} />
         )}

@@ -10,10 +10,10 @@ import { useDrafts, useQueueEntries } from '@/hooks/useQueue';
 import { t } from '@/i18n';
 
 import { CallButton } from '@/components/ui/CallButton';
-import { Icon } from '@/components/ui/Icon';
-import { Column, Row } from '@/components/ui/Layout';
+import { Column } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
+import { LossRow } from './LossRow';
 
 const words = t.garage.removal;
 
@@ -72,12 +72,7 @@ export function DeletionEffects({ asset }: { asset: Asset }) {
         {losses.map(
           ([icon, loss]) =>
             loss && (
-              <Row key={icon} gap="gap">
-                <Icon name={icon} tone="bad" />
-                <Column grow>
-                  <Text>{loss}</Text>
-                </Column>
-              </Row>
+              <LossRow key={icon} icon={icon} text={loss} />
             ),
         )}
       </Column>

@@ -1,11 +1,14 @@
 import { ASSET_TRAITS } from '@warranty-garage/domain';
 import { normalizeIdentifier } from '@warranty-garage/domain/schemas';
+import { useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 
+import { useAssetName } from '@/hooks/useAssetName';
 import { useAssets } from '@/hooks/useAssets';
 import { useOpenAsset } from '@/hooks/useOpenAsset';
 import { t } from '@/i18n';
 
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Notice } from '@/components/ui/Notice';
 import type { AssetFormState } from './asset-form';
 
@@ -14,22 +17,39 @@ export function DuplicateNotice({ form, editedId }: { form: AssetFormState; edit
   const { control } = form;
   const field = ASSET_TRAITS[useWatch({ control, name: 'type' })].identifier;
   const typed = normalizeIdentifier(useWatch({ control, name: field }) ?? '');
-  const holder = useAssets().data?.find((asset) => asset.id !== editedId && asset[field] === typed);
+  const duplicate = useAssets().data?.find((asset) => asset.id !== editedId && asset[field] === typed);
+  const nameOf = useAssetName();
   const openAsset = useOpenAsset();
+  const [asking, setAsking] = useState(false);
   // Once saved, the new asset would be its own duplicate.
-  const { isSubmitting, isSubmitSuccessful } = useFormState({ control });
-  if (!holder || isSubmitting || isSubmitSuccessful) return null;
+  const { isSubmitting, isSubmitSuccessful, dirtyFields } = useFormState({ control });
+  if (!duplicate || isSubmitting || isSubmitSuccessful) return null;
 
-  function openHolder(assetId: string) {
-    // A new form that holds only a known VIN has nothing to lose, so leaving it asks no question.
-    if (editedId === undefined) form.reset();
-    openAsset(assetId);
-  }
+  // The number itself is already in the garage, so only the other fields can be lost.
+  const hasInput = Object.entries(dirtyFields).some(([name, dirty]) => dirty && name !== field && name !== 'type');
 
-  const open = {
-    label: t.garage.form.openDuplicate,
-    variant: 'secondary',
-    onPress: () => openHolder(holder.id),
-  } as const;
-  return <Notice message={t.garage.form.duplicate(holder.nickname)} action={open} />;
+  const discardAndOpen = () => {
+    form.reset();
+    openAsset(duplicate.id);
+  };
+  const onPress = hasInput ? () => setAsking(true) : discardAndOpen;
+
+  return (
+    <>
+      <Notice
+        message={t.garage.form.duplicate(nameOf(duplicate))}
+        action={{ label: t.garage.form.openDuplicate, variant: 'secondary', onPress }}
+      />
+      <ConfirmSheet
+        destructive
+        visible={asking}
+        title={t.common.leave.title}
+        message={t.common.leave.body}
+        confirmLabel={t.common.leave.discard}
+        cancelLabel={t.common.leave.stay}
+        onConfirm={discardAndOpen}
+        onClose={() => setAsking(false)}
+      />
+    </>
+  );
 }

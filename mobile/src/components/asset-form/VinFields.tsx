@@ -1,20 +1,21 @@
-import type { DecodedVin } from '@warranty-garage/domain';
+import { isChassisVin, vinMismatches } from '@warranty-garage/domain/assets/decoded-fields';
 import { hasValidCheckDigit, vinSchema } from '@warranty-garage/domain/schemas';
 import { useWatch } from 'react-hook-form';
 
-import { useVinDecode } from '@/hooks/useVinDecode';
 import { t } from '@/i18n';
 import { describeAsset } from '@/lib/asset-text';
+import { vinMismatchText } from '@/lib/asset-warnings';
 import { isApiError } from '@/services/api/errors';
 
 import { Button } from '@/components/ui/Button';
 import { TextField } from '@/components/ui/form/TextField';
 import { Notice } from '@/components/ui/Notice';
 import type { AssetFormState } from './asset-form';
+import { copyDecoded, type VinDecode } from './useVinDecode';
 
 const words = t.garage.form;
 
-const DECODED_FIELDS = ['year', 'make', 'model'] as const;
+const REQUIRED_FIELDS = ['year', 'make', 'model'] as const;
 
 export const IDENTIFIER_KEYBOARD = {
   autoCapitalize: 'characters',
@@ -23,41 +24,48 @@ export const IDENTIFIER_KEYBOARD = {
   maxLength: 40,
 } as const;
 
-function DecodeResult({ decoded, error }: { decoded?: DecodedVin; error: unknown }) {
-  if (!decoded) {
-    const offline = isApiError(error) && error.isOffline;
-    return error ? <Notice tone="warning" message={offline ? words.decodeOffline : words.notDecoded} /> : null;
-  }
-  const { year, make, model } = decoded;
-  if (year === null || make === null || model === null) return <Notice tone="warning" message={words.partlyDecoded} />;
-  return <Notice tone="good" message={words.decoded(describeAsset({ year, make, model }))} />;
+interface Props {
+  form: AssetFormState;
+  vinDecode: VinDecode;
 }
 
-export function VinFields({ form }: { form: AssetFormState }) {
-  const { control } = form;
-  const [type, typed] = useWatch({ control, name: ['type', 'vin'] });
-  const decoding = useVinDecode();
-  const vin = vinSchema.safeParse(typed).data;
-
-  function fillIn(decoded: DecodedVin) {
-    // What an earlier VIN filled in would be wrong for this one.
-    const earlier = decoding.data;
-    for (const field of [...DECODED_FIELDS, 'fuel'] as const) {
-      const outdated = earlier !== undefined && earlier[field] === form.getValues(field);
-      if (decoded[field] !== null || outdated) form.setValue(field, decoded[field], { shouldDirty: true });
-    }
-    if (decoded.type) form.setValue('type', decoded.type, { shouldDirty: true });
-    form.clearErrors(DECODED_FIELDS);
+function DecodeResult({ form, vinDecode }: Props) {
+  const [type, year, make, model, fuel] = useWatch({
+    control: form.control,
+    name: ['type', 'year', 'make', 'model', 'fuel'],
+  });
+  const { decoded, error } = vinDecode.result ?? {};
+  if (isApiError(error) && error.isOffline) return <Notice tone="warning" message={words.decodeOffline} />;
+  if (error || (decoded && REQUIRED_FIELDS.every((field) => decoded[field] === null))) {
+    return <Notice tone="warning" message={words.notDecoded} />;
   }
+  if (!decoded) return null;
+
+  const typed = { type, year, make, model, fuel };
+  const mismatch = vinMismatchText(typed, decoded);
+  if (mismatch) {
+    const onPress = () => copyDecoded(form, decoded, vinMismatches(typed, decoded));
+    return <Notice tone="warning" message={mismatch} action={{ label: words.useDecoded, onPress }} />;
+  }
+  if (decoded.year === null || decoded.make === null || decoded.model === null) {
+    return <Notice tone="warning" message={words.partlyDecoded} />;
+  }
+  const found = describeAsset({ year: decoded.year, make: decoded.make, model: decoded.model });
+  return <Notice tone="good" message={isChassisVin(type, decoded) ? words.chassis(found) : words.decoded(found)} />;
+}
+
+export function VinFields({ form, vinDecode }: Props) {
+  const { control } = form;
+  const { vin, isPending } = vinDecode;
+  const type = useWatch({ control, name: 'type' });
 
   async function decode() {
-    if (vin === undefined)
-      return form.setError('vin', { message: vinSchema.safeParse(typed).error?.issues[0]?.message });
+    const { data: valid, error } = vinSchema.safeParse(form.getValues('vin'));
+    if (error) return form.setError('vin', { message: error.issues[0]?.message });
     form.clearErrors('vin');
-    const decoded = await decoding.mutateAsync(vin).catch(() => null);
-    if (vinSchema.safeParse(form.getValues('vin')).data !== vin) return;
-    if (decoded) fillIn(decoded);
-    const blank = DECODED_FIELDS.find((field) => !form.getValues(field));
+    await vinDecode.decode(valid).catch(() => null);
+    if (vinSchema.safeParse(form.getValues('vin')).data !== valid) return;
+    const blank = REQUIRED_FIELDS.find((field) => !form.getValues(field));
     if (blank) form.setFocus(blank);
   }
 
@@ -72,8 +80,8 @@ export function VinFields({ form }: { form: AssetFormState }) {
         {...IDENTIFIER_KEYBOARD}
       />
       {vin !== undefined && !hasValidCheckDigit(vin) && <Notice tone="neutral" message={words.checkDigit} />}
-      <Button label={words.decode} icon="vin" variant="secondary" busy={decoding.isPending} onPress={decode} />
-      {decoding.variables === vin && <DecodeResult decoded={decoding.data} error={decoding.error} />}
+      <Button label={words.decode} icon="vin" variant="secondary" busy={isPending} onPress={decode} />
+      <DecodeResult form={form} vinDecode={vinDecode} />
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type Asset, ASSET_TRAITS, type AssetInput } from '@warranty-garage/domain';
+import { type Asset, ASSET_TRAITS, type AssetInput, typedNickname } from '@warranty-garage/domain';
 import { assetErrors, assetInputSchema } from '@warranty-garage/domain/schemas';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import * as z from 'zod';
@@ -25,10 +25,13 @@ const BLANK: AssetValues = {
 };
 
 /** What was typed into a field that the chosen type doesn't have is neither checked nor saved. */
-const fittingType = (values: AssetValues): unknown => ({
+const withoutHiddenFields = (values: AssetValues): unknown => ({
   ...values,
   [ASSET_TRAITS[values.type].identifier === 'vin' ? 'hullNumber' : 'vin']: null,
 });
+
+/** For values that have passed the form's checks. */
+export const toAssetInput = (values: AssetValues): AssetInput => assetInputSchema.parse(withoutHiddenFields(values));
 
 export function useAssetForm(asset?: Asset): AssetFormState {
   const today = useToday();
@@ -37,8 +40,9 @@ export function useAssetForm(asset?: Asset): AssetFormState {
       for (const { field, message } of assetErrors(input, today))
         context.addIssue({ code: 'custom', path: [field], message });
     },
-    // Shows these errors with the others, rather than once the others are mended.
+    // Shows these errors with the others, rather than once the others are fixed.
     { when: () => true },
   );
-  return useForm({ defaultValues: asset ?? BLANK, resolver: zodResolver(z.transform(fittingType).pipe(checked)) });
+  const defaultValues: AssetValues = asset ? { ...asset, nickname: typedNickname(asset) ?? '' } : BLANK;
+  return useForm({ defaultValues, resolver: zodResolver(z.transform(withoutHiddenFields).pipe(checked)) });
 }

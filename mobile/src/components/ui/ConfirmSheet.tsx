@@ -8,48 +8,41 @@ import { Notice } from './Notice';
 import { Sheet, type SheetProps } from './Sheet';
 import { Text } from './Text';
 
-interface Props extends SheetProps {
+export interface ConfirmSheetProps extends SheetProps {
   message?: string;
   confirmLabel: string;
   cancelLabel?: string;
   destructive?: boolean;
-  /** The sheet shows that it is busy, then closes, or stays open with the error if this rejects. */
+  /** While this runs the sheet can't be dismissed. It then closes, or shows the error if this rejects. */
   onConfirm: () => unknown;
 }
 
-function Question({ message, confirmLabel, cancelLabel, destructive, onConfirm, onClose, children }: Props) {
-  const [progress, setProgress] = useState<{ busy?: boolean; error?: string }>({});
+function OpenConfirmSheet(props: ConfirmSheetProps) {
+  const { title, message, confirmLabel, cancelLabel = t.common.cancel, destructive, onConfirm, onClose } = props;
+  const [{ busy, error }, setProgress] = useState<{ busy?: boolean; error?: string }>({});
 
   async function confirm() {
     setProgress({ busy: true });
     try {
       await onConfirm();
+      setProgress({});
       onClose();
-    } catch (error) {
-      setProgress({ error: errorMessage(error) });
+    } catch (failure) {
+      setProgress({ error: errorMessage(failure) });
     }
   }
 
   return (
-    <>
+    <Sheet visible title={title} onClose={() => busy || onClose()}>
       {message ? <Text tone="muted">{message}</Text> : null}
-      {children}
-      {progress.error && <Notice tone="bad" message={progress.error} />}
-      <Button
-        label={confirmLabel}
-        variant={destructive ? 'destructive' : 'primary'}
-        busy={progress.busy}
-        onPress={confirm}
-      />
-      <Button label={cancelLabel ?? t.common.cancel} variant="plain" onPress={onClose} />
-    </>
+      {props.children}
+      {error && <Notice tone="bad" message={error} />}
+      <Button label={confirmLabel} variant={destructive ? 'destructive' : 'primary'} busy={busy} onPress={confirm} />
+      <Button label={cancelLabel} variant="plain" disabled={busy} onPress={onClose} />
+    </Sheet>
   );
 }
 
-export function ConfirmSheet(props: Props) {
-  return (
-    <Sheet visible={props.visible} title={props.title} onClose={props.onClose}>
-      <Question {...props} />
-    </Sheet>
-  );
+export function ConfirmSheet(props: ConfirmSheetProps) {
+  return props.visible ? <OpenConfirmSheet {...props} /> : null;
 }

@@ -53,7 +53,7 @@ export function NoCoverages({ asset, offer }: { asset: Asset; offer: TypicalTerm
         ))}
       </Column>
       {error && <Notice tone="bad" message={errorMessage(error)} />}
-      <Button label={words.accept} busy={isPending} onPress={() => mutate(undefined)} />
+      <Button label={words.accept} busy={isPending} onPress={() => mutate({})} />
       <Button label={words.decline} variant="plain" onPress={add} />
     </HeroCard>
   );

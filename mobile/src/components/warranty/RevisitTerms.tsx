@@ -19,7 +19,7 @@ export function RevisitTerms({
   if (!label) return null;
   return (
     <>
-      <Button compact variant="secondary" label={label} busy={isPending} onPress={() => mutate(null)} />
+      <Button compact variant="secondary" label={label} busy={isPending} onPress={() => mutate({ trim: null })} />
       {error && <Notice tone="bad" message={errorMessage(error)} />}
     </>
   );

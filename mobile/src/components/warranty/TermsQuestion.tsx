@@ -37,7 +37,7 @@ export function TermsQuestion({ assetId, typical }: { assetId: string; typical: 
         <Answers options={YES_OR_NO} isSaving={isSaving} onAnswer={(boughtNew) => answer.mutate({ boughtNew })} />
       )}
       {question === 'trim' && (
-        <Answers options={trims} isSaving={isSaving} onAnswer={(trim) => chooseTrim.mutate(trim)} />
+        <Answers options={trims} isSaving={isSaving} onAnswer={(trim) => chooseTrim.mutate({ trim })} />
       )}
       {error && <Notice tone="bad" message={errorMessage(error)} />}
     </Card>

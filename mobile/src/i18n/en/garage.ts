@@ -14,7 +14,6 @@ export const garage = {
     slate: 'Gray',
   },
   count: (assets: number) => plural(assets, 'asset'),
-  endingIn: (tail: string) => `…${tail}`,
   active: 'Active asset',
   add: 'Add asset',
   empty: {
@@ -39,6 +38,7 @@ export const garage = {
     reconnect: 'Reconnect to see readings',
     ending: (name: string) => `${name} ends soon`,
     claimNews: (claimNumber: string) => `News on claim ${claimNumber}`,
+    unsent: { claim: 'Claim waiting to be sent', claim_photos: 'Claim photos waiting to be sent' },
     refused: {
       claim: 'Claim not sent',
       claim_photos: 'Claim photos not sent',
@@ -57,6 +57,9 @@ export const garage = {
     hullHint: 'On the right side of the transom.',
     decode: 'Decode VIN',
     decoded: (found: string) => `Found: ${found}`,
+    chassis: (found: string) => `Built on a ${found}. Use the RV’s own year, make and model below.`,
+    vinMismatch: (decoded: string, typed: string) => `The VIN says ${decoded}, but you entered ${typed}.`,
+    useDecoded: 'Use the VIN’s details',
     partlyDecoded: 'The VIN gave only some of the details. Enter the rest below.',
     notDecoded: 'We couldn’t decode this VIN. Enter the year, make and model below.',
     decodeOffline: 'Decoding needs a connection. You can enter the year, make and model below.',
@@ -77,7 +80,17 @@ export const garage = {
     inServiceHint:
       'The day the first owner took delivery, when the warranty started. Look in the warranty booklet, or ask a dealer.',
     usePurchaseDate: 'Same as purchase date',
-    dropLinks: { title: 'Is this a different asset?', confirm: 'Save and unlink', declined: 'Nothing was saved.' },
+    check: { title: 'Is this right?', confirmLabel: 'Save anyway', cancelLabel: 'Keep editing' },
+    newIdentifier: { title: 'Is this a different asset?', confirmLabel: 'Save and unlink' },
+    newType: (type: string) => ({ title: `Change its type to ${type}?`, confirmLabel: 'Change type' }),
+    losses: 'This change:',
+    notSaved: 'Nothing was saved.',
+  },
+  inServiceWarnings: {
+    before_model_year: (year: number) => `The in-service date is before a ${year} model went on sale.`,
+    after_purchase: () => 'The in-service date is after the purchase date. A warranty starts by the day you buy.',
+    long_after_model_year: (year: number) =>
+      `The in-service date is late for a ${year} model. If it was bought used, use its first owner’s date.`,
   },
   removal: {
     action: 'Delete asset',

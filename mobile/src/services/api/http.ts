@@ -2,7 +2,7 @@ import type { ProblemBody } from '@warranty-garage/domain';
 import { type AxiosRequestConfig, type AxiosResponse, create, isAxiosError, isCancel } from 'axios';
 
 import { t } from '@/i18n';
-import { ApiError } from './errors';
+import { ApiError, isApiError } from './errors';
 
 const TIMEOUT_MS = 20_000;
 /** Wi-Fi with no internet refuses nothing: its requests just hang. */
@@ -73,7 +73,11 @@ export function createApi({ baseURL, adapter, token, onUnauthorized, onSilence }
   return {
     get: withoutBody('get'),
     head: withoutBody('head'),
-    delete: withoutBody('delete'),
+    /** A record that is already gone, after a lost reply or by another phone, counts as deleted. */
+    delete: (url: string, config?: AxiosRequestConfig) =>
+      request<void>({ ...config, method: 'delete', url }).catch((error: unknown) => {
+        if (!isApiError(error, 'not_found')) throw error;
+      }),
     post: withBody('post'),
     put: withBody('put'),
     patch: withBody('patch'),

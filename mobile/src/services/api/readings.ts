@@ -16,4 +16,4 @@ export const startConnect = (assetId: string, returnTo: string) =>
 export const finishConnect = (assetId: string, code: string) =>
   api.post<Reading>(`/assets/${assetId}/connect/finish`, { code }, { timeout: FINISH_TIMEOUT_MS });
 
-export const disconnect = (assetId: string) => api.delete<void>(`/assets/${assetId}/connect`);
+export const disconnect = (assetId: string) => api.delete(`/assets/${assetId}/connect`);

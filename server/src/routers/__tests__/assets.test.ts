@@ -1,5 +1,5 @@
 import { MAX_ASSETS } from '@warranty-garage/domain/schemas';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { linkedContract } from '../../../test/contracts';
 import { storedFileIds, uploadDocument } from '../../../test/documents';
@@ -98,13 +98,83 @@ test('a new VIN asks before dropping the car link and the contracts tied to the 
   const asked = await owner.patch(`/assets/${id}`, { vin: OTHER_VIN });
   expect(asked.body).toMatchObject({
     code: 'links_would_drop',
-    detail: `This change disconnects the vehicle and unlinks contract ${tied.contractNumber}.`,
+    detail: `This change disconnects the vehicle, unlinks contract ${tied.contractNumber}, and erases the readings that the vehicle reported.`,
   });
   expect((await owner.get(`/assets/${id}`)).body).toMatchObject({ vin: CAMRY.vin, reading: { status: 'active' } });
 
   const changed = await owner.patch(`/assets/${id}`, { vin: OTHER_VIN, dropLinks: true });
   expect(changed.body).toMatchObject({ vin: OTHER_VIN, connectionId: null, reading: { odometerKm: null } });
   expect((await owner.get(`/assets/${id}/contracts`)).body).toMatchObject([{ id: untied.id }]);
+});
+
+test('decoded values follow a corrected VIN, and typed ones stay', async () => {
+  const owner = await (await testServer()).newOwner();
+  const path = `/assets/${(await addAsset(owner, { vin: '4T1G31AK7NU000123', year: 2022, fuel: 'hybrid' })).id}`;
+  const { body: gasoline } = await owner.patch(path, { vin: '4T1G11AK7NU000123' });
+  expect(gasoline.fuel).toBe('gasoline');
+  expect(gasoline.coverages.map(({ kind }) => kind).sort()).toEqual(['basic', 'corrosion', 'powertrain']);
+
+  const { body: prius } = await owner.patch(path, { vin: 'JTDKARFU0H3000001' });
+  expect(prius).toMatchObject({ year: 2017, model: 'Prius', nickname: 'Prius', fuel: 'hybrid' });
+
+  await owner.patch(path, { model: 'Prius Four' });
+  const { body: typed } = await owner.patch(path, { vin: CAMRY.vin, year: 2017 });
+  expect(typed).toMatchObject({ year: 2017, model: 'Prius Four', fuel: 'gasoline' });
+});
+
+test('a blank nickname follows the model, and a typed one stays', async () => {
+  const owner = await (await testServer()).newOwner();
+  const path = `/assets/${(await addAsset(owner, { nickname: '', make: 'Ford', model: 'F-350' })).id}`;
+  expect((await owner.patch(path, { model: 'F-250' })).body.nickname).toBe('F-250');
+  await owner.patch(path, { nickname: 'Hauler' });
+  expect((await owner.patch(path, { model: 'F-350' })).body.nickname).toBe('Hauler');
+});
+
+describe('a change of type', () => {
+  /** Checks that the unconfirmed change alters nothing, then confirms it. */
+  async function confirmChange(owner, id, changes) {
+    const state = () => Promise.all(['', '/odometer-history'].map(async (rest) => (await owner.get(`/assets/${id}${rest}`)).body));
+    const [before, history] = await state();
+    const { body: refusal } = await owner.patch(`/assets/${id}`, changes);
+    expect(await state()).toEqual([before, history]);
+    await owner.patch(`/assets/${id}`, { ...changes, dropLinks: true });
+    const [after, historyAfter] = await state();
+    return { losses: refusal.errors.map(({ message }) => message), before, history, after, historyAfter };
+  }
+
+  test('to RV disconnects, and keeps the odometer history and the chassis’s warranty', async () => {
+    const { owner, id } = await (await serverWithCars()).connectedAsset();
+    const { losses, before, history, after, historyAfter } = await confirmChange(owner, id, { type: 'rv', make: 'Winnebago' });
+    expect(losses).toEqual(['disconnects the vehicle']);
+    expect(after).toMatchObject({ connectionId: null, reading: { odometerKm: before.reading.odometerKm } });
+    expect([history.length, historyAfter]).toEqual([1, history]);
+    expect(after.coverages).toHaveLength(3);
+    expect((await owner.patch(`/assets/${id}`, CAMRY)).body.coverages).toHaveLength(3);
+  });
+
+  test('to Boat lists all that goes, and keeps the owner’s own coverages', async () => {
+    const { owner, id } = await (await serverWithCars()).connectedAsset();
+    await owner.post(`/assets/${id}/warranty`, { kind: 'other', label: 'Stereo', months: 24 });
+    const { losses, after } = await confirmChange(owner, id, { type: 'boat', vin: null });
+    expect(losses).toEqual([
+      `removes the VIN ${CAMRY.vin}`,
+      'disconnects the vehicle',
+      'erases the odometer history',
+      'removes 3 typical car coverages',
+    ]);
+    expect(after).toMatchObject({ reading: { odometerKm: null }, coverages: [{ label: 'Stereo' }] });
+  });
+
+  test('to one with no odometer leaves no distance limit to pass', async () => {
+    const owner = await (await testServer()).newOwner();
+    const { id } = await addAsset(owner, { type: 'motorcycle' });
+    await owner.post(`/assets/${id}/warranty`, { kind: 'basic', months: 24, distanceKm: 8046 });
+    await owner.post(`/assets/${id}/odometer`, { odometerKm: 9000 });
+    const { losses, after, historyAfter } = await confirmChange(owner, id, { type: 'other' });
+    expect(losses).toEqual(['erases the odometer history', 'removes the distance limit of 1 coverage']);
+    expect(after).toMatchObject({ vin: CAMRY.vin, coverages: [{ months: 24, distanceKm: null }] });
+    expect(historyAfter).toEqual([]);
+  });
 });
 
 test('deleting an asset unlinks its car and removes its files, and the administrator keeps its contract', async () => {

@@ -10,8 +10,8 @@ import { referencedFiles } from '../../models/any-table';
 
 /** The contract, the claim with its photo, and the staff's own trail. */
 const KEPT_BY_THE_ADMINISTRATOR = ['auditEvents', 'claimEvents', 'claimFiles', 'claims', 'contracts', 'documents'];
-/** Hashed counters and random file ids, which expire, and the simulated provider's own table. */
-const IMPERSONAL = ['throttles', 'newFiles', 'webhookEvents', 'providerRation', 'deployment', 'simulatedCars'];
+/** Hashed counters, hashed tokens and random file ids, which expire, and the simulated provider's own table. */
+const IMPERSONAL = ['throttles', 'deletedAccountTokens', 'newFiles', 'webhookEvents', 'providerRation', 'deployment', 'simulatedCars'];
 
 async function adaWithEverything() {
   const server = await serverWithCars();
@@ -49,7 +49,7 @@ it('leaves nothing in any table or in the file store but what the administrator 
   const files = await storedFileIds(ctx);
   expect([files.length, new Set(files)]).toEqual([2, await referencedFiles(ctx.db)]);
   expect(unlinks(calls)).toEqual([204]);
-  expect((await ada.get('/me')).status).toBe(401);
+  expect(await ada.get('/me')).toMatchObject({ status: 401, body: { code: 'account_deleted' } });
 });
 
 it('goes through while the provider is down, and unlinks the car once it is back', async () => {

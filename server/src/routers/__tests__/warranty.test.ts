@@ -138,6 +138,32 @@ describe('typical terms', () => {
     ]);
   });
 
+  test('survive another coverage taking their kind, and can be restored', async () => {
+    const { owner, path, list, ofKind } = await garageWith();
+    const [basic, corrosion] = [await ofKind('basic'), await ofKind('corrosion')];
+    await owner.patch(`${path}/warranty/${basic.id}`, { kind: 'corrosion' });
+    await owner.patch(`${path}/warranty/${basic.id}`, { months: 40 });
+    await owner.patch(`${path}/warranty/${(await ofKind('powertrain')).id}`, { months: 84 });
+    await owner.patch(path, { boughtNew: true });
+    expect(await list()).toContainEqual(corrosion);
+    expect((await owner.get(`${path}/typical-terms`)).body.restorable).toMatchObject([{ kind: 'basic' }]);
+
+    expect((await owner.put(`${path}/typical-terms`, { restore: true })).body.restorable).toEqual([]);
+    expect((await list()).map(({ kind, months, source }) => `${kind} ${months} ${source}`).sort()).toEqual([
+      'basic 36 decoded',
+      'corrosion 40 manual',
+      'corrosion 60 decoded',
+      'powertrain 84 manual',
+    ]);
+  });
+
+  test('can be restored after all were removed', async () => {
+    const { owner, path, list } = await garageWith();
+    for (const { id } of await list()) await owner.delete(`${path}/warranty/${id}`);
+    await owner.put(`${path}/typical-terms`, { restore: true });
+    expect(await list()).toHaveLength(3);
+  });
+
   test('follow the operator’s rows, but never over an owner’s edit or removal', async () => {
     const { server, owner, path, list, ofKind } = await garageWith();
     await owner.patch(`${path}/warranty/${(await ofKind('basic')).id}`, { months: 48 });

@@ -1,6 +1,7 @@
 import type { Context } from '../../core/context';
+import { hashToken } from '../../core/tokens';
 import { removeAssets } from '../asset-lifecycle/removal';
-import { ownedAssets } from '../ownership';
+import { ownedAssets, ownedBy } from '../ownership';
 
 /** Files and car links go afterwards, through the outbox, which retries until the store and the provider agree. */
 export async function deleteAccount(ctx: Context, userId: string): Promise<void> {
@@ -10,7 +11,18 @@ export async function deleteAccount(ctx: Context, userId: string): Promise<void>
     const assets = await ownedAssets(trx, userId).select('id').execute();
     const assetIds = assets.map(({ id }) => id);
     await removeAssets(ctx, trx, assetIds);
+    await trx
+      .insertInto('deletedAccountTokens')
+      .columns(['tokenHash', 'expiresAt'])
+      .expression(trx.selectFrom('sessions').select(['tokenHash', 'expiresAt']).where(ownedBy('sessions', userId)))
+      .execute();
     await trx.deleteFrom('users').where('id', '=', userId).execute();
   });
   ctx.wakeOutbox();
+}
+
+/** True until the session would have expired. */
+export async function isTokenOfDeletedAccount({ db }: Context, token: string): Promise<boolean> {
+  const rows = db.selectFrom('deletedAccountTokens').select('tokenHash').where('tokenHash', '=', hashToken(token));
+  return (await rows.executeTakeFirst()) !== undefined;
 }

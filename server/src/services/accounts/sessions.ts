@@ -59,7 +59,7 @@ export const forgetExpiredCredentials: Sweep = {
   name: 'forget_expired_credentials',
   everyMs: 6 * HOUR_MS,
   async run({ db, now }) {
-    for (const table of CREDENTIAL_TABLES) {
+    for (const table of [...CREDENTIAL_TABLES, 'deletedAccountTokens'] as const) {
       await db.deleteFrom(table).where('expiresAt', '<=', now().toISOString()).execute();
     }
   },

@@ -70,12 +70,17 @@ export async function addLink(
   return found(await ingestTelemetry(ctx, trx, link, telemetry), 'link');
 }
 
+/** Removes the link and the live values. The odometer and its history stay. */
+export async function disconnectAsset(ctx: Context, trx: Db, assetId: string): Promise<void> {
+  const state = await lockReading(trx, assetId);
+  await removeLink(ctx, trx, assetId);
+  await saveReading(trx, assetId, withoutLiveValues(state));
+}
+
 export async function disconnect(ctx: Context, ownerId: string, assetId: string): Promise<void> {
   await ctx.db.transaction().execute(async (trx) => {
     await ownedAsset(trx, ownerId, assetId);
-    const state = await lockReading(trx, assetId);
-    await removeLink(ctx, trx, assetId);
-    await saveReading(trx, assetId, withoutLiveValues(state));
+    await disconnectAsset(ctx, trx, assetId);
   });
   ctx.wakeOutbox();
 }

@@ -7,6 +7,8 @@ import { hashToken } from '../../core/tokens';
 import type { ConnectAttemptRow } from '../../models/readings';
 import type { Db } from '../../models/tables';
 import { type Grant, type ProviderCalls, ProviderError } from '../../providers/connected-car/provider';
+import { getAsset } from '../assets/garage';
+import { type KeepReply, oncePerKey } from '../idempotency';
 import { spendTry } from '../throttle';
 import { connectableAsset } from './connect';
 import { addLink, unlinkCar } from './connections';
@@ -18,6 +20,17 @@ import { RateLimitExceeded, withProvider } from './rate-limit';
 const TRIES_AN_HOUR = 15;
 const SWEEP_MS = 10 * MINUTE_MS;
 const ATTEMPTS_PER_SWEEP = 200;
+
+const REFUSALS = {
+  connect_unconfirmed: 'The provider did not confirm the link. Try again.',
+  different_car: 'The car that you shared has a different VIN from this one.',
+};
+
+/** How the use of a code ended, for the asset with this id. */
+interface Outcome {
+  id: string;
+  refusal: keyof typeof REFUSALS | null;
+}
 
 const expired = () => conflict('connect_expired', 'That took too long. Connect again.');
 
@@ -41,7 +54,7 @@ async function closeAttempt(ctx: Context, trx: Db, { stateHash }: ConnectAttempt
 }
 
 /** If the provider doesn't answer, the code stays good, so the owner can retry without signing in to the maker again. */
-export async function finishConnect(ctx: Context, ownerId: string, assetId: string, code: string): Promise<Reading> {
+async function redeemCode(ctx: Context, ownerId: string, assetId: string, code: string, keepOutcome: KeepReply<Outcome>): Promise<Outcome> {
   const asset = await connectableAsset(ctx.db, ownerId, assetId);
   const attempt = await ctx.db
     .selectFrom('connectAttempts')
@@ -58,16 +71,27 @@ export async function finishConnect(ctx: Context, ownerId: string, assetId: stri
     return { grants: listed, car: listed.length > 0 ? await findCar(ctx, calls, listed, asset) : undefined };
   }).catch(explainUnavailable);
 
-  const reading = await ctx.db.transaction().execute(async (trx) => {
+  const outcome = await ctx.db.transaction().execute(async (trx) => {
     const { vin } = await connectableAsset(trx, ownerId, assetId);
     if (!(await closeAttempt(ctx, trx, attempt, grants)) || vin !== asset.vin) throw expired();
-    return car && addLink(ctx, trx, asset, car.grant, car.telemetry);
+    if (car) await addLink(ctx, trx, asset, car.grant, car.telemetry);
+    const refusal = grants.length === 0 ? 'connect_unconfirmed' : 'different_car';
+    return keepOutcome(trx, { id: assetId, refusal: car ? null : refusal });
   });
   ctx.wakeOutbox();
+  return outcome;
+}
 
-  if (reading) return reading;
-  if (grants.length === 0) throw conflict('connect_unconfirmed', 'The provider did not confirm the link. Try again.');
-  throw conflict('different_car', 'The car that you shared has a different VIN from this one.');
+/** The code is its own idempotency key: a repeat gets the first outcome, and never links the car again. */
+export async function finishConnect(ctx: Context, ownerId: string, assetId: string, code: string): Promise<Reading> {
+  const request = { ownerId, key: `connect:${hashToken(`${assetId}:${code}`)}`, identity: 'connect' };
+  const { refusal } = await oncePerKey<Outcome>(ctx.db, request, (keepOutcome) =>
+    redeemCode(ctx, ownerId, assetId, code, keepOutcome),
+  );
+  if (refusal) throw conflict(refusal, REFUSALS[refusal]);
+  const { reading, connectionId } = await getAsset(ctx.db, ownerId, assetId);
+  if (reading === null || connectionId === null) throw expired();
+  return reading;
 }
 
 /** An owner who consents and never comes back would otherwise leave a car shared, and billed, for nothing. */

@@ -8,6 +8,7 @@ import { conflict, found, refuseIfAny } from '../../core/problems';
 import type { AssetRow } from '../../models/assets';
 import type { Db } from '../../models/tables';
 import { COVERAGE_COLUMNS } from '../../models/warranty';
+import { oncePerKey } from '../idempotency';
 import { ownedAsset } from '../ownership';
 import { lockChoices, ownKinds } from './choices';
 
@@ -32,17 +33,24 @@ function changeCoverages<Result>(
   });
 }
 
+const findCoverage = (coverages: Coverage[], coverageId: string) =>
+  found(
+    coverages.find(({ id }) => id === coverageId),
+    'coverage',
+  );
+
+const findTypical = (coverages: Coverage[], kind: Coverage['kind']) =>
+  coverages.find((coverage) => coverage.kind === kind && coverage.source === 'decoded');
+
 async function remove(trx: Db, { id, assetId, kind, source }: Coverage): Promise<void> {
   await trx.deleteFrom('coverages').where('id', '=', id).execute();
   if (source === 'decoded') await ownKinds(trx, assetId, [kind]);
 }
 
-/** A coverage with no label of its own takes the place of the typical terms for its kind. */
+/** A coverage with no label stands for its kind, so the typical terms add no second one later. */
 async function insertOwn(trx: Db, asset: AssetRow, id: string, input: CoverageInput): Promise<Coverage> {
   refuseIfAny(coverageErrors(input, ASSET_TRAITS[asset.type].hasOdometer));
-  if (input.label === null) {
-    const typical = trx.deleteFrom('coverages').where('assetId', '=', asset.id).where('source', '=', 'decoded');
-    await typical.where('kind', '=', input.kind).execute();
+  if (input.label === null && !findTypical(await coveragesOf(trx, asset.id), input.kind)) {
     await ownKinds(trx, asset.id, [input.kind]);
   }
   const coverage: Coverage = { id, assetId: asset.id, ...input, source: 'manual' };
@@ -50,23 +58,23 @@ async function insertOwn(trx: Db, asset: AssetRow, id: string, input: CoverageIn
   return coverage;
 }
 
-const withId = (coverages: Coverage[], coverageId: string) =>
-  found(
-    coverages.find(({ id }) => id === coverageId),
-    'coverage',
+/** Without a label, it replaces the typical coverage of its kind. */
+export const addCoverage = (ctx: Context, ownerId: string, assetId: string, input: CoverageInput, key?: string) =>
+  oncePerKey<Coverage>(ctx.db, { ownerId, key, identity: ['coverage', assetId, input] }, (keepReply) =>
+    changeCoverages(ctx, ownerId, assetId, async (trx, asset, coverages) => {
+      if (coverages.length >= MAX_COVERAGES_PER_ASSET) {
+        throw conflict(
+          'coverage_limit',
+          `An asset holds up to ${MAX_COVERAGES_PER_ASSET} coverages. Remove one to add another.`,
+        );
+      }
+      const replaced = input.label === null && findTypical(coverages, input.kind);
+      if (replaced) await remove(trx, replaced);
+      return keepReply(trx, await insertOwn(trx, asset, randomUUID(), input));
+    }),
   );
 
-export const addCoverage = (ctx: Context, ownerId: string, assetId: string, input: CoverageInput) =>
-  changeCoverages(ctx, ownerId, assetId, (trx, asset, coverages) => {
-    if (coverages.length >= MAX_COVERAGES_PER_ASSET) {
-      throw conflict(
-        'coverage_limit',
-        `An asset holds up to ${MAX_COVERAGES_PER_ASSET} coverages. Remove one to add another.`,
-      );
-    }
-    return insertOwn(trx, asset, randomUUID(), input);
-  });
-
+/** An edit never removes another coverage, even when it takes that one's kind. */
 export const updateCoverage = (
   ctx: Context,
   ownerId: string,
@@ -75,10 +83,10 @@ export const updateCoverage = (
   changes: Record<string, unknown>,
 ) =>
   changeCoverages(ctx, ownerId, assetId, async (trx, asset, coverages) => {
-    const before = withId(coverages, coverageId);
+    const before = findCoverage(coverages, coverageId);
     await remove(trx, before);
     return insertOwn(trx, asset, coverageId, coverageInputSchema.parse({ ...before, ...changes }));
   });
 
 export const deleteCoverage = (ctx: Context, ownerId: string, assetId: string, coverageId: string) =>
-  changeCoverages(ctx, ownerId, assetId, (trx, _asset, coverages) => remove(trx, withId(coverages, coverageId)));
+  changeCoverages(ctx, ownerId, assetId, (trx, _asset, coverages) => remove(trx, findCoverage(coverages, coverageId)));

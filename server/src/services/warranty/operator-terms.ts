@@ -6,7 +6,7 @@ import type { FactoryTerm } from '@warranty-garage/domain/warranty/factory-terms
 import type { Context } from '../../core/context';
 import { defer, type Job } from '../../core/outbox';
 import { recordAudit } from '../admin/audit';
-import { followTable } from './prefill';
+import { syncTypicalCoverages } from './prefill';
 import { type MakeTerms, termsOfMake } from './terms-table';
 
 /** The rest are left to another job, so that a shutdown needn't wait for them all. */
@@ -32,7 +32,7 @@ export const refreshPrefilled: Job<{ makeKey: string; afterId?: string }> = {
       if (makeKey(make) !== changed.makeKey) continue;
       // Read afresh: its owner may have edited or deleted it while the others were refreshed.
       const asset = await following.selectAll('assets').where('id', '=', id).executeTakeFirst();
-      if (asset) await followTable(ctx, asset);
+      if (asset) await ctx.db.transaction().execute((trx) => syncTypicalCoverages(ctx, trx, asset));
     }
     const afterId = page[ASSETS_PER_JOB - 1]?.id;
     if (afterId) await defer(ctx.db, refreshPrefilled, { ...changed, afterId }, ctx.now());

@@ -4,6 +4,7 @@ import Sqlite from 'better-sqlite3';
 
 import { type Context, perContext } from '../../core/context';
 import { Problem } from '../../core/problems';
+import type { Db } from '../../models/tables';
 import { vinDataFile } from '../../providers/vin/data';
 import { vinDecoder } from '../../providers/vin/decoder';
 import { termsOfMake } from './terms-table';
@@ -17,11 +18,11 @@ const decoder = perContext(async (ctx) => {
 });
 
 /** Whatever the bundled data says about a VIN, which may be nothing. */
-export async function readVin(ctx: Context, vin: string): Promise<DecodedVin> {
+export async function readVin(ctx: Context, db: Db, vin: string): Promise<DecodedVin> {
   const decoded = (await decoder(ctx))(vin, ctx.now().getUTCFullYear() + MODEL_YEARS_AHEAD);
   if (decoded.fuel !== 'hybrid' || decoded.make === null) return decoded;
   // It may plug in. Where the make's terms hang on that, the fuel is left blank, and the owner is asked.
-  const { terms } = await termsOfMake(ctx.db, decoded.make);
+  const { terms } = await termsOfMake(db, decoded.make);
   const matters = terms.some(({ fuels }) => fuels?.includes('phev') !== fuels?.includes('hybrid'));
   return matters ? { ...decoded, fuel: null } : decoded;
 }
@@ -33,9 +34,9 @@ const standInFor = (decoded: DecodedVin): DecodedVin =>
     : { ...decoded, year: decoded.year ?? STAND_IN_CAR.year, model: decoded.model ?? 'Stand-in' };
 
 export async function decodeVin(ctx: Context, vin: string): Promise<DecodedVin> {
-  const decoded = await readVin(ctx, vin);
+  const decoded = await readVin(ctx, ctx.db, vin);
   if (ctx.settings.mode === 'stand-in') return standInFor(decoded);
-  if (decoded.make === null && decoded.model === null) {
+  if (decoded.year === null && decoded.make === null && decoded.model === null) {
     throw new Problem(404, 'vin_not_decoded', 'This VIN is not in our data. Enter the year, make and model yourself.');
   }
   return decoded;
