@@ -1,7 +1,14 @@
 import * as z from 'zod';
 
-/** VINs and hull numbers as stored: upper case, without the spaces and dashes that people type. */
-export const normalizeIdentifier = (typed: string): string => typed.replace(/[\s\p{Pd}]/gu, '').toUpperCase();
+/**
+ * VINs and hull numbers as stored: upper case, without spaces, dashes, the invisible marks that come with a paste,
+ * or the "I" that a barcode puts before a VIN.
+ */
+export const normalizeIdentifier = (typed: string): string =>
+  typed
+    .replace(/[\s\p{Pd}\p{Cf}]/gu, '')
+    .toUpperCase()
+    .replace(/^I(?=.{17}$)/, '');
 
 export const vinSchema = z
   .string('Enter the VIN.')

@@ -72,7 +72,9 @@ async function prepareWrite(server: Server, route: string) {
     },
     /** What the owner sees, apart from times and request ids. */
     async view() {
-      const replies = await Promise.all(['/me', '/assets', '/contracts', '/claims', ...onAsset].map((path) => owner.get(path)));
+      const replies = await Promise.all(
+        ['/me', '/assets', '/contracts', '/claims', ...onAsset].map((path) => owner.get(path)),
+      );
       return replies.map(({ status, bytes }) => (status === 200 ? String(bytes).replaceAll(/T[\d:.]+Z/g, '') : status));
     },
   };

@@ -63,7 +63,10 @@ export function useCoverageChanges(assetId: string) {
 
 export function useApplyTypicalTerms(assetId: string) {
   const reload = useReloadWarranty(assetId);
-  return useMutation({ mutationFn: (choice: TypicalTermsChoice) => applyTypicalTerms(assetId, choice), onSuccess: reload });
+  return useMutation({
+    mutationFn: (choice: TypicalTermsChoice) => applyTypicalTerms(assetId, choice),
+    onSuccess: reload,
+  });
 }
 
 /** Saves a fact about the asset that its warranty depends on. */

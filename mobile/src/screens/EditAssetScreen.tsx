@@ -34,7 +34,8 @@ function EditAsset({ asset }: { asset: Asset }) {
   /** Only what was edited here is sent, so a change made meanwhile on another phone stays. */
   function changesIn(input: AssetInput) {
     const edited = editedFields.current;
-    for (const field of Object.keys(input) as (keyof AssetInput)[]) if (input[field] !== opened[field]) edited.add(field);
+    for (const field of Object.keys(input) as (keyof AssetInput)[])
+      if (input[field] !== opened[field]) edited.add(field);
     // Left out, these would follow the VIN on the server, whatever the form shows.
     if (edited.has('vin')) for (const field of DECODED_FIELDS) edited.add(field);
     return Object.fromEntries([...edited].map((field) => [field, input[field]]));

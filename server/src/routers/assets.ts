@@ -33,8 +33,17 @@ export const assetRoutes: Router = (api, ctx) => {
 
   api.post(
     '/assets',
-    { schema: { tags, summary: 'Add an asset', headers: idempotencyHeaders, body: assetInputSchema, response: { 201: assetSchema } } },
-    async ({ ownerId, body, headers }, reply) => reply.status(201).send(await createAsset(ctx, ownerId, body, headers['idempotency-key'])),
+    {
+      schema: {
+        tags,
+        summary: 'Add an asset',
+        headers: idempotencyHeaders,
+        body: assetInputSchema,
+        response: { 201: assetSchema },
+      },
+    },
+    async ({ ownerId, body, headers }, reply) =>
+      reply.status(201).send(await createAsset(ctx, ownerId, body, headers['idempotency-key'])),
   );
 
   api.get(

@@ -18,10 +18,13 @@ const decodes = fc.record({
 test('after any run of VINs, untyped values are the last one’s and a typed one is untouched', () => {
   fc.assert(
     fc.property(fc.array(decodes, { minLength: 1 }), fc.constantFrom({}, { model: 'Mine' }), (vins, typed) => {
-      const asset = vins.reduce((values, next, at) => ({ ...values, ...followVin(values, vins[at - 1] ?? null, next) }), {
-        ...BLANK,
-        ...typed,
-      });
+      const asset = vins.reduce(
+        (values, next, at) => ({ ...values, ...followVin(values, vins[at - 1] ?? null, next) }),
+        {
+          ...BLANK,
+          ...typed,
+        },
+      );
       expect(asset).toEqual({ ...vins.at(-1), ...typed });
     }),
   );

@@ -62,7 +62,9 @@ test('no two assets ever have the same title, or the same card', () => {
       const boats = all.map((fields, at) => ({ ...boat, ...fields, id: String(at) }));
       const { name, description } = twinSuffixes(boats);
       expect(new Set(boats.map(({ id, nickname }) => nickname + name.get(id))).size).toBe(boats.length);
-      expect(new Set(boats.map(({ id, nickname, year }) => nickname + year + description.get(id))).size).toBe(boats.length);
+      expect(new Set(boats.map(({ id, nickname, year }) => nickname + year + description.get(id))).size).toBe(
+        boats.length,
+      );
     }),
   );
 });
@@ -105,5 +107,10 @@ test('a shared nickname is marked by the year, or else by the end of the VIN', (
   const newer = { ...truck, id: 'n', nickname: 'JOSÉ’S TRUCK', year: 2024, vin: '1FTFW1E50RFA00002' };
   const twin = { ...truck, id: 'w', vin: '1FTFW1E50MKA00001' };
   const all = [truck, newer, twin, boat];
-  expect(all.map((asset) => twinSuffixes(all).name.get(asset.id))).toEqual(['…FA00001', '(2024)', '…KA00001', undefined]);
+  expect(all.map((asset) => twinSuffixes(all).name.get(asset.id))).toEqual([
+    '…FA00001',
+    '(2024)',
+    '…KA00001',
+    undefined,
+  ]);
 });

@@ -16,6 +16,16 @@ test('case, spaces and dashes make no difference', () => {
 });
 
 test.each([
+  'I4T1BF1FK5GU000001',
+  'i 4t1bf1fk5gu000001',
+  '4T1BF1FK5GU000001\u200E',
+  '\u202A4T1BF1FK5\u200BGU000001\u202C',
+])('a barcode’s prefix and a paste’s invisible marks are dropped from %j', (typed) =>
+  expect(vinSchema.parse(typed)).toBe('4T1BF1FK5GU000001'),
+);
+
+test.each([
+  ['IFTFW5L85RFB00001', 'I, O or Q'],
   ['4T1BF1FK5GU00000', 'This has 16'],
   ['4T1BF1FK5GU00000O', 'I, O or Q'],
   ['4T1BF1FK5GU00000*', 'only letters and digits'],

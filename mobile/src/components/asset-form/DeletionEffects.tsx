@@ -68,14 +68,7 @@ export function DeletionEffects({ asset }: { asset: Asset }) {
 
   return (
     <>
-      <Column>
-        {losses.map(
-          ([icon, loss]) =>
-            loss && (
-              <LossRow key={icon} icon={icon} text={loss} />
-            ),
-        )}
-      </Column>
+      <Column>{losses.map(([icon, loss]) => loss && <LossRow key={icon} icon={icon} text={loss} />)}</Column>
       {contracts.length > 0 && <Text variant="caption">{words.kept}</Text>}
       {running.length > 0 && (
         <Notice tone="warning" title={words.notCancelled}>

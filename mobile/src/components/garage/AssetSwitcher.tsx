@@ -47,11 +47,19 @@ export function AssetSwitcher({ active, compact }: Props) {
         style={styles.button}
       >
         <Row wrap gap="none" align="baseline" style={styles.shrinks}>
-          <Text variant={compact || name.length > TITLE_CHARACTERS ? 'heading' : 'title'} numberOfLines={2} style={styles.shrinks}>
+          <Text
+            variant={compact || name.length > TITLE_CHARACTERS ? 'heading' : 'title'}
+            numberOfLines={2}
+            style={styles.shrinks}
+          >
             {suffix ? `${active.nickname} ` : active.nickname}
           </Text>
           {/* Apart from the nickname, so that it is never cut off. */}
-          {suffix && <Text variant="label" tone="muted">{suffix}</Text>}
+          {suffix && (
+            <Text variant="label" tone="muted">
+              {suffix}
+            </Text>
+          )}
         </Row>
         <Icon name="expand" tone="accent" />
       </Touchable>

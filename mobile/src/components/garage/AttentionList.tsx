@@ -25,10 +25,21 @@ export function AttentionList({ items, assets }: { items: AttentionItem[]; asset
   return (
     <Section title={words.title} action={items.length > SHOWN_AT_FIRST ? fold : undefined}>
       <RowsCard>
-        {items.slice(0, unfolded ? undefined : SHOWN_AT_FIRST).map(({ key, asset, href, title, detail, icon, tone }) => {
-          const subtitle = [uniqueName(asset, assets), detail].filter(Boolean).join(' · ');
-          return <ListRow key={key} icon={icon} tone={tone} title={title} subtitle={subtitle} onPress={() => openAsset(asset.id, href)} />;
-        })}
+        {items
+          .slice(0, unfolded ? undefined : SHOWN_AT_FIRST)
+          .map(({ key, asset, href, title, detail, icon, tone }) => {
+            const subtitle = [uniqueName(asset, assets), detail].filter(Boolean).join(' · ');
+            return (
+              <ListRow
+                key={key}
+                icon={icon}
+                tone={tone}
+                title={title}
+                subtitle={subtitle}
+                onPress={() => openAsset(asset.id, href)}
+              />
+            );
+          })}
       </RowsCard>
     </Section>
   );

@@ -1,5 +1,5 @@
-import { randomUUID } from 'node:crypto';
-import { createReadStream, createWriteStream, existsSync } from 'node:fs';
+import { hash, randomUUID } from 'node:crypto';
+import { createReadStream, createWriteStream, existsSync, statSync } from 'node:fs';
 import { mkdir, rename, rm } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import path from 'node:path';
@@ -14,6 +14,7 @@ import { builtFile, fromSource } from '../../core/package-files';
 /**
  * A maker's code leads to the VIN schemes that it used in each year, and a scheme to its patterns.
  * NHTSA's patterns match a prefix, with `*` for any one character, so they are stored as SQLite globs.
+ * `otherPatterns` are those for engines, series, plants and so on, which settle a tie between two schemes.
  */
 const EXTRACT = `
   create table makers (code, class, make, primary key (code)) without rowid;
@@ -45,6 +46,11 @@ const EXTRACT = `
     select scheme, globs.id, pattern, iif(element like '%Primary', 'fuel', 'secondFuel'), FuelType.Name, null from globs
     join FuelType on FuelType.Id = valueId
     where element <> 'Model';
+
+  create table otherPatterns (scheme, pattern, primary key (scheme, pattern)) without rowid;
+  insert or ignore into otherPatterns
+    select VinSchemaId, replace(Keys, '*', '?') || '*' from Pattern join Element on Element.Id = ElementId
+    where Element.Name <> 'Model';
   vacuum;
 `;
 
@@ -67,10 +73,11 @@ export async function buildVinData(target: string): Promise<void> {
   }
 }
 
-/** The package ships the data. From source it is made on first use. */
+/** The package ships the data. From source it is made on first use, and again when the extract changes. */
 export async function vinDataFile(): Promise<string> {
   if (!fromSource) return builtFile('workers/vin.db');
-  const file = fileURLToPath(new URL('../../../../.cache/vin.db', import.meta.url));
+  const version = hash('sha1', EXTRACT + statSync(packedData()).size).slice(0, 8);
+  const file = fileURLToPath(new URL(`../../../../.cache/vin-${version}.db`, import.meta.url));
   if (!existsSync(file)) await buildVinData(file);
   return file;
 }

@@ -10,8 +10,10 @@ const SECOND_CYCLE_YEAR = FIRST_CODED_YEAR + YEAR_CODES.length;
 const MAKER_QUERY = 'select class, make from makers where code = ?';
 
 const MATCHES_QUERY = `
-  select pattern, fact, value, make from schemes join patterns using (scheme)
+  select scheme, pattern, fact, value, make from schemes join patterns using (scheme)
   where code = ? and ? between firstYear and lastYear and ? glob pattern`;
+
+const FIT_QUERY = 'select count(*) from otherPatterns where scheme = ? and ? glob pattern';
 
 interface Maker {
   class: string | null;
@@ -20,6 +22,7 @@ interface Maker {
 }
 
 interface Match {
+  scheme: number;
   pattern: string;
   fact: 'model' | 'fuel' | 'secondFuel';
   value: string;
@@ -84,9 +87,20 @@ const fitsSeventhCharacter = (vin: string, year: number) => /\d/.test(vin.charAt
 export function vinDecoder(data: Database) {
   const selectMaker = data.prepare<[string], Maker>(MAKER_QUERY);
   const selectMatches = data.prepare<[string, number, string], Match>(MATCHES_QUERY);
+  const countFitting = data.prepare<[number, string], number>(FIT_QUERY).pluck();
+
+  /** Where two models' patterns tie, drops the schemes whose other patterns fit the VIN less well. */
+  function breakTie(vin: string, matches: Match[]): Match[] {
+    if (valueOf(matches, 'model') !== null) return matches;
+    const fits = new Map(
+      closest(matches, 'model').map(({ scheme }) => [scheme, countFitting.get(scheme, descriptor(vin)) ?? 0]),
+    );
+    const best = Math.max(...fits.values());
+    return matches.filter(({ scheme }) => (fits.get(scheme) ?? best) === best);
+  }
 
   function readAsYear(vin: string, year: number) {
-    const matches = selectMatches.all(makerCode(vin), year, descriptor(vin));
+    const matches = breakTie(vin, selectMatches.all(makerCode(vin), year, descriptor(vin)));
     const makes = closest(matches, 'model').map(({ make }) => make);
     const listedAs = valueOf(matches, 'model');
     const model = listedAs?.replace(PLUG_IN_TAG, '') ?? null;

@@ -133,7 +133,8 @@ test('a blank nickname follows the model, and a typed one stays', async () => {
 describe('a change of type', () => {
   /** Checks that the unconfirmed change alters nothing, then confirms it. */
   async function confirmChange(owner, id, changes) {
-    const state = () => Promise.all(['', '/odometer-history'].map(async (rest) => (await owner.get(`/assets/${id}${rest}`)).body));
+    const state = () =>
+      Promise.all(['', '/odometer-history'].map(async (rest) => (await owner.get(`/assets/${id}${rest}`)).body));
     const [before, history] = await state();
     const { body: refusal } = await owner.patch(`/assets/${id}`, changes);
     expect(await state()).toEqual([before, history]);
@@ -144,7 +145,10 @@ describe('a change of type', () => {
 
   test('to RV disconnects, and keeps the odometer history and the chassis’s warranty', async () => {
     const { owner, id } = await (await serverWithCars()).connectedAsset();
-    const { losses, before, history, after, historyAfter } = await confirmChange(owner, id, { type: 'rv', make: 'Winnebago' });
+    const { losses, before, history, after, historyAfter } = await confirmChange(owner, id, {
+      type: 'rv',
+      make: 'Winnebago',
+    });
     expect(losses).toEqual(['disconnects the vehicle']);
     expect(after).toMatchObject({ connectionId: null, reading: { odometerKm: before.reading.odometerKm } });
     expect([history.length, historyAfter]).toEqual([1, history]);

@@ -11,7 +11,15 @@ import { referencedFiles } from '../../models/any-table';
 /** The contract, the claim with its photo, and the staff's own trail. */
 const KEPT_BY_THE_ADMINISTRATOR = ['auditEvents', 'claimEvents', 'claimFiles', 'claims', 'contracts', 'documents'];
 /** Hashed counters, hashed tokens and random file ids, which expire, and the simulated provider's own table. */
-const IMPERSONAL = ['throttles', 'deletedAccountTokens', 'newFiles', 'webhookEvents', 'providerRation', 'deployment', 'simulatedCars'];
+const IMPERSONAL = [
+  'throttles',
+  'deletedAccountTokens',
+  'newFiles',
+  'webhookEvents',
+  'providerRation',
+  'deployment',
+  'simulatedCars',
+];
 
 async function adaWithEverything() {
   const server = await serverWithCars();

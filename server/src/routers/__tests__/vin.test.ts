@@ -31,6 +31,20 @@ test('a pattern that names a factory must fit the rest of the VIN too', async ()
   expect((await decode('1GCEK19T01Z000001')).body.model).toBe('Silverado');
 });
 
+test('where two models’ patterns tie, the one whose other patterns fit wins', async () => {
+  const decode = await decoder();
+  expect((await decode('1FTFW5L85RFB00001')).body).toMatchObject({ year: 2024, make: 'Ford', model: 'F-150' });
+  expect((await decode('1FTFW5HT0REC00001')).body).toMatchObject({ model: 'F-550', fuel: 'diesel' });
+});
+
+test('a car sold only in Canada gives what is sure', async () => {
+  expect((await (await decoder())('5TDGSKFC7RS100001')).body).toMatchObject({
+    year: 2024,
+    model: null,
+    usMarket: false,
+  });
+});
+
 test('never reads a motorcycle, a trailer or a European car as 30 years older', async () => {
   const decode = await decoder();
   expect((await decode('JH2SC7900JK000001')).body).toMatchObject({ year: 2018, make: 'Honda', type: 'motorcycle' });

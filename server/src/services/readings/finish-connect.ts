@@ -54,7 +54,13 @@ async function closeAttempt(ctx: Context, trx: Db, { stateHash }: ConnectAttempt
 }
 
 /** If the provider doesn't answer, the code stays good, so the owner can retry without signing in to the maker again. */
-async function redeemCode(ctx: Context, ownerId: string, assetId: string, code: string, keepOutcome: KeepReply<Outcome>): Promise<Outcome> {
+async function redeemCode(
+  ctx: Context,
+  ownerId: string,
+  assetId: string,
+  code: string,
+  keepOutcome: KeepReply<Outcome>,
+): Promise<Outcome> {
   const asset = await connectableAsset(ctx.db, ownerId, assetId);
   const attempt = await ctx.db
     .selectFrom('connectAttempts')
