@@ -45,6 +45,11 @@ const noServer = {
   message: 'The app shares only `domain` with the server.',
 };
 const noParent = { regex: '^(\\.\\./)+(?!\\.|assets/)', message: 'Import across folders with `@/`.' };
+const noModal = {
+  regex: '^react-native$',
+  importNames: ['Modal'],
+  message: 'On iOS it can stay behind and take every touch. Use Sheet or Overlay, from components/ui.',
+};
 const noApp = {
   regex: '(^@warranty-garage|\\.\\.)/mobile(/|$)',
   message: 'The server shares only `domain` with the app.',
@@ -101,6 +106,6 @@ export default defineConfig(
       ],
     },
   },
-  floorRules('mobile/src', MOBILE_FLOORS, '@/', noServer, noParent),
+  floorRules('mobile/src', MOBILE_FLOORS, '@/', noServer, noParent, noModal),
   floorRules('server/src', SERVER_FLOORS, '(\\.\\./)+', noApp),
 );

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { PlainStack } from '@/components/shell/PlainStack';
+import { OverlayHost } from '@/components/ui/Overlay';
 import { AccountProvider } from '@/context/AccountProvider';
 import { UserProvider } from '@/context/UserProvider';
 import { session } from '@/services/session/session';
@@ -25,7 +26,7 @@ export function OwnerLayout() {
   return (
     <AccountProvider key={state.account.id} account={state.account}>
       <UserProvider>
-        <PlainStack />
+        <OverlayHost><PlainStack /></OverlayHost>
       </UserProvider>
       <BackgroundWork />
     </AccountProvider>

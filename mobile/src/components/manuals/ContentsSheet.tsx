@@ -7,6 +7,7 @@ import { t } from '@/i18n';
 
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
+import { ErrorText } from '@/components/ui/ErrorText';
 import { Input } from '@/components/ui/Input';
 import { Column, Row } from '@/components/ui/Layout';
 import { Sheet } from '@/components/ui/Sheet';
@@ -31,21 +32,17 @@ function shortened(outline: ManualText['outline']): ManualText['outline'] {
   return deepest === 0 ? outline.slice(0, MAX_ROWS) : shortened(outline.filter(({ depth }) => depth < deepest));
 }
 
-export function ContentsSheet({ text: { pages, outline }, current, onChoose, onClose }: Props) {
+function GoToPage({ pageCount, onChoose }: { pageCount: number } & Pick<Props, 'onChoose'>) {
   const [typed, setTyped] = useState('');
   const [isRefused, setRefused] = useState(false);
-  const styles = useStyles();
-  const entries = shortened(outline);
-  const here = entries.filter(({ page }) => page <= current).length - 1;
 
   function go() {
     const page = Number(typed);
-    if (Number.isInteger(page) && page >= 1 && page <= pages.length) onChoose(page);
+    if (Number.isInteger(page) && page >= 1 && page <= pageCount) onChoose(page);
     else setRefused(true);
   }
 
-  return (
-    <Sheet visible title={words.contents} onClose={onClose}>
+return (
       <Column gap="xs">
         <Text variant="label">{words.goTo}</Text>
         <Row>
@@ -53,7 +50,7 @@ export function ContentsSheet({ text: { pages, outline }, current, onChoose, onC
             <Input
               aria-label={words.goTo}
               inputMode="numeric"
-              placeholder={`1–${pages.length}`}
+              placeholder={`1–${pageCount}`}
               value={typed}
               onChangeText={setTyped}
               onSubmitEditing={go}
@@ -61,12 +58,19 @@ export function ContentsSheet({ text: { pages, outline }, current, onChoose, onC
           </Column>
           <Button label={words.go} onPress={go} />
         </Row>
-        {isRefused && (
-          <Text role="alert" variant="label" tone="bad">
-            {words.range(pages.length)}
-          </Text>
-        )}
+        {isRefused && <ErrorText>{words.range(pageCount)}</ErrorText>}
       </Column>
+);
+}
+
+export function ContentsSheet({ text: { pages, outline }, current, onChoose, onClose }: Props) {
+  const styles = useStyles();
+  const entries = shortened(outline);
+  const here = entries.filter(({ page }) => page <= current).length - 1;
+
+  return (
+    <Sheet visible title={words.contents} onClose={onClose}>
+      <GoToPage pageCount={pages.length} onChoose={onChoose} />
       <Column gap="none">
         {entries.map(({ title, page, depth }, at) => (
           <Touchable

@@ -1,4 +1,4 @@
-import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_PAGE_WIDTH, radius, space } from '@/constants/theme';
@@ -8,8 +8,8 @@ import { t } from '@/i18n';
 
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
+import { Backdrop, Overlay, OverlayTitle } from './Overlay';
 import type { SheetProps } from './Sheet';
-import { Text } from './Text';
 
 const BELOW_HEADER = 64;
 const OFFLINE_BANNER = 28;
@@ -21,30 +21,21 @@ export function Dropdown({ title, onClose, children }: Omit<SheetProps, 'visible
   const banner = useOnline() ? 0 : OFFLINE_BANNER;
   const clearance = { marginTop: top + banner + BELOW_HEADER, marginBottom: bottom + space.md };
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <View
-          aria-hidden
-          style={StyleSheet.absoluteFill}
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
-        />
-        <View style={[styles.menu, clearance]} onAccessibilityEscape={onClose}>
+    <Overlay label={title} onClose={onClose}>
+<Backdrop onPress={onClose} style={styles.backdrop}>
+<View style={[styles.menu, clearance]}>
           <Row between style={styles.header}>
-            <Text variant="label" tone="muted" role="heading" aria-level={2}>
-              {title}
-            </Text>
+            <OverlayTitle variant="label" tone="muted">{title}</OverlayTitle>
             <IconButton plain icon="close" tone="muted" label={t.common.close} onPress={onClose} />
           </Row>
           {children}
         </View>
-      </KeyboardAvoidingView>
-    </Modal>
+      </Backdrop></Overlay>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  scrim: { flex: 1, alignItems: 'center', paddingHorizontal: space.sm, backgroundColor: colors.scrim },
+  backdrop: { paddingHorizontal: space.sm },
   menu: {
     width: '100%',
     maxWidth: MAX_PAGE_WIDTH,

@@ -22,6 +22,8 @@ export function Input({ invalid, leading, trailing, onFocus, onBlur, style, ...p
         aria-invalid={invalid}
         placeholderTextColor={colors.muted}
         maxFontSizeMultiplier={2}
+        // It grows instead. iOS leaves an input that scrolls itself under the keyboard (react-native#16826).
+        scrollEnabled={props.multiline ? false : undefined}
         onFocus={(event) => {
           setFocused(true);
           onFocus?.(event);

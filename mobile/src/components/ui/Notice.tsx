@@ -5,6 +5,7 @@ import type { IconName } from '@/constants/icons';
 import { radius, space, type Tone } from '@/constants/theme';
 import { useColors } from '@/hooks/useTheme';
 
+import { Announcement } from './Announcement';
 import { Button, type ButtonProps } from './Button';
 import { Icon } from './Icon';
 import { Column, Row } from './Layout';
@@ -18,6 +19,8 @@ const ICONS: Record<Tone, IconName> = {
   bad: 'error',
 };
 
+const LIVE_ROLES: Partial<Record<Tone, 'alert' | 'status'>> = { bad: 'alert', warning: 'status' };
+
 interface Props {
   tone?: Tone;
   icon?: IconName;
@@ -27,11 +30,13 @@ interface Props {
   children?: ReactNode;
 }
 
-/** A tinted message in the flow of a screen. A bad one is read aloud when it appears. */
+/** A tinted message in the flow of a screen. A warning or an error is read aloud when it appears. */
 export function Notice({ tone = 'accent', icon = ICONS[tone], title, message, action, children }: Props) {
   const backgroundColor = useColors()[tone].tint;
+  const role = LIVE_ROLES[tone];
   return (
-    <Row role={tone === 'bad' ? 'alert' : undefined} align="flex-start" style={[styles.notice, { backgroundColor }]}>
+    <Row role={role} align="flex-start" style={[styles.notice, { backgroundColor }]}>
+      {role && <Announcement message={[title, message].filter(Boolean).join('\n')} />}
       <Icon name={icon} tone={tone} filled />
       <Column grow>
         <Column gap="none">

@@ -23,8 +23,7 @@ export function PullToRefresh({ refreshing, onRefresh, style, children }: Refres
 
   function start(event: GestureResponderEvent) {
     const frame = event.currentTarget as unknown as HTMLElement;
-    // A sheet's touches bubble here through its portal.
-    const atTop = frame.contains(event.target as unknown as Node) && (frame.lastElementChild?.scrollTop ?? 0) <= 0;
+    const atTop = (frame.lastElementChild?.scrollTop ?? 0) <= 0;
     startY.current = atTop ? fingerY(event) : null;
   }
 

@@ -1,14 +1,15 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_PAGE_WIDTH, radius, space } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
 import { t } from '@/i18n';
 
+import { FadeIn } from './FadeIn';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
-import { Text } from './Text';
+import { Backdrop, Overlay, OverlayTitle } from './Overlay';
 
 export interface SheetProps {
   visible: boolean;
@@ -22,26 +23,12 @@ export function Sheet({ visible, title, onClose, children }: SheetProps) {
   const insets = useSafeAreaInsets();
   if (!visible) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top + space.lg }]}>
-        <View
-          aria-hidden
-          style={StyleSheet.absoluteFill}
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
-        />
-        <View style={styles.sheet} onAccessibilityEscape={onClose}>
+    <Overlay label={title} onClose={onClose}>
+<FadeIn>
+<Backdrop onPress={onClose} style={[styles.backdrop, { paddingTop: insets.top + space.lg }]}>
+<View style={styles.sheet}>
           <Row style={styles.header}>
-            <Text variant="heading" role="heading" aria-level={2} numberOfLines={3} style={styles.title}>
-              {title}
-            </Text>
+            <OverlayTitle key={title} numberOfLines={3} style={styles.title}>{title}</OverlayTitle>
             <IconButton plain icon="close" tone="muted" label={t.common.close} onPress={onClose} />
           </Row>
           <ScrollView
@@ -51,13 +38,12 @@ export function Sheet({ visible, title, onClose, children }: SheetProps) {
             {children}
           </ScrollView>
         </View>
-      </KeyboardAvoidingView>
-    </Modal>
+      </Backdrop></FadeIn></Overlay>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  scrim: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', backgroundColor: colors.scrim },
+  backdrop: { justifyContent: 'flex-end' },
   sheet: {
     width: '100%',
     maxWidth: MAX_PAGE_WIDTH,

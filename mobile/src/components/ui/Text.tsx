@@ -1,4 +1,5 @@
-import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import type { Ref } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
 
 import { type Colors, TONES, typeScale } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
@@ -9,7 +10,8 @@ export type Ink = (typeof INKS)[number];
 export const inkColor = (colors: Colors, ink: Ink): string =>
   ink === 'text' || ink === 'muted' || ink === 'onButton' ? colors[ink] : colors[ink].text;
 
-interface Props extends TextProps {
+export interface TextProps extends NativeTextProps {
+  ref?: Ref<NativeText>;
   variant?: keyof typeof typeScale;
   /** Captions are muted unless told otherwise. */
   tone?: Ink;
@@ -19,7 +21,7 @@ interface Props extends TextProps {
 /** Large type is already easy to read, and would leave the screen at the largest text sizes. */
 const MAX_SCALE: Partial<Record<keyof typeof typeScale, number>> = { hero: 1.2, display: 1.3, title: 1.5 };
 
-export function Text({ variant = 'body', tone, center, style, ...props }: Props) {
+export function Text({ variant = 'body', tone, center, style, ...props }: TextProps) {
   const ink = useInks()[tone ?? (variant === 'caption' ? 'muted' : 'text')];
   return (
     <NativeText

@@ -1,17 +1,19 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStore, useStore } from 'zustand';
 
 import { palettes, radius, space } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
+import { announce } from '@/services/device/accessibility';
 
 import { Icon } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const SHOWN_MS = { good: 3000, bad: 6000, withAction: 10_000 };
+const SHOWN_MS = { good: 3000, accent: 6000, bad: 6000, withAction: 10_000 };
+const ICONS = { good: 'good', accent: 'info', bad: 'error' } as const;
 /** Clears the tab bar and a button above it. */
 const LIFT = 144;
 
@@ -22,7 +24,7 @@ export interface ToastAction {
 
 interface Toast {
   message: string;
-  tone: 'good' | 'bad';
+  tone: keyof typeof ICONS;
   action?: ToastAction;
 }
 
@@ -52,7 +54,7 @@ export function ToastHost() {
 
   useEffect(() => {
     if (!shown) return;
-    AccessibilityInfo.announceForAccessibility(shown.message);
+    announce(shown.message);
     const timer = setTimeout(() => dismiss(shown), SHOWN_MS[shown.action ? 'withAction' : shown.tone]);
     return () => clearTimeout(timer);
   }, [shown]);
@@ -62,7 +64,7 @@ export function ToastHost() {
     <View role="status" style={[styles.host, shown?.action && styles.interactive, { bottom: bottom + LIFT }]}>
       {shown && (
         <Row style={styles.toast}>
-          <Icon filled name={shown.tone === 'good' ? 'good' : 'error'} color={palettes.dark[shown.tone].text} />
+          <Icon filled name={ICONS[shown.tone]} color={palettes.dark[shown.tone].text} />
           <Text variant="label" tone="onButton" style={styles.message}>
             {shown.message}
           </Text>

@@ -1,11 +1,13 @@
 import { useRef, useState } from 'react';
-import { type LayoutRectangle, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Announcement } from '@/components/ui/Announcement';
 import { Button } from '@/components/ui/Button';
+import { FadeIn } from '@/components/ui/FadeIn';
 import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Layout';
-import { Text } from '@/components/ui/Text';
+import { Overlay, OverlayTitle } from '@/components/ui/Overlay';
+import { Zoomable, type ZoomableHandle } from '@/components/ui/Zoomable';
 import { space } from '@/constants/theme';
 import type { Photo } from '@/hooks/usePhotoUri';
 import { themedStyles } from '@/hooks/useTheme';
@@ -14,108 +16,60 @@ import { t } from '@/i18n';
 import { PhotoImage } from './PhotoImage';
 
 const words = t.claims.photos;
-const ZOOM = 3;
-
-/** Only iOS can pinch a scroll view, so there is a button too. It starts on the photo's middle. */
-function Enlarged({ photo, label, frame }: { photo: Photo; label: string; frame: LayoutRectangle }) {
-  const styles = useStyles();
-  const down = useRef<ScrollView>(null);
-  const across = useRef<ScrollView>(null);
-  const margin = (side: number) => (side * (ZOOM - 1)) / 2;
-  return (
-    <ScrollView
-      ref={down}
-      style={[StyleSheet.absoluteFill, styles.stage]}
-      onContentSizeChange={() => down.current?.scrollTo({ y: margin(frame.height), animated: false })}
-    >
-      <ScrollView
-        ref={across}
-        horizontal
-        tabIndex={0}
-        onContentSizeChange={() => across.current?.scrollTo({ x: margin(frame.width), animated: false })}
-      >
-        <View style={{ width: frame.width * ZOOM, height: frame.height * ZOOM }}>
-          <PhotoImage whole photo={photo} label={label} />
-        </View>
-      </ScrollView>
-    </ScrollView>
-  );
-}
 
 export function PhotoViewer({ photos, first, onClose }: { photos: Photo[]; first: number; onClose: () => void }) {
   const styles = useStyles();
-  const { top, bottom } = useSafeAreaInsets();
-  const pages = useRef<ScrollView>(null);
-  const [frame, setFrame] = useState<LayoutRectangle>();
-  const [at, setAt] = useState(first);
-  const [zoomed, setZoomed] = useState(false);
-  const title = words.position(at + 1, photos.length);
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const zoom = useRef<ZoomableHandle>(null);
+  const [chosen, setChosen] = useState<number>();
+  const [zoomedId, setZoomedId] = useState<string>();
+  const index = Math.min(chosen ?? first, photos.length - 1);
+  const photo = photos[index];
+  if (!photo) return null;
 
-  function turnTo(page: number) {
-    setZoomed(false);
-    setAt(page);
-    pages.current?.scrollTo({ x: page * (frame?.width ?? 0), animated: false });
+  const title = words.position(index + 1, photos.length);
+  const zoomed = zoomedId === photo.id;
+  const insets = { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right };
+
+  function turn(step: 1 | -1) {
+    if (!photos[index + step]) return;
+    setChosen(index + step);
+    setZoomedId(undefined);
   }
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      <Column grow gap="none" style={[styles.page, { paddingTop: top, paddingBottom: bottom }]}>
-        <Row between style={styles.bar}>
-          <Text variant="heading" role="heading">
-            {title}
-          </Text>
-          <IconButton icon="close" label={t.common.close} onPress={onClose} />
-        </Row>
-        <Column grow style={styles.stage} onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}>
-          {frame && (
-            <ScrollView
-              ref={pages}
-              horizontal
-              pagingEnabled
-              tabIndex={0}
-              showsHorizontalScrollIndicator={false}
-              scrollEventThrottle={16}
-              onContentSizeChange={() => turnTo(at)}
-              onScroll={({ nativeEvent }) => setAt(Math.round(nativeEvent.contentOffset.x / frame.width))}
+    <Overlay label={title} onClose={onClose}>
+      <FadeIn>
+        <Column grow gap="none" style={[styles.page, insets]}>
+          <Row between style={styles.bar}>
+            <OverlayTitle>{title}</OverlayTitle>
+            {chosen !== undefined && <Announcement message={title} />}
+            <IconButton icon="close" label={t.common.close} onPress={onClose} />
+          </Row>
+          <Column grow style={styles.stage}>
+            <Zoomable
+              key={photo.id}
+              ref={zoom}
+              onSwipe={turn}
+              onZoomChange={(isZoomed) => setZoomedId(isZoomed ? photo.id : undefined)}
             >
-              {photos.map((photo, page) => (
-                <ScrollView
-                  key={photo.id}
-                  maximumZoomScale={ZOOM}
-                  style={{ width: frame.width }}
-                  contentContainerStyle={{ height: frame.height }}
-                >
-                  {Math.abs(page - at) <= 1 && <PhotoImage whole photo={photo} label={words.numbered(page + 1)} />}
-                </ScrollView>
-              ))}
-            </ScrollView>
-          )}
-          {frame && zoomed && photos[at] && <Enlarged photo={photos[at]} label={title} frame={frame} />}
+              <PhotoImage whole photo={photo} label={words.numbered(index + 1)} />
+            </Zoomable>
+          </Column>
+          <Row between style={styles.bar}>
+            <IconButton icon="back" label={words.previous} disabled={index === 0} onPress={() => turn(-1)} />
+            <Button
+              compact
+              variant="secondary"
+              icon={zoomed ? 'remove' : 'add'}
+              label={zoomed ? words.zoomOut : words.zoomIn}
+              onPress={() => (zoomed ? zoom.current?.zoomOut() : zoom.current?.zoomIn())}
+            />
+            <IconButton icon="forward" label={words.next} disabled={index === photos.length - 1} onPress={() => turn(1)} />
+          </Row>
         </Column>
-        <Row between style={styles.bar}>
-          <IconButton icon="back" label={words.previous} disabled={at === 0} onPress={() => turnTo(at - 1)} />
-          <Button
-            compact
-            variant="secondary"
-            icon={zoomed ? 'remove' : 'add'}
-            label={zoomed ? words.zoomOut : words.zoomIn}
-            onPress={() => setZoomed(!zoomed)}
-          />
-          <IconButton
-            icon="forward"
-            label={words.next}
-            disabled={at === photos.length - 1}
-            onPress={() => turnTo(at + 1)}
-          />
-        </Row>
-      </Column>
-    </Modal>
+      </FadeIn>
+    </Overlay>
   );
 }
 

@@ -3,6 +3,7 @@ import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 
 import { t } from '@/i18n';
 
+import { ErrorText } from '@/components/ui/ErrorText';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
@@ -42,12 +43,10 @@ export function Field({
       </Row>
       {children}
       {error ? (
-        <Row role="alert" gap="xs" align="flex-start">
+        <Row gap="xs" align="flex-start">
           <Icon name="error" tone="bad" size={16} filled />
           <Column grow>
-            <Text variant="caption" tone="bad">
-              {error}
-            </Text>
+            <ErrorText variant="caption">{error}</ErrorText>
           </Column>
         </Row>
       ) : null}
