@@ -9,8 +9,7 @@ export function useOpenAsset(): (assetId: string, href?: Href) => void {
   return useCallback(
     (assetId, href = '/dashboard') => {
       setActiveAsset(assetId);
-      if (router.canDismiss()) router.dismissTo(href);
-      else router.navigate(href);
+      router.dismissTo(href);
     },
     [setActiveAsset],
   );

@@ -26,7 +26,9 @@ export function OwnerLayout() {
   return (
     <AccountProvider key={state.account.id} account={state.account}>
       <UserProvider>
-        <OverlayHost><PlainStack /></OverlayHost>
+        <OverlayHost>
+          <PlainStack />
+        </OverlayHost>
       </UserProvider>
       <BackgroundWork />
     </AccountProvider>

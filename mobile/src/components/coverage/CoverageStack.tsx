@@ -1,15 +1,10 @@
-import { Stack } from 'expo-router';
+import { useAssets } from '@/hooks/useAssets';
+import { useRefresh } from '@/hooks/useRefresh';
 
-const SECTION_ROUTES = ['warranty', 'contracts/index', 'claims/index'];
+import { TabStack } from '@/components/shell/TabStack';
 
-/** The three sections swap in place, as a segmented control should. Details slide in over them. */
 export function CoverageStack() {
-  return (
-    <Stack
-      screenOptions={({ route }) => ({
-        headerShown: false,
-        animation: SECTION_ROUTES.includes(route.name) ? 'none' : 'default',
-      })}
-    />
-  );
+  // Contracts and claims are fetched for the whole garage, so no 404 would show that the asset was deleted elsewhere.
+  useRefresh(useAssets());
+  return <TabStack lists={['warranty', 'contracts/index', 'claims/index']} />;
 }

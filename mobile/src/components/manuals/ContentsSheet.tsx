@@ -42,25 +42,25 @@ function GoToPage({ pageCount, onChoose }: { pageCount: number } & Pick<Props, '
     else setRefused(true);
   }
 
-return (
-      <Column gap="xs">
-        <Text variant="label">{words.goTo}</Text>
-        <Row>
-          <Column grow>
-            <Input
-              aria-label={words.goTo}
-              inputMode="numeric"
-              placeholder={`1–${pageCount}`}
-              value={typed}
-              onChangeText={setTyped}
-              onSubmitEditing={go}
-            />
-          </Column>
-          <Button label={words.go} onPress={go} />
-        </Row>
-        {isRefused && <ErrorText>{words.range(pageCount)}</ErrorText>}
-      </Column>
-);
+  return (
+    <Column gap="xs">
+      <Text variant="label">{words.goTo}</Text>
+      <Row>
+        <Column grow>
+          <Input
+            aria-label={words.goTo}
+            inputMode="numeric"
+            placeholder={`1–${pageCount}`}
+            value={typed}
+            onChangeText={setTyped}
+            onSubmitEditing={go}
+          />
+        </Column>
+        <Button label={words.go} onPress={go} />
+      </Row>
+      {isRefused && <ErrorText>{words.range(pageCount)}</ErrorText>}
+    </Column>
+  );
 }
 
 export function ContentsSheet({ text: { pages, outline }, current, onChoose, onClose }: Props) {

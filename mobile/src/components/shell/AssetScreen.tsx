@@ -11,6 +11,8 @@ import { AssetSwitcher } from '@/components/garage/AssetSwitcher';
 import { Screen, type ScreenProps } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { EmptyState, QueryState } from '@/components/ui/States';
+import { FallBack } from './FallBack';
+import { MissingAsset } from './MissingAsset';
 import { ProfileButton } from './ProfileButton';
 
 interface Props extends Pick<ScreenProps, 'back' | 'actions'> {
@@ -46,7 +48,8 @@ function useSeenWith(assetId: string | undefined): boolean {
 export function AssetScreen({ title, back, actions, recordOf, children }: Props) {
   const asset = useActiveAsset();
   const isSeen = useSeenWith(asset?.id);
-  const isShown = useRecordAsset(recordOf, back) && isSeen;
+  const record = useRecordAsset(recordOf);
+  const isShown = record === 'shown' && isSeen;
   const buttons = (
     <>
       {asset && isShown && actions}
@@ -61,6 +64,8 @@ export function AssetScreen({ title, back, actions, recordOf, children }: Props)
       actions={buttons}
     >
       {asset ? isShown && <Fragment key={asset.id}>{children(asset)}</Fragment> : <NoAsset />}
+      {asset && record === 'missing' && <MissingAsset />}
+      {record === 'left' && <FallBack to={back ?? '/'} />}
     </Screen>
   );
 }

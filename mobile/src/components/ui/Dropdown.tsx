@@ -22,15 +22,18 @@ export function Dropdown({ title, onClose, children }: Omit<SheetProps, 'visible
   const clearance = { marginTop: top + banner + BELOW_HEADER, marginBottom: bottom + space.md };
   return (
     <Overlay label={title} onClose={onClose}>
-<Backdrop onPress={onClose} style={styles.backdrop}>
-<View style={[styles.menu, clearance]}>
+      <Backdrop onPress={onClose} style={styles.backdrop}>
+        <View style={[styles.menu, clearance]}>
           <Row between style={styles.header}>
-            <OverlayTitle variant="label" tone="muted">{title}</OverlayTitle>
+            <OverlayTitle variant="label" tone="muted">
+              {title}
+            </OverlayTitle>
             <IconButton plain icon="close" tone="muted" label={t.common.close} onPress={onClose} />
           </Row>
           {children}
         </View>
-      </Backdrop></Overlay>
+      </Backdrop>
+    </Overlay>
   );
 }
 

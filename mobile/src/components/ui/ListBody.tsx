@@ -16,7 +16,7 @@ interface Props<Item> extends Omit<ListProps<Item>, 'onRefresh'>, Refreshable {
 const Gap = () => <View style={styles.gap} />;
 
 /** A screen's content when it is a list of cards. */
-export function ListBody<Item>({ onRefresh, header, footer, ...props }: Props<Item>) {
+export function ListBody<Item>({ ref, onRefresh, header, footer, ...props }: Props<Item>) {
   return (
     <List
       contentContainerStyle={styles.content}
@@ -35,7 +35,7 @@ export function ListBody<Item>({ onRefresh, header, footer, ...props }: Props<It
           </Column>
         ) : null
       }
-      {...useScrollProps(onRefresh)}
+      {...useScrollProps(onRefresh, ref)}
       {...props}
     />
   );

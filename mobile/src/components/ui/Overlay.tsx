@@ -1,6 +1,13 @@
 import { useNavigation } from 'expo-router';
 import { type ReactNode, useEffect, useEffectEvent, useId, useLayoutEffect, useRef } from 'react';
-import { KeyboardAvoidingView, Platform, StyleSheet, type Text as NativeText, View, type ViewProps } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Platform,
+  StyleSheet,
+  type Text as NativeText,
+  View,
+  type ViewProps,
+} from 'react-native';
 import { createStore, useStore } from 'zustand';
 
 import { useColors } from '@/hooks/useTheme';
@@ -95,7 +102,11 @@ export function OverlayTitle(props: TextProps) {
 }
 
 /** Dims the screen behind its children, and keeps them above the keyboard. */
-export function Backdrop({ onPress, style, children }: Pick<ViewProps, 'style' | 'children'> & { onPress: () => void }) {
+export function Backdrop({
+  onPress,
+  style,
+  children,
+}: Pick<ViewProps, 'style' | 'children'> & { onPress: () => void }) {
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, { backgroundColor: useColors().scrim }, style]}>
       <View

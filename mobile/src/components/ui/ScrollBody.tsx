@@ -1,4 +1,5 @@
-import { type Ref, useState } from 'react';
+import { useScrollToTop } from 'expo-router';
+import { type Ref, useImperativeHandle, useRef, useState } from 'react';
 import { Platform, ScrollView, type ScrollViewProps, StyleSheet } from 'react-native';
 
 import { space } from '@/constants/theme';
@@ -10,8 +11,16 @@ export interface Refreshable {
   onRefresh?: () => Promise<unknown>;
 }
 
-/** What every scrolling body shares: the keyboard's behavior, and pull to refresh. */
-export function useScrollProps(onRefresh: Refreshable['onRefresh']) {
+type Scrollable = NonNullable<Parameters<typeof useScrollToTop>[0]['current']>;
+
+/** What every scrolling body shares: the keyboard's behavior, pull to refresh, and scrolling up on a tap of its tab. */
+export function useScrollProps<Scroller extends Scrollable>(
+  onRefresh: Refreshable['onRefresh'],
+  outerRef?: Ref<Scroller>,
+) {
+  const ref = useRef<Scroller>(null);
+  useImperativeHandle(outerRef, () => ref.current as Scroller);
+  useScrollToTop(ref);
   const [refreshing, setRefreshing] = useState(false);
 
   function refresh() {
@@ -21,6 +30,7 @@ export function useScrollProps(onRefresh: Refreshable['onRefresh']) {
   }
 
   return {
+    ref,
     keyboardShouldPersistTaps: 'handled',
     // Lets a keyboard scroll a page that has no controls.
     tabIndex: Platform.OS === 'web' ? 0 : undefined,
@@ -29,8 +39,8 @@ export function useScrollProps(onRefresh: Refreshable['onRefresh']) {
 }
 
 /** A screen's scrolling content, padded, with an even gap between its children. */
-export function ScrollBody({ onRefresh, ...props }: ScrollViewProps & Refreshable & { ref?: Ref<ScrollView> }) {
-  return <ScrollView contentContainerStyle={styles.content} {...useScrollProps(onRefresh)} {...props} />;
+export function ScrollBody({ ref, onRefresh, ...props }: ScrollViewProps & Refreshable & { ref?: Ref<ScrollView> }) {
+  return <ScrollView contentContainerStyle={styles.content} {...useScrollProps(onRefresh, ref)} {...props} />;
 }
 
 const styles = StyleSheet.create({

@@ -24,21 +24,25 @@ export function Sheet({ visible, title, onClose, children }: SheetProps) {
   if (!visible) return null;
   return (
     <Overlay label={title} onClose={onClose}>
-<FadeIn>
-<Backdrop onPress={onClose} style={[styles.backdrop, { paddingTop: insets.top + space.lg }]}>
-<View style={styles.sheet}>
-          <Row style={styles.header}>
-            <OverlayTitle key={title} numberOfLines={3} style={styles.title}>{title}</OverlayTitle>
-            <IconButton plain icon="close" tone="muted" label={t.common.close} onPress={onClose} />
-          </Row>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + space.md }]}
-          >
-            {children}
-          </ScrollView>
-        </View>
-      </Backdrop></FadeIn></Overlay>
+      <FadeIn>
+        <Backdrop onPress={onClose} style={[styles.backdrop, { paddingTop: insets.top + space.lg }]}>
+          <View style={styles.sheet}>
+            <Row style={styles.header}>
+              <OverlayTitle key={title} numberOfLines={3} style={styles.title}>
+                {title}
+              </OverlayTitle>
+              <IconButton plain icon="close" tone="muted" label={t.common.close} onPress={onClose} />
+            </Row>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + space.md }]}
+            >
+              {children}
+            </ScrollView>
+          </View>
+        </Backdrop>
+      </FadeIn>
+    </Overlay>
   );
 }
 

@@ -1,16 +1,7 @@
 import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  fitInside,
-  isZoomed,
-  type Point,
-  type Rect,
-  rectAround,
-  type Size,
-  swipeStep,
-  viewportFor,
-} from '@/lib/zoom';
+import { fitInside, isZoomed, type Point, type Rect, rectAround, type Size, swipeStep, viewportFor } from '@/lib/zoom';
 
 import type { ZoomSurfaceHandle } from './zoom/surface';
 import { ZoomSurface } from './zoom/ZoomSurface';

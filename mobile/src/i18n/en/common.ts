@@ -47,6 +47,9 @@ export const common = {
     action: 'Add an asset',
   },
   assetGone: { title: 'This asset isn’t in your garage', body: 'It may have been deleted.' },
+  assetsDeleted: (name: string, others: number) =>
+    `${name} ${others === 0 ? 'was' : `and ${plural(others, 'other asset')} were`} deleted from your garage.`,
+  coverageRemoved: 'That coverage was removed, so its form has closed.',
   notFound: { title: 'There’s nothing here', body: 'The link may be old or mistyped.' },
   toGarage: 'Go to Garage',
   crashed: { title: 'This screen ran into a problem', body: 'Your saved work is safe.' },

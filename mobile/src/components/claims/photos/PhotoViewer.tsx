@@ -65,7 +65,12 @@ export function PhotoViewer({ photos, first, onClose }: { photos: Photo[]; first
               label={zoomed ? words.zoomOut : words.zoomIn}
               onPress={() => (zoomed ? zoom.current?.zoomOut() : zoom.current?.zoomIn())}
             />
-            <IconButton icon="forward" label={words.next} disabled={index === photos.length - 1} onPress={() => turn(1)} />
+            <IconButton
+              icon="forward"
+              label={words.next}
+              disabled={index === photos.length - 1}
+              onPress={() => turn(1)}
+            />
           </Row>
         </Column>
       </FadeIn>

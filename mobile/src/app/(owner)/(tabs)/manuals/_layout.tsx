@@ -1,3 +1,5 @@
-export { PlainStack as default } from '@/components/shell/PlainStack';
+import { TabStack } from '@/components/shell/TabStack';
 
-export const unstable_settings = { anchor: 'index' };
+export default function ManualsLayout() {
+  return <TabStack lists={['index']} />;
+}
