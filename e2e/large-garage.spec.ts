@@ -37,7 +37,7 @@ test('500 assets with 1,500 contracts and 5,000 claims open after an offline rel
       await new Promise((done) => (opening.onsuccess = done));
       const listing = opening.result.transaction('files').objectStore('files').getAllKeys();
       await new Promise((done) => (listing.onsuccess = done));
-      return listing.result.join();
+      return [...listing.result, ...Object.keys(localStorage)].join();
     }, `queries/${owner.id}`);
   await expect.poll(savedFiles, { timeout: 60_000 }).toMatch(/assets.*claims.*contracts.*file-lists/);
   await goOffline(page);

@@ -11,7 +11,7 @@ config.transformer.getTransformOptions = async () => ({
 if (process.env.DEV_SERVER_PORT) {
   const toServer = require('http-proxy-middleware').createProxyMiddleware({
     target: `http://127.0.0.1:${process.env.DEV_SERVER_PORT}`,
-    pathFilter: (path) => /^\/(api|auth|docs|reader|sandbox)(\/|$)/.test(path),
+    pathFilter: (path) => /^\/(api|auth|docs|health|reader|simulator)(\/|$)/.test(path),
   });
   config.server.enhanceMiddleware = (metro) => (request, response, next) =>
     toServer(request, response, () => metro(request, response, next));
