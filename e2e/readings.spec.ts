@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { DAY_MS, plusMonths, toKm, utcDay } from '@warranty-garage/domain';
 
 import { addAsset } from '../server/test/owners';
 import { expectAccessible } from './support/accessibility';
@@ -80,4 +81,37 @@ test('an odometer typed offline shows at once, and reaches the server on reconne
   await goOnline(page);
   await expect.poll(async () => (await owner.get(`/assets/${id}/reading`)).body.odometerKm).toBe(94_952.905);
   await expect(tile(page, 'Odometer')).toContainText('59,001 mi');
+});
+
+test('an old odometer is flagged, its typo is removed, and a new figure is checked and saved', async ({
+  page,
+  owner,
+}) => {
+  const { id } = await addAsset(owner, { inServiceDate: plusMonths(utcDay(new Date()), -24) });
+  for (const [daysAgo, miles] of [
+    [240, 24_000],
+    [210, 2600],
+    [180, 28_000],
+    [150, 30_000],
+  ]) {
+    const typedAt = new Date(Date.now() - daysAgo * DAY_MS).toISOString();
+    await owner.post(`/assets/${id}/odometer`, { odometerKm: toKm(miles, 'mi'), typedAt });
+  }
+  await page.goto('/warranty');
+  await expect(page.getByText(/At your pace it is now about (39,9|40,0)\d\d\smi/)).toBeVisible();
+  await expectAccessible(page, 'warranty-old-odometer');
+
+  await button(page, 'Update odometer').click();
+  await expect(page.getByText('Doesn’t fit', { exact: true })).toBeVisible();
+  await expectAccessible(page, 'odometer-past-readings');
+  await button(page, 'Remove 2,600').click();
+  await page.getByRole('button', { name: 'Remove', exact: true }).click();
+  await expect(page.getByText('Doesn’t fit', { exact: true })).toBeHidden();
+
+  await page.getByLabel('Odometer now').fill('3,310');
+  await button(page, 'Save').click();
+  await button(page, 'Change it').click();
+  await page.getByLabel('Odometer now').fill('33,100');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('button', { name: /^Basic/ })).toContainText(/Active.*2,900\smi left/);
 });

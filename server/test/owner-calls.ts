@@ -38,6 +38,10 @@ export const RECORD_CALLS: Record<string, Calls> = {
   'POST /assets/:id/reading/refresh': onAsset('/reading/refresh'),
   'POST /assets/:id/odometer': onAsset('/odometer', () => ({ odometerKm: 50_000 })),
   'GET /assets/:id/odometer-history': onAsset('/odometer-history'),
+  'GET /assets/:id/odometer-entries': onAsset('/odometer-entries'),
+  'DELETE /assets/:id/odometer-entries/:entryId': ({ asset }) => [
+    [`/assets/${asset.id}/odometer-entries/typed-${asset.createdAt.slice(0, 10)}-48210000`],
+  ],
   'POST /assets/:id/connect': onAsset('/connect', () => ({})),
   'POST /assets/:id/connect/finish': onAsset('/connect/finish', () => ({ code: 'code' })),
   'DELETE /assets/:id/connect': onAsset('/connect'),

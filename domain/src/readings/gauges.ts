@@ -11,6 +11,10 @@ const RUNS_ON: Record<Fuel, Energy[]> = {
   bev: ['battery'],
 };
 
+const RESERVE_PERCENT = 15;
+
+export const isLowLevel = (percent: number | null): boolean => percent !== null && percent <= RESERVE_PERCENT;
+
 export const levelOf = (reading: Reading, energy: Energy): number | null =>
   energy === 'fuel' ? reading.fuelPct : reading.batteryPct;
 

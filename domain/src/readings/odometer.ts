@@ -1,4 +1,4 @@
-import { HOUR_MS, utcDay } from '../common';
+import { DAY_MS, utcDay } from '../common';
 import { MAX_ODOMETER_KM } from '../common/fields';
 
 /** `at` is an ISO instant in UTC, so times compare as text. */
@@ -15,14 +15,19 @@ export interface CarOdometer {
 }
 
 const JUMP_ALLOWANCE_KM = 1000;
-const TOP_SPEED_KM_PER_HOUR = 200;
+/** 200 km an hour. */
+const TOP_SPEED_KM_PER_DAY = 4800;
+const ROAD_TRIP_KM = 3000;
 
-/** Whether a car could have been driven from one figure to a later one in the time between them. */
-export function couldFollow(before: Timed<number>, after: Timed<number>): boolean {
+/**
+ * Whether a car could have been driven from one figure to a later one in the time between them.
+ * `kmPerDay` is the most that it keeps up, apart from one road trip.
+ */
+export function couldFollow(before: Timed<number>, after: Timed<number>, kmPerDay = TOP_SPEED_KM_PER_DAY): boolean {
   const driven = after.value - before.value;
   if (driven <= JUMP_ALLOWANCE_KM) return driven >= 0;
-  const hours = (Date.parse(after.at) - Date.parse(before.at)) / HOUR_MS;
-  return driven <= JUMP_ALLOWANCE_KM + TOP_SPEED_KM_PER_HOUR * hours;
+  const days = (Date.parse(after.at) - Date.parse(before.at)) / DAY_MS;
+  return driven <= Math.min(JUMP_ALLOWANCE_KM + TOP_SPEED_KM_PER_DAY * days, ROAD_TRIP_KM + kmPerDay * days);
 }
 
 /**

@@ -1,10 +1,13 @@
 import { type CarOdometer, judgeOdometer, type Timed } from './odometer';
-import type { ChargingState, MissingReason, Reading, Signal, TirePosition } from './schemas';
+import type { ChargingState, MissingReason, OdometerSource, Reading, Signal, TirePosition } from './schemas';
 import { SIGNALS, TIRE_POSITIONS } from './signals';
-import { withTimes } from './status';
+import { isInFuture, withTimes } from './status';
+
+/** `not_charging` is from a car that doesn't say whether it is plugged in. */
+export type ReportedCharging = ChargingState | 'not_charging';
 
 type Gauge = 'fuel' | 'battery' | TirePosition;
-type CarValues = Partial<Record<Gauge, Timed<number>> & { charging: Timed<ChargingState> }>;
+type CarValues = Partial<Record<Gauge, Timed<number>> & { charging: Timed<ReportedCharging> }>;
 type Missing = Partial<Record<Signal, MissingReason>>;
 
 /** One message from a provider, in km, percent and kPa, before anything in it is believed. */
@@ -19,7 +22,8 @@ export interface CarReport {
 /** Everything known of one asset's readings. It is stored as JSON. */
 export interface ReadingState {
   /** The one that counts. */
-  odometer?: Timed<number> & { source: 'car' | 'typed' };
+  odometer?: Timed<number> & { source: OdometerSource };
+  kmPerDay?: number;
   carOdometer?: CarOdometer;
   values?: CarValues;
   /** Dated by `sentAt`, since a value can be older than the news that it is available again. */
@@ -30,8 +34,23 @@ export interface ReadingState {
 const MAX_TIRE_KPA = 650;
 const MAX_PERCENT = 100;
 
+const keepValues = <Values extends Partial<Record<keyof Values, Timed<unknown>>>>(
+  values: Values | undefined,
+  keep: (value: Timed<unknown>) => boolean,
+) =>
+  Object.fromEntries(
+    Object.entries<Timed<unknown> | undefined>(values ?? {}).filter(([, value]) => value && keep(value)),
+  ) as Values;
+
 const later = <Entry extends { at: string }>(known: Entry | undefined, next: Entry): Entry =>
   known && known.at > next.at ? known : next;
+
+/** Makers send zero for "no data". Four flat tires give that away, as does a zero odometer with no tire above zero. */
+function withoutPlaceholders({ odometer, values }: CarReport): CarValues {
+  const tires = TIRE_POSITIONS.map((position) => values[position]?.value);
+  const zeroIsNoData = tires.every((kPa) => kPa === 0) || (odometer?.value === 0 && !tires.some(Boolean));
+  return zeroIsNoData ? keepValues(values, ({ value }) => value !== 0) : values;
+}
 
 function mergeValues(known: CarValues, reported: CarValues): CarValues {
   const values = { ...known };
@@ -62,21 +81,28 @@ export function applyReport(state: ReadingState, report: CarReport): ReadingStat
   const accepted = carOdometer.accepted === before.accepted ? undefined : carOdometer.accepted;
   return {
     odometer: accepted ? later(state.odometer, { ...accepted, source: 'car' as const }) : state.odometer,
+    kmPerDay: state.kmPerDay,
     carOdometer,
-    values: mergeValues(state.values ?? {}, report.values),
+    values: mergeValues(state.values ?? {}, withoutPlaceholders(report)),
     missing: mergeMissing(state.missing, report),
   };
 }
 
-/** Always believed, so that a typo can be corrected downwards. */
-export const applyTypedOdometer = (state: ReadingState, typed: Timed<number>): ReadingState => ({
-  ...state,
-  odometer: later(state.odometer, { ...typed, source: 'typed' as const }),
-});
+/** Drops the car's values that a fast server clock put in the future, where they would outrank every later report. */
+export function withoutFutureValues(state: ReadingState, now: Date): ReadingState {
+  const isPast = ({ at }: Timed<unknown>) => !isInFuture(at, now);
+  return {
+    ...state,
+    carOdometer: keepValues(state.carOdometer, isPast),
+    values: keepValues(state.values, isPast),
+    missing: keepValues(state.missing, isPast),
+  };
+}
 
 /** The odometer outlives the link, since warranty and contracts still need it. */
-export const withoutLiveValues = ({ odometer, carOdometer }: ReadingState): ReadingState => ({
+export const withoutLiveValues = ({ odometer, kmPerDay, carOdometer }: ReadingState): ReadingState => ({
   odometer,
+  kmPerDay,
   carOdometer: { accepted: carOdometer?.accepted },
 });
 
@@ -99,10 +125,13 @@ export function toReading(assetId: string, state: ReadingState, link: Pick<Readi
     odometerKm: odometer?.value ?? null,
     fuelPct: fuel?.value ?? null,
     batteryPct: battery?.value ?? null,
-    charging: charging?.value ?? null,
+    ...(charging?.value === 'not_charging'
+      ? { charging: null, notCharging: true }
+      : { charging: charging?.value ?? null }),
     tires: { fl: fl?.value ?? null, fr: fr?.value ?? null, rl: rl?.value ?? null, rr: rr?.value ?? null },
     recordedAt: null,
     odometerSource: odometer?.source,
+    kmPerDay: state.kmPerDay,
     heldOdometerKm: state.carOdometer?.held?.value,
     missing: reasons.length > 0 ? missing : undefined,
     trouble: link.trouble,

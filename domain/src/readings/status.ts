@@ -4,6 +4,7 @@ import { SIGNALS, TIRE_POSITIONS } from './signals';
 
 const LOW_TIRE_KPA = 200;
 const STALE_AFTER_MS = 15 * MINUTE_MS;
+const CLOCK_DRIFT_MS = 2 * MINUTE_MS;
 
 /** A missing value is unknown, never low; a reported zero is a flat tire. */
 export const isLowTire = (kPa: number | null): boolean => kPa !== null && kPa < LOW_TIRE_KPA;
@@ -12,6 +13,9 @@ export const lowTires = (reading: Reading): TirePosition[] =>
   TIRE_POSITIONS.filter((at) => isLowTire(reading.tires[at]));
 
 export const isStale = (at: string, now: Date): boolean => now.getTime() - Date.parse(at) > STALE_AFTER_MS;
+
+/** Only a wrong clock gives such a time. */
+export const isInFuture = (at: string, now: Date): boolean => Date.parse(at) - now.getTime() > CLOCK_DRIFT_MS;
 
 export const emptyReading = (assetId: string): Reading => ({
   assetId,
@@ -24,8 +28,9 @@ export const emptyReading = (assetId: string): Reading => ({
   recordedAt: null,
 });
 
-function hasValue({ odometerKm, fuelPct, batteryPct, charging, tires }: Reading, signal: Signal): boolean {
+function hasValue({ odometerKm, fuelPct, batteryPct, charging, notCharging, tires }: Reading, signal: Signal): boolean {
   if (signal === 'tires') return TIRE_POSITIONS.some((at) => tires[at] !== null);
+  if (signal === 'charging' && notCharging) return true;
   return { odometer: odometerKm, fuel: fuelPct, battery: batteryPct, charging }[signal] !== null;
 }
 
@@ -52,8 +57,9 @@ export function withTimes(reading: Reading, timeFor: (signal: Signal) => string 
 }
 
 /** What the reading becomes once a typed odometer arrives, so the app can show one that is still queued. */
-export function withTypedOdometer(reading: Reading, odometerKm: number, typedAt: string): Reading {
-  if (typedAt < (timeOf(reading, 'odometer') ?? '')) return reading;
+export function withTypedOdometer(reading: Reading, odometerKm: number, typedAt: string, now: Date): Reading {
+  const knownAt = timeOf(reading, 'odometer');
+  if (knownAt !== null && typedAt < knownAt && !isInFuture(knownAt, now)) return reading;
   return withTimes({ ...reading, odometerKm, odometerSource: 'typed' }, (signal) =>
     signal === 'odometer' ? typedAt : timeOf(reading, signal),
   );

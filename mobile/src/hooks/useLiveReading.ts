@@ -13,6 +13,17 @@ const POLL_MS = MINUTE_MS;
 const cachedReading = (queryClient: QueryClient, assetId: string) =>
   queryClient.getQueryData(assetsQuery.queryKey)?.find(({ id }) => id === assetId)?.reading;
 
+/** Polls the whole garage while its screen is in view and a car in it is connected. */
+export function useLiveGarage(): void {
+  useQuery({
+    ...assetsQuery,
+    enabled: useIsFocused(),
+    refetchOnMount: false,
+    refetchInterval: ({ state }) => (state.data?.some(({ reading }) => reading?.status) ? POLL_MS : false),
+    notifyOnChangeProps: [],
+  });
+}
+
 export type LiveReading = ReturnType<typeof useLiveReading>;
 
 /**

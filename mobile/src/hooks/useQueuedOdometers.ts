@@ -13,7 +13,12 @@ export function useQueuedOdometers(): (assets: Asset[]) => Asset[] {
       return assets.map((asset) => {
         const typed = latest.get(asset.id);
         if (!typed) return asset;
-        const reading = withTypedOdometer(asset.reading ?? emptyReading(asset.id), typed.odometerKm, typed.savedAt);
+        const reading = withTypedOdometer(
+          asset.reading ?? emptyReading(asset.id),
+          typed.odometerKm,
+          typed.savedAt,
+          new Date(),
+        );
         return { ...asset, reading };
       });
     },

@@ -13,6 +13,7 @@ import { useActiveAsset, useRecentAssetIds } from '@/hooks/useActiveAsset';
 import { useAssets } from '@/hooks/useAssets';
 import { useAllClaims } from '@/hooks/useClaims';
 import { useAllContracts } from '@/hooks/useContracts';
+import { useLiveGarage } from '@/hooks/useLiveReading';
 import { useRefresh } from '@/hooks/useRefresh';
 import { t } from '@/i18n';
 
@@ -24,6 +25,7 @@ export function GarageScreen() {
   // The list only marks the active asset, so a switch need not wait for it.
   const recentIds = useDeferredValue(useRecentAssetIds());
   const refresh = useRefresh(assets, useAllContracts(), useAllClaims());
+  useLiveGarage();
   const title = t.common.tabs.garage;
 
   if (!assets.data || !active) {

@@ -1,12 +1,15 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type Asset, ASSET_TRAITS, type DistanceUnit, timeOf, toKm } from '@warranty-garage/domain';
+import { type Asset, ASSET_TRAITS, type DistanceUnit, toKm } from '@warranty-garage/domain';
 import { odometerKmSchema } from '@warranty-garage/domain/schemas';
-import { couldFollow, type Timed } from '@warranty-garage/domain/readings/odometer';
+import { isDoubtfulOdometer } from '@warranty-garage/domain/readings/history';
+import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import * as z from 'zod';
 
+import { PastReadings } from '@/components/readings/PastReadings';
 import { DeadEnd } from '@/components/shell/DeadEnd';
 import { RouteAsset } from '@/components/shell/RouteAsset';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { FormScreen } from '@/components/ui/form/FormScreen';
 import { NumberField } from '@/components/ui/form/NumberField';
 import { submitWith } from '@/components/ui/form/submit';
@@ -18,6 +21,7 @@ import { typeScale } from '@/constants/theme';
 import { useAssetName } from '@/hooks/useAssetName';
 import { useNow } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
+import { useOdometerEntries } from '@/hooks/useOdometerEntries';
 import { useQueue } from '@/hooks/useQueue';
 import { t } from '@/i18n';
 
@@ -29,20 +33,10 @@ const formSchema = (unit: DistanceUnit) =>
     odometer: z.preprocess((typed: number | null) => (typed === null ? typed : toKm(typed, unit)), odometerKmSchema),
   });
 
-function lastOdometer({ reading }: Asset): Timed<number> | undefined {
-  const at = reading && timeOf(reading, 'odometer');
-  return at && reading.odometerKm !== null ? { value: reading.odometerKm, at } : undefined;
-}
-
-/** Only a warning, since a typed figure always counts. It waits for enough digits, so it doesn't nag mid-number. */
-function SecondLook({ km, last }: { km: number; last: Timed<number> }) {
-  const { distance, distanceFigure } = useFormat();
-  const at = useNow().toISOString();
-  const [typed, shown] = [distanceFigure(km), distanceFigure(last.value)];
-  if (Number.isNaN(km) || typed === shown || typed.length < shown.length) return null;
-  if (couldFollow(last, { value: km, at })) return null;
-  const message = km < last.value ? words.lower(distance(last.value)) : words.leap(distance(km - last.value));
-  return <Notice tone="warning" message={message} />;
+interface Question {
+  title: string;
+  message: string;
+  answer: (confirmed: boolean) => void;
 }
 
 function OdometerForm({ asset }: { asset: Asset }) {
@@ -53,9 +47,30 @@ function OdometerForm({ asset }: { asset: Asset }) {
   const unit = format.distanceUnit;
   const form = useForm({ resolver: zodResolver(formSchema(unit)), defaultValues: { odometer: null } });
   const typed = useWatch({ control: form.control, name: 'odometer' });
-  const last = lastOdometer(asset);
+  const entries = useOdometerEntries(asset.id);
+  const last = entries.known.at(-1);
+  const [question, setQuestion] = useState<Question>();
+
+  /** A figure with fewer digits than the last may be half typed, so it is questioned only on Save. */
+  function doubtAbout(km: number) {
+    const figure = { value: km, at: now.toISOString() };
+    if (!last || Number.isNaN(km) || !isDoubtfulOdometer(entries.known, figure, asset.reading?.kmPerDay)) return null;
+    return {
+      message:
+        km < last.value ? words.lower(format.distance(last.value)) : words.leap(format.distanceBetween(last.value, km)),
+      askOnSave: format.distanceFigure(km).length < format.distanceFigure(last.value).length,
+    };
+  }
+  const typedDoubt = typed === null ? null : doubtAbout(toKm(typed, unit));
 
   async function save({ odometer }: { odometer: number }) {
+    const doubt = doubtAbout(odometer);
+    if (doubt?.askOnSave) {
+      const title = words.confirmTitle(format.distance(odometer));
+      const confirmed = await new Promise<boolean>((answer) => setQuestion({ title, message: doubt.message, answer }));
+      setQuestion(undefined);
+      if (!confirmed) return form.setError('odometer', { message: words.check }, { shouldFocus: true });
+    }
     await queue.add({ kind: 'odometer', assetId: asset.id, odometerKm: odometer, files: [] });
     showToast(words.saved);
     goBack('/dashboard');
@@ -74,8 +89,20 @@ function OdometerForm({ asset }: { asset: Asset }) {
         hint={last && words.last(format.distance(last.value), format.age(last.at, now))}
         onSubmitEditing={submitWith(form, save)}
       />
-      {last && typed !== null && <SecondLook km={toKm(typed, unit)} last={last} />}
+      {typedDoubt && !typedDoubt.askOnSave && <Notice tone="warning" message={typedDoubt.message} />}
       <Text variant="caption">{asset.reading?.status === 'active' ? words.carWins : words.correctable}</Text>
+      {last && <PastReadings entries={entries} />}
+      {question && (
+        <ConfirmSheet
+          visible
+          title={question.title}
+          message={question.message}
+          confirmLabel={words.confirm}
+          cancelLabel={words.change}
+          onConfirm={() => question.answer(true)}
+          onClose={() => question.answer(false)}
+        />
+      )}
     </FormScreen>
   );
 }

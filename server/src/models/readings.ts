@@ -1,3 +1,4 @@
+import type { OdometerSource } from '@warranty-garage/domain';
 import type { LinkStanding } from '@warranty-garage/domain/readings/link';
 
 /** An asset's link to a car. Two assets can share one of the provider's connections, as a couple's accounts do. */
@@ -31,13 +32,26 @@ export interface ConnectAttemptRow {
   providerUserId: string | null;
 }
 
+/** An entry of an asset's odometer log: a typed figure, or the car's last accepted report of a UTC day. */
+export interface OdometerPointRow {
+  assetId: string;
+  /** Unique within the asset. A car's is its day. */
+  id: string;
+  source: OdometerSource;
+  odometerKm: number;
+  at: string;
+  typedAt: string | null;
+  /** Orders entries that have the same `at`. */
+  position: number;
+  removed: 0 | 1;
+}
+
 export interface ReadingTables {
   connections: ConnectionRow;
   connectAttempts: ConnectAttemptRow;
   /** `json` is the ready-to-send `Reading`, made from `state` and the connection. */
   readings: { assetId: string; connectionId: string | null; json: string; state: string };
-  /** The last accepted odometer of each UTC day, from each source. */
-  odometerPoints: { assetId: string; day: string; source: 'car' | 'typed'; odometerKm: number; at: string };
+  odometerPoints: OdometerPointRow;
   webhookEvents: { id: string; receivedAt: string };
   /** The provider's allowance, as the time in epoch milliseconds at which it will be whole again. One row. */
   providerRation: { id: string; fullAt: number };

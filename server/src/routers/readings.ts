@@ -1,9 +1,15 @@
-import { odometerPointSchema, readingSchema, typedOdometerSchema } from '@warranty-garage/domain/schemas';
+import {
+  idSchema,
+  odometerEntrySchema,
+  odometerPointSchema,
+  readingSchema,
+  typedOdometerSchema,
+} from '@warranty-garage/domain/schemas';
 import type { FastifyReply } from 'fastify';
 import * as z from 'zod';
 
 import type { Router } from '../core/module';
-import { odometerHistory, typeOdometer } from '../services/readings/odometer';
+import { odometerEntries, odometerHistory, removeOdometerEntry, typeOdometer } from '../services/readings/odometer';
 import { readingJson, refreshedReadingJson } from '../services/readings/reading';
 import { idParams } from './params';
 
@@ -30,6 +36,27 @@ export const readingRoutes: Router = (api, ctx) => {
     '/assets/:id/odometer',
     { schema: { ...ofAsset, summary: 'Type the odometer, or correct it', body: typedOdometerSchema } },
     ({ ownerId, params, body }) => typeOdometer(ctx, ownerId, params.id, body),
+  );
+
+  api.get(
+    '/assets/:id/odometer-entries',
+    {
+      schema: {
+        ...ofAsset,
+        summary: 'List every typed odometer and the car’s last of each day, newest first',
+        response: { 200: z.array(odometerEntrySchema) },
+      },
+    },
+    ({ ownerId, params }) => odometerEntries(ctx, ownerId, params.id),
+  );
+
+  api.delete(
+    '/assets/:id/odometer-entries/:entryId',
+    { schema: { tags, summary: 'Remove a past odometer reading', params: idParams.extend({ entryId: idSchema }) } },
+    async ({ ownerId, params }, reply) => {
+      await removeOdometerEntry(ctx, ownerId, params.id, params.entryId);
+      return reply.code(204).send();
+    },
   );
 
   api.get(

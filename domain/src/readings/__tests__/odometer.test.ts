@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
-import { HOUR_MS } from '../../common';
-import { believableHistory } from '../history';
+import { fromKm, HOUR_MS, toKm } from '../../common';
+import { believableHistory, isDoubtfulOdometer, usualKmPerDay } from '../history';
 import { type CarOdometer, judgeOdometer } from '../odometer';
 
 const START = Date.parse('2027-01-06T00:00:00Z');
@@ -94,6 +94,38 @@ describe('the odometer’s history', () => {
     ],
   ])('%j reads as %j', (typed, believed) => expect(daily(...typed)).toEqual(believed));
 
+  test.each([
+    { 0: 20_000, 30: 2150, 60: 23_000, 90: 24_500 },
+    { 0: 20_000, 30: 12_500, 60: 23_000, 90: 24_500 },
+    { 0: 20_000, 30: 12_500, 60: 23_000 },
+    { 0: 20_000, 30: 2150, 60: 2300, 90: 24_500 },
+    { 0: 12_000, 4: 21_100, 34: 22_600 },
+    { 0: 22_900, 1: 20_900, 31: 22_400, 61: 23_900 },
+  ])('miles of %j by day are 1,520 a month, without the typos', (readings) => {
+    const points = Object.entries(readings).map(([day, miles]) => point(Number(day) * 24, toKm(miles, 'mi')));
+    const [lastDay, lastMiles] = Object.entries(readings).at(-1)!;
+    const trueOnes = Object.entries(readings).filter(([day, miles]) => lastMiles - miles === 50 * (+lastDay - +day));
+    expect(believableHistory(points).map(({ value }) => value)).toEqual(trueOnes.map(([, mi]) => toKm(mi, 'mi')));
+    expect(fromKm(usualKmPerDay(points)!, 'mi') * 30.4).toBeCloseTo(1520, 0);
+  });
+
+  test('one typo anywhere among monthly readings moves the pace by under a fifth', () => {
+    const months = fc.array(fc.integer({ min: 1700, max: 2300 }), { minLength: 4, maxLength: 12 });
+    fc.assert(
+      fc.property(
+        months,
+        fc.nat(),
+        fc.oneof(fc.nat(25_000), fc.integer({ min: 60_000, max: 900_000 })),
+        (driven, place, typo) => {
+          let km = 30_000;
+          const points = driven.map((more, month) => point(month * 30 * 24, (km += more)));
+          points[place % (points.length - 1)]!.value = typo;
+          expect(Math.abs(usualKmPerDay(points)! * 30 - 2000)).toBeLessThan(400);
+        },
+      ),
+    );
+  });
+
   test('it never goes down, and ends at the latest figure', () => {
     fc.assert(
       fc.property(fc.array(fc.nat(20_000), { minLength: 1 }), (kms) => {
@@ -112,4 +144,20 @@ describe('the odometer’s history', () => {
       }),
     );
   });
+});
+
+test.each([
+  [[], 2510, false],
+  [[25_000], 25_100, false],
+  [[25_000.4], 25_000, false],
+  [[25_000], 2510, true],
+  [[25_000], 251_000, true],
+  [[25_000], 35_100, true],
+  [[25_000, 2510], 25_100, false],
+  [[25_000, 251_000, 2510], 25_100, false],
+  [[25_000, 2510], 251_000, true],
+  [[251_000, 25_100, 25_300], 251_200, true],
+])('after weekly readings of %j, whether %d is questioned: %s', (known, typed, doubtful) => {
+  const weekly = [...known, typed].map((km, week) => point(week * 7 * 24, km));
+  expect(isDoubtfulOdometer(weekly.slice(0, -1), weekly.at(-1)!)).toBe(doubtful);
 });

@@ -5,7 +5,7 @@ import { MINUTE_MS } from '../../common';
 import { gaugesFor } from '../gauges';
 import { type Telemetry, linkAfter, type LinkStanding, emptyTelemetry } from '../link';
 import { readingSchema } from '../schemas';
-import { type CarReport, type ReadingState, applyReport, applyTypedOdometer, toReading } from '../state';
+import { type CarReport, type ReadingState, applyReport, toReading, withoutFutureValues } from '../state';
 import { emptyReading, isLowTire, isStale, lastHeardFromCar, timeOf, withTypedOdometer } from '../status';
 
 const at = (minute: number) => new Date(Date.parse('2027-01-06T00:00:00Z') + minute * MINUTE_MS).toISOString();
@@ -21,6 +21,8 @@ function report(minute: number, { odometer, ...values }: Record<string, number>,
 }
 
 const after = (...reports: CarReport[]) => reports.reduce(applyReport, {});
+const typing = (state: ReadingState, typed: { value: number; at: string }): ReadingState =>
+  state.odometer && state.odometer.at > typed.at ? state : { ...state, odometer: { ...typed, source: 'typed' } };
 const shown = (state: ReadingState) => toReading('a1', state, { status: 'active' });
 
 describe('a reading', () => {
@@ -43,6 +45,29 @@ describe('a reading', () => {
     expect(reading).toMatchObject({ fuelPct: 32, tires: { fl: 230, fr: 0, rl: null }, recordedAt: at(0) });
   });
 
+  const flat = { fl: 0, fr: 0, rl: 0, rr: 0 };
+  const good = report(0, { odometer: 900, fuel: 32, battery: 60, fl: 230, fr: 230, rl: 230, rr: 230 });
+
+  test.each([{ odometer: 0, fuel: 0, battery: 0, ...flat }, flat, { odometer: 0, fuel: 0 }])(
+    'a report of %j is no reading, and the last values stay',
+    (zeros) => {
+      expect(shown(after(good, report(5, zeros)))).toEqual(shown(after(good)));
+      expect(shown(after(report(5, zeros))).recordedAt).toBeNull();
+    },
+  );
+
+  test('an empty battery and up to three flat tires are believed', () => {
+    const reading = shown(after(good, report(5, { odometer: 905, battery: 0, ...flat, rr: 228 })));
+    expect(reading).toMatchObject({ batteryPct: 0, tires: { ...flat, rr: 228 } });
+  });
+
+  test('what a fast clock dated in the future gives way to a report, and to a queued odometer', () => {
+    const [early, now] = [after(report(50_000, { odometer: 900, fuel: 32 })), new Date(at(5))];
+    const state = applyReport(withoutFutureValues(early, now), report(5, { fuel: 20 }));
+    expect(shown(state).fuelPct).toBe(20);
+    expect(withTypedOdometer(shown(early), 950, at(5), now).odometerKm).toBe(950);
+  });
+
   test('a declined value is hidden until it is shared again, however old it is by then', () => {
     const declined = after(report(0, { fuel: 32 }), report(5, {}, { fuel: 'declined' }));
     expect(shown(declined)).toMatchObject({ fuelPct: null, missing: { fuel: 'declined' } });
@@ -52,7 +77,7 @@ describe('a reading', () => {
 
   test('the latest odometer counts, and a typo does not make the car look wrong', () => {
     const first = report(0, { odometer: 60_000 });
-    const typo = applyTypedOdometer(after(first), { value: 600_000, at: at(0) });
+    const typo = typing(after(first), { value: 600_000, at: at(0) });
     expect(shown(applyReport(typo, first))).toMatchObject({ odometerKm: 600_000, odometerSource: 'typed' });
     expect(shown(applyReport(typo, report(9, { odometer: 60_005 })))).toMatchObject({
       odometerKm: 60_005,
@@ -61,7 +86,7 @@ describe('a reading', () => {
   });
 
   test('typing the odometer does not make a parked car look fresh', () => {
-    const state = applyTypedOdometer(after(report(0, { fuel: 32 })), { value: 100, at: at(60) });
+    const state = typing(after(report(0, { fuel: 32 })), { value: 100, at: at(60) });
     expect(lastHeardFromCar(shown(state))).toBe(at(0));
   });
 
@@ -90,8 +115,8 @@ describe('a reading', () => {
     fc.assert(
       fc.property(reports, fc.nat(20), fc.nat(20), (all, carMinute, typedMinute) => {
         const state = after(...all, report(carMinute, { odometer: 5000 }));
-        const answered = shown(applyTypedOdometer(state, { value: 77, at: at(typedMinute) }));
-        expect(withTypedOdometer(shown(state), 77, at(typedMinute))).toEqual(answered);
+        const answered = shown(typing(state, { value: 77, at: at(typedMinute) }));
+        expect(withTypedOdometer(shown(state), 77, at(typedMinute), new Date(at(20)))).toEqual(answered);
       }),
     );
   });

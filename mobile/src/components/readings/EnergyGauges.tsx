@@ -1,4 +1,14 @@
-import { type Energy, type Fuel, gaugesFor, levelOf, type Reading } from '@warranty-garage/domain';
+import {
+  type Energy,
+  type Fuel,
+  gaugesFor,
+  isLowLevel,
+  isStale,
+  lastHeardFromCar,
+  levelOf,
+  type Reading,
+  timeOf,
+} from '@warranty-garage/domain';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
@@ -7,34 +17,41 @@ import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
+import { useNow } from '@/hooks/useClock';
+import { useFormat } from '@/hooks/useFormat';
 import { t } from '@/i18n';
 import { formatNumber } from '@/lib/format';
 
 import { Dial } from './Dial';
 import { missingLabel, ValueAge } from './ValueAge';
 
-const RESERVE_PERCENT = 15;
-
 function TankState({ level }: { level: number }) {
-  const { low, underHalf, half, overHalf, full } = t.readings.tank;
-  if (level <= RESERVE_PERCENT) return <Chip label={low} tone="warning" icon="warning" />;
+  const { underHalf, half, overHalf, full } = t.readings.tank;
   if (level >= 90) return <Chip label={full} />;
   return <Chip label={level < 45 ? underHalf : level > 55 ? overHalf : half} />;
 }
 
 function ChargingState({ reading }: { reading: Reading }) {
+  const format = useFormat();
+  const now = useNow();
   const { charging } = reading;
-  if (charging === null) {
+  const at = timeOf(reading, 'charging');
+  if (at === null) {
     if (reading.batteryPct === null) return null;
     return <Text variant="caption">{t.readings.chargingMissing(missingLabel(reading, 'charging'))}</Text>;
   }
-  const label = t.readings.charging[charging];
-  return charging === 'charging' ? <Chip label={label} tone="good" icon="charging" /> : <Chip label={label} />;
+  const label = charging === null ? t.readings.notCharging : t.readings.charging[charging];
+  if (charging !== 'charging') return <Chip label={label} />;
+  // The car has reported since, without saying that it is still charging.
+  const lags = isStale(at, new Date(lastHeardFromCar(reading) ?? at));
+  if (lags) return <Chip label={t.readings.chargingAsOf(label, format.age(at, now))} />;
+  return <Chip label={label} tone="good" icon="charging" />;
 }
 
 function Gauge({ reading, energy, alone }: { reading: Reading; energy: Energy; alone: boolean }) {
   const level = levelOf(reading, energy);
-  const tone = level !== null && level <= RESERVE_PERCENT ? 'warning' : energy === 'fuel' ? 'accent' : 'good';
+  const low = isLowLevel(level);
+  const tone = low ? 'warning' : energy === 'fuel' ? 'accent' : 'good';
   return (
     <Card aria-label={t.readings[energy]} style={[styles.tile, alone && styles.wide]}>
       <Dial fraction={(level ?? 0) / 100} tone={tone}>
@@ -54,7 +71,9 @@ function Gauge({ reading, energy, alone }: { reading: Reading; energy: Energy; a
             <Text variant="heading">{t.readings[energy]}</Text>
           </Row>
         )}
-        {energy === 'battery' ? <ChargingState reading={reading} /> : level !== null && <TankState level={level} />}
+        {low && <Chip label={t.readings.runningLow} tone="warning" icon="warning" />}
+        {energy === 'fuel' && level !== null && !low && <TankState level={level} />}
+        {energy === 'battery' && <ChargingState reading={reading} />}
         <ValueAge reading={reading} signal={energy} />
       </Column>
     </Card>

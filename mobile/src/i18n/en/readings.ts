@@ -31,8 +31,27 @@ export const readings = {
     lower: (distance: string) =>
       `That’s lower than the last figure, ${distance}. Save it if you’re correcting a mistake.`,
     leap: (distance: string) => `That’s ${distance} more than the last figure. Check it before you save.`,
+    confirmTitle: (distance: string) => `Save ${distance}?`,
+    confirm: 'Yes, it’s right',
+    change: 'Change it',
+    check: 'Check this figure against the odometer.',
     saved: 'Odometer updated',
     notForThis: { title: 'This asset has no odometer', body: 'Its coverage goes by time alone.' },
+  },
+  past: {
+    title: 'Past readings',
+    more: 'Show earlier readings',
+    queued: 'Queued',
+    outlier: 'Doesn’t fit',
+    outlierNote: 'A reading that doesn’t fit the later ones is left out of the chart and forecast.',
+    offline: 'Earlier readings will load when you’re back online.',
+    remove: 'Remove',
+    removeLabel: (distance: string, day: string) => `Remove ${distance} of ${day}`,
+    removeTitle: (distance: string) => `Remove ${distance}?`,
+    fallsBack: (distance: string) => `The odometer goes back to ${distance}.`,
+    leavesNone: 'The odometer will be unknown until there is a new reading.',
+    leavesForecast: 'The current odometer stays as it is.',
+    removed: 'Reading removed',
   },
   live: {
     title: 'Live readings',
@@ -50,8 +69,8 @@ export const readings = {
   noFigure: '–',
   fuel: 'Fuel',
   battery: 'Battery',
+  runningLow: 'Running low',
   tank: {
-    low: 'Running low',
     underHalf: 'Under half',
     half: 'About half',
     overHalf: 'Over half',
@@ -62,6 +81,8 @@ export const readings = {
     ChargingState,
     string
   >,
+  notCharging: 'Not charging',
+  chargingAsOf: (state: string, age: string) => `${state} ${age}`,
   chargingMissing: (reason: string) => `Charging: ${reason.toLowerCase()}`,
   tires: {
     title: 'Tire pressure',

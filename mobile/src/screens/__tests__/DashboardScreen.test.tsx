@@ -40,6 +40,25 @@ test('a plug-in hybrid shows both gauges, and a value that lags says so', async 
   expect(tile('Fuel').getByText('Stale · 3 hours ago')).toBeOnTheScreen();
 });
 
+test('an empty battery is low, and a car with no cable signal is not charging', async () => {
+  await openDashboard({ fuelPct: null, batteryPct: 0, notCharging: true });
+  expect(screen.getByLabelText('Battery')).toHaveTextContent(/0%.*Running low.*Not charging/);
+});
+
+test('charging that later reports have not confirmed shows its age', async () => {
+  await openDashboard({ batteryPct: 78, charging: 'charging', earlier: { charging: ago(3 * HOUR_MS) } });
+  expect(tile('Battery').getByText('Charging 3 hours ago')).toBeOnTheScreen();
+});
+
+test('the open Garage notices a low tire within a minute', async () => {
+  const garage = (fl: number) => [anAsset({ reading: aReading({ tires: { fl, fr: 230, rl: 230, rr: 230 } }) })];
+  await renderApp('/', { assets: garage(230) });
+  server.on('GET /assets', garage(180));
+  expect(screen.queryByText(/Front left/)).toBeNull();
+  await advance(MINUTE_MS + 1000);
+  expect(screen.getByText(/Front left/)).toBeOnTheScreen();
+});
+
 test('a declined or unsupported value says which it is, with no Reconnect', async () => {
   const tires = { fl: null, fr: null, rl: null, rr: null };
   await openDashboard({

@@ -1,4 +1,4 @@
-import { aCoverage, anAsset, aReading } from '@test/fixtures';
+import { aCoverage, anAsset, aReading, NOW } from '@test/fixtures';
 import { advance, fill, press, relaunch, renderApp, setOnline } from '@test/render';
 import { server } from '@test/server';
 import { screen } from '@testing-library/react-native';
@@ -6,11 +6,20 @@ import { HOUR_MS } from '@warranty-garage/domain';
 
 const SAVE = 'POST /assets/a1/odometer';
 const FIELD = 'Odometer now (mi)';
+const ENTRIES = 'GET /assets/a1/odometer-entries';
 
-const openForm = () =>
+const anEntry = (id: string, odometerKm: number, outlier = false) => ({
+  id,
+  odometerKm,
+  outlier,
+  source: 'typed',
+  recordedAt: NOW.toISOString(),
+});
+
+const openForm = (entries = [anEntry('e1', 48_210)]) =>
   renderApp('/asset/a1/odometer', {
     assets: [anAsset({ coverages: [aCoverage()], reading: aReading({ status: null, odometerSource: 'typed' }) })],
-    api: { [SAVE]: aReading({ status: null }) },
+    api: { [SAVE]: aReading({ status: null }), [ENTRIES]: entries },
   });
 
 test('typed offline, it counts at once, outlasts a relaunch, and is sent with the time that it was typed', async () => {
@@ -43,6 +52,44 @@ test('a doubtful figure gets a second look, and can still be saved', async () =>
   await press('Save');
   await advance(1000);
   expect(server.requests(SAVE)[0].body.odometerKm).toBe(45_061.632);
+});
+
+test('a missing digit is questioned on Save, and its correction is not, offline too', async () => {
+  await openForm();
+  await setOnline(false);
+  await fill(FIELD, '3,010');
+  await press('Save');
+  expect(screen.getByText(/lower than the last figure, 29,956 mi/)).toBeOnTheScreen();
+  await press('Change it');
+  expect(screen.getByText('Check this figure against the odometer.')).toBeOnTheScreen();
+  expect(screen.queryByText('Queued')).toBeNull();
+  await press('Save');
+  await press('Yes, it’s right');
+
+  await relaunch('/asset/a1/odometer');
+  await fill(FIELD, '30,100');
+  expect(screen.getByText(/Last: 3,010 mi/)).toBeOnTheScreen();
+  expect(screen.queryByText(/the last figure/)).toBeNull();
+
+  await press(/^Remove 3,010/);
+  await press('Remove');
+  expect(screen.getByText(/Last: 29,956 mi/)).toBeOnTheScreen();
+});
+
+test('past readings are listed, and removing the latest says what counts instead', async () => {
+  const earlier = [anEntry('e2', 46_671), anEntry('e1', 4500, true)];
+  await openForm([anEntry('e3', 48_210), ...earlier]);
+  expect(await screen.findByText('Doesn’t fit')).toBeOnTheScreen();
+  await press(/^Remove 29,956/);
+  expect(screen.getByText('The odometer goes back to 29,000 mi.')).toBeOnTheScreen();
+
+  server.on('DELETE /assets/a1/odometer-entries/e3', undefined);
+  server.on(ENTRIES, earlier);
+  server.on('GET /assets', [anAsset({ reading: aReading({ status: null, odometerKm: 46_671 }) })]);
+  await press('Remove');
+  expect(server.requests('DELETE /assets/a1/odometer-entries/e3')).toHaveLength(1);
+  expect(await screen.findByText(/Last: 29,000 mi/)).toBeOnTheScreen();
+  expect(screen.queryByText(/29,956/)).toBeNull();
 });
 
 test.each([

@@ -1,4 +1,4 @@
-import type { Reading } from '@warranty-garage/domain';
+import type { OdometerEntry, Reading } from '@warranty-garage/domain';
 
 import { api } from './client';
 
@@ -9,6 +9,12 @@ export const fetchReading = (assetId: string, signal: AbortSignal) =>
   api.get<Reading>(`/assets/${assetId}/reading`, { signal });
 
 export const askCarForReading = (assetId: string) => api.post<Reading>(`/assets/${assetId}/reading/refresh`, {});
+
+export const fetchOdometerEntries = (assetId: string, signal: AbortSignal) =>
+  api.get<OdometerEntry[]>(`/assets/${assetId}/odometer-entries`, { signal });
+
+export const deleteOdometerEntry = (assetId: string, entryId: string) =>
+  api.delete(`/assets/${assetId}/odometer-entries/${entryId}`);
 
 export const startConnect = (assetId: string, returnTo: string) =>
   api.post<{ authorizationUrl: string }>(`/assets/${assetId}/connect`, { returnTo });

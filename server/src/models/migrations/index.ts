@@ -10,6 +10,7 @@ import * as documents from './0007-documents';
 import * as contracts from './0008-contracts';
 import * as claims from './0009-claims';
 import * as manuals from './0010-manuals';
+import * as odometerLog from './0011-odometer-log';
 import * as assetChanges from './0012-assets';
 import * as claimReadMarks from './0013-claim-read-marks';
 
@@ -25,6 +26,7 @@ export const migrations: Record<string, Migration> = {
   '0008-contracts': contracts,
   '0009-claims': claims,
   '0010-manuals': manuals,
+  '0011-odometer-log': odometerLog,
   '0012-assets': assetChanges,
   '0013-claim-read-marks': claimReadMarks,
 };

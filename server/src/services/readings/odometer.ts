@@ -1,18 +1,20 @@
-import { ASSET_TRAITS, MINUTE_MS, type OdometerPoint, type Reading, type TypedOdometer } from '@warranty-garage/domain';
-import { believableHistory } from '@warranty-garage/domain/readings/history';
-import { type ReadingState, applyTypedOdometer } from '@warranty-garage/domain/readings/state';
+import {
+  ASSET_TRAITS,
+  type OdometerEntry,
+  type OdometerPoint,
+  type Reading,
+  type TypedOdometer,
+} from '@warranty-garage/domain';
+import { believableHistory, dailyHistory } from '@warranty-garage/domain/readings/history';
+import { addTypedEntry } from '@warranty-garage/domain/readings/odometer-log';
+import type { ReadingState } from '@warranty-garage/domain/readings/state';
 
 import type { Context } from '../../core/context';
-import { conflict } from '../../core/problems';
+import { conflict, found } from '../../core/problems';
 import type { Db } from '../../models/tables';
 import { ownedAsset } from '../ownership';
+import { changeLog, currentEntries, odometerState } from './odometer-log';
 import { lockReading, saveReading } from './store';
-
-type SourcedOdometer = NonNullable<ReadingState['odometer']>;
-
-const SLOWEST_REQUEST_MS = MINUTE_MS;
-
-const dayOf = (at: string) => at.slice(0, 'YYYY-MM-DD'.length);
 
 /** The latest accepted odometer, typed or reported. */
 export async function currentOdometerKm(db: Db, assetId: string): Promise<number | null> {
@@ -20,43 +22,10 @@ export async function currentOdometerKm(db: Db, assetId: string): Promise<number
   return row ? (JSON.parse(row.json) as Reading).odometerKm : null;
 }
 
-export async function recordPoint(trx: Db, assetId: string, { value, at, source }: SourcedOdometer): Promise<void> {
-  await trx
-    .insertInto('odometerPoints')
-    .values({ assetId, day: dayOf(at), source, odometerKm: value, at })
-    .onConflict((same) =>
-      same
-        .columns(['assetId', 'day', 'source'])
-        .doUpdateSet({ odometerKm: value, at })
-        .where('odometerPoints.at', '<=', at),
-    )
-    .execute();
-}
-
-/** Oldest first; at the same instant, the typed one last. */
-const storedPoints = (db: Db, assetId: string): Promise<SourcedOdometer[]> =>
-  db
-    .selectFrom('odometerPoints')
-    .select(['odometerKm as value', 'at', 'source'])
-    .where('assetId', '=', assetId)
-    .orderBy('at')
-    .orderBy('source')
-    .execute();
-
 /** For a car that turns out not to be this asset: what is left is what the owner typed. */
 export async function forgetCar(trx: Db, assetId: string): Promise<ReadingState> {
   await trx.deleteFrom('odometerPoints').where('assetId', '=', assetId).where('source', '=', 'car').execute();
-  return { odometer: (await storedPoints(trx, assetId)).at(-1) };
-}
-
-/** By the server's clock. A phone's clock is trusted only for how long the figure waited. */
-function timeTyped({ typedAt, sentAt }: TypedOdometer, now: number, { odometer }: ReadingState): number {
-  if (!typedAt) return now;
-  if (!sentAt) return Math.min(Date.parse(typedAt), now);
-  const time = Math.max(0, now - Math.max(0, Date.parse(sentAt) - Date.parse(typedAt)));
-  // That is late by the request's own travel, which must not put a typo after its correction.
-  const known = odometer ? Date.parse(odometer.at) : 0;
-  return known > time && known - time < SLOWEST_REQUEST_MS ? known : time;
+  return odometerState(await currentEntries(trx, assetId));
 }
 
 export function typeOdometer(ctx: Context, ownerId: string, assetId: string, input: TypedOdometer): Promise<Reading> {
@@ -64,14 +33,44 @@ export function typeOdometer(ctx: Context, ownerId: string, assetId: string, inp
     const { type } = await ownedAsset(trx, ownerId, assetId);
     if (!ASSET_TRAITS[type].hasOdometer) throw conflict('no_odometer', 'This kind of asset has no odometer.');
     const state = await lockReading(trx, assetId);
-    const typed = { value: input.odometerKm, at: new Date(timeTyped(input, ctx.now().getTime(), state)).toISOString() };
-    await recordPoint(trx, assetId, { ...typed, source: 'typed' });
-    return saveReading(trx, assetId, applyTypedOdometer(state, typed));
+    const odometer = await changeLog(trx, assetId, (log) => addTypedEntry(log, input, ctx.now()));
+    return saveReading(trx, assetId, { ...state, ...odometer });
   });
+}
+
+/** If it was the latest, the one before it counts again. Removing it twice changes nothing. */
+export function removeOdometerEntry(ctx: Context, ownerId: string, assetId: string, entryId: string): Promise<void> {
+  return ctx.db.transaction().execute(async (trx) => {
+    await ownedAsset(trx, ownerId, assetId);
+    const state = await lockReading(trx, assetId);
+    const odometer = await changeLog(trx, assetId, (log) => {
+      const target = found(
+        log.find(({ id }) => id === entryId),
+        'reading',
+      );
+      return log.map((entry) => (entry === target ? { ...entry, removed: true } : entry));
+    });
+    await saveReading(trx, assetId, { ...state, ...odometer });
+  });
+}
+
+/** Newest first. */
+export async function odometerEntries(ctx: Context, ownerId: string, assetId: string): Promise<OdometerEntry[]> {
+  await ownedAsset(ctx.db, ownerId, assetId);
+  const entries = await currentEntries(ctx.db, assetId);
+  const believable = new Set(believableHistory(entries).map(({ id }) => id));
+  return entries
+    .map(({ id, value, at, source }) => ({
+      id,
+      odometerKm: value,
+      recordedAt: at,
+      source,
+      outlier: !believable.has(id),
+    }))
+    .reverse();
 }
 
 export async function odometerHistory(ctx: Context, ownerId: string, assetId: string): Promise<OdometerPoint[]> {
   await ownedAsset(ctx.db, ownerId, assetId);
-  const lastOfEachDay = new Map((await storedPoints(ctx.db, assetId)).map((point) => [dayOf(point.at), point]));
-  return believableHistory([...lastOfEachDay.values()]).map(({ value, at }) => ({ day: dayOf(at), odometerKm: value }));
+  return dailyHistory(await currentEntries(ctx.db, assetId));
 }

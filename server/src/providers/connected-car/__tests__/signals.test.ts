@@ -3,6 +3,7 @@ import { describe, expect, test } from 'vitest';
 
 import { readSmartcarSettings } from '../settings';
 import { CODES, readSignals } from '../smartcar/signals';
+import { readWebhook, sign } from '../smartcar/webhook';
 
 const NOW = '2027-01-06T12:00:00.000Z';
 const EARLIER = '2027-01-05T08:10:00.000Z';
@@ -66,6 +67,18 @@ describe('values', () => {
     ['plugged', [charging(true, old), detail('FULLY_CHARGED')]],
     [null, [detail('NOT_CHARGING')]],
   ])('charging is %s, case %#', (state, signals) => expect(reading(...signals).charging).toBe(state));
+
+  test.each([charging(false), detail('NOT_CHARGING')])('with no cable signal, $code ends charging', (stopped) => {
+    const state = [charging(true, old), stopped].reduce(
+      (known, next) => applyReport(known, telemetry(next).report),
+      {},
+    );
+    expect(toReading('a1', state, { status: 'active' })).toMatchObject({
+      charging: null,
+      notCharging: true,
+      recordedAt: NOW,
+    });
+  });
 });
 
 test.each([
@@ -93,6 +106,19 @@ describe('failed signals', () => {
     expect(reading(...signals)).toMatchObject({ fuelPct: 32, batteryPct: null, odometerKm: null });
     expect(reading(...signals).missing).toEqual({ battery: 'declined', tires: 'unsupported' });
     expect(telemetry(...signals)).toMatchObject({ condition: undefined, vin: undefined });
+  });
+
+  test.each([
+    CODES.fuel,
+    'InternalCombustionEngine.FuelLevel',
+    { code: CODES.fuel },
+    { group: 'InternalCombustionEngine', name: 'FuelLevel' },
+  ])('an error that names the signal as %j is matched', (name) => {
+    const data = { user: { id: 'u' }, vehicle: { id: 'v' }, errors: [{ type: 'PERMISSION', signals: [name] }] };
+    const body = Buffer.from(JSON.stringify({ eventId: 'e', eventType: 'VEHICLE_ERROR', data }));
+    expect(readWebhook('key', body, sign('key', body), new Date(NOW))).toMatchObject({
+      telemetry: { report: { missing: { fuel: 'declined' } } },
+    });
   });
 
   test('an old body keeps its old time, and without one is dropped', () => {

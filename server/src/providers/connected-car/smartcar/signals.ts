@@ -23,7 +23,9 @@ const SIGNAL_BY_CODE = new Map<string, Signal>(
   (['odometer', 'fuel', 'battery', 'charging', 'tires'] as const).map((signal) => [CODES[signal], signal]),
 );
 
-export const signalOfCode = (code: string): Signal | undefined => SIGNAL_BY_CODE.get(code);
+/** An error names a signal by its code, or by group and name: `InternalCombustionEngine.FuelLevel`. */
+export const signalOfCode = (code: string): Signal | undefined =>
+  SIGNAL_BY_CODE.get(code.toLowerCase().replace('.', '-'));
 
 /** ISO text from REST and epoch milliseconds from webhooks; zero and anything else mean "not given". */
 export const timeSchema = z

@@ -1,5 +1,6 @@
-import { type ChargingState, type TirePosition, toKm, toKpa } from '@warranty-garage/domain';
+import { type TirePosition, toKm, toKpa } from '@warranty-garage/domain';
 import type { Timed } from '@warranty-garage/domain/readings/odometer';
+import type { ReportedCharging } from '@warranty-garage/domain/readings/state';
 import * as z from 'zod';
 
 const unit = z.string().toLowerCase().nullish();
@@ -48,14 +49,15 @@ export function tiresKpa(body: unknown): Partial<Record<TirePosition, number>> {
 type Flag = Timed<unknown> | undefined;
 
 /** Three signals make one state. They can be a day apart, so the newer wins where they disagree. */
-export function chargingState(isCharging: Flag, detail: Flag, cable: Flag): Timed<ChargingState> | undefined {
+export function chargingState(isCharging: Flag, detail: Flag, cable: Flag): Timed<ReportedCharging> | undefined {
   const flow = isCharging && (!detail || isCharging.at >= detail.at) ? isCharging : detail;
   const flowing = flow?.value === true || flow?.value === 'CHARGING';
   const flowAt = flow?.at ?? '';
   if (cable?.value === false && (!flowing || cable.at > flowAt)) return { value: 'unplugged', at: latest(cable.at) };
   if (flowing) return { value: 'charging', at: flowAt };
   if (cable?.value === true) return { value: 'plugged', at: latest(cable.at) };
-  return detail?.value === 'FULLY_CHARGED' ? { value: 'plugged', at: latest(detail.at) } : undefined;
+  if (detail?.value === 'FULLY_CHARGED') return { value: 'plugged', at: latest(detail.at) };
+  return flow?.value === false || flow?.value === 'NOT_CHARGING' ? { value: 'not_charging', at: flowAt } : undefined;
 
   function latest(at: string) {
     return at > flowAt ? at : flowAt;

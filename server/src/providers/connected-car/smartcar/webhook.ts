@@ -13,7 +13,13 @@ const challengeSchema = z.object({
   data: z.object({ challenge: z.string().regex(/^[\w.+/=-]{1,200}$/) }),
 });
 
-const signalName = z.union([z.string(), z.object({ code: z.string() }).transform(({ code }) => code)]).catch('');
+const signalName = z
+  .union([
+    z.string(),
+    z.object({ code: z.string() }).transform(({ code }) => code),
+    z.object({ group: z.string(), name: z.string() }).transform(({ group, name }) => `${group}.${name}`),
+  ])
+  .catch('');
 
 const errorSchema = faultSchema.extend({ state: z.string().nullish(), signals: z.array(signalName).nullish() });
 

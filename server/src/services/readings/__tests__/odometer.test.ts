@@ -1,4 +1,5 @@
 import { coverageStanding, DAY_MS, HOUR_MS } from '@warranty-garage/domain';
+import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
 import { addAsset, TEST_START, testServer } from '../../../../test/harness';
@@ -14,6 +15,8 @@ async function typing(fields = {}) {
     type: (odometerKm: unknown, typedAt?: string, sentAt?: string) =>
       owner.post(`/assets/${id}/odometer`, { odometerKm, typedAt, sentAt }),
     reading: async () => (await owner.get(`/assets/${id}/reading`)).body,
+    entries: async () => (await owner.get(`/assets/${id}/odometer-entries`)).body,
+    remove: (entryId: string) => owner.delete(`/assets/${id}/odometer-entries/${entryId}`),
     history: async () => (await owner.get(`/assets/${id}/odometer-history`)).body.map(Object.values),
   };
 }
@@ -61,10 +64,59 @@ describe('a typed odometer', () => {
     const slowClock = (time: string) => `2020-01-01T${time}Z`;
     const waited = await type(800, slowClock('07:00:00'), slowClock('09:00:00'));
     expect(waited.body.recordedAt).toBe('2027-01-06T10:00:00.000Z');
-    await type(9000);
+    await type(9000, slowClock('08:59:50'), slowClock('08:59:50'));
     const correction = await type(900, slowClock('09:00:00'), slowClock('09:00:20'));
     expect(correction.body).toMatchObject({ odometerKm: 900, recordedAt: TEST_START });
     expect((await type(850, slowClock('08:00:00'), slowClock('09:01:00'))).body.odometerKm).toBe(900);
+  });
+
+  test('the figure typed last wins in any order of arrival, with retries', async () => {
+    const { server, type, reading, entries } = await typing();
+    const typed = [258_000, 2580, 25_800];
+    const arrivals = fc.shuffledSubarray([0, 1, 2, 0, 1, 2], { minLength: 6 });
+    await fc.assert(
+      fc.asyncProperty(arrivals, fc.nat(40_000), async (order, transitMs) => {
+        server.advance(DAY_MS);
+        const now = server.ctx.now().getTime();
+        const phone = (secondsAgo: number) => new Date(now + HOUR_MS - secondsAgo * 1000).toISOString();
+        for (const nth of order) {
+          server.advance(transitMs);
+          await type(typed[nth], phone(600 - nth * 20), phone(0));
+        }
+        expect((await reading()).odometerKm).toBe(25_800);
+        expect((await entries()).slice(0, 3).map(({ odometerKm }) => odometerKm)).toEqual(typed.toReversed());
+      }),
+      { numRuns: 12 },
+    );
+  });
+
+  test('one typed while the server’s clock was 30 days fast gives way to the next', async () => {
+    const { server, type, entries } = await typing();
+    server.advance(30 * DAY_MS);
+    await type(50_000);
+    server.advance(-30 * DAY_MS);
+    expect((await type(61_000)).body).toMatchObject({ odometerKm: 61_000, recordedAt: TEST_START });
+    expect(await entries()).toMatchObject([{ odometerKm: 61_000 }, { odometerKm: 50_000, recordedAt: TEST_START }]);
+  });
+
+  test('past readings are listed with the typo marked, and one that is removed stays removed', async () => {
+    const { type, reading, entries, remove, history } = await typing();
+    const monthly = [20_000, 2150, 23_000, 24_500].map((km, month) => {
+      const typedAt = new Date(Date.parse(TEST_START) - (3 - month) * 30 * DAY_MS).toISOString();
+      return () => type(km, typedAt);
+    });
+    for (const send of monthly) await send();
+    expect((await reading()).kmPerDay).toBe(50);
+    const listed = await entries();
+    expect(listed.filter(({ outlier }) => outlier)).toMatchObject([{ odometerKm: 2150, source: 'typed' }]);
+
+    expect([(await remove(listed[0].id)).status, (await remove(listed[0].id)).status]).toEqual([204, 204]);
+    await monthly[3]!();
+    expect(await reading()).toMatchObject({ odometerKm: 23_000, recordedAt: listed[1].recordedAt, kmPerDay: 50 });
+    expect((await history()).map(([, km]) => km)).toEqual([20_000, 23_000]);
+
+    for (const { id } of listed) await remove(id);
+    expect([(await reading()).odometerKm, await entries(), (await remove('other')).status]).toEqual([null, [], 404]);
   });
 
   test('bad input is refused by field, and a boat has no odometer', async () => {
@@ -85,6 +137,17 @@ describe('a car’s odometer', () => {
     await report({ odometerKm: 0 });
     const { odometerKm } = await reading();
     expect([odometerKm, statusAt(odometerKm, 58_000)]).toEqual([60_000, 'expired']);
+  });
+
+  test('counts again, and sets the pace, after the server’s clock was 30 days fast', async () => {
+    const server = await serverWithCars();
+    const { owner, id, report, reading } = await server.connectedAsset();
+    server.advance(60 * DAY_MS);
+    await report({ odometerKm: 35_000, fuelPct: 50 });
+    await owner.post(`/assets/${id}/odometer`, { odometerKm: 35_010 });
+    server.advance(-30 * DAY_MS);
+    await report({ odometerKm: 35_105, fuelPct: 40 });
+    expect(await reading()).toMatchObject({ odometerKm: 35_105, fuelPct: 40, kmPerDay: 40 });
   });
 
   test('a single spike reaches neither the figure that claims use nor the history', async () => {
