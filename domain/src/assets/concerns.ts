@@ -1,16 +1,32 @@
 import type { Day } from '../common';
 import type { Contract } from '../contracts/schemas';
 import { contractStanding, type ContractStanding } from '../contracts/standing';
+import { estimatedDaysLeft, firstOutdated, type OutdatedOdometer } from '../limits';
 import type { TirePosition } from '../readings/schemas';
 import { lowTires } from '../readings/status';
 import { rateCoverages, type RatedCoverage } from '../warranty/badge';
 import type { Asset } from './schemas';
 
-export type Concern =
+/** How many days each thing without a deadline can wait, which ranks it among those that have one. */
+export const DUE_IN_DAYS = {
+  refused: 0,
+  flatTire: 0,
+  unsentClaim: 1,
+  lowTire: 3,
+  claimUpdate: 5,
+  outdatedOdometer: 7,
+  reconnect: 14,
+};
+
+const FLAT_TIRE_KPA = 150;
+
+export type Concern = { dueInDays: number } & (
   | { kind: 'low_tire'; tires: TirePosition[] }
   | { kind: 'reconnect' }
+  | { kind: 'outdated_odometer'; outdated: OutdatedOdometer }
   | { kind: 'coverage_ending'; coverage: RatedCoverage }
-  | { kind: 'contract_ending'; contract: Contract; standing: ContractStanding };
+  | { kind: 'contract_ending'; contract: Contract; standing: ContractStanding }
+);
 
 /** What an asset's readings, warranty and contracts ask of its owner today. */
 export function concernsOf(asset: Asset, contracts: Contract[], today: Day): Concern[] {
@@ -18,15 +34,29 @@ export function concernsOf(asset: Asset, contracts: Contract[], today: Day): Con
   const concerns: Concern[] = [];
 
   const tires = reading ? lowTires(reading) : [];
-  if (tires.length > 0) concerns.push({ kind: 'low_tire', tires });
-  if (reading?.status === 'revoked') concerns.push({ kind: 'reconnect' });
-
-  for (const coverage of rateCoverages(asset, today)) {
-    if (coverage.status === 'expiring') concerns.push({ kind: 'coverage_ending', coverage });
+  if (tires.length > 0) {
+    const isFlat = tires.some((tire) => (reading?.tires[tire] ?? Infinity) < FLAT_TIRE_KPA);
+    concerns.push({ kind: 'low_tire', tires, dueInDays: isFlat ? DUE_IN_DAYS.flatTire : DUE_IN_DAYS.lowTire });
   }
+  if (reading?.status === 'revoked') concerns.push({ kind: 'reconnect', dueInDays: DUE_IN_DAYS.reconnect });
+
+  const coverages = rateCoverages(asset, today);
+  for (const coverage of coverages.filter(({ status }) => status === 'expiring')) {
+    concerns.push({ kind: 'coverage_ending', coverage, dueInDays: estimatedDaysLeft(coverage.limits) });
+  }
+
+  const activeContracts: ContractStanding[] = [];
   for (const contract of contracts) {
     const standing = contractStanding(contract, reading?.odometerKm ?? null, today);
-    if (standing.endingSoon) concerns.push({ kind: 'contract_ending', contract, standing });
+    if (standing.status === 'active') activeContracts.push(standing);
+    if (standing.endingSoon) {
+      concerns.push({ kind: 'contract_ending', contract, standing, dueInDays: estimatedDaysLeft(standing.limits) });
+    }
+  }
+
+  const outdated = firstOutdated(asset, [...coverages, ...activeContracts], today);
+  if (outdated?.probablyPassed) {
+    concerns.push({ kind: 'outdated_odometer', outdated, dueInDays: DUE_IN_DAYS.outdatedOdometer });
   }
   return concerns;
 }

@@ -8,7 +8,7 @@ import { t } from '@/i18n';
 import { leftText } from './contract-text';
 import { coverageTitle } from './coverage-text';
 import type { Format } from './format';
-import { amountsLeft } from './limit-text';
+import { amountsLeft, lastReadingText } from './limit-text';
 
 /** One thing that needs the owner, and the screen that deals with it. */
 export interface AttentionRow {
@@ -38,6 +38,15 @@ export function concernRow(concern: Concern, format: Format): AttentionRow {
     }
     case 'reconnect':
       return { key, title: words.reconnect, icon: 'connect', tone: 'warning', href: '/dashboard' };
+    case 'outdated_odometer':
+      return {
+        key,
+        title: words.probablyEnded,
+        detail: lastReadingText(concern.outdated, format),
+        icon: 'odometer',
+        tone: 'warning',
+        href: '/dashboard',
+      };
     case 'coverage_ending': {
       const { coverage } = concern;
       const title = words.ending(coverageTitle(coverage));

@@ -36,6 +36,7 @@ export const garage = {
     showFewer: 'Show fewer',
     lowTires: (count: number) => (count === 1 ? 'Low tire' : `${count} low tires`),
     reconnect: 'Reconnect to see readings',
+    probablyEnded: 'Probably past a distance limit',
     ending: (name: string) => `${name} ends soon`,
     claimNews: (claimNumber: string) => `News on claim ${claimNumber}`,
     unsent: { claim: 'Claim waiting to be sent', claim_photos: 'Claim photos waiting to be sent' },

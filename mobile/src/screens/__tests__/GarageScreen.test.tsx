@@ -1,5 +1,7 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
+import { currentAccount } from '@/services/session/session';
+import { queueOf } from '@/services/sync/device/account-queue';
 import { aCoverage, anAsset, aReading } from '@test/fixtures';
 import { advance, fill, press, pullToRefresh, relaunch, renderApp, setOnline } from '@test/render';
 import { problem, server } from '@test/server';
@@ -95,6 +97,37 @@ test('a low tire comes before a revoked link and cover that is ending', async ()
   expect(rows[2]).toHaveTextContent(/Basic warranty ends soonDaily · 16 days left/);
   await press(/Basic warranty ends soon/);
   expect(app.getPathname()).toBe('/warranty');
+});
+
+test('of 22 things, the one with two days left is first', async () => {
+  const ending = (id: string, inServiceDate: string) => anAsset({ id, nickname: id, inServiceDate, coverages: [aCoverage()] });
+  const soft = anAsset({ reading: aReading({ tires: { fl: 190, fr: 230, rl: 230, rr: 230 } }) });
+  const others = Array.from({ length: 20 }, (_, at) => ending(`Van ${at}`, `2023-07-${10 + at}`));
+  await renderApp('/', { assets: [soft, ...others, ending('Last', '2023-06-17')] });
+  expect(screen.getByText('Show all 22')).toBeOnTheScreen();
+  const details = screen.getAllByText(/ · (\d+ days left|Front left)$/).map(({ props }) => props.children);
+  expect(details).toEqual(['Last · 2 days left', 'Daily · Front left', 'Van 0 · 25 days left']);
+});
+
+test('a claim that is failing or queued needs attention, and so does a limit that has probably passed', async () => {
+  const reading = aReading({ status: null, odometerKm: 55_000, recordedAt: '2026-01-15T12:00:00.000Z' });
+  const api = { 'POST /contracts/c1/claims': problem(503, 'unavailable', 'Try again soon.') };
+  await renderApp('/', { assets: [{ ...daily, reading }], api });
+  const report = { lossDate: '2026-06-12', odometerKm: null, description: 'It slips between gears.', facility: null };
+  await act(() => queueOf(currentAccount()!).add({ kind: 'claim', assetId: 'a1', contractId: 'c1', report, files: [] }));
+  await advance(50);
+  expect(screen.getByRole('button', { name: /Claim waiting/ })).toHaveTextContent(/Daily · Trying again shortly/);
+  await setOnline(false);
+  expect(screen.getByText('Daily · Sends when you’re back online')).toBeOnTheScreen();
+  expect(screen.getByText('Probably past a distance limit')).toBeOnTheScreen();
+});
+
+test('like boats with no hull number are numbered in the header, cards and attention rows', async () => {
+  const first = { ...boat, inServiceDate: '2023-07-01', coverages: [aCoverage({ distanceKm: null })] };
+  await renderApp('/', { assets: [first, { ...first, id: 'a3' }] });
+  expect(showing('Reel Time #1')).toBeOnTheScreen();
+  expect(screen.getByText('2024 Sea Ray SPX · #2')).toBeOnTheScreen();
+  expect(screen.getByText('Reel Time #2 · 16 days left')).toBeOnTheScreen();
 });
 
 test('a link to an asset opens its Dashboard, and one to a deleted asset says so', async () => {
