@@ -13,6 +13,7 @@ import { Text } from '@/components/ui/Text';
 import { openCoverageForm } from '@/components/warranty/coverage-route';
 import { CoverageCard } from '@/components/warranty/CoverageCard';
 import { Forecast } from '@/components/warranty/Forecast';
+import { InServiceCard } from '@/components/warranty/InServiceCard';
 import { NoCoverages } from '@/components/warranty/NoCoverages';
 import { RevisitTerms } from '@/components/warranty/RevisitTerms';
 import { TermsQuestion } from '@/components/warranty/TermsQuestion';
@@ -51,6 +52,7 @@ function Warranty({ asset }: { asset: Asset }) {
       {leading ? (
         <>
           <WarrantyHero asset={asset} coverage={leading} pace={pace} />
+          <InServiceCard asset={asset} />
           {typical?.applied && leading.status !== 'unknown' && <TermsQuestion assetId={asset.id} typical={typical} />}
           <Section title={t.warranty.section} action={add}>
             {coverages.some(({ source }) => source === 'decoded') && (
@@ -73,7 +75,7 @@ function Warranty({ asset }: { asset: Asset }) {
       ) : terms.isLoading ? (
         <LoadingState />
       ) : (
-        <NoCoverages asset={asset} offer={typical?.terms ?? []} />
+        <NoCoverages asset={asset} typical={typical} />
       )}
       <ListCard icon="timeline" {...t.warranty.timelineLink} onPress={() => router.push('/timeline')} />
     </ScrollBody>

@@ -18,9 +18,10 @@ import { openCoverageForm } from './coverage-route';
 import { KIND_ICONS } from './status-styles';
 
 /** Offers the typical terms where there are some, and otherwise the form. */
-export function NoCoverages({ asset, offer }: { asset: Asset; offer: TypicalTerms['terms'] }) {
+export function NoCoverages({ asset, typical }: { asset: Asset; typical?: TypicalTerms }) {
   const format = useFormat();
   const { mutate, isPending, error } = useApplyTypicalTerms(asset.id);
+  const offer = [...(typical?.restorable ?? []), ...(typical?.terms ?? [])];
   const add = () => openCoverageForm(asset.id);
 
   if (offer.length === 0) {
@@ -53,7 +54,7 @@ export function NoCoverages({ asset, offer }: { asset: Asset; offer: TypicalTerm
         ))}
       </Column>
       {error && <Notice tone="bad" message={errorMessage(error)} />}
-      <Button label={words.accept} busy={isPending} onPress={() => mutate({})} />
+      <Button label={words.accept} busy={isPending} onPress={() => mutate({ restore: true })} />
       <Button label={words.decline} variant="plain" onPress={add} />
     </HeroCard>
   );

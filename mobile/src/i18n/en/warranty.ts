@@ -40,12 +40,15 @@ export const warranty = {
     accept: 'Use these terms',
     decline: 'Enter my own',
     rest: 'Add typical US terms for the rest',
+    restore: (names: string[]) => `Restore typical ${names.join(', ')}`,
   },
   inService: {
     title: 'When did the warranty start?',
     askNew: 'It runs from the day the first owner took delivery. Did you buy it new?',
     offerPurchase: 'You bought it new, so it most likely started on your purchase date.',
     use: (day: string) => `Use ${day}`,
+    useAnyway: (day: string) => `Use ${day} anyway`,
+    change: 'Change',
     whereNew: 'Enter the day you took delivery. It is on your sales contract.',
     whereUsed:
       'It started with the first owner. Look in the warranty booklet or a history report, or ask a dealer to look it up.',

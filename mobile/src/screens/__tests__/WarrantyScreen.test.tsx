@@ -66,6 +66,28 @@ describe('without an in-service date', () => {
   });
 });
 
+test('shows the in-service date, questions an unlikely one, and changes it', async () => {
+  await openWarranty({ inServiceDate: '2014-03-01', purchaseDate: '2024-03-01' });
+  expect(await screen.findByText(/before a 2024 model went on sale/)).toBeOnTheScreen();
+  await press(/^Mar 1, 2014/);
+  await pickDate('In-service date', '2025-03-01');
+  expect(screen.getByText(/after the purchase date/)).toBeOnTheScreen();
+  await pickDate('In-service date', '2024-03-01');
+  await press('Use Mar 1, 2024');
+  expect(await screen.findByText('Ends Mar 1, 2027')).toBeOnTheScreen();
+  expect(screen.queryByText('When did the warranty start?')).toBeNull();
+});
+
+test.each([
+  ['Restore typical Corrosion', [aCoverage()]],
+  ['Use these terms', []],
+])('a removed term comes back with “%s”', async (label, coverages) => {
+  const terms = typical({ applied: true, restorable: [aCoverage({ kind: 'corrosion' })] });
+  await openWarranty({ coverages }, { api: { 'GET /assets/a1/typical-terms': terms, 'PUT /assets/a1/typical-terms': terms } });
+  await press(label);
+  expect(server.requests('PUT /assets/a1/typical-terms')[0].body).toEqual({ restore: true });
+});
+
 test('labels typical terms, and asks for the trim', async () => {
   const terms = typical({ applied: true, questions: ['trim'], trims: ['Long Range', 'Standard Range'] });
   const api = { 'GET /assets/a1/typical-terms': terms, 'PUT /assets/a1/typical-terms': terms };
@@ -111,6 +133,16 @@ describe('the coverage form', () => {
       months: 120,
       distanceKm: null,
     });
+  });
+
+  test('saving again after a failure sends the same key', async () => {
+    await openWarranty({}, { api: { 'POST /assets/a1/warranty': problem(500, 'internal_error', 'Try again.') } });
+    await press('Add coverage');
+    await fill('Time limit (months)', '60');
+    await press('Save');
+    await press('Save');
+    const [first, second] = server.requests('POST /assets/a1/warranty').map(({ headers }) => headers['idempotency-key']);
+    expect([first, second]).toEqual([expect.any(String), first]);
   });
 
   test('miles are saved as whole kilometers, and an untouched distance does not drift', async () => {
