@@ -176,6 +176,24 @@ test('a pull on any tab notices an asset that another phone deleted', async ({ p
   }
 });
 
+test('after a lost reply, saving again with a corrected VIN leaves one car, as corrected', async ({ page, owner }) => {
+  await page.goto('/asset/new');
+  await page.getByLabel('VIN', { exact: true }).fill('4T1G31AK7NU000123');
+  await button(page, 'Decode VIN').click();
+  await expect(page.getByLabel('Runs on')).toHaveValue('hybrid');
+  await page.route('**/api/assets', (route) => route.fetch().then(() => route.abort()));
+  await button(page, 'Save').click();
+  await expect(shown(page, 'Can’t reach the server')).toBeVisible();
+  await page.unrouteAll({ behavior: 'wait' });
+
+  await page.getByLabel('VIN', { exact: true }).fill('4T1G11AK7NU000123');
+  await button(page, 'Save').click();
+  await expect(page).toHaveURL('/dashboard');
+  const { body: assets } = await owner.get('/assets');
+  expect(assets).toMatchObject([{ vin: '4T1G11AK7NU000123', fuel: 'gasoline' }]);
+  expect(assets[0].coverages.map(({ kind }) => kind)).not.toContain('ev_battery');
+});
+
 test('two assets with one nickname are told apart in headers and before deleting', async ({ page, owner }) => {
   await addAsset(owner, { nickname: 'Van', vin: '1FTBW3XM0PKA00001' });
   const second = await addAsset(owner, { nickname: 'Van', vin: '1FTBW3XM0PKA00002' });

@@ -8,10 +8,12 @@ import { RouteAsset } from '@/components/shell/RouteAsset';
 import { Screen } from '@/components/ui/Screen';
 import { showToast } from '@/components/ui/Toast';
 import { CoverageForm } from '@/components/warranty/CoverageForm';
+import { useAssetName } from '@/hooks/useAssetName';
 import { useGarageRefetched } from '@/hooks/useGarageRefetched';
 import { t } from '@/i18n';
 
 function CoverageOf({ asset }: { asset: Asset }) {
+  const nameOf = useAssetName();
   const { coverageId } = useLocalSearchParams<{ coverageId?: string }>();
   // Read once, so that the form doesn't turn into a dead end while it closes after a removal.
   const [coverage] = useState(() => asset.coverages.find(({ id }) => id === coverageId));
@@ -28,7 +30,7 @@ function CoverageOf({ asset }: { asset: Asset }) {
   if (isRemoved) return <FallBack to="/warranty" />;
   if (coverage || coverageId === undefined) return <CoverageForm asset={asset} coverage={coverage} />;
   return (
-    <Screen eyebrow={asset.nickname} title={t.warranty.form.editTitle} back="/warranty">
+    <Screen eyebrow={nameOf(asset)} title={t.warranty.form.editTitle} back="/warranty">
       <DeadEnd {...t.warranty.form.gone} />
     </Screen>
   );

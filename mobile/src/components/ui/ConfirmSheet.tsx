@@ -8,7 +8,7 @@ import { Notice } from './Notice';
 import { Sheet, type SheetProps } from './Sheet';
 import { Text } from './Text';
 
-export interface ConfirmSheetProps extends SheetProps {
+export interface ConfirmSheetProps extends Omit<SheetProps, 'locked'> {
   message?: string;
   confirmLabel: string;
   cancelLabel?: string;
@@ -33,7 +33,7 @@ function OpenConfirmSheet(props: ConfirmSheetProps) {
   }
 
   return (
-    <Sheet visible title={title} onClose={() => busy || onClose()}>
+    <Sheet visible title={title} locked={busy} onClose={onClose}>
       {message ? <Text tone="muted">{message}</Text> : null}
       {props.children}
       {error && <Notice tone="bad" message={error} />}

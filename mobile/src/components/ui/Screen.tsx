@@ -35,7 +35,7 @@ function Header({ title, eyebrow, back, actions }: ScreenProps) {
       {back && <IconButton icon="back" label={t.common.back} onPress={() => goBack(back)} />}
       <Column grow gap="none">
         {eyebrow ? (
-          <Text variant="caption" numberOfLines={1} role={typeof title === 'string' ? undefined : 'heading'}>
+          <Text variant="caption" numberOfLines={2} role={typeof title === 'string' ? undefined : 'heading'}>
             {eyebrow}
           </Text>
         ) : null}

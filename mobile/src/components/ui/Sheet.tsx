@@ -15,23 +15,26 @@ export interface SheetProps {
   visible: boolean;
   title: string;
   onClose: () => void;
+  /** It can't be dismissed, such as while its action runs. */
+  locked?: boolean;
   children?: ReactNode;
 }
 
-export function Sheet({ visible, title, onClose, children }: SheetProps) {
+export function Sheet({ visible, title, onClose, locked, children }: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   if (!visible) return null;
+  const dismiss = locked ? () => undefined : onClose;
   return (
-    <Overlay label={title} onClose={onClose}>
+    <Overlay label={title} onClose={dismiss}>
       <FadeIn>
-        <Backdrop onPress={onClose} style={[styles.backdrop, { paddingTop: insets.top + space.lg }]}>
+        <Backdrop onPress={dismiss} style={[styles.backdrop, { paddingTop: insets.top + space.lg }]}>
           <View style={styles.sheet}>
             <Row style={styles.header}>
               <OverlayTitle key={title} numberOfLines={3} style={styles.title}>
                 {title}
               </OverlayTitle>
-              <IconButton plain icon="close" tone="muted" label={t.common.close} onPress={onClose} />
+              <IconButton plain icon="close" tone="muted" label={t.common.close} disabled={locked} onPress={onClose} />
             </Row>
             <ScrollView
               keyboardShouldPersistTaps="handled"
