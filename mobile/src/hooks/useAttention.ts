@@ -69,7 +69,10 @@ export function useAttention(assets: Asset[]): AttentionItem[] {
       [
         ...entriesOf(asset.id).flatMap((entry) => queueRows(entry, online)),
         ...unreadClaimsOf(asset.id).map(unreadRow),
-        ...concernsOf(asset, contractsOf(asset.id), today).map((concern) => ({ ...concernRow(concern, format), dueInDays: concern.dueInDays })),
+        ...concernsOf(asset, contractsOf(asset.id), today).map((concern) => ({
+          ...concernRow(concern, format),
+          dueInDays: concern.dueInDays,
+        })),
       ].map((row) => ({ ...row, key: `${asset.id}/${row.key}`, asset })),
     );
     return items.sort((a, b) => a.dueInDays - b.dueInDays);

@@ -107,11 +107,14 @@ function OdometerForm({ asset }: { asset: Asset }) {
   );
 }
 
-const NoOdometer = ({ asset }: { asset: Asset }) => (
-  <Screen title={words.label} eyebrow={asset.nickname} back="/dashboard">
-    <DeadEnd {...words.notForThis} />
-  </Screen>
-);
+function NoOdometer({ asset }: { asset: Asset }) {
+  const nameOf = useAssetName();
+  return (
+    <Screen title={words.label} eyebrow={nameOf(asset)} back="/dashboard">
+      <DeadEnd {...words.notForThis} />
+    </Screen>
+  );
+}
 
 export const OdometerScreen = () => (
   <RouteAsset>

@@ -100,7 +100,8 @@ test('a low tire comes before a revoked link and cover that is ending', async ()
 });
 
 test('of 22 things, the one with two days left is first', async () => {
-  const ending = (id: string, inServiceDate: string) => anAsset({ id, nickname: id, inServiceDate, coverages: [aCoverage()] });
+  const ending = (id: string, inServiceDate: string) =>
+    anAsset({ id, nickname: id, inServiceDate, coverages: [aCoverage()] });
   const soft = anAsset({ reading: aReading({ tires: { fl: 190, fr: 230, rl: 230, rr: 230 } }) });
   const others = Array.from({ length: 20 }, (_, at) => ending(`Van ${at}`, `2023-07-${10 + at}`));
   await renderApp('/', { assets: [soft, ...others, ending('Last', '2023-06-17')] });
@@ -114,7 +115,9 @@ test('a claim that is failing or queued needs attention, and so does a limit tha
   const api = { 'POST /contracts/c1/claims': problem(503, 'unavailable', 'Try again soon.') };
   await renderApp('/', { assets: [{ ...daily, reading }], api });
   const report = { lossDate: '2026-06-12', odometerKm: null, description: 'It slips between gears.', facility: null };
-  await act(() => queueOf(currentAccount()!).add({ kind: 'claim', assetId: 'a1', contractId: 'c1', report, files: [] }));
+  await act(() =>
+    queueOf(currentAccount()!).add({ kind: 'claim', assetId: 'a1', contractId: 'c1', report, files: [] }),
+  );
   await advance(50);
   expect(screen.getByRole('button', { name: /Claim waiting/ })).toHaveTextContent(/Daily · Trying again shortly/);
   await setOnline(false);

@@ -83,7 +83,10 @@ test.each([
   ['Use these terms', []],
 ])('a removed term comes back with “%s”', async (label, coverages) => {
   const terms = typical({ applied: true, restorable: [aCoverage({ kind: 'corrosion' })] });
-  await openWarranty({ coverages }, { api: { 'GET /assets/a1/typical-terms': terms, 'PUT /assets/a1/typical-terms': terms } });
+  await openWarranty(
+    { coverages },
+    { api: { 'GET /assets/a1/typical-terms': terms, 'PUT /assets/a1/typical-terms': terms } },
+  );
   await press(label);
   expect(server.requests('PUT /assets/a1/typical-terms')[0].body).toEqual({ restore: true });
 });
@@ -141,7 +144,9 @@ describe('the coverage form', () => {
     await fill('Time limit (months)', '60');
     await press('Save');
     await press('Save');
-    const [first, second] = server.requests('POST /assets/a1/warranty').map(({ headers }) => headers['idempotency-key']);
+    const [first, second] = server
+      .requests('POST /assets/a1/warranty')
+      .map(({ headers }) => headers['idempotency-key']);
     expect([first, second]).toEqual([expect.any(String), first]);
   });
 
