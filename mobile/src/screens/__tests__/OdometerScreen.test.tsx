@@ -41,7 +41,23 @@ test('typed offline, it counts at once, outlasts a relaunch, and is sent with th
   expect(Date.parse(body.typedAt)).toBeLessThanOrEqual(typedBy);
 });
 
-test('a doubtful figure gets a second look, and can still be saved', async () => {
+test('the figure typed last counts even if the phone’s clock was set back in between', async () => {
+  await openForm();
+  await setOnline(false);
+  for (const figure of ['258,000', '30,100']) {
+    await relaunch('/asset/a1/odometer');
+    jest.setSystemTime(Date.now() + (figure === '258,000' ? HOUR_MS : -HOUR_MS));
+    await fill(FIELD, figure);
+    await press('Save');
+  }
+  expect(await screen.findByText('30,100 mi')).toBeOnTheScreen();
+  await setOnline(true);
+  await advance(1000);
+  const sent = server.requests(SAVE).map(({ body }) => body);
+  expect(sent.sort((a, b) => a.typedAt.localeCompare(b.typedAt))).toMatchObject([{}, { odometerKm: 48_441.254 }]);
+});
+
+test('a doubtful figure is questioned, and can still be saved', async () => {
   await openForm();
   await fill(FIELD, '30,010');
   expect(screen.queryByText(/the last figure/)).toBeNull();

@@ -55,11 +55,17 @@ export function createQueue(ports: QueuePorts) {
   const timestamp = () => new Date(ports.now()).toISOString();
   const discard = async (id: string) => void (await store.change(id, () => undefined));
 
+  /** Odometers are ordered by this time, so it follows those that wait even if the phone's clock was set back. */
+  function odometerTimestamp(): string {
+    const last = store.all().findLast(({ kind }) => kind === 'odometer');
+    return new Date(Math.max(ports.now(), last ? Date.parse(last.savedAt) + 1 : 0)).toISOString();
+  }
+
   async function enqueue(id: string, itemFor: (current: QueueRecord | undefined) => NewItem): Promise<string> {
-    const savedAt = timestamp();
     await store.change(id, (current) => {
       if (!isEditable(current)) return current;
       const item = itemFor(current);
+      const savedAt = item.kind === 'odometer' ? odometerTimestamp() : timestamp();
       return { ...item, id, files: item.files.map((file) => ({ ...file, uploadedAs: null })), savedAt, refusal: null };
     });
     sender?.drain();
