@@ -1,6 +1,7 @@
 import { buffer } from 'node:stream/consumers';
 
 import PdfDocument from 'pdfkit';
+import sharp from 'sharp';
 
 import type { Client } from './client';
 
@@ -23,6 +24,27 @@ export function pdfOf(pages: string[], options: PDFKit.PDFDocumentOptions = {}, 
 export const scannedPdf = () => pdfOf(['', '']);
 export const lockedPdf = () => pdfOf(['Roadside help\nCall us at any hour.'], { userPassword: 'sesame' });
 export const damagedPdf = async () => (await pdfOf(['Roadside help'])).subarray(0, 200);
+
+/** Pictures of pages, each with one line of text, after a cover of text if one is given. */
+export async function stampedScanPdf(pages: number, cover?: string): Promise<Buffer> {
+  const scan = await sharp({ create: { width: 60, height: 80, channels: 3, background: 'gray' } })
+    .jpeg()
+    .toBuffer();
+  const pdf = new PdfDocument({ autoFirstPage: false });
+  if (cover) pdf.addPage().text(cover);
+  for (let page = 1; page <= pages; page++)
+    pdf.addPage().image(scan, 0, 0, { width: 594 }).text(`Downloaded from a library of manuals, page ${page}`, 72, 20);
+  pdf.end();
+  return buffer(pdf);
+}
+
+/** Twenty pages, with the content of pages 6 to 15 zeroed, as a broken download leaves them. */
+export async function partlyDamagedPdf(): Promise<Buffer> {
+  const pdf = await pdfOf(Array.from({ length: 20 }, (_, at) => `Topic ${at + 1}\nRead this first.`));
+  const streams = [...pdf.toString('latin1').matchAll(/\d+ 0 obj\n<<\n\/Length [^]*?endobj/g)];
+  for (const stream of streams.slice(5, 15)) pdf.fill(0, stream.index, stream.index + stream[0].length);
+  return pdf;
+}
 
 export function manualForm(fields: object, pdf: Uint8Array) {
   const form = new FormData();

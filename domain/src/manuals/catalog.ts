@@ -4,7 +4,7 @@ import { type FieldError, foldText, looseKey } from '../common';
 import { instantSchema, optional, requiredText, webLinkSchema } from '../common/fields';
 import { makeKey } from './makes';
 import { modelKey } from './models';
-import { MANUAL_KINDS, TEXT_STATES } from './schemas';
+import { MANUAL_KINDS, TEXT_STATES, unsearchablePagesShape } from './schemas';
 
 const YEAR_MESSAGE = 'Enter a model year, such as 2022.';
 
@@ -58,6 +58,8 @@ export const catalogEntrySchema = z.object({
   sizeBytes: z.number().int().nullable(),
   textState: z.enum(TEXT_STATES).nullable(),
   pageCount: z.number().int().nullable(),
+  textVersion: z.number().int().nullable(),
+  ...unsearchablePagesShape,
   updatedAt: instantSchema,
 });
 

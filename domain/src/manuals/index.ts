@@ -1,1 +1,2 @@
 export type * from './schemas';
+export type * from './text';

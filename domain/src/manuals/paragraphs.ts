@@ -2,8 +2,10 @@ import type { Piece } from './piece';
 
 /** Parts the cells of a table's row in a page's text. */
 export const CELL_BREAK = ' · ';
+/** Parts the lines of one cell. */
+export const CELL_LINE_BREAK = '\u2028';
 /** A bullet, or the number of a step. */
-export const LIST_MARKER = /^(?:[•●■▪◆]\s*|[–*]\s+|(\d{1,2})[.)]\s+)(?:· )?/;
+export const LIST_MARKER = /^(?:[•●■▪◆]\s*|[–*-]\s+|(\d{1,2})[.)]\s+)(?:· )?/;
 
 const LONGEST_HEADING = 60;
 /** More columns than this don't fit a phone, and the row stays a line of text. */
@@ -44,4 +46,7 @@ function toParagraph(pieces: Piece[]): Paragraph {
 }
 
 /** A page's text as the headings, steps and table rows that it was printed as. */
-export const toParagraphs = (pieces: Piece[]): Paragraph[] => splitPieces(pieces, '\n').map(toParagraph);
+export const toParagraphs = (pieces: Piece[]): Paragraph[] =>
+  splitPieces(pieces, '\n').map((paragraph) =>
+    toParagraph(paragraph.map((piece) => ({ ...piece, text: piece.text.replaceAll(CELL_LINE_BREAK, '\n') }))),
+  );

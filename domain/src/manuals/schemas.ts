@@ -16,6 +16,12 @@ export const MANUAL_KINDS = [
 /** `pending` until the server has read the PDF. Only `ready` can be searched. */
 export const TEXT_STATES = ['pending', 'ready', 'scanned', 'locked', 'damaged', 'too_large'] as const;
 
+/** The pages that search leaves out. */
+export const unsearchablePagesShape = {
+  scannedPages: z.number().int().optional(),
+  damagedPages: z.array(z.object({ from: z.number().int(), to: z.number().int() })).optional(),
+};
+
 export const manualSchema = z.object({
   id: z.string(),
   /** `glovebox` is a document that the owner added, and `id` is then that document's. */
@@ -40,6 +46,9 @@ export const manualSchema = z.object({
       sizeBytes: z.number().int(),
       textState: z.enum(TEXT_STATES),
       pageCount: z.number().int().nullable(),
+      /** Rises when the server has read the same file again. */
+      textVersion: z.number().int().optional(),
+      ...unsearchablePagesShape,
     })
     .nullable(),
 });
@@ -48,13 +57,6 @@ export const manualSuggestionsSchema = z.object({
   nearMisses: z.array(manualSchema.extend({ differs: z.enum(['year', 'model']) })),
   makerPage: z.object({ make: z.string(), url: z.string() }).nullable(),
 });
-
-export interface ManualText {
-  /** Each page's text, with a line break between paragraphs. */
-  pages: string[];
-  /** The PDF's own contents, in page order. Pages count from 1, and depth from 0. */
-  outline: { title: string; page: number; depth: number }[];
-}
 
 /** A claim's photo is a `document`. */
 export const fileRefSchema = z.object({ kind: z.enum(['manual', 'document', 'contract']), id: idSchema });

@@ -10,7 +10,7 @@ export const documentsQuery = (assetId: string) =>
 export const useDocuments = (assetId: string) => useQuery(documentsQuery(assetId));
 
 /** Both need a connection, and reject without one. */
-export function useDocumentChanges({ id, assetId }: AssetDocument) {
+export function useDocumentChanges({ id, assetId }: Pick<AssetDocument, 'id' | 'assetId'>) {
   const queryClient = useQueryClient();
   const { queryKey } = documentsQuery(assetId);
 

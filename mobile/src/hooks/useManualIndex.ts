@@ -3,13 +3,13 @@ import type { Manual } from '@warranty-garage/domain';
 import { indexManuals } from '@warranty-garage/domain/manuals/search/manual-index';
 import { useSyncExternalStore } from 'react';
 
-import { searchableFiles } from '@/services/file-cache/manual-text';
+import { type SearchableFile, searchableFiles } from '@/services/file-cache/manual-text';
 import { textCacheKey } from '@/services/file-cache/remote-file';
 
 import { useFileCache } from './useFileCache';
 import { BULKY, manualTextQuery } from './useManuals';
 
-/** Indexing hands the thread back after this long, so that typing and scrolling stay smooth. */
+/** Indexing a text that came without an index yields after this long, so that typing and scrolling stay smooth. */
 const SLICE_MS = 12;
 
 function pauser(signal: AbortSignal): () => Promise<void> {
@@ -22,34 +22,44 @@ function pauser(signal: AbortSignal): () => Promise<void> {
   };
 }
 
-/** The search over those of an asset's manuals whose text is at hand. It is the same online and offline. */
-export function useManualIndex(assetId: string, manuals: Manual[]) {
+/** The search over those of some PDFs whose text is at hand. It is the same online and offline. */
+export function useFileSearch(files: SearchableFile[]) {
   const fileCache = useFileCache();
-  const files = searchableFiles(assetId, manuals);
   const texts = useQueries({ queries: files.map((file) => manualTextQuery(fileCache, file)) });
   const loaded = files.flatMap((file, at) => {
-    const text = texts[at]?.data;
-    return text ? { file, text } : [];
+    const { data: text, dataUpdatedAt } = texts[at] ?? {};
+    return text ? { file, text, dataUpdatedAt } : [];
   });
 
+  const isCached = (file: SearchableFile) => textCacheKey(file) in fileCache.states.getState();
+  // Texts on the phone arrive within moments of each other. Waiting for them keeps the results from reshuffling.
+  const isReading = files.some((file, at) => texts[at]?.isLoading && isCached(file));
   const index = useQuery({
-    queryKey: ['manual-index', loaded.map(({ file }) => file.version)],
+    queryKey: ['manual-index', loaded.map(({ file, dataUpdatedAt }) => [file.id, file.version, dataUpdatedAt])],
     queryFn: ({ signal }) => indexManuals(new Map(loaded.map(({ file, text }) => [file.id, text])), pauser(signal)),
-    enabled: loaded.length > 0,
+    enabled: loaded.length > 0 && !isReading,
     placeholderData: keepPreviousData,
     ...BULKY,
   });
 
-  const isCached = () => files.every((file) => textCacheKey(file) in fileCache.states.getState());
   return {
-    canSearch: files.length > 0,
     index: index.data,
+    loaded,
     /** Why there is no text at all. */
     error: texts.every(({ isError }) => isError) ? texts[0]?.error : undefined,
     retry: () => Promise.all(texts.map((text) => text.refetch())),
+    worksOffline: useSyncExternalStore(fileCache.states.subscribe, () => files.every(isCached)),
+  };
+}
+
+export function useManualIndex(assetId: string, manuals: Manual[]) {
+  const files = searchableFiles(assetId, manuals);
+  const search = useFileSearch(files);
+  return {
+    ...search,
+    canSearch: files.length > 0,
     /** The manuals that the search doesn't cover. */
-    leftOut: manuals.filter(({ id }) => !loaded.some(({ file }) => file.id === id)),
-    worksOffline: useSyncExternalStore(fileCache.states.subscribe, isCached),
+    leftOut: manuals.filter(({ id }) => !search.loaded.some(({ file }) => file.id === id)),
   };
 }
 

@@ -3,8 +3,7 @@ import { MINUTE_MS } from '@warranty-garage/domain';
 
 import { fetchManuals, fetchManualSuggestions } from '@/services/api/manuals';
 import type { FileCache } from '@/services/file-cache/file-cache';
-import { loadManualText } from '@/services/file-cache/manual-text';
-import type { RemoteFile } from '@/services/file-cache/remote-file';
+import { loadManualText, type SearchableFile } from '@/services/file-cache/manual-text';
 
 const WHILE_READING_MS = 2000;
 
@@ -31,7 +30,7 @@ export const BULKY = {
   meta: { persist: false },
 } as const;
 
-export const manualTextQuery = (fileCache: FileCache, file: RemoteFile) =>
+export const manualTextQuery = (fileCache: FileCache, file: SearchableFile) =>
   queryOptions({
     queryKey: ['manual-text', file.assetId, file.version],
     queryFn: () => loadManualText(fileCache, file),

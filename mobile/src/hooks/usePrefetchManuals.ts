@@ -1,14 +1,20 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { type QueryClient, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { Asset } from '@warranty-garage/domain';
 import { useEffect } from 'react';
 
-import { searchableFiles } from '@/services/file-cache/manual-text';
+import type { FileCache } from '@/services/file-cache/file-cache';
+import {
+  cachedTextState,
+  downloadManualText,
+  type SearchableFile,
+  searchableFiles,
+} from '@/services/file-cache/manual-text';
 
 import { useActiveAsset } from './useActiveAsset';
 import { useAssets } from './useAssets';
 import { documentsQuery } from './useDocuments';
 import { useFileCache } from './useFileCache';
-import { manualsQuery, manualTextQuery } from './useManuals';
+import { BULKY, manualsQuery, manualTextQuery } from './useManuals';
 
 /** The list depends on what the asset is, and on the manuals in its glovebox. */
 function useCurrentManuals(asset: Asset | undefined) {
@@ -22,6 +28,19 @@ function useCurrentManuals(asset: Asset | undefined) {
     if (basis) void refetch();
   }, [basis, refetch]);
   return manuals;
+}
+
+async function prefetchText(client: QueryClient, fileCache: FileCache, file: SearchableFile): Promise<void> {
+  const query = manualTextQuery(fileCache, file);
+  const state = await cachedTextState(fileCache, file);
+  if (state === 'absent') await client.prefetchQuery(query);
+  if (state !== 'outdated') return;
+  // The old text stays in use until the new one has arrived.
+  await client.prefetchQuery({
+    queryKey: ['manual-text-update', file.assetId, file.version, file.textVersion],
+    queryFn: async () => client.setQueryData(query.queryKey, await downloadManualText(fileCache, file)),
+    ...BULKY,
+  });
 }
 
 /** Keeps the text of the active asset's manuals on the phone, and clears out files that have lost their use. */
@@ -44,10 +63,6 @@ export function usePrefetchManuals(): void {
     if (!assetId || !manuals) return;
     const versions = manuals.flatMap(({ file }) => file?.storageId ?? []);
     for (const kind of ['manual', 'text'] as const) void fileCache.retain(assetId, kind, versions);
-    for (const file of searchableFiles(assetId, manuals)) {
-      void fileCache
-        .hasText(file)
-        .then((isCached) => (isCached ? undefined : client.prefetchQuery(manualTextQuery(fileCache, file))));
-    }
+    for (const file of searchableFiles(assetId, manuals)) void prefetchText(client, fileCache, file);
   }, [fileCache, client, assetId, manuals, dataUpdatedAt]);
 }

@@ -1,9 +1,12 @@
 import type { Asset, Manual } from '@warranty-garage/domain';
+import { unsearchablePageCount } from '@warranty-garage/domain/manuals/page-ranges';
+import { hasSubject } from '@warranty-garage/domain/manuals/search/query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Library } from '@/components/manuals/Library';
+import { factGroups, QuickFactsLink } from '@/components/manuals/QuickFacts';
 import { Remark } from '@/components/manuals/Remark';
 import { SearchResults } from '@/components/manuals/SearchResults';
 import { Topics } from '@/components/manuals/Topics';
@@ -19,8 +22,6 @@ import { useRefresh } from '@/hooks/useRefresh';
 import { t } from '@/i18n';
 
 const NOT_LOADED: Manual[] = [];
-/** Too little to search for. */
-const LONE_LETTER = /^[a-z]$/i;
 const words = t.manuals.search;
 
 /** A link's `?q=` fills the box until the owner types. It is dropped then, so that the same link works again. */
@@ -46,7 +47,7 @@ interface SearchableProps {
 /** Holds the typed text apart from the queries, so that a keystroke draws only the box and the results. */
 function Searchable({ asset, manuals, search, onRefresh, children }: SearchableProps) {
   const [text, setText] = useSearchText();
-  const query = text.trim().replace(LONE_LETTER, '');
+  const query = hasSubject(text) ? text.trim() : '';
 
   return (
     <>
@@ -63,7 +64,10 @@ function Searchable({ asset, manuals, search, onRefresh, children }: SearchableP
         <ScrollBody onRefresh={onRefresh}>
           {query && manuals !== NOT_LOADED ? <Notice icon="search" message={words.impossible(query)} /> : null}
           {search.canSearch && <Topics type={asset.type} onChoose={setText} />}
-          {search.canSearch && <Readiness isCached={search.worksOffline} />}
+          <QuickFactsLink groups={factGroups(manuals, search)} />
+          {search.canSearch && (
+            <Readiness isCached={search.worksOffline} skippedPages={unsearchablePageCount(manuals)} />
+          )}
           {children}
         </ScrollBody>
       )}
@@ -85,9 +89,9 @@ function Manuals({ asset }: { asset: Asset }) {
   );
 }
 
-const Readiness = ({ isCached }: { isCached: boolean }) => (
+const Readiness = ({ isCached, skippedPages }: { isCached: boolean; skippedPages: number }) => (
   <Remark icon={isCached ? 'kept' : 'download'} tone={isCached ? 'good' : 'muted'}>
-    {isCached ? words.worksOffline : words.notHere}
+    {isCached ? words.worksOffline(skippedPages) : words.notHere}
   </Remark>
 );
 

@@ -1,4 +1,5 @@
 import type { FileRef, ManualKind, TextState } from '@warranty-garage/domain';
+import type { Generated } from 'kysely';
 
 /** Has either a `url` or the three columns of a file. */
 export interface ManualRow {
@@ -20,10 +21,23 @@ export interface ManualRow {
   updatedAt: string;
 }
 
+/** What was read from a stored PDF. */
+export interface PdfTextRow {
+  storageId: string;
+  state: TextState;
+  pageCount: number | null;
+  /** The `TEXT_VERSION` that read it. */
+  textVersion: Generated<number>;
+  scannedPages: Generated<number>;
+  /** A `PageRange[]` as JSON. */
+  damagedPages: Generated<string>;
+  /** A `ManualText` as JSON. */
+  content: string | null;
+}
+
 export interface ManualTables {
   manuals: ManualRow;
-  /** For catalog and glovebox PDFs alike. `content` is a `ManualText` as JSON. */
-  pdfTexts: { storageId: string; state: TextState; pageCount: number | null; content: string | null };
+  pdfTexts: PdfTextRow;
   /** The operator's corrections to the bundled pages. A null `url` hides a make's page. */
   makerPages: { makeKey: string; make: string; url: string | null };
   fileLinks: { tokenHash: string; sessionId: string; kind: FileRef['kind']; fileId: string; expiresAt: string };

@@ -1,16 +1,16 @@
 import type { Module } from '../core/module';
 import { fileLinkRoutes, linkedFileRoutes } from '../routers/file-links';
 import { catalogRoutes, makerPageRoutes } from '../routers/manual-catalog';
-import { manualRoutes } from '../routers/manuals';
+import { catalogTextRoutes, manualRoutes } from '../routers/manuals';
 import { readerRoutes } from '../routers/reader';
 import { sweepFileLinks } from '../services/file-links/links';
-import { extractText } from '../services/manuals/texts';
+import { extractText, rereadOutdatedTexts } from '../services/manuals/texts';
 
 export const manuals: Module = {
   owner: [manualRoutes, fileLinkRoutes],
-  admin: [catalogRoutes, makerPageRoutes],
+  admin: [catalogRoutes, catalogTextRoutes, makerPageRoutes],
   open: [linkedFileRoutes],
   pages: [readerRoutes],
   jobs: [extractText],
-  sweeps: [sweepFileLinks],
+  sweeps: [sweepFileLinks, rereadOutdatedTexts],
 };

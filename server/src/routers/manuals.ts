@@ -2,8 +2,10 @@ import { manualSchema, manualSuggestionsSchema } from '@warranty-garage/domain/s
 import * as z from 'zod';
 
 import type { Router } from '../core/module';
+import { found } from '../core/problems';
 import { accessibleFile } from '../services/file-links/access';
 import { listManuals, suggestManuals } from '../services/manuals/asset-manuals';
+import { catalogRow } from '../services/manuals/catalog';
 import { storedText } from '../services/manuals/texts';
 import { idParams } from './params';
 import { sendStoredFile } from './send-file';
@@ -11,7 +13,8 @@ import { sendStoredFile } from './send-file';
 const tags = ['Manuals'];
 
 const TEXT_REPLY =
-  'Replies `{pages: string[], outline: [{title, page, depth}]}`, or a 409 whose code says why there is no text.';
+  'Replies `{pages: string[], outline: [{title, page, depth}]}` with `headings`, `printedPages`, `facts` and the ' +
+  'app’s search `index`, or a 409 whose code says why there is no text.';
 
 export const manualRoutes: Router = (api, ctx) => {
   api.get(
@@ -60,4 +63,22 @@ export const manualRoutes: Router = (api, ctx) => {
       },
     );
   }
+};
+
+export const catalogTextRoutes: Router = (api, ctx) => {
+  api.get(
+    '/manuals/:id/text',
+    {
+      schema: {
+        tags: ['Manual catalog'],
+        summary: 'Get the text that phones search',
+        description: TEXT_REPLY,
+        params: idParams,
+      },
+    },
+    async ({ params }, reply) => {
+      const { storageId } = await catalogRow(ctx.db, params.id);
+      return reply.type('application/json').send(await storedText(ctx.db, found(storageId, 'file')));
+    },
+  );
 };

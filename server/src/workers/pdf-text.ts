@@ -1,11 +1,13 @@
 import { readFile } from 'node:fs/promises';
 
-import type { ManualText, TextState } from '@warranty-garage/domain';
+import type { ManualText, PageRange, TextState } from '@warranty-garage/domain';
+import { buildIndex } from '@warranty-garage/domain/manuals/search/build-index';
 import { getDocumentProxy } from 'unpdf';
 
-import { readOutline } from '../services/manuals/pdf-outline';
-import { pageText } from '../services/manuals/pdf-page-text';
-import { mendSplitWords } from '../services/manuals/split-words';
+import { readOutline } from '../services/manuals/pdf/outline';
+import { damagedRanges, type PageContent, type Pdf, readPage } from '../services/manuals/pdf/page-content';
+import { characterCount } from '../services/manuals/pdf/statistics';
+import { readStructure } from '../services/manuals/pdf/structure';
 
 export interface PdfToRead {
   file: string;
@@ -18,49 +20,51 @@ export interface PdfReading {
   state: TextState;
   pageCount: number | null;
   content: string | null;
+  scannedPages?: number;
+  damagedPages?: PageRange[];
 }
 
-type Pdf = Awaited<ReturnType<typeof getDocumentProxy>>;
-
-/** A scan may still have a page number or a stamp as text. */
-const SCANNED_LETTERS_PER_PAGE = 5;
-
-async function readPage(pdf: Pdf, number: number): Promise<string> {
-  const page = await pdf.getPage(number);
-  const { items } = await page.getTextContent();
-  page.cleanup();
-  return pageText(items.filter((item) => 'str' in item));
-}
+// pdf.js fetches pages ahead, and leaves the promises of damaged ones unhandled. Each fails again when it is read.
+process.on('unhandledRejection', () => {});
 
 async function readPages(pdf: Pdf, limits: PdfToRead['limits']): Promise<PdfReading> {
   const pageCount = pdf.numPages;
-  const unsearchable = (state: TextState) => ({ state, pageCount, content: null });
-  if (pageCount > limits.pages) return unsearchable('too_large');
+  const tooLarge: PdfReading = { state: 'too_large', pageCount, content: null };
+  if (pageCount > limits.pages) return tooLarge;
 
-  const pages: string[] = [];
+  const pages: PageContent[] = [];
   let characters = 0;
-  let failures = 0;
   for (let number = 1; number <= pageCount; number++) {
-    // One broken page shouldn't cost the owner all the others.
-    const text = await readPage(pdf, number).catch(() => void failures++);
-    pages.push(text ?? '');
-    characters += text?.length ?? 0;
-    if (characters > limits.characters) return unsearchable('too_large');
+    const page = await readPage(pdf, number);
+    pages.push(page);
+    characters += characterCount(page.lines);
+    if (characters > limits.characters) return tooLarge;
   }
 
-  const letters = pages.reduce((sum, text) => sum + text.replace(/\P{L}/gu, '').length, 0);
-  if (letters <= pageCount * SCANNED_LETTERS_PER_PAGE) return unsearchable(failures > 0 ? 'damaged' : 'scanned');
-  const text: ManualText = { pages: mendSplitWords(pages), outline: await readOutline(pdf) };
-  return { state: 'ready', pageCount, content: JSON.stringify(text) };
+  const scannedPages = pages.filter(({ kind }) => kind === 'scanned').length;
+  const damagedPages = damagedRanges(pages);
+  const counts = { pageCount, scannedPages, damagedPages };
+  if (!pages.some(({ kind }) => kind === 'text'))
+    return { ...counts, state: damagedPages.length > 0 && scannedPages === 0 ? 'damaged' : 'scanned', content: null };
+
+  const structure = readStructure(
+    pages.map(({ lines }) => lines),
+    await readOutline(pdf).catch(() => []),
+  );
+  const text: ManualText = { ...structure, index: await buildIndex(structure) };
+  return { ...counts, state: 'ready', content: JSON.stringify(text) };
 }
 
 export default async function readPdfText({ file, cMapUrl, limits }: PdfToRead): Promise<PdfReading> {
   const bytes = await readFile(file);
-  try {
-    const data = new Uint8Array(bytes.buffer, bytes.byteOffset, bytes.length);
-    return await readPages(await getDocumentProxy(data, { cMapUrl, verbosity: 0 }), limits);
-  } catch (error) {
-    const locked = (error as Error).name === 'PasswordException';
-    return { state: locked ? 'locked' : 'damaged', pageCount: null, content: null };
-  }
+  // With this image size, no picture is decoded.
+  const options = { cMapUrl, verbosity: 0, maxImageSize: 0 };
+  return getDocumentProxy(new Uint8Array(bytes.buffer, bytes.byteOffset, bytes.length), options).then(
+    (pdf) => readPages(pdf, limits),
+    ({ name }: Error) => ({
+      state: name === 'PasswordException' ? 'locked' : 'damaged',
+      pageCount: null,
+      content: null,
+    }),
+  );
 }

@@ -1,16 +1,24 @@
-import type { ManualText } from '../schemas';
-import { markedPieces, type Piece, snippetAt, wordUnder } from './marks';
-import { type IndexedPage, indexPages, sectionAt } from './pages';
-import { readQuery, stemsToMark, type Wanted } from './query';
-import { type RankedPage, rankPages } from './ranking';
+import { writtenWords } from '../../search/words';
+import { paragraphsOf, sectionAt, titleOf } from '../sections';
+import type { ManualText } from '../text';
+import { buildIndex, INDEX_FORMAT } from './build-index';
+import { markedPieces, type Piece, snippetOf } from './marks';
+import { type OpenIndex, openIndex } from './matches';
+import { parseQuery, type Query } from './query';
+import { type RankedPassage, rankPassages } from './ranking';
 import { createVocabulary } from './vocabulary';
 
 export interface PageHit {
   manualId: string;
+  /** Counted from the PDF's first. */
   page: number;
+  /** The number on the page itself, if it has one. */
+  printedPage: string | null;
   section: string | null;
+  /** The heading that the section comes under. */
+  parentSection: string | null;
   snippet: Piece[];
-  /** The page's own spellings of what was typed, for the reader to highlight. */
+  /** The page's own words for what was typed, for the reader to highlight. */
   words: string[];
 }
 
@@ -18,8 +26,8 @@ export interface ManualResults {
   hits: PageHit[];
   /** How many pages were found, of which the hits are the best. */
   total: number;
-  /** False when no page has every word, and the hits are those that have the most. */
-  hasEveryWord: boolean;
+  /** False when even the best hit lacks much of the question. */
+  isGoodMatch: boolean;
 }
 
 export interface ManualIndex {
@@ -28,59 +36,76 @@ export interface ManualIndex {
   markPage: (manualId: string, page: number, query: string) => Piece[] | undefined;
 }
 
+interface OpenManual {
+  id: string;
+  text: ManualText;
+  index: OpenIndex;
+}
+
 const MAX_HIGHLIGHTED_WORDS = 12;
-/** About what a slow phone indexes in a frame or two. */
-const CHARACTERS_BETWEEN_PAUSES = 12_000;
+const GOOD_COVERAGE = 0.65;
+/** A page that scores less than this share of the best is not listed. */
+const LOWEST_SCORE_SHARE = 0.25;
 
-/** Indexes manuals, given by id. It awaits `pause` every few pages, so that the screen can draw meanwhile. */
-export async function indexManuals(manuals: Map<string, ManualText>, pause: () => Promise<void>): Promise<ManualIndex> {
-  const vocabulary = createVocabulary();
-  const pages: IndexedPage[] = [];
+function toHit(
+  { id, text, index }: OpenManual,
+  { passage, page }: RankedPassage,
+  query: Query,
+  shares: number[],
+): PageHit {
+  const { headingLength, parent, page: pageOf, paragraph } = index.passages;
+  const headingOf = (number: number) =>
+    number < 0 ? null : titleOf(paragraphsOf(text, pageOf[number] ?? 0)[paragraph[number] ?? 0] ?? '');
 
-  let sincePause = 0;
-  for (const [manualId, manual] of manuals) {
-    for (const page of indexPages(manualId, manual, vocabulary)) {
-      pages.push(page);
-      sincePause += page.text.length;
-      if (sincePause < CHARACTERS_BETWEEN_PAUSES) continue;
-      sincePause = 0;
-      await pause();
-    }
+  const section = headingLength[passage] ? passage : (parent[passage] ?? -1);
+  const own = paragraphsOf(text, page).slice(
+    paragraph[passage],
+    pageOf[passage + 1] === page ? paragraph[passage + 1] : undefined,
+  );
+  const body = section === passage ? own.slice(1) : own;
+  // A heading with only subheadings under it shows the first of them.
+  const shown = body.length > 0 ? body : paragraphsOf(text, page).slice((paragraph[passage] ?? 0) + 1);
+  const marked = markedPieces(own.join('\n'), query).flatMap((piece) =>
+    piece.marked ? writtenWords(piece.text.toLowerCase()) : [],
+  );
+  return {
+    manualId: id,
+    page,
+    printedPage: text.printedPages?.[page - 1] ?? null,
+    section: headingOf(section) ?? sectionAt(text, page),
+    parentSection: headingOf(parent[section] ?? -1),
+    snippet: snippetOf(section === passage ? (own[0] ?? '') : '', shown, query, shares),
+    words: [...new Set(marked)].slice(0, MAX_HIGHLIGHTED_WORDS),
+  };
+}
+
+/**
+ * Opens manuals, given by id, for searching. One that came without an index that this app can read is indexed here,
+ * with `pause` awaited after each page.
+ */
+export async function indexManuals(texts: Map<string, ManualText>, pause?: () => Promise<void>): Promise<ManualIndex> {
+  const manuals: OpenManual[] = [];
+  for (const [id, text] of texts) {
+    const stored = text.index?.format === INDEX_FORMAT ? text.index : await buildIndex(text, pause);
+    manuals.push({ id, text, index: openIndex(stored) });
   }
-
-  const marksOn = ({ from, to }: IndexedPage, wanted: Wanted[]) =>
-    stemsToMark(wanted, vocabulary.sequence.slice(from, to));
-
-  function toHit({ page, at, heading, isHeaded }: RankedPage, wanted: Wanted[]): PageHit {
-    const stems = marksOn(page, wanted);
-    // A hit already shows its heading, so the snippet starts with the text underneath.
-    const under = heading && isHeaded ? wordUnder(page, heading) : -1;
-    // The run may be in a heading that only the outline has.
-    const first = [under, at].find((word) => word >= 0 && word < page.words().length) ?? 0;
-    const manual = manuals.get(page.manualId);
-    const words = page
-      .words()
-      .filter(({ stem }) => stems.has(stem))
-      .map(({ written }) => written.toLowerCase());
-    return {
-      manualId: page.manualId,
-      page: page.number,
-      section: heading ?? (manual ? sectionAt(manual, page.number) : null),
-      snippet: snippetAt(page, stems, first),
-      words: [...new Set(words)].slice(0, MAX_HIGHLIGHTED_WORDS),
-    };
-  }
+  const indexes = manuals.map(({ index }) => index);
+  const vocabulary = createVocabulary(indexes);
 
   return {
-    search(query, maxHits) {
-      const wanted = readQuery(query, vocabulary);
-      const { ranked, hasEveryWord } = rankPages(wanted, vocabulary, pages);
-      const hits = ranked.slice(0, maxHits).map((found) => toHit(found, wanted));
-      return { hits, total: ranked.length, hasEveryWord };
+    search(question, maxHits) {
+      const query = parseQuery(question, vocabulary);
+      const { ranked, shares } = rankPassages(query, indexes);
+      const listed = ranked.filter(({ score }) => score >= LOWEST_SCORE_SHARE * (ranked[0]?.score ?? 0));
+      const hits = listed.slice(0, maxHits).flatMap((found) => {
+        const manual = manuals[found.manual];
+        return manual ? toHit(manual, found, query, shares) : [];
+      });
+      return { hits, total: listed.length, isGoodMatch: (ranked[0]?.coverage ?? 0) >= GOOD_COVERAGE };
     },
-    markPage(manualId, number, query) {
-      const page = pages.find((each) => each.manualId === manualId && each.number === number);
-      return page && markedPieces(page, marksOn(page, readQuery(query, vocabulary)));
+    markPage(manualId, page, question) {
+      const text = texts.get(manualId)?.pages[page - 1];
+      return text === undefined ? undefined : markedPieces(text, parseQuery(question, vocabulary));
     },
   };
 }

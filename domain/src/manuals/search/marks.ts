@@ -1,43 +1,95 @@
+import { FIGURES } from '../amounts';
+import { CELL_BREAK } from '../paragraphs';
 import type { Piece } from '../piece';
-import type { IndexedPage } from './pages';
+import type { Query, Wording } from './query';
+import { createTokenizer, emphasisOf } from './terms';
 
 export type { Piece };
 
-const WORDS_BEFORE = 5;
-const SNIPPET_WORDS = 28;
+interface Mark {
+  start: number;
+  end: number;
+  wording: Wording;
+}
 
-/** The page's text from one offset to another, cut at each marked word. */
-export function markedPieces(page: IndexedPage, stems: Set<string>, from = 0, to = page.text.length): Piece[] {
+const CHARACTERS_BEFORE = 40;
+/** A figure this far into a snippet still shows in its four lines. */
+const CHARACTERS_BEFORE_FIGURE = 90;
+const SNIPPET_LENGTH = 190;
+const FAINT_WEIGHT = 0.3;
+
+/** "Starter" stands in for "start" only in a text that lacks the word itself. */
+function findMarks(text: string, { wordings }: Query): Mark[] {
+  const tokens = createTokenizer()(text);
+  const marks = wordings
+    .filter(({ terms, weight }) => terms.length !== 2 || weight < 1 || terms.every(emphasisOf))
+    .flatMap((wording) =>
+      tokens.flatMap(({ start, term }, at) => {
+        const isHere =
+          term === wording.terms[0] && wording.terms.every((each, step) => tokens[at + step]?.term === each);
+        return isHere ? { start, end: tokens[at + wording.terms.length - 1]?.end ?? start, wording } : [];
+      }),
+    );
+  const found = new Set(marks.flatMap(({ wording }) => (wording.weight > FAINT_WEIGHT ? wording.covers : [])));
+  return marks
+    .filter(({ wording }) => wording.weight > FAINT_WEIGHT || !wording.covers.some((word) => found.has(word)))
+    .sort((one, other) => one.start - other.start);
+}
+
+/** A text, cut at each word or phrase that was searched for. Words that stand together get one mark. */
+export function markedPieces(text: string, query: Query): Piece[] {
   const pieces: Piece[] = [];
-  let done = from;
-  for (const { stem, start, end } of page.words()) {
-    if (start < from || end > to || !stems.has(stem)) continue;
-    const [gap, last] = [page.text.slice(done, start), pieces.at(-1)];
-    // Words that stand together get one mark.
-    if (last && gap === ' ') last.text += page.text.slice(done, end);
-    else pieces.push({ text: gap, marked: false }, { text: page.text.slice(start, end), marked: true });
+  let done = 0;
+  for (const { start, end } of findMarks(text, query)) {
+    if (end <= done) continue;
+    const [gap, last] = [text.slice(done, start), pieces.at(-1)];
+    if (last && ['', ' '].includes(gap)) last.text += text.slice(done, end);
+    else pieces.push({ text: gap, marked: false }, { text: text.slice(start, end), marked: true });
     done = end;
   }
-  return [...pieces, { text: page.text.slice(done, to), marked: false }].filter(({ text }) => text !== '');
+  return [...pieces, { text: text.slice(done), marked: false }].filter((piece) => piece.text !== '');
 }
 
-/** A few lines around a word, from the start of its paragraph if that is near. */
-export function snippetAt(page: IndexedPage, stems: Set<string>, word: number): Piece[] {
-  const words = page.words();
-  const first = Math.max(0, word - WORDS_BEFORE);
-  const paragraphStart = page.text.lastIndexOf('\n', words[word]?.start ?? 0) + 1;
-  const from = Math.max(paragraphStart, first === 0 ? 0 : (words[first]?.start ?? 0));
-  const to = words[first + SNIPPET_WORDS]?.end ?? page.text.length;
-  const ellipsis = (cut: boolean) => (cut ? [{ text: '…', marked: false }] : []);
-  return [
-    ...ellipsis(from > paragraphStart),
-    ...markedPieces(page, stems, from, to).map((piece) => ({ ...piece, text: piece.text.replace(/\n/g, ' · ') })),
-    ...ellipsis(to < page.text.length - 1),
-  ].map((piece) => ({ ...piece, text: piece.text.replace(/([.:!?]) · /g, '$1 ') }));
+/** Where a snippet should start: in the paragraph with most of the question, or with the figure that it asks for. */
+function bestPlace(paragraphs: string[], query: Query, shares: number[], inHeading: Set<number>) {
+  const marks = paragraphs.map((paragraph) => findMarks(paragraph, query));
+  const covered = (some: Mark[] = []) =>
+    shares.reduce((sum, share, word) => {
+      const weights = some.map(({ wording }) => (wording.covers.includes(word) ? wording.weight : 0));
+      return sum + (inHeading.has(word) ? 0 : share * Math.max(0, ...weights));
+    }, 0);
+
+  const places = paragraphs.map((text, paragraph) => {
+    const figure = query.figure ? text.search(FIGURES[query.figure]) : -1;
+    const own = covered(marks[paragraph]);
+    if (figure < 0) {
+      const first = marks[paragraph]?.find(({ wording }) => wording.covers.some((word) => !inHeading.has(word)));
+      return { paragraph, offset: (first?.start ?? 0) - CHARACTERS_BEFORE, score: own };
+    }
+    // A table's row may take its subject from a label above it.
+    const label = paragraphs[paragraph - 1];
+    const above = label && label.length + figure < CHARACTERS_BEFORE_FIGURE ? covered(marks[paragraph - 1]) : 0;
+    if (above > own) return { paragraph: paragraph - 1, offset: 0, score: 1.5 + above };
+    return { paragraph, offset: figure - CHARACTERS_BEFORE_FIGURE, score: 1.5 + own };
+  });
+  return places.reduce((best, place) => (place.score > best.score ? place : best), {
+    paragraph: 0,
+    offset: 0,
+    score: 0,
+  });
 }
 
-/** The first word under a heading, or -1 if the page's text has no such line. */
-export function wordUnder({ text, words }: IndexedPage, heading: string): number {
-  const at = text.indexOf(`${heading}\n`);
-  return at < 0 ? -1 : words().findIndex(({ start }) => start > at + heading.length);
+/** A few lines of a passage. A hit already shows its heading, so the lines are chosen for what that lacks. */
+export function snippetOf(heading: string, paragraphs: string[], query: Query, shares: number[]): Piece[] {
+  const inHeading = new Set(findMarks(heading, query).flatMap(({ wording }) => wording.covers));
+  const { paragraph, offset } = bestPlace(paragraphs, query, shares, inHeading);
+  const rest = paragraphs.slice(paragraph).join('\n');
+  const from = offset > 0 ? rest.lastIndexOf(' ', offset) + 1 : 0;
+  const end = rest.indexOf(' ', from + SNIPPET_LENGTH);
+  const to = Math.min(end < 0 ? rest.length : end, from + 2 * SNIPPET_LENGTH);
+  const lines = rest
+    .slice(from, to)
+    .replace(/([.:!?])\n|\u2028/g, '$1 ')
+    .replace(/\n/g, CELL_BREAK);
+  return markedPieces(`${from > 0 ? '…' : ''}${lines}${to < rest.length ? '…' : ''}`, query);
 }

@@ -8,7 +8,7 @@ import { t } from '@/i18n';
 import { Button } from '@/components/ui/Button';
 import { Card, HeroCard } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
-import { Row } from '@/components/ui/Layout';
+import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { BookmarkButton } from './BookmarkButton';
@@ -28,20 +28,28 @@ const words = t.manuals.page;
 
 export function HitCard({ hit, manualTitle, isBest, places, onOpen, onReadText }: Props) {
   const Frame = isBest ? HeroCard : Card;
+  const printed = hit.printedPage && hit.printedPage !== String(hit.page) && words.printed(hit.printedPage);
   return (
     <Frame testID="manual-hit" style={styles.card}>
       <Touchable onPress={onOpen} style={styles.summary}>
         <Row align="flex-start">
-          <Text variant={isBest ? 'heading' : 'strong'} numberOfLines={2} style={styles.grow}>
-            {hit.section ?? manualTitle}
-          </Text>
+          <Column grow gap="none">
+            <Text variant={isBest ? 'heading' : 'strong'} numberOfLines={3}>
+              {hit.section ?? manualTitle}
+            </Text>
+            {hit.parentSection ? (
+              <Text variant="caption" numberOfLines={1}>
+                {hit.parentSection}
+              </Text>
+            ) : null}
+          </Column>
           <Chip label={words.number(hit.page)} tone="accent" />
         </Row>
         <MarkedText pieces={hit.snippet} variant="label" tone="muted" numberOfLines={4} style={styles.snippet} />
       </Touchable>
       <Row gap="none" style={styles.footer}>
         <Text variant="caption" numberOfLines={1} style={styles.grow}>
-          {hit.section === null ? '' : manualTitle}
+          {[printed, hit.section !== null && manualTitle].filter(Boolean).join(' · ')}
         </Text>
         {onReadText && (
           <Button

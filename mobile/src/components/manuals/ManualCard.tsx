@@ -1,4 +1,6 @@
 import { looseKey, type Manual } from '@warranty-garage/domain';
+import { formatPageRanges } from '@warranty-garage/domain/manuals/page-ranges';
+import type { ComponentProps } from 'react';
 
 import { space } from '@/constants/theme';
 import { t } from '@/i18n';
@@ -9,6 +11,7 @@ import { Column } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListCard';
 import { OfflineCopy } from './OfflineCopy';
 import { Remark } from './Remark';
+import { RemoveDamagedCopy } from './RemoveDamagedCopy';
 
 const words = t.manuals;
 
@@ -24,21 +27,37 @@ function describe({ title, year, model, kind, language, file }: Manual): string 
     .join(' · ');
 }
 
-function Limitation({ file }: Manual) {
-  if (!file) return <Remark icon="web">{words.list.linkOnly}</Remark>;
-  const { textState } = file;
-  if (textState === 'ready') return null;
-  const look = textState === 'damaged' ? ({ icon: 'warning', tone: 'warning' } as const) : ({ icon: 'info' } as const);
-  return <Remark {...look}>{words.unsearchable[textState]}</Remark>;
+type Limitation = ComponentProps<typeof Remark>;
+
+const warning = (children: string): Limitation => ({ icon: 'warning', tone: 'warning', children });
+const info = (children: string): Limitation => ({ icon: 'info', children });
+
+function limitationsOf({ file }: Manual): Limitation[] {
+  if (!file) return [{ icon: 'web', children: words.list.linkOnly }];
+  const { textState, pageCount, scannedPages = 0, damagedPages = [] } = file;
+  if (textState !== 'ready') return [(textState === 'damaged' ? warning : info)(words.unsearchable[textState])];
+  return [
+    damagedPages.length > 0 ? warning(words.damaged.pages(formatPageRanges(damagedPages, pageCount))) : [],
+    scannedPages > 0 ? info(words.scannedPages(scannedPages, pageCount ?? scannedPages)) : [],
+  ].flat();
 }
 
 export function ManualCard({ assetId, manual, onOpen }: { assetId: string; manual: Manual; onOpen: () => void }) {
   const file = manualFile(assetId, manual);
+  const limitations = limitationsOf(manual);
+  const isDamaged = limitations.some(({ tone }) => tone === 'warning');
   return (
     <RowsCard>
-      <Column gap="none" style={manual.file?.textState !== 'ready' && { paddingBottom: space.gap }}>
+      <Column gap="none">
         <ListRow icon={file ? 'manual' : 'link'} title={manual.title} subtitle={describe(manual)} onPress={onOpen} />
-        <Limitation {...manual} />
+        {limitations.length > 0 && (
+          <Column style={{ paddingBottom: space.gap }}>
+            {limitations.map((limitation) => (
+              <Remark key={limitation.children} {...limitation} />
+            ))}
+            {isDamaged && manual.source === 'glovebox' && <RemoveDamagedCopy assetId={assetId} manual={manual} />}
+          </Column>
+        )}
       </Column>
       {file && <OfflineCopy file={file} />}
     </RowsCard>

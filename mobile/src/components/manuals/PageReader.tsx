@@ -1,6 +1,6 @@
 import type { ManualText } from '@warranty-garage/domain';
 import type { Piece } from '@warranty-garage/domain/manuals/search/marks';
-import { sectionAt } from '@warranty-garage/domain/manuals/search/pages';
+import { sectionAt } from '@warranty-garage/domain/manuals/sections';
 import { useState } from 'react';
 
 import { space } from '@/constants/theme';

@@ -1,4 +1,5 @@
 import type { Asset, Manual } from '@warranty-garage/domain';
+import { unsearchablePageCount } from '@warranty-garage/domain/manuals/page-ranges';
 import type { ManualResults } from '@warranty-garage/domain/manuals/search/manual-index';
 import { useMemo, useState } from 'react';
 
@@ -32,12 +33,12 @@ function Hits({ asset, manuals, query, results }: Props & { results: ManualResul
   const online = useOnline();
   const places = useManualPlaces(asset.id);
   const { openPage, openText } = useOpenManual(asset.id);
-  const { hits, total, hasEveryWord } = results;
+  const { hits, total, isGoodMatch } = results;
 
   return (
     <Column gap="gap">
       <Text variant="caption" aria-live="polite">
-        {hasEveryWord ? words.found(total) : words.partial}
+        {isGoodMatch ? words.found(total) : words.partial}
       </Text>
       {hits.map((found, rank) => {
         const manual = manuals.find(({ id }) => id === found.manualId);
@@ -49,7 +50,7 @@ function Hits({ asset, manuals, query, results }: Props & { results: ManualResul
             key={rank}
             hit={hit}
             manualTitle={manual.title}
-            isBest={rank === 0 && hasEveryWord}
+            isBest={rank === 0 && isGoodMatch}
             places={places}
             onOpen={() => openPage(manual, hit, { query, words: hit.words })}
             onReadText={online ? () => openText(hit, query) : undefined}
@@ -78,6 +79,7 @@ export function SearchResults({
   const count = asked.query === query ? asked.count : FIRST_HITS;
   const results = useMemo(() => index?.search(query, count), [index, query, count]);
   if (!results) return <NoTextYet {...search} />;
+  const skippedPages = results.isGoodMatch ? 0 : unsearchablePageCount(props.manuals);
   return (
     <>
       {results.hits.length > 0 ? (
@@ -91,6 +93,7 @@ export function SearchResults({
       {count < results.total && (
         <Button variant="secondary" label={words.more} onPress={() => ask({ query, count: count + MORE_HITS })} />
       )}
+      {skippedPages > 0 && <Remark icon="info">{words.pagesLeftOut(skippedPages)}</Remark>}
       {leftOut.length > 0 && <Remark icon="info">{words.leftOut(leftOut.map(({ title }) => title).join(', '))}</Remark>}
     </>
   );

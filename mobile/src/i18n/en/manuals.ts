@@ -1,4 +1,4 @@
-import type { ManualKind, TextState } from '@warranty-garage/domain';
+import type { FactKind, ManualKind, TextState } from '@warranty-garage/domain';
 
 import { plural } from '@/i18n/plural';
 
@@ -6,13 +6,15 @@ export const manuals = {
   search: {
     label: 'Search your manuals',
     preparing: 'Getting your manuals ready to search',
-    worksOffline: 'Search works without a signal',
+    worksOffline: (skipped: number) =>
+      `Search works without a signal${skipped > 0 ? `, except on ${plural(skipped, 'page')}` : ''}`,
     found: (count: number) => plural(count, 'result'),
     partial: 'No page has all of those words. These come closest.',
     more: 'Show more pages',
     none: (query: string) => `Nothing found for “${query}”`,
     noneBody: 'Try fewer words, or one of these.',
     leftOut: (titles: string) => `Not searched: ${titles}.`,
+    pagesLeftOut: (count: number) => `Not searched: ${plural(count, 'scanned or damaged page')}.`,
     notHere: 'The text isn’t on this phone yet',
     notHereBody: 'Connect once, and search will work without a signal from then on.',
     impossible: (query: string) => `To look up “${query}”, add a PDF manual that can be searched.`,
@@ -29,6 +31,26 @@ export const manuals = {
     storage: 'Storage',
     maintenance: 'Maintenance',
     troubleshooting: 'Troubleshooting',
+  },
+  facts: {
+    title: 'Quick facts',
+    summary: ([first, ...rest]: string[]) =>
+      [first, ...rest.slice(0, 2).map((kind) => kind.toLowerCase())].join(', ') + (rest.length > 2 ? ' and more' : ''),
+    intro: 'Your manual’s own words. Where it lists several engines or tires, go by yours.',
+    kinds: {
+      tire_pressure: 'Tire pressure',
+      oil_grade: 'Oil grade',
+      oil_capacity: 'Oil capacity',
+      fuel: 'Fuel',
+      wheel_nut_torque: 'Wheel-nut torque',
+      towing_limit: 'Towing limit',
+      key_battery: 'Key battery',
+    } satisfies Record<FactKind, string>,
+    open: (fact: string, page: number) => `Page ${page}: ${fact}`,
+    more: (count: number) => `Show ${plural(count, 'more variant')}`,
+    none: 'No quick facts found',
+    noneBody: 'Figures show here only when a PDF manual states them clearly. Try searching for one.',
+    toManuals: 'Go to Manuals',
   },
   list: {
     title: 'Your manuals',
@@ -54,6 +76,16 @@ export const manuals = {
     damaged: 'This PDF is damaged and may not open. Get a new copy.',
     too_large: 'Too long or complex to search. You can still read it.',
   } satisfies Record<Exclude<TextState, 'ready'>, string>,
+  scannedPages: (count: number, total: number) =>
+    `${count} of its ${plural(total, 'page')} ${count === 1 ? 'is a picture' : 'are scans or pictures'}, and can’t be searched.`,
+  damaged: {
+    pages: (ranges: string) =>
+      `${Number(ranges) ? `Page ${ranges} is` : `Pages ${ranges} are`} damaged. The rest can be read and searched.`,
+    remove: 'Remove this copy',
+    confirm: (title: string) => `Remove “${title}”?`,
+    confirmBody: 'It is deleted from your glovebox. Download the manual again, then add the new copy.',
+    removed: 'Manual removed',
+  },
   none: {
     title: 'No manual on file',
     body: (asset: string) => `Add a PDF for your ${asset} and search it, even without a signal.`,
@@ -74,6 +106,7 @@ export const manuals = {
   },
   page: {
     number: (page: number) => `Page ${page}`,
+    printed: (label: string) => `Printed as ${label}`,
     inEarlierEdition: (page: number) => `Page ${page} of an earlier edition`,
     of: (page: number, count: number) => `Page ${page} of ${count}`,
     asText: 'Text',

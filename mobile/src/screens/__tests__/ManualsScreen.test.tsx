@@ -15,6 +15,8 @@ jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn(async () 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 
 const LIST = 'GET /assets/:id/manuals';
+const TEXT = 'GET /manuals/m1/text';
+const PRESSURE = { kind: 'tire_pressure', page: 1, section: null, lines: ['Front · 35 psi'] };
 const SEARCH = 'Search your manuals';
 const READER = 'http://localhost:3000/reader#link=abc';
 
@@ -136,6 +138,60 @@ test('a manual that is being read becomes searchable, and one that is withdrawn 
   await screen.findByText('No manual on file');
   await advance(50);
   expect(cacheFolder().list()).toEqual([]);
+});
+
+test('a text without an index is searched offline, and replaced once the server has read the manual again', async () => {
+  await open();
+  await screen.findByText('Search works without a signal');
+  server.on(LIST, [aManual({ file: aManualFile({ textVersion: 2 }) })]);
+  server.on(TEXT, problem(503, 'unavailable', 'Down.'));
+  await pullToRefresh();
+  await advance(2000);
+  await setOnline(false);
+  await relaunch('/manuals?q=flatbed');
+  expect(await screen.findByText('Towing')).toBeOnTheScreen();
+
+  server.on(TEXT, { ...MANUAL_TEXT, facts: [PRESSURE] });
+  await setOnline(true);
+  await relaunch('/manuals');
+  expect(await screen.findByText('Quick facts')).toBeOnTheScreen();
+  const downloads = server.requests(TEXT).length;
+  await relaunch('/manuals');
+  expect(await screen.findByText('Quick facts')).toBeOnTheScreen();
+  expect(server.requests(TEXT)).toHaveLength(downloads);
+});
+
+test('quick facts show every variant when asked, and open their page', async () => {
+  const oil = ['1.5L', '2.0L', '2.5L', '3.0L'].map((engine) => ({
+    kind: 'oil_grade',
+    page: 2,
+    section: engine,
+    lines: ['SAE 0W-20'],
+  }));
+  await open('/manuals', { [TEXT]: { ...MANUAL_TEXT, facts: [PRESSURE, ...oil] } });
+  await press(/^Quick facts/);
+  expect(await screen.findByText('35 psi')).toBeOnTheScreen();
+  expect(screen.queryByText('Towing limit')).toBeNull();
+  await press('Show 1 more variant');
+  expect(screen.getByText('3.0L')).toBeOnTheScreen();
+  await press('Page 1: Tire pressure');
+  expect(openBrowserAsync).toHaveBeenCalledWith(`${READER}&page=1`);
+});
+
+test('a manual says which pages can’t be searched, and the owner can remove a damaged copy', async () => {
+  const file = aManualFile({ pageCount: 480, scannedPages: 12, damagedPages: [{ from: 116, to: 365 }] });
+  await open('/manuals', {
+    [LIST]: [aManual({ source: 'glovebox', file })],
+    'GET /documents/m1/text': MANUAL_TEXT,
+    'DELETE /documents/m1': {},
+  });
+  expect(await screen.findByText('Search works without a signal, except on 262 pages')).toBeOnTheScreen();
+  expect(screen.getByText(/^12 of its 480 pages are scans/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Pages 116–365 are damaged/)).toBeOnTheScreen();
+  await press('Remove this copy: Accord guide');
+  await press('Remove');
+  expect(await screen.findByText('No manual on file')).toBeOnTheScreen();
+  expect(server.requests('DELETE /documents/m1')).toHaveLength(1);
 });
 
 test('a link opens online only, and says so', async () => {

@@ -18,5 +18,6 @@ export { ManualPageScreen } from '@/screens/ManualPageScreen';
 export { ManualsScreen } from '@/screens/ManualsScreen';
 export { OdometerScreen } from '@/screens/OdometerScreen';
 export { ProfileScreen } from '@/screens/ProfileScreen';
+export { QuickFactsScreen } from '@/screens/QuickFactsScreen';
 export { TimelineScreen } from '@/screens/TimelineScreen';
 export { WarrantyScreen } from '@/screens/WarrantyScreen';

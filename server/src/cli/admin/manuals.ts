@@ -1,10 +1,12 @@
 import { MANUAL_KINDS } from '@warranty-garage/domain/schemas';
 import type { CatalogEntry, MakerPage, PublishedEntry } from '@warranty-garage/domain/manuals/catalog';
+import { formatPageRanges } from '@warranty-garage/domain/manuals/page-ranges';
 import type { Command } from 'commander';
 
 import { type CommandGroup, examples, record, route, table } from './frame';
 import { each } from './frame/values';
 import { importManuals, INDEX_HELP, manualBody, type ManualFields } from './manual-import';
+import { searchCommand } from './manual-search';
 
 const STATES = {
   pending: 'being read',
@@ -15,6 +17,15 @@ const STATES = {
   too_large: 'no: too long or complex',
 };
 
+function searchable({ textState, pageCount, scannedPages, damagedPages = [] }: CatalogEntry): string {
+  if (textState !== 'ready') return textState ? STATES[textState] : 'no: a link';
+  const exceptions = [
+    scannedPages && `${scannedPages} without text`,
+    damagedPages.length > 0 && `damaged: ${formatPageRanges(damagedPages, pageCount)}`,
+  ];
+  return [STATES.ready, ...exceptions.filter(Boolean)].join('; ');
+}
+
 const COLUMNS = {
   id: (entry: CatalogEntry) => entry.id,
   for: ({ yearFrom, yearTo, make, model }: CatalogEntry) =>
@@ -23,7 +34,7 @@ const COLUMNS = {
   kind: (entry: CatalogEntry) => entry.kind,
   language: (entry: CatalogEntry) => entry.language,
   pages: (entry: CatalogEntry) => entry.pageCount,
-  searchable: ({ textState }: CatalogEntry) => (textState ? STATES[textState] : 'no: a link'),
+  searchable,
 };
 
 const describe = (entry: PublishedEntry) =>
@@ -147,5 +158,6 @@ const makerCommands: CommandGroup = (manuals, action) => {
 export const manualCommands: CommandGroup = (admin, action) => {
   const manuals = admin.command('manuals').description('Fill the catalog of manuals');
   catalogCommands(manuals, action);
+  searchCommand(manuals, action);
   makerCommands(manuals, action);
 };

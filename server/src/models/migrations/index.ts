@@ -13,6 +13,7 @@ import * as manuals from './0010-manuals';
 import * as odometerLog from './0011-odometer-log';
 import * as assetChanges from './0012-assets';
 import * as claimReadMarks from './0013-claim-read-marks';
+import * as textVersions from './0017-text-versions';
 
 /** Applied in name order. A released migration is never edited: add one after it. */
 export const migrations: Record<string, Migration> = {
@@ -29,4 +30,5 @@ export const migrations: Record<string, Migration> = {
   '0011-odometer-log': odometerLog,
   '0012-assets': assetChanges,
   '0013-claim-read-marks': claimReadMarks,
+  '0017-text-versions': textVersions,
 };

@@ -1,3 +1,4 @@
+import { TEXT_VERSION } from '@warranty-garage/domain/manuals/text';
 import { describe, expect, it, vi } from 'vitest';
 
 import { samplePdf, samplePhoto, storedFileIds, uploadDocument } from '../../../test/documents';
@@ -5,7 +6,7 @@ import { testServer } from '../../../test/harness';
 import { CAMRY_MANUAL, lockedPdf, MANUAL_LINK, manualForm, pdfOf, publishManual } from '../../../test/manuals';
 import { addAsset } from '../../../test/owners';
 import { runDueJobs } from '../../core/outbox';
-import { extractText } from '../../services/manuals/texts';
+import { extractText, rereadOutdatedTexts } from '../../services/manuals/texts';
 
 async function garage() {
   const server = await testServer();
@@ -79,6 +80,27 @@ describe('the catalog', { timeout: 60_000 }, () => {
     expect((await admin.delete(`/admin/manuals/${id}`)).status).toBe(204);
     await background.runJobs();
     expect([await manuals(), await storedFileIds(ctx), await texts(ctx)]).toEqual([[], [], []]);
+  });
+
+  it('reads a manual again after an upgrade, and serves its old text meanwhile', async () => {
+    const { admin, owner, ctx, background, manuals } = await garage();
+    const { id } = await publishManual(admin, {}, await pdfOf(TOWING));
+    await background.runJobs();
+    const old = { pages: ['Towing'], outline: [] };
+    await ctx.db
+      .updateTable('pdfTexts')
+      .set({ textVersion: 1, content: JSON.stringify(old) })
+      .execute();
+
+    const quiet = { ...ctx, wakeOutbox() {} };
+    await rereadOutdatedTexts.run(quiet);
+    await rereadOutdatedTexts.run(quiet);
+    expect(await ctx.db.selectFrom('outbox').select('kind').execute()).toHaveLength(1);
+    expect((await owner.get(`/manuals/${id}/text`)).body).toEqual(old);
+
+    await background.runJobs();
+    expect((await manuals())[0].file).toMatchObject({ textState: 'ready', textVersion: TEXT_VERSION });
+    expect((await owner.get(`/manuals/${id}/text`)).body.index.terms).toContain('truck');
   });
 
   it('corrects some fields and keeps the rest, but not into a twin of another entry', async () => {

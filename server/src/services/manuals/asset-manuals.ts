@@ -1,4 +1,4 @@
-import { isPhoto, type Manual, type ManualSuggestions, type TextState } from '@warranty-garage/domain';
+import { isPhoto, type Manual, type ManualSuggestions } from '@warranty-garage/domain';
 import { MANUAL_KINDS } from '@warranty-garage/domain/schemas';
 import { makeKey } from '@warranty-garage/domain/manuals/makes';
 import { matchManuals, NEAR_YEARS } from '@warranty-garage/domain/manuals/matching';
@@ -11,18 +11,18 @@ import type { Db } from '../../models/tables';
 import { ownedAsset } from '../ownership';
 import { selectEntries } from './catalog';
 import { makerPageOf } from './maker-pages';
+import { TEXT_COLUMNS, type TextColumns, unsearchablePages } from './texts';
 
 const MAX_NEAR_MISSES = 6;
 
-interface FileColumns {
+interface FileColumns extends TextColumns {
   storageId: string | null;
   mimeType: string | null;
   sizeBytes: number | null;
-  textState: TextState | null;
-  pageCount: number | null;
 }
 
-function fileOf({ storageId, mimeType, sizeBytes, textState, pageCount }: FileColumns): Manual['file'] {
+function fileOf(columns: FileColumns): Manual['file'] {
+  const { storageId, mimeType, sizeBytes, textState, pageCount, textVersion } = columns;
   if (storageId === null || mimeType === null || sizeBytes === null) return null;
   return {
     storageId,
@@ -30,6 +30,8 @@ function fileOf({ storageId, mimeType, sizeBytes, textState, pageCount }: FileCo
     sizeBytes,
     textState: isPhoto(mimeType) ? 'scanned' : (textState ?? 'pending'),
     pageCount,
+    textVersion: textVersion ?? undefined,
+    ...unsearchablePages(columns),
   };
 }
 
@@ -61,7 +63,7 @@ const gloveboxManuals = (db: Db, assetIds: string[]) =>
   db
     .selectFrom('documents')
     .leftJoin('pdfTexts', 'pdfTexts.storageId', 'documents.storageId')
-    .select(['id', 'title', 'url', 'documents.storageId', 'mimeType', 'sizeBytes', 'state as textState', 'pageCount'])
+    .select(['id', 'title', 'url', 'documents.storageId', 'mimeType', 'sizeBytes', ...TEXT_COLUMNS])
     .select('assetId')
     .where('assetId', 'in', assetIds)
     .where('category', '=', 'manual')

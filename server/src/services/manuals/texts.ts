@@ -1,9 +1,10 @@
 import { writeFile } from 'node:fs/promises';
 
-import { DAY_MS, MINUTE_MS, type TextState } from '@warranty-garage/domain';
+import { DAY_MS, MINUTE_MS, type PageRange, type TextState } from '@warranty-garage/domain';
+import { TEXT_VERSION } from '@warranty-garage/domain/manuals/text';
 
 import type { Context } from '../../core/context';
-import { defer, type Job } from '../../core/outbox';
+import { defer, type Job, type Sweep } from '../../core/outbox';
 import { builtFile } from '../../core/package-files';
 import { conflict, found } from '../../core/problems';
 import { withTempFile } from '../../core/upload';
@@ -31,6 +32,9 @@ export const READING_LIMITS: ReadingLimits = {
 /** About a day of retries. A PDF whose process is still killed then needs more than this machine has. */
 const MAX_ATTEMPTS = 32;
 
+/** Few enough that a newly published manual waits little behind them. */
+const REREAD_BATCH = 6;
+
 const TOO_LARGE: PdfReading = { state: 'too_large', pageCount: null, content: null };
 
 /** Each PDF is read in a process of its own, so the server's other work doesn't count against its limits. */
@@ -40,13 +44,15 @@ export async function readPdf(file: string, limits: ReadingLimits): Promise<PdfR
   return 'output' in result ? result.output : TOO_LARGE;
 }
 
-const pendingText = (db: Db, storageId: string) =>
-  db.selectFrom('pdfTexts').select('storageId').where('storageId', '=', storageId).where('state', '=', 'pending');
-
 export const extractText: Job<{ storageId: string }> = {
   kind: 'extract_pdf_text',
   async run({ db, files, settings }, { storageId }, attempt) {
-    if (!(await pendingText(db, storageId).executeTakeFirst())) return;
+    const before = await db
+      .selectFrom('pdfTexts')
+      .select(['state', 'textVersion'])
+      .where('storageId', '=', storageId)
+      .executeTakeFirst();
+    if (!before || (before.state !== 'pending' && before.textVersion >= TEXT_VERSION)) return;
     const reading = await withTempFile(settings, async (copy) => {
       await writeFile(copy, await files.read(storageId), { mode: 0o600 });
       return readPdf(copy, READING_LIMITS);
@@ -54,8 +60,41 @@ export const extractText: Job<{ storageId: string }> = {
       if (error instanceof WorkerKilled && attempt >= MAX_ATTEMPTS) return TOO_LARGE;
       throw error;
     });
+    const { scannedPages = 0, damagedPages = [], ...text } = reading;
+    // What an earlier release could read is kept if this one can't.
+    const isWorse = before.state === 'ready' && reading.state === 'too_large';
+    const columns = isWorse ? {} : { ...text, scannedPages, damagedPages: JSON.stringify(damagedPages) };
     // An update, so that the text of a file removed meanwhile is not stored.
-    await db.updateTable('pdfTexts').set(reading).where('storageId', '=', storageId).execute();
+    await db
+      .updateTable('pdfTexts')
+      .set({ ...columns, textVersion: TEXT_VERSION })
+      .where('storageId', '=', storageId)
+      .execute();
+  },
+};
+
+/** After an upgrade, stored PDFs are read again a few at a time. Each keeps its old text until then. */
+export const rereadOutdatedTexts: Sweep = {
+  name: 'outdated PDF texts',
+  everyMs: MINUTE_MS,
+  async run(ctx) {
+    const { db } = ctx;
+    const jobs = await db
+      .selectFrom('outbox')
+      .select(['payload', 'attempts'])
+      .where('kind', '=', extractText.kind)
+      .execute();
+    if (jobs.some(({ attempts }) => attempts === 0)) return;
+    const outdated = await db
+      .selectFrom('pdfTexts')
+      .select('storageId')
+      .where('state', '!=', 'pending')
+      .where('textVersion', '<', TEXT_VERSION)
+      .limit(jobs.length + REREAD_BATCH)
+      .execute();
+    const unqueued = outdated.filter(({ storageId }) => !jobs.some(({ payload }) => payload.includes(storageId)));
+    for (const row of unqueued) await defer(db, extractText, row, ctx.now());
+    if (unqueued.length > 0) ctx.wakeOutbox();
   },
 };
 
@@ -75,6 +114,22 @@ export async function deferDocumentText(ctx: Context, trx: Db, { category, mimeT
   if (category === 'manual' && mimeType === 'application/pdf' && storageId)
     await deferTextExtraction(ctx, trx, storageId, new Date(ctx.now().getTime() - DAY_MS));
 }
+
+/** What a list of manuals selects from a left join of `pdfTexts`. */
+export const TEXT_COLUMNS = ['state as textState', 'pageCount', 'textVersion', 'scannedPages', 'damagedPages'] as const;
+
+export interface TextColumns {
+  textState: TextState | null;
+  pageCount: number | null;
+  textVersion: number | null;
+  scannedPages: number | null;
+  damagedPages: string | null;
+}
+
+export const unsearchablePages = ({ scannedPages, damagedPages }: TextColumns) => ({
+  scannedPages: scannedPages ?? 0,
+  damagedPages: JSON.parse(damagedPages ?? '[]') as PageRange[],
+});
 
 const WHY_NOT: Record<Exclude<TextState, 'ready'>, string> = {
   pending: 'The text of this PDF is still being read.',

@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { adminCommandFor, scratchFiles } from '../../../../test/admin-command';
 import { samplePdf } from '../../../../test/documents';
 import { testServer } from '../../../../test/harness';
-import { MANUAL_LINK } from '../../../../test/manuals';
+import { MANUAL_LINK, pdfOf, publishManual } from '../../../../test/manuals';
 
 const CAMRY = ['--make', 'Toyota', '--model', 'Camry', '--year-from', '2016', '--title', 'Owner’s Manual'];
 
@@ -26,6 +26,27 @@ describe('admin manuals', { timeout: 60_000 }, () => {
       exitCode: 1,
       stderr: expect.stringContaining('link or a PDF'),
     });
+  });
+
+  it('searches a manual, or says why it can’t', async () => {
+    const server = await testServer();
+    const run = await adminCommandFor(server);
+    const pdf = await pdfOf(['Engine\nCheck the oil.', 'Malfunction indicator lamp\nSee a dealer.']);
+    const { id } = await publishManual(server.admin, {}, pdf);
+    const link = await publishManual(server.admin, { title: 'Link' });
+    await server.background.runJobs();
+    expect((await run('manuals', 'search', id, 'check engine light', 'xylophone', '--json')).json()).toEqual([
+      {
+        question: 'check engine light',
+        hits: [
+          { page: 2, section: 'Malfunction indicator lamp' },
+          { page: 1, section: 'Engine' },
+        ],
+      },
+      { question: 'xylophone', hits: [] },
+    ]);
+    expect((await run('manuals', 'search', id, 'xylophone')).stdout).toContain('Nothing found');
+    expect((await run('manuals', 'search', link.id, 'oil')).exitCode).not.toBe(0);
   });
 
   it('imports a folder, skips the rows that it can’t take, and is safe to run twice', async () => {

@@ -1,7 +1,7 @@
-import type { ManualText } from '@warranty-garage/domain';
-import type { getDocumentProxy } from 'unpdf';
+import type { OutlineEntry } from '@warranty-garage/domain';
 
-type Pdf = Awaited<ReturnType<typeof getDocumentProxy>>;
+import type { Pdf } from './page-content';
+
 type OutlineItem = Awaited<ReturnType<Pdf['getOutline']>>[number];
 
 const MAX_ENTRIES = 5000;
@@ -21,8 +21,8 @@ function* flatten(items: OutlineItem[], depth: number): Generator<{ item: Outlin
 }
 
 /** The PDF's own contents, less any entry that leads nowhere. */
-export async function readOutline(pdf: Pdf): Promise<ManualText['outline']> {
-  const outline: ManualText['outline'] = [];
+export async function readOutline(pdf: Pdf): Promise<OutlineEntry[]> {
+  const outline: OutlineEntry[] = [];
   for (const { item, depth } of flatten((await pdf.getOutline()) ?? [], 0)) {
     const page = await pageOf(pdf, item).catch(() => 0);
     const title = item.title.replace(/\s+/g, ' ').trim().slice(0, MAX_TITLE_LENGTH);

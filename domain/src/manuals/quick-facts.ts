@@ -1,0 +1,209 @@
+import { FACT_RULES, type FactRule } from './fact-rules';
+import { CELL_BREAK } from './paragraphs';
+import { headingsOn, paragraphsOf, titleOf } from './sections';
+import { FACT_KINDS, type ManualText, type QuickFact } from './text';
+
+interface Line {
+  text: string;
+  page: number;
+  isDoubtful: boolean;
+}
+
+/** Whether the page's layout leaves it unsure which row or label a paragraph belongs to. */
+type LayoutDoubt = (page: number, paragraph: number) => boolean;
+
+interface Section {
+  /** Its heading, after those that it comes under. */
+  path: string[];
+  lines: Line[];
+}
+
+type Excerpt = Omit<QuickFact, 'kind'>;
+
+interface TableExcerpt extends Excerpt {
+  figures: number;
+  /** Its cells may not have come out of the PDF in a way that ties each figure to its label. */
+  isDoubtful: boolean;
+}
+
+const LONGEST_LABEL = 90;
+const LONGEST_QUOTE = 450;
+const MAX_SENTENCES = 4;
+const MAX_LINES = 30;
+/** Tables this close together are taken for one list of variants. */
+const PAGES_BETWEEN_VARIANTS = 3;
+const VARIANT = /\d|\b(?:diesel|petrol|gasoline|hybrid|models?|vehicles with\w*|type [A-Z])\b| [-–—] /i;
+const SENTENCE = /[a-z]{4}[.!]$|\b(?:if|is|are|than|when|will|must|should|may|can|until|do not)\b/i;
+const FOOTNOTE_MARK = /^(?:\*+\d?|[a-e1-9]\)|\(\d\))/;
+
+const cellsOf = (text: string) => text.split(CELL_BREAK);
+const isRow = (text: string) => text.includes(CELL_BREAK);
+const figuresIn = (row: string) =>
+  cellsOf(row)
+    .slice(1)
+    .filter((cell) => /^(?:approx\w*\.? )?\d/i.test(cell));
+const isTabular = (text: string) =>
+  isRow(text) || (text.length <= LONGEST_LABEL && !SENTENCE.test(text) && !FOOTNOTE_MARK.test(text));
+
+function toSections(text: ManualText, isDoubtful: LayoutDoubt): Section[] {
+  const sections: Section[] = [{ path: [], lines: [] }];
+  for (let page = 1; page <= text.pages.length; page++) {
+    const depths = new Map(headingsOn(text, page).map(({ paragraph, depth }) => [paragraph, depth]));
+    paragraphsOf(text, page).forEach((paragraph, at) => {
+      const [depth, last] = [depths.get(at), sections.at(-1)];
+      if (depth === undefined) last?.lines.push({ text: paragraph, page, isDoubtful: isDoubtful(page, at) });
+      else sections.push({ path: [...(last?.path.slice(0, depth) ?? []), titleOf(paragraph)], lines: [] });
+    });
+  }
+  return sections;
+}
+
+/** Those of a section's headings that name the fact, an engine or a model. */
+function titleFor({ path }: Section, { label }: FactRule): string | null {
+  const titles = path
+    .slice(-4)
+    .filter((title) => VARIANT.test(title.replace(/^[\d.-]+ /, '')) || (title === path.at(-1) && label.test(title)));
+  return titles.join(': ') || null;
+}
+
+/** Where the figures that follow a label end: at another subject, or at a row without one. */
+function endOfFigures(
+  texts: string[],
+  start: number,
+  { figure, other }: FactRule,
+  hasFigure: (text: string) => boolean,
+): number {
+  let end = start;
+  for (let at = start; at - end <= 3; at++) {
+    const text = texts[at];
+    if (text === undefined || !isTabular(text) || other.test(cellsOf(text)[0] ?? '')) break;
+    if (hasFigure(text)) end = at + 1;
+    else if (isRow(text) && (end > start || (at > start && /\d/.test(text) && !figure.test(text)))) break;
+  }
+  return end;
+}
+
+/** What stands above a table's rows and gives them their meaning: a caption such as "Type A", and the column titles. */
+function headerOf(texts: string[], start: number, width: number): string[] {
+  let top = start;
+  while (
+    top > 0 &&
+    isTabular(texts[top - 1] ?? '') &&
+    (isRow(texts[top - 1] ?? '') || !VARIANT.test(texts[top - 1] ?? ''))
+  )
+    top--;
+  const caption = texts
+    .slice(Math.max(0, top - 1), top)
+    .filter((text) => isTabular(text) && /^•|:$|\bengines?\b/i.test(text));
+  const rows = texts.slice(top, start).filter(isRow);
+  const firstFigure = rows.findIndex((row) => figuresIn(row).length > 0);
+  return [...caption, ...(width > 2 ? rows.slice(0, firstFigure < 0 ? undefined : firstFigure) : [])];
+}
+
+function isAmbiguous(rows: string[], header: string[], before: string, { figure, label, other }: FactRule): boolean {
+  // A label that spans several rows is centered on them, so its first figures come before it.
+  const [firstCell = ''] = cellsOf(before);
+  const isOrphan =
+    !label.test(before) &&
+    !other.test(firstCell) &&
+    (figure.test(firstCell) || /^(?:front|rear|with|after)/i.test(firstCell));
+  if (isTabular(before) && figure.test(before) && isOrphan) return true;
+  // Figures in one unit are told apart only by their columns, so every column needs its title and every row its cells.
+  const unitsOf = (row: string) => figuresIn(row).map((cell) => cell.replace(/\P{L}/gu, ''));
+  const needsTitles = rows.some((row) => new Set(unitsOf(row)).size < unitsOf(row).length);
+  const table = [...header, ...rows].filter(isRow);
+  const width = Math.max(...table.map((row) => cellsOf(row).length));
+  const isRegular = table.every((row) => cellsOf(row).length >= (figuresIn(row).length > 0 ? width : width - 1));
+  return rows.length > MAX_LINES || (needsTitles && (figuresIn(table[0] ?? '').length > 0 || !isRegular));
+}
+
+function tablesIn(section: Section, rule: FactRule): TableExcerpt[] {
+  const { figure, label, other } = rule;
+  const texts = section.lines.map(({ text }) => text);
+  const [heading = '', parent = ''] = [...section.path].reverse();
+  const isHeaded = label.test(heading) || (label.test(parent) && /^(?:capacit|specif|material)/i.test(heading));
+  const excerpts: TableExcerpt[] = [];
+
+  for (let start = 0; start < texts.length; start++) {
+    const text = texts[start] ?? '';
+    const opensTable = isHeaded && isRow(text) && !isRow(texts[start - 1] ?? '');
+    if (!isTabular(text) || !(opensTable || label.test(figure.test(text) ? (cellsOf(text)[0] ?? '') : text))) continue;
+    const namesUnit = [text, opensTable ? heading : ''].some((title) => figure.test(title.replace(/\d/g, '')));
+    const hasFigure = (row: string) => (namesUnit ? / · \d/.test(row) : figure.test(row));
+    const end = endOfFigures(texts, start, rule, hasFigure);
+    if (end === start) continue;
+
+    const rows = texts.slice(start, end);
+    const header = headerOf(texts, start, Math.max(...rows.map((row) => cellsOf(row).length)));
+    const quoted = [...header, ...rows];
+    const footnotes = texts.slice(end, end + MAX_LINES).filter((note) => {
+      const mark = FOOTNOTE_MARK.exec(note)?.[0];
+      return mark && quoted.some((row) => row.includes(mark));
+    });
+    excerpts.push({
+      page: section.lines[start]?.page ?? 1,
+      section: titleFor(section, rule),
+      lines: [...quoted, ...new Set(footnotes)],
+      figures: rows.filter(hasFigure).length,
+      isDoubtful:
+        section.lines.slice(start, end).some((line) => line.isDoubtful) ||
+        isAmbiguous(rows, header, texts[start - 1] ?? '', rule),
+    });
+    start = end - 1;
+  }
+  return excerpts;
+}
+
+/** A manual may give a figure in several places. This takes the fullest one that was read without doubt, whole. */
+function fullestTables(excerpts: TableExcerpt[]): Excerpt[] {
+  const places: TableExcerpt[][] = [];
+  for (const excerpt of excerpts) {
+    const last = places.at(-1);
+    if (last && excerpt.page - (last.at(-1)?.page ?? 0) <= PAGES_BETWEEN_VARIANTS) last.push(excerpt);
+    else places.push([excerpt]);
+  }
+  const figures = (place: TableExcerpt[]) => place.reduce((sum, excerpt) => sum + excerpt.figures, 0);
+  const fullest = places.reduce((best, place) => (figures(place) >= figures(best) ? place : best), []);
+  // A shorter table elsewhere may lack some of the variants, so it doesn't stand in for a doubtful one.
+  return fullest.some((excerpt) => excerpt.isDoubtful)
+    ? []
+    : fullest.map(({ page, section, lines }) => ({ page, section, lines }));
+}
+
+function sentencesWith(patterns: RegExp[], sections: Section[], rule: FactRule): Excerpt[] {
+  return sections.flatMap((section) =>
+    section.lines
+      .filter(({ text }) => text.length <= LONGEST_QUOTE && /^(?:• |\d+\. )?\p{Lu}/u.test(text) && !isRow(text))
+      .filter(({ text }) => patterns.every((pattern) => pattern.test(text)) && !rule.other.test(text))
+      .map(({ text, page }) => ({ page, section: titleFor(section, rule), lines: [text] })),
+  );
+}
+
+/** Keeps the shortest of the sentences that give the same figures for the same variant. */
+function distinct(sentences: Excerpt[]): Excerpt[] {
+  const keyOf = ({ lines, section }: Excerpt) =>
+    `${lines
+      .join()
+      .match(/\d{2,}(?!\. \p{Lu})/gu)
+      ?.join()} ${VARIANT.test(section ?? '') ? section : ''}`;
+  const longestFirst = [...sentences].sort((one, other) => other.lines.join().length - one.lines.join().length);
+  const kept = new Set(new Map(longestFirst.map((sentence) => [keyOf(sentence), sentence])).values());
+  return sentences.filter((sentence) => kept.has(sentence));
+}
+
+function excerptsFor(rule: FactRule, all: Section[]): Excerpt[] {
+  const isElsewhere = (title: string) => rule.other.test(title) && !/,|\band\b(?!.*\bweight)|&/i.test(title);
+  const sections = all.filter(({ path }) => !path.slice(-2).some(isElsewhere));
+  const tables = sections.flatMap((section) => tablesIn(section, rule));
+  if (tables.length > 0) return fullestTables(tables);
+  const sentences = rule.sentence ? distinct(sentencesWith([rule.figure, rule.sentence], sections, rule)) : [];
+  if (sentences.length > 0) return sentences.length <= MAX_SENTENCES ? sentences : [];
+  const onSubject = sections.filter(({ path }) => rule.label.test(path.at(-1) ?? ''));
+  return rule.referral ? sentencesWith(rule.referral, onSubject, rule).slice(0, 1) : [];
+}
+
+/** Quotes the manual's lines on each everyday figure. It never picks or computes a value, and in doubt gives none. */
+export function findQuickFacts(text: ManualText, isDoubtful: LayoutDoubt = () => false): QuickFact[] {
+  const sections = toSections(text, isDoubtful);
+  return FACT_KINDS.flatMap((kind) => excerptsFor(FACT_RULES[kind], sections).map((excerpt) => ({ kind, ...excerpt })));
+}

@@ -1,0 +1,79 @@
+import type { StoredIndex } from '../text';
+import { lowerBound, unpackPositions } from './postings';
+import type { Wording } from './query';
+import { emphasisOf } from './terms';
+import { packedPositions } from './vocabulary';
+
+/** One place where a manual has a wording. */
+export interface Match {
+  wording: Wording;
+  /** The positions of its first and last words. */
+  from: number;
+  to: number;
+  weight: number;
+}
+
+/** The share of its weight that a phrase has with its words apart or in another order. */
+const SLOPPY_SHARE = 0.7;
+
+export interface OpenIndex extends StoredIndex {
+  positionsOf: (term: string) => number[];
+}
+
+/** A term's positions are unpacked when it is first searched for. */
+export function openIndex(stored: StoredIndex): OpenIndex {
+  const unpacked = new Map<string, number[]>();
+  function positionsOf(term: string): number[] {
+    const positions = unpacked.get(term) ?? unpackPositions(packedPositions(stored, term));
+    unpacked.set(term, positions);
+    return positions;
+  }
+  return { ...stored, positionsOf };
+}
+
+/** The first of the sorted positions in a range, if there is one. */
+export function positionWithin(positions: number[], from: number, to: number): number | undefined {
+  const position = positions[lowerBound(positions, from)];
+  return position !== undefined && position <= to ? position : undefined;
+}
+
+function findWording(index: OpenIndex, wording: Wording): Match[] {
+  const { terms, weight } = wording;
+  if (terms.some((term) => !packedPositions(index, term))) return [];
+  const lists = terms.map(index.positionsOf);
+  const rarest = lists.reduce((one, other) => (other.length < one.length ? other : one));
+  if (terms.length === 1) return rarest.map((from) => ({ wording, from, to: from, weight }));
+
+  const offset = lists.indexOf(rarest);
+  const allowsSlop = terms.every((term) => emphasisOf(term) > 0);
+  const matches: Match[] = [];
+  for (const anchor of rarest) {
+    const from = anchor - offset;
+    if (lists.every((list, at) => positionWithin(list, from + at, from + at) !== undefined)) {
+      matches.push({ wording, from, to: from + terms.length - 1, weight });
+    } else if (allowsSlop) {
+      const near = lists.map((list) => positionWithin(list, anchor - terms.length, anchor + terms.length) ?? Infinity);
+      const [first, last] = [Math.min(...near), Math.max(...near)];
+      if (last - first <= terms.length) matches.push({ wording, from: first, to: last, weight: weight * SLOPPY_SHARE });
+    }
+  }
+  return matches;
+}
+
+/** The matches of a query in one manual, by the number of the passage or pointer that has them. */
+export function findMatches(index: OpenIndex, wordings: Wording[]) {
+  const found = { passages: new Map<number, Match[]>(), pointers: new Map<number, Match[]>() };
+  const firstPointer = index.pointers.start[0] ?? Infinity;
+  for (const wording of wordings) {
+    for (const match of findWording(index, wording)) {
+      const part = match.from < firstPointer ? 'passages' : 'pointers';
+      const number = lowerBound(index[part].start, match.from + 1) - 1;
+      const others = found[part].get(number);
+      if (others) others.push(match);
+      else found[part].set(number, [match]);
+    }
+  }
+  return found;
+}
+
+export type Matches = ReturnType<typeof findMatches>;

@@ -1,0 +1,90 @@
+import { THESAURUS } from '../thesaurus';
+import { createTokenizer } from './terms';
+
+/** Terms with a space between them. */
+type Phrase = string;
+
+export interface Synonyms {
+  /** Which of the typed words the phrases stand for. */
+  covers: number[];
+  phrases: string[][];
+  /** Whether the typed words were apart, or in another order than the table's. */
+  isLoose: boolean;
+}
+
+/** How many other words may stand within a typed phrase, as in "reset oil change light". */
+const MAX_INSERTED_WORDS = 2;
+
+function parseThesaurus() {
+  const tokenize = createTokenizer();
+  const toPhrases = (list: string): Phrase[] =>
+    list
+      .split(',')
+      .map((phrase) =>
+        tokenize(phrase)
+          .map(({ term }) => term)
+          .join(' '),
+      )
+      .filter(Boolean);
+  const append = <Item>(map: Map<string, Item[]>, key: string, item: Item) =>
+    map.get(key)?.push(item) ?? map.set(key, [item]);
+
+  const equivalents = new Map<Phrase, Phrase[][]>();
+  const mappings = new Map<Phrase, string[]>();
+  for (const line of THESAURUS.split('\n')) {
+    const [from = '', to] = line.split('=>');
+    const phrases = line.startsWith('#') ? [] : toPhrases(from);
+    for (const phrase of phrases) {
+      if (to) append(mappings, phrase, to);
+      else append(equivalents, phrase, phrases);
+    }
+  }
+  const byFirstTerm = new Map<string, string[][]>();
+  for (const phrase of new Set([...equivalents.keys(), ...mappings.keys()])) {
+    const terms = phrase.split(' ');
+    append(byFirstTerm, terms[0] ?? '', terms);
+  }
+
+  function expand(phrase: Phrase): string[][] {
+    const direct = [phrase, ...(mappings.get(phrase) ?? []).flatMap(toPhrases)];
+    const all = new Set([...direct, ...direct.flatMap((each) => equivalents.get(each)?.flat() ?? [])]);
+    return [...all].map((each) => each.split(' '));
+  }
+  return { byFirstTerm, expand, terms: new Set([...byFirstTerm.values()].flat(2)) };
+}
+
+let parsed: ReturnType<typeof parseThesaurus> | undefined;
+const thesaurus = () => (parsed ??= parseThesaurus());
+
+export const isInThesaurus = (term: string): boolean => thesaurus().terms.has(term);
+
+/** Where the typed words have the rest of a phrase whose first word is at `first`, each as near as can be. */
+function locate(phrase: string[], first: number, readings: Set<string>[]): number[] | null {
+  const places = [first];
+  for (const term of phrase.slice(1)) {
+    const last = places.at(-1) ?? first;
+    const free = readings.flatMap((reading, at) => (reading.has(term) && !places.includes(at) ? at : []));
+    const place = free.find((at) => at > last) ?? free.at(-1);
+    if (place === undefined) return null;
+    places.push(place);
+  }
+  return places;
+}
+
+/** The table's phrases for each typed word or phrase. "Gas cap" finds "fuel cap", since "gas" finds "fuel". */
+export function findSynonyms(typed: string[]): Synonyms[] {
+  const { byFirstTerm, expand } = thesaurus();
+  const readings = typed.map((term) => new Set(expand(term).flatMap((phrase) => (phrase.length === 1 ? phrase : []))));
+  return readings.flatMap((reading, first) =>
+    [...reading]
+      .flatMap((term) => byFirstTerm.get(term) ?? [])
+      .flatMap((phrase) => {
+        const covers = phrase.length > 1 || phrase[0] === typed[first] ? locate(phrase, first, readings) : null;
+        if (!covers) return [];
+        const inserted = Math.max(...covers) - Math.min(...covers) + 1 - covers.length;
+        const isInOrder = covers.every((place, at) => place > (covers[at - 1] ?? -1));
+        if (inserted > (isInOrder ? MAX_INSERTED_WORDS : covers.length - 2)) return [];
+        return { covers, phrases: expand(phrase.join(' ')), isLoose: inserted > 0 || !isInOrder };
+      }),
+  );
+}

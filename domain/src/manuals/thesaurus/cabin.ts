@@ -1,0 +1,152 @@
+export const CABIN = `
+# Seats and steering wheel
+headrest, head rest, head restraint
+seatback, seat back, backrest
+recline, lean back, tilt seat => recline, seatback angle, backrest angle
+lumbar, lower back, back support
+heated seat, seat heater, seat heating, seat warmer
+butt warmer, bum warmer, warm seat => heated seat
+ventilated seat, cooled seat, seat ventilation, seat cooling, seat ventilator, air conditioned seat, climate controlled seat
+memory seat, seat memory, driving position memory, driver memory, memory function, memory settings, storing driving positions
+save seat position, remember seat => memory seat
+easy entry, easy exit, comfort entry, easy access
+third row, 3rd row, third seat
+second row, 2nd row, second seat, middle row
+rear seat, back seat, backseat, rear bench, bench seat
+rear seat => second row
+legroom, leg room, slide seat => seat adjustment, seat position, forward rearward
+armrest, arm rest
+massage, massaging seat, multicontour
+adjust steering wheel, steering wheel height, tilt steering, telescoping steering, steering column, steering wheel position, telescopic steering
+heated steering wheel, steering wheel heater, steering wheel heating
+steering lock, steering wheel lock, steering column lock
+steering wheel stuck, steering wheel not turn, key not turn => steering lock
+gas pedal, accelerator, throttle
+
+# Belts, airbags and children
+seat belt, seatbelt, safety belt
+buckle up, buckle => fasten, buckle, seat belt
+seat belt beep, seat belt reminder, belt minder, beltalert, seat belt warning, belt not fastened, unfastened belt
+belt too short, belt extender, belt extension
+belt height, shoulder anchor, shoulder belt anchorage, height adjuster
+belt rubs neck, belt cuts neck => belt height
+pretensioner, belt tensioner, pre tensioner, pretensioning
+airbag, air bag, srs, supplemental restraint
+passenger airbag off, airbag off light, turn off passenger airbag, deactivating passenger airbag, deactivating front airbag => passenger airbag off, occupant classification, passenger sensing, deactivating airbag, airbag deactivation
+curtain airbag, head airbag, side curtain, curtain shield, safety canopy
+child restraint, child seat, child safety seat, infant restraint
+car seat, carseat, baby seat, infant seat, toddler seat, baby carrier, baby capsule => child restraint
+booster seat, booster cushion, belt positioning booster
+isofix, lower anchors, latch system, latch anchors, latch anchorages, lower anchorages
+top tether, tether anchor, tether strap, tether anchorage, upper anchor
+rear facing, rearward facing, backward facing
+forward facing, front facing
+rear seat reminder, rear occupant alert, child presence, back seat reminder
+
+# Climate
+ac, air conditioning, air conditioner, aircon, air con, climate control, hvac, climatronic
+heater, heating, heat
+ac not cold, ac blows warm, blowing hot air, cool down fast => max ac, cooling, air conditioning
+fan, blower
+fan speed, air flow, airflow, blower speed, air quantity
+vent, air vent, air outlet, register vent
+recirculation, recirculate, recirc, recirculated air
+outside smell, fumes outside => recirculation
+defrost, defog, demist, deice, de ice
+fog up, fogging, foggy, fogged up, steam up, steamed up, mist up, misting, misty => defog, fogging
+windshield fog, window fog, windshield fogging up, windows fogging up, condensation inside => defog, window fogging, windshield fog, fog up
+rear defrost, rear window defogger, heated rear window, rear screen demist, rear window heating, heated rear screen, rear window defroster
+heated windshield, windshield de icer, wiper de icer
+dual zone, sync temperature, separate temperature, passenger temperature => dual, sync, passenger temperature, mono
+refrigerant, freon, r134a, r 134a, r 1234yf
+recharge ac, regas => refrigerant
+cabin air filter, cabin filter, pollen filter, air conditioning filter, ac filter, passenger compartment filter, dust filter, microfilter, interior filter
+preconditioning, pre conditioning, precool, preheat, auxiliary heater, parking heater, pre heating
+
+# Storage and power
+glove box, glovebox, glove compartment
+cup holder, cupholder, drink holder, bottle holder, beverage holder
+cubby, storage bin, storage compartment, stowage, auxiliary box
+center console, console box, centre armrest
+sunglasses, sunglass, glasses holder, glasses compartment => sunglass, glasses, overhead console
+power outlet, 12v socket, 12 v socket, accessory socket, power socket, power point, 12 volt outlet, 12 volt socket, accessory outlet, electrical socket, 12v outlet
+cigarette lighter, cigar lighter
+lighter socket, cigarette lighter, outlet, socket => power outlet
+12v, 12 v, 12 volt
+inverter, ac outlet, 110v, 115v, 120v, 230v, 115 volt, 110 volt, 120 vac, 220 v socket
+wall plug, household plug, wall outlet, household outlet, plug in laptop, regular outlet => inverter, power outlet
+usb, usb port, usb socket
+charge phone, phone charger => usb, wireless charging, power outlet
+wireless charging, wireless charger, charging pad, qi, inductive charging, wireless smartphone charger, wireless accessory charger
+floor mat, carpet mat, mat
+coat hook, clothes hook, garment hook, hanger
+grab handle, assist grip, grab bar
+garage door opener, homelink, universal transceiver, garage opener, garage remote, universal remote, gate opener
+dash cam, dashcam, drive recorder
+toll tag, toll transponder, ez pass => toll, transponder
+aux switch, auxiliary switch, upfitter switch
+
+# Instruments
+dash, dashboard, instrument panel, instrument cluster, gauge cluster, fascia
+gauge, meter, dial
+speedometer, speedo, speed display
+tachometer, rev counter, rpm gauge, tach, revolution counter
+odometer, mileage counter, distance recorder, total distance, odo
+mileage => odometer, fuel economy
+trip meter, tripmeter, trip odometer, trip counter, trip recorder, trip distance
+trip computer, trip information, driving data, journey data, drive information, on board computer, trip data
+fuel economy, fuel consumption, mpg, gas mileage, fuel mileage, fuel efficiency
+save fuel, better mileage, better mpg => fuel economy, eco driving, economical driving, save fuel
+distance to empty, driving range, cruising range, remaining range, miles to empty, miles left
+fuel gauge, fuel level, fuel meter
+low fuel, fuel reserve, fuel light, reserve fuel
+temperature gauge, coolant temperature, engine temperature
+outside temperature, ambient temperature, exterior temperature, outdoor temperature
+dash brightness, dim dash, dash lights, instrument lighting, instrument panel light, instrument illumination, lighting dimmer, dimmer control, panel brightness
+head up display, heads up display, hud
+information display, multi information display, driver information center, cluster display, multifunction display, message center
+clock, time setting, set time, date time, adjusting time
+change time, daylight saving, wrong time, time zone => clock, daylight saving
+units, measurement units, unit of measure
+km to miles, miles to km, kilometers to miles, mph to kph, kph, metric, celsius, fahrenheit, imperial => units
+english, spanish, french => language
+
+# Audio, phone and navigation
+infotainment, touchscreen, touch screen, head unit, multimedia system, center display, central display
+screen => display, touchscreen
+screen frozen, screen black, screen blank, reboot, restart screen => reset system, restart, reboot, screen off
+factory reset, master reset, factory settings, restore defaults, default settings, restore settings
+stereo, radio, audio system, sound system
+preset, favorite station, save station, store station, memorize station
+bass, treble, equalizer, fader, sound settings, tone settings, sound quality, audio settings
+satellite radio, siriusxm, sirius, xm
+dab, digital radio, hd radio
+aux, aux jack, auxiliary input, aux port, auxiliary jack, jack socket, aux in
+music, song, spotify, podcast => audio, media, track, music
+play music from phone, stream music => bluetooth audio, audio streaming, media player
+cd, compact disc, cd player
+phone, telephone, cell phone, mobile phone, cellular phone, smartphone, cellphone
+iphone, android, mobile => phone
+pair phone, connect phone, sync phone, link phone, add phone, register phone, pairing, bluetooth pairing, register bluetooth, connect bluetooth
+pair => register, connect
+carplay, apple carplay, car play
+android auto, mirror screen, mirrorlink, smartphone mirroring, phone projection, full link
+hands free, handsfree, speakerphone
+answer call, pick up call, incoming call, receiving call, accept call
+make call, dial, place call, outgoing call
+contacts, phonebook, phone book, address book
+text, text message, sms, texting
+voice command, voice control, voice recognition, speech recognition, voice assistant, voice interaction, talk switch
+siri, alexa, talk to car => voice command, siri, alexa
+navigation, gps, sat nav, satnav, nav
+directions, enter address => destination, route guidance, navigation
+map update, update maps
+software update, system update, over the air, ota, firmware
+wifi, wi fi, hotspot, wlan, wireless network
+internet => wifi, internet, data connection
+app, mobile app, phone app, connected services
+steering wheel buttons, steering wheel controls, steering wheel switches, steering mounted controls, multifunction steering wheel, steering wheel audio
+dvd, rear entertainment, rear seat entertainment, blu ray
+movie, video => dvd, video
+headphones, headset, earphones
+`;

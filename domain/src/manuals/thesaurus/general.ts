@@ -1,0 +1,123 @@
+export const GENERAL = `
+# Actions
+change, replace, renew
+swap, swap out, put in new, put on new, switch out => replace
+new => replace
+adjust, adjustable
+move, reposition, tweak => adjust
+raise, lift, higher => raise, height
+set up, setup, configure, program
+customize, personalize, customizable features, programmable features, vehicle settings, personalization
+turn off, switch off, deactivate, disable, shut off
+get rid, kill, silence, shut up => turn off, cancel, mute
+turn on, switch on, activate, enable
+engage => activate, select, shift
+reset, reinitialize, initialize, recalibrate, relearn
+calibrate => reset, calibration
+clear => reset, erase
+erase, delete
+wipe, forget, unpair => delete, remove
+remove, take off, take out, detach
+pull out, get out, pull off, dismount, uninstall, unhook => remove
+install, fit, attach, mount
+put on, put in, put back, strap in, reinstall, refit => install
+hook up, plug in => connect, attach
+unplug, unhook => disconnect
+pop, unlatch => open, release
+shut => close
+check, inspect
+test, measure => check
+top up, top off, refill, replenish, add
+fill, fill up => add, refill
+fix, mend => repair
+clean, wash
+wipe down, scrub, detail, rinse => clean
+lube, lubricate, grease
+tighten, torque
+loosen, slacken, undo
+fold, fold down, fold flat, collapse, lay flat, put down => fold, lower
+stow, put away
+use, work => operate
+dim, dimmer, brighten, brighter, darker, bright => brightness, dimmer, illumination
+louder, quieter, loud, turn up, turn down => volume
+save, memorize => store, memorize, preset
+see, show, view => display
+locate, location
+
+# States and symptoms
+broken, not working, stopped working, quit working, acting up, faulty, failed => malfunction, fault, failure, not operate, not work, inoperative, troubleshooting
+malfunction, fault, failure
+error, problem, trouble, issue => malfunction, troubleshooting
+troubleshooting, trouble shooting, fault finding, problem solving
+stuck, jammed, seized, blocked
+dead, died, dies, drained, run down => discharged, depleted, dead, flat, weak
+flashing, blinking
+flickering => flashing
+beep, chime, buzzer, audible signal, acoustic signal, audible warning, warning tone, audible alert
+ding, bong, buzz, chirp => beep
+noise, sound
+squeak, squeal, screech, grind, rattle, clunk, whine, hum => noise, squeal
+shake, wobble, shimmy, shudder, judder, vibrate => vibration, shimmy
+smell, odor, odour
+stink, musty, stinky, smelly => odor
+leak, leakage
+drip, puddle => leak, drip
+frozen, iced, icy => freeze, ice, frost
+hot => temperature, overheat, hot
+auto, automatic
+by itself, on its own, by themselves => automatic
+manual, by hand
+max, maximum
+min, minimum
+limit => maximum
+temp, temperature
+info, information
+spec, specs, specification, technical data, technical specifications, vehicle data
+size, how big => capacity, dimensions, size
+capacity, quantity, volume
+quart, qt
+quart, gallon, liter => capacity
+gallon, gal
+weigh, heavy => weight
+tall => height
+wide => width
+deep => depth
+dimensions, measurements
+length, width, height, wheelbase => dimensions
+often, frequency => interval, schedule, every
+fast => speed
+kid, toddler, baby, infant, newborn => child, infant
+dog, cat, pet, puppy => pet, animal
+pregnant, pregnancy, expectant
+back => rear
+power, electric
+icon, symbol
+winter, cold weather, freezing weather, low temperatures
+rain, raining, wet weather => rain, wet
+night, dark, darkness
+highway, motorway, freeway, interstate
+hill, slope, incline, gradient
+steep, uphill, mountain => hill, grade, steep
+dealer, dealership, workshop, repairer, service center
+mechanic, shop => dealer
+
+# Papers
+vin, vehicle identification number, chassis number, frame number, vehicle identification
+serial number => vin, identification number, serial number, identification plate
+engine number, engine serial number, engine code
+door sticker, door jamb sticker, placard, certification label, manufacturer plate, data plate, type plate, identification plate
+sticker, decal => label, placard
+paint code, color code => paint code, paint number, identification plate, data sticker
+warranty, guarantee
+recall => safety defects, recall, campaign
+complaint, complain, lemon => customer assistance, arbitration, safety defects, lemon law
+customer service, customer assistance, customer care, customer relations, contacting us, consumer assistance, customer center
+service history, service record, maintenance record, service book, maintenance log, logbook
+repair manual, service manual, workshop manual, shop manual
+black box, event data recorder, edr, data recording, crash data
+privacy, tracking, spying, personal data => privacy, data recording, personal data, personal information
+sell, selling, new owner => ownership, personal data, factory reset
+scrap, recycle, dispose, disposal, throw away
+aftermarket, mods, modify, modification, retrofit => modification, accessories, aftermarket
+abroad, foreign country, overseas, another country
+`;

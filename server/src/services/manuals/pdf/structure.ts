@@ -1,0 +1,58 @@
+import { looseKey, type ManualHeading, type ManualText, type OutlineEntry } from '@warranty-garage/domain';
+import { findQuickFacts } from '@warranty-garage/domain/manuals/quick-facts';
+import { findListings } from '@warranty-garage/domain/manuals/search/listings';
+
+import { findHeadings, withoutBullet } from './headings';
+import { dehyphenate } from './hyphens';
+import type { Line } from './lines';
+import { joinAcrossColumns, type Paragraph, toParagraphs } from './paragraphs';
+import { inReadingOrder } from './reading-order';
+import { printedPageNumbers, splitRunningHeads } from './running-heads';
+import { isInBrokenTable, toBlocks } from './tables';
+
+/** A callout or stock number in a drawing, or a stray mark. It means nothing without the picture. */
+const CALLOUT = /^(?:\d{1,2}(?: · \d{1,2})*|[A-Z]{1,4}\d{5,}\w*|[^\p{L}\p{N}]*)$/u;
+const OUTLINE_DEPTH = 2;
+/** A PDF's own outline with fewer true entries than one for this many pages is no use as its contents. */
+const PAGES_PER_ENTRY = 40;
+
+function layOut(lines: Line[]): Paragraph[] {
+  const upright = toBlocks(toParagraphs(lines.filter(({ isRotated }) => !isRotated)));
+  const blocks = upright.filter(({ paragraphs }) => !paragraphs.every(({ text }) => CALLOUT.test(text)));
+  return [
+    ...joinAcrossColumns(inReadingOrder(blocks).flatMap(({ paragraphs }) => paragraphs)),
+    ...toParagraphs(lines.filter(({ isRotated }) => isRotated)),
+  ];
+}
+
+function bestOutline(own: OutlineEntry[], pages: string[], headings: ManualHeading[]): OutlineEntry[] {
+  const keys = pages.map(looseKey);
+  const confirmed = own.filter(({ title, page }) => keys[page - 1]?.includes(looseKey(title.replace(/^[\d\W]+/, ''))));
+  if (confirmed.length * PAGES_PER_ENTRY >= pages.length || headings.length === 0) return own;
+  return headings
+    .filter(({ depth }) => depth < OUTLINE_DEPTH)
+    .map(({ page, paragraph, depth }) => ({ title: pages[page - 1]?.split('\n')[paragraph] ?? '', page, depth }));
+}
+
+/** Turns the lines of every page into paragraphs in reading order, with headings, page numbers and quick facts. */
+export function readStructure(linesByPage: Line[][], outline: OutlineEntry[]): ManualText {
+  const split = splitRunningHeads(linesByPage);
+  const printedPages = printedPageNumbers(split.map(({ margins }) => margins));
+  const laidOut = split.map(({ content }) => layOut(content));
+  const textOfPages = () => laidOut.map((page) => page.map(({ text }) => text).join('\n'));
+
+  // The entries of a contents page are often set like headings.
+  const listings = findListings({ pages: textOfPages(), printedPages });
+  const headings = findHeadings(
+    laidOut.map((page, at) => (listings.pages.has(at + 1) ? [] : page)),
+    outline,
+  );
+  for (const { page, paragraph } of headings) {
+    const heading = laidOut[page - 1]?.[paragraph];
+    if (heading) heading.text = withoutBullet(heading.text);
+  }
+  const pages = dehyphenate(textOfPages());
+  const text = { pages, outline: bestOutline(outline, pages, headings), headings, printedPages };
+  const isDoubtful = (page: number, paragraph: number) => isInBrokenTable(laidOut[page - 1] ?? [], paragraph);
+  return { ...text, facts: findQuickFacts(text, isDoubtful) };
+}
