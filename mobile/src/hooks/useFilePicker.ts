@@ -5,6 +5,8 @@ import { dropCopy } from '@/services/device/local-file';
 import { type ChosenFile, type PickedFile, prepareFiles, type RefusedFile } from '@/services/device/picked-file';
 import { chooseFiles, type FileSource, type PickOptions } from '@/services/device/pickers';
 
+import { useRecoverablePick } from './useInterruptedPick';
+
 /** Why some or all of the chosen files weren't added. */
 export type PickProblem =
   | { kind: 'denied'; source: FileSource }
@@ -63,20 +65,20 @@ export function useFilePicker(key: string, { photosOnly = false, limit = 1, onCh
     setState(key, files.length < chosen.length ? { problem } : IDLE);
   }
 
-  /** Takes files that have already been chosen. */
   const accept = (chosen: ChosenFile[]) => prepare(chosen).catch(fail);
+  const track = useRecoverablePick(accept);
 
   /** Call it straight from a tap. */
   function pick(source: FileSource): void {
     if (stateOf(key).preparing) return;
     setState(key, { choosingFrom: source });
-    chooseFiles(source, { photosOnly, limit }).then(
+    track(source, chooseFiles(source, { photosOnly, limit })).then(
       (chosen) => (chosen === 'denied' ? setState(key, { problem: { kind: 'denied', source } }) : accept(chosen)),
       fail,
     );
   }
 
-  return { ...state, pick, accept, wait: () => waitForPick(key) };
+  return { ...state, pick, wait: () => waitForPick(key) };
 }
 
 export type FilePicker = ReturnType<typeof useFilePicker>;

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
+import { ErrorText } from '@/components/ui/ErrorText';
 import { Column, Row } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListCard';
 import { ProgressBar } from '@/components/ui/ProgressBar';
@@ -72,11 +73,7 @@ export function QueuedItemCard({ entry, isOnItsForm, onPress }: Props) {
           {!hasActions && <DiscardButton id={id} warning={words.confirmDiscard.waiting} />}
         </Row>
       )}
-      {reason !== null && (
-        <Text role="alert" variant="label" tone="bad">
-          {reason}
-        </Text>
-      )}
+      {reason !== null && <ErrorText>{reason}</ErrorText>}
       {hasActions && (
         <QueuedItemActions entry={entry} isUnlinked={kind === 'claim' && contract === null} isOnItsForm={isOnItsForm} />
       )}

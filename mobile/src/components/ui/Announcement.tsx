@@ -5,7 +5,7 @@ import { announce } from '@/services/device/accessibility';
 
 /**
  * Has a phone's screen reader say `message` when it appears or changes on the screen in view.
- * For browsers, also give the visible text `role="alert"` or `aria-live`.
+ * For browsers, also give the visible text `role="alert"` or `role="status"`.
  */
 export function Announcement({ message }: { message: string }) {
   const navigation = useNavigation();

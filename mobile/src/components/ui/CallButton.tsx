@@ -1,6 +1,7 @@
 import { Linking } from 'react-native';
 
 import { t } from '@/i18n';
+import { telUrl } from '@/lib/tel-url';
 
 import { Button, type ButtonProps } from './Button';
 import { Text } from './Text';
@@ -16,11 +17,8 @@ export function CallButton({ phone, label, variant = 'secondary', compact }: Pro
         {t.account.noPhone}
       </Text>
     );
-  // A tablet can't dial, so it is shown the number.
-  const dial = () =>
-    Linking.openURL(`tel:${phone.replace(/[^\d+,;#*a-z]/gi, '')}`).catch(() =>
-      showToast(t.common.cannotCall(phone), 'bad'),
-    );
+  // iOS reports a device that can't dial and a cancelled call with the same error.
+  const dial = () => Linking.openURL(telUrl(phone)).catch(() => showToast(t.common.cannotCall(phone), 'accent'));
   return (
     <Button icon="call" label={label ?? t.common.call(phone)} variant={variant} compact={compact} onPress={dial} />
   );

@@ -6,6 +6,7 @@ import { themedStyles } from '@/hooks/useTheme';
 import { t } from '@/i18n';
 import { isDiskFull } from '@/services/storage/json-storage';
 
+import { Announcement } from './Announcement';
 import { Icon } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
@@ -16,11 +17,13 @@ export function OfflineBanner() {
   const isOnline = useOnline();
   const isFull = useStore(isDiskFull);
   if (isOnline && !isFull) return null;
+  const message = [!isOnline && t.common.offlineBanner, isFull && t.common.diskFull].filter(Boolean).join(' ');
   return (
-    <Row role="status" aria-live="polite" style={styles.banner}>
+    <Row role="status" style={styles.banner}>
+      <Announcement message={message} />
       <Icon name={isOnline ? 'error' : 'offline'} tone="warning" size={16} filled />
       <Text variant="chip" tone="warning" style={styles.words}>
-        {[!isOnline && t.common.offlineBanner, isFull && t.common.diskFull].filter(Boolean).join(' ')}
+        {message}
       </Text>
     </Row>
   );

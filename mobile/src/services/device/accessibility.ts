@@ -5,7 +5,7 @@ const FOCUS_DELAY_MS = 150;
 
 let lastPressed: HostInstance | null = null;
 
-/** Reads a message aloud after whatever is being read. On phones, `role="alert"` and `aria-live` don't. */
+/** Reads a message aloud after whatever is being read. On phones, `role="alert"` and `role="status"` don't. */
 export const announce = (message: string): void =>
   AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
 

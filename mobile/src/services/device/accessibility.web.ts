@@ -1,4 +1,4 @@
-/** Browsers announce `role="alert"`, `role="status"` and `aria-live` themselves. */
+/** Browsers announce `role="alert"` and `role="status"` themselves. */
 export function announce(): void {}
 
 export function trackPress(): void {}

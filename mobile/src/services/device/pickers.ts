@@ -17,16 +17,19 @@ export interface PickOptions {
 
 type Chooser = (options: PickOptions) => Promise<ChosenFile[] | 'denied'>;
 
-const chosenPhotos = ({ assets }: ImagePicker.ImagePickerResult): ChosenFile[] =>
-  (assets ?? []).map(({ uri, fileName, fileSize }) => ({ uri, name: fileName ?? '', statedBytes: fileSize }));
+export const chosenPhotos = ({ assets }: ImagePicker.ImagePickerResult, source: FileSource): ChosenFile[] =>
+  (assets ?? []).map(({ uri, fileName, fileSize }) => ({
+    uri,
+    // Android names a new photo with a random id, which would become its title.
+    name: source === 'camera' ? t.documents.sources.newPhoto : (fileName ?? ''),
+    statedBytes: fileSize,
+  }));
 
 const CHOOSERS: Record<FileSource, Chooser> = {
   async camera() {
     if (!(await ImagePicker.requestCameraPermissionsAsync()).granted) return 'denied';
     try {
-      const taken = chosenPhotos(await ImagePicker.launchCameraAsync({ cameraType: ImagePicker.CameraType.back }));
-      // Android names a new photo with a random id, which would become its title.
-      return taken.map((photo) => ({ ...photo, name: t.documents.sources.newPhoto }));
+      return chosenPhotos(await ImagePicker.launchCameraAsync({ cameraType: ImagePicker.CameraType.back }), 'camera');
     } catch (error) {
       // On Android 9 and older, the camera goes on to ask for storage.
       if ((error as { code?: string }).code === 'ERR_USER_REJECTED_PERMISSIONS') return 'denied';
@@ -38,6 +41,7 @@ const CHOOSERS: Record<FileSource, Chooser> = {
     if (Platform.OS === 'ios' && !(await ImagePicker.requestMediaLibraryPermissionsAsync()).granted) return 'denied';
     return chosenPhotos(
       await ImagePicker.launchImageLibraryAsync({ allowsMultipleSelection: limit > 1, selectionLimit: limit }),
+      'photos',
     );
   },
   async files({ photosOnly, limit }) {

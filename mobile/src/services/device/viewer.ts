@@ -14,8 +14,10 @@ async function viewLocalFile(file: SharedFile): Promise<void> {
   // iOS lets an app hand a file to a viewer only through the share sheet.
   if (Platform.OS !== 'android') return shareFile(file);
   const intent = { data: new File(file.uri).contentUri, type: file.mimeType, flags: GRANT_READ_PERMISSION };
-  // This rejects on a phone that has no viewer for the type.
-  await startActivityAsync('android.intent.action.VIEW', intent).catch(() => shareFile(file));
+  await startActivityAsync('android.intent.action.VIEW', intent).catch((error: { code?: string }) =>
+    // After a double tap the viewer is already opening. Any other error means that no app opens this type.
+    error.code === 'E_ACTIVITY_ALREADY_STARTED' ? undefined : shareFile(file),
+  );
 }
 
 /** Opens a page in the in-app browser, or a file in the phone's own viewer. Call it straight from a tap. */

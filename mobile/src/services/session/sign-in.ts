@@ -73,7 +73,7 @@ let redeeming: { code: unknown; done: Promise<void> } | undefined;
 
 /** Android reports the callback twice, as the browser's result and as a link. Its code is good only once. */
 export function finishSignIn(query: Record<string, unknown>): Promise<void> {
-  if (!redeeming || redeeming.code !== query.code) {
+  if (!redeeming || !query.code || redeeming.code !== query.code) {
     redeeming = { code: query.code, done: reportingProgress(() => redeem(query)) };
   }
   return redeeming.done;

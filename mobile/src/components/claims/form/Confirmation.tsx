@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
 import { QueuedItemCard } from '@/components/queue/QueuedItemCard';
+import { Announcement } from '@/components/ui/Announcement';
 import { Button } from '@/components/ui/Button';
 import { HeroCard } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
@@ -30,6 +31,7 @@ const words = t.claims.confirmation;
 function Received({ claimNumber, isWaiting }: { claimNumber: string; isWaiting: boolean }) {
   return (
     <HeroCard tone="good" style={styles.hero}>
+      <Announcement message={`${words.sent}\n${words.number} ${claimNumber}`} />
       <IconTile name="good" tone="good" size={64} />
       <Text variant="title" role="heading" aria-level={2} center>
         {words.sent}
@@ -56,6 +58,7 @@ function Unsent({ state, refusal }: EntryOf<'claim'>) {
   const tone = refused ? 'bad' : 'accent';
   return (
     <HeroCard tone={tone} style={styles.hero}>
+      <Announcement message={title} />
       <IconTile name={refused ? 'error' : 'upload'} tone={tone} size={64} />
       <Text variant="title" role="heading" aria-level={2} center>
         {title}
@@ -87,7 +90,7 @@ export function Confirmation({ claim, contract, eyebrow }: Props) {
   return (
     <Screen eyebrow={eyebrow} title={words.title} back="/claims" footer={footer}>
       <ScrollBody>
-        <Column aria-live="polite">{hero()}</Column>
+        <Column role="status">{hero()}</Column>
         {claim.kind === 'claim' && <QueuedItemCard entry={claim} isOnItsForm />}
         {(status === 'submitted' || status === 'in_review') && <PermissionNotice contract={contract} />}
         {received && <ClaimTimeline claim={received} newFrom={Infinity} />}
