@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { button, signIn } from './support/actions';
+import { button, doubleTapOnSlowNetwork, signIn } from './support/actions';
 import { expectAccessible } from './support/accessibility';
 import { newCredentials } from './support/owner';
 import { relaunch } from './support/phone';
@@ -14,7 +14,7 @@ test.describe('signed out', () => {
   test('acceptance check 1: a new account signs in through the hosted page, to an empty garage', async ({ page }) => {
     const { name, email, password } = newCredentials();
     await page.goto('/');
-    await expect(page.getByRole('button', { name: 'Create account' })).toBeVisible();
+    await expect(page.getByText('Provided by Example Protection')).toBeVisible();
     await expectAccessible(page, 'welcome');
     await page.getByRole('button', { name: 'Create account' }).click();
     await page.getByLabel('Name').fill(name);
@@ -24,7 +24,7 @@ test.describe('signed out', () => {
     await expect(page.getByLabel('Password')).toHaveAccessibleDescription('Use at least 8 characters.');
     await expectAccessible(page, 'hosted-create-account');
     await page.getByLabel('Password').fill(password);
-    await page.getByRole('button', { name: 'Create account' }).click();
+    await doubleTapOnSlowNetwork(page, 'Create account');
 
     await expect(selectedTab(page)).toHaveText(/Garage/);
     await expect(page.getByText('Add your first asset')).toBeVisible();

@@ -1,7 +1,6 @@
-import getPort from 'get-port';
-
 import { startMailRelay } from '../server/test/mail-relay';
-import { button, signIn } from './support/actions';
+import { reservePort } from '../server/test/ports';
+import { button, doubleTapOnSlowNetwork, signIn } from './support/actions';
 import { expectAccessible } from './support/accessibility';
 import { createOwner } from './support/owner';
 import { startAppServer } from './support/server';
@@ -18,7 +17,7 @@ test('without a mail relay, the page says whom to call', async ({ page }) => {
 });
 
 test('a mailed link sets a new password once, and ends the other sessions', async ({ page }) => {
-  const port = await getPort();
+  const port = await reservePort();
   const relay = await startMailRelay(port);
   const server = await startAppServer('sandbox', { SMTP_URL: `smtp://127.0.0.1:${port}`, MAIL_FROM: 'a@example.com' });
   try {
@@ -36,9 +35,12 @@ test('a mailed link sets a new password once, and ends the other sessions', asyn
 
     await expect.poll(() => relay.mails).toMatchObject([{ to: [email] }]);
     await page.goto(relay.mails[0]!.link);
+    await page.getByLabel('New password').fill('short');
+    await button(page, 'Save password').click();
+    await expect(page.getByLabel('New password')).toHaveAccessibleDescription('Use at least 8 characters.');
     await page.getByLabel('New password').fill('battery staple');
     await expectAccessible(page, 'hosted-new-password');
-    await button(page, 'Save password').click();
+    await doubleTapOnSlowNetwork(page, 'Save password');
     await expect(page.getByRole('heading')).toHaveText('Password changed');
     await expectAccessible(page, 'hosted-password-changed');
     expect((await owner.get('/me')).status).toBe(401);

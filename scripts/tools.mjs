@@ -6,7 +6,7 @@ import path from 'node:path';
 import { run } from './run.mjs';
 
 /** @param {string} program */
-const onPath = (program) =>
+export const onPath = (program) =>
   (process.env.PATH ?? '')
     .split(path.delimiter)
     .map((folder) => path.join(folder, program))
@@ -40,4 +40,12 @@ export function providePostgres() {
   };
   if (!isInstalled()) installFromDebian('postgresql');
   return isInstalled();
+}
+
+/** Debian keeps it in /usr/sbin, which only root has on PATH. */
+export const nginxProgram = () => onPath('nginx') ?? ['/usr/sbin/nginx'].find((file) => existsSync(file));
+
+export function provideNginx() {
+  if (!nginxProgram()) installFromDebian('nginx-light');
+  return nginxProgram();
 }

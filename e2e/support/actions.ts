@@ -20,3 +20,26 @@ export async function pick(page: Page, source: 'Files' | 'Photos', ...files: { n
     files.map((file) => ({ ...file, mimeType: file.name.endsWith('.jpg') ? 'image/jpeg' : 'application/pdf' })),
   );
 }
+
+/** Submits a hosted form twice, 200 ms apart, while each reply takes 600 ms. */
+export async function doubleTapOnSlowNetwork(page: Page, name: string) {
+  const network = await page.context().newCDPSession(page);
+  const setLatency = (latency: number) =>
+    network.send('Network.emulateNetworkConditions', {
+      latency,
+      offline: false,
+      downloadThroughput: -1,
+      uploadThroughput: -1,
+    });
+  await network.send('Network.enable');
+  await setLatency(600);
+  let posts = 0;
+  const secondPost = page.waitForRequest(
+    (request) => request.isNavigationRequest() && request.method() === 'POST' && ++posts === 2,
+  );
+  await button(page, name).evaluate((element: HTMLElement) =>
+    [0, 200].forEach((ms) => setTimeout(() => element.click(), ms)),
+  );
+  await (await secondPost).response();
+  await setLatency(0);
+}

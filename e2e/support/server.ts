@@ -10,7 +10,13 @@ const STAND_IN = [process.execPath, '--import', 'tsx', path.join(import.meta.dir
 /** The real server with the built web app, and data of its own. */
 export async function startAppServer(mode: ServerMode, settings: Record<string, string> = {}) {
   const DATA_DIR = temporaryFolder();
-  const env = { DATA_DIR, ADMINISTRATOR_NAME: 'Example Protection', ADMINISTRATOR_PHONE: '800-555-0100', ...settings };
+  const env = {
+    DATA_DIR,
+    ADMINISTRATOR_NAME: 'Example Protection',
+    ADMINISTRATOR_PHONE: '800-555-0100',
+    PRIVACY_URL: 'https://example.com/privacy',
+    ...settings,
+  };
   // The stand-in keeps its data elsewhere, and its admin key is fixed.
   if (mode === 'stand-in') writeFileSync(path.join(DATA_DIR, 'admin.json'), JSON.stringify({ key: 'admin' }));
   const server = await startServer(env, mode === 'sandbox' ? { sandbox: true } : { command: STAND_IN });

@@ -19,7 +19,7 @@ function table(text: string) {
 }
 
 /** Good calls to the admin routes that need a real record or a body, for bad ones to be made from. */
-export function adminCalls({ contract, claim, claimPhotoId }: Garage): Record<string, Call> {
+export function adminCalls({ asset, contract, claim, claimPhotoId }: Garage): Record<string, Call> {
   const onContract = `/admin/contracts/${contract.contractNumber}`;
   const onClaim = `/admin/claims/${claim.claimNumber}`;
   return {
@@ -44,6 +44,7 @@ export function adminCalls({ contract, claim, claimPhotoId }: Garage): Record<st
     'PUT /admin/factory-terms/:make': ['/admin/factory-terms/Saab', { terms: [] }],
     'POST /admin/imports/contracts': ['/admin/imports/contracts', table('contractNumber,lastName\nA-1,Lee\n')],
     'POST /admin/imports/claims': ['/admin/imports/claims', table(`claimNumber,note\n${claim.claimNumber},Seen\n`)],
+    'PUT /admin/accounts/:account/quota': [`/admin/accounts/${asset.userId}/quota`, { quotaMb: 5000 }],
     'POST /admin/keys': ['/admin/keys', { name: 'desk' }],
   };
 }

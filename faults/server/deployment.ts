@@ -5,9 +5,9 @@ import { promisify } from 'node:util';
 import { pino } from 'pino';
 import { afterAll, beforeAll, onTestFinished } from 'vitest';
 
+import { referencedFiles } from '../../server/src/core/schema';
 import { readSettings } from '../../server/src/core/settings';
 import { openStores } from '../../server/src/core/stores';
-import { referencedFiles } from '../../server/src/models/any-table';
 import { clientFor, type Target } from '../../server/test/client';
 import { storedFileIds } from '../../server/test/documents';
 import { cleanEnv, CLI, startServer } from '../../server/test/process';

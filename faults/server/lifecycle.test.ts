@@ -1,16 +1,16 @@
 import { once } from 'node:events';
-import { readdirSync, statSync } from 'node:fs';
+import { readdirSync, rmSync, statSync } from 'node:fs';
 import { Agent, request as httpRequest } from 'node:http';
 import path from 'node:path';
 
 import { expect, it } from 'vitest';
 
-import { clientFor, request } from '../../server/test/client';
+import { clientFor } from '../../server/test/client';
 import { furnish } from '../../server/test/furnished';
 import { emptyStores } from '../../server/test/harness';
 import { CAMRY } from '../../server/test/owners';
 import { until } from '../../server/test/process';
-import { ADA, enterThrough } from '../../server/test/sign-in';
+import { ADA, enterThrough, resetTokenOf, submitForm } from '../../server/test/sign-in';
 import { runCommand, runningServer, signUp } from './deployment';
 
 it('finishes a request in hand when it is told to stop, and exits cleanly', async () => {
@@ -34,22 +34,14 @@ it('logs each request as JSON, with no password, token, code, email or VIN', asy
   const { token } = await enterThrough(server.url, 'create-account');
   await clientFor(server.url, token).get(`/vin/${CAMRY.vin}/decode`);
   const link = new URL((await server.admin.post('/admin/password-resets', { email: ADA.email })).body.url);
-  await request(server.url, 'GET', link.pathname + link.search);
+  await submitForm(server.url, link.pathname, { token: resetTokenOf(link.href), password: ADA.password });
   await until('the log', () => server.output().includes('/auth/reset-password'));
 
   const lines = server.output().trim().split('\n');
   expect(lines.map((line) => JSON.parse(line))).toContainEqual(
     expect.objectContaining({ method: 'GET', route: '/api/vin/:vin/decode', status: 200, reqId: expect.any(String) }),
   );
-  const secrets = [
-    ADA.password,
-    ADA.email,
-    token,
-    server.admin.token,
-    link.searchParams.get('token'),
-    CAMRY.vin,
-    'code',
-  ];
+  const secrets = [ADA.password, ADA.email, token, server.admin.token, resetTokenOf(link.href), CAMRY.vin, 'code'];
   expect(secrets.filter((secret) => lines.join().replaceAll('decode', '').includes(secret))).toEqual([]);
 });
 
@@ -60,6 +52,22 @@ it('keeps its data and backups from the machine’s other users', async () => {
   const names = readdirSync(env.DATA_DIR, { recursive: true, encoding: 'utf8' });
   expect(names).toContain('backup/warranty-garage.db');
   expect(names.filter((name) => statSync(path.join(env.DATA_DIR, name)).mode & 0o077)).toEqual([]);
+});
+
+it('keeps the admin command working as servers on one folder come and go, and when its file is lost', async () => {
+  const env = await emptyStores();
+  const works = () => runCommand(env, 'admin', 'keys', 'list').catch(() => false);
+  const first = await runningServer(env);
+  await (await runningServer(env)).stop();
+  expect(await works()).toBeTruthy();
+
+  const { admin } = await runningServer(env);
+  await first.stop('SIGKILL');
+  await until('the other server to take over', works);
+
+  rmSync(path.join(env.DATA_DIR, 'admin.json'));
+  await until('a new key', works);
+  expect((await admin.get('/admin/keys')).status).toBe(401);
 });
 
 it('works behind a TLS proxy', async () => {

@@ -2,8 +2,10 @@ import { spawnSync } from 'node:child_process';
 import { appendFileSync, readdirSync, rmSync } from 'node:fs';
 import path from 'node:path';
 
+import pg from 'pg';
 import { expect, it, onTestFinished } from 'vitest';
 
+import { fileClaim } from '../../server/test/claims';
 import { accepted } from '../../server/test/contracts';
 import { samplePdf, uploadDocument } from '../../server/test/documents';
 import { furnish, ownersView } from '../../server/test/furnished';
@@ -14,6 +16,7 @@ import { until } from '../../server/test/process';
 import { serverWithCars } from '../../server/test/readings';
 import { forThisFile, missingFiles, runningServer, signUp } from './deployment';
 import { startSeaweed } from './seaweed';
+import { startRelay } from './tcp-relay';
 import { expectExactly, startWriter } from './writers';
 
 const postgres = forThisFile(() => startPostgres({ durable: true }));
@@ -39,6 +42,33 @@ it('says that the database is away while it restarts, and carries on by itself',
   for (const writer of writers) await expectExactly(writer);
   expect(await missingFiles(env)).toEqual([]);
 });
+
+it('replaces connections that go silent, and frees the locks that they held', async () => {
+  const stores = await emptyStores(postgres().url);
+  const relay = await startRelay(stores.DATABASE_URL!);
+  const { url, admin } = await runningServer({ ...stores, DATABASE_URL: relay.url });
+  const owner = await signUp(url);
+  const { contract } = await furnish(admin, owner);
+  const burst = async () => {
+    const replies = await Promise.all(Array.from({ length: 30 }, () => owner.get('/assets')));
+    return new Set(replies.map(({ status }) => status));
+  };
+
+  // The claim waits for the counter's lock, and gets it just after its connection has gone silent.
+  const direct = new pg.Client(stores.DATABASE_URL);
+  await direct.connect();
+  await direct.query('begin; select * from "claimCounter" for update');
+  const stranded = fileClaim(owner, contract.id, {}, 'stranded');
+  await until('the claim to wait', async () => (await direct.query('select from pg_locks where not granted')).rowCount);
+  await burst();
+  relay.silence();
+  await direct.end();
+
+  expect(await burst()).toContain(503);
+  expect((await stranded).body.code).toBe('database_unavailable');
+  expect(await burst()).toEqual(new Set([200]));
+  expect((await fileClaim(owner, contract.id, {}, 'stranded')).status).toBe(201);
+}, 55_000);
 
 function fillDisk(file: string) {
   expect(() => {

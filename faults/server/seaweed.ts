@@ -6,8 +6,8 @@ import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 import { CreateBucketCommand, DeleteObjectCommand, PutObjectCommand, S3Client } from '@aws-sdk/client-s3';
-import getPort from 'get-port';
 
+import { reservePort } from '../../server/test/ports';
 import { removeFolder, temporaryFolder, until } from '../../server/test/process';
 
 const CREDENTIALS = { accessKeyId: 'test', secretAccessKey: 'test-secret' };
@@ -31,7 +31,7 @@ export async function startSeaweed() {
   writeFileSync(config, JSON.stringify({ identities: [{ name: 'test', credentials, actions: ['Admin'] }] }));
 
   const ports: Record<string, number> = {};
-  for (const part of PARTS) for (const flag of ['port', 'port.grpc']) ports[`${part}.${flag}`] = await getPort();
+  for (const part of PARTS) for (const flag of ['port', 'port.grpc']) ports[`${part}.${flag}`] = await reservePort();
   const flags = {
     ...ports,
     dir: home,

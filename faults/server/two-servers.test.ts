@@ -1,4 +1,3 @@
-import getPort from 'get-port';
 import { describe, expect, it } from 'vitest';
 
 import { readSettings } from '../../server/src/core/settings';
@@ -10,6 +9,7 @@ import { fileStoreContract } from '../../server/test/file-store-contract';
 import { furnish } from '../../server/test/furnished';
 import { emptyStores, testFolder } from '../../server/test/harness';
 import { addAsset } from '../../server/test/owners';
+import { reservePort } from '../../server/test/ports';
 import { startPostgres } from '../../server/test/postgres';
 import { until } from '../../server/test/process';
 import { ADA, enterThrough, newAuthorization, submitForm } from '../../server/test/sign-in';
@@ -31,7 +31,7 @@ describe('the S3 store', () => {
 /** They start, and so migrate, at the same time. Each request goes to the other one. */
 async function twoServers(options = {}) {
   const shared = { ...(await emptyStores(postgres().url)), ...(await seaweed().newBucket()) };
-  const ports = [String(await getPort()), String(await getPort())];
+  const ports = [String(await reservePort()), String(await reservePort())];
   const PUBLIC_URL = `http://localhost:${ports[0]}`;
   const servers = await Promise.all(
     ports.map((PORT) => runningServer({ ...shared, PORT, PUBLIC_URL, DATA_DIR: testFolder() }, options)),
@@ -40,6 +40,13 @@ async function twoServers(options = {}) {
   const either = () => servers[turn++ % 2]!.url;
   return { servers, either, admin: clientFor(either, servers[0]!.admin.token) };
 }
+
+it('of two servers that start together with separate disks, one refuses and names the cause', async () => {
+  const shared = await emptyStores(postgres().url);
+  const starts = await Promise.allSettled([1, 2].map(() => runningServer({ ...shared, DATA_DIR: testFolder() })));
+  const refusals = starts.flatMap((start) => (start.status === 'rejected' ? start.reason.message : []));
+  expect(refusals).toEqual([expect.stringContaining('must share their files')]);
+});
 
 describe('two servers on one PostgreSQL and one S3 store', () => {
   it('share sign-in codes, sessions and the count of guesses', async () => {

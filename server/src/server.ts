@@ -1,14 +1,16 @@
 import { buildApp } from './app';
 import { createBackground } from './core/background';
 import type { Context } from './core/context';
-import { withAdvisoryLock } from './core/database';
+import { openDatabase, withAdvisoryLock } from './core/database';
 import { createLog } from './core/log';
 import { migrate } from './core/migrate';
 import type { Settings } from './core/settings';
 import { openStores } from './core/stores';
 import type { Module } from './core/module';
+import { recoverFromRestore } from './services/backup/restored';
 import { refuseOtherModesData } from './services/deployment';
 import { trackingOrphans } from './services/orphan-files';
+import { refuseSeparateFileStore } from './services/shared-files';
 import { modules as productModules } from './modules';
 
 const HANG_UP_EVERY_MS = 100;
@@ -28,7 +30,8 @@ export async function openServer(
 ) {
   const log = createLog(settings);
   const { db, files } = await openStores(settings, log);
-  await migrate(db);
+  const untimedDb = settings.databaseUrl ? await openDatabase(settings, log, { timeouts: false }) : null;
+  await migrate(untimedDb ?? db).finally(() => untimedDb?.destroy());
 
   const releases: Parameters<Context['onClose']>[0][] = [];
   const ctx: Context = {
@@ -49,7 +52,11 @@ export async function openServer(
     modules.flatMap(({ jobs = [] }) => jobs),
     modules.flatMap(({ sweeps = [] }) => sweeps),
   );
-  const { app, routes } = await withAdvisoryLock(db, () => buildApp(ctx, modules));
+  const { app, routes } = await withAdvisoryLock(db, async () => {
+    await refuseSeparateFileStore(ctx, files);
+    await recoverFromRestore(ctx);
+    return buildApp(ctx, modules);
+  });
 
   async function close() {
     // A kept-alive connection that is busy now would otherwise stay open after its reply, and hold up the close.

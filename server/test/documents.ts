@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
 
 import type { Context } from '../src/core/context';
+import { MARKER_PREFIX } from '../src/services/shared-files';
 import type { Client } from './client';
 
 /** The place named in the tags of the located photos. */
@@ -59,6 +60,6 @@ export const uploadDocument = (
 
 export async function storedFileIds({ files }: Pick<Context, 'files'>) {
   const ids: string[] = [];
-  for await (const id of files.list()) ids.push(id);
+  for await (const id of files.list()) if (!id.startsWith(MARKER_PREFIX)) ids.push(id);
   return ids;
 }

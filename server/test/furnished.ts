@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Context } from '../src/core/context';
+import { tableNames } from '../src/core/database';
 import { untyped } from '../src/models/any-table';
-import { tableNames } from '../src/services/backup/rows';
 import { fileClaim, uploadPhoto } from './claims';
 import type { Client } from './client';
 import { accepted, linkedContract } from './contracts';

@@ -32,10 +32,17 @@ interface TestServerOptions extends Pick<ServerOptions, 'extraModules'> {
   /** Pass another test server's `env` to share its database and files. */
   env?: Record<string, string>;
   mode?: Mode;
+  /** Where the clock starts, if not at `TEST_START`. */
+  startAt?: number;
 }
 
 /** The real server on an empty database, SQLite or PostgreSQL as the Vitest project says. It closes with the test. */
-export async function testServer({ env: given = {}, mode = 'production', extraModules }: TestServerOptions = {}) {
+export async function testServer({
+  env: given = {},
+  mode = 'production',
+  extraModules,
+  startAt,
+}: TestServerOptions = {}) {
   const env: Record<string, string> = {
     LOG_LEVEL: 'error',
     REQUESTS_PER_MINUTE: '0',
@@ -44,7 +51,7 @@ export async function testServer({ env: given = {}, mode = 'production', extraMo
   };
   if (!env.DATA_DIR) Object.assign(env, await emptyStores());
 
-  let time = Date.parse(TEST_START);
+  let time = startAt ?? Date.parse(TEST_START);
   const server = await openServer(readSettings(env, mode), {
     now: () => new Date(time),
     extraModules,

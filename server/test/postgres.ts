@@ -7,9 +7,11 @@ import path from 'node:path';
 import pg from 'pg';
 import { reservePort } from './ports';
 
+export const postgresProgram = (name: string) =>
+  path.join(execFileSync('pg_config', ['--bindir'], { encoding: 'utf8' }).trim(), name);
+
 /** A throw-away PostgreSQL on loopback, from the programs that `pg_config` points to. */
 export async function startPostgres({ durable = false } = {}) {
-  const bin = execFileSync('pg_config', ['--bindir'], { encoding: 'utf8' }).trim();
   const home = mkdtempSync(path.join(tmpdir(), 'warranty-garage-pg-'));
   const data = path.join(home, 'data');
   const port = await reservePort();
@@ -18,7 +20,7 @@ export async function startPostgres({ durable = false } = {}) {
   chmodSync(home, asUser.length > 0 ? 0o777 : 0o700);
 
   const run = (program: string, ...args: string[]) => {
-    const [command, ...rest] = [...asUser, path.join(bin, program), '-D', data, ...args];
+    const [command, ...rest] = [...asUser, postgresProgram(program), '-D', data, ...args];
     execFileSync(command!, rest, { cwd: home, stdio: 'pipe' });
   };
   const options = `-h 127.0.0.1 -p ${port} -k ${home} -c max_connections=300 -c fsync=${durable ? 'on' : 'off'}`;

@@ -32,6 +32,8 @@ export const submitForm = (target: Target, url: string, fields: Record<string, s
     ...(from && { 'x-forwarded-for': from }),
   });
 
+export const resetTokenOf = (link: string) => new URLSearchParams(new URL(link).hash.slice(1)).get('token')!;
+
 /** Goes through a hosted page as the app does, and returns the session. */
 export async function enterThrough(target: Target, page: string, fields = ADA, overrides = {}) {
   const authorization = newAuthorization(overrides);

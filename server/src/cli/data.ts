@@ -5,10 +5,15 @@ import { sql } from 'kysely';
 
 import { SQLITE_FILE } from '../core/database';
 import { createLog } from '../core/log';
+import { schemaVersion } from '../core/migrate';
 import type { Settings } from '../core/settings';
 import { movedMarker, openStores, type Stores } from '../core/stores';
 import type { Db } from '../models/tables';
-import { copyDeployment, modeOf } from '../services/backup/copy';
+import { copyDeployment, type CopyOptions, modeOf } from '../services/backup/copy';
+import { markRestored } from '../services/backup/restored';
+
+const AFTER_RESTORE =
+  'The backup’s admin keys will be off. Start the server, check `admin keys list`, and run `admin keys confirm NAME…`.';
 
 /** A backup is laid out as a data folder: SQLite, with the files beside it. */
 const inFolder = (settings: Settings, folder: string): Settings => ({
@@ -32,18 +37,24 @@ async function takeExclusively(db: Db): Promise<void> {
 }
 
 async function withStores<Result>(settings: Settings, use: (stores: Stores) => Promise<Result>): Promise<Result> {
-  const stores = await openStores(settings, createLog(settings));
+  const stores = await openStores(settings, createLog(settings), { timeouts: false });
   return use(stores).finally(() => stores.db.destroy());
 }
 
-async function copy(from: Settings, to: Settings, how: { live?: boolean; exclusive?: boolean; rowsOnly?: boolean }) {
-  const nothingThere = new Error(`There is no complete Warranty Garage data in ${placeOf(from)}.`);
-  if (!from.databaseUrl && !existsSync(path.join(from.dataDir, SQLITE_FILE))) throw nothingThere;
+/** Opens a deployment that a server of this release, or an earlier one, has used. */
+async function withDeployment(settings: Settings, use: (stores: Stores, mode: string) => Promise<void>) {
+  const noData = new Error(`There is no complete Warranty Garage data in ${placeOf(settings)}.`);
+  if (!settings.databaseUrl && !existsSync(path.join(settings.dataDir, SQLITE_FILE))) throw noData;
+  await withStores(settings, async (stores) => {
+    const mode = (await schemaVersion(stores.db)) && (await modeOf(stores.db));
+    if (!mode) throw noData;
+    await use(stores, mode);
+  });
+}
 
-  await withStores(from, async (source) => {
-    const mode = await modeOf(source.db);
-    if (!mode) throw nothingThere;
-    if (how.exclusive) await takeExclusively(source.db);
+async function copy(from: Settings, to: Settings, how: CopyOptions) {
+  await withDeployment(from, async (source, mode) => {
+    if (how.move) await takeExclusively(source.db);
     const addTables = mode === 'sandbox' ? (await import('../../sandbox')).addSandboxTables : undefined;
     const { rows, files, missing } = await withStores(to, (target) =>
       copyDeployment(source, target, { ...how, addTables }),
@@ -60,11 +71,19 @@ export async function backup(settings: Settings, folder: string): Promise<void> 
   await copy(settings, inFolder(settings, folder), { live: true });
 }
 
-export const restore = (settings: Settings, folder: string) => copy(inFolder(settings, folder), settings, {});
+export async function restore(settings: Settings, folder: string): Promise<void> {
+  await copy(inFolder(settings, folder), settings, {});
+  console.log(AFTER_RESTORE);
+}
+
+export async function restored(settings: Settings): Promise<void> {
+  await withDeployment(settings, ({ db }) => markRestored(db));
+  console.log(AFTER_RESTORE);
+}
 
 export async function move(settings: Settings): Promise<void> {
   if (!settings.databaseUrl) throw new Error('Set DATABASE_URL to the empty PostgreSQL database to move to.');
-  await copy(inFolder(settings, settings.dataDir), settings, { exclusive: true, rowsOnly: !settings.s3 });
+  await copy(inFolder(settings, settings.dataDir), settings, { move: true, rowsOnly: !settings.s3 });
   writeFileSync(movedMarker(settings), '');
   console.log('Start the server with these same settings. The SQLite file is unchanged, and no longer used.');
 }

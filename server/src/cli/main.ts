@@ -22,7 +22,7 @@ program
   .option('--sandbox', 'add simulated vehicles and sample contracts')
   .action(async (options: ModeOption) => (await import('./serve')).serve(options));
 
-function dataCommand(name: 'backup' | 'restore' | 'move', description: string) {
+function dataCommand(name: 'backup' | 'restore' | 'restored' | 'move', description: string) {
   const command = program.command(name).description(description).option('--sandbox', 'work on the sandbox’s data');
   return command.action(async () => {
     const { readSettings } = await import('../core/settings');
@@ -35,6 +35,7 @@ dataCommand('backup', 'copy the database and files into a new folder; the server
   '<folder>',
 );
 dataCommand('restore', 'copy a backup into an empty DATA_DIR, or an empty DATABASE_URL').argument('<folder>');
+dataCommand('restored', 'after a point-in-time or disk restore, keep old claim numbers and keys from being reused');
 dataCommand('move', 'copy DATA_DIR’s SQLite database to DATABASE_URL, and its files to S3_BUCKET if that is set');
 
 program.addCommand(adminCommand());

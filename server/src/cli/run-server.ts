@@ -6,7 +6,7 @@ import { lacksTrustedProxy, refusePlainHttpInPublic } from '../core/exposure';
 import { type Mode, readSettings } from '../core/settings';
 import type { Module } from '../core/module';
 import { openServer, type Server } from '../server';
-import { writeLocalAccess } from '../services/admin/local-access';
+import { keepLocalAccess, writeLocalAccess } from '../services/admin/local-access';
 import { reportFailure } from './failure';
 
 /** Under the 30 seconds that process managers usually allow. */
@@ -39,7 +39,9 @@ export async function runServer(environment: NodeJS.ProcessEnv, mode: Mode, extr
   const settings = readSettings({ ...environment, PORT }, mode);
   refusePlainHttpInPublic(settings);
 
-  const server = await openServer(settings, { extraModules: extras?.modules });
+  const server = await openServer(settings, {
+    extraModules: [{ sweeps: [keepLocalAccess] }, ...(extras?.modules ?? [])],
+  });
   const { app, ctx, background } = server;
   const hints = extras ? await withAdvisoryLock(ctx.db, () => extras.prepare(ctx)) : [];
   await app.listen({ host: settings.host, port: settings.port }).catch((cause: unknown) => {
@@ -50,6 +52,8 @@ export async function runServer(environment: NodeJS.ProcessEnv, mode: Mode, extr
   stopOnSignal(server);
 
   if (lacksTrustedProxy(settings)) ctx.log.warn('TRUSTED_PROXIES is not set, so all owners share the proxy’s limits');
+  if (!extras && !settings.administratorPhone)
+    ctx.log.warn('ADMINISTRATOR_PHONE is not set, so owners get no call button');
   const ready = `Warranty Garage${extras ? ` (${mode})` : ''} is running at ${settings.publicUrl}`;
   if (extras) console.log(['', ready, '', ...hints, ''].join('\n'));
   else ctx.log.info(ready);

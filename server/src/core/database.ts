@@ -1,11 +1,13 @@
 import path from 'node:path';
+import { setTimeout as delay } from 'node:timers/promises';
 
 import Sqlite from 'better-sqlite3';
-import { type Dialect, Kysely, PostgresDialect, sql, SqliteAdapter, SqliteDialect } from 'kysely';
+import { type Dialect, Kysely, sql, SqliteAdapter, SqliteDialect } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Logger } from 'pino';
 
 import type { Db } from '../models/tables';
+import { postgresDialect } from './postgres';
 import type { Settings } from './settings';
 
 export const SQLITE_FILE = 'warranty-garage.db';
@@ -13,7 +15,7 @@ export const SQLITE_FILE = 'warranty-garage.db';
 /** The cache is 4 MB of our own; the system's holds the rest of the file. */
 const PRAGMAS = ['journal_mode = WAL', 'synchronous = FULL', 'foreign_keys = ON', 'cache_size = -4000'];
 const CACHED_STATEMENTS = 300;
-const CONNECT_TIMEOUT_MS = 5000;
+const LOCK_POLL_MS = 100;
 
 /** SQLite can roll back schema changes, but Kysely migrates in a transaction only where the adapter says so. */
 class TransactionalSqliteDialect extends SqliteDialect {
@@ -41,30 +43,44 @@ function sqliteDialect(file: string): Dialect {
   });
 }
 
-async function postgresDialect(connectionString: string, log: Logger): Promise<Dialect> {
-  const { default: pg } = await import('pg');
-  const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: CONNECT_TIMEOUT_MS, keepAlive: true });
-  pool.on('error', (err) => log.warn({ err }, 'lost an idle database connection'));
-  // A connection lost in mid-use fails its query, and also emits an error that would otherwise end the process.
-  pool.on('connect', (client) => client.on('error', () => undefined));
-  await pool.query('select 1').catch((cause: unknown) => {
-    throw new Error('Can’t use the database at DATABASE_URL.', { cause });
-  });
-  return new PostgresDialect({ pool });
-}
-
 export const isSqlite = (db: Db): boolean => db.getExecutor().adapter instanceof SqliteAdapter;
+
+/** Every table in the database, ours or not. */
+export async function tableNames(db: Db): Promise<string[]> {
+  const query = isSqlite(db)
+    ? sql<{ name: string }>`select name from sqlite_master where type = 'table'`
+    : sql<{ name: string }>`select tablename as name from pg_tables where schemaname = current_schema()`;
+  const { rows } = await query.execute(db);
+  return rows.map(({ name }) => name).filter((name) => !/^(sqlite|kysely)_/.test(name));
+}
 
 /** Servers that start together on one PostgreSQL do this work one after another. */
 export function withAdvisoryLock<Result>(db: Db, work: () => Promise<Result>): Promise<Result> {
   if (isSqlite(db)) return work();
   return db.transaction().execute(async (trx) => {
-    await sql`select pg_advisory_xact_lock(hashtext('warranty-garage start'))`.execute(trx);
+    await sql`set local idle_in_transaction_session_timeout = 0`.execute(trx);
+    // Polled, because a wait could outlast the statement timeout.
+    const tryLock = sql<{
+      locked: boolean;
+    }>`select pg_try_advisory_xact_lock(hashtext('warranty-garage start')) as locked`;
+    while (!(await tryLock.execute(trx)).rows[0]?.locked) await delay(LOCK_POLL_MS);
     return work();
   });
 }
 
-export async function openDatabase({ databaseUrl, dataDir, mode }: Settings, log: Logger): Promise<Db> {
-  const sqliteFile = mode === 'stand-in' ? ':memory:' : path.join(dataDir, SQLITE_FILE);
-  return new Kysely({ dialect: databaseUrl ? await postgresDialect(databaseUrl, log) : sqliteDialect(sqliteFile) });
+export const openMemoryDatabase = (): Db => new Kysely({ dialect: sqliteDialect(':memory:') });
+
+export interface DatabaseOptions {
+  /** PostgreSQL's time limits on statements and transactions. Migrations and copies turn them off. */
+  timeouts?: boolean;
+}
+
+export async function openDatabase(
+  { databaseUrl, dataDir, mode }: Settings,
+  log: Logger,
+  { timeouts = true }: DatabaseOptions = {},
+): Promise<Db> {
+  if (databaseUrl) return new Kysely({ dialect: await postgresDialect(databaseUrl, log, timeouts) });
+  if (mode === 'stand-in') return openMemoryDatabase();
+  return new Kysely({ dialect: sqliteDialect(path.join(dataDir, SQLITE_FILE)) });
 }

@@ -9,6 +9,8 @@ import { builtFile } from './package-files';
 /** `production` is plain `serve`. The stand-in is for tests and scripts, and is not in the package. */
 export type Mode = 'production' | 'sandbox' | 'stand-in';
 
+export const MAX_QUOTA_MB = 10_000_000;
+
 const wholeNumber = (max: number) => {
   const error = `Use a whole number from 0 to ${max}.`;
   return z.coerce.number(error).int(error).min(0, error).max(max, error);
@@ -49,6 +51,7 @@ const environmentSchema = z
     ADMINISTRATOR_NAME: z.string().optional(),
     ADMINISTRATOR_PHONE: z.string().optional(),
     PRIVACY_URL: address(/^https?$/, 'https://example.com/privacy').optional(),
+    STORAGE_QUOTA_MB: wholeNumber(MAX_QUOTA_MB).default(1000),
     REQUESTS_PER_MINUTE: wholeNumber(1_000_000_000).default(3000),
     LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).optional(),
   })
@@ -95,6 +98,8 @@ export function readSettings(variables: NodeJS.ProcessEnv, mode: Mode) {
     administratorName: env.ADMINISTRATOR_NAME ?? null,
     administratorPhone: env.ADMINISTRATOR_PHONE ?? null,
     privacyUrl: env.PRIVACY_URL,
+    /** For each account that staff haven't given its own. */
+    storageQuotaMb: env.STORAGE_QUOTA_MB,
     /** For each address. 0 turns the limit off. */
     requestsPerMinute: env.REQUESTS_PER_MINUTE,
     logLevel: env.LOG_LEVEL ?? (mode === 'production' ? 'info' : 'warn'),

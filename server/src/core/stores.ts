@@ -7,7 +7,7 @@ import type { Logger } from 'pino';
 import type { Db } from '../models/tables';
 import { diskStore } from '../providers/files/disk-store';
 import type { FileStore } from '../providers/files/file-store';
-import { openDatabase } from './database';
+import { type DatabaseOptions, openDatabase } from './database';
 import type { Settings } from './settings';
 import { incomingFolder } from './upload';
 
@@ -28,7 +28,7 @@ async function openFiles(settings: Settings): Promise<FileStore> {
   return s3Store(settings.s3, incomingFolder(settings));
 }
 
-export async function openStores(settings: Settings, log: Logger): Promise<Stores> {
+export async function openStores(settings: Settings, log: Logger, options?: DatabaseOptions): Promise<Stores> {
   if (!settings.databaseUrl && existsSync(movedMarker(settings))) {
     throw new Error(
       `This data was moved to PostgreSQL. Set DATABASE_URL, or delete ${movedMarker(settings)} to go back.`,
@@ -37,5 +37,5 @@ export async function openStores(settings: Settings, log: Logger): Promise<Store
   await mkdir(settings.dataDir, { recursive: true, mode: 0o700 }).catch((cause: unknown) => {
     throw new Error(`Can’t keep data in the folder ${settings.dataDir}.`, { cause });
   });
-  return { db: await openDatabase(settings, log), files: await openFiles(settings) };
+  return { db: await openDatabase(settings, log, options), files: await openFiles(settings) };
 }

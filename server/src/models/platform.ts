@@ -1,3 +1,5 @@
+export type DeploymentKey = 'mode' | 'databaseId' | 'fileStoreMarker';
+
 export interface PlatformTables {
   outbox: { id: string; kind: string; payload: string; runAt: string; attempts: number };
   throttles: { keyHash: string; tries: number; resetAt: string };
@@ -5,6 +7,6 @@ export interface PlatformTables {
   newFiles: { id: string; writtenAt: string };
   /** While a backup runs, no file is removed. */
   backupHolds: { id: string; expiresAt: string };
-  /** What the first start settles: the mode. */
-  deployment: { name: string; value: string };
+  /** What a server checks as it starts. */
+  deployment: { name: DeploymentKey; value: string };
 }

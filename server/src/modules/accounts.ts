@@ -1,12 +1,13 @@
 import type { Module } from '../core/module';
 import { accountPages } from '../routers/account-pages';
-import { accountRoutes, passwordResetRoutes, sessionRoutes } from '../routers/accounts';
+import { accountRoutes, sessionRoutes } from '../routers/accounts';
+import { adminAccountRoutes } from '../routers/admin-accounts';
 import { mailResetLink } from '../services/accounts/password-reset';
 import { forgetExpiredCredentials } from '../services/accounts/sessions';
 
 export const accounts: Module = {
   owner: [accountRoutes],
-  admin: [passwordResetRoutes],
+  admin: [adminAccountRoutes],
   open: [sessionRoutes],
   pages: [accountPages],
   jobs: [mailResetLink],

@@ -3,7 +3,7 @@ import type { Settings } from '../core/settings';
 import type { Authorization } from '../services/accounts/codes';
 import { MIN_PASSWORD_LENGTH } from '../services/accounts/credentials';
 import { type Field, field, notice } from './fields';
-import { html } from './html';
+import { type Html, html } from './html';
 import type { Page } from './layout';
 
 /** A form that came back refused. It is drawn again with what was typed, passwords aside. */
@@ -21,15 +21,20 @@ const NEW_PASSWORD: Field = {
   hint: `At least ${MIN_PASSWORD_LENGTH} characters.`,
 };
 
-function form(fields: Field[], action: string, refusal?: Refusal) {
+function form(
+  fields: Field[],
+  action: string,
+  refusal?: Refusal,
+  { target, hidden }: { target?: string; hidden?: Html } = {},
+) {
   const errors = refusal?.problem.extras.errors;
   const inputs = fields.map((input) => {
     const typed = refusal?.typed[input.name];
     const value = typeof typed === 'string' && input.type !== 'password' ? typed : undefined;
     return field({ ...input, value, error: errors?.find((error) => error.field === input.name)?.message });
   });
-  return html`<form method="post" novalidate>
-    ${!errors && notice(refusal?.problem.message)} ${inputs}
+  return html`<form method="post" ${target && html`action="${target}"`} novalidate>
+    ${!errors && notice(refusal?.problem.message)} ${inputs} ${hidden}
     <button class="button">${action}</button>
   </form>`;
 }
@@ -69,8 +74,9 @@ export const askStaffPage = (authorization: Authorization, settings: Settings): 
       Ask ${settings.administratorName ?? 'your contract administrator'} for a link to choose a new one.
     </p>
     ${
-      settings.administratorPhone &&
-      html`<a class="button" href="tel:${settings.administratorPhone}">Call ${settings.administratorPhone}</a>`
+      settings.administratorPhone
+        ? html`<a class="button" href="tel:${settings.administratorPhone}">Call ${settings.administratorPhone}</a>`
+        : html`<p class="muted">Look for the phone number on your contract.</p>`
     }
     ${link('sign-in', 'Back to sign in', authorization, 'secondary')}`,
 });
@@ -81,10 +87,28 @@ export const linkSentPage = (authorization: Authorization): Page => ({
     ${link('sign-in', 'Back to sign in', authorization, 'secondary')}`,
 });
 
-export const resetPasswordPage = (refusal?: Refusal): Page => ({
+/** Moves the link's token from the fragment into the form. Submitting a dead link shows why it doesn't work. */
+const RESET_SCRIPT = `
+const form = document.forms[0];
+async function readToken() {
+  const token = new URLSearchParams(location.hash.slice(1)).get('token') ?? form.token.value;
+  form.token.value = token;
+  const reply = await fetch('/auth/reset-password/check', { method: 'POST', body: new URLSearchParams({ token }) });
+  if (reply.status === 410) form.submit();
+}
+addEventListener('hashchange', readToken);
+readToken();`;
+
+export const resetPasswordPage = (token = '', refusal?: Refusal): Page => ({
   title: 'Choose a new password',
+  script: RESET_SCRIPT,
   body: html`<p class="muted">This signs you out on every device.</p>
-    ${form([{ ...NEW_PASSWORD, label: 'New password' }], 'Save password', refusal)}`,
+    <noscript>${notice('Turn on JavaScript to use this link.')}</noscript>
+    ${form([{ ...NEW_PASSWORD, label: 'New password' }], 'Save password', refusal, {
+      // Not the link's own address, or a link opened in the same tab afterwards would only change the fragment.
+      target: '/auth/reset-password?submitted',
+      hidden: html`<input type="hidden" name="token" value="${token}" />`,
+    })}`,
 });
 
 const OPEN_WEB_APP = html`<a class="button secondary" href="/">Open in this browser</a>`;
@@ -94,6 +118,16 @@ export const passwordChangedPage: Page = {
   body: html`<p class="muted">Go back to the app and sign in with your new password.</p>
     ${OPEN_WEB_APP}`,
 };
+
+/** Adds who runs this service, and their privacy policy. */
+export const withProvider = (page: Page, { administratorName, privacyUrl }: Settings): Page => ({
+  ...page,
+  body: html`${page.body}
+    <footer>
+      ${administratorName && html`<p class="muted">Provided by ${administratorName}</p>`}
+      ${privacyUrl && html`<a class="button quiet" href="${privacyUrl}" target="_blank" rel="noreferrer">Privacy policy</a>`}
+    </footer>`,
+});
 
 export const problemPage = ({ message, code }: Problem): Page => ({
   title: 'That didn’t work',

@@ -10,6 +10,8 @@ export interface Page {
   body: Html;
   /** CSS of our own, added to the base styles. Inline `style` attributes are blocked. */
   styles?: string;
+  /** A script of our own, run once the page is drawn. It may call this server. */
+  script?: string;
   /** Addresses off this server that a form on the page may be redirected to. */
   leadsTo?: string[];
   /** Content-Security-Policy directives to add or replace. By default a page has no scripts and loads nothing. */
@@ -32,10 +34,13 @@ function formTarget(address: string): string {
   return origin === 'null' || hostname.startsWith('[') ? protocol : origin;
 }
 
-function policyFor({ leadsTo = [], policy }: Page, styles: string): string {
+const hashSource = (inline: string) => `'sha256-${hash('sha256', inline, 'base64')}'`;
+
+function policyFor({ leadsTo = [], policy, script }: Page, styles: string): string {
   const directives = {
     'default-src': "'none'",
-    'style-src': `'sha256-${hash('sha256', styles, 'base64')}'`,
+    'style-src': hashSource(styles),
+    ...(script && { 'script-src': hashSource(script), 'connect-src': "'self'" }),
     'img-src': "'self' data:",
     'form-action': ["'self'", ...leadsTo.map(formTarget)].join(' '),
     'base-uri': "'none'",
@@ -67,7 +72,7 @@ export function sendPage(reply: FastifyReply, page: Page): FastifyReply {
         ${new Html(`<style>${styles}</style>`)}
       </head>
       <body>
-        ${page.bare ? page.body : column(page)}
+        ${page.bare ? page.body : column(page)} ${page.script && new Html(`<script>${page.script}</script>`)}
       </body>
     </html>`;
   return reply

@@ -28,6 +28,7 @@ h2 { font-size: 1.125rem; font-weight: 700; }
 a { color: var(--accent-text); font-weight: 600; }
 .muted { color: var(--muted); }
 .caption { color: var(--muted); font-size: 0.8125rem; }
+footer { text-align: center; }
 .card { padding: 16px; border: 1px solid var(--hairline); border-radius: 16px; background: var(--card); }
 .chip {
   justify-self: start; padding: 4px 10px; border-radius: 99px; font-size: 0.75rem; font-weight: 700;

@@ -15,24 +15,25 @@ const SEE_OTHER = 303;
 
 const typedInto = (request: FastifyRequest): Record<string, unknown> => ({ ...(request.body as object) });
 
-/** A route's options that answer a failure with its form again. If that throws, the scope's handler takes over. */
-const redrawing = (form: (request: FastifyRequest, refusal: pages.Refusal) => Page) => ({
-  errorHandler(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
-    const problem = beginProblemReply(error, request, reply);
-    void sendPage(reply, form(request, { typed: typedInto(request), problem }));
-  },
-});
+const resetToken = (request: FastifyRequest) => z.string().catch('').parse(typedInto(request).token);
 
 export const accountPages: Router = (api, ctx) => {
+  const send = (reply: FastifyReply, page: Page) => sendPage(reply, pages.withProvider(page, ctx.settings));
   const authorization = (request: FastifyRequest) => readAuthorization(ctx, request.query);
-  const resetToken = (request: FastifyRequest) =>
-    z.object({ token: z.string() }).catch({ token: '' }).parse(request.query).token;
+
+  /** Route options that answer a failure with the form again. If that throws, the scope's handler takes over. */
+  const redrawing = (form: (request: FastifyRequest, refusal: pages.Refusal) => Page) => ({
+    errorHandler(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
+      const problem = beginProblemReply(error, request, reply);
+      void send(reply, form(request, { typed: typedInto(request), problem }));
+    },
+  });
 
   api.setErrorHandler((error: FastifyError, request, reply) =>
-    sendPage(reply, pages.problemPage(beginProblemReply(error, request, reply))),
+    send(reply, pages.problemPage(beginProblemReply(error, request, reply))),
   );
 
-  api.get('/auth/sign-in', (request, reply) => sendPage(reply, pages.signInPage(authorization(request))));
+  api.get('/auth/sign-in', (request, reply) => send(reply, pages.signInPage(authorization(request))));
 
   api.post(
     '/auth/sign-in',
@@ -44,7 +45,7 @@ export const accountPages: Router = (api, ctx) => {
     },
   );
 
-  api.get('/auth/create-account', (request, reply) => sendPage(reply, pages.createAccountPage(authorization(request))));
+  api.get('/auth/create-account', (request, reply) => send(reply, pages.createAccountPage(authorization(request))));
 
   api.post(
     '/auth/create-account',
@@ -58,10 +59,7 @@ export const accountPages: Router = (api, ctx) => {
 
   api.get('/auth/forgot-password', (request, reply) => {
     const asked = authorization(request);
-    return sendPage(
-      reply,
-      ctx.settings.mail ? pages.forgotPasswordPage(asked) : pages.askStaffPage(asked, ctx.settings),
-    );
+    return send(reply, ctx.settings.mail ? pages.forgotPasswordPage(asked) : pages.askStaffPage(asked, ctx.settings));
   });
 
   api.post(
@@ -71,21 +69,27 @@ export const accountPages: Router = (api, ctx) => {
       const asked = authorization(request);
       if (!ctx.settings.mail) throw notFound('mail service');
       await requestResetMail(ctx, typedInto(request), clientAddress(request));
-      return sendPage(reply, pages.linkSentPage(asked));
+      return send(reply, pages.linkSentPage(asked));
     },
   );
 
-  api.get('/auth/reset-password', async (request, reply) => {
+  api.get('/auth/reset-password', (_request, reply) => send(reply, pages.resetPasswordPage()));
+
+  api.post('/auth/reset-password/check', async (request, reply) => {
     await checkResetLink(ctx, resetToken(request));
-    return sendPage(reply, pages.resetPasswordPage());
+    return reply.status(204).send();
   });
 
   api.post(
     '/auth/reset-password',
-    redrawing((_request, refusal) => pages.resetPasswordPage(refusal)),
+    redrawing((request, refusal) =>
+      refusal.problem.code === 'link_expired'
+        ? pages.problemPage(refusal.problem)
+        : pages.resetPasswordPage(resetToken(request), refusal),
+    ),
     async (request, reply) => {
       await resetPassword(ctx, resetToken(request), typedInto(request));
-      return sendPage(reply, pages.passwordChangedPage);
+      return send(reply, pages.passwordChangedPage);
     },
   );
 };

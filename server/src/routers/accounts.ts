@@ -1,17 +1,9 @@
-import {
-  instantSchema,
-  sessionRequestSchema,
-  sessionSchema,
-  userChangesSchema,
-  userSchema,
-} from '@warranty-garage/domain/schemas';
-import * as z from 'zod';
+import { sessionRequestSchema, sessionSchema, userChangesSchema, userSchema } from '@warranty-garage/domain/schemas';
 
 import { sendProblem } from '../core/error-handler';
 import type { Router } from '../core/module';
 import { redeemCode } from '../services/accounts/codes';
 import { deleteAccount } from '../services/accounts/deletion';
-import { emailFormSchema, issueResetLink } from '../services/accounts/password-reset';
 import { endSession } from '../services/accounts/sessions';
 import { getUser, updateUser } from '../services/accounts/users';
 import { noContent } from './params';
@@ -67,20 +59,5 @@ export const accountRoutes: Router = (api, ctx) => {
       await deleteAccount(ctx, ownerId);
       return reply.status(204).send();
     },
-  );
-};
-
-export const passwordResetRoutes: Router = (api, ctx) => {
-  api.post(
-    '/password-resets',
-    {
-      schema: {
-        tags: ['Admin: accounts'],
-        summary: 'Issue a single-use link with which an owner chooses a new password',
-        body: emailFormSchema,
-        response: { 201: z.object({ url: z.string(), expiresAt: instantSchema }) },
-      },
-    },
-    async ({ adminName, body }, reply) => reply.status(201).send(await issueResetLink(ctx, adminName, body.email)),
   );
 };

@@ -4,6 +4,7 @@ import type { Router } from '../core/module';
 import { auditEntrySchema, auditQuerySchema, listAudit } from '../services/admin/audit';
 import {
   adminKeySchema,
+  confirmAdminKey,
   issueAdminKey,
   keyNameSchema,
   listAdminKeys,
@@ -23,6 +24,14 @@ export const adminKeyRoutes: Router = (api, ctx) => {
     '/keys',
     { schema: { tags, summary: 'Make a named key, shown once', body: named, response: { 201: newAdminKeySchema } } },
     async ({ adminName, body }, reply) => reply.status(201).send(await issueAdminKey(ctx, adminName, body.name)),
+  );
+
+  api.post(
+    '/keys/:name/confirm',
+    {
+      schema: { tags, summary: 'Turn a key back on after a restore', params: named, response: { 200: adminKeySchema } },
+    },
+    ({ adminName, params }) => confirmAdminKey(ctx, adminName, params.name),
   );
 
   api.delete(

@@ -1,6 +1,20 @@
 import type { Deployment } from '@warranty-garage/domain';
 
 import type { Context } from '../core/context';
+import type { DeploymentKey } from '../models/platform';
+import type { Db } from '../models/tables';
+
+export async function getDeploymentValue(db: Db, name: DeploymentKey): Promise<string | undefined> {
+  return (await db.selectFrom('deployment').select('value').where('name', '=', name).executeTakeFirst())?.value;
+}
+
+export async function setDeploymentValue(db: Db, name: DeploymentKey, value: string): Promise<void> {
+  await db
+    .insertInto('deployment')
+    .values({ name, value })
+    .onConflict((conflict) => conflict.column('name').doUpdateSet({ value }))
+    .execute();
+}
 
 /** Keeps sample contracts out of real data, and real owners out of a sandbox. The first server to start settles it. */
 export async function refuseOtherModesData({ db, settings }: Context): Promise<void> {
@@ -9,11 +23,7 @@ export async function refuseOtherModesData({ db, settings }: Context): Promise<v
     .values({ name: 'mode', value: settings.mode })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
-  const { value: mode } = await db
-    .selectFrom('deployment')
-    .select('value')
-    .where('name', '=', 'mode')
-    .executeTakeFirstOrThrow();
+  const mode = await getDeploymentValue(db, 'mode');
   if (mode === settings.mode) return;
   throw new Error(
     `This is ${mode} data. Start ${mode === 'sandbox' ? 'with' : 'without'} --sandbox, or use another DATA_DIR or DATABASE_URL.`,

@@ -5,9 +5,9 @@ import { DAY_MS, HOUR_MS } from '@warranty-garage/domain';
 
 import { type Context, fromNow } from '../core/context';
 import { defer, type Sweep } from '../core/outbox';
+import { referencedFiles } from '../core/schema';
 import { filesFolder } from '../core/stores';
 import { incomingFolder } from '../core/upload';
-import { referencedFiles } from '../models/any-table';
 import type { Db } from '../models/tables';
 import { PARTIAL } from '../providers/files/disk-store';
 import type { FileStore } from '../providers/files/file-store';
@@ -19,7 +19,7 @@ const BATCH = 2000;
 
 /**
  * Notes each file before it is written, so call `put` outside a transaction. The sweep looks only at noted files:
- * a server that is started on the wrong database by mistake can't take a whole store for strays.
+ * a server that is started on the wrong database by mistake can't take a whole store for orphans.
  */
 export const trackingOrphans = (files: FileStore, db: Db, now: () => Date): FileStore => ({
   ...files,
@@ -43,7 +43,7 @@ function settleBatch(ctx: Context): Promise<number> {
     const due = trx.selectFrom('newFiles').select('id').where('writtenAt', '<', fromNow(ctx, -SETTLED_MS)).limit(BATCH);
     const ids = (await trx.deleteFrom('newFiles').where('id', 'in', due).returning('id').execute()).map(({ id }) => id);
     if (ids.length === 0) return 0;
-    const referenced = await referencedFiles(trx, ids);
+    const referenced = await referencedFiles(trx, { candidates: ids });
     const storageIds = ids.filter((id) => !referenced.has(id));
     if (storageIds.length > 0) await defer(trx, removeFiles, { storageIds }, ctx.now());
     return ids.length;
@@ -60,7 +60,7 @@ async function removeUnfinished({ now }: Context, folder: string, ending: string
 
 /** Clears up after a server that died, or lost its database, in the middle of an upload. */
 export const removeOrphanFiles: Sweep = {
-  name: 'remove_stray_files',
+  name: 'remove_orphan_files',
   everyMs: HOUR_MS,
   async run(ctx) {
     await removeUnfinished(ctx, incomingFolder(ctx.settings), '');

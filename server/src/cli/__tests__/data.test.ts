@@ -2,7 +2,8 @@ import { mkdirSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { MINUTE_MS } from '@warranty-garage/domain';
-import { beforeEach, expect, inject, it, vi } from 'vitest';
+import { sql } from 'kysely';
+import { beforeEach, expect, inject, it, onTestFinished, vi } from 'vitest';
 
 import { simulator } from '../../../sandbox/readings';
 import { fileClaim } from '../../../test/claims';
@@ -12,6 +13,7 @@ import { everyRow, furnish, ownersView } from '../../../test/furnished';
 import { emptyStores, testFolder, testServer } from '../../../test/harness';
 import { openDatabase } from '../../core/database';
 import { readSettings } from '../../core/settings';
+import { migrations } from '../../models/migrations';
 import { backup, move, restore } from '../data';
 
 const settingsOf = (env: Record<string, string>) => readSettings(env, 'production');
@@ -36,11 +38,42 @@ it('restores every row and file, and carries on from there', async () => {
   await restore(settingsOf(env), folder);
 
   const db = await openDatabase(settingsOf(env), ctx.log);
-  expect(await everyRow({ db }).finally(() => db.destroy())).toEqual(await everyRow(ctx));
+  expect(await everyRow({ db }, ['deployment']).finally(() => db.destroy())).toEqual(
+    await everyRow(ctx, ['deployment']),
+  );
   const sameOwner = clientFor((await testServer({ env })).app, owner.token);
   expect(await ownersView(sameOwner, garage)).toEqual(await ownersView(owner, garage));
   const next = await fileClaim(sameOwner, garage.contract.id);
   expect([next.status, next.body.claimNumber === garage.claim.claimNumber]).toEqual([201, false]);
+});
+
+it('copies an old table that refers to a newer one, and leaves out a table that isn’t ours', async () => {
+  migrations['9999-later'] = {
+    async up(db) {
+      await sql`create table regions (id text primary key)`.execute(db);
+      await sql`alter table users add column region text references regions (id)`.execute(db);
+    },
+  };
+  onTestFinished(() => void delete migrations['9999-later']);
+  const { ctx, folder } = await furnishedServer();
+  await sql`insert into regions values ('west')`.execute(ctx.db);
+  await sql`update users set region = 'west'`.execute(ctx.db);
+  await sql`create table reporting as select 'elsewhere' as "storageId"`.execute(ctx.db);
+
+  await backup(ctx.settings, folder);
+  const env = await emptyStores();
+  await restore(settingsOf(env), folder);
+  const { users, reporting } = await everyRow((await testServer({ env })).ctx);
+  expect([users, reporting]).toEqual([[expect.stringContaining('"region":"west"')], undefined]);
+});
+
+it('says that data is from a newer release, and changes nothing', async () => {
+  const { env, ctx } = await testServer();
+  await sql`insert into kysely_migration values ('9999-later', '2099-01-01')`.execute(ctx.db);
+  const folder = testFolder();
+  await expect(testServer({ env })).rejects.toThrow('from a newer release');
+  await expect(backup(ctx.settings, folder)).rejects.toThrow('from a newer release');
+  expect(readdirSync(folder)).toEqual([]);
 });
 
 it('keeps a sandbox a sandbox, with its simulated cars', async () => {
@@ -105,13 +138,15 @@ it('keeps a deleted file until a running backup is done', async () => {
 it.runIf(inject('postgresUrl'))('moves SQLite to PostgreSQL, but not from under a running server', async () => {
   const { DATA_DIR, DATABASE_URL } = await emptyStores();
   const env = { DATA_DIR, DATABASE_URL: DATABASE_URL! };
-  const { owner, garage, close } = await furnishedServer({ env: { DATA_DIR } });
+  const { admin, owner, garage, close } = await furnishedServer({ env: { DATA_DIR } });
   const before = await ownersView(owner, garage);
   await expect(move(settingsOf(env))).rejects.toThrow('Stop it first');
 
   await close();
   await move(settingsOf(env));
-  expect(await ownersView(clientFor((await testServer({ env })).app, owner.token), garage)).toEqual(before);
+  const { app } = await testServer({ env });
+  expect(await ownersView(clientFor(app, owner.token), garage)).toEqual(before);
+  expect((await clientFor(app, admin.token).get('/admin/keys')).status).toBe(200);
   await expect(backup(settingsOf({ DATA_DIR }), testFolder())).rejects.toThrow('moved to PostgreSQL');
   await expect(testServer({ env: { DATA_DIR } })).rejects.toThrow('moved to PostgreSQL');
 });

@@ -13,6 +13,7 @@ import * as manuals from './0010-manuals';
 import * as odometerLog from './0011-odometer-log';
 import * as assetChanges from './0012-assets';
 import * as claimReadMarks from './0013-claim-read-marks';
+import * as operations from './0014-operations';
 import * as textVersions from './0017-text-versions';
 
 /** Applied in name order. A released migration is never edited: add one after it. */
@@ -30,5 +31,6 @@ export const migrations: Record<string, Migration> = {
   '0011-odometer-log': odometerLog,
   '0012-assets': assetChanges,
   '0013-claim-read-marks': claimReadMarks,
+  '0014-operations': operations,
   '0017-text-versions': textVersions,
 };

@@ -7,6 +7,8 @@ import { type FileStore, MissingFile } from './file-store';
 /** Ends the name of a file that is still being written, at the top of the store. */
 export const PARTIAL = '.partial';
 
+export const diskPath = (root: string, storageId: string) => path.join(root, storageId.slice(0, 2), storageId);
+
 async function flush(target: string): Promise<void> {
   const handle = await open(target, 'r');
   await handle.sync().finally(() => handle.close());
@@ -14,7 +16,7 @@ async function flush(target: string): Promise<void> {
 
 export async function diskStore(root: string): Promise<FileStore> {
   await mkdir(root, { recursive: true });
-  const pathOf = (storageId: string) => path.join(root, storageId.slice(0, 2), storageId);
+  const pathOf = (storageId: string) => diskPath(root, storageId);
 
   return {
     async put(storageId, content) {

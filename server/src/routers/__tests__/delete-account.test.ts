@@ -6,7 +6,7 @@ import { storedFileIds } from '../../../test/documents';
 import { everyRow, furnish, ownersView } from '../../../test/furnished';
 import { serverWithCars } from '../../../test/readings';
 import { ADA, enterThrough, newAuthorization, submitForm } from '../../../test/sign-in';
-import { referencedFiles } from '../../models/any-table';
+import { referencedFiles } from '../../core/schema';
 
 /** The contract, the claim with its photo, and the staff's own trail. */
 const KEPT_BY_THE_ADMINISTRATOR = ['auditEvents', 'claimEvents', 'claimFiles', 'claims', 'contracts', 'documents'];

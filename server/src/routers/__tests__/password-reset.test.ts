@@ -1,11 +1,11 @@
 import { HOUR_MS, MINUTE_MS } from '@warranty-garage/domain';
-import getPort from 'get-port';
 import { expect, it, onTestFinished } from 'vitest';
 
 import { clientFor, request } from '../../../test/client';
 import { testServer } from '../../../test/harness';
 import { startMailRelay } from '../../../test/mail-relay';
-import { ADA, enterThrough, newAuthorization, submitForm } from '../../../test/sign-in';
+import { reservePort } from '../../../test/ports';
+import { ADA, enterThrough, newAuthorization, resetTokenOf, submitForm } from '../../../test/sign-in';
 
 const NEW_PASSWORD = 'battery staple';
 
@@ -24,13 +24,15 @@ async function serverWithAda(env = {}) {
     ada,
     forgotPage,
     ask: (email: string) => submitForm(server.app, forgotPage, { email }),
-    choose: (link: string, password = NEW_PASSWORD) => submitForm(server.app, link, { password }),
+    choose: (link: string, password = NEW_PASSWORD) =>
+      submitForm(server.app, '/auth/reset-password', { token: resetTokenOf(link), password }),
+    check: (link: string) => submitForm(server.app, '/auth/reset-password/check', { token: resetTokenOf(link) }),
     issue: async () => (await server.admin.post('/admin/password-resets', { email: ADA.email })).body.url,
   };
 }
 
 async function serverWithRelayAddress() {
-  const port = await getPort();
+  const port = await reservePort();
   return { port, ...(await serverWithAda({ SMTP_URL: `smtp://127.0.0.1:${port}`, MAIL_FROM: 'care@example.com' })) };
 }
 
@@ -70,16 +72,31 @@ it('names the administrator instead when there is no relay', async () => {
 });
 
 it('changes the password, and ends every session and every other link', async () => {
-  const { app, ada, issue, choose } = await serverWithAda();
+  const { app, ada, issue, choose, check } = await serverWithAda();
   const [link, other] = [await issue(), await issue()];
-  expect((await request(app, 'GET', link)).status).toBe(200);
+  expect(new URL(link)).toMatchObject({ pathname: '/auth/reset-password', search: '' });
+  expect((await check(link)).status).toBe(204);
   expect((await choose(link, 'short')).body).toContain('Use at least 8');
   expect((await choose(link)).status).toBe(200);
 
   expect((await ada.get('/me')).status).toBe(401);
-  expect([(await choose(link)).status, (await choose(other)).status]).toEqual([410, 410]);
+  expect([(await choose(link, 'another password')).status, (await choose(other)).status]).toEqual([410, 410]);
+  expect((await check(link)).status).toBe(410);
   expect((await submitForm(app, newAuthorization().page('sign-in'), ADA)).status).toBe(400);
   expect(await enterThrough(app, 'sign-in', { ...ADA, password: NEW_PASSWORD })).toHaveProperty('token');
+});
+
+it('answers a double tap with success, and ends no session that was started since', async () => {
+  const { app, issue, choose, advance } = await serverWithAda();
+  const link = await issue();
+  expect(await Promise.all([choose(link), choose(link)])).toMatchObject([{ status: 200 }, { status: 200 }]);
+  const ada = clientFor(app, (await enterThrough(app, 'sign-in', { ...ADA, password: NEW_PASSWORD })).token);
+  expect([(await choose(link)).status, (await ada.get('/me')).status]).toEqual([200, 200]);
+
+  for (let guess = 0; guess < 3; guess++) await choose(link, `guess number ${guess}`);
+  expect((await choose(link)).status).toBe(429);
+  advance(2 * MINUTE_MS);
+  expect((await choose(link)).status).toBe(410);
 });
 
 it('lets in at once an owner who had run out of guesses at the old password', async () => {
@@ -92,11 +109,11 @@ it('lets in at once an owner who had run out of guesses at the old password', as
 });
 
 it('refuses a link after an hour, and one that was made up', async () => {
-  const { app, ada, issue, choose, advance } = await serverWithAda();
+  const { ada, issue, choose, check, advance } = await serverWithAda();
   const link = await issue();
   advance(HOUR_MS);
-  expect([(await request(app, 'GET', link)).status, (await choose(link)).status]).toEqual([410, 410]);
-  expect((await choose('/auth/reset-password')).status).toBe(410);
+  expect([(await check(link)).status, (await choose(link)).status]).toEqual([410, 410]);
+  expect((await choose('http://localhost/auth/reset-password#token=made-up')).status).toBe(410);
   expect((await ada.get('/me')).status).toBe(200);
 });
 

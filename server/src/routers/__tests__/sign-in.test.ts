@@ -42,6 +42,28 @@ describe('creating an account', () => {
     expect(replies.map(({ status }) => status).sort()).toEqual([303, 400]);
   });
 
+  it('answers a double tap with one account, but only for the same password', async () => {
+    const { app, ctx } = await testServer();
+    const { page, exchange } = newAuthorization();
+    const tap = (changes = {}) => submitForm(app, page('create-account'), { ...ADA, ...changes });
+    for (const { headers } of [...(await Promise.all([tap(), tap()])), await tap()]) {
+      expect((await request(app, 'POST', '/api/auth/session', exchange(headers.location))).status).toBe(200);
+    }
+    expect(await ctx.db.selectFrom('users').select('id').execute()).toHaveLength(1);
+    expect((await tap({ password: 'another password' })).status).toBe(400);
+  });
+
+  it('names the administrator and links to its privacy policy, as the other pages do', async () => {
+    const { app } = await testServer({
+      env: { ADMINISTRATOR_NAME: 'Keel & Co', PRIVACY_URL: 'https://example.com/p' },
+    });
+    for (const name of ['create-account', 'sign-in', 'forgot-password', 'reset-password']) {
+      const { body } = await request(app, 'GET', newAuthorization().page(name));
+      expect(body).toContain('Provided by Keel &amp; Co');
+      expect(body).toContain('href="https://example.com/p"');
+    }
+  });
+
   it('stores neither the password nor the token', async () => {
     const { ctx, ada } = await serverWithAda();
     const user = await ctx.db.selectFrom('users').selectAll().executeTakeFirstOrThrow();

@@ -1,10 +1,15 @@
 import type { Context } from '../../core/context';
 import { hashToken } from '../../core/tokens';
+import type { Db } from '../../models/tables';
 import { removeAssets } from '../asset-lifecycle/removal';
 import { ownedAssets, ownedBy } from '../ownership';
 
 /** Files and car links go afterwards, through the outbox, which retries until the store and the provider agree. */
-export async function deleteAccount(ctx: Context, userId: string): Promise<void> {
+export async function deleteAccount(
+  ctx: Context,
+  userId: string,
+  alongside?: (trx: Db) => Promise<void>,
+): Promise<void> {
   await ctx.db.transaction().execute(async (trx) => {
     // Adding an asset updates this row too, so none can slip in between the list and the deletion.
     await trx.updateTable('users').set({ passwordHash: '' }).where('id', '=', userId).execute();
@@ -17,6 +22,7 @@ export async function deleteAccount(ctx: Context, userId: string): Promise<void>
       .expression(trx.selectFrom('sessions').select(['tokenHash', 'expiresAt']).where(ownedBy('sessions', userId)))
       .execute();
     await trx.deleteFrom('users').where('id', '=', userId).execute();
+    await alongside?.(trx);
   });
   ctx.wakeOutbox();
 }

@@ -1,4 +1,4 @@
-import { HOUR_MS } from '@warranty-garage/domain';
+import { HOUR_MS, MINUTE_MS } from '@warranty-garage/domain';
 import * as z from 'zod';
 
 import { type Context, fromNow } from '../../core/context';
@@ -8,13 +8,14 @@ import { hashToken, newToken } from '../../core/tokens';
 import type { Db } from '../../models/tables';
 import { sendMail } from '../../providers/mail/smtp';
 import { recordAudit } from '../admin/audit';
-import { ownedBy } from '../ownership';
 import { spendTry } from '../throttle';
-import { emailSchema, hashPassword, newPasswordSchema } from './credentials';
-import { CREDENTIAL_TABLES } from './sessions';
+import { emailSchema, hashPassword, newPasswordSchema, passwordMatches } from './credentials';
+import { revokeCredentials } from './sessions';
 import { findByEmail } from './users';
 
 const LINK_MS = HOUR_MS;
+/** How long a used link still answers a repeat of the request that used it. */
+const REPEAT_MS = 2 * MINUTE_MS;
 
 export const emailFormSchema = z.object({ email: emailSchema });
 
@@ -25,7 +26,8 @@ async function createLink(ctx: Context, db: Db, userId: string) {
     .insertInto('passwordResets')
     .values({ tokenHash: hashToken(token), userId, expiresAt })
     .execute();
-  return { url: `${ctx.settings.publicUrl}/auth/reset-password?token=${token}`, expiresAt };
+  // A browser never sends the fragment, so the token stays out of proxies' logs.
+  return { url: `${ctx.settings.publicUrl}/auth/reset-password#token=${token}`, expiresAt };
 }
 
 export const mailResetLink: Job<{ email: string; giveUpAt: string }> = {
@@ -62,29 +64,44 @@ export async function issueResetLink(ctx: Context, actor: string, email: string)
   });
 }
 
-const deadLink = () =>
+const linkExpired = () =>
   new Problem(410, 'link_expired', 'This link has expired or was already used. Ask for a new one from the app.');
 
-export async function checkResetLink({ db, now }: Context, token: string): Promise<void> {
-  await db
+const findLink = ({ db, now }: Context, tokenHash: string) =>
+  db
     .selectFrom('passwordResets')
-    .select('userId')
-    .where('tokenHash', '=', hashToken(token))
+    .innerJoin('users', 'users.id', 'passwordResets.userId')
+    .select(['userId', 'usedAt', 'passwordHash'])
+    .where('tokenHash', '=', tokenHash)
     .where('expiresAt', '>', now().toISOString())
-    .executeTakeFirstOrThrow(deadLink);
+    .executeTakeFirstOrThrow(linkExpired);
+
+export async function checkResetLink(ctx: Context, token: string): Promise<void> {
+  if ((await findLink(ctx, hashToken(token))).usedAt) throw linkExpired();
 }
 
-/** Ends every session, and every other link. */
-export async function resetPassword(ctx: Context, token: string, form: unknown): Promise<void> {
-  await checkResetLink(ctx, token);
-  const passwordHash = await hashPassword(z.object({ password: newPasswordSchema }).parse(form).password);
-  await ctx.db.transaction().execute(async (trx) => {
-    const { userId } = await trx
-      .deleteFrom('passwordResets')
-      .where('tokenHash', '=', hashToken(token))
-      .returning('userId')
-      .executeTakeFirstOrThrow(deadLink);
-    await trx.updateTable('users').set({ passwordHash }).where('id', '=', userId).execute();
-    for (const table of CREDENTIAL_TABLES) await trx.deleteFrom(table).where(ownedBy(table, userId)).execute();
+/** Ends every session, and every other link. False if another request used this link first. */
+function setPassword(ctx: Context, tokenHash: string, passwordHash: string): Promise<boolean> {
+  return ctx.db.transaction().execute(async (trx) => {
+    const unused = trx.deleteFrom('passwordResets').where('tokenHash', '=', tokenHash).where('usedAt', 'is', null);
+    const link = await unused.returning(['tokenHash', 'userId']).executeTakeFirst();
+    if (!link) return false;
+    await trx.updateTable('users').set({ passwordHash }).where('id', '=', link.userId).execute();
+    await revokeCredentials(trx, link.userId);
+    const used = { ...link, usedAt: ctx.now().toISOString(), expiresAt: fromNow(ctx, REPEAT_MS) };
+    await trx.insertInto('passwordResets').values(used).execute();
+    return true;
   });
+}
+
+/** A repeat with the same password, as from a double tap, succeeds and changes nothing. */
+export async function resetPassword(ctx: Context, token: string, form: unknown): Promise<void> {
+  const tokenHash = hashToken(token);
+  const { usedAt } = await findLink(ctx, tokenHash);
+  const { password } = z.object({ password: newPasswordSchema }).parse(form);
+  if (!usedAt && (await setPassword(ctx, tokenHash, await hashPassword(password)))) return;
+
+  // Limited, so that a used link can't be used to guess the new password.
+  await spendTry(ctx, [{ key: `reset:repeat:${tokenHash}`, max: 5, windowMs: REPEAT_MS }]);
+  if (!(await passwordMatches(password, (await findLink(ctx, tokenHash)).passwordHash))) throw linkExpired();
 }

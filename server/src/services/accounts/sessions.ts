@@ -6,22 +6,28 @@ import { type Context, fromNow } from '../../core/context';
 import type { Sweep } from '../../core/outbox';
 import { prepared } from '../../core/prepared';
 import { hashToken, newToken } from '../../core/tokens';
+import type { Db } from '../../models/tables';
+import { ownedBy } from '../ownership';
+import { accountSuspended, lockUser } from './users';
 
 /** Counted from the last use, give or take `RENEW_AFTER_MS`. */
 const SESSION_MS = 180 * DAY_MS;
 const RENEW_AFTER_MS = 7 * DAY_MS;
 
 export async function startSession(ctx: Context, userId: string, token = newToken()): Promise<string> {
-  await ctx.db
-    .insertInto('sessions')
-    .values({
-      id: randomUUID(),
-      tokenHash: hashToken(token),
-      userId,
-      createdAt: ctx.now().toISOString(),
-      expiresAt: fromNow(ctx, SESSION_MS),
-    })
-    .execute();
+  await ctx.db.transaction().execute(async (trx) => {
+    if ((await lockUser(trx, userId)).suspendedSince) throw accountSuspended(ctx);
+    await trx
+      .insertInto('sessions')
+      .values({
+        id: randomUUID(),
+        tokenHash: hashToken(token),
+        userId,
+        createdAt: ctx.now().toISOString(),
+        expiresAt: fromNow(ctx, SESSION_MS),
+      })
+      .execute();
+  });
   return token;
 }
 
@@ -53,7 +59,11 @@ export async function endSession({ db }: Context, sessionId: string): Promise<vo
 }
 
 /** Every table whose rows let someone into an account. */
-export const CREDENTIAL_TABLES = ['sessions', 'signInCodes', 'passwordResets'] as const;
+const CREDENTIAL_TABLES = ['sessions', 'signInCodes', 'passwordResets'] as const;
+
+export async function revokeCredentials(trx: Db, userId: string): Promise<void> {
+  for (const table of CREDENTIAL_TABLES) await trx.deleteFrom(table).where(ownedBy(table, userId)).execute();
+}
 
 export const forgetExpiredCredentials: Sweep = {
   name: 'forget_expired_credentials',

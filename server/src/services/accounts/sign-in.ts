@@ -5,8 +5,9 @@ import * as z from 'zod';
 import type { Context } from '../../core/context';
 import { Problem } from '../../core/problems';
 import { spendTry, throttleMisses } from '../throttle';
+import type { Authorization } from './codes';
 import { emailSchema, hashPassword, newPasswordSchema, passwordMatches, passwordSchema } from './credentials';
-import { createUser, findByEmail, type Units } from './users';
+import { accountSuspended, createUser, findByEmail } from './users';
 
 const signInSchema = z.object({ email: emailSchema, password: passwordSchema });
 
@@ -31,12 +32,24 @@ export async function checkPassword(ctx: Context, form: unknown, address: string
   const limits = guessLimits(`${email} ${user?.passwordHash ?? ''}`, address);
   const matches = await throttleMisses(ctx, limits, () => passwordMatches(password, user?.passwordHash));
   if (!user || !matches) throw new Problem(400, 'wrong_credentials', 'That email and password don’t match. Try again.');
+  if (user.suspendedSince) throw accountSuspended(ctx);
   return user.id;
 }
 
-/** Returns the new owner's id. */
-export async function createAccount(ctx: Context, form: unknown, address: string, units: Units): Promise<string> {
+/** Returns the new owner's id. A repeat of the request, as from a double tap, signs in to the same account. */
+export async function createAccount(
+  ctx: Context,
+  form: unknown,
+  address: string,
+  asked: Authorization,
+): Promise<string> {
   const { password, ...account } = newAccountSchema.parse(form);
   await spendTry(ctx, [{ key: `create-account:${address}`, max: 200, windowMs: HOUR_MS }]);
-  return createUser(ctx, { ...account, passwordHash: await hashPassword(password) }, units);
+  const signUpChallenge = asked.code_challenge;
+  try {
+    return await createUser(ctx, { ...account, passwordHash: await hashPassword(password), signUpChallenge }, asked);
+  } catch (error) {
+    if ((await findByEmail(ctx, account.email))?.signUpChallenge !== signUpChallenge) throw error;
+    return checkPassword(ctx, form, address);
+  }
 }

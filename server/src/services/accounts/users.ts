@@ -3,13 +3,14 @@ import { randomUUID } from 'node:crypto';
 import type { User, UserChanges } from '@warranty-garage/domain';
 
 import type { Context } from '../../core/context';
-import { found, invalid } from '../../core/problems';
+import { found, invalid, Problem } from '../../core/problems';
+import type { Db } from '../../models/tables';
 
-export type Units = Pick<UserChanges, 'distanceUnit' | 'pressureUnit'>;
+type Units = Pick<UserChanges, 'distanceUnit' | 'pressureUnit'>;
 
 export async function createUser(
   ctx: Context,
-  account: { name: string; email: string; passwordHash: string },
+  account: { name: string; email: string; passwordHash: string; signUpChallenge?: string },
   { distanceUnit = 'mi', pressureUnit = 'psi' }: Units = {},
 ): Promise<string> {
   const created = await ctx.db
@@ -42,7 +43,25 @@ export async function getUser({ db }: Context, userId: string): Promise<User> {
 }
 
 export const findByEmail = ({ db }: Context, email: string) =>
-  db.selectFrom('users').select(['id', 'passwordHash']).where('email', '=', email).executeTakeFirst();
+  db
+    .selectFrom('users')
+    .select(['id', 'passwordHash', 'suspendedSince', 'signUpChallenge'])
+    .where('email', '=', email)
+    .executeTakeFirst();
+
+/** Locks the account's row until the transaction ends. It is an update, because SQLite has no `for update`. */
+export async function lockUser(trx: Db, userId: string) {
+  const unchanged = trx.updateTable('users').set((eb) => ({ quotaMb: eb.ref('quotaMb') }));
+  return found(
+    await unchanged.where('id', '=', userId).returning(['quotaMb', 'suspendedSince']).executeTakeFirst(),
+    'account',
+  );
+}
+
+export function accountSuspended({ settings: { administratorName, administratorPhone } }: Context): Problem {
+  const contact = `${administratorName ?? 'your contract administrator'}${administratorPhone ? ` at ${administratorPhone}` : ''}`;
+  return new Problem(403, 'account_suspended', `This account is suspended. Contact ${contact}.`);
+}
 
 export async function updateUser(ctx: Context, userId: string, changes: UserChanges): Promise<User> {
   if (Object.keys(changes).length > 0)

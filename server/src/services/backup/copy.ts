@@ -1,10 +1,13 @@
-import { migrate } from '../../core/migrate';
+import { tableNames } from '../../core/database';
+import { migrate, schemaVersion } from '../../core/migrate';
+import { describeSchema, referencedFiles } from '../../core/schema';
 import type { Stores } from '../../core/stores';
-import { referencedFiles, untyped } from '../../models/any-table';
 import type { Db } from '../../models/tables';
 import { type FileStore, MissingFile } from '../../providers/files/file-store';
+import { getDeploymentValue } from '../deployment';
 import { withBackupLease } from './lease';
-import { copyRows, tableNames } from './rows';
+import { markMoved, markRestored } from './restored';
+import { copyRows } from './rows';
 
 const FILES_AT_ONCE = 8;
 
@@ -15,9 +18,11 @@ export interface Copied {
   missing: string[];
 }
 
-interface CopyOptions {
+export interface CopyOptions {
   /** Whether servers may be writing to the source. */
   live?: boolean;
+  /** The source is retired after the copy, so the target lacks nothing that happened later. */
+  move?: boolean;
   /** Both sides use one file store. */
   rowsOnly?: boolean;
   /** Makes the tables that the migrations don't. */
@@ -27,12 +32,7 @@ interface CopyOptions {
 /** `production` or `sandbox`; undefined for a database that no server has used, or that a copy didn't finish. */
 export async function modeOf(db: Db): Promise<string | undefined> {
   if (!(await tableNames(db)).includes('deployment')) return undefined;
-  return (await db.selectFrom('deployment').select('value').where('name', '=', 'mode').executeTakeFirst())?.value;
-}
-
-async function lastMigration(db: Db): Promise<string> {
-  const applied = untyped(db).selectFrom('kysely_migration').select('name').orderBy('name', 'desc');
-  return String((await applied.executeTakeFirstOrThrow()).name);
+  return getDeploymentValue(db, 'mode');
 }
 
 /** Returns those that were missing. One lost file must not stop the backup of all the others. */
@@ -59,14 +59,18 @@ async function copyFiles(source: FileStore, target: FileStore, storageIds: Set<s
  */
 export async function copyDeployment(source: Stores, target: Stores, options: CopyOptions): Promise<Copied> {
   if (await modeOf(target.db)) throw new Error('The destination already holds data. Use an empty one.');
-  await migrate(target.db, await lastMigration(source.db));
-  await options.addTables?.(target.db);
+  const version = await schemaVersion(source.db);
+  const createTables = (db: Db) => migrate(db, version).then(() => options.addTables?.(db));
+  const schema = await describeSchema(createTables);
+  await createTables(target.db);
 
   const copy = () =>
     target.db.transaction().execute(async (trx) => {
-      const rows = await copyRows(source.db, trx);
+      const rows = await copyRows(source.db, trx, schema);
       await trx.deleteFrom('backupHolds').execute();
-      const storageIds = options.rowsOnly ? new Set<string>() : await referencedFiles(trx);
+      await trx.deleteFrom('deployment').where('name', '=', 'fileStoreMarker').execute();
+      await (options.move ? markMoved : markRestored)(trx);
+      const storageIds = options.rowsOnly ? new Set<string>() : await referencedFiles(trx, { schema });
       const missing = await copyFiles(source.files, target.files, storageIds);
       return { rows, files: storageIds.size - missing.length, missing };
     });

@@ -1,32 +1,25 @@
 import { sql } from 'kysely';
 
 import { isSqlite } from '../../core/database';
+import type { TableSchema } from '../../core/schema';
 import { type AnyRow, untyped } from '../../models/any-table';
 import type { Db } from '../../models/tables';
 
 /** Few enough that a batch of manuals' texts fits in memory, and a batch of wide rows in one statement. */
 const BATCH_ROWS = 100;
 
-/** Oldest first, which puts each table after those that it refers to. */
-export async function tableNames(db: Db): Promise<string[]> {
-  const query = isSqlite(db)
-    ? sql<{ name: string }>`select name from sqlite_master where type = 'table' order by rowid`
-    : sql<{ name: string }>`select relname as name from pg_class
-        where relkind = 'r' and relnamespace = current_schema()::regnamespace order by oid`;
-  const { rows } = await query.execute(db);
-  return rows.map(({ name }) => name).filter((name) => !/^(sqlite|kysely)_/.test(name));
-}
+const allRows = (db: Db, { name, columns }: TableSchema) => untyped(db).selectFrom(name).select(columns);
 
-async function* sqliteBatches(snapshot: Db, table: string): AsyncGenerator<AnyRow[]> {
+async function* sqliteBatches(snapshot: Db, table: TableSchema): AsyncGenerator<AnyRow[]> {
   const batch: AnyRow[] = [];
-  for await (const row of untyped(snapshot).selectFrom(table).selectAll().stream()) {
+  for await (const row of allRows(snapshot, table).stream()) {
     if (batch.push(row) === BATCH_ROWS) yield batch.splice(0);
   }
   if (batch.length > 0) yield batch;
 }
 
-async function* postgresBatches(snapshot: Db, table: string): AsyncGenerator<AnyRow[]> {
-  await sql`declare copying no scroll cursor for select * from ${sql.table(table)}`.execute(snapshot);
+async function* postgresBatches(snapshot: Db, table: TableSchema): AsyncGenerator<AnyRow[]> {
+  await sql`declare copying no scroll cursor for ${allRows(snapshot, table)}`.execute(snapshot);
   for (;;) {
     const { rows } = await sql<AnyRow>`fetch ${sql.lit(BATCH_ROWS)} from copying`.execute(snapshot);
     if (rows.length === 0) break;
@@ -43,15 +36,15 @@ function inSnapshot<Result>(db: Db, read: (snapshot: Db) => Promise<Result>): Pr
   });
 }
 
-/** Replaces the rows in `trx`, which has the same tables, with those of `source`. Returns how many it copied. */
-export function copyRows(source: Db, trx: Db): Promise<number> {
+/** Replaces the rows of the schema's tables in `trx` with those of `source`. Returns how many it copied. */
+export function copyRows(source: Db, trx: Db, schema: TableSchema[]): Promise<number> {
   return inSnapshot(source, async (snapshot) => {
     let copied = 0;
-    for (const table of await tableNames(snapshot)) {
+    for (const table of schema) {
       // A migration may have put in a first row, such as a counter's.
-      await untyped(trx).deleteFrom(table).execute();
+      await untyped(trx).deleteFrom(table.name).execute();
       for await (const rows of (isSqlite(source) ? sqliteBatches : postgresBatches)(snapshot, table)) {
-        await untyped(trx).insertInto(table).values(rows).execute();
+        await untyped(trx).insertInto(table.name).values(rows).execute();
         copied += rows.length;
       }
     }

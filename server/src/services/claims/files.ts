@@ -12,6 +12,7 @@ import type { Context } from '../../core/context';
 import { conflict, invalid, Problem } from '../../core/problems';
 import type { DocumentRow } from '../../models/documents';
 import type { Db } from '../../models/tables';
+import { checkStorageQuota } from '../accounts/storage-quota';
 import { attachPhotos } from '../documents/claim-photos';
 import { ownedDocument } from '../ownership';
 import { ownedClaim } from './owned';
@@ -74,8 +75,16 @@ async function copyForClaim(ctx: Context, ownerId: string, claim: ClaimOnAsset, 
 }
 
 /** Returns the copies that it used: a request that raced this one may have added the others. */
-function commitAdditions(ctx: Context, claim: Claim, additions: ClaimAdditions, copies: Copy[]): Promise<Copy[]> {
+function commitAdditions(
+  ctx: Context,
+  ownerId: string,
+  claim: Claim,
+  additions: ClaimAdditions,
+  copies: Copy[],
+): Promise<Copy[]> {
   return ctx.db.transaction().execute(async (trx) => {
+    const sizeBytes = copies.reduce((sum, { row }) => sum + (row.sizeBytes ?? 0), 0);
+    await checkStorageQuota(ctx, trx, ownerId, { category: 'claim_photo', sizeBytes });
     const { photoIds, documentIds, next } = await newTo(
       trx,
       await lockClaim(trx, claim.claimNumber, ctx.now()),
@@ -108,7 +117,7 @@ export async function addToClaim(
   const discard = (unused: Copy[]) => Promise.all(unused.map(({ row }) => ctx.files.remove(row.storageId)));
   try {
     for (const documentId of documentIds) copies.push(await copyForClaim(ctx, ownerId, claim, documentId));
-    const used = await commitAdditions(ctx, claim, additions, copies);
+    const used = await commitAdditions(ctx, ownerId, claim, additions, copies);
     await discard(copies.filter((copy) => !used.includes(copy)));
   } catch (error) {
     // Any other failure may have come after the commit, and a stray file is better than a row without one.

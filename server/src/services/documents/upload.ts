@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { createReadStream } from 'node:fs';
-import { readFile } from 'node:fs/promises';
 
 import { type AssetDocument, type DocumentInput, isPhoto } from '@warranty-garage/domain';
 import { documentErrors } from '@warranty-garage/domain/schemas';
@@ -10,14 +9,15 @@ import { Problem, refuseIfAny } from '../../core/problems';
 import type { UploadedFile } from '../../core/upload';
 import type { DocumentRow } from '../../models/documents';
 import type { Db } from '../../models/tables';
+import { checkStorageQuota } from '../accounts/storage-quota';
 import { documentTypeOf } from '../document-type';
 import { ownedAsset } from '../ownership';
 import { oncePerKey } from '../idempotency';
 import { deferDocumentText } from '../manuals/texts';
+import { removeLocation } from '../photos/location';
 import { contentHash } from '../stored-files';
 import { quotaOf, reserveQuota } from './quota';
 import { toDocument } from './glovebox';
-import { withoutLocation } from './location';
 
 export interface DocumentUpload extends DocumentInput {
   file: UploadedFile | null;
@@ -26,15 +26,15 @@ export interface DocumentUpload extends DocumentInput {
 
 const NO_FILE = { storageId: null, mimeType: null, sizeBytes: null };
 
-async function storeFile({ files }: Context, file: UploadedFile, photosOnly: boolean) {
+async function storeFile(ctx: Context, file: UploadedFile, photosOnly: boolean) {
   const mimeType = await documentTypeOf(file.path);
   if (mimeType === null || (photosOnly && !isPhoto(mimeType))) {
     throw new Problem(415, 'unsupported_type', `Choose a ${photosOnly ? '' : 'PDF, '}JPEG, PNG or HEIC file.`);
   }
-  const photo = isPhoto(mimeType) ? await withoutLocation(await readFile(file.path), mimeType) : null;
+  const sizeBytes = mimeType === 'application/pdf' ? file.sizeBytes : await removeLocation(ctx, file, mimeType);
   const storageId = randomUUID();
-  await files.put(storageId, photo ?? createReadStream(file.path));
-  return { storageId, mimeType, sizeBytes: photo?.length ?? file.sizeBytes };
+  await ctx.files.put(storageId, createReadStream(file.path));
+  return { storageId, mimeType, sizeBytes };
 }
 
 async function insertDocument(trx: Db, ownerId: string, assetId: string, row: DocumentRow): Promise<void> {
@@ -67,6 +67,7 @@ export async function addDocument(
     };
     try {
       const document = await ctx.db.transaction().execute(async (trx) => {
+        await checkStorageQuota(ctx, trx, ownerId, row);
         await insertDocument(trx, ownerId, assetId, row);
         await deferDocumentText(ctx, trx, row);
         return keepReply(trx, toDocument(row));

@@ -1,4 +1,4 @@
-import { readFile, stat } from 'node:fs/promises';
+import { readFile, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
 
 import { describe, expect, it } from 'vitest';
@@ -38,5 +38,31 @@ describe('admin keys', () => {
     expect((await run('keys', 'list')).exitCode).toBe(5);
     await writeLocalAccess(server.ctx);
     expect((await run('keys', 'list')).exitCode).toBe(0);
+  });
+
+  it('says that the local key’s file is lost, and revokes that key when it writes a new one', async () => {
+    const server = await testServer();
+    const run = await adminCommandFor(server);
+    const file = path.join(server.ctx.settings.dataDir, 'admin.json');
+    const { key } = JSON.parse(await readFile(file, 'utf8'));
+    await rm(file);
+    expect(await run('keys', 'list')).toMatchObject({ exitCode: 5, stderr: expect.stringContaining('is missing') });
+
+    await writeLocalAccess(server.ctx);
+    const exitCodeWith = async (...options) => (await run('keys', 'list', ...options)).exitCode;
+    expect([await exitCodeWith(), await exitCodeWith('--key', key)]).toEqual([0, 5]);
+    expect(await exitCodeWith('--key', server.admin.token)).toBe(0);
+  });
+
+  it('leaves the local file to the first server on a folder, until that one stops', async () => {
+    const first = await testServer();
+    const second = await testServer({ env: first.env });
+    const urlAfter = async ({ ctx }) => {
+      await writeLocalAccess(ctx);
+      return JSON.parse(await readFile(path.join(ctx.settings.dataDir, 'admin.json'), 'utf8')).url;
+    };
+    expect(await urlAfter(first)).toBe(await urlAfter(second));
+    await first.close();
+    expect(await urlAfter(second)).toBe(second.ctx.settings.localUrl);
   });
 });

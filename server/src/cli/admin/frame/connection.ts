@@ -1,7 +1,7 @@
 import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { ACCESS_FILE, type Access, parseAccess } from '../../../services/admin/access-file';
+import { ACCESS_FILE, type Access, LOCK_FILE, parseAccess } from '../../../services/admin/access-file';
 import { Failure } from './failure';
 import type { Terminal } from './terminal';
 
@@ -13,15 +13,21 @@ export interface ConnectionOptions {
 
 function localAccess(sandbox: boolean, env: Terminal['env']): Access {
   const folders = env.DATA_DIR ? [env.DATA_DIR] : sandbox ? ['data-sandbox'] : ['data', 'data-sandbox'];
-  const file = folders.map((folder) => path.resolve(folder, ACCESS_FILE)).find(existsSync);
-  if (!file) {
+  const used = folders.find((folder) => [ACCESS_FILE, LOCK_FILE].some((name) => existsSync(path.join(folder, name))));
+  if (!used) {
     throw new Failure(
       'key',
       `No server has run with its data in ${folders.join(' or ')}. Set DATA_DIR, or give --url and --key.`,
     );
   }
-  const access = parseAccess(readFileSync(file, 'utf8'));
-  if (!access) throw new Failure('key', `${file} is damaged. Restart the server to write it again.`);
+  const file = path.resolve(used, ACCESS_FILE);
+  const access = existsSync(file) && parseAccess(readFileSync(file, 'utf8'));
+  if (!access) {
+    throw new Failure(
+      'key',
+      `${file} is missing or damaged. A running server replaces it within seconds, and revokes its old key.`,
+    );
+  }
   return access;
 }
 
