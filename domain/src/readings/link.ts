@@ -17,7 +17,7 @@ export interface Telemetry {
 export interface LinkStanding {
   status: ConnectionStatus;
   trouble: Trouble | null;
-  /** Orders news of the status, which can arrive late. */
+  /** Orders status changes, which can arrive late. */
   statusAt: string;
 }
 
@@ -36,7 +36,7 @@ function hasRecovered({ status, trouble, statusAt }: LinkStanding, { report, res
   return status === 'revoked' ? heardAt !== null && heardAt > statusAt : heardAt !== null;
 }
 
-/** The link's standing after news of its car. `vin` is the asset's. */
+/** The link's standing after telemetry from its car. `vin` is the asset's. */
 export function linkAfter(link: LinkStanding, vin: string, telemetry: Telemetry): LinkStanding {
   const { condition, report } = telemetry;
   const { status, trouble } = link;

@@ -2,7 +2,7 @@ import type { Module } from '../core/module';
 import { connectRoutes, providerRoutes } from '../routers/connect';
 import { readingRoutes } from '../routers/readings';
 import { subscribeCar, unlinkCar } from '../services/readings/connections';
-import { readWantedCars } from '../services/readings/direct-reads';
+import { readWantedCars, resetFutureWaits } from '../services/readings/direct-reads';
 import { closeAbandonedAttempts } from '../services/readings/finish-connect';
 import { forgetOldEvents } from '../services/readings/webhooks';
 
@@ -10,5 +10,5 @@ export const readings: Module = {
   owner: [readingRoutes, connectRoutes],
   open: [providerRoutes],
   jobs: [subscribeCar, unlinkCar],
-  sweeps: [readWantedCars, closeAbandonedAttempts, forgetOldEvents],
+  sweeps: [readWantedCars, resetFutureWaits, closeAbandonedAttempts, forgetOldEvents],
 };

@@ -24,6 +24,7 @@ export function CoverageCard({ asset, coverage, note }: Props) {
   const format = useFormat();
   const { id, kind, status, source, limits } = coverage;
   const outdated = outdatedOdometer(asset, limits, useToday());
+  const probablyEnded = outdated?.probablyPassed;
   const name = coverageName(coverage);
   const terms = limitsInWords(coverage, format, ASSET_TRAITS[asset.type].hasOdometer);
   const endedBy = limits.find(({ reached }) => reached);
@@ -34,13 +35,18 @@ export function CoverageCard({ asset, coverage, note }: Props) {
       tone={endedBy ? 'neutral' : 'accent'}
       title={name}
       subtitle={source === 'decoded' ? t.warranty.typical(terms) : terms}
-      trailing={outdated?.probablyPassed ? <CheckOdometerChip /> : chip}
+      trailing={probablyEnded ? <CheckOdometerChip /> : chip}
       onPress={() => openCoverageForm(asset.id, id)}
     >
       {endedBy ? (
         <Text variant="label">{limitText(endedBy, format).ended}</Text>
       ) : (
-        <LimitBars limits={limits} name={name} captions={({ left, ends }) => [left, ends]} />
+        <LimitBars
+          limits={limits}
+          name={name}
+          tone={probablyEnded ? 'warning' : undefined}
+          captions={(text) => [probablyEnded ? text.name : text.left, text.ends]}
+        />
       )}
       {outdated && <OutdatedOdometerLine outdated={outdated} />}
       {note && !endedBy ? <Text variant="caption">{noteInUnits(note, format)}</Text> : null}

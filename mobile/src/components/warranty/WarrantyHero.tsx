@@ -1,4 +1,4 @@
-import { type Asset, outdatedOdometer, type RatedCoverage } from '@warranty-garage/domain';
+import { type Asset, firstOutdated, rateCoverages, type RatedCoverage } from '@warranty-garage/domain';
 import { forecastCoverage, type Pace } from '@warranty-garage/domain/warranty/forecast';
 import { router } from 'expo-router';
 
@@ -68,8 +68,10 @@ function WhatIsLeft({ coverage, pace }: Omit<Props, 'asset'>) {
 
 function Running({ asset, coverage, pace }: Props) {
   const { status, limits } = coverage;
-  const outdated = outdatedOdometer(asset, limits, useToday());
-  const probablyEnded = outdated?.probablyPassed;
+  const today = useToday();
+  const outdated = firstOutdated(asset, [coverage, ...rateCoverages(asset, today)], today);
+  const isOwn = outdated?.cover === coverage;
+  const probablyEnded = isOwn && outdated.probablyPassed;
   return (
     <HeroCard tone={status === 'expiring' || probablyEnded ? 'warning' : 'accent'}>
       <Row between wrap>
@@ -87,7 +89,13 @@ function Running({ asset, coverage, pace }: Props) {
       ) : (
         <WhatIsLeft coverage={coverage} pace={pace} />
       )}
-      {outdated && <OutdatedOdometerNotice outdated={outdated} assetId={asset.id} />}
+      {outdated && (
+        <OutdatedOdometerNotice
+          outdated={outdated}
+          name={isOwn ? undefined : coverageTitle(outdated.cover)}
+          assetId={asset.id}
+        />
+      )}
       <MissingReadings assetId={asset.id} limits={limits} />
     </HeroCard>
   );

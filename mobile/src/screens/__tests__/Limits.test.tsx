@@ -6,7 +6,7 @@ import { DAY_MS, toKm } from '@warranty-garage/domain';
 
 const BASIC = aCoverage({ distanceKm: 57_936 });
 
-function openWithOldReading(path: string, milesPerMonth: number) {
+function openWithOldReading(path: string, milesPerMonth: number, coverages = [BASIC]) {
   const reading = aReading({
     status: null,
     odometerSource: 'typed',
@@ -15,7 +15,7 @@ function openWithOldReading(path: string, milesPerMonth: number) {
     recordedAt: new Date(NOW.getTime() - 150 * DAY_MS).toISOString(),
   });
   const api = contractRoutes(aContract({ maxOdometerKm: toKm(38_000, 'mi') }));
-  return renderApp(path, { assets: [anAsset({ reading, coverages: [BASIC] })], api });
+  return renderApp(path, { assets: [anAsset({ reading, coverages })], api });
 }
 
 describe('30,000 mi, read 150 days ago', () => {
@@ -31,6 +31,13 @@ describe('30,000 mi, read 150 days ago', () => {
     expect(screen.queryByText(/^(Basic active|Active|6,000 mi)$/)).toBeNull();
     await press('Update odometer');
     expect(app.getPathname()).toBe('/asset/a1/odometer');
+  });
+
+  test('the top card says so also while another coverage leads', async () => {
+    const corrosion = aCoverage({ id: 'w2', kind: 'corrosion', months: 28, distanceKm: null });
+    await openWithOldReading('/warranty', 2000, [BASIC, corrosion]);
+    expect(await screen.findByText('Corrosion warranty')).toBeOnTheScreen();
+    expect(screen.getByText('Basic warranty is probably past 36,000 mi')).toBeOnTheScreen();
   });
 
   test.each([

@@ -1,4 +1,4 @@
-import { HOUR_MS } from '@warranty-garage/domain';
+import { DAY_MS, HOUR_MS } from '@warranty-garage/domain';
 import { type Telemetry, type Condition, emptyTelemetry } from '@warranty-garage/domain/readings/link';
 
 import { type Context, fromNow } from '../../core/context';
@@ -89,5 +89,22 @@ export const readWantedCars: Sweep = {
       await readCar(ctx, next, 'poll');
       if (ctx.now().getTime() - startedAt > SWEEP_MS) return;
     }
+  },
+};
+
+/** No real wait lasts a day. One that a fast clock stored would block every direct read until its date came. */
+export const resetFutureWaits: Sweep = {
+  name: 'reset_future_waits',
+  everyMs: HOUR_MS,
+  async run(ctx) {
+    const [now, tooLate] = [ctx.now().toISOString(), fromNow(ctx, DAY_MS)];
+    for (const column of ['readAfter', 'checkedAt'] as const) {
+      await ctx.db.updateTable('connections').set(column, now).where(column, '>', tooLate).execute();
+    }
+    await ctx.db
+      .updateTable('providerRation')
+      .set({ fullAt: Date.parse(now) })
+      .where('fullAt', '>', Date.parse(tooLate))
+      .execute();
   },
 };

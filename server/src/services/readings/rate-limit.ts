@@ -64,7 +64,7 @@ async function backOff(ctx: Context, waitMs: number): Promise<void> {
     .execute();
 }
 
-/** The only way to call the provider. Throws `RationSpent` or `ProviderError`. Never use it in a transaction. */
+/** The only way to call the provider. Throws `RateLimitExceeded` or `ProviderError`. Never use it in a transaction. */
 export async function withProvider<Result>(
   ctx: Context,
   priority: Priority,

@@ -4,6 +4,7 @@ import { describe, expect, test } from 'vitest';
 
 import { addAsset, TEST_START, testServer } from '../../../../test/harness';
 import { serverWithCars } from '../../../../test/readings';
+import { resetFutureWaits } from '../direct-reads';
 import { currentOdometerKm } from '../odometer';
 
 async function typing(fields = {}) {
@@ -148,6 +149,28 @@ describe('a car’s odometer', () => {
     server.advance(-30 * DAY_MS);
     await report({ odometerKm: 35_105, fuelPct: 40 });
     expect(await reading()).toMatchObject({ odometerKm: 35_105, fuelPct: 40, kmPerDay: 40 });
+  });
+
+  test('can be pulled again after the server’s clock was 30 days fast', async () => {
+    const server = await serverWithCars();
+    const { pull } = await server.connectedAsset();
+    const checkedAt = async () =>
+      (await server.ctx.db.selectFrom('connections').select('checkedAt').execute())[0].checkedAt;
+    server.advance(30 * DAY_MS);
+    await pull();
+    server.advance(-30 * DAY_MS);
+    await resetFutureWaits.run(server.ctx);
+    await pull();
+    expect(await checkedAt()).toBe(server.ctx.now().toISOString());
+  });
+
+  test('a report of nothing but zeros leaves the last values', async () => {
+    const server = await serverWithCars();
+    const { report, reading } = await server.connectedAsset();
+    const before = await reading();
+    server.advance(HOUR_MS);
+    await report({ odometerKm: 0, fuelPct: 0, tires: { fl: 0, fr: 0, rl: 0, rr: 0 } });
+    expect([before.fuelPct > 0, await reading()]).toEqual([true, before]);
   });
 
   test('a single spike reaches neither the figure that claims use nor the history', async () => {
