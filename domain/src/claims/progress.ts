@@ -45,19 +45,30 @@ export function readEventCount(claim: Pick<Claim, 'source' | 'events' | 'eventsR
 
 const SETTLEMENT_FIELDS = ['approvedAmount', 'paidAmount', 'authorizationNumber', 'benefits'] as const;
 
+const settledIn = (update: ClaimUpdate) => SETTLEMENT_FIELDS.filter((field) => (update[field] ?? null) !== null);
+
+/** Whether an update adds to the owner's timeline. An external number alone doesn't. */
+export const isShownToOwner = (update: ClaimUpdate): boolean =>
+  !!update.status || !!update.note || settledIn(update).length > 0;
+
+/** A claim that is paid without an amount was paid what was approved, unless a payment is recorded already. */
+export function withPaidAmount(claim: Pick<Claim, 'approvedAmount' | 'paidAmount'>, update: ClaimUpdate): ClaimUpdate {
+  if (update.status !== 'paid' || claim.paidAmount) return update;
+  return { ...update, paidAmount: update.paidAmount ?? update.approvedAmount ?? claim.approvedAmount };
+}
+
 /** What is wrong with an update whose move, if it has one, is allowed. */
 export function claimUpdateErrors(
   claim: Pick<Claim, 'events' | 'approvedAmount' | 'paidAmount'>,
   update: ClaimUpdate,
 ): FieldError[] {
-  const settled = SETTLEMENT_FIELDS.filter((field) => (update[field] ?? null) !== null);
-  if (!update.status && !update.note && settled.length === 0) {
+  if (!isShownToOwner(update) && !update.externalNumber) {
     return [{ field: 'status', message: 'Give a status, a note or an amount.' }];
   }
   if (update.status === 'denied' && !update.note) return [{ field: 'note', message: 'A denial needs a reason.' }];
   if (update.status !== 'approved' && !claim.events.some(({ status }) => status === 'approved')) {
     // An office's spreadsheet holds 0 where nothing was approved.
-    const given = settled.filter((field) => update[field] !== 0);
+    const given = settledIn(update).filter((field) => update[field] !== 0);
     return given.map((field) => ({ field, message: 'Only an approved claim has this.' }));
   }
   const approved = update.approvedAmount ?? claim.approvedAmount ?? Infinity;

@@ -54,6 +54,13 @@ export const claimAdditionsSchema = z
 
 export const claimReadSchema = z.object({ eventsRead: z.int().min(0) });
 
+const externalNumberSchema = requiredText(64)
+  .refine((number) => !/^CL-[1-9]\d{5,}$/i.test(number), 'This looks like one of our own numbers. Give it a prefix.')
+  .nullish()
+  .describe('Its number in another claims system. Staff can then name the claim by it.');
+
+export const phonedClaimSchema = claimReportSchema.extend({ externalNumber: externalNumberSchema });
+
 /** What staff record. Strict, since a misspelled amount would otherwise be dropped without a word. */
 export const claimUpdateSchema = z.strictObject({
   status: z.enum(CLAIM_STATUSES).nullish(),
@@ -62,6 +69,7 @@ export const claimUpdateSchema = z.strictObject({
   approvedAmount: amountSchema.nullish(),
   paidAmount: amountSchema.nullish(),
   authorizationNumber: requiredText(64).nullish(),
+  externalNumber: externalNumberSchema,
   benefits: benefitUsesSchema.nullish().describe('Replaces the benefits that this claim used.'),
 });
 
@@ -102,6 +110,7 @@ export const claimRecordSchema = claimSchema.omit({ assetId: true, eventsRead: t
 
 export type ClaimStatus = (typeof CLAIM_STATUSES)[number];
 export type ClaimReport = z.infer<typeof claimReportSchema>;
+export type PhonedClaim = z.infer<typeof phonedClaimSchema>;
 export type ClaimInput = z.infer<typeof claimInputSchema>;
 export type ClaimAdditions = z.infer<typeof claimAdditionsSchema>;
 export type ClaimUpdate = z.infer<typeof claimUpdateSchema>;

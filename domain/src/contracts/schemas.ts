@@ -66,6 +66,7 @@ export const contractSchema = contractSummarySchema.extend({ product: productSch
 export const contractInputSchema = z
   .object({
     lastName: lastNameSchema,
+    coBuyerLastName: lastNameSchema.nullable().describe('It links the contract too. A new `lastName` clears it.'),
     vin: identifierSchema.nullable(),
     productName: requiredText(120, 'Name the product.'),
     productCode: productCodeSchema.nullable(),
@@ -81,15 +82,33 @@ export const contractInputSchema = z
       .toUpperCase()
       .regex(/^[A-Z]{3}$/, 'Use a three-letter currency code, such as USD.'),
     benefits: z.array(requiredText(500)).max(200),
+    sellingDealer: requiredText(200).nullable(),
+    retailPrice: amountSchema.nullable().describe('What the customer paid for the contract.'),
+    lienholder: requiredText(200).nullable(),
   })
   .partial();
 
 export const adminContractSchema = contractSchema.omit({ assetId: true, sample: true }).extend({
   lastName: z.string(),
+  coBuyerLastName: z.string().nullable(),
   vin: z.string().nullable(),
   productCode: z.string().nullable(),
+  sellingDealer: z.string().nullable(),
+  retailPrice: z.number().nullable(),
+  lienholder: z.string().nullable(),
   copyWithheld: z.boolean().describe('The copy is an earlier holder’s, so only staff get it.'),
   link: z.object({ status: z.enum(['active', 'suspended']), linkedAt: instantSchema, email: z.string() }).nullable(),
+});
+
+/** A contract as staff list it: the published fields, without its product's terms, copy or link. */
+export const contractListingSchema = adminContractSchema.pick({
+  id: true,
+  contractNumber: true,
+  syncedAt: true,
+  ...(Object.fromEntries(contractInputSchema.keyof().options.map((field) => [field, true])) as Record<
+    keyof ContractInput,
+    true
+  >),
 });
 
 /** What the sandbox suggests on the Link contract form. */
@@ -112,5 +131,6 @@ export type ContractSummary = z.infer<typeof contractSummarySchema>;
 export type Contract = z.infer<typeof contractSchema>;
 export type ContractInput = z.infer<typeof contractInputSchema>;
 export type AdminContract = z.infer<typeof adminContractSchema>;
+export type ContractListing = z.infer<typeof contractListingSchema>;
 export type LinkInput = z.infer<typeof linkInputSchema>;
 export type SampleContract = z.infer<typeof sampleContractSchema>;

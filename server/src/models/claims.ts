@@ -4,7 +4,12 @@ import type { Generated } from 'kysely';
 export interface ClaimRow {
   id: string;
   claimNumber: string;
+  /** Its number in the office's other claims system, and that number's `claimKey`. */
+  externalNumber: string | null;
+  externalKey: string | null;
   contractId: string;
+  /** The contract's last name when the claim was made. */
+  holderName: string;
   /** Who may see it: the account that made it, or that held the link when staff entered it. */
   userId: string | null;
   assetId: string | null;
@@ -20,6 +25,8 @@ export interface ClaimRow {
   authorizationNumber: string | null;
   submittedAt: string;
   updatedAt: string;
+  /** Its place in the change feed. `lockClaim` sets it to null. */
+  changeSeq: number | null;
 }
 
 export interface ClaimTables {

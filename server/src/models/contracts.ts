@@ -9,6 +9,9 @@ export interface ContractRow {
   /** `looseKey` of the number: what an owner's typing is compared with. */
   matchKey: string;
   lastName: string;
+  coBuyerLastName: string | null;
+  /** `nameKeys` of both names, for staff's search. */
+  nameKeys: string;
   /** A VIN or a hull number. */
   vin: string | null;
   productName: string;
@@ -24,6 +27,9 @@ export interface ContractRow {
   currency: string;
   /** A JSON array of strings. */
   benefits: string;
+  sellingDealer: string | null;
+  retailPriceMinor: number | null;
+  lienholder: string | null;
   copyStorageId: string | null;
   copySizeBytes: number | null;
   /** The holder whose copy it is. */
@@ -31,6 +37,8 @@ export interface ContractRow {
   /** Rises with each published change, so that two at once can't overwrite each other. */
   version: number;
   updatedAt: string;
+  /** Its place in the change feed. Every change sets it to null. */
+  changeSeq: number | null;
 }
 
 export interface ProductRow {
@@ -47,6 +55,8 @@ export interface ProductRow {
 export interface ContractTables {
   products: ProductRow;
   contracts: ContractRow;
+  /** The last `changeSeq` given to a contract or claim. */
+  changeCounter: { last: number };
   contractLinks: {
     contractId: string;
     assetId: string;

@@ -1,4 +1,4 @@
 import type { Module } from '../core/module';
-import { claimEventRoutes, claimRoutes } from '../routers/claims';
+import { claimRoutes } from '../routers/claims';
 
-export const claims: Module = { owner: [claimRoutes], admin: [claimEventRoutes] };
+export const claims: Module = { owner: [claimRoutes] };

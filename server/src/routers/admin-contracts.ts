@@ -89,10 +89,10 @@ export const adminContractRoutes: Router = (api, ctx) => {
         tags,
         summary: 'Put a contract in a buyer’s name, and take it from the seller',
         params,
-        body: z.object({ lastName: lastNameSchema }),
+        body: contractInputSchema.pick({ coBuyerLastName: true, lienholder: true }).extend({ lastName: lastNameSchema }),
         response,
       },
     },
-    ({ adminName, params, body }) => transferContract(ctx, adminName, params.number, body.lastName),
+    ({ adminName, params, body }) => transferContract(ctx, adminName, params.number, body),
   );
 };

@@ -1,15 +1,17 @@
-import { claimRecordSchema, claimReportSchema, contractNumberSchema, idSchema } from '@warranty-garage/domain/schemas';
+import { claimUpdateSchema, contractNumberSchema, idSchema, phonedClaimSchema, requiredText } from '@warranty-garage/domain/schemas';
 import * as z from 'zod';
 
 import type { Router } from '../core/module';
+import { cursorShape, feedQuerySchema } from '../services/admin/change-feed';
 import { claimDetails, claimDetailsSchema, claimFile } from '../services/claims-desk/details';
 import { claimsAsCsv } from '../services/claims-desk/export';
-import { claimFilterSchema, claimPageSchema, deskClaimSchema, findClaims } from '../services/claims-desk/search';
+import { changedClaims, claimFilterSchema, claimPageSchema, deskClaimSchema, findClaims } from '../services/claims-desk/search';
 import { enterPhonedClaim } from '../services/claims/filing';
-import { claimNumberParams } from './claims';
+import { updateClaim } from '../services/claims/updates';
 import { sendCsv, sendStoredFile } from './send-file';
 
 const tags = ['Admin: claims'];
+const claimNumberParams = z.object({ number: requiredText(64).describe('The claim’s number, or its external one.') });
 
 export const claimsDeskRoutes: Router = (api, ctx) => {
   api.get(
@@ -29,6 +31,19 @@ export const claimsDeskRoutes: Router = (api, ctx) => {
     '/claims.csv',
     { schema: { tags, summary: 'Export claims as CSV, with formulas neutralized', querystring: claimFilterSchema } },
     ({ query }, reply) => sendCsv(ctx, reply, 'claims.csv', claimsAsCsv(ctx, query)),
+  );
+
+  api.get(
+    '/changes/claims',
+    {
+      schema: {
+        tags,
+        summary: 'List the claims that changed since a cursor',
+        querystring: feedQuerySchema,
+        response: { 200: z.array(deskClaimSchema.extend(cursorShape)) },
+      },
+    },
+    ({ query }) => changedClaims(ctx, query),
   );
 
   api.get(
@@ -63,11 +78,28 @@ export const claimsDeskRoutes: Router = (api, ctx) => {
         tags,
         summary: 'Enter a claim that was phoned in',
         params: z.object({ number: contractNumberSchema }),
-        body: claimReportSchema,
-        response: { 201: claimRecordSchema },
+        body: phonedClaimSchema,
+        response: { 201: claimDetailsSchema },
       },
     },
-    async ({ adminName, params, body }, reply) =>
-      reply.status(201).send(await enterPhonedClaim(ctx, adminName, params.number, body)),
+    async ({ adminName, params, body }, reply) => {
+      const { claimNumber } = await enterPhonedClaim(ctx, adminName, params.number, body);
+      return reply.status(201).send(await claimDetails(ctx, claimNumber));
+    },
+  );
+
+  api.post(
+    '/claims/:number/events',
+    {
+      schema: {
+        tags,
+        summary: 'Move a claim, or add a message, amounts, an authorization or external number, or the benefits it used',
+        params: claimNumberParams,
+        body: claimUpdateSchema,
+        response: { 200: claimDetailsSchema },
+      },
+    },
+    async ({ adminName, params, body }) =>
+      claimDetails(ctx, (await updateClaim(ctx, adminName, params.number, body)).claimNumber),
   );
 };

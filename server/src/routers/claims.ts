@@ -2,10 +2,7 @@ import {
   claimAdditionsSchema,
   claimInputSchema,
   claimReadSchema,
-  claimRecordSchema,
   claimSchema,
-  claimUpdateSchema,
-  requiredText,
 } from '@warranty-garage/domain/schemas';
 import * as z from 'zod';
 
@@ -14,14 +11,11 @@ import { addToClaim } from '../services/claims/files';
 import { submitClaim } from '../services/claims/filing';
 import { listAssetClaims, listClaims, ownedClaim } from '../services/claims/owned';
 import { markClaimRead } from '../services/claims/read-marks';
-import { updateClaim } from '../services/claims/updates';
 import { idempotencyHeaders } from '../services/idempotency';
 import { idParams, noContent } from './params';
 
 const tags = ['Claims'];
 const claimList = { 200: z.array(claimSchema) };
-
-export const claimNumberParams = z.object({ number: requiredText(64) });
 
 export const claimRoutes: Router = (api, ctx) => {
   api.post(
@@ -87,21 +81,5 @@ export const claimRoutes: Router = (api, ctx) => {
       await markClaimRead(ctx.db, ownerId, params.id, body.eventsRead);
       return reply.status(204).send();
     },
-  );
-};
-
-export const claimEventRoutes: Router = (api, ctx) => {
-  api.post(
-    '/claims/:number/events',
-    {
-      schema: {
-        tags: ['Admin: claims'],
-        summary: 'Move a claim, or add a message, amounts, an authorization number or the benefits it used',
-        params: claimNumberParams,
-        body: claimUpdateSchema,
-        response: { 200: claimRecordSchema },
-      },
-    },
-    ({ adminName, params, body }) => updateClaim(ctx, adminName, params.number, body),
   );
 };

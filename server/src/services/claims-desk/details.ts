@@ -4,7 +4,7 @@ import * as z from 'zod';
 
 import type { Context } from '../../core/context';
 import { found } from '../../core/problems';
-import { claimKey } from '../claims/records';
+import { hasNumber } from '../claims/records';
 import { benefitUsesOfClaim } from '../contracts/benefit-uses';
 import type { StoredFile } from '../stored-files';
 import { deskClaims, deskClaimSchema, selectDeskClaims } from './search';
@@ -23,7 +23,7 @@ async function filesOf({ db }: Context, claimNumber: string): Promise<(StoredFil
     .innerJoin('claimFiles', 'claimFiles.claimId', 'claims.id')
     .innerJoin('documents', 'documents.id', 'claimFiles.documentId')
     .select(['claimNumber', 'documents.id', 'title', 'mimeType', 'sizeBytes', 'storageId'])
-    .where('claimNumber', '=', claimKey(claimNumber))
+    .where(hasNumber(claimNumber))
     .orderBy('position')
     .$narrowType<Omit<StoredFile, 'fileName'>>()
     .execute();
@@ -34,7 +34,7 @@ async function filesOf({ db }: Context, claimNumber: string): Promise<(StoredFil
 }
 
 export async function claimDetails(ctx: Context, claimNumber: string): Promise<ClaimDetails> {
-  const matches = await deskClaims(ctx, selectDeskClaims(ctx).where('claimNumber', '=', claimKey(claimNumber)));
+  const matches = await deskClaims(ctx, selectDeskClaims(ctx.db).where(hasNumber(claimNumber)));
   const claim = found(matches[0], 'claim');
   const files = await filesOf(ctx, claimNumber);
   return {

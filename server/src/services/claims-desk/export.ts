@@ -1,15 +1,11 @@
-import { setImmediate } from 'node:timers/promises';
-
 import { denialOf, fromKm } from '@warranty-garage/domain';
-import { stringify } from 'csv-stringify/sync';
 
 import type { Context } from '../../core/context';
+import { type CsvColumns, pagesAsCsv } from '../admin/paging';
 import { type ClaimFilter, type DeskClaim, findClaims } from './search';
 
-const CLAIMS_PER_PAGE = 200;
-
 /** The claims import reads these headings, so an export can be filled in and sent back. */
-const COLUMNS: Record<string, (claim: DeskClaim) => string | number | null | undefined> = {
+const COLUMNS: CsvColumns<DeskClaim> = {
   claim_number: (claim) => claim.claimNumber,
   contract_number: (claim) => claim.contractNumber,
   last_name: (claim) => claim.lastName,
@@ -33,21 +29,10 @@ const COLUMNS: Record<string, (claim: DeskClaim) => string | number | null | und
   denial_reason: (claim) => denialOf(claim)?.note,
   message: () => null,
   export_version: (claim) => claim.events.length,
+  external_number: (claim) => claim.externalNumber,
 };
 
-/** A semicolon is quoted too, since some spreadsheets split at it and would find a formula after it. */
-const CSV = { escape_formulas: true, quoted_match: /[;\t\r\n]/, record_delimiter: 'windows' } as const;
-
-/** The matching claims as CSV, a page at a time. The byte-order mark makes Excel read it as UTF-8. */
-export async function* claimsAsCsv(ctx: Context, filter: ClaimFilter): AsyncGenerator<string> {
-  yield stringify([Object.keys(COLUMNS)], { ...CSV, bom: true });
-  for (let after: string | undefined; ; await setImmediate()) {
-    const page = await findClaims(ctx, { ...filter, after, limit: CLAIMS_PER_PAGE }, { wholeList: true });
-    if (page.length === 0) return;
-    yield stringify(
-      page.map((claim) => Object.values(COLUMNS).map((cell) => cell(claim))),
-      CSV,
-    );
-    after = page.at(-1)?.claimNumber;
-  }
-}
+export const claimsAsCsv = (ctx: Context, filter: ClaimFilter) =>
+  pagesAsCsv(COLUMNS, (last, limit) =>
+    findClaims(ctx, { ...filter, after: last?.claimNumber, limit }, { wholeList: true }),
+  );

@@ -4,7 +4,11 @@ import { sql } from 'kysely';
 import * as z from 'zod';
 
 import type { Context } from '../../core/context';
-import { claimKey, selectClaims, toClaimRecords } from '../claims/records';
+import { found } from '../../core/problems';
+import type { Db } from '../../models/tables';
+import { changedSince, type FeedQuery } from '../admin/change-feed';
+import { pageLimitSchema } from '../admin/paging';
+import { hasNumber, selectClaims, toClaimRecords } from '../claims/records';
 
 const daysSchema = z.coerce.number().int().min(0).max(36_500).optional();
 
@@ -22,11 +26,12 @@ export const claimFilterSchema = z.object({
 
 export const claimPageSchema = claimFilterSchema.extend({
   after: requiredText(64).optional().describe('The last claim number of the previous page.'),
-  limit: z.coerce.number().int().min(1).max(1000).default(100),
+  limit: pageLimitSchema,
 });
 
 export const deskClaimSchema = claimRecordSchema.extend({
-  lastName: z.string(),
+  externalNumber: z.string().nullable().describe('Its number in another claims system.'),
+  lastName: z.string().describe('The contract’s holder when the claim was made.'),
   vin: z.string().nullable(),
   ageDays: z.int().describe('Whole days since it was submitted.'),
 });
@@ -34,16 +39,17 @@ export const deskClaimSchema = claimRecordSchema.extend({
 export type ClaimFilter = z.infer<typeof claimFilterSchema>;
 export type DeskClaim = z.infer<typeof deskClaimSchema>;
 
-export const selectDeskClaims = ({ db }: Context) => selectClaims(db).select(['contracts.lastName', 'contracts.vin']);
+export const selectDeskClaims = (db: Db) => selectClaims(db).select('contracts.vin');
 
 type DeskQuery = ReturnType<typeof selectDeskClaims>;
 
-export async function deskClaims(ctx: Context, query: DeskQuery): Promise<DeskClaim[]> {
+export async function deskClaims(ctx: Pick<Context, 'db' | 'now'>, query: DeskQuery): Promise<DeskClaim[]> {
   const rows = await query.execute();
   const now = ctx.now().getTime();
   return (await toClaimRecords(ctx.db, rows)).map((record, at) => ({
     ...record,
-    lastName: rows[at]?.lastName ?? '',
+    externalNumber: rows[at]?.externalNumber ?? null,
+    lastName: rows[at]?.holderName ?? '',
     vin: rows[at]?.vin ?? null,
     ageDays: Math.floor((now - Date.parse(record.submittedAt)) / DAY_MS),
   }));
@@ -53,14 +59,23 @@ export async function deskClaims(ctx: Context, query: DeskQuery): Promise<DeskCl
  * One page, oldest first. `wholeList` is for a caller that reads every page: it hides the status index,
  * with which the database would sort all the matching claims again for each page.
  */
-export function findClaims(ctx: Context, page: z.infer<typeof claimPageSchema>, { wholeList = false } = {}) {
+export async function findClaims(ctx: Context, page: z.infer<typeof claimPageSchema>, { wholeList = false } = {}) {
   const { status, olderThanDays, newerThanDays, contractNumber, after, limit } = page;
   const ago = (days: number) => new Date(ctx.now().getTime() - days * DAY_MS).toISOString();
-  let query = selectDeskClaims(ctx).orderBy('claimNumber').limit(limit);
+  let query = selectDeskClaims(ctx.db).orderBy('submittedAt').orderBy('claimNumber').limit(limit);
   if (status) query = query.where(wholeList ? sql`claims.status || ''` : 'claims.status', 'in', status);
   if (olderThanDays !== undefined) query = query.where('submittedAt', '<=', ago(olderThanDays));
   if (newerThanDays !== undefined) query = query.where('submittedAt', '>', ago(newerThanDays));
   if (contractNumber) query = query.where('contracts.numberKey', '=', contractKey(contractNumber));
-  if (after) query = query.where('claimNumber', '>', claimKey(after));
+  if (after) {
+    const named = ctx.db.selectFrom('claims').select(['submittedAt', 'claimNumber']).where(hasNumber(after));
+    const { submittedAt, claimNumber } = found(await named.executeTakeFirst(), 'claim');
+    query = query.where(sql<boolean>`("submittedAt", "claimNumber") > (${submittedAt}, ${claimNumber})`);
+  }
   return deskClaims(ctx, query);
 }
+
+export const changedClaims = (ctx: Context, query: FeedQuery) =>
+  changedSince(ctx, 'claims', query, (trx, ids) =>
+    deskClaims({ db: trx, now: ctx.now }, selectDeskClaims(trx).where('claims.id', 'in', ids)),
+  );

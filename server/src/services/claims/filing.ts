@@ -14,6 +14,7 @@ import {
   LATE_CLAIM_DAYS,
   latestDayAnywhere,
   overLimitSince,
+  type PhonedClaim,
 } from '@warranty-garage/domain';
 
 import type { Context } from '../../core/context';
@@ -27,12 +28,13 @@ import { contractByNumber, currentHolder, ownedContract } from '../contracts/rec
 import { oncePerKey } from '../idempotency';
 import { productsById } from '../products/revisions';
 import { currentOdometerKm, odometerHistory } from '../readings/odometer';
+import { explainTakenNumber, setExternalNumber } from './external-numbers';
 import { putPhotosOnClaim } from './files';
 import { ownedClaim } from './owned';
 import { claimByNumber } from './records';
 
 type Holder = { userId: string; assetId: string };
-type NewClaim = Pick<ClaimRow, 'contractId' | 'userId' | 'assetId' | 'source' | 'late'> & ClaimReport;
+type NewClaim = Pick<ClaimRow, 'contractId' | 'userId' | 'assetId' | 'holderName' | 'source' | 'late'> & ClaimReport;
 
 const REFUSALS: Partial<Record<ClaimTiming, string>> = {
   not_in_force: 'This contract isn’t active, so it can’t take a claim.',
@@ -59,6 +61,7 @@ async function admit(ctx: Context, contract: ContractRow, holder: Holder | undef
   return {
     ...report,
     contractId: contract.id,
+    holderName: contract.lastName,
     userId: holder?.userId ?? null,
     assetId: holder?.assetId ?? null,
     late: timing === 'late' ? (1 as const) : (0 as const),
@@ -109,14 +112,16 @@ export async function enterPhonedClaim(
   ctx: Context,
   actor: string,
   contractNumber: string,
-  report: ClaimReport,
+  { externalNumber, ...report }: PhonedClaim,
 ): Promise<ClaimRecord> {
   const contract = await contractByNumber(ctx.db, contractNumber);
   const claim = await admit(ctx, contract, await currentHolder(ctx.db, contract.id), report);
-  return ctx.db.transaction().execute(async (trx) => {
+  const entered = ctx.db.transaction().execute(async (trx) => {
     const { claimNumber } = await insertClaim(trx, ctx.now(), { ...claim, source: 'phone' });
-    const details = { contractNumber: contract.contractNumber };
+    if (externalNumber) await setExternalNumber(trx, claimNumber, externalNumber);
+    const details = { contractNumber: contract.contractNumber, externalNumber };
     await recordAudit(trx, ctx.now(), { actor, action: 'claim.entered', target: claimNumber, details });
     return claimByNumber(trx, claimNumber);
   });
+  return entered.catch(explainTakenNumber);
 }

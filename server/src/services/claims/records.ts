@@ -1,9 +1,9 @@
 import { type ClaimRecord, fromMinorUnits } from '@warranty-garage/domain';
-import type { InferResult } from 'kysely';
+import type { ExpressionBuilder, InferResult } from 'kysely';
 
 import { found } from '../../core/problems';
 import type { ClaimRow } from '../../models/claims';
-import type { Db } from '../../models/tables';
+import type { Db, Tables } from '../../models/tables';
 
 type ClaimWithContract = ClaimRow & Pick<ClaimRecord, 'contractNumber' | 'productName' | 'currency'>;
 
@@ -12,6 +12,10 @@ const CLAIMS_PER_QUERY = 1000;
 
 /** Staff name a claim by its number in any case. */
 export const claimKey = (claimNumber: string): string => claimNumber.trim().toUpperCase();
+
+/** Matches a claim by our number, or by its number in the office's other claims system. */
+export const hasNumber = (claimNumber: string) => (eb: ExpressionBuilder<Tables, 'claims'>) =>
+  eb('claims.claimNumber', '=', claimKey(claimNumber)).or('claims.externalKey', '=', claimKey(claimNumber));
 
 /** Narrow it, then pass its rows to `toClaimRecords`. */
 export function selectClaims(db: Db) {
@@ -90,7 +94,7 @@ export async function toClaimRecords(db: Db, rows: ClaimWithContract[]): Promise
 }
 
 export async function claimByNumber(db: Db, claimNumber: string): Promise<ClaimRecord> {
-  const rows = await selectClaims(db).where('claimNumber', '=', claimKey(claimNumber)).execute();
+  const rows = await selectClaims(db).where(hasNumber(claimNumber)).execute();
   return found((await toClaimRecords(db, rows))[0], 'claim');
 }
 
@@ -98,8 +102,8 @@ export async function claimByNumber(db: Db, claimNumber: string): Promise<ClaimR
 export async function lockClaim(trx: Db, claimNumber: string, now: Date): Promise<ClaimRecord> {
   await trx
     .updateTable('claims')
-    .set({ updatedAt: now.toISOString() })
-    .where('claimNumber', '=', claimKey(claimNumber))
+    .set({ updatedAt: now.toISOString(), changeSeq: null })
+    .where(hasNumber(claimNumber))
     .execute();
   return claimByNumber(trx, claimNumber);
 }

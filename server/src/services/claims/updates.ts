@@ -3,9 +3,11 @@ import {
   type ClaimStatus,
   type ClaimUpdate,
   claimUpdateErrors,
+  isShownToOwner,
   movesFrom,
   stepsOfMove,
   toMinorUnits,
+  withPaidAmount,
 } from '@warranty-garage/domain';
 
 import type { Context } from '../../core/context';
@@ -13,6 +15,7 @@ import { conflict, refuseIfAny } from '../../core/problems';
 import type { Db } from '../../models/tables';
 import { recordAudit } from '../admin/audit';
 import { recordBenefitUses } from '../contracts/benefit-uses';
+import { explainTakenNumber, setExternalNumber } from './external-numbers';
 import { claimByNumber, lockClaim } from './records';
 
 function stepsOf(
@@ -39,11 +42,13 @@ export async function updateClaimWithin(
   now: Date,
   actor: string,
   claimNumber: string,
-  update: ClaimUpdate,
+  given: ClaimUpdate,
 ): Promise<ClaimRecord> {
   const claim = await lockClaim(trx, claimNumber, now);
+  const update = withPaidAmount(claim, given);
   const steps = stepsOf(claim, update);
   refuseIfAny(claimUpdateErrors(claim, update));
+  if (update.externalNumber) await setExternalNumber(trx, claim.claimNumber, update.externalNumber);
   if (update.benefits) await recordBenefitUses(trx, claim, update.benefits);
 
   const status = update.status ?? claim.status;
@@ -64,11 +69,11 @@ export async function updateClaimWithin(
     at: now.toISOString(),
     note: step === status ? (update.note ?? '') : '',
   }));
-  await trx.insertInto('claimEvents').values(events).execute();
+  if (isShownToOwner(update)) await trx.insertInto('claimEvents').values(events).execute();
 
   const action = update.status ? 'claim.moved' : 'claim.updated';
   await recordAudit(trx, now, { actor, action, target: claim.claimNumber, details: { from: claim.status, ...update } });
-  return claimByNumber(trx, claimNumber);
+  return claimByNumber(trx, claim.claimNumber);
 }
 
 /** Of two people who make the same move, or opposite decisions, the second is refused. */
@@ -78,5 +83,5 @@ export function updateClaim(
   claimNumber: string,
   update: ClaimUpdate,
 ): Promise<ClaimRecord> {
-  return ctx.db.transaction().execute((trx) => updateClaimWithin(trx, ctx.now(), actor, claimNumber, update));
+  return ctx.db.transaction().execute((trx) => updateClaimWithin(trx, ctx.now(), actor, claimNumber, update)).catch(explainTakenNumber);
 }

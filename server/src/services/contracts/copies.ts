@@ -32,7 +32,7 @@ export async function setCopy(ctx: Context, actor: string, contractId: string, s
     const contract = trx.updateTable('contracts').where('id', '=', contractId);
     // Writing first locks the row, so two uploads at once each remove the right predecessor.
     const before = await contract
-      .set({ updatedAt: ctx.now().toISOString() })
+      .set({ updatedAt: ctx.now().toISOString(), changeSeq: null })
       .returning(['contractNumber', 'copyStorageId', 'lastName'])
       .executeTakeFirstOrThrow();
     await contract.set({ copyStorageId: storageId, copySizeBytes: sizeBytes, copyLastName: before.lastName }).execute();

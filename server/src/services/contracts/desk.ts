@@ -5,13 +5,13 @@ import { conflict, invalid } from '../../core/problems';
 import type { ContractRow } from '../../models/contracts';
 import type { Db } from '../../models/tables';
 import { recordAudit } from '../admin/audit';
+import { ownedBy } from '../ownership';
 import { publishContracts, publishWithin } from './publish';
 import { contractByNumber, isCopyWithheld } from './records';
 import { getAdminContract } from './views';
 
-/** Staff name this one contract on purpose, so unlike an import it may put a cancelled one back in force. */
 export async function publishContract(ctx: Context, actor: string, contractNumber: string, input: ContractInput) {
-  const [outcome] = await publishContracts(ctx, [{ ...input, contractNumber }], { actor, revive: true });
+  const [outcome] = await publishContracts(ctx, [{ ...input, contractNumber }], { actor, byHand: true });
   if (outcome?.result === 'refused') throw invalid(outcome.errors);
   return { created: outcome?.result === 'created', contract: await getAdminContract(ctx, contractNumber) };
 }
@@ -54,19 +54,29 @@ export const confirmLink = (ctx: Context, actor: string, contractNumber: string)
     const held = await link
       .set({ suspendedAt: null })
       .where('suspendedAt', 'is not', null)
-      .returning('holderName')
+      .returning(['holderName', 'userId'])
       .executeTakeFirst();
     if (!held) throw conflict('not_suspended', 'This contract has no suspended link.');
     await link.set({ holderName: lastName }).execute();
+    await trx
+      .updateTable('claims')
+      .set({ holderName: lastName, changeSeq: null })
+      .where('contractId', '=', id)
+      .where('holderName', '=', held.holderName)
+      .where(ownedBy('claims', held.userId))
+      .execute();
     if (contract.copyStorageId && !isCopyWithheld({ ...contract, lastName: held.holderName })) {
       await trx.updateTable('contracts').set({ copyLastName: lastName }).where('id', '=', id).execute();
     }
   });
 
-/** Puts the contract in a buyer's name and takes it from the seller, in one step. */
-export const transferContract = (ctx: Context, actor: string, contractNumber: string, lastName: string) =>
+type Buyer = { lastName: string } & Pick<ContractInput, 'coBuyerLastName' | 'lienholder'>;
+
+/** Puts the contract in a buyer's name and takes it from the seller, with the seller's co-buyer and lienholder. */
+export const transferContract = (ctx: Context, actor: string, contractNumber: string, buyer: Buyer) =>
   act(ctx, { actor, action: 'contract.transferred', contractNumber }, async (trx, { id, status }) => {
     if (status === 'cancelled') throw conflict('contract_cancelled', 'A cancelled contract can’t be transferred.');
-    await publishWithin(trx, ctx.now(), [{ contractNumber, lastName }], { actor });
+    const change = { contractNumber, coBuyerLastName: null, lienholder: null, ...buyer };
+    await publishWithin(trx, ctx.now(), [change], { actor, byHand: true });
     await removeLink(trx, id);
   });

@@ -6,8 +6,10 @@ import { conflict, Problem } from '../../core/problems';
 import type { AssetRow } from '../../models/assets';
 import type { ContractRow } from '../../models/contracts';
 import type { Db } from '../../models/tables';
+import { OWNER_ACTOR, recordAudit } from '../admin/audit';
 import { ownedAsset, ownedBy } from '../ownership';
 import { type Limit, throttleMisses } from '../throttle';
+import { deleteOwnersLinks } from './links';
 import { ownedContract } from './records';
 import { getContract } from './views';
 
@@ -33,26 +35,25 @@ async function findMatch(db: Db, { contractNumber, lastName }: LinkInput): Promi
     .selectAll()
     .where('matchKey', '=', looseKey(contractNumber))
     .execute();
-  const matches = numbered.filter(
-    (contract) => name !== '' && letters.compare(looseKey(contract.lastName), name) === 0,
-  );
+  const isTheirs = (holder: string | null) => name !== '' && letters.compare(looseKey(holder ?? ''), name) === 0;
+  const matches = numbered.filter((contract) => isTheirs(contract.lastName) || isTheirs(contract.coBuyerLastName));
   const exact = matches.find(({ numberKey }) => numberKey === contractKey(contractNumber));
   return exact ?? (matches.length === 1 ? matches[0] : undefined);
 }
 
 /** Holds the row until the link is in, so that a change of holder either is seen here or suspends the new link. */
-async function lockContract(trx: Db, { id, lastName, vin }: ContractRow): Promise<void> {
+async function lockContract(trx: Db, { id, lastName, coBuyerLastName, vin }: ContractRow): Promise<void> {
   const held = await trx
     .updateTable('contracts')
     .set((eb) => ({ version: eb.ref('version') }))
     .where('id', '=', id)
-    .returning(['lastName', 'vin'])
+    .returning(['lastName', 'coBuyerLastName', 'vin'])
     .executeTakeFirstOrThrow();
-  if (held.lastName !== lastName || held.vin !== vin) throw noMatch();
+  if (held.lastName !== lastName || held.coBuyerLastName !== coBuyerLastName || held.vin !== vin) throw noMatch();
 }
 
 /** Returns false if the asset already has the contract. */
-async function addLink(trx: Db, contract: ContractRow, asset: AssetRow, linkedAt: string): Promise<boolean> {
+async function addLink(trx: Db, contract: ContractRow, asset: AssetRow, now: Date): Promise<boolean> {
   if (contract.vin !== null && contract.vin !== asset.vin && contract.vin !== asset.hullNumber) {
     throw conflict(
       'contract_for_other_asset',
@@ -70,10 +71,11 @@ async function addLink(trx: Db, contract: ContractRow, asset: AssetRow, linkedAt
       assetId: asset.id,
       userId: asset.userId,
       holderName: contract.lastName,
-      linkedAt,
+      linkedAt: now.toISOString(),
       suspendedAt: null,
     };
     await trx.insertInto('contractLinks').values(row).execute();
+    await recordAudit(trx, now, { actor: OWNER_ACTOR, action: 'contract.linked', target: contract.contractNumber });
     return true;
   }
   if (link.userId !== asset.userId) {
@@ -103,17 +105,16 @@ export async function linkContract(
   if (!match) throw noMatch();
   const created = await ctx.db.transaction().execute(async (trx) => {
     await lockContract(trx, match);
-    return addLink(trx, match, await ownedAsset(trx, ownerId, input.assetId), ctx.now().toISOString());
+    return addLink(trx, match, await ownedAsset(trx, ownerId, input.assetId), ctx.now());
   });
   return { created, contract: await getContract(ctx, ownerId, match.id) };
 }
 
 /** The administrator keeps the contract and its claims, and the owner can link it again. */
-export async function unlinkContract({ db }: Context, ownerId: string, contractId: string): Promise<void> {
-  await ownedContract(db, ownerId, contractId);
-  await db
-    .deleteFrom('contractLinks')
-    .where('contractId', '=', contractId)
-    .where(ownedBy('contractLinks', ownerId))
-    .execute();
+export async function unlinkContract(ctx: Context, ownerId: string, contractId: string): Promise<void> {
+  await ownedContract(ctx.db, ownerId, contractId);
+  await ctx.db.transaction().execute((trx) => {
+    const link = trx.deleteFrom('contractLinks').where('contractId', '=', contractId);
+    return deleteOwnersLinks(ctx, trx, link.where(ownedBy('contractLinks', ownerId)));
+  });
 }

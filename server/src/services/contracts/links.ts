@@ -1,9 +1,24 @@
+import type { DeleteQueryBuilder, DeleteResult } from 'kysely';
+
 import type { Context } from '../../core/context';
-import type { Db } from '../../models/tables';
+import type { Db, Tables } from '../../models/tables';
+import { OWNER_ACTOR, recordAudit } from '../admin/audit';
+
+type LinkDeletion = DeleteQueryBuilder<Tables, 'contractLinks', DeleteResult>;
+
+/** Deletes links at their owner's request, and notes it in each contract's history. */
+export async function deleteOwnersLinks(ctx: Context, trx: Db, deletion: LinkDeletion): Promise<void> {
+  for (const { contractId } of await deletion.returning('contractId').execute()) {
+    const contract = trx.selectFrom('contracts').select('contractNumber').where('id', '=', contractId);
+    const { contractNumber: target } = await contract.executeTakeFirstOrThrow();
+    await recordAudit(trx, ctx.now(), { actor: OWNER_ACTOR, action: 'contract.unlinked', target });
+  }
+}
 
 /** The administrator keeps the contracts. */
-export async function dropLinks(_ctx: Context, trx: Db, assetIds: string[]): Promise<void> {
-  if (assetIds.length > 0) await trx.deleteFrom('contractLinks').where('assetId', 'in', assetIds).execute();
+export async function dropLinks(ctx: Context, trx: Db, assetIds: string[]): Promise<void> {
+  if (assetIds.length === 0) return;
+  await deleteOwnersLinks(ctx, trx, trx.deleteFrom('contractLinks').where('assetId', 'in', assetIds));
 }
 
 function selectTied(db: Db, assetId: string) {
@@ -22,9 +37,7 @@ export function linksTiedToIdentifier(
   return selectTied(db, assetId).select(['contractId', 'contractNumber']).orderBy('numberKey').execute();
 }
 
-export async function dropTiedLinks(_ctx: Context, trx: Db, assetId: string): Promise<void> {
-  await trx
-    .deleteFrom('contractLinks')
-    .where('contractId', 'in', selectTied(trx, assetId).select('contracts.id'))
-    .execute();
+export async function dropTiedLinks(ctx: Context, trx: Db, assetId: string): Promise<void> {
+  const tied = selectTied(trx, assetId).select('contracts.id');
+  await deleteOwnersLinks(ctx, trx, trx.deleteFrom('contractLinks').where('contractId', 'in', tied));
 }

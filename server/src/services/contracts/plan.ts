@@ -1,8 +1,9 @@
 import { type ContractInput, type FieldError, fromMinorUnits, looseKey, toMinorUnits } from '@warranty-garage/domain';
+import { nameKeys } from '@warranty-garage/domain/contracts/name-keys';
 import { contractKey } from '@warranty-garage/domain/schemas';
+import { v7 as uuidv7 } from 'uuid';
 
 import type { ContractRow, ProductRow } from '../../models/contracts';
-import { orderedId } from '../ordered-id';
 
 /** Fields that `contractInputSchema` has passed. */
 export type ContractChange = ContractInput & { contractNumber: string };
@@ -19,11 +20,11 @@ export interface PlanFacts {
   stored: ContractRow | undefined;
   /** The newest revision of each product, by code. */
   products: Map<string, ProductHead>;
-  revive: boolean;
   now: string;
 }
 
 const NEW_CONTRACT = {
+  coBuyerLastName: null,
   vin: null,
   productCode: null,
   status: 'active',
@@ -32,6 +33,9 @@ const NEW_CONTRACT = {
   deductible: null,
   currency: 'USD',
   benefits: [],
+  sellingDealer: null,
+  retailPrice: null,
+  lienholder: null,
 } satisfies ContractInput;
 
 const REQUIRED = ['lastName', 'productName', 'startDate', 'endDate'] as const;
@@ -40,6 +44,7 @@ const REQUIRED = ['lastName', 'productName', 'startDate', 'endDate'] as const;
 export function publishedFields(row: ContractRow): Fields {
   return {
     lastName: row.lastName,
+    coBuyerLastName: row.coBuyerLastName,
     vin: row.vin,
     productName: row.productName,
     productCode: row.productCode,
@@ -51,6 +56,9 @@ export function publishedFields(row: ContractRow): Fields {
     deductible: row.deductibleMinor === null ? null : fromMinorUnits(row.deductibleMinor),
     currency: row.currency,
     benefits: JSON.parse(row.benefits) as string[],
+    sellingDealer: row.sellingDealer,
+    retailPrice: row.retailPriceMinor === null ? null : fromMinorUnits(row.retailPriceMinor),
+    lienholder: row.lienholder,
   };
 }
 
@@ -75,11 +83,14 @@ function termErrors(fields: ContractInput): FieldError[] {
   return errors;
 }
 
+const isRenamed = (was: string | null, name: string | null | undefined) =>
+  was !== null && name !== undefined && looseKey(was) !== looseKey(name ?? '');
+
 const refused = (field: string, message: string): ContractPlan => ({ result: 'refused', errors: [{ field, message }] });
 
 /** What publishing one change would do. A contract takes a product's newest terms only when its code changes. */
 export function planContract({ contractNumber, ...given }: ContractChange, facts: PlanFacts): ContractPlan {
-  const { stored, products, revive, now } = facts;
+  const { stored, products, now } = facts;
   const before: ContractInput = stored ? publishedFields(stored) : NEW_CONTRACT;
   const changed = differences(before, given);
   if (stored && Object.keys(changed).length === 0) return { result: 'unchanged' };
@@ -88,32 +99,36 @@ export function planContract({ contractNumber, ...given }: ContractChange, facts
   if (changed.productCode && !product) {
     return refused('productCode', `No product has the code ${changed.productCode}. Publish the product first.`);
   }
-  if (stored?.status === 'cancelled' && changed.status && !revive) {
-    return refused('status', `The contract is cancelled, and this would make it ${changed.status} again.`);
-  }
   if (product && given.productName === undefined) changed.productName = product.name;
+  // Otherwise a seller's co-buyer could link the buyer's contract.
+  if (stored?.coBuyerLastName && given.coBuyerLastName === undefined && isRenamed(stored.lastName, given.lastName)) {
+    changed.coBuyerLastName = null;
+  }
 
   const merged = { ...before, ...changed };
   const errors = termErrors(merged);
   if (errors.length > 0) return { result: 'refused', errors };
 
-  const { deductible, benefits, ...fields } = merged as Fields;
+  const { deductible, retailPrice, benefits, ...fields } = merged as Fields;
   const row: ContractRow = {
     ...fields,
-    id: stored?.id ?? orderedId(new Date(now)),
+    id: stored?.id ?? uuidv7(),
     contractNumber: stored?.contractNumber ?? contractNumber,
     numberKey: contractKey(contractNumber),
     matchKey: looseKey(contractNumber),
+    nameKeys: nameKeys(fields.lastName, fields.coBuyerLastName),
     productId: fields.productCode === null ? null : (product?.id ?? stored?.productId ?? null),
     deductibleMinor: deductible === null ? null : toMinorUnits(deductible),
+    retailPriceMinor: retailPrice === null ? null : toMinorUnits(retailPrice),
     benefits: JSON.stringify(benefits),
     copyStorageId: null,
     copySizeBytes: null,
     copyLastName: null,
     version: (stored?.version ?? 0) + 1,
     updatedAt: now,
+    changeSeq: null,
   };
-  const newHolder = !!stored && (looseKey(stored.lastName) !== looseKey(row.lastName) || stored.vin !== row.vin);
+  const newHolder = !!stored && (isRenamed(stored.lastName, row.lastName) || isRenamed(stored.coBuyerLastName, row.coBuyerLastName) || stored.vin !== row.vin);
   const was = stored ? differences(merged, before) : {};
   return { result: stored ? 'changed' : 'created', row, changed, was, newHolder };
 }

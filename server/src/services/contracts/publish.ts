@@ -8,17 +8,18 @@ import type { Db } from '../../models/tables';
 import { recordAudit } from '../admin/audit';
 import { newestProducts } from '../products/revisions';
 import { type ContractChange, type ContractPlan, planContract } from './plan';
+import { refuseStaleRows, type StaleRowOptions } from './stale-rows';
 
 const ATTEMPTS = 5;
 const RACED = 'contract_changed_meanwhile';
 
-export interface PublishOptions {
+export interface PublishOptions extends StaleRowOptions {
   /** The admin key's name, for the audit trail. */
   actor: string;
   /** Reports what would happen, and writes nothing. */
   dryRun?: boolean;
-  /** Lets a change put a cancelled contract back in force. */
-  revive?: boolean;
+  /** Staff named this one contract. Unlike a file's row, the change may undo any earlier one. */
+  byHand?: true;
 }
 
 export type PublishOutcome =
@@ -28,6 +29,8 @@ type Write = Extract<ContractPlan, { row: ContractRow }>;
 
 const PUBLISHED_COLUMNS = [
   'lastName',
+  'coBuyerLastName',
+  'nameKeys',
   'vin',
   'productName',
   'productCode',
@@ -40,17 +43,21 @@ const PUBLISHED_COLUMNS = [
   'deductibleMinor',
   'currency',
   'benefits',
+  'sellingDealer',
+  'retailPriceMinor',
+  'lienholder',
   'version',
   'updatedAt',
+  'changeSeq',
 ] as const;
 
-async function planBatch(db: Db, changes: ContractChange[], revive: boolean, now: string): Promise<ContractPlan[]> {
+async function planBatch(db: Db, changes: ContractChange[], now: string): Promise<ContractPlan[]> {
   const keys = changes.map(({ contractNumber }) => contractKey(contractNumber));
   const rows = await db.selectFrom('contracts').selectAll().where('numberKey', 'in', keys).execute();
   const stored = new Map(rows.map((row) => [row.numberKey, row]));
   const products = await newestProducts(db, [...new Set(changes.flatMap(({ productCode }) => productCode ?? []))]);
   return changes.map((change) =>
-    planContract(change, { stored: stored.get(contractKey(change.contractNumber)), products, revive, now }),
+    planContract(change, { stored: stored.get(contractKey(change.contractNumber)), products, now }),
   );
 }
 
@@ -89,10 +96,11 @@ export async function publishWithin(
   trx: Db,
   at: Date,
   changes: ContractChange[],
-  { actor, dryRun = false, revive = false }: PublishOptions,
+  { actor, dryRun = false, byHand, ...staleRowOptions }: PublishOptions,
 ): Promise<PublishOutcome[]> {
   const now = at.toISOString();
-  const plans = await planBatch(trx, changes, revive, now);
+  const planned = await planBatch(trx, changes, now);
+  const plans = byHand ? planned : await refuseStaleRows(trx, planned, staleRowOptions);
   const writes = plans.filter((plan) => 'row' in plan);
   if (!dryRun && writes.length > 0) {
     await writeRows(
@@ -106,7 +114,7 @@ export async function publishWithin(
       actor,
       action: `contract.${result}`,
       target: row.contractNumber,
-      details: result === 'created' ? {} : { ...changed, was, ...(suspended.has(row.id) && { linkSuspended: true }) },
+      details: result === 'created' ? {} : { ...changed, was, byHand, ...(suspended.has(row.id) && { linkSuspended: true }) },
     }));
     await recordAudit(trx, at, ...events);
   }

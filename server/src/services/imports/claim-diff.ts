@@ -39,6 +39,8 @@ export function changesIn(update: ClaimUpdate, claim: ClaimRecord): ClaimUpdate 
   });
   const isPast = isMove && claim.events.some((event) => event.status === status);
   const blanks: string[] = denialOf(claim) ? [] : RECORDED_FIELDS.filter((field) => claim[field] === null);
+  // A claim that was paid without an amount took the approved one, which the payment's own row corrects.
+  if (status === 'paid' && claim.paidAmount === claim.approvedAmount) blanks.push('paidAmount');
   return Object.fromEntries(
     changes.filter(([field, value]) => value !== undefined && (!isPast || blanks.includes(field))),
   );

@@ -16,11 +16,7 @@ function explained(outcome: PublishOutcome, change: ContractChange): Outcome {
   if (outcome.result !== 'refused') return outcome;
   const errors = outcome.errors.map(({ field, message }) => {
     const value = change[field as keyof ContractChange];
-    return {
-      field,
-      value: field.endsWith('Km') && value ? `${value} km` : value,
-      message: field === 'status' ? `${message} If that is meant, give --revive.` : message,
-    };
+    return { field, value: field.endsWith('Km') && value ? `${value} km` : value, message };
   });
   return { result: 'refused', errors };
 }
@@ -28,7 +24,7 @@ function explained(outcome: PublishOutcome, change: ContractChange): Outcome {
 export async function contractWriter(
   ctx: Context,
   actor: string,
-  { revive }: ImportOptions,
+  { revive, overwrite }: ImportOptions,
 ): Promise<Writer<ContractChange>> {
   const findTwins = await twinFinder(ctx.db);
   return {
@@ -36,7 +32,7 @@ export async function contractWriter(
     async apply(changes, dryRun) {
       const twins = await findTwins(changes);
       const sound = changes.filter(({ contractNumber }) => !twins.has(contractNumber));
-      const outcomes = (await publishContracts(ctx, sound, { actor, dryRun, revive })).values();
+      const outcomes = (await publishContracts(ctx, sound, { actor, dryRun, revive, overwrite })).values();
       return changes.map((change) => {
         const twin = twins.get(change.contractNumber);
         return twin

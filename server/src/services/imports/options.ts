@@ -21,6 +21,7 @@ export const importOptionsSchema = z.strictObject({
   dryRun: flag.describe('Check and count, and write nothing.'),
   skipBadRows: flag.describe('Write the good rows even if others are bad.'),
   revive: flag.describe('Let the file put cancelled contracts back in force.'),
+  overwrite: flag.describe('Let the file undo later changes.'),
   dateOrder: z.enum(DATE_ORDERS).optional(),
   decimal: z.enum(DECIMAL_MARKS).optional(),
   distanceUnit: z.enum(DISTANCE_UNITS).optional().describe('For distances whose heading and cell name no unit.'),

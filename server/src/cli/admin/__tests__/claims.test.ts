@@ -7,6 +7,7 @@ import { describe, expect, it } from 'vitest';
 import { adminCommandFor, scratchFiles } from '../../../../test/admin-command';
 import { claimant } from '../../../../test/claimant';
 import { fileClaim, REPORT, uploadPhoto } from '../../../../test/claims';
+import { publishContract, publishProduct } from '../../../../test/contracts';
 
 async function desk() {
   const world = await claimant({ contractNumber: 'VSC-1' });
@@ -122,6 +123,28 @@ describe('admin claims', () => {
     expect(await enter('30000')).toMatchObject({ exitCode: 2, stderr: expect.stringContaining('with its unit') });
     expect((await enter('30,000 mi')).stdout).toBe('The claim number is CL-100001.\n');
     expect((await owner.get('/claims')).body).toMatchObject([{ source: 'phone', odometerKm: 48_280.32 }]);
+  });
+
+  it('asks for a repair shop only where there is a repair', async () => {
+    const { server, run } = await desk();
+    await publishProduct(server.admin, 'GAP', { kind: 'gap' });
+    await publishContract(server.admin, { contractNumber: 'GAP-1', productCode: 'GAP' });
+    const loss = ['--loss-date', REPORT.lossDate, '--description', 'The car was stolen and not found.'];
+    expect((await run('claims', 'enter', 'GAP-1', ...loss)).exitCode).toBe(0);
+    expect((await run('claims', 'enter', 'VSC-1', ...loss)).stderr).toContain('facility');
+  });
+
+  it('pays the approved amount unless told another, and asks if there is none', async () => {
+    const { owner, file, run } = await desk();
+    const [priced, unpriced] = [await file(), await file()];
+    await run('claims', 'approve', priced.claimNumber, '--amount', '450');
+    expect((await run('claims', 'pay', priced.claimNumber)).stdout).toContain('Paid: 450.00 USD');
+    expect((await owner.get(`/claims/${priced.id}`)).body.paidAmount).toBe(450);
+
+    await run('claims', 'approve', unpriced.claimNumber);
+    const refused = await run('claims', 'pay', unpriced.claimNumber);
+    expect(refused).toMatchObject({ exitCode: 1, stderr: expect.stringContaining('--amount') });
+    expect((await owner.get(`/claims/${unpriced.id}`)).body.status).toBe('approved');
   });
 
   it('keeps an owner’s text as text, on the screen and in a spreadsheet', async () => {

@@ -2,7 +2,7 @@ import type { ClaimRecord, ClaimStatus } from '@warranty-garage/domain';
 import { CLAIM_STATUSES } from '@warranty-garage/domain/schemas';
 import { Argument, type Command, InvalidArgumentError, Option } from 'commander';
 
-import { type CommandGroup, type Desk, examples, route } from '../frame';
+import { type CommandGroup, type Desk, examples, Failure, route } from '../frame';
 import { each, money, parseAmount, parseCount, parseDistance } from '../frame/values';
 
 interface Change {
@@ -12,6 +12,7 @@ interface Change {
   paid?: number;
   authorization?: string;
   benefit?: object[];
+  externalNumber?: string;
 }
 
 function parseBenefit(typed: string) {
@@ -23,7 +24,10 @@ function parseBenefit(typed: string) {
 const withGuard = (command: Command) =>
   command.addOption(new Option('--from <status>', 'refuse unless the claim is still here').choices(CLAIM_STATUSES));
 
-const withNote = (command: Command) => withGuard(command).option('--note <text>', 'a message that the owner sees');
+const withExternalNumber = (command: Command) =>
+  command.option('--external-number <number>', 'its number in your other claims system, which commands then accept');
+
+const withNote = (command: Command) => withExternalNumber(withGuard(command)).option('--note <text>', 'a message that the owner sees');
 
 const withAuthorization = (command: Command) =>
   withNote(command)
@@ -39,7 +43,16 @@ const withAmounts = (command: Command) =>
     .option('--approved <amount>', 'the amount approved', parseAmount)
     .option('--paid <amount>', 'the amount paid so far', parseAmount);
 
+/** The server pays the approved amount by default. With none, the owner would be told of a payment with no figure. */
+async function requireKnownAmount(api: Desk['api'], number: string): Promise<void> {
+  const { claimNumber, status, approvedAmount, paidAmount } = await api.get<ClaimRecord>(route`/claims/${number}`);
+  if (status === 'approved' && approvedAmount === null && !paidAmount) {
+    throw new Failure('refused', `${claimNumber} has no approved amount. Run: claims pay ${claimNumber} --amount AMOUNT`);
+  }
+}
+
 async function change({ api, show }: Desk, number: string, status: ClaimStatus | undefined, given: Change) {
+  if (status === 'paid' && (given.paid ?? given.approved) === undefined) await requireKnownAmount(api, number);
   const claim = await api.post<ClaimRecord>(route`/claims/${number}/events`, {
     status,
     expectedStatus: given.from,
@@ -48,6 +61,7 @@ async function change({ api, show }: Desk, number: string, status: ClaimStatus |
     paidAmount: given.paid,
     authorizationNumber: given.authorization,
     benefits: given.benefit,
+    externalNumber: given.externalNumber,
   });
   const facts = Object.entries({
     Approved: money(claim.approvedAmount, claim.currency),
@@ -85,7 +99,7 @@ export const claimChangeCommands: CommandGroup = (claims, action) => {
     );
 
   withNote(verb('pay <claim>', 'Record that an approved claim was paid', 'pay CL-100001 --amount 450'))
-    .option('--amount <amount>', 'the amount paid', parseAmount)
+    .option('--amount <amount>', 'the amount paid (default: the amount approved)', parseAmount)
     .action(
       action((desk, number: string, given: Change & { amount?: number }) =>
         change(desk, number, 'paid', { ...given, paid: given.amount }),
@@ -114,14 +128,14 @@ export const claimChangeCommands: CommandGroup = (claims, action) => {
     ),
   ).action(action((desk, number: string, given: Change) => change(desk, number, undefined, given)));
 
-  verb(
+  withExternalNumber(verb(
     'enter <contract>',
     'Enter a claim that was phoned in',
     'enter VSC-1042 --loss-date 2027-01-04 --odometer 48210mi --facility "Elm St Auto" --description "The water pump is leaking."',
-  )
+  ))
     .requiredOption('--loss-date <YYYY-MM-DD>', 'when it happened')
     .requiredOption('--description <text>', 'what happened, in 20 to 1000 characters')
-    .requiredOption('--facility <name>', 'the repair shop')
+    .option('--facility <name>', 'the repair shop; a GAP or theft claim needs none')
     .option('--odometer <distance>', 'with its unit, such as 48210mi', parseDistance)
     .action(
       action(async ({ api, show }, contract: string, { odometer, ...report }: { odometer?: number }) => {

@@ -16,7 +16,7 @@ export const claimList = (claims: DeskClaim[]): string =>
   table(
     claims,
     {
-      claim: (claim) => claim.claimNumber,
+      claim: ({ claimNumber, externalNumber }) => claimNumber + (externalNumber ? ` (${externalNumber})` : ''),
       status: (claim) => claim.status + (claim.late ? ' (late)' : ''),
       days: (claim) => claim.ageDays,
       contract: (claim) => claim.contractNumber,
@@ -33,6 +33,7 @@ export function claimSheet(claim: ClaimDetails): string {
   );
   const facts = record({
     Claim: claim.claimNumber + (claim.source === 'phone' ? ', phoned in' : ''),
+    'External number': claim.externalNumber,
     Status: claim.status,
     'Can move to': movesFrom(claim.status).join(' or '),
     Late: claim.late ? 'It arrived after the contract ran out, for a loss within the term' : null,

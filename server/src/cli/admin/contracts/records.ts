@@ -3,13 +3,15 @@ import { CONTRACT_STATUSES } from '@warranty-garage/domain/schemas';
 import { Option } from 'commander';
 
 import type { SuspendedLink } from '../../../services/admin/suspended-links';
-import { type CommandGroup, examples, record, route, table } from '../frame';
-import { count, distance, each, moment, money, parseAmount, parseDistance } from '../frame/values';
+import { type CommandGroup, examples, route, table } from '../frame';
+import { each, moment, parseAmount, parseDistance } from '../frame/values';
+import { contractSheet } from './views';
 
 const NONE = 'none';
 
 interface Terms {
   lastName?: string;
+  coBuyer?: string;
   vin?: string;
   product?: string;
   productCode?: string;
@@ -21,6 +23,9 @@ interface Terms {
   deductible?: number | typeof NONE;
   currency?: string;
   benefit?: string[];
+  dealer?: string;
+  price?: number | typeof NONE;
+  lienholder?: string;
 }
 
 /** Commander drops a null that a parser returns, so "none" stays a word until the body is built. */
@@ -29,6 +34,7 @@ const cleared = <Value>(value: Value) => (value === NONE ? null : value);
 
 const bodyOf = (terms: Terms) => ({
   lastName: terms.lastName,
+  coBuyerLastName: cleared(terms.coBuyer),
   vin: cleared(terms.vin),
   productName: terms.product,
   productCode: cleared(terms.productCode),
@@ -40,30 +46,10 @@ const bodyOf = (terms: Terms) => ({
   deductible: cleared(terms.deductible),
   currency: terms.currency,
   benefits: terms.benefit,
+  sellingDealer: cleared(terms.dealer),
+  retailPrice: cleared(terms.price),
+  lienholder: cleared(terms.lienholder),
 });
-
-function linkOf({ link }: AdminContract): string {
-  if (!link) return 'not linked';
-  const holder = `${link.email} since ${moment(link.linkedAt)}`;
-  return link.status === 'suspended' ? `SUSPENDED until you confirm or release it: ${holder}` : holder;
-}
-
-const sheet = (contract: AdminContract) =>
-  record({
-    Contract: contract.contractNumber,
-    Status: contract.status,
-    Holder: contract.lastName,
-    VIN: contract.vin,
-    Product: contract.productName + (contract.productCode ? ` (${contract.productCode})` : ''),
-    Term: `${contract.startDate} to ${contract.endDate}`,
-    'Starts at': distance(contract.startOdometerKm),
-    'Ends at': distance(contract.maxOdometerKm) ?? 'no distance limit',
-    Deductible: money(contract.deductible, contract.currency),
-    Benefits: contract.benefits.join('\n'),
-    'Signed copy': contract.copy ? `${count(contract.copy.sizeBytes)} bytes` : 'none',
-    'Copy withheld': contract.copyWithheld ? 'it is in an earlier name; attach one for this holder' : null,
-    Account: linkOf(contract),
-  });
 
 const ONE_STEP_CHANGES = {
   cancel: 'Cancel a contract. Its holder sees it as cancelled, and its claims stay',
@@ -79,7 +65,7 @@ export const recordCommands: CommandGroup = (contracts, action) => {
     .action(
       action(async ({ api, show }, number: string) => {
         const contract = await api.get<AdminContract>(route`/contracts/${number}`);
-        show(contract, sheet(contract));
+        show(contract, contractSheet(contract));
       }),
     );
 
@@ -87,6 +73,7 @@ export const recordCommands: CommandGroup = (contracts, action) => {
     .command('publish <number>')
     .description('Add a contract, or change one. What you leave out stays as it is')
     .option('--last-name <name>', 'the purchaser’s last name')
+    .option('--co-buyer <name>', 'a co-buyer’s last name, which links the contract too, or "none"')
     .option('--vin <vin>', 'a VIN or hull number, or "none"')
     .option('--product <name>', 'the product’s name')
     .option('--product-code <code>', 'a published product, whose terms the contract takes, or "none"')
@@ -98,6 +85,9 @@ export const recordCommands: CommandGroup = (contracts, action) => {
     .option('--deductible <amount>', 'such as 100, or "none"', orNone(parseAmount))
     .option('--currency <code>', 'USD, for a new contract')
     .option('--benefit <text>', 'repeat for each; replaces the list', each(String))
+    .option('--dealer <name>', 'the selling dealer, or "none"')
+    .option('--price <amount>', 'what the customer paid for the contract, or "none"', orNone(parseAmount))
+    .option('--lienholder <name>', 'the lender, or "none"')
     .addHelpText(
       'after',
       examples(
@@ -108,7 +98,7 @@ export const recordCommands: CommandGroup = (contracts, action) => {
     .action(
       action(async ({ api, show }, number: string, terms: Terms) => {
         const contract = await api.put<AdminContract>(route`/contracts/${number}`, bodyOf(terms));
-        show(contract, sheet(contract));
+        show(contract, contractSheet(contract));
       }),
     );
 
@@ -140,7 +130,7 @@ export const recordCommands: CommandGroup = (contracts, action) => {
       .action(
         action(async ({ api, show }, number: string) => {
           const contract = await api.post<AdminContract>(route`/contracts/${number}/${name}`);
-          show(contract, sheet(contract));
+          show(contract, contractSheet(contract));
         }),
       );
   }
@@ -149,11 +139,13 @@ export const recordCommands: CommandGroup = (contracts, action) => {
     .command('transfer <number>')
     .description('Put a contract in a buyer’s name, and take it from the seller’s account')
     .requiredOption('--last-name <name>', 'the buyer’s last name')
+    .option('--co-buyer <name>', 'the last name of the buyer’s co-buyer')
+    .option('--lienholder <name>', 'the buyer’s lender')
     .addHelpText('after', examples('contracts transfer VSC-1042 --last-name Lindqvist'))
     .action(
-      action(async ({ api, show }, number: string, buyer: { lastName: string }) => {
-        const contract = await api.post<AdminContract>(route`/contracts/${number}/transfer`, buyer);
-        show(contract, sheet(contract));
+      action(async ({ api, show }, number: string, buyer: Terms) => {
+        const contract = await api.post<AdminContract>(route`/contracts/${number}/transfer`, bodyOf(buyer));
+        show(contract, contractSheet(contract));
       }),
     );
 };

@@ -74,6 +74,30 @@ describe('importing contracts', () => {
     expect(await send([contractRow('A')], { revive: true })).toMatchObject({ changed: 1 });
   });
 
+  it('does not let an old file undo a transfer, a correction or a newer file, unless staff insist', async () => {
+    const { server, send } = await importer();
+    const lastMonth = ['A', 'B', 'C', 'D'].map((number) => contractRow(number));
+    await send(lastMonth);
+    await server.admin.post('/admin/contracts/A/transfer', { lastName: 'Lindqvist' });
+    await server.admin.put('/admin/contracts/B', { deductible: 50, vin: '1HGCM82633A004352' });
+    expect(await send([contractRow('C', { end: '2032-01-01' })])).toMatchObject({ changed: 1 });
+    const corrected = await storedContracts(server);
+
+    const { errors } = await send(lastMonth);
+    expect(errors.map(({ row, column }: any) => `${row} ${column}`)).toEqual([
+      '2 last_name',
+      '3 vin',
+      '3 deductible',
+      '4 end_date',
+    ]);
+    expect(errors[0].message).toMatch(/undo a change that clerk-\w+ made on 2027-01-06.*--overwrite/);
+    expect((await send([contractRow('A', { name: 'Ibanez Jr' })])).detail).toContain('--overwrite');
+    expect(await storedContracts(server)).toEqual(corrected);
+
+    expect(await send([contractRow('A', { name: 'Lindqvist', end: '2033-01-01' })])).toMatchObject({ changed: 1 });
+    expect(await send(lastMonth, { overwrite: true })).toMatchObject({ changed: 3, unchanged: 1 });
+  });
+
   it('refuses a number that has lost its leading zeros', async () => {
     const { send, numbers } = await importer();
     await send([contractRow('0077310')]);

@@ -6,7 +6,8 @@ import { publishProduct } from '../../../../test/contracts';
 import { testServer } from '../../../../test/harness';
 import { csv, HEADER, importFile, storedContracts } from '../../../../test/imports';
 
-const terms = { vin: null, productCode: null, status: 'active', maxOdometerKm: null, currency: 'USD', benefits: [] };
+const sale = { coBuyerLastName: null, sellingDealer: null, retailPrice: null, lienholder: null };
+const terms = { ...sale, vin: null, productCode: null, status: 'active', maxOdometerKm: null, currency: 'USD', benefits: [] };
 const REGISTER = {
   '0077310': {
     ...terms,

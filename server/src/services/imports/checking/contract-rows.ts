@@ -109,7 +109,6 @@ function addContradictions(row: ContractRow, fields: Partial<ContractChange>): v
   const plan = planContract(change, {
     stored: undefined,
     products: new Map(),
-    revive: false,
     now: new Date(0).toISOString(),
   });
   for (const { field, message } of plan.result === 'refused' ? plan.errors : []) {
