@@ -89,7 +89,9 @@ export const adminContractRoutes: Router = (api, ctx) => {
         tags,
         summary: 'Put a contract in a buyer’s name, and take it from the seller',
         params,
-        body: contractInputSchema.pick({ coBuyerLastName: true, lienholder: true }).extend({ lastName: lastNameSchema }),
+        body: contractInputSchema
+          .pick({ coBuyerLastName: true, lienholder: true })
+          .extend({ lastName: lastNameSchema }),
         response,
       },
     },

@@ -1,11 +1,23 @@
-import { claimUpdateSchema, contractNumberSchema, idSchema, phonedClaimSchema, requiredText } from '@warranty-garage/domain/schemas';
+import {
+  claimUpdateSchema,
+  contractNumberSchema,
+  idSchema,
+  phonedClaimSchema,
+  requiredText,
+} from '@warranty-garage/domain/schemas';
 import * as z from 'zod';
 
 import type { Router } from '../core/module';
 import { cursorShape, feedQuerySchema } from '../services/admin/change-feed';
 import { claimDetails, claimDetailsSchema, claimFile } from '../services/claims-desk/details';
 import { claimsAsCsv } from '../services/claims-desk/export';
-import { changedClaims, claimFilterSchema, claimPageSchema, deskClaimSchema, findClaims } from '../services/claims-desk/search';
+import {
+  changedClaims,
+  claimFilterSchema,
+  claimPageSchema,
+  deskClaimSchema,
+  findClaims,
+} from '../services/claims-desk/search';
 import { enterPhonedClaim } from '../services/claims/filing';
 import { updateClaim } from '../services/claims/updates';
 import { sendCsv, sendStoredFile } from './send-file';
@@ -93,7 +105,8 @@ export const claimsDeskRoutes: Router = (api, ctx) => {
     {
       schema: {
         tags,
-        summary: 'Move a claim, or add a message, amounts, an authorization or external number, or the benefits it used',
+        summary:
+          'Move a claim, or add a message, amounts, an authorization or external number, or the benefits it used',
         params: claimNumberParams,
         body: claimUpdateSchema,
         response: { 200: claimDetailsSchema },

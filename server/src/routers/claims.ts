@@ -1,9 +1,4 @@
-import {
-  claimAdditionsSchema,
-  claimInputSchema,
-  claimReadSchema,
-  claimSchema,
-} from '@warranty-garage/domain/schemas';
+import { claimAdditionsSchema, claimInputSchema, claimReadSchema, claimSchema } from '@warranty-garage/domain/schemas';
 import * as z from 'zod';
 
 import type { Router } from '../core/module';

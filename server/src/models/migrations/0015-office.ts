@@ -31,7 +31,9 @@ async function fillHolderNames(db: Kysely<unknown>): Promise<void> {
   for (const { id, at, details } of rows) {
     const name = (JSON.parse(details) as { was?: { lastName?: string } }).was?.lastName;
     if (!name) continue;
-    await sql`update claims set "holderName" = ${name} where "contractId" = ${id} and "submittedAt" < ${at}`.execute(db);
+    await sql`update claims set "holderName" = ${name} where "contractId" = ${id} and "submittedAt" < ${at}`.execute(
+      db,
+    );
   }
 }
 

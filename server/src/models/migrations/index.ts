@@ -14,6 +14,7 @@ import * as odometerLog from './0011-odometer-log';
 import * as assetChanges from './0012-assets';
 import * as claimReadMarks from './0013-claim-read-marks';
 import * as operations from './0014-operations';
+import * as office from './0015-office';
 import * as textVersions from './0017-text-versions';
 
 /** Applied in name order. A released migration is never edited: add one after it. */
@@ -32,5 +33,6 @@ export const migrations: Record<string, Migration> = {
   '0012-assets': assetChanges,
   '0013-claim-read-marks': claimReadMarks,
   '0014-operations': operations,
+  '0015-office': office,
   '0017-text-versions': textVersions,
 };

@@ -83,5 +83,8 @@ export function updateClaim(
   claimNumber: string,
   update: ClaimUpdate,
 ): Promise<ClaimRecord> {
-  return ctx.db.transaction().execute((trx) => updateClaimWithin(trx, ctx.now(), actor, claimNumber, update)).catch(explainTakenNumber);
+  return ctx.db
+    .transaction()
+    .execute((trx) => updateClaimWithin(trx, ctx.now(), actor, claimNumber, update))
+    .catch(explainTakenNumber);
 }

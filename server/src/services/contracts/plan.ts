@@ -21,6 +21,8 @@ export interface PlanFacts {
   /** The newest revision of each product, by code. */
   products: Map<string, ProductHead>;
   now: string;
+  /** The change is a file's row, whose benefits were split out of one cell. */
+  fromFile?: boolean;
 }
 
 const NEW_CONTRACT = {
@@ -62,6 +64,12 @@ export function publishedFields(row: ContractRow): Fields {
   };
 }
 
+export const splitBenefits = (cell: string): string[] =>
+  cell
+    .split(/[;|\n]/)
+    .map((item) => item.trim())
+    .filter(Boolean);
+
 function differences(before: ContractInput, given: ContractInput): ContractInput {
   const differs = ([field, value]: [string, unknown]) =>
     value !== undefined && JSON.stringify(value) !== JSON.stringify(before[field as keyof ContractInput]);
@@ -93,6 +101,9 @@ export function planContract({ contractNumber, ...given }: ContractChange, facts
   const { stored, products, now } = facts;
   const before: ContractInput = stored ? publishedFields(stored) : NEW_CONTRACT;
   const changed = differences(before, given);
+  // A benefit with a semicolon in it comes back from an export in pieces.
+  const asExported = () => splitBenefits(before.benefits?.join(';') ?? '').join(';');
+  if (facts.fromFile && changed.benefits && changed.benefits.join(';') === asExported()) delete changed.benefits;
   if (stored && Object.keys(changed).length === 0) return { result: 'unchanged' };
 
   const product = changed.productCode ? products.get(changed.productCode) : undefined;
@@ -128,7 +139,11 @@ export function planContract({ contractNumber, ...given }: ContractChange, facts
     updatedAt: now,
     changeSeq: null,
   };
-  const newHolder = !!stored && (isRenamed(stored.lastName, row.lastName) || isRenamed(stored.coBuyerLastName, row.coBuyerLastName) || stored.vin !== row.vin);
+  const newHolder =
+    !!stored &&
+    (isRenamed(stored.lastName, row.lastName) ||
+      isRenamed(stored.coBuyerLastName, row.coBuyerLastName) ||
+      stored.vin !== row.vin);
   const was = stored ? differences(merged, before) : {};
   return { result: stored ? 'changed' : 'created', row, changed, was, newHolder };
 }

@@ -51,13 +51,13 @@ const PUBLISHED_COLUMNS = [
   'changeSeq',
 ] as const;
 
-async function planBatch(db: Db, changes: ContractChange[], now: string): Promise<ContractPlan[]> {
+async function planBatch(db: Db, changes: ContractChange[], now: string, fromFile: boolean): Promise<ContractPlan[]> {
   const keys = changes.map(({ contractNumber }) => contractKey(contractNumber));
   const rows = await db.selectFrom('contracts').selectAll().where('numberKey', 'in', keys).execute();
   const stored = new Map(rows.map((row) => [row.numberKey, row]));
   const products = await newestProducts(db, [...new Set(changes.flatMap(({ productCode }) => productCode ?? []))]);
   return changes.map((change) =>
-    planContract(change, { stored: stored.get(contractKey(change.contractNumber)), products, now }),
+    planContract(change, { stored: stored.get(contractKey(change.contractNumber)), products, now, fromFile }),
   );
 }
 
@@ -99,7 +99,7 @@ export async function publishWithin(
   { actor, dryRun = false, byHand, ...staleRowOptions }: PublishOptions,
 ): Promise<PublishOutcome[]> {
   const now = at.toISOString();
-  const planned = await planBatch(trx, changes, now);
+  const planned = await planBatch(trx, changes, now, !byHand);
   const plans = byHand ? planned : await refuseStaleRows(trx, planned, staleRowOptions);
   const writes = plans.filter((plan) => 'row' in plan);
   if (!dryRun && writes.length > 0) {
@@ -114,7 +114,8 @@ export async function publishWithin(
       actor,
       action: `contract.${result}`,
       target: row.contractNumber,
-      details: result === 'created' ? {} : { ...changed, was, byHand, ...(suspended.has(row.id) && { linkSuspended: true }) },
+      details:
+        result === 'created' ? {} : { ...changed, was, byHand, ...(suspended.has(row.id) && { linkSuspended: true }) },
     }));
     await recordAudit(trx, at, ...events);
   }

@@ -24,7 +24,8 @@ function undoneEntry(field: Field, { changed, was }: Change, trail: AuditEntry[]
   const oldValue = ({ details }: AuditEntry) => (details as ChangeDetails).was?.[field];
   const entries = trail.filter((entry) => oldValue(entry) !== undefined);
   const value = comparable(changed[field]);
-  const wasReplaced = value !== comparable(was[field]) && entries.some((entry) => comparable(oldValue(entry)) === value);
+  const wasReplaced =
+    value !== comparable(was[field]) && entries.some((entry) => comparable(oldValue(entry)) === value);
   // A status moves on whoever set it last: a file may cancel what staff made active.
   const isSetByHand = field !== 'status' && entries.at(-1)?.details.byHand;
   return wasReplaced || isSetByHand ? entries.at(-1) : undefined;
@@ -44,7 +45,11 @@ function staleFields(change: Change, trail: AuditEntry[], { revive }: StaleRowOp
 }
 
 /** Turns each planned change into a refusal if it looks like a row of an old file. */
-export async function refuseStaleRows(db: Db, plans: ContractPlan[], options: StaleRowOptions): Promise<ContractPlan[]> {
+export async function refuseStaleRows(
+  db: Db,
+  plans: ContractPlan[],
+  options: StaleRowOptions,
+): Promise<ContractPlan[]> {
   const numbers = plans.flatMap((plan) => (plan.result === 'changed' ? plan.row.contractNumber : []));
   const entries = options.overwrite ? [] : await auditTrail(db, 'contract', numbers);
   return plans.map((plan) => {

@@ -40,7 +40,8 @@ async function benefitTotals(db: Db, contracts: ContractRow[]): Promise<(contrac
 }
 
 function splitFields(row: ContractRow, totals: BenefitTotal[], pdfUrl: string) {
-  const { lastName, coBuyerLastName, vin, productCode, sellingDealer, retailPrice, lienholder, ...terms } = publishedFields(row);
+  const { lastName, coBuyerLastName, vin, productCode, sellingDealer, retailPrice, lienholder, ...terms } =
+    publishedFields(row);
   const copy = row.copyStorageId === null ? null : { id: row.copyStorageId, sizeBytes: row.copySizeBytes ?? 0 };
   return {
     forStaff: { lastName, coBuyerLastName, vin, productCode, sellingDealer, retailPrice, lienholder },

@@ -4,10 +4,12 @@ import {
   claimUpdateErrors,
   denialOf,
   type FieldError,
-  looseKey,
+  foldText,
   stepsOfMove,
 } from '@warranty-garage/domain';
 
+import type { AuditEntry } from '../admin/audit';
+import type { DeskClaim } from '../claims-desk/search';
 import { fitsCurrency } from './cells/units';
 import type { ClaimChange } from './checking/claim-rows';
 
@@ -20,8 +22,8 @@ function withoutKnownReason(note: ClaimUpdate['note'], claim: ClaimRecord): Clai
 }
 
 /** What a row says that the claim doesn't yet. A row from before the claim's last move can only fill in blanks. */
-export function changesIn(update: ClaimUpdate, claim: ClaimRecord): ClaimUpdate {
-  const { status, approvedAmount, paidAmount, authorizationNumber } = update;
+export function changesIn(update: ClaimUpdate, claim: DeskClaim): ClaimUpdate {
+  const { status, approvedAmount, paidAmount, authorizationNumber, externalNumber } = update;
   const note = withoutKnownReason(update.note, claim);
   const isMove = !!status && status !== claim.status;
   // An office's spreadsheet holds 0 where there is no amount yet.
@@ -29,16 +31,19 @@ export function changesIn(update: ClaimUpdate, claim: ClaimRecord): ClaimUpdate 
     amount !== stored && (amount !== 0 || stored !== null || status === step);
   const wasSaid = claim.events.some((event) => event.note === note) && !(isMove && status === 'denied');
   // An export that went through a spreadsheet has lost its leading zeros.
-  const knownAs = [claim.authorizationNumber, claim.authorizationNumber?.replace(/^0+/, '')];
+  const ifNew = (number: string | null | undefined, stored: string | null) =>
+    number === stored || number === stored?.replace(/^0+/, '') ? undefined : number;
   const changes = Object.entries({
     status: isMove ? status : undefined,
     note: wasSaid ? undefined : note,
     approvedAmount: isNew(approvedAmount, claim.approvedAmount, 'approved') ? approvedAmount : undefined,
     paidAmount: isNew(paidAmount, claim.paidAmount, 'paid') ? paidAmount : undefined,
-    authorizationNumber: knownAs.includes(authorizationNumber) ? undefined : authorizationNumber,
+    authorizationNumber: ifNew(authorizationNumber, claim.authorizationNumber),
+    externalNumber: ifNew(externalNumber, claim.externalNumber),
   });
   const isPast = isMove && claim.events.some((event) => event.status === status);
   const blanks: string[] = denialOf(claim) ? [] : RECORDED_FIELDS.filter((field) => claim[field] === null);
+  if (claim.externalNumber === null) blanks.push('externalNumber');
   // A claim that was paid without an amount took the approved one, which the payment's own row corrects.
   if (status === 'paid' && claim.paidAmount === claim.approvedAmount) blanks.push('paidAmount');
   return Object.fromEntries(
@@ -46,26 +51,43 @@ export function changesIn(update: ClaimUpdate, claim: ClaimRecord): ClaimUpdate 
   );
 }
 
-/** An export that is sent back must not undo what the desk has recorded since. */
-function undoneFields(changes: ClaimUpdate, claim: ClaimRecord, version = claim.events.length): FieldError[] {
-  if (version === claim.events.length) return [];
-  return RECORDED_FIELDS.filter((field) => field in changes && claim[field] !== null).map((field) => ({
-    field,
-    message: `The claim changed after this file was exported, and now has ${claim[field]}. Export it again.`,
-  }));
+/** What a row would undo: a change since its export, a value that was replaced, or another external number. */
+export function undoneFields(
+  changes: ClaimUpdate,
+  claim: DeskClaim,
+  row: ClaimChange,
+  trail: AuditEntry[],
+): FieldError[] {
+  const isOldExport = (row.version ?? claim.events.length) !== claim.events.length;
+  const wasReplaced = (field: keyof ClaimUpdate) =>
+    trail.some(({ target, details }) => target === claim.claimNumber && details[field] === changes[field]);
+  return [...RECORDED_FIELDS, 'externalNumber' as const]
+    .filter((field) => field in changes && claim[field] !== null)
+    .filter((field) => isOldExport || field === 'externalNumber' || wasReplaced(field))
+    .map((field) => ({
+      field,
+      message: `The claim now has ${claim[field]}, and this would undo that. If that is meant, give --overwrite.`,
+    }));
+}
+
+const partsOf = (number: string) =>
+  foldText(number)
+    .replace(/^0+/, '')
+    .match(/[\p{L}\p{N}]+/gu) ?? [];
+
+/** Whole numbers are compared. A file may lack the leading zeros or the punctuation, but 12-345 is not 123-45. */
+export function isSameContract(stored: string, written: string): boolean {
+  const [ours, theirs] = [partsOf(stored), partsOf(written)];
+  const between = ours.length === theirs.length ? '-' : '';
+  return ours.join(between) === theirs.join(between);
 }
 
 export function errorsOf(changes: ClaimUpdate, claim: ClaimRecord, row: ClaimChange): FieldError[] {
-  // A file may lack the number's leading zeros, or its suffix.
-  if (!looseKey(claim.contractNumber).includes(looseKey(row.contractNumber ?? ''))) {
-    return [{ field: 'contractNumber', message: `This claim is on contract ${claim.contractNumber}.` }];
-  }
   if (changes.status && !stepsOfMove(claim.status, changes.status)) {
     return [{ field: 'status', message: `The claim is ${claim.status}, so it can’t move to ${changes.status}.` }];
   }
   if (!row.currencies.every((mark) => fitsCurrency(mark, claim.currency))) {
     return [{ field: 'claimNumber', message: `This claim’s amounts are in ${claim.currency}.` }];
   }
-  const undone = undoneFields(changes, claim, row.version);
-  return undone.length > 0 ? undone : claimUpdateErrors(claim, changes);
+  return claimUpdateErrors(claim, changes);
 }

@@ -11,8 +11,9 @@ export const MILEAGE_KINDS = ['absolute', 'added'] as const;
 const flag = z.stringbool().default(false);
 const listOf = (typed: string) => typed.split(',').map((item) => item.trim());
 
-const columnsSchema = z
-  .union([z.string().transform((one) => [one]), z.array(z.string())])
+const repeatable = z.union([z.string().transform((one) => [one]), z.array(z.string())]);
+
+const columnsSchema = repeatable
   .pipe(z.array(z.string().regex(/^[^=]+=.+$/s, 'Write it as name=heading.')))
   .transform((pairs) => Object.fromEntries(pairs.map((pair) => pair.split(/=(.+)/s, 2))) as Record<string, string>);
 
@@ -30,6 +31,7 @@ export const importOptionsSchema = z.strictObject({
   sheet: z.string().max(200).optional(),
   headings: z.string().transform(listOf).optional().describe('For a file with no header row, with commas between.'),
   column: columnsSchema.optional().describe('`name=heading`, for a heading that is not recognized. May be repeated.'),
+  ignore: repeatable.optional().describe('The heading of a column that is not to be read. May be repeated.'),
 });
 
 export type ImportOptions = z.infer<typeof importOptionsSchema>;

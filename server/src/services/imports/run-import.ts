@@ -100,7 +100,7 @@ export async function runImport(ctx: Context, request: ImportRequest): Promise<I
   try {
     return await (kind === 'contracts'
       ? importWith(ctx, request, spool, await contractWriter(ctx, actor, options))
-      : importWith(ctx, request, spool, claimWriter(ctx, actor)));
+      : importWith(ctx, request, spool, claimWriter(ctx, actor, options)));
   } finally {
     await rm(spool, { force: true });
   }

@@ -2,58 +2,47 @@ import { headingMatcher, type Layout, type Matches } from './headings';
 import { type RawRow, type ReadOptions, type Source, TableError } from './source';
 
 /** Titles and notes may stand above the header row. */
-const SEARCHED_ROWS = 100;
+export const SEARCHED_ROWS = 100;
 
 export interface HeaderRow<Field> extends RawRow {
   source: Source;
   matches: Matches<Field>;
 }
 
+export const withMostMatches = <Row extends { matches: Matches<unknown> }>(rows: Row[]): Row | undefined =>
+  rows.toSorted((a, b) => b.matches.size - a.matches.size)[0];
+
 async function topRows(source: Source): Promise<RawRow[]> {
   const rows: RawRow[] = [];
-  try {
-    for await (const row of source.rows()) if (rows.push(row) === SEARCHED_ROWS) break;
-  } catch (error) {
-    // The wrong separator can break quoting. With the right one, the full read reports it.
-    if (!(error instanceof TableError)) throw error;
-  }
+  for await (const row of source.rows()) if (rows.push(row) === SEARCHED_ROWS) break;
   return rows;
 }
 
-const most = <Item>(items: Item[], score: (item: Item) => number): Item | undefined =>
-  items.toSorted((a, b) => score(b) - score(a))[0];
-
-/** The sheet, separator and row under which the most headings are recognized. */
+/** The sheet and row in which the most headings are recognized. */
 export async function findHeaderRow<Field extends string>(
   sources: Source[],
   layout: Layout<Field>,
   options: ReadOptions,
 ): Promise<HeaderRow<Field>> {
-  const { match, needed } = headingMatcher(layout, options.columns);
-  const candidates: (HeaderRow<Field> & { score: number })[] = [];
+  const { match, needed } = headingMatcher(layout, options);
+  const candidates: HeaderRow<Field>[] = [];
   for (const source of sources) {
-    const rows = await topRows(source);
-    const { headings } = options;
-    const scored = headings
-      ? rows.map(({ cells }) => ({ source, line: 0, cells: headings, matches: match(headings), score: cells.length }))
-      : rows
-          .map((row) => ({ source, ...row, matches: match(row.cells) }))
-          .map((r) => ({ ...r, score: r.matches.size }));
-    const best = most(scored, ({ score }) => score);
+    const top = await topRows(source);
+    const rows = options.headings && top.length > 0 ? [{ line: 0, cells: options.headings }] : top;
+    const best = withMostMatches(rows.map((row) => ({ ...row, source, matches: match(row.cells) })));
     if (best) candidates.push(best);
   }
+  if (candidates.length === 0) throw new TableError('The file has no rows that can be read.');
 
   const missingFrom = (row?: HeaderRow<Field>) => needed.filter((field) => !row?.matches.has(field));
   const usable = candidates.filter((row) => missingFrom(row).length === 0);
-  const sheets = usable.flatMap(({ source }) => source.sheet ?? []);
-  if (sheets.length > 1) {
-    throw new TableError(`More than one sheet could be meant: ${sheets.join(', ')}. Choose with --sheet NAME.`);
+  if (usable.length > 1) {
+    const sheets = usable.map(({ source }) => source.sheet).join(', ');
+    throw new TableError(`More than one sheet could be meant: ${sheets}. Choose with --sheet NAME.`);
   }
-  const header = most(usable, ({ score }) => score);
-  if (header) return header;
-  if (candidates.length === 0) throw new TableError('The file has no rows that can be read.');
+  if (usable[0]) return usable[0];
 
-  const names = missingFrom(most(candidates, ({ score }) => score)).map((field) => layout.columns[field][0]);
+  const names = missingFrom(withMostMatches(candidates)).map((field) => layout.columns[field][0]);
   throw new TableError(
     `No column was found for ${names.join(', ')}. Name its heading with --column ${names[0]}=HEADING, ` +
       'or use --headings if the file has no header row.',

@@ -1,6 +1,6 @@
 import { foldText, looseKey } from '@warranty-garage/domain';
 
-import { type Cell, TableError } from './source';
+import { type Cell, type ReadOptions, TableError } from './source';
 
 export interface Layout<Field extends string> {
   /** The headings of each field. The first is its standard name. Case, punctuation and `SAME_WORDS` don't matter. */
@@ -48,13 +48,18 @@ function spellings<Field extends string>({ columns }: Layout<Field>): Map<string
   return new Map(entries.flatMap(([field, names]) => names.map((name) => [nameKey(name), field] as const)));
 }
 
+const headingKey = (heading: string) => looseKey(heading) || heading;
+
+export const isDismissed = (heading: string, { ignore = [] }: Pick<ReadOptions, 'ignore'>): boolean =>
+  ignore.some((dismissed) => headingKey(dismissed) === headingKey(heading));
+
 /** `named` is what staff gave with `--column`, by standard name. */
 function namedFields<Field extends string>(layout: Layout<Field>, named: Record<string, string>): Map<string, Field> {
   const known = spellings(layout);
   return new Map(
     Object.entries(named).map(([name, heading]) => {
       const field = known.get(nameKey(name));
-      if (field) return [looseKey(heading) || heading, field];
+      if (field) return [headingKey(heading), field];
       const names = Object.values<readonly string[]>(layout.columns).map(([standard]) => standard);
       throw new TableError(`--column can name ${names.join(', ')}; not "${name}".`);
     }),
@@ -64,21 +69,21 @@ function namedFields<Field extends string>(layout: Layout<Field>, named: Record<
 export type Matches<Field> = Map<Field, Column[]>;
 
 /** Returns a function that finds the fields whose headings a row holds. */
-export function headingMatcher<Field extends string>(layout: Layout<Field>, named: Record<string, string> = {}) {
+export function headingMatcher<Field extends string>(layout: Layout<Field>, options: ReadOptions) {
   const known = spellings(layout);
-  const chosen = namedFields(layout, named);
+  const chosen = namedFields(layout, options.columns ?? {});
   const settled = new Set(chosen.values());
 
   function fieldOf(heading: string): Field | undefined {
     const recognized = known.get(nameKey(heading)) ?? known.get(nameKey(heading.replace(UNIT_NOTE, '')));
-    return chosen.get(looseKey(heading) || heading) ?? (recognized && settled.has(recognized) ? undefined : recognized);
+    return chosen.get(headingKey(heading)) ?? (recognized && settled.has(recognized) ? undefined : recognized);
   }
 
   function match(cells: Cell[]): Matches<Field> {
     const matches: Matches<Field> = new Map();
     cells.forEach((cell, index) => {
       const heading = String(cell).trim();
-      const field = heading ? fieldOf(heading) : undefined;
+      const field = heading && !isDismissed(heading, options) ? fieldOf(heading) : undefined;
       if (field) matches.set(field, [...(matches.get(field) ?? []), { index, heading }]);
     });
     return matches;

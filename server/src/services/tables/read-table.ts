@@ -3,7 +3,7 @@ import { fileTypeFromFile } from 'file-type';
 import { findHeaderRow, type HeaderRow } from './header-row';
 import { type Column, type Layout, settleColumns } from './headings';
 import { type Cell, type ReadOptions, type Source, TableError } from './source';
-import { textSources } from './text-sources';
+import { textSource } from './text-source';
 import { workbookSources } from './workbook-sources';
 
 const MAX_TABLE_ROWS = 1_000_000;
@@ -12,6 +12,8 @@ export interface TableRow<Field extends string> {
   line: number;
   /** Trimmed. A field whose column the file lacks is absent; an empty cell is `''`. */
   cells: Partial<Record<Field, Cell>>;
+  /** The cells under the table's `ignored` headings. */
+  ignored: Cell[];
   /** Set if the cells can't be trusted to stand under their headings. */
   problem?: string;
   /** A row of totals or a repeated header, which holds no record. */
@@ -20,7 +22,7 @@ export interface TableRow<Field extends string> {
 
 export interface Table<Field extends string> {
   columns: Partial<Record<Field, Column>>;
-  /** Headings that were not recognized. Their cells are never handed out. */
+  /** The headings of the columns that are not read. */
   ignored: string[];
   /** Absent for a workbook. */
   separator?: string;
@@ -41,14 +43,18 @@ const tidy = (cell: Cell = ''): Cell =>
 
 const isFilled = (cell: Cell | undefined) => tidy(cell) !== '';
 
-async function sourcesOf(file: string, options: ReadOptions): Promise<Source[]> {
+async function sourcesOf<Field extends string>(
+  file: string,
+  layout: Layout<Field>,
+  options: ReadOptions,
+): Promise<Source[]> {
   const type = (await fileTypeFromFile(file))?.ext;
   if (type && ['xlsx', 'xlsm', 'zip'].includes(type)) return workbookSources(file, options);
   if (type && ['cfb', 'ods', 'pdf', 'docx', 'gz', 'xml'].includes(type)) {
     const kind = type === 'cfb' ? 'an old or password-protected workbook' : `a file of type ${type.toUpperCase()}`;
     throw new TableError(`This is ${kind}. Save it as XLSX or CSV.`);
   }
-  return textSources(file, options);
+  return [await textSource(file, layout, options)];
 }
 
 /** Two stray quotation marks in a column make one cell of the rest of a row, any rows between, and the start of another. */
@@ -62,8 +68,8 @@ function swallowsRows(cells: Cell[], separator: string): boolean {
   });
 }
 
-function shapeProblem(cells: Cell[], width: number, lastRead: number, separator?: string): string | undefined {
-  if (separator && swallowsRows(cells, separator)) {
+function shapeProblem(cells: Cell[], width: number, lastRead: number, separator: string): string | undefined {
+  if (swallowsRows(cells, separator)) {
     return 'A quotation mark in this row is closed only in a later one, which joins them. Remove it, or save as XLSX.';
   }
   if (cells.slice(width).some(isFilled)) {
@@ -75,11 +81,12 @@ function shapeProblem(cells: Cell[], width: number, lastRead: number, separator?
 async function* rowsUnder<Field extends string>(
   header: HeaderRow<Field>,
   columns: Table<Field>['columns'],
+  unread: Column[],
   required: readonly Field[],
 ): AsyncGenerator<TableRow<Field>> {
   const read = Object.entries(columns) as [Field, Column][];
   const lastRead = Math.max(...read.map(([, { index }]) => index));
-  const width = header.source.sheet ? Infinity : header.cells.length;
+  const { separator } = header.source;
   let count = 0;
   for await (const { line, cells: raw } of header.source.rows()) {
     const first = line > header.line ? raw.find(isFilled) : undefined;
@@ -94,9 +101,10 @@ async function* rowsUnder<Field extends string>(
     const skipped =
       (hasNoNumber && (TOTALS.test(label) || RULE.test(label))) ||
       read.every(([field, { heading }]) => cells[field] === heading);
+    const ignored = unread.map(({ index }) => tidy(raw[index]));
     yield skipped
-      ? { line, cells: {}, skipped }
-      : { line, cells, problem: shapeProblem(raw, width, lastRead, header.source.separator) };
+      ? { line, cells: {}, ignored: [], skipped }
+      : { line, cells, ignored, problem: separator && shapeProblem(raw, header.cells.length, lastRead, separator) };
   }
 }
 
@@ -106,13 +114,16 @@ export async function readTable<Field extends string>(
   layout: Layout<Field>,
   options: ReadOptions = {},
 ): Promise<Table<Field>> {
-  const header = await findHeaderRow(await sourcesOf(file, options), layout, options);
+  const header = await findHeaderRow(await sourcesOf(file, layout, options), layout, options);
   const columns = settleColumns(layout, header.matches);
   const used = new Set(Object.values<Column | undefined>(columns).map((column) => column?.index));
+  const unread = header.cells.flatMap((cell, index) =>
+    isFilled(cell) && !used.has(index) ? { index, heading: String(tidy(cell)) } : [],
+  );
   return {
     columns,
-    ignored: header.cells.filter((cell, index) => isFilled(cell) && !used.has(index)).map((cell) => String(tidy(cell))),
+    ignored: unread.map(({ heading }) => heading),
     separator: header.source.separator,
-    rows: () => rowsUnder(header, columns, layout.required),
+    rows: () => rowsUnder(header, columns, unread, layout.required),
   };
 }

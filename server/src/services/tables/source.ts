@@ -4,10 +4,11 @@ export type Cell = string | number;
 export interface RawRow {
   /** As a spreadsheet numbers it, from 1. */
   line: number;
+  /** A workbook's row has holes where it has no cell. */
   cells: Cell[];
 }
 
-/** One way to read a file: a workbook's sheet, or a text file split at one separator. */
+/** A workbook's sheet, or a text file. */
 export interface Source {
   sheet?: string;
   separator?: string;
@@ -23,6 +24,8 @@ export interface ReadOptions {
   headings?: string[];
   /** For headings that are not recognized: the heading of each field. */
   columns?: Record<string, string>;
+  /** The headings of columns that are not to be read. */
+  ignore?: string[];
 }
 
 /** The file as a whole can't be read. The message tells staff what to do. */

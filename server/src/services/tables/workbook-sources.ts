@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { finished } from 'node:stream/promises';
 
 import { utcDay } from '@warranty-garage/domain';
-import { type CellValue, readXlsx, type Sheet } from 'hucre/xlsx';
+import { type Cell as SheetCell, readXlsx, type Sheet } from 'hucre/xlsx';
 import yauzl from 'yauzl';
 
 import { numberAsShown } from './number-formats';
@@ -27,22 +27,26 @@ async function checkUnpackedSize(file: string): Promise<void> {
   }
 }
 
-function cellOf(sheet: Sheet, value: CellValue, place: string): Cell {
-  const details = sheet.cells?.get(place);
-  if (value === null) return details?.formula && details.formulaResult === null ? NOT_CALCULATED : '';
+function cellOf({ value, formula, formulaResult, style }: SheetCell): Cell {
+  if (value === null) return formula !== undefined && formulaResult !== '' ? NOT_CALCULATED : '';
   if (value instanceof Date) return Number.isNaN(value.getTime()) ? '#DATE!' : utcDay(value);
-  return typeof value === 'number' ? numberAsShown(value, details?.style?.numFmt) : String(value);
+  return typeof value === 'number' ? numberAsShown(value, style?.numFmt) : String(value);
 }
 
-function* rowsOf(sheet: Sheet): Generator<RawRow> {
+/** The rows that hold a value. An empty cell takes no room, however far out it is formatted. */
+function rowsOf(sheet: Sheet): RawRow[] {
+  const grid: Cell[][] = [];
+  for (const [place, stored] of sheet.cells ?? []) {
+    const [row = 0, column = 0] = place.split(',').map(Number);
+    const cell = cellOf(stored);
+    if (cell !== '') (grid[row] ??= [])[column] = cell;
+  }
   // A merged cell shows its value in each of its rows.
   for (const { startRow, endRow, startCol } of sheet.merges ?? []) {
-    const value = sheet.rows[startRow]?.[startCol] ?? null;
-    for (const row of sheet.rows.slice(startRow + 1, endRow + 1)) row[startCol] = value;
+    const value = grid[startRow]?.[startCol] ?? '';
+    grid.slice(startRow + 1, endRow + 1).forEach((cells) => (cells[startCol] = value));
   }
-  for (const [row, values] of sheet.rows.entries()) {
-    yield { line: row + 1, cells: values.map((value, column) => cellOf(sheet, value, `${row},${column}`)) };
-  }
+  return grid.flatMap((cells, row) => ({ line: row + 1, cells }));
 }
 
 type SheetFilter = (sheet: Pick<Sheet, 'name' | 'hidden' | 'veryHidden'>) => boolean;
@@ -50,13 +54,10 @@ type SheetFilter = (sheet: Pick<Sheet, 'name' | 'hidden' | 'veryHidden'>) => boo
 async function sheetsOf(file: string, isWanted: SheetFilter): Promise<Sheet[]> {
   try {
     await checkUnpackedSize(file);
-    return (await readXlsx(await readFile(file), { readStyles: true, sheets: isWanted })).sheets;
+    return (await readXlsx(await readFile(file), { readStyles: true, sparse: true, sheets: isWanted })).sheets;
   } catch (error) {
     if (error instanceof TableError) throw error;
-    throw new TableError(
-      'The workbook is damaged, or has a sheet that is no table, such as a chart. ' +
-        'Choose the sheet with --sheet NAME, or save it again as XLSX or CSV.',
-    );
+    throw new TableError('The workbook is damaged. Save it again as XLSX or CSV.');
   }
 }
 
@@ -69,5 +70,8 @@ export async function workbookSources(file: string, { sheet: wanted }: ReadOptio
   if (wanted && sheets.length === 0) {
     throw new TableError(`There is no sheet "${wanted}". The sheets are: ${names.join(', ')}.`);
   }
-  return sheets.map((sheet) => ({ sheet: sheet.name, rows: () => rowsOf(sheet) }));
+  return sheets.map((sheet) => {
+    const rows = rowsOf(sheet);
+    return { sheet: sheet.name, rows: () => rows };
+  });
 }

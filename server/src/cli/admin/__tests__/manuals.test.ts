@@ -83,7 +83,7 @@ describe('admin manuals', { timeout: 60_000 }, () => {
 
   it('skips rows that a spreadsheet damaged', async () => {
     const manuals = await desk();
-    const rows = ['CitroÃ«n,C4', 'Ford,#N/A', 'Saab,3-Sep', 'Saab,9-3'].map(
+    const rows = ['Citro\ufffdn,C4', 'Ford,#N/A', 'Saab,3-Sep', 'Saab,9-3'].map(
       (name) => `${name},2010,Guide,${MANUAL_LINK}`,
     );
     const index = ['Make,Model,Year,Title,Link', ...rows].join('\n');

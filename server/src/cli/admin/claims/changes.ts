@@ -27,7 +27,8 @@ const withGuard = (command: Command) =>
 const withExternalNumber = (command: Command) =>
   command.option('--external-number <number>', 'its number in your other claims system, which commands then accept');
 
-const withNote = (command: Command) => withExternalNumber(withGuard(command)).option('--note <text>', 'a message that the owner sees');
+const withNote = (command: Command) =>
+  withExternalNumber(withGuard(command)).option('--note <text>', 'a message that the owner sees');
 
 const withAuthorization = (command: Command) =>
   withNote(command)
@@ -47,7 +48,10 @@ const withAmounts = (command: Command) =>
 async function requireKnownAmount(api: Desk['api'], number: string): Promise<void> {
   const { claimNumber, status, approvedAmount, paidAmount } = await api.get<ClaimRecord>(route`/claims/${number}`);
   if (status === 'approved' && approvedAmount === null && !paidAmount) {
-    throw new Failure('refused', `${claimNumber} has no approved amount. Run: claims pay ${claimNumber} --amount AMOUNT`);
+    throw new Failure(
+      'refused',
+      `${claimNumber} has no approved amount. Run: claims pay ${claimNumber} --amount AMOUNT`,
+    );
   }
 }
 
@@ -128,11 +132,13 @@ export const claimChangeCommands: CommandGroup = (claims, action) => {
     ),
   ).action(action((desk, number: string, given: Change) => change(desk, number, undefined, given)));
 
-  withExternalNumber(verb(
-    'enter <contract>',
-    'Enter a claim that was phoned in',
-    'enter VSC-1042 --loss-date 2027-01-04 --odometer 48210mi --facility "Elm St Auto" --description "The water pump is leaking."',
-  ))
+  withExternalNumber(
+    verb(
+      'enter <contract>',
+      'Enter a claim that was phoned in',
+      'enter VSC-1042 --loss-date 2027-01-04 --odometer 48210mi --facility "Elm St Auto" --description "The water pump is leaking."',
+    ),
+  )
     .requiredOption('--loss-date <YYYY-MM-DD>', 'when it happened')
     .requiredOption('--description <text>', 'what happened, in 20 to 1000 characters')
     .option('--facility <name>', 'the repair shop; a GAP or theft claim needs none')

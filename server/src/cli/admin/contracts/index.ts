@@ -6,7 +6,13 @@ import { contractLookupCommands } from './lookups';
 import { recordCommands } from './records';
 import { contractList } from './views';
 
-const GROUPS = [contractLookupCommands, recordCommands, copyCommands, contractImportCommand, changesCommand('contracts', contractList)];
+const GROUPS = [
+  contractLookupCommands,
+  recordCommands,
+  copyCommands,
+  contractImportCommand,
+  changesCommand('contracts', contractList),
+];
 
 export const contractCommands: CommandGroup = (admin, action) => {
   const contracts = admin.command('contracts').description('Publish and look after contracts');

@@ -17,6 +17,7 @@ const importCommand = (subject: Command, description: string) =>
     .option('--skip-bad-rows', 'write the good rows even if others are bad')
     .option('--overwrite', 'let the file undo later changes, such as a transfer or a correction')
     .option('--column <name=heading>', 'name a heading that is not recognized; repeat for each', each(String))
+    .option('--ignore <heading>', 'leave out a column; repeat for each', each(String))
     .option('--headings <list>', 'the headings of a file that has none, with commas between')
     .option('--sheet <name>', 'the sheet to read, if several could be meant')
     .option('--encoding <name>', 'such as utf-8, windows-1252 or macintosh, if it is not detected')

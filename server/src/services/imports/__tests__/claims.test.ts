@@ -5,7 +5,7 @@ import { fileClaim } from '../../../../test/claims';
 import { csv, importFile } from '../../../../test/imports';
 
 async function deskWithClaims(count: number) {
-  const { server, owner, contract } = await claimant();
+  const { server, owner, contract } = await claimant({ contractNumber: 'VSC-1042' });
   for (let made = 0; made < count; made++) await fileClaim(owner, contract.id);
   return {
     admin: server.admin,
@@ -95,6 +95,40 @@ describe('importing claim updates', () => {
       { row: 2, message: 'This claim’s amounts are in USD.' },
       { row: 3, column: 'contract', value: 'X-9' },
     ]);
+  });
+
+  it('compares contract numbers whole', async () => {
+    const numbers = ['VSC-104', '1042', 'VSC-10420', 'VSC1-042', 'vsc 1042', 'VSC1042'];
+    const { send } = await deskWithClaims(numbers.length);
+    const rows = numbers.map((number, at) => `CL-${100_001 + at},approved,${number}`);
+    const report = await send(csv('claim,status,contract', ...rows), { skipBadRows: true });
+    expect(report).toMatchObject({ changed: 2, errors: numbers.slice(0, 4).map((value) => ({ value })) });
+  });
+
+  it('does not bring back an amount that the desk has replaced, unless staff insist', async () => {
+    const { admin, send } = await deskWithClaims(3);
+    await send(DECISIONS);
+    await admin.post('/admin/claims/CL-100001/events', { approvedAmount: 610 });
+    expect((await send(DECISIONS)).detail).toMatch(/Row 2, Approved.*now has 610.*--overwrite/);
+    expect(await send(DECISIONS, { overwrite: true })).toMatchObject({ changed: 1 });
+  });
+
+  it('gives claims their external numbers, and then finds them by either', async () => {
+    const { send, claims } = await deskWithClaims(3);
+    const number = (...rows: string[]) => send(csv('claim,external number', ...rows));
+    expect((await number('CL-100001,pc-1', 'CL-100002,PC-1')).errors).toMatchObject([{ row: 3 }]);
+    expect(await number('CL-100001,pc-1', 'CL-100002,pc-2')).toMatchObject({ changed: 2 });
+    expect((await number('CL-100003,pc-1')).detail).toContain('CL-100001 already has');
+    expect((await number('CL-100001,pc-9')).detail).toContain('--overwrite');
+
+    expect((await send(csv('claim,status', 'PC-1,approved', 'CL-100001,in review'))).detail).toContain('Keep one');
+    await send(csv('claim,status', 'PC-1,approved', 'CL-100002,in review'));
+    expect((await claims()).map(({ status }: any) => status)).toEqual(['approved', 'in_review', 'submitted']);
+  });
+
+  it('stops at an unread column that could be the status', async () => {
+    const { send } = await deskWithClaims(1);
+    expect((await send(csv('claim,Result,message', 'CL-100001,Denied,Sorry'))).detail).toContain('status=Result');
   });
 
   it('records a payment that arrives after the claim is closed, and a denial’s reason only once', async () => {

@@ -7,7 +7,15 @@ import { testServer } from '../../../../test/harness';
 import { csv, HEADER, importFile, storedContracts } from '../../../../test/imports';
 
 const sale = { coBuyerLastName: null, sellingDealer: null, retailPrice: null, lienholder: null };
-const terms = { ...sale, vin: null, productCode: null, status: 'active', maxOdometerKm: null, currency: 'USD', benefits: [] };
+const terms = {
+  ...sale,
+  vin: null,
+  productCode: null,
+  status: 'active',
+  maxOdometerKm: null,
+  currency: 'USD',
+  benefits: [],
+};
 const REGISTER = {
   '0077310': {
     ...terms,

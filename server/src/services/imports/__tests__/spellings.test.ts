@@ -169,6 +169,15 @@ describe('single cells', () => {
     [['2025-03-17T23:30:00Z'], 'bad'],
     [['2025-03-17T23:30:00-05:00'], '2025-03-17'],
     [['March 2025'], 'bad'],
+    [['March 7'], 'bad'],
+    [['March 7-9, 2025'], 'bad'],
+    [['3/7-2025'], 'bad'],
+    [['3/17/2025 or later'], 'bad'],
+    [['5 years later'], 'bad'],
+    [['in 36 months'], 'bad'],
+    [['Mon 3/17/2025 4:05 p.m.'], '2025-03-17'],
+    [['2025-03-17 00:00:00 UTC'], '2025-03-17'],
+    [['07MAR55'], '2055-03-07'],
     [['0000-00-00'], null],
   ])('reads the first of the dates %j as %s', (column, expected) => {
     const dates = dateReader(undefined);

@@ -4,12 +4,10 @@ import type { Cell } from '../../tables/source';
 import { Unreadable } from './unreadable';
 
 const SPREADSHEET_ERROR = /^#(?:N\/A|[A-Z][A-Z/0 ]+[!?]|#+)$/;
-/** What is left of a letter that was decoded wrongly, here or by an earlier program. */
-const GARBLED = /[\ufffd\u0080-\u009f]|[ÃÂ][\u00a0-\u00bf]|â€/;
-/** What an old Mac's or DOS's accented letters become inside a name: Mu–oz, Mu¤oz, PŽrez. */
-const NOT_A_LETTER = /[¡-¨¬±-³¸¹¼-¿‚„†‡‰‹›•˜ˆ]|\p{L}[ŽŸ]\p{Ll}|\p{Ll}[–—]\p{Ll}/u;
-const GARBLED_ADVICE = 'Some letters are garbled. Name the file’s encoding, as in --encoding utf-8, or retype them.';
-const CONTROL = /(?!\s)\p{Cc}/u;
+const UNPRINTABLE = /\ufffd|(?!\s)\p{Cc}/u;
+/** Beyond ASCII, a name has only letters, dashes and apostrophes, and no capital or long dash inside a word. */
+const NOT_IN_A_NAME = /(?!\p{ASCII})(?:[^\p{L}\p{M}\p{Pd}‘’“”´]|(?<=\p{L})[\p{Lu}\p{Pd}]\p{Ll}|(?<=\p{Ll})\p{Lu})/u;
+const GARBLED = 'Some letters are garbled. Name the file’s encoding, as in --encoding utf-8, or retype them.';
 const SCIENTIFIC = /^\d(?:[.,]\d+)?E\+\d+$|^\d[.,]\d+E\d+$/i;
 const FORMATTED_AS_NUMBER = /^\d{1,3}(?:,\d{3})+(?:\.\d+)?$|^\d+[.,]00?$/;
 /** 3-25 as a workbook holds it after taking it for a date, and as a CSV saved from it does. */
@@ -20,8 +18,7 @@ const LARGEST_EXACT = 1e15;
 export function readText(cell: Cell): string {
   const text = String(cell);
   if (SPREADSHEET_ERROR.test(text)) throw new Unreadable('This is a spreadsheet’s error, not a value.');
-  if (GARBLED.test(text)) throw new Unreadable(GARBLED_ADVICE);
-  if (CONTROL.test(text)) throw new Unreadable('This holds a control character. Retype it.');
+  if (UNPRINTABLE.test(text)) throw new Unreadable(GARBLED);
   return text.normalize('NFC').replace(/\r\n?/g, '\n');
 }
 
@@ -31,7 +28,7 @@ export const readName = (cell: Cell): string => readText(cell).replace(/\s+/g, '
 /** An owner must type it to link the contract, so it is held to more than other text. */
 export function readLastName(cell: Cell): string {
   const name = readName(cell);
-  if (NOT_A_LETTER.test(name)) throw new Unreadable(GARBLED_ADVICE);
+  if (NOT_IN_A_NAME.test(name)) throw new Unreadable(GARBLED);
   return name;
 }
 

@@ -8,6 +8,7 @@ import { type Gauge, startStep } from '../progress';
 import { addErrors, type ImportReport, MAX_LISTED_ERRORS, type RowError, shortened } from '../report';
 import { spoolWriter } from '../spool';
 import { type RowKind, rowReader } from './row-reader';
+import { unreadColumnCheck } from './unread-columns';
 
 export interface CheckRequest {
   kind: ImportKind;
@@ -71,6 +72,7 @@ export async function checkFile<Field extends string, Change>(
   const table = await readTable(file, kind.layout, { ...options, columns: options.column });
   kind.checkColumns?.(table.columns, options);
   const reader = rowReader(table, options);
+  const unreadColumns = unreadColumnCheck(table, kind, options);
   const result = emptyResult(table, kind.layout);
   const reject = rejecter(result);
 
@@ -78,9 +80,12 @@ export async function checkFile<Field extends string, Change>(
   for await (const row of table.rows()) {
     if (!row.skipped) counted(++result.rows);
     else if (result.ignoredRows.length < MAX_LISTED_ERRORS) result.ignoredRows.push(row.line);
-    if (!row.problem) reader.observe(row, kind);
+    if (row.problem) continue;
+    reader.observe(row, kind);
+    unreadColumns.observe(row);
   }
   if (result.rows === 0) throw new TableError('The file has headings, but no rows under them.');
+  unreadColumns.refuseIfAny();
 
   function check(tableRow: TableRow<Field>): void {
     const { line, problem } = tableRow;

@@ -7,6 +7,7 @@ import type { Row, RowKind } from './row-reader';
 
 const columns = {
   claimNumber: ['claim_number', 'claim', 'claim id'],
+  externalNumber: ['external_number', 'external claim number', 'external id', 'external claim id'],
   status: ['status', 'claim status', 'new status'],
   // Not "notes" or "comments": offices keep private remarks there, and the owner sees this text.
   note: ['message', 'note', 'owner message', 'message to owner', 'customer message', 'note to owner'],
@@ -22,8 +23,9 @@ const columns = {
     'auth code',
     'authorization code',
   ],
-  // These three change nothing, and are compared with the claim.
+  // These change nothing, and are compared with the claim.
   contractNumber: ['contract_number', 'contract'],
+  suffix: ['contract_suffix'],
   currency: ['currency', 'currency code', 'ccy'],
   version: ['export_version'],
 } as const;
@@ -31,6 +33,7 @@ const columns = {
 type ClaimField = keyof typeof columns;
 
 export interface ClaimChange {
+  /** Our number, or the external one. */
   claimNumber: string;
   update: ClaimUpdate;
   /** The currency signs or codes that the amounts were written with. */
@@ -64,20 +67,31 @@ function read(row: Row<ClaimField>): ClaimChange {
     approvedAmount: approved?.amount,
     paidAmount: paid?.amount,
     authorizationNumber: row.value('authorizationNumber', readIdentifier) ?? undefined,
+    externalNumber: row.value('externalNumber', readIdentifier) ?? undefined,
   });
+  const contract = row.value('contractNumber', (cell) => (isDamaged(cell) ? null : String(cell)));
+  const suffix = row.value('suffix', readIdentifier);
   return {
     claimNumber: claimKey(number ?? ''),
     update,
     currencies: [approved?.currency, paid?.currency, row.value('currency', readText)?.toUpperCase()].flatMap(
       (mark) => mark ?? [],
     ),
-    contractNumber: row.value('contractNumber', (cell) => (isDamaged(cell) ? null : String(cell))) ?? undefined,
+    contractNumber: contract && suffix ? `${contract}-${suffix}` : (contract ?? undefined),
     version: row.value('version', row.parsers.number) ?? undefined,
   };
 }
 
 export const claimRows: RowKind<ClaimField, ClaimChange> = {
   layout: { columns, required: ['claimNumber'] },
+  essentials: [
+    {
+      name: 'a status',
+      fields: ['status'],
+      heading: /\b(?:status|stat|sts|decision|disposition|outcome)(?: code)?$/,
+      isTypical: (cell) => /^(?:approved|authori[sz]ed|denied|declined|rejected|paid|closed)$/i.test(cell),
+    },
+  ],
   dateFields: [],
   numberFields: ['approvedAmount', 'paidAmount'],
   keyField: 'claimNumber',

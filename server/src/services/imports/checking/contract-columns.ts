@@ -4,6 +4,7 @@ import type { Layout } from '../../tables/headings';
 import type { Table } from '../../tables/read-table';
 import { TableError } from '../../tables/source';
 import type { ImportOptions } from '../options';
+import type { EssentialTerm } from './unread-columns';
 
 const columns = {
   contractNumber: [
@@ -29,6 +30,14 @@ const columns = {
     'holder last name',
     'buyer last name',
   ],
+  // Not "co-buyer" alone, which holds a full name.
+  coBuyerLastName: [
+    'co_buyer_last_name',
+    'co-buyer surname',
+    'co-buyer lname',
+    'co-owner last name',
+    'co-purchaser last name',
+  ],
   vin: ['vin', 'vin number', 'vehicle vin', 'vehicle identification number', 'hin', 'hull number', 'vin/hin'],
   productName: ['product_name', 'product', 'plan', 'plan name'],
   productCode: ['product_code', 'plan code'],
@@ -45,6 +54,15 @@ const columns = {
     'sale date',
   ],
   endDate: ['end_date', 'end', 'contract end date', 'term end date'],
+  termMonths: [
+    'term_months',
+    'term mos',
+    'months',
+    'coverage months',
+    'plan months',
+    'contract months',
+    'contract term months',
+  ],
   cancelDate: ['cancel_date', 'cancellation date', 'cancelled date', 'canceled date', 'cancel post date'],
   startOdometerKm: [
     'start_odometer',
@@ -78,11 +96,60 @@ const columns = {
   ],
   currency: ['currency', 'currency code', 'ccy'],
   benefits: ['benefits'],
+  sellingDealer: ['selling_dealer', 'selling dealer name', 'dealer', 'dealer name', 'dealership', 'dealership name'],
+  // Not "price" or "sale price", which could be the vehicle's or the dealer's.
+  retailPrice: [
+    'retail_price',
+    'retail',
+    'contract price',
+    'contract retail price',
+    'customer price',
+    'retail price cents',
+  ],
+  lienholder: ['lienholder', 'lienholder name', 'lender', 'lender name'],
 } as const;
 
 export type ContractField = keyof typeof columns;
 
 export const CONTRACT_LAYOUT: Layout<ContractField> = { columns, required: ['contractNumber'] };
+
+const TYPICAL_LIMIT =
+  /^(?:\d+ ?\D{0,7}\/ ?)?\d{2,3}(?:[,.\s]?000(?:[.,]0+)?| ?k)(?: ?(?:mi|miles|kms?))?$|^unlimited|^9{6}$/i;
+const TYPICAL_DEDUCTIBLE = /^\p{Sc}? ?(?:25|50|75|[1-9][05]0|[12][,.]?[05]00)(?:[.,]00?)? ?\p{Sc}?$/u;
+
+/** Such a list gives the odometer and the months used, and sells nothing. */
+const isCancellationList = ({ cancelDate, startDate }: Table<ContractField>['columns']) => !!cancelDate && !startDate;
+
+export const CONTRACT_ESSENTIALS: EssentialTerm<ContractField>[] = [
+  {
+    name: 'a mileage limit',
+    fields: ['maxOdometerKm', 'addedDistance', 'termDistance'],
+    unless: isCancellationList,
+    // "MI" alone is a middle initial, and "Cap Cost" a lease's.
+    heading:
+      /^(?!mi$|.*\b(?:cost|price|loan|credit)\b).*\b(?:mi|miles?|mileage|kms?|kilomet\w*|odo\w*|distance|limit|lmt|cap|max\w*)\b/,
+    isTypical: (cell) => TYPICAL_LIMIT.test(cell),
+  },
+  {
+    name: 'a term',
+    fields: ['termMonths', 'endDate'],
+    unless: isCancellationList,
+    heading: /^(?!loan|financ).*\b(?:term|months|mos|years|yrs)\b/,
+    isTypical: (cell) => /^\d+ ?(?:mo|year|yr)/i.test(cell),
+  },
+  {
+    name: 'a deductible',
+    fields: ['deductible'],
+    heading: /\b(?:ded|dedu\w*|excess|co ?pay\w*)\b/,
+    isTypical: (cell) => TYPICAL_DEDUCTIBLE.test(cell),
+  },
+  {
+    name: 'a status',
+    fields: ['status', 'cancelDate'],
+    heading: /\b(?:status|stat|sts|(?:in)?active|in force|cancel\w*|cxl|void\w*|terminat\w*)\b/,
+    isTypical: (cell) => /^(?:(?:in)?active|in force|pending|expired|lapsed|terminated|cancel\w*|void\w*)$/i.test(cell),
+  },
+];
 
 /** Lists of cancellations and transfers have an effective date too. */
 export function checkContractColumns({ startDate, endDate }: Table<ContractField>['columns'], options: ImportOptions) {

@@ -1,4 +1,4 @@
-import { type Day, roundToMetre } from '@warranty-garage/domain';
+import { type Day, plusMonths, roundToMetre } from '@warranty-garage/domain';
 import {
   contractInputSchema,
   contractKey,
@@ -7,13 +7,13 @@ import {
   vinSchema,
 } from '@warranty-garage/domain/schemas';
 
-import { type ContractChange, planContract } from '../../contracts/plan';
+import { type ContractChange, planContract, splitBenefits } from '../../contracts/plan';
 import type { Cell } from '../../tables/source';
 import { readIdentifier, readLastName, readName, readText, wordReader } from '../cells/text';
 import { fitsCurrency } from '../cells/units';
 import { Unreadable } from '../cells/unreadable';
 import type { ImportOptions } from '../options';
-import { checkContractColumns, CONTRACT_LAYOUT, type ContractField } from './contract-columns';
+import { checkContractColumns, CONTRACT_ESSENTIALS, CONTRACT_LAYOUT, type ContractField } from './contract-columns';
 import type { Row, RowKind } from './row-reader';
 
 type ContractRow = Row<ContractField>;
@@ -30,12 +30,6 @@ const readStatus = wordReader({
   expired: ['ended'],
   cancelled: ['canceled', 'cancel', 'flat cancel', 'void', 'voided'],
 });
-
-const readList = (cell: Cell) =>
-  readText(cell)
-    .split(/[;|\n]/)
-    .map((item) => item.trim())
-    .filter(Boolean);
 
 const LONGEST_HULL_NUMBER = 14;
 
@@ -95,12 +89,36 @@ function readState(row: ContractRow, today: Day) {
   return 'cancelled';
 }
 
-function readDeductible(row: ContractRow) {
-  const money = row.value('deductible', row.parsers.money);
-  const code = row.value('currency', readName)?.toUpperCase();
-  const mark = money?.currency;
-  if (mark && code && !fitsCurrency(mark, code)) row.refuse('deductible', `The row’s currency is ${code}.`);
-  return { deductible: money && money.amount, currency: code ?? (mark === '$' ? undefined : mark) };
+/** An end date wins over a term in months. */
+function readTerm(row: ContractRow) {
+  const startDate = row.value('startDate', row.parsers.day) ?? undefined;
+  const endDate = row.value('endDate', row.parsers.day) ?? undefined;
+  const months = endDate ? null : row.value('termMonths', row.parsers.months);
+  if (months && startDate) return { startDate, endDate: plusMonths(startDate, months) };
+  if (months && row.errors.length === 0) row.refuse('termMonths', 'A term needs the row’s start date.');
+  return { startDate, endDate };
+}
+
+/** As a co-buyer, "None" would let anyone link the contract. */
+const unlessNobody = (parse: (cell: Cell) => string) => (cell: Cell) =>
+  /^(?:none|no|unknown|not applicable|0)$/i.test(String(cell)) ? null : parse(cell);
+
+function readAmounts(row: ContractRow, isCancelled: boolean) {
+  const deductible = row.value('deductible', row.parsers.money);
+  const retailPrice = row.value('retailPrice', row.parsers.money);
+  const marks = { deductible: deductible?.currency, retailPrice: retailPrice?.currency };
+  const currency =
+    row.value('currency', readName)?.toUpperCase() ?? Object.values(marks).find((mark) => mark && mark !== '$');
+  for (const [field, mark] of Object.entries(marks) as [ContractField, string?][]) {
+    if (mark && currency && !fitsCurrency(mark, currency)) row.refuse(field, `The row’s currency is ${currency}.`);
+  }
+  // A dealer's report shows a cancellation's refund as a negative price.
+  const isRefund = isCancelled && !!retailPrice && retailPrice.amount < 0;
+  return {
+    deductible: deductible && deductible.amount,
+    retailPrice: isRefund ? undefined : retailPrice && retailPrice.amount,
+    currency,
+  };
 }
 
 /** A bad row never meets the stored contract, so what it contradicts in itself is found here. */
@@ -120,20 +138,23 @@ function addContradictions(row: ContractRow, fields: Partial<ContractChange>): v
 function read(row: ContractRow, options: ImportOptions, today: Day): Partial<ContractChange> {
   const contractNumber = readNumber(row);
   const startOdometerKm = row.value('startOdometerKm', row.parsers.km);
-  const benefits = row.value('benefits', readList);
+  const benefits = row.value('benefits', (cell) => splitBenefits(readText(cell)));
+  const status = readState(row, today);
   const change = row.checked(changeSchema, {
     contractNumber,
     lastName: row.literal('lastName', readLastName) ?? undefined,
+    coBuyerLastName: row.value('coBuyerLastName', unlessNobody(readLastName)),
     vin: row.value('vin', readVin),
     productName: row.value('productName', readName) ?? undefined,
     productCode: row.value('productCode', readIdentifier) ?? undefined,
-    status: readState(row, today),
-    startDate: row.value('startDate', row.parsers.day) ?? undefined,
-    endDate: row.value('endDate', row.parsers.day) ?? undefined,
+    status,
+    ...readTerm(row),
     startOdometerKm,
     maxOdometerKm: readMaxOdometer(row, startOdometerKm, options),
     benefits: benefits === null ? [] : benefits,
-    ...readDeductible(row),
+    sellingDealer: row.value('sellingDealer', readName),
+    lienholder: row.value('lienholder', unlessNobody(readName)),
+    ...readAmounts(row, status === 'cancelled'),
   });
   if (row.errors.length > 0) addContradictions(row, change);
   return change;
@@ -142,8 +163,9 @@ function read(row: ContractRow, options: ImportOptions, today: Day): Partial<Con
 export const contractRows: RowKind<ContractField, Partial<ContractChange>> = {
   layout: CONTRACT_LAYOUT,
   checkColumns: checkContractColumns,
+  essentials: CONTRACT_ESSENTIALS,
   dateFields: ['startDate', 'endDate', 'cancelDate'],
-  numberFields: ['startOdometerKm', 'maxOdometerKm', 'addedDistance', 'termDistance', 'deductible'],
+  numberFields: ['startOdometerKm', 'maxOdometerKm', 'addedDistance', 'termDistance', 'deductible', 'retailPrice'],
   keyField: 'contractNumber',
   keyOf: ({ contractNumber }) => contractNumber && contractKey(contractNumber),
   read,

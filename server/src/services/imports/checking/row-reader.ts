@@ -10,12 +10,14 @@ import { headingUnits, settleCurrency, settleDistanceUnit } from '../cells/units
 import { Unreadable } from '../cells/unreadable';
 import type { ImportOptions } from '../options';
 import { type RowError, shortened } from '../report';
+import type { EssentialTerm } from './unread-columns';
 
 /** What one kind of import makes of a file's rows. */
 export interface RowKind<Field extends string, Change> {
   layout: Layout<Field>;
   /** Throws a `TableError` if the columns, taken together, could mean two things. */
   checkColumns?: (columns: Table<Field>['columns'], options: ImportOptions) => void;
+  essentials: EssentialTerm<Field>[];
   dateFields: Field[];
   numberFields: Field[];
   /** The field that names the record, and the key under which two rows are the same record. */
@@ -30,6 +32,8 @@ const NOTHING = /^(?:n\/?a|n\.a\.|null|nil|nan|\\n|[-–—]+)$/i;
 
 /** A spreadsheet's serial for a day, and as likely a plan's mileage. */
 const ROUND_THOUSANDS = /^[2-7]\d000$/;
+
+const MAX_TERM_MONTHS = 360;
 
 export type Row<Field extends string> = ReturnType<ReturnType<typeof rowReader<Field>>['open']>;
 
@@ -52,6 +56,12 @@ export function rowReader<Field extends string>(table: Table<Field>, options: Im
       throw new Unreadable('This could be a date or a distance. Add "date", "miles" or "km" to the heading.', true);
     },
     number: (cell: Cell, field: Field): number => numbers.read(field, cell).value,
+    months(cell: Cell, field: Field): number {
+      const { value, units } = numbers.read(field, cell);
+      const isTerm = Number.isInteger(value) && value > 0 && value <= MAX_TERM_MONTHS;
+      if (isTerm && units.every((unit) => /^m(?:os?|ths?|onths?)?$/i.test(unit))) return value;
+      throw new Unreadable(`A term is 1 to ${MAX_TERM_MONTHS} whole months. For any other, give an end date.`);
+    },
     km(cell: Cell, field: Field): number {
       const { value, units } = numbers.read(field, cell);
       return toKm(value, settleDistanceUnit(unitsOf(field), units, options.distanceUnit));

@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+
 import { writeXlsx } from 'hucre/xlsx';
 import iconv from 'iconv-lite';
 import { describe, expect, it } from 'vitest';
@@ -72,6 +74,16 @@ describe('readTable', () => {
     expect(await rowsOf(file, { sheet: 'june' })).toEqual([{ line: 2, number: 2, name: 'b' }]);
     const hidden = await writeXlsx({ sheets: [{ ...sheet('Old', [1, 'a']), hidden: true }, sheet('New', [2, 'b'])] });
     expect(await rowsOf(hidden)).toMatchObject([{ number: 2 }]);
+  });
+
+  it('reads a workbook that has a chart sheet, and a formatted empty cell in its last column', async () => {
+    const file = await readFile(new URL('../../../../test/files/far-cell-and-chart.xlsx', import.meta.url));
+    expect(await rowsOf(file)).toHaveLength(2000);
+  });
+
+  it('finds the separator below long titles, and beside values full of commas', async () => {
+    const file = `${'Stock, by bin, in March\n'.repeat(20)}Part\tName\n1\tnuts, bolts, and pins`;
+    expect(await rowsOf(file)).toEqual([{ line: 22, number: '1', name: 'nuts, bolts, and pins' }]);
   });
 
   it('does not take a formula without a saved result for an empty cell', async () => {
