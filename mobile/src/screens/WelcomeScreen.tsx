@@ -28,7 +28,7 @@ export function WelcomeScreen() {
   const { busy, error } = useStore(signInProgress);
   const [page, setPage] = useState<SignInPage>('sign-in');
   if (state.status === 'signedIn') return <Redirect href={destination.getState()} />;
-  const expired = state.status === 'signedOut' && state.reason === 'expired';
+  const reason = state.status === 'signedOut' && state.reason;
 
   function open(chosen: SignInPage) {
     if (busy) return;
@@ -58,7 +58,8 @@ export function WelcomeScreen() {
         </Column>
         <Column gap="gap">
           {error && <Notice tone="bad" message={error} action={{ label: t.common.retry, onPress: () => open(page) }} />}
-          {expired && !error && <Notice message={words.expired} />}
+          {reason === 'expired' && !error && <Notice message={words.expired} />}
+          {reason === 'deleted' && !error && <Notice message={words.deleted} />}
           <Button label={words.signIn} busy={busy && page === 'sign-in'} onPress={() => open('sign-in')} />
           <Button
             variant="secondary"

@@ -16,6 +16,7 @@ export const account = {
     failed: 'Sign-in didn’t finish. Try again.',
     needsHttps: 'A browser can sign in only at an https:// address, or at localhost.',
     expired: 'Your session ended. Sign in again to carry on.',
+    deleted: 'Your session ended. This account was deleted.',
   },
   noPhone: 'Look for the phone number on your contract.',
   profile: {

@@ -6,7 +6,7 @@ import * as SecureStore from 'expo-secure-store';
 import { currentAccount } from '@/services/session/session';
 import { queueOf } from '@/services/sync/device/account-queue';
 import { anAsset, aReading, aUser } from '@test/fixtures';
-import { advance, fill, press, renderApp, setOnline } from '@test/render';
+import { advance, fill, press, pullToRefresh, renderApp, setOnline } from '@test/render';
 import { problem, server } from '@test/server';
 
 const api = {
@@ -99,5 +99,15 @@ test('deleting the account loses nothing until the server agrees, and then leave
   await setOnline(true);
   await press('Delete my account');
   await screen.findByRole('button', { name: 'Create account' });
+  expect(await storedKeys()).toEqual([]);
+});
+
+test('an account whose deletion got no reply is reported as deleted at the next request', async () => {
+  await renderApp('/', { api });
+  await queueLink();
+  server.on('GET /assets', problem(401, 'account_deleted', 'This account was deleted.'));
+  await pullToRefresh();
+  expect(await screen.findByText(/This account was deleted/)).toBeOnTheScreen();
+  await advance(1000);
   expect(await storedKeys()).toEqual([]);
 });

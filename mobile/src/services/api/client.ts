@@ -18,6 +18,6 @@ export const api = createApi({
     return response;
   },
   token: currentToken,
-  onUnauthorized: (token) => void expireSession(token),
+  onUnauthorized: (token, code) => void expireSession(token, code),
   onSilence: doubtConnection,
 });

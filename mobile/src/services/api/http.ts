@@ -12,8 +12,8 @@ export interface ApiOptions {
   baseURL: string;
   adapter: AxiosRequestConfig['adapter'];
   token: () => string | undefined;
-  /** Given the token that was refused, which may no longer be the current one. */
-  onUnauthorized?: (token: string) => void;
+  /** Given the token that was refused, which may no longer be the current one, and the problem's code. */
+  onUnauthorized?: (token: string, code: string) => void;
   /** Our server didn't answer a request, or hasn't for a while. */
   onSilence?: () => void;
 }
@@ -57,8 +57,9 @@ export function createApi({ baseURL, adapter, token, onUnauthorized, onSilence }
       throw new ApiError(0, {}, response ? retryAfterMs(response) : null);
     }
     if (response.status < 300) return response.data as Body;
-    if (response.status === 401 && bearer) onUnauthorized?.(bearer);
-    throw new ApiError(response.status, (response.data as ProblemBody | null) ?? {}, retryAfterMs(response));
+    const error = new ApiError(response.status, (response.data as ProblemBody | null) ?? {}, retryAfterMs(response));
+    if (error.status === 401 && bearer) onUnauthorized?.(bearer, error.code);
+    throw error;
   }
 
   const withoutBody =

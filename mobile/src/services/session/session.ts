@@ -8,7 +8,7 @@ import { type Account, openAccount } from './account';
 const TOKEN = 'session-token';
 const USER = 'user';
 
-type SignedOutReason = 'never' | 'expired' | 'left';
+type SignedOutReason = 'never' | 'expired' | 'deleted' | 'left';
 
 export type SessionState =
   | { status: 'restoring' }
@@ -53,7 +53,7 @@ export async function endSession(reason: SignedOutReason): Promise<void> {
   await Promise.all([removeSecret(TOKEN), deviceStorage.remove(USER)]);
 }
 
-/** After a 401. The account's queue stays on the phone for its next sign-in. */
-export async function expireSession(refusedToken: string): Promise<void> {
-  if (refusedToken === currentToken()) await endSession('expired');
+/** After a 401 with this problem code. */
+export async function expireSession(refusedToken: string, code: string): Promise<void> {
+  if (refusedToken === currentToken()) await endSession(code === 'account_deleted' ? 'deleted' : 'expired');
 }

@@ -25,7 +25,8 @@ export async function wipeAccount(account: Account, reason: 'expired' | 'signedO
 export function wipeExpiredAccounts(): () => void {
   let account = currentAccount();
   return session.subscribe((state) => {
-    if (account && state.status === 'signedOut' && state.reason === 'expired') void wipeAccount(account, 'expired');
+    const reason = state.status === 'signedOut' && state.reason;
+    if (account && (reason === 'expired' || reason === 'deleted')) void wipeAccount(account, reason);
     account = currentAccount();
   });
 }
