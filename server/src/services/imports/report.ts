@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-/** More than anyone mends by hand. Bad rows past it are still counted. */
+/** Bad rows past this are still counted. */
 export const MAX_LISTED_ERRORS = 10_000;
 
 const rowErrorSchema = z.object({
