@@ -246,3 +246,20 @@ test.describe('in Chicago on May 1 at 21:00, when it is May 2 in UTC', () => {
     await expect.poll(claims).toMatchObject([{ lossDate: '2026-05-01' }]);
   });
 });
+
+test('a draft whose contract is unlinked says so, and follows it to another asset', async ({ page, owner }) => {
+  const other = await addAsset(owner, { nickname: 'Truck' });
+  await openForm(page);
+  await addPhoto(page);
+  await expect(button(page, 'Photo 1')).toBeVisible();
+  await owner.delete(`/contracts/${contract.id}/link`);
+  await page.goto('/claims');
+  await expect(button(page, 'Link contract')).toBeVisible();
+  await expectAccessible(page, 'claim-draft-unlinked');
+
+  await owner.post('/contracts/link', { assetId: other.id, contractNumber: contract.contractNumber, lastName: 'Muñoz' });
+  await page.goto(`/asset/${other.id}`);
+  await openClaims(page);
+  await button(page, 'Continue').click();
+  await expect(page.getByLabel('What happened?')).toHaveValue(REPORT.description);
+});

@@ -111,11 +111,18 @@ test('offline, a photo is compressed and queued, and a shared file is still at h
   await relaunch(page, '/glovebox');
   expect(await share(page, titles.registration)).toMatchObject({ name: 'State registration.pdf' });
   await expectAccessible(page, 'glovebox-offline');
+  const [tab] = await Promise.all([
+    page.context().waitForEvent('page'),
+    page.getByRole('button', { name: /^Tires/ }).click(),
+  ]);
+  await expect(tab.locator('img')).toHaveJSProperty('naturalHeight', 2400);
+  await tab.close();
 
   await goOnline(page);
   await page.getByRole('radio', { name: 'Receipt' }).click();
   await expect(button(page, 'More for Tires')).toBeVisible();
   await expect(page.getByText(titles.registration)).toBeHidden();
+  await expect(page.getByRole('button', { name: /^Tires.*On this phone/ })).toBeVisible();
   const [reader] = await Promise.all([
     page.context().waitForEvent('page'),
     page.getByRole('button', { name: /^Tires/ }).click(),

@@ -48,6 +48,9 @@ test('signing out ends the session, and leaves nothing in the browser', async ({
 
   await button(page, 'Profile').click();
   await button(page, 'Sign out').click();
+  await expect(page.getByText('1 document', { exact: true })).toBeVisible();
+  await expectAccessible(page, 'profile-saved-files');
+  await button(page, 'Sign out anyway').click();
   await expect(button(page, 'Create account')).toBeVisible();
   expect(await stored(page)).toEqual([]);
   expect((await owner.get('/me')).status).toBe(401);

@@ -1,3 +1,5 @@
+import type { JsonStorage } from '@/services/storage/json-storage';
+
 import { useStored } from './useStored';
 
 export interface Place {
@@ -9,12 +11,19 @@ export interface Place {
 }
 
 const MAX_RECENT = 5;
+const BOOKMARKS_PREFIX = 'manual-bookmarks/';
+
+/** Across all assets. */
+export async function countBookmarks(storage: JsonStorage): Promise<number> {
+  const keys = (await storage.keys()).filter((key) => key.startsWith(BOOKMARKS_PREFIX));
+  return (await Promise.all(keys.map((key) => storage.read<Place[]>(key)))).flatMap((places) => places ?? []).length;
+}
 
 const isSamePlace = (one: Place, other: Place): boolean => one.version === other.version && one.page === other.page;
 
 /** An asset's bookmarks and recently opened pages, which stay on this phone. */
 export function useManualPlaces(assetId: string) {
-  const [storedBookmarks, saveBookmarks] = useStored<Place[]>(`manual-bookmarks/${assetId}`);
+  const [storedBookmarks, saveBookmarks] = useStored<Place[]>(BOOKMARKS_PREFIX + assetId);
   const [storedRecent, saveRecent] = useStored<Place[]>(`manual-recent/${assetId}`);
   const [bookmarks, recent] = [storedBookmarks ?? [], storedRecent ?? []];
   const bare = ({ manualId, version, page, section }: Place) => ({ manualId, version, page, section });

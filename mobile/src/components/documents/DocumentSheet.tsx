@@ -56,7 +56,7 @@ export function DocumentSheet({ document, onClose }: { document: AssetDocument; 
           busy={remove.isPending}
           onPress={() => remove.mutate()}
         />
-        <Button variant="plain" label={t.common.cancel} onPress={onClose} />
+        <Button variant="plain" disabled={remove.isPending} label={t.common.cancel} onPress={onClose} />
       </Sheet>
     );
   }

@@ -42,7 +42,7 @@ export function QueuedItemActions({ entry, isUnlinked, isOnItsForm }: Props) {
       const variant = state === 'queued' ? 'secondary' : 'primary';
       return <Button compact variant={variant} label={label} onPress={() => editClaim(entry).catch(showFailure)} />;
     }
-    if (entry.kind === 'document') {
+    if (entry.kind === 'document' && refusal?.code !== 'not_found') {
       const edit = () => router.push(`/asset/${assetId}/add-document?item=${id}`);
       return <Button compact label={t.common.edit} onPress={edit} />;
     }

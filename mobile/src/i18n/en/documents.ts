@@ -58,6 +58,14 @@ export const documents = {
   share: 'Share',
   linkCopied: 'Link copied',
   kept: 'On this phone',
+  removedAtSignOut: {
+    title: 'Remove what’s saved on this phone?',
+    list: ({ manuals, documents, bookmarks }: Record<'manuals' | 'documents' | 'bookmarks', number>) =>
+      [manuals && plural(manuals, 'manual'), documents && plural(documents, 'document'), bookmarks && plural(bookmarks, 'bookmark')]
+        .filter(Boolean)
+        .join(', '),
+    body: 'Signing out removes saved files and bookmarks from this phone. The files stay in your account.',
+  },
   added: (day: string) => `Added ${day}`,
   deleteConfirm: 'Delete document',
   rename: 'Rename',

@@ -81,11 +81,11 @@ function createFileCache(storage: FileCacheStorage) {
       await storage.copyFrom(cacheKey(file), uri);
       report(cacheKey(file), CACHED);
     },
-    /** How many files of these kinds are saved. */
-    async count(...kinds: CacheKind[]): Promise<number> {
+    /** How many files of this kind are saved. */
+    async count(kind: CacheKind): Promise<number> {
       await listed;
       const saved = Object.entries(states.getState()).filter(([, state]) => state === CACHED);
-      return saved.filter(([name]) => kinds.includes(parseCacheKey(name).kind)).length;
+      return saved.filter(([name]) => parseCacheKey(name).kind === kind).length;
     },
     has: (file: RemoteFile) => has(cacheKey(file)),
     /** Also cancels its download. */
