@@ -257,7 +257,11 @@ test('a draft whose contract is unlinked says so, and follows it to another asse
   await expect(button(page, 'Link contract')).toBeVisible();
   await expectAccessible(page, 'claim-draft-unlinked');
 
-  await owner.post('/contracts/link', { assetId: other.id, contractNumber: contract.contractNumber, lastName: 'Muñoz' });
+  await owner.post('/contracts/link', {
+    assetId: other.id,
+    contractNumber: contract.contractNumber,
+    lastName: 'Muñoz',
+  });
   await page.goto(`/asset/${other.id}`);
   await openClaims(page);
   await button(page, 'Continue').click();

@@ -57,7 +57,10 @@ test('a chapter that is drawn late doesn’t interrupt typing a page number', as
 test('a page shows before most of the file has arrived, even with bytes before its header', async ({ page, owner }) => {
   // Unused bytes stand in for the pictures on other pages.
   const filler = randomBytes(4_000_000).toString('hex');
-  const pdf = Buffer.concat([Buffer.alloc(128), await pdfOf(['Cover', 'Towing\nUse a flatbed.'], { compress: false }, filler)]);
+  const pdf = Buffer.concat([
+    Buffer.alloc(128),
+    await pdfOf(['Cover', 'Towing\nUse a flatbed.'], { compress: false }, filler),
+  ]);
   const ranges: number[] = [];
   page.on('response', (reply) => reply.status() === 206 && ranges.push(Number(reply.headers()['content-length'])));
   await page.goto(`${await linkTo(owner, pdf)}&page=2&find=flatbed`);

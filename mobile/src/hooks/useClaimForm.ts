@@ -27,10 +27,12 @@ export interface ClaimFormSubject {
   asset: Asset;
   /** A draft to go on with, or an unsent claim that is being edited. */
   saved: RecordOf<'draft' | 'claim'> | undefined;
+  /** The part that the owner asked about, which starts a new claim's description. */
+  part?: string;
 }
 
 /** The Claim Form's values and rules. Each change is saved as a draft, and the photos are those on disk. */
-export function useClaimForm({ id, contract, asset, saved }: ClaimFormSubject) {
+export function useClaimForm({ id, contract, asset, saved, part }: ClaimFormSubject) {
   const queue = useQueue();
   const today = useToday();
   const unit = useMe().distanceUnit;
@@ -41,7 +43,7 @@ export function useClaimForm({ id, contract, asset, saved }: ClaimFormSubject) {
   const [start] = useState(() => ({
     lossDate: lastLossDay(contract, today) as string | null,
     odometerKm: asset.reading?.odometerKm ?? null,
-    description: '',
+    description: part ? t.claims.form.descriptionStart(part) : '',
     facility: null,
     ...(saved?.kind === 'claim' && saved.report),
     ...draftOf(saved)?.typed,

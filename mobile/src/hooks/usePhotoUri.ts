@@ -16,7 +16,8 @@ export function usePhotoUri(photo: Photo) {
   return useQuery({
     queryKey: ['photo-uri', photo.id],
     queryFn: async () => ('kind' in photo ? (await fileCache.local(photo)).uri : queuedFileUri(account.id, photo)),
-    networkMode: 'offlineFirst',
+    networkMode: 'always',
+    refetchOnReconnect: true,
     staleTime: Infinity,
     meta: { persist: false },
   });

@@ -25,7 +25,7 @@ const Page = ({ children }: { children: ReactNode }) => (
 );
 
 /** Shows a claim's form or its confirmation, according to its record in the queue. */
-function ClaimFlow({ contractId, itemId }: { contractId: string; itemId: string | undefined }) {
+function ClaimFlow({ contractId, itemId, part }: { contractId: string; itemId?: string; part?: string }) {
   const nameOf = useAssetName();
   // Not the router, which would change whichever screen is open when a slow submit ends.
   const navigation = useNavigation<{ setParams(params: { item?: string }): void }>();
@@ -83,12 +83,12 @@ function ClaimFlow({ contractId, itemId }: { contractId: string; itemId: string 
     return queue.discard(id);
   }
   const saved = record?.kind === 'draft' || record?.kind === 'claim' ? record : undefined;
-  return <ClaimForm key={id} {...{ id, contract, asset, saved, isActive, onQueued }} onStartOver={startOver} />;
+  return <ClaimForm key={id} {...{ id, contract, asset, saved, part, isActive, onQueued }} onStartOver={startOver} />;
 }
 
 export function ClaimFormScreen() {
-  const { contractId, item } = useLocalSearchParams<{ contractId: string; item?: string }>();
-  if (useIsQueueLoaded()) return <ClaimFlow key={contractId} contractId={contractId} itemId={item} />;
+  const { contractId, item, part } = useLocalSearchParams<{ contractId: string; item?: string; part?: string }>();
+  if (useIsQueueLoaded()) return <ClaimFlow key={contractId} contractId={contractId} itemId={item} part={part} />;
   return (
     <Page>
       <LoadingState />

@@ -40,7 +40,7 @@ export function ClaimList({ asset }: { asset: Asset }) {
       )}
     </EmptyState>
   );
-  const startAnother = rows.length > 0 && active.length > 0 && <StartClaim contracts={active} variant="secondary" />;
+  const startAnother = rows.length > 0 && active.length > 0 && <StartClaim contracts={active} />;
 
   return (
     <ListBody

@@ -3,14 +3,14 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { contractIcon } from '@/components/contracts/status-styles';
-import { Button, type ButtonProps } from '@/components/ui/Button';
+import { Button } from '@/components/ui/Button';
 import { RowsCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListCard';
 import { Sheet } from '@/components/ui/Sheet';
 import { t } from '@/i18n';
 
 /** Opens the Claim Form on one of these active contracts, asking which if there are several. */
-export function StartClaim({ contracts, variant }: { contracts: Contract[] } & Pick<ButtonProps, 'variant'>) {
+export function StartClaim({ contracts }: { contracts: Contract[] }) {
   const [choosing, setChoosing] = useState(false);
   const only = contracts.length === 1 ? contracts[0] : undefined;
 
@@ -21,12 +21,7 @@ export function StartClaim({ contracts, variant }: { contracts: Contract[] } & P
 
   return (
     <>
-      <Button
-        icon="add"
-        variant={variant}
-        label={t.claims.start}
-        onPress={() => (only ? start(only) : setChoosing(true))}
-      />
+      <Button icon="add" label={t.claims.start} onPress={() => (only ? start(only) : setChoosing(true))} />
       <Sheet visible={choosing} title={t.claims.chooseContract} onClose={() => setChoosing(false)}>
         <RowsCard>
           {contracts.map((contract) => (

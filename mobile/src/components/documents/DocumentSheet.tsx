@@ -3,6 +3,7 @@ import { type AssetDocument, localDay } from '@warranty-garage/domain';
 import { useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
@@ -20,7 +21,7 @@ import { RenameForm } from './RenameForm';
 
 const words = t.documents;
 
-/** One sheet serves every step, and stays open behind the system's own: iOS can't present one while another closes. */
+/** A document's menu: share, rename or delete. */
 export function DocumentSheet({ document, onClose }: { document: AssetDocument; onClose: () => void }) {
   const fileCache = useFileCache();
   const [step, setStep] = useState<'menu' | 'rename' | 'delete'>('menu');
@@ -32,10 +33,7 @@ export function DocumentSheet({ document, onClose }: { document: AssetDocument; 
     },
     onSuccess: onClose,
   });
-  const remove = useMutation({
-    mutationFn: useDocumentChanges(document).remove,
-    onSuccess: () => showToast(words.deleted),
-  });
+  const { remove } = useDocumentChanges(document);
 
   if (step === 'rename') {
     return (
@@ -47,17 +45,15 @@ export function DocumentSheet({ document, onClose }: { document: AssetDocument; 
 
   if (step === 'delete') {
     return (
-      <Sheet visible title={words.deleteTitle(document.title)} onClose={onClose}>
-        <Text tone="muted">{words.deleteBody}</Text>
-        {remove.error && <Notice tone="bad" message={errorMessage(remove.error)} />}
-        <Button
-          variant="destructive"
-          label={words.deleteConfirm}
-          busy={remove.isPending}
-          onPress={() => remove.mutate()}
-        />
-        <Button variant="plain" disabled={remove.isPending} label={t.common.cancel} onPress={onClose} />
-      </Sheet>
+      <ConfirmSheet
+        visible
+        destructive
+        title={words.deleteTitle(document.title)}
+        message={words.deleteBody}
+        confirmLabel={words.deleteConfirm}
+        onConfirm={() => remove().then(() => showToast(words.deleted))}
+        onClose={onClose}
+      />
     );
   }
 

@@ -57,7 +57,10 @@ export function QueuedItemActions({ entry, isUnlinked, isOnItsForm }: Props) {
       {state === 'needs_attention' && !isFinal && (
         <Button compact variant={main ? 'plain' : 'primary'} label={words.tryAgain} onPress={() => retry()} />
       )}
-      <DiscardButton id={id} warning={words.confirmDiscard[refusal ? 'refused' : 'waiting']} />
+      <DiscardButton
+        id={id}
+        warning={words.confirmDiscard[state === 'editing' ? 'editing' : refusal ? 'refused' : 'waiting']}
+      />
     </Row>
   );
 }

@@ -48,6 +48,7 @@ export const claims = {
     odometerFrom: (age: string) => `From the last reading, ${age}`,
     description: 'What happened?',
     descriptionHint: (least: number) => `At least ${least} characters`,
+    descriptionStart: (part: string) => `${part}: `,
     descriptionExample: 'What you noticed, and when it began',
     facility: 'Repair facility',
     photos: 'Photos',

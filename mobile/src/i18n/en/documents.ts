@@ -61,7 +61,11 @@ export const documents = {
   removedAtSignOut: {
     title: 'Remove what’s saved on this phone?',
     list: ({ manuals, documents, bookmarks }: Record<'manuals' | 'documents' | 'bookmarks', number>) =>
-      [manuals && plural(manuals, 'manual'), documents && plural(documents, 'document'), bookmarks && plural(bookmarks, 'bookmark')]
+      [
+        manuals && plural(manuals, 'manual'),
+        documents && plural(documents, 'document'),
+        bookmarks && plural(bookmarks, 'bookmark'),
+      ]
         .filter(Boolean)
         .join(', '),
     body: 'Signing out removes saved files and bookmarks from this phone. The files stay in your account.',

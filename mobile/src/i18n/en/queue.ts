@@ -39,6 +39,7 @@ export const queue = {
   confirmDiscard: {
     title: 'Discard this?',
     refused: 'It wasn’t accepted, and will be removed from this phone.',
+    editing: 'The whole claim will be removed from this phone, not just your changes.',
     waiting: 'It will be removed from this phone. If it has already got through, it will still show in your list.',
     keep: 'Keep it',
   },

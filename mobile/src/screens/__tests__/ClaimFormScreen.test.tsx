@@ -136,6 +136,12 @@ test('a refused claim is edited and sent under the same key', async () => {
   expect(second.headers['idempotency-key']).toBe(first.headers['idempotency-key']);
 });
 
+test('a part in the address starts the description', async () => {
+  await openForm();
+  await relaunch('/claim-form/c1?part=Water%20pump');
+  expect(await screen.findByLabelText('What happened?')).toHaveDisplayValue('Water pump: ');
+});
+
 test('a GAP claim asks for no repair shop', async () => {
   await openForm({}, { kind: 'gap' });
   await fill('What happened?', description);

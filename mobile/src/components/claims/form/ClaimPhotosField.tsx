@@ -1,7 +1,7 @@
 import { MAX_PHOTOS_AT_ONCE } from '@warranty-garage/domain';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 
-import { PhotoGrid } from '@/components/claims/photos/PhotoGrid';
+import { DOUBLE_TAP_MS, PhotoGrid } from '@/components/claims/photos/PhotoGrid';
 import { PhotoPickStatus } from '@/components/claims/photos/PhotoPickStatus';
 import { FileSources } from '@/components/documents/FileSources';
 import { Field } from '@/components/ui/form/Field';
@@ -15,18 +15,23 @@ const words = t.claims.form;
 const showFailure = (error: unknown) => showToast(errorMessage(error), 'bad');
 
 export function ClaimPhotosField({ files, room, picker, isSheetOpen, setSheetOpen, remove, undoRemove }: ClaimPhotos) {
-  useEffect(() => dismissActionToast, []);
+  const [removed, setRemoved] = useState<{ undo: () => Promise<void> } | null>(null);
+
+  useEffect(() => {
+    if (!removed) return;
+    const undo = { label: t.common.undo, onPress: () => removed.undo().catch(showFailure) };
+    // Shown any sooner, Undo could take the second tap of a double tap.
+    const timer = setTimeout(() => showToast(t.claims.photos.removed, 'good', undo), DOUBLE_TAP_MS);
+    return () => {
+      clearTimeout(timer);
+      dismissActionToast();
+    };
+  }, [removed]);
 
   function openSheet() {
-    dismissActionToast();
+    setRemoved(null);
     setSheetOpen(true);
   }
-
-  const offerUndo = () =>
-    showToast(t.claims.photos.removed, 'good', {
-      label: t.common.undo,
-      onPress: () => undoRemove().catch(showFailure),
-    });
 
   return (
     <Field label={words.photos} note={words.photoCount(files.length, MAX_PHOTOS_AT_ONCE)}>
@@ -35,7 +40,7 @@ export function ClaimPhotosField({ files, room, picker, isSheetOpen, setSheetOpe
         photos={files}
         preparing={picker.preparing}
         onAdd={room > 0 ? openSheet : undefined}
-        onRemove={({ id }) => void remove(id).then(offerUndo, showFailure)}
+        onRemove={({ id }) => void remove(id).then(() => setRemoved({ undo: undoRemove }), showFailure)}
       />
       <Sheet visible={isSheetOpen} title={t.documents.sources.title} onClose={() => setSheetOpen(false)}>
         <FileSources picker={picker} />

@@ -24,7 +24,7 @@ interface Props {
 }
 
 const words = t.claims.photos;
-const DOUBLE_TAP_MS = 500;
+export const DOUBLE_TAP_MS = 500;
 
 /** Thumbnails, three to a row, that open at full size. */
 export function PhotoGrid({ photos, small, preparing = 0, onAdd, onRemove }: Props) {
