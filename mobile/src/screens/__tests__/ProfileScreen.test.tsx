@@ -6,6 +6,7 @@ import * as SecureStore from 'expo-secure-store';
 import { currentAccount } from '@/services/session/session';
 import { queueOf } from '@/services/sync/device/account-queue';
 import { anAsset, aReading, aUser } from '@test/fixtures';
+import { aManual } from '@test/manuals';
 import { advance, fill, press, pullToRefresh, renderApp, setOnline } from '@test/render';
 import { problem, server } from '@test/server';
 
@@ -57,15 +58,21 @@ test('offline, a change of units says that it wasn’t saved', async () => {
   expect(screen.getByRole('radio', { name: 'psi' })).toBeChecked();
 });
 
-test('signing out ends the session, and clears the token, the saved data and every copy of a file', async () => {
+test('signing out asks about saved files, then clears the token, the saved data and every copy of a file', async () => {
   const files = [
     leaveFile(Paths.document, 'kept', 'u1', 'a1.document.s1.pdf'),
+    leaveFile(Paths.document, 'kept', 'u1', 'a1.manual.s2.pdf'),
     leaveFile(Paths.cache, 'shared', 'Registration.pdf'),
     leaveFile(Paths.cache, 'ImagePicker', 'photo.jpg'),
   ];
+  await AsyncStorage.setItem('account/u1/manual-bookmarks/a1', '[{}, {}]');
+  const manual = aManual();
+  server.on('GET /assets/a1/manuals', [{ ...manual, file: { ...manual.file, storageId: 's2', textState: 'scanned' } }]);
   const app = await renderApp('/profile', { api });
   await advance(1000);
   await press('Sign out');
+  expect(screen.getByText('1 manual, 1 document, 2 bookmarks')).toBeOnTheScreen();
+  await press('Sign out anyway');
   await advance(1000);
 
   expect(app.getPathname()).toBe('/welcome');

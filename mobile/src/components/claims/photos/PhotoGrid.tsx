@@ -31,15 +31,16 @@ export function PhotoGrid({ photos, small, preparing = 0, onAdd, onRemove }: Pro
   const styles = useStyles();
   const { muted } = useColors();
   const [opened, setOpened] = useState<number | null>(null);
-  const removedAt = useRef(-Infinity);
+  const justRemoved = useRef(false);
 
   /** A removal moves the next tile under the finger, where the second tap of a double tap would hit it. */
   function unlessDoubleTap(action: () => void) {
-    if (Math.abs(Date.now() - removedAt.current) >= DOUBLE_TAP_MS) action();
+    if (!justRemoved.current) action();
   }
 
   function remove(photo: Photo) {
-    removedAt.current = Date.now();
+    justRemoved.current = true;
+    setTimeout(() => (justRemoved.current = false), DOUBLE_TAP_MS);
     onRemove?.(photo);
   }
 
