@@ -43,12 +43,12 @@ function insertInOrder(log: LogEntry[], entry: LogEntry): LogEntry[] {
   const gaps = log.map(({ typedAt }) =>
     typedAt && entry.typedAt ? Date.parse(typedAt) - Date.parse(entry.typedAt) : Infinity,
   );
-  const byTime = log.findLastIndex(({ at }) => at <= entry.at) + 1;
-  const first = gaps.findLastIndex((gap) => gap <= 0 && gap >= -SLOWEST_REQUEST_MS) + 1;
+  const byTime = log.filter(({ at }) => at <= entry.at).length;
+  const first = gaps.map((gap) => gap <= 0 && gap >= -SLOWEST_REQUEST_MS).lastIndexOf(true) + 1;
   const last = gaps.findIndex((gap) => gap > 0 && gap <= SLOWEST_REQUEST_MS);
   const index = Math.min(Math.max(byTime, first), last === -1 ? log.length : last);
   const neighbor = index === byTime ? undefined : log[index < byTime ? index : index - 1];
-  return log.toSpliced(index, 0, { ...entry, at: neighbor?.at ?? entry.at });
+  return [...log.slice(0, index), { ...entry, at: neighbor?.at ?? entry.at }, ...log.slice(index)];
 }
 
 /** Adds a typed odometer. The figure typed last ends up last, in any order of arrival, and a repeat adds nothing. */

@@ -11,7 +11,7 @@ const isPlausible = (kmPerDay: number) => kmPerDay >= 0 && kmPerDay < IMPLAUSIBL
 
 /** Of two middle values it takes the lower, since a typo that fits the order of readings makes the pace look faster. */
 export function medianKmPerDay(slopes: number[]): number | undefined {
-  const sorted = slopes.filter(isPlausible).sort((a, b) => a - b);
+  const sorted = new Float64Array(slopes.filter(isPlausible)).sort();
   return sorted[Math.floor((sorted.length - 1) / 2)];
 }
 
