@@ -1,4 +1,5 @@
 import type { Contract } from '../src';
+import { resolveProduct } from '../src/products/resolve/resolve-product';
 import { productInputSchema } from '../src/products/schemas';
 
 export const TODAY = '2027-01-06';
@@ -6,7 +7,9 @@ export const TODAY = '2027-01-06';
 /** A contract that is running on `TODAY`. `terms` are those of its product, and without them it has none. */
 export function aContract(fields: Partial<Contract> = {}, terms?: object): Contract {
   const input = terms && productInputSchema.parse({ name: 'Gold', kind: 'service_contract', ...terms });
-  const product = input ? { ...input, id: `product-${input.name}`, code: 'GOLD', revision: 1 } : null;
+  const product = input
+    ? { ...input, id: `product-${input.name}`, code: 'GOLD', revision: 1, table: resolveProduct(input) }
+    : null;
   return {
     id: 'contract-1',
     assetId: 'asset-1',

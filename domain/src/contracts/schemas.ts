@@ -55,6 +55,7 @@ export const contractSummarySchema = z.object({
   /** `id` changes when the administrator replaces the copy. */
   copy: z.object({ id: z.string(), sizeBytes: z.int() }).nullable(),
   productId: z.string().nullable(),
+  productEdition: z.int().optional().describe('The product’s `edition`. Fetch the product again when it changes.'),
   benefitTotals: z.array(benefitTotalSchema),
   sample: z.boolean(),
   syncedAt: instantSchema,

@@ -1,3 +1,4 @@
 export * from './benefits';
 export type * from './schemas';
+export type * from './table';
 export * from './traits';

@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import { looseKey } from '../common';
 import { amountSchema, instantSchema, odometerKmSchema, requiredText } from '../common/fields';
+import { coverageTableSchema } from './table';
 
 export const PRODUCT_KINDS = [
   'service_contract',
@@ -18,6 +19,9 @@ export const PRODUCT_KINDS = [
 ] as const;
 
 const MAX_PRODUCT_TERMS = 5000;
+/** Room for a whole section of a contract, pasted as one text. */
+const MAX_CLAUSE_LENGTH = 20_000;
+const MAX_PLACEMENTS = 500;
 const MAX_BENEFITS = 50;
 const MAX_COUNT = 10_000;
 
@@ -26,7 +30,8 @@ export const productCodeSchema = requiredText(40, 'Give the product code.').toUp
 /** Unlike `optional`, it also describes replies, which the same shapes serve. */
 const orNull = <Schema extends z.ZodType>(schema: Schema) => schema.nullable().default(null as never);
 
-const termsSchema = z.array(requiredText(500), 'Give a list of terms.').max(MAX_PRODUCT_TERMS);
+const clauseSchema = requiredText(MAX_CLAUSE_LENGTH);
+const termsSchema = z.array(clauseSchema, 'Give a list of terms.').max(MAX_PRODUCT_TERMS);
 const benefitNameSchema = requiredText(120, 'Name the benefit.');
 const countSchema = z.int('Give a whole number.').min(0).max(MAX_COUNT);
 
@@ -44,7 +49,7 @@ const capSchema = z
 
 const benefitSchema = z.strictObject({
   name: benefitNameSchema,
-  description: orNull(requiredText(500)),
+  description: orNull(clauseSchema),
   caps: z
     .array(capSchema)
     .max(6)
@@ -63,10 +68,17 @@ const phoneSchema = z.strictObject({
   hours: orNull(requiredText(120)),
 });
 
+/** Staff's word on what a phrase of the wording means. With no parts, it names none. */
+const placementSchema = z.strictObject({
+  phrase: clauseSchema,
+  parts: z.array(requiredText(120)).max(200).default([]),
+  verdict: z.enum(['covered', 'excluded', 'conditional']).optional(),
+});
+
 const productShape = {
   name: requiredText(120, 'Name the product.'),
   kind: z.enum(PRODUCT_KINDS),
-  summary: orNull(requiredText(500)),
+  summary: orNull(clauseSchema),
   /** `listed` covers only what it names. `all_but_excluded` covers any part that it doesn't exclude. */
   scope: z.enum(['listed', 'all_but_excluded']).default('listed'),
   covered: termsSchema.default([]),
@@ -83,10 +95,12 @@ const productShape = {
   deductibleRule: orNull(
     z.strictObject({ per: z.enum(['visit', 'repair', 'claim']), waivedAtSeller: z.boolean().default(false) }),
   ),
-  transfer: orNull(requiredText(2000)),
-  cancellation: orNull(requiredText(2000)),
-  claimSteps: z.array(requiredText(500)).max(20).default([]),
+  transfer: orNull(clauseSchema),
+  cancellation: orNull(clauseSchema),
+  claimSteps: z.array(clauseSchema).max(50).default([]),
   phones: z.array(phoneSchema).max(8).default([]),
+  /** Not part of the wording: changing only these adds no revision. */
+  placements: z.array(placementSchema).max(MAX_PLACEMENTS).optional(),
 };
 
 /** Strict, since a misspelled `excluded` would otherwise publish a product that excludes nothing. */
@@ -102,8 +116,16 @@ export const productInputSchema = z.strictObject(productShape).superRefine((prod
   });
 });
 
-/** One revision of a product. It never changes, and `id` names it. */
-export const productSchema = z.object({ id: z.string(), code: z.string(), revision: z.int(), ...productShape });
+/** One revision of a product. Its wording never changes, and `id` names it. */
+export const productSchema = z.object({
+  id: z.string(),
+  code: z.string(),
+  revision: z.int(),
+  ...productShape,
+  // A product that 0.1.0 cached on a phone has neither of these.
+  edition: z.int().optional().describe('Rises when the revision’s table or placements change.'),
+  table: coverageTableSchema.optional(),
+});
 
 export const productHeadingSchema = productSchema
   .pick({ code: true, name: true, kind: true, revision: true })

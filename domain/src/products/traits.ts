@@ -6,13 +6,12 @@ interface Sold {
 
 const PHONE_ORDER: ProductPhone['purpose'][] = ['authorization', 'claims', 'service', 'roadside'];
 
-/** Whom to call before any work starts: the product's best line for it, else the administrator's own. */
-export function authorizationPhone(
-  { product }: Sold,
-  administratorPhone: string | null,
-  atRoadside = false,
-): string | null {
+/** The product's best line to call before any work starts. */
+export function authorizationLine({ product }: Sold, atRoadside = false): ProductPhone | undefined {
   const order = atRoadside || product?.kind === 'roadside' ? ['roadside', ...PHONE_ORDER] : PHONE_ORDER;
-  const phones = order.flatMap((wanted) => product?.phones.filter(({ purpose }) => purpose === wanted) ?? []);
-  return phones[0]?.number ?? administratorPhone;
+  return order.flatMap((wanted) => product?.phones.filter(({ purpose }) => purpose === wanted) ?? [])[0];
 }
+
+/** That line's number, else the administrator's own. */
+export const authorizationPhone = (sold: Sold, administratorPhone: string | null, atRoadside = false): string | null =>
+  authorizationLine(sold, atRoadside)?.number ?? administratorPhone;

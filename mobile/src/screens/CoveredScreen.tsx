@@ -1,11 +1,11 @@
 import type { Asset, Contract } from '@warranty-garage/domain';
-import { prepareTerms } from '@warranty-garage/domain/products/covered/answers';
+import { prepareAnswers } from '@warranty-garage/domain/products/covered/answers';
 import { useDeferredValue, useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 
-import { NoContracts } from '@/components/contracts/NoContracts';
+import { linkContractAction, NoContracts } from '@/components/contracts/NoContracts';
 import { Answers } from '@/components/covered/Answers';
-import { FactoryCoverages } from '@/components/covered/FactoryCoverages';
+import { FactoryCoverages, useRunningCoverages } from '@/components/covered/FactoryCoverages';
 import { AssetScreen } from '@/components/shell/AssetScreen';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
@@ -23,7 +23,7 @@ const SHORTEST_PHRASE = 2;
 function Search({ contracts, asset }: { contracts: Contract[]; asset: Asset }) {
   const [typed, setTyped] = useState('');
   const phrase = useDeferredValue(typed.trim());
-  useEffect(() => prepareTerms(contracts), [contracts]);
+  useEffect(() => prepareAnswers(contracts), [contracts]);
   return (
     <>
       <SearchBox autoFocus label={words.label} placeholder={words.placeholder} value={typed} onChangeText={setTyped} />
@@ -31,7 +31,7 @@ function Search({ contracts, asset }: { contracts: Contract[]; asset: Asset }) {
         <Answers phrase={phrase} contracts={contracts} asset={asset} onAsk={setTyped} />
       ) : (
         <>
-          <Text tone="muted">{words.searches(contracts.length)}</Text>
+          <Text tone="muted">{contracts.length > 0 ? words.searches(contracts.length) : words.factoryOnly}</Text>
           <Row wrap>
             {words.examples.map((example) => (
               <Button key={example} compact variant="secondary" label={example} onPress={() => setTyped(example)} />
@@ -40,23 +40,22 @@ function Search({ contracts, asset }: { contracts: Contract[]; asset: Asset }) {
           <FactoryCoverages asset={asset} />
         </>
       )}
+      {contracts.length === 0 && <Button variant="secondary" {...linkContractAction(asset)} />}
     </>
   );
 }
 
 function IsItCovered({ asset }: { asset: Asset }) {
   const query = useContracts(asset.id);
+  const hasFactoryCover = useRunningCoverages(asset).length > 0;
   return (
     <ScrollBody keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'} onRefresh={useRefresh(query)}>
       <QueryState query={query}>
         {(contracts) =>
-          contracts.length > 0 ? (
+          contracts.length > 0 || hasFactoryCover ? (
             <Search contracts={contracts} asset={asset} />
           ) : (
-            <>
-              <NoContracts asset={asset} />
-              <FactoryCoverages asset={asset} />
-            </>
+            <NoContracts asset={asset} />
           )
         }
       </QueryState>

@@ -49,6 +49,11 @@ export interface ProductRow {
   kind: ProductKind;
   /** The whole `ProductInput`, as JSON. */
   terms: string;
+  /** A `CoverageTable`, as JSON. Null until a revision from 0.1.0 is resolved. */
+  coverageTable: string | null;
+  resolverVersion: number;
+  /** Rises with each change to this row, which tells phones to fetch it again. */
+  edition: number;
   publishedAt: string;
 }
 

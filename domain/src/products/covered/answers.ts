@@ -1,128 +1,167 @@
+import type { Asset } from '../../assets/schemas';
 import type { Day } from '../../common';
 import type { Contract } from '../../contracts/schemas';
-import { contractStanding, type ContractStanding } from '../../contracts/standing';
+import { contractStanding, type ContractStanding, outdatedContractOdometer } from '../../contracts/standing';
+import { type OutdatedOdometer, outdatedOdometer } from '../../limits';
+import type { Part } from '../../parts/catalog';
+import { type RatedCoverage, rateCoverages } from '../../warranty/badge';
 import { type BenefitBalance, benefitBalances } from '../benefits';
-import { conceptsOf, holdsAll, thingsIn } from './concepts';
-import { excludes, findMatches, isNear, type Match, narrows } from './matches';
-import { isRoadsideHelp } from './parts';
+import { quotedBenefit } from '../clauses';
+import { factoryUsuallyCovers } from './factory';
+import { SPECIALTIES } from './kinds';
+import { indexOf, lookUp, type Outcome, type ResolvedProduct, type TermsVerdict } from './look-up';
 import { type Question, readQuestion } from './question';
-import type { Span } from './readings';
-import { indexesOf, type Term } from './terms';
 
-export type { Term };
+/** What the terms say, unless the contract's state says otherwise. */
+export type Verdict = TermsVerdict | 'not_in_force' | 'waiting' | 'used_up' | 'check_odometer' | 'no_terms';
 
-/** Why a term that may apply is only a suggestion. */
-export type Doubt = 'loose' | 'partly' | 'condition' | 'exception' | 'general' | 'not_in_force' | 'waiting' | 'used_up';
-
-type Finding =
-  | { verdict: 'covered' | 'excluded'; term: Term }
-  | { verdict: 'suggestion'; doubt: Doubt; term: Term | null }
-  | { verdict: 'not_listed' | 'no_terms'; term: null };
-
-export type Answer = Finding & {
+export interface ContractAnswer extends Omit<Outcome, 'verdict'> {
+  payer: 'contract';
+  verdict: Verdict;
   contract: Contract;
   standing: ContractStanding;
-  /** The words of the term that matched, unless it did as a whole. */
-  span: Span | null;
-  /** It is about help at the roadside, which may have a phone of its own. */
-  atRoadside: boolean;
-  /** The benefit that the term is, and any whose caps bear on it. */
+  outdated: OutdatedOdometer | null;
+  /** The benefit that answers, and any whose caps bear on the answer. */
   benefits: BenefitBalance[];
-  /** The next nearest terms. An exclusion that narrows the answer comes first. */
-  related: Term[];
-  /** How near the term is; higher is nearer. */
-  score: number;
-};
-
-type Circumstances = Pick<Answer, 'standing' | 'benefits'> & { narrowed: boolean };
-
-const MAX_RELATED = 3;
-
-function benefitsOf({ term, reading, concepts }: Match, balances: BenefitBalance[]): BenefitBalance[] {
-  const named = reading ? [...reading.things, ...reading.under] : thingsIn(concepts);
-  const withSystem = [...named, ...conceptsOf(term.system ?? '')];
-  return balances.filter((benefit) => {
-    const things = thingsIn(conceptsOf(benefit.name));
-    if (benefit.name === term.text) return true;
-    return benefit.caps.length > 0 && (benefit.limitsAll || holdsAll(withSystem, things) || holdsAll(things, named));
-  });
 }
 
-function withoutMatch({ product }: Contract, question: Question): Finding {
-  if (!product) return { verdict: 'no_terms', term: null };
-  // "Everything else" can't tell a part from a scratch, nor which system a part belongs to, so it never says covered.
-  const general = product.scope === 'all_but_excluded' && question.things.length > 0;
-  return general ? { verdict: 'suggestion', doubt: 'general', term: null } : { verdict: 'not_listed', term: null };
+export interface FactoryAnswer {
+  payer: 'factory';
+  verdict: 'usually_covered' | 'mixed';
+  coverage: RatedCoverage;
+  outdated: OutdatedOdometer | null;
 }
 
-function doubtAbout({ fit }: Match, { standing, benefits, narrowed }: Circumstances): Doubt | null {
-  if (fit === 'heading') return 'partly';
-  if (fit === 'loose') return 'loose';
-  if (standing.reason.kind !== 'running') return standing.reason.kind === 'waiting' ? 'waiting' : 'not_in_force';
-  if (benefits.some(({ usedUp }) => usedUp)) return 'used_up';
-  if (fit === 'conditional') return 'condition';
-  return narrowed ? 'exception' : null;
+export type Answer = ContractAnswer | FactoryAnswer;
+
+export interface AssetAnswer {
+  question: Question;
+  /** Who pays first, then the rest. Empty with no contract and no factory cover for it. */
+  answers: Answer[];
+  /** For a symptom or several parts: who pays first for each. */
+  parts: { part: Part; answer: Answer | undefined }[];
 }
 
-function judge(match: Match, circumstances: Circumstances): Finding {
-  const { term, fit } = match;
-  if (term.list === 'excluded') {
-    if (fit === 'exact') return { verdict: 'excluded', term };
-    return { verdict: 'suggestion', doubt: fit === 'conditional' ? 'condition' : 'loose', term };
-  }
-  const doubt = doubtAbout(match, circumstances);
-  return doubt ? { verdict: 'suggestion', doubt, term } : { verdict: 'covered', term };
-}
+type Covered = Pick<Asset, 'type' | 'coverages' | 'inServiceDate' | 'reading'>;
 
-const addsTo = (lead: Term, other: Term) =>
-  other.text !== lead.text && other.system !== lead.text && other.parts.length === 0;
+const PAYS = ['covered', 'not_excluded'];
+const MAY_PAY = ['check_odometer', 'event', 'conditional', 'benefit', 'rule'];
 
-function answer(question: Question, contract: Contract, odometerKm: number | null, today: Day): Answer {
-  const standing = contractStanding(contract, odometerKm, today);
-  const candidates = findMatches(question, indexesOf(contract), contract.product?.kind === 'service_contract');
-  const matches = candidates.filter(({ score }) => score > 0);
-  const [best] = matches;
-  const atRoadside = [question.things, ...question.leads].some(isRoadsideHelp);
-  const about = { contract, standing, atRoadside, span: best?.reading?.span ?? null, score: best?.score ?? 0 };
-  if (!best) return { ...withoutMatch(contract, question), ...about, benefits: [], related: [] };
-
-  const benefits = excludes(best) ? [] : benefitsOf(best, benefitBalances(contract, today));
-  const exceptions =
-    excludes(best) || best.fit === 'loose' ? [] : candidates.filter((other) => narrows(question, other, best));
-  const others = isNear(best) ? matches.filter(isNear) : matches;
-  const related = [...new Set([...exceptions, ...others].map(({ term }) => term))]
-    .filter((term) => addsTo(best.term, term))
-    .slice(0, MAX_RELATED);
-  return { ...judge(best, { standing, benefits, narrowed: exceptions.length > 0 }), ...about, benefits, related };
-}
-
-const isActive = ({ standing }: Answer) => standing.status === 'active';
-
-/** What pays comes first, then what may pay, then what names the thing at all, and last what says nothing of it. */
-const USEFULNESS: ((answer: Answer) => boolean)[] = [
-  ({ verdict }) => verdict === 'covered',
-  (one) => isActive(one) && isNear(one) && one.term?.list !== 'excluded' && 'doubt' in one && one.doubt !== 'loose',
-  (one) => isActive(one) && isNear(one),
-  isNear,
-  (one) => isActive(one) && one.verdict !== 'not_listed',
-  ({ verdict }) => verdict !== 'not_listed',
-  (one) => isActive(one) && one.contract.product?.kind === 'service_contract',
-  isActive,
-  () => true,
+/** Who leads: what pays, what may pay, the factory, what would pay later, what refuses, and last what has ended. */
+const ORDER = [
+  PAYS,
+  MAY_PAY,
+  ['usually_covered'],
+  ['waiting', 'used_up'],
+  ['unclear', 'mixed', 'no_terms'],
+  ['excluded', 'not_listed', 'unknown'],
+  ['not_in_force'],
 ];
 
-const rank = (answer: Answer) => USEFULNESS.findIndex((holds) => holds(answer));
+/** Whether a claim is worth making on this verdict. */
+export const mayPay = (verdict: Answer['verdict']): boolean =>
+  verdict !== 'rule' && [...PAYS, ...MAY_PAY, 'usually_covered', 'unclear'].includes(verdict);
 
-/**
- * "Is it covered?" across an asset's contracts, the most useful answer first.
- * Only an exact term on a running contract, with no exclusion in the way and something left, is `covered`.
- */
-export function isItCovered(phrase: string, contracts: Contract[], odometerKm: number | null, today: Day): Answer[] {
-  const question = readQuestion(phrase, contracts.flatMap(indexesOf));
-  return contracts
-    .map((contract) => answer(question, contract, odometerKm, today))
-    .sort((a, b) => rank(a) - rank(b) || b.score - a.score);
+const resolved = ({ product }: Contract) => (product?.table ? (product as ResolvedProduct) : null);
+
+const partsByBenefit = new Map<string, Part[]>();
+
+function isAbout(benefit: string, { parts }: Question): boolean {
+  const own =
+    partsByBenefit.get(benefit) ?? [readQuestion(benefit)].flatMap((read) => (read.kind === 'parts' ? read.parts : []));
+  partsByBenefit.set(benefit, own);
+  return parts.length > 0 && parts.every((part) => own.includes(part));
 }
 
-/** Builds the indexes ahead of the first question. */
-export const prepareTerms = (contracts: Contract[]): void => contracts.forEach(indexesOf);
+function termsOutcome(contract: Contract, question: Question): Omit<Outcome, 'verdict'> & { verdict: Verdict } {
+  const product = resolved(contract);
+  const outcome = product ? lookUp(product, question) : { verdict: 'no_terms' as const };
+  // The contract's own fields answer these, whatever its product says.
+  const isOnContract = question.topic === 'term' || (question.topic === 'deductible' && contract.deductible !== null);
+  if (isOnContract) return { ...outcome, verdict: 'rule' };
+  const isSilent = ['no_terms', 'not_listed', 'unknown'].includes(outcome.verdict) && question.kind === 'parts';
+  return isSilent && contract.benefits.some((name) => isAbout(name, question)) ? { verdict: 'benefit' } : outcome;
+}
+
+function stateVerdict({ verdict, standing, outdated, benefits }: ContractAnswer): Verdict {
+  const state = standing.reason.kind;
+  if (state !== 'running' && state !== 'waiting') return 'not_in_force';
+  if (!mayPay(verdict) || verdict === 'unclear') return verdict;
+  if (state === 'waiting') return 'waiting';
+  if (benefits.some(({ usedUp }) => usedUp)) return 'used_up';
+  return outdated && (outdated.probablyPassed || outdated.estimatedKm === null) ? 'check_odometer' : verdict;
+}
+
+function contractAnswer(question: Question, contract: Contract, asset: Covered, today: Day): ContractAnswer {
+  const outcome = termsOutcome(contract, question);
+  const standing = contractStanding(contract, asset.reading?.odometerKm ?? null, today);
+  const quoted = contract.product && outcome.quote && quotedBenefit(contract.product, outcome.quote);
+  const benefits = (mayPay(outcome.verdict) ? benefitBalances(contract, today) : []).filter(
+    ({ name, limitsAll }) => limitsAll || name === quoted?.name || isAbout(name, question),
+  );
+  const outdated = outdatedContractOdometer(asset, standing, today);
+  const answer: ContractAnswer = { payer: 'contract', ...outcome, contract, standing, outdated, benefits };
+  return { ...answer, verdict: stateVerdict(answer) };
+}
+
+export const runningCoverages = (asset: Covered, today: Day): RatedCoverage[] =>
+  rateCoverages(asset, today).filter(({ status }) => status === 'active' || status === 'expiring');
+
+function factoryAnswer({ parts, causes, kind }: Question, asset: Covered, today: Day): FactoryAnswer[] {
+  const covers = (coverage: RatedCoverage) => (part: Part) => factoryUsuallyCovers(coverage.kind, part, causes);
+  return runningCoverages(asset, today)
+    .filter((coverage) => kind === 'parts' && parts.every(covers(coverage)))
+    .map((coverage): FactoryAnswer => {
+      const outdated = outdatedOdometer(asset, coverage.limits, today);
+      return { payer: 'factory', verdict: 'usually_covered', coverage, outdated };
+    })
+    .sort((a, b) => Number(a.outdated?.probablyPassed ?? 0) - Number(b.outdated?.probablyPassed ?? 0))
+    .slice(0, 1);
+}
+
+/** 0 for a product made for these parts, 1 for a general one, and 2 for one made for something else. */
+function distance(answer: Answer, { parts }: Question): number {
+  const kind = answer.payer === 'contract' && answer.contract.product?.kind;
+  const specialty = kind ? SPECIALTIES[kind] : undefined;
+  if (!specialty) return 1;
+  return parts.some(specialty.isAbout) ? 0 : 2;
+}
+
+const tier = ({ verdict }: Answer) => ORDER.findIndex((verdicts) => verdicts.includes(verdict));
+const place = ({ verdict }: Answer) => ORDER.flat().indexOf(verdict);
+
+function answersTo(question: Question, contracts: Contract[], asset: Covered, today: Day): Answer[] {
+  return [
+    ...contracts.map((contract) => contractAnswer(question, contract, asset, today)),
+    ...factoryAnswer(question, asset, today),
+  ].sort((a, b) => tier(a) - tier(b) || distance(a, question) - distance(b, question) || place(a) - place(b));
+}
+
+const payerOf = (answer: Answer) => (answer.payer === 'contract' ? answer.contract : null);
+
+/** "Is it covered?" for one asset, across its contracts and its factory warranty. */
+export function isItCovered(typed: string, contracts: Contract[], asset: Covered, today: Day): AssetAnswer {
+  const question = readQuestion(typed, asset.type);
+  const answers = answersTo(question, contracts, asset, today);
+  if (question.kind === 'parts' && question.parts.length === 1) return { question, answers, parts: [] };
+
+  const parts = question.parts.map((part) => {
+    const [answer] = answersTo({ ...question, kind: 'parts', parts: [part] }, contracts, asset, today);
+    return { part, answer };
+  });
+  const [first] = answers;
+  if (question.kind === 'guess' || (first && mayPay(first.verdict))) return { question, answers, parts };
+
+  // No one pays for them all, so whoever may pay for the likeliest part leads.
+  const paying = parts.flatMap(({ answer }) => (answer && mayPay(answer.verdict) ? answer : []));
+  const likeliest = paying.find((answer) => tier(answer) <= 1) ?? paying[0];
+  if (!likeliest) return { question, answers, parts };
+  const lead = answers.find((answer) => payerOf(answer) === payerOf(likeliest)) ?? { ...likeliest, verdict: 'mixed' };
+  return { question, answers: [lead, ...answers.filter((answer) => answer !== lead)], parts };
+}
+
+/** Builds the indexes ahead of the first keystroke. */
+export function prepareAnswers(contracts: Contract[]): void {
+  readQuestion('warm up the spelling');
+  contracts.flatMap((contract) => resolved(contract) ?? []).forEach(indexOf);
+}

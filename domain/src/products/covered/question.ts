@@ -1,86 +1,149 @@
-import SearchableMap from 'minisearch/SearchableMap';
+import type { AssetType } from '../../assets/traits';
+import { type Entry, hasClass, isMechanical, MAX_MAIN_PARTS, type Part } from '../../parts/catalog';
+import { causesIn, coreWords, familyOf, findMentions, type Mention, nameOfWords } from '../../parts/names';
+import { correctSpelling } from '../../parts/spelling';
+import { findSymptom } from '../../parts/symptoms';
+import { positionsIn, type Token, tokenize, wordsOf } from '../../parts/tokens';
+import { type Topic, TOPIC_PATTERNS } from '../topics';
 
-import { plainWords } from '../../search/words';
-import { type Concept, conceptsOf, conceptsOfWords, holdsAll, isName, rootOf, thingsIn } from './concepts';
-import * as lexicon from './lexicon';
-import { PART_NAMES, systemsOf } from './parts';
-import type { TermIndex } from './terms';
-
-/** What the owner asked, as concepts. */
-export interface Question {
-  concepts: Concept[];
-  things: Concept[];
-  /** A word was taken for a typo or an unfinished one, so no match is exact. */
-  guessed: boolean;
-  /** Other things worth looking for, likeliest first. */
-  leads: Concept[][];
+interface Subject {
+  /** `guess` has the nearest parts to a name that the catalog lacks. */
+  kind: 'parts' | 'symptom' | 'guess' | 'rule' | 'unknown';
+  /** What was understood, in the catalog's words. */
+  name: string;
+  parts: Part[];
+  topic?: Topic;
 }
 
-const MAX_WORDS = 30;
-const SHORTEST_GUESS = 3;
-const LONGEST_HALF = 12;
-/** Anywhere else "cover" is a part, as in "valve cover". */
-const DOES_IT_COVER = /^\s*(?:does|do|will|would)\b.*?\bcover\b/i;
-
-const LEXICON_WORDS = plainWords([...Object.values(lexicon), PART_NAMES].flat(3).join(' '));
-const LEXICON_STEMS = new Set(LEXICON_WORDS.map(rootOf));
-const LEXICON = SearchableMap.from(LEXICON_WORDS.map((word) => [word, true as const]));
-const LEAD_CONCEPTS = lexicon.LEADS.map(([phrases, lookFor]) => ({
-  phrases: phrases.map(conceptsOf),
-  lookFor: lookFor.map(conceptsOf),
-}));
-
-const sortedLetters = (word: string) => [...word].sort().join('');
-
-/** One slip in a short word, two in a long one. Swapped letters count as one slip. */
-function isSlip(typed: string, word: string, distance: number): boolean {
-  if (typed.length <= SHORTEST_GUESS || typed[0] !== word[0]) return false;
-  return distance === 1 || typed.length >= 8 || sortedLetters(typed) === sortedLetters(word);
+export interface Question extends Subject {
+  causes: Part[];
+  positions: string[];
+  words: string[];
 }
 
-function likeliestWord(typed: string, vocabularies: SearchableMap<true>[], unfinished: boolean): string {
-  if (typed.length < SHORTEST_GUESS || /\d/.test(typed)) return typed;
-  const completions = unfinished ? vocabularies.flatMap((words) => [...words.atPrefix(typed).keys()]) : [];
-  const corrections = vocabularies
-    .flatMap((words) => [...words.fuzzyGet(typed, 2)])
-    .filter(([word, [, distance]]) => isSlip(typed, word, distance))
-    .sort(([, [, a]], [, [, b]]) => a - b);
-  return completions.sort((a, b) => a.length - b.length)[0] ?? corrections[0]?.[0] ?? typed;
+export const MAX_QUESTION_LENGTH = 300;
+
+const RV_SYSTEMS =
+  'water heater, plumbing, propane, furnace, roof ac, appliance, generator, slide-out, leveling, coach';
+
+/** Systems that only some types of asset have. */
+const OWN_SYSTEMS: Partial<Record<AssetType, string[]>> = {
+  motorcycle: ['motorcycle'],
+  boat: ['lower unit', 'marine drive', 'boat', 'plumbing', 'appliance', 'generator'],
+  rv: RV_SYSTEMS.split(', '),
+};
+
+const fitsAsset = ({ system }: Part, type: AssetType) =>
+  OWN_SYSTEMS[type]?.includes(system) || !Object.values(OWN_SYSTEMS).flat().includes(system);
+
+/** A question that opens like this is about a rule even if it names a part. */
+const RULE_OPENING =
+  /\b(who pays|(can|must|should) (i|my|the)|(do|does|will) (i|the \w+|my \w+) (need|have)|how (do|long|soon|often|many)|what (if|happens)|will you (use|put))\b/;
+
+function findTopic(text: string, mentions: Mention[]): Topic | undefined {
+  const asked = text.toLowerCase().replace(/’/g, "'");
+  const parts = mentions.flatMap(({ entry }) => (entry.kind === 'part' ? entry.parts : []));
+  const isOwnSubject = (part: Part) => part.system === 'roadside' || (isMechanical(part) && !RULE_OPENING.test(asked));
+  // "Transfer case" and "insurance deductible" are names.
+  const isInName = (start: number, end: number) =>
+    mentions.some(({ tokens }) => (tokens[0]?.start ?? 0) <= start && end <= (tokens.at(-1)?.end ?? 0));
+  const topic = TOPIC_PATTERNS.find(([, patterns]) => {
+    const match = patterns.asked.exec(asked);
+    return match && !isInName(match.index, match.index + match[0].length);
+  })?.[0];
+  return parts.some(isOwnSubject) ? undefined : topic;
 }
 
-/** Joins or splits words as the terms do, so that "gel coat" finds "gelcoat" and "fishfinder" finds "fish finders". */
-function respace(words: string[], isInTerms: (word: string) => boolean, isKnown: (word: string) => boolean): string[] {
-  const [word, next = '', ...others] = words;
-  if (word === undefined) return [];
-  if (next && isInTerms(word + next)) return [word + next, ...respace(others, isInTerms, isKnown)];
-  const halves = isKnown(word)
-    ? []
-    : [...word.slice(0, LONGEST_HALF)].map((_, at) => [word.slice(0, at), word.slice(at)]);
-  const split = halves.find((pair) => pair.every((half) => half.length > 1 && isInTerms(half)));
-  return [...(split ?? [word]), ...respace(words.slice(1), isInTerms, isKnown)];
+function subjectOf(entries: Entry[], kind: Subject['kind'] = 'parts'): Subject {
+  const name = [...new Set(entries.map((entry) => entry.name))].join(', ');
+  return { kind, name, parts: [...new Set(entries.flatMap(({ main }) => main))].slice(0, MAX_MAIN_PARTS) };
 }
 
-/** Reads a phrase against all of an asset's terms, so that a word which one contract knows is no typo for another. */
-export function readQuestion(phrase: string, indexes: TermIndex[]): Question {
-  const written = plainWords(phrase.replace(DOES_IT_COVER, ''));
-  const vocabularies = [...indexes.map(({ words }) => words), LEXICON];
-  const isInTerms = (word: string) =>
-    indexes.some(({ byConcept, words }) => words.has(word) || byConcept.has(rootOf(word)));
-  const isKnown = (word: string) => isName(word) || LEXICON_STEMS.has(rootOf(word)) || isInTerms(word);
-  // "Faded" is "fading" more often than "house" is "housing", but it is a guess all the same.
-  const withIng = (word: string) =>
-    isInTerms(word) || isName(word) ? undefined : [word.replace(/(?:ed?)?$/, 'ing')].find(isInTerms);
-  const typed = respace(written.slice(0, MAX_WORDS), isInTerms, isKnown);
-  const words = typed.map(
-    (word, at) => withIng(word) ?? (isKnown(word) ? word : likeliestWord(word, vocabularies, at === typed.length - 1)),
+const isPartNoun = (word: string) => word !== 'cover' && familyOf(word).length > 1;
+
+/** "Alternator bracket" is no alternator, and "generator water pump" is not the engine's. */
+function unknownCompound(mention: Mention, tokens: Token[], mentions: Mention[]): Subject | undefined {
+  const [first, last] = [mention.tokens[0], mention.tokens.at(-1)];
+  if (!first || !last) return undefined;
+  const next = tokens[tokens.indexOf(last) + 1];
+  const after = mentions.find((other) => other.tokens[0] === next);
+  const isNoun = (word: string) =>
+    isPartNoun(word) || (after?.entry.kind === 'part' && after.entry.parts.some((part) => !hasClass(part, 'service')));
+  if (next && !last.plural && (after?.words.length ?? 1) === 1 && isNoun(next.word)) {
+    const kinds = after?.entry.parts ?? familyOf(next.word);
+    const related = kinds.filter(({ system }) => mention.entry.parts.some((part) => part.system === system));
+    const parts = related.length > 0 ? related : (after?.entry.main ?? kinds);
+    return { kind: 'guess', name: '', parts: parts.slice(0, MAX_MAIN_PARTS) };
+  }
+  const before = mentions.find((other) => other.tokens.at(-1) === tokens[tokens.indexOf(first) - 1])?.entry;
+  const isForeign = before?.separate && !mention.entry.parts.some((part) => before.parts.includes(part));
+  return isForeign ? subjectOf([before], 'guess') : undefined;
+}
+
+function findSubject(tokens: Token[], all: Mention[], type: AssetType): Subject {
+  const words = wordsOf(tokens);
+  const mentions = all.filter(({ entry }) => entry.kind !== 'cause');
+  const causes = all.filter(
+    ({ entry }) => entry.kind === 'cause' && !entry.parts.some((one) => hasClass(one, 'state')),
   );
-  const concepts = conceptsOfWords(words);
-  const things = thingsIn(concepts);
-  const leads = LEAD_CONCEPTS.filter(({ phrases }) => phrases.some((lead) => holdsAll(concepts, lead)));
-  return {
-    concepts,
-    things,
-    guessed: written.length > MAX_WORDS || typed.some((word, at) => word !== words[at]),
-    leads: [...leads.flatMap(({ lookFor }) => lookFor), ...systemsOf(things)],
-  };
+  const nouns = wordsOf(tokens.filter((token) => !all.some((mention) => mention.tokens.includes(token)))).filter(
+    isPartNoun,
+  );
+
+  const wantsPart = words.includes('replacement') && mentions.length > 0;
+  const blamesCause = causes.length > 0 && words.some((word) => ['damage', 'caused', 'due'].includes(word));
+  const symptom = wantsPart || blamesCause ? undefined : findSymptom(tokens, mentions);
+  const named = mentions.filter(
+    ({ words: own }) => !symptom || !coreWords(own).every((word) => symptom.words.includes(word)),
+  );
+  // Fluids and places such as the hood say where a fault shows, unless nothing else is named.
+  const isSpecific = ({ kind, parts }: Entry) =>
+    kind === 'part' && parts.every((part) => !hasClass(part, 'place', 'fluid') && fitsAsset(part, type));
+
+  // "The motor for the sunroof" is one name in pieces, and a boat's "water pump" has a name of its own.
+  const pieces = [...named.flatMap((mention) => mention.words), ...nouns];
+  const whole = [[type], wantsPart && ['replacement'], named.length + nouns.length > 1 && []]
+    .map((extra) => (extra ? nameOfWords([...pieces, ...extra])?.entry : undefined))
+    .find((entry) => pieces.length > 0 && entry && isSpecific(entry));
+  const specific = named.filter(({ entry }) => isSpecific(entry));
+  if (whole)
+    return subjectOf(type === 'rv' && specific.length === 1 ? [whole, ...specific.map(({ entry }) => entry)] : [whole]);
+
+  const candidates = specific.length > 0 || symptom ? specific : named;
+  const compound = candidates.flatMap((mention) => unknownCompound(mention, tokens, named) ?? [])[0];
+  if (compound) return compound;
+  if (specific.length > 0) return subjectOf(specific.map(({ entry }) => entry));
+
+  const groups = named.map(({ entry }) => entry).filter(({ kind }) => kind !== 'part');
+  // One word such as "noise" says less than the name beside it.
+  if (symptom?.words.length === 1 && groups.length > 0 && groups.every(({ name }) => name !== 'Lights')) {
+    return subjectOf(groups, 'symptom');
+  }
+  if (symptom) return { kind: 'symptom', name: symptom.name, parts: symptom.parts };
+  const narrower = named.filter(({ entry }) => entry.kind !== 'system');
+  const chosen = [narrower, named, causes].find(({ length }) => length > 0);
+  if (chosen) return subjectOf(chosen.map(({ entry }) => entry));
+  const parts = familyOf(nouns.at(-1) ?? '').filter((part) => fitsAsset(part, type));
+  return { kind: parts.length > 0 ? 'guess' : 'unknown', name: '', parts: parts.slice(0, MAX_MAIN_PARTS) };
+}
+
+function scan(text: string) {
+  const tokens = tokenize(text);
+  return { tokens, mentions: findMentions(tokens) };
+}
+
+/** Finds the parts, symptom or rule in what an owner or a shop typed. */
+export function readQuestion(typed: string, type: AssetType = 'vehicle'): Question {
+  const written = typed.slice(0, MAX_QUESTION_LENGTH).trim();
+  const [asWritten, corrected] = [scan(written), scan(correctSpelling(written))];
+  // Beside a part that is spelled right, an unknown word is more likely plain English than a second part.
+  const addsName = corrected.mentions.length > asWritten.mentions.length;
+  const { tokens, mentions } =
+    addsName && asWritten.mentions.some(({ entry }) => entry.kind === 'part') ? asWritten : corrected;
+  const topic = findTopic(written, asWritten.mentions);
+  const subject: Subject = topic ? { kind: 'rule', name: '', parts: [], topic } : findSubject(tokens, mentions, type);
+  const words = wordsOf(tokens);
+  // "Overheating" is the symptom itself, and not the cause of its likely parts' failure.
+  const causes = causesIn(mentions).filter((cause) => subject.kind !== 'symptom' || !hasClass(cause, 'arguable'));
+  return { ...subject, causes, positions: positionsIn(words), words };
 }

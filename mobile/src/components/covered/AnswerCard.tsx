@@ -1,121 +1,121 @@
 import type { Asset } from '@warranty-garage/domain';
-import type { Answer, Term } from '@warranty-garage/domain/products/covered/answers';
-import { StyleSheet } from 'react-native';
+import {
+  type Answer,
+  type ContractAnswer,
+  type FactoryAnswer,
+  mayPay,
+} from '@warranty-garage/domain/products/covered/answers';
+import type { Question } from '@warranty-garage/domain/products/covered/question';
+import { router } from 'expo-router';
 
-import { space } from '@/constants/theme';
-import { useFormat } from '@/hooks/useFormat';
-import { t } from '@/i18n';
-import { deductibleLine, hasEnded } from '@/lib/contract-text';
-
-import { DeskActions } from '@/components/contracts/ContractActions';
 import { openContract } from '@/components/contracts/ContractCard';
 import { ContractChip } from '@/components/contracts/ContractChip';
+import { OutdatedOdometerLine, OutdatedOdometerNotice } from '@/components/limits/OutdatedOdometer';
 import { BenefitCaps } from '@/components/products/BenefitCaps';
-import { TermList } from '@/components/products/TermList';
-import { Button } from '@/components/ui/Button';
-import { Card, Divider, HeroCard } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
-import { Column, Row } from '@/components/ui/Layout';
+import { Divider } from '@/components/ui/Card';
+import { Column } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListCard';
+import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { QuotedTerm } from './QuotedTerm';
-import { adviceFor, cautionsFor, sharperPhrase, verdictStyle } from './verdicts';
+import { useFormat } from '@/hooks/useFormat';
+import { t } from '@/i18n';
+import { deductibleLine, isWaivedAtSeller, reasonText } from '@/lib/contract-text';
+import { coverageName } from '@/lib/coverage-text';
+import { amountsLeft } from '@/lib/limit-text';
+
+import { AnswerActions } from './AnswerActions';
+import { Quotation } from './Quotation';
+import { VerdictCard } from './VerdictCard';
+import { adviceFor, cautionsFor } from './verdicts';
 
 const words = t.products.ask;
 
-function RelatedTerms({ terms, inFull }: { terms: Term[]; inFull: boolean }) {
-  return [true, false].map((excluded) => {
-    const texts = terms.filter(({ list }) => (list === 'excluded') === excluded).map(({ text }) => text);
-    return (
-      texts.length > 0 && (
-        <Text key={String(excluded)} variant="caption" numberOfLines={excluded || inFull ? undefined : 2}>
-          <Text variant="caption" tone={excluded ? 'bad' : 'text'} style={styles.listName}>
-            {excluded ? words.exclusions : words.alsoListed}
-          </Text>
-          {texts.join(' · ')}
-        </Text>
-      )
-    );
-  });
-}
-
-interface Props {
-  answer: Answer;
+interface Props<Of extends Answer> {
+  answer: Of;
+  question: Question;
   asset: Asset;
-  /** The first answer is the screen's hero, and carries the actions. */
   leads: boolean;
-  phrase: string;
-  onAsk: (phrase: string) => void;
+  /** Factory cover for the same part, which pays before any contract. */
+  factory?: FactoryAnswer;
 }
 
-export function AnswerCard({ answer, asset, leads, phrase, onAsk }: Props) {
-  const format = useFormat();
-  const { contract, standing, term } = answer;
-  const { label, tone, icon } = verdictStyle(answer);
-  const Frame = leads ? HeroCard : Card;
-  const mayPay = term?.list !== 'excluded';
-  const doubt = answer.verdict === 'suggestion' && answer.doubt;
-  const isGuess = doubt === 'loose';
-  const sharper = leads && isGuess ? sharperPhrase(answer, phrase) : null;
-  const limits = isGuess || hasEnded(standing) ? [] : answer.benefits.filter(({ caps }) => caps.length > 0);
-  const advice = leads && adviceFor(answer);
+function FactoryCard({ answer, question, asset, leads }: Props<FactoryAnswer>) {
+  const { coverage, outdated } = answer;
+  const left = words.factory.left(amountsLeft(coverage.limits, useFormat()));
   return (
-    <Frame
-      aria-label={words.answerLabel(contract.productName, label)}
-      {...(leads ? { tone } : { style: styles.follower })}
-    >
-      <Row>
-        <Icon filled name={icon} tone={tone} size={leads ? 28 : 20} />
-        <Text variant={leads ? 'title' : 'strong'} tone={tone} style={styles.verdict}>
-          {label}
-        </Text>
-      </Row>
-      <QuotedTerm answer={answer} />
-      {term && term.parts.length > 0 && <TermList terms={term.parts} />}
+    <VerdictCard answer={answer} leads={leads} subject={question.name}>
+      <Text tone="muted">{words.factory.answer}</Text>
+      {outdated && <OutdatedOdometerNotice outdated={outdated} assetId={asset.id} />}
+      <Column gap="none">
+        <Divider />
+        <ListRow
+          title={words.factory.title}
+          subtitle={`${coverageName(coverage)} · ${left}`}
+          onPress={() => router.dismissTo('/warranty')}
+        />
+      </Column>
+    </VerdictCard>
+  );
+}
+
+function ContractCard({ answer, question, asset, leads, factory }: Props<ContractAnswer>) {
+  const format = useFormat();
+  const { contract, standing, verdict, quote, condition, outdated } = answer;
+  const isInForce = verdict !== 'not_in_force';
+  const advice = leads && adviceFor(answer);
+  const hasDeductible =
+    (mayPay(verdict) && verdict !== 'benefit') || verdict === 'mixed' || question.topic === 'deductible';
+  const deductible = [
+    deductibleLine(contract, format),
+    isWaivedAtSeller(contract) ? t.contracts.deductible.waived : [],
+  ];
+  return (
+    <VerdictCard answer={answer} leads={leads} subject={question.name}>
+      {contract.product && quote && isInForce && (
+        <Quotation product={contract.product} quote={quote} condition={condition} />
+      )}
+      {question.topic === 'term' && standing.reason.kind === 'running' && (
+        <Text>{reasonText(contract, standing, format)}</Text>
+      )}
+      {advice ? <Text tone="muted">{advice}</Text> : null}
       {cautionsFor(answer, format).map((caution) => (
         <Text key={caution} variant="label" tone="warning">
           {caution}
         </Text>
       ))}
-      {advice ? <Text tone="muted">{advice}</Text> : null}
-      {sharper && (
-        <Button
-          compact
-          variant="secondary"
-          icon="search"
-          label={words.searchFor(sharper)}
-          onPress={() => onAsk(sharper)}
-        />
+      {outdated && leads && verdict === 'check_odometer' && (
+        <OutdatedOdometerNotice outdated={outdated} assetId={asset.id} />
       )}
-      {limits.map((benefit) => (
-        <Column key={benefit.name} gap="xs">
-          {benefit.name !== term?.text && (
-            <Text variant="caption">{[benefit.name, benefit.description ?? []].flat().join(' · ')}</Text>
-          )}
-          <BenefitCaps benefit={benefit} currency={contract.currency} />
-        </Column>
-      ))}
-      <RelatedTerms
-        terms={answer.related.filter(({ text }) => !limits.some(({ name }) => name === text))}
-        inFull={doubt === 'exception'}
-      />
+      {outdated && leads && verdict !== 'check_odometer' && mayPay(verdict) && (
+        <OutdatedOdometerLine outdated={outdated} />
+      )}
+      {answer.benefits
+        .filter(({ caps }) => isInForce && caps.length > 0)
+        .map((benefit) => (
+          <Column key={benefit.name} gap="xs">
+            <Text variant="caption">{benefit.name}</Text>
+            <BenefitCaps benefit={benefit} currency={contract.currency} />
+          </Column>
+        ))}
+      {factory && <Notice icon="coverage" message={words.factoryFirst(coverageName(factory.coverage))} />}
       <Column gap="none">
         <Divider />
         <ListRow
           title={contract.productName}
-          subtitle={mayPay ? deductibleLine(contract, format) : contract.contractNumber}
-          trailing={<ContractChip standing={standing} />}
+          subtitle={hasDeductible ? deductible.flat().join('\n') : contract.contractNumber}
+          trailing={<ContractChip standing={standing} outdated={outdated} />}
           onPress={() => openContract(contract)}
         />
-        {leads && <DeskActions contract={contract} asset={asset} atRoadside={answer.atRoadside} />}
+        {leads && <AnswerActions answer={answer} question={question} asset={asset} />}
       </Column>
-    </Frame>
+    </VerdictCard>
   );
 }
 
-const styles = StyleSheet.create({
-  // Its last row brings padding of its own.
-  follower: { paddingBottom: space.xs },
-  verdict: { flex: 1 },
-  listName: { fontWeight: '700' },
-});
+export function AnswerCard({ answer, ...props }: Props<Answer>) {
+  return answer.payer === 'factory' ? (
+    <FactoryCard answer={answer} {...props} />
+  ) : (
+    <ContractCard answer={answer} {...props} />
+  );
+}

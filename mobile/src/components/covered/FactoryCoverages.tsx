@@ -1,4 +1,5 @@
-import { type Asset, rateCoverages } from '@warranty-garage/domain';
+import type { Asset } from '@warranty-garage/domain';
+import { runningCoverages } from '@warranty-garage/domain/products/covered/answers';
 
 import { useToday } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
@@ -12,10 +13,12 @@ import { Text } from '@/components/ui/Text';
 
 const words = t.products.ask.factory;
 
+export const useRunningCoverages = (asset: Asset) => runningCoverages(asset, useToday());
+
 /** The factory coverages that are still running. */
 export function FactoryCoverages({ asset }: { asset: Asset }) {
   const format = useFormat();
-  const running = rateCoverages(asset, useToday()).filter(({ status }) => status === 'active' || status === 'expiring');
+  const running = useRunningCoverages(asset);
   if (running.length === 0) return null;
   return (
     <Notice icon="coverage" title={words.title} message={words.note}>

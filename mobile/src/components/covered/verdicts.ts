@@ -1,5 +1,5 @@
-import { looseKey } from '@warranty-garage/domain';
-import type { Answer, Doubt } from '@warranty-garage/domain/products/covered/answers';
+import { type Answer, type ContractAnswer, mayPay } from '@warranty-garage/domain/products/covered/answers';
+import { SPECIALTIES } from '@warranty-garage/domain/products/covered/kinds';
 
 import type { IconName } from '@/constants/icons';
 import type { Tone } from '@/constants/theme';
@@ -9,43 +9,56 @@ import type { Format } from '@/lib/format';
 
 const words = t.products.ask;
 
-/** A longer term is a sentence, and no use as a search. */
-const LONGEST_NAME = 30;
+const STYLES: Record<Answer['verdict'], [Tone, IconName]> = {
+  covered: ['good', 'good'],
+  not_excluded: ['good', 'good'],
+  usually_covered: ['accent', 'coverage'],
+  benefit: ['accent', 'benefit'],
+  rule: ['accent', 'contract'],
+  conditional: ['warning', 'warning'],
+  event: ['warning', 'warning'],
+  check_odometer: ['warning', 'odometer'],
+  unclear: ['warning', 'unknown'],
+  mixed: ['warning', 'unknown'],
+  waiting: ['warning', 'waiting'],
+  used_up: ['warning', 'excluded'],
+  excluded: ['bad', 'excluded'],
+  not_listed: ['neutral', 'excluded'],
+  not_in_force: ['neutral', 'time'],
+  unknown: ['neutral', 'info'],
+  no_terms: ['neutral', 'info'],
+};
 
-/** A phrase in the term's own words, which gets a definite answer where the owner's got a guess. */
-export function sharperPhrase({ term, span }: Answer, asked: string): string | null {
-  const text = term?.text.slice(...(span ?? [])) ?? '';
-  if (!term || text.length > LONGEST_NAME) return null;
-  if (looseKey(text) !== looseKey(asked)) return looseKey(`${term.system} ${text}`) === looseKey(asked) ? null : text;
-  return term.system && `${term.system} ${text}`;
+function verdictLabel(answer: Answer): string {
+  if (answer.verdict !== 'event') return words.verdicts[answer.verdict];
+  const event = SPECIALTIES[answer.contract.product?.kind ?? 'other']?.event;
+  return event ? words.events[event] : words.verdicts.conditional;
 }
 
 export function verdictStyle(answer: Answer): { label: string; tone: Tone; icon: IconName } {
-  if (answer.verdict === 'covered') return { label: words.verdicts.covered, tone: 'good', icon: 'good' };
-  if (answer.verdict === 'excluded') return { label: words.verdicts.excluded, tone: 'bad', icon: 'excluded' };
-  if (answer.verdict !== 'suggestion') return { label: words.verdicts[answer.verdict], tone: 'neutral', icon: 'info' };
-  const label = answer.term?.list === 'excluded' ? words.maybeExcluded : words.doubts[answer.doubt];
-  return { label, tone: 'warning', icon: 'unknown' };
+  const [tone, icon] = STYLES[answer.verdict];
+  return { label: verdictLabel(answer), tone, icon };
 }
 
-/** What to do about an answer that isn't definite. */
-export function adviceFor(answer: Answer): string | undefined {
-  if (answer.verdict !== 'suggestion') return undefined;
-  const advice: Partial<Record<Doubt, string>> = words.advice;
-  return answer.term?.list === 'excluded' && answer.doubt === 'condition'
-    ? words.advice.excluded
-    : advice[answer.doubt];
+export const payerName = (answer: Answer): string =>
+  answer.payer === 'factory' ? words.factory.title : answer.contract.productName;
+
+/** What a verdict means, where its quote doesn't say. */
+export function adviceFor({ verdict, contract: { product } }: ContractAnswer): string | null | undefined {
+  if (verdict === 'event') return product?.summary;
+  if (verdict === 'no_terms' && product) return words.needsRefresh;
+  if (verdict === 'not_listed' && product?.scope !== 'listed') return product?.summary;
+  const advice: Partial<Record<typeof verdict, string>> = words.advice;
+  return advice[verdict];
 }
 
-/** What stands between the term and a paid claim. */
-export function cautionsFor({ contract, standing, benefits, term, verdict }: Answer, format: Format): string[] {
-  if (term?.list === 'excluded') return [];
+/** What stands between the terms and a paid claim. */
+export function cautionsFor({ contract, standing, benefits, verdict }: ContractAnswer, format: Format): string[] {
   const { maxOdometerKm, startOdometerKm, product } = contract;
-  const mayBePastLimit =
-    verdict === 'covered' && maxOdometerKm !== null && standing.limits.some(({ left }) => left === null);
-  const uncheckedKm = verdict === 'covered' && startOdometerKm === null && product?.waitingPeriod?.distanceKm;
+  const mayBePastLimit = mayPay(verdict) && maxOdometerKm !== null && standing.limits.some(({ left }) => left === null);
+  const uncheckedKm = mayPay(verdict) && startOdometerKm === null && product?.waitingPeriod?.distanceKm;
   return [
-    standing.reason.kind === 'running' ? [] : reasonText(contract, standing, format),
+    standing.reason.kind === 'running' || verdict === 'excluded' ? [] : reasonText(contract, standing, format),
     benefits.filter(({ usedUp }) => usedUp).map(({ name }) => words.usedUp(name)),
     mayBePastLimit ? words.distanceUnknown(format.distance(maxOdometerKm)) : [],
     uncheckedKm ? words.waitUnknown(format.distance(uncheckedKm), format.day(contract.startDate)) : [],

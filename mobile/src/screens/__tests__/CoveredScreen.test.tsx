@@ -4,56 +4,81 @@ import { fill, press, renderApp } from '@test/render';
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-const GOLD = aContract({}, { covered: ['Alternator'], excluded: ['Brake pads'] });
+const PHONES = [
+  { purpose: 'authorization', number: '555-0142', hours: 'Mon–Fri' },
+  { purpose: 'roadside', number: '555-0119' },
+];
+const GOLD = aContract(
+  {},
+  {
+    covered: ['Alternator, heater core, turbocharger (factory installed only)', 'Towing'],
+    excluded: ['Brake pads, thermostat'],
+    transfer: 'A private buyer can take it over.',
+    phones: PHONES,
+  },
+);
 const ask = (phrase: string) => fill('Part or problem', phrase);
 
-test('says covered only for an exact term, with the deductible and the running factory coverages', async () => {
-  const coverages = [aCoverage(), aCoverage({ id: 'w2', kind: 'other', label: 'Paint', months: 12 })];
-  await renderApp('/covered', { api: contractRoutes(GOLD), assets: [anAsset({ coverages })] });
-  await ask('altenator');
-  expect(await screen.findByText('Possible match')).toBeVisible();
-  expect(screen.queryByText('Covered')).toBeNull();
+async function expectShown(...texts: (string | RegExp)[]) {
+  for (const text of texts) expect(await screen.findByText(text)).toBeVisible();
+}
 
-  await press('Check “Alternator”');
-  for (const text of [
+test('quotes the deciding words, names who is called, and starts a claim for the part', async () => {
+  await renderApp('/covered', { api: contractRoutes(GOLD), assets: [anAsset({ coverages: [aCoverage()] })] });
+  await ask('shop says I need a new altenator');
+  await expectShown(
     'Covered',
+    '“Alternator”',
     'Deductible: $100',
     'Only up to 100,000 mi, and your odometer isn’t known.',
-    'Basic',
-  ]) {
-    expect(await screen.findByText(text)).toBeVisible();
-  }
-  expect(screen.queryByText('Paint')).toBeNull();
+    'Call reaches: Repair authorization · 555-0142 · Mon–Fri',
+    /factory warranty \(Basic\) usually pays first/,
+  );
 
-  await ask('brake pad');
-  expect(await screen.findByText('Excluded')).toBeVisible();
-  await ask('sunroof');
-  expect(await screen.findByText('The terms on file don’t list “sunroof”')).toBeVisible();
-  expect(screen.getByRole('button', { name: /^Call / })).toBeVisible();
+  await ask('turbo');
+  await expectShown('Covered on a condition', 'Condition: “factory installed only”');
+  await press('Whole clause');
+  expect(screen.getByTestId('marked')).toHaveTextContent('turbocharger');
+
+  await press('Start claim');
+  expect(await screen.findByDisplayValue(/^Turbocharger/)).toBeVisible();
 });
 
-test('marks the place in a long term, and calls the roadside line for a tow', async () => {
-  const dial = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
-  const covered = ['Torque converter, valve body and shift solenoids, excluding the pressure plate', 'Towing'];
-  const phones = [
-    { purpose: 'authorization', number: '555-0142' },
-    { purpose: 'roadside', number: '555-0119' },
-  ];
-  await renderApp('/covered', { api: contractRoutes(aContract({}, { covered, phones })) });
-  await ask('pressure plate');
-  expect(await screen.findByText('Excluded')).toBeVisible();
-  expect(screen.getByTestId('marked')).toHaveTextContent('the pressure plate');
+test('lists a symptom’s parts, quotes a rule, and offers no claim for what is excluded', async () => {
+  await renderApp('/covered', { api: contractRoutes(GOLD) });
+  await ask('no heat');
+  await expectShown('Depends on the part');
+  expect(screen.getByRole('button', { name: /^Heater core/ })).toHaveTextContent(/Covered/);
+  await press(/^Thermostat/);
+  await expectShown('“thermostat”');
+  expect(screen.queryByRole('button', { name: 'Start claim' })).toBeNull();
 
+  await ask('can I transfer it');
+  await expectShown('“A private buyer can take it over”');
+  await ask('banana');
+  await expectShown('Which part is it?');
+});
+
+test('calls the roadside line for a tow', async () => {
+  const dial = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  await renderApp('/covered', { api: contractRoutes(GOLD) });
   await ask('tow truck');
-  await screen.findByText('Covered');
+  await expectShown('Covered');
   await press('Call');
   expect(dial).toHaveBeenCalledWith('tel:5550119');
 });
 
-test('points to the copy and the phone when a contract has no terms on file', async () => {
-  await renderApp('/covered', { api: contractRoutes(aContract({ copy: { id: 's1', sizeBytes: 9 } })) });
+test('answers from factory cover with no contract linked', async () => {
+  await renderApp('/covered', { api: contractRoutes(), assets: [anAsset({ coverages: [aCoverage()] })] });
   await ask('alternator');
-  expect(await screen.findByText('No terms on file')).toBeVisible();
-  expect(screen.getByRole('button', { name: /View contract copy/ })).toBeVisible();
+  await expectShown('Usually covered');
+  await ask('wiper blades');
+  await expectShown('No cover on file for it');
+});
+
+test('points to the phone when a contract has no terms on file', async () => {
+  await renderApp('/covered', { api: contractRoutes(aContract()) });
+  await ask('alternator');
+  await expectShown('No terms on file');
   expect(screen.getByRole('button', { name: 'Call' })).toBeVisible();
 });

@@ -8,11 +8,12 @@ export interface ContractsResponse {
   products: Product[];
 }
 
-/** A product's revision never changes, so terms are asked for only when a contract names one that isn't `known`. */
+/** Terms are asked for only when a contract names a product, or an edition of one, that isn't `known`. */
 export async function fetchContracts(known: Product[], signal: AbortSignal): Promise<ContractsResponse> {
   const contracts = await api.get<ContractSummary[]>('/contracts', { signal });
-  const wanted = new Set(contracts.flatMap(({ productId }) => productId ?? []));
-  const kept = known.filter(({ id }) => wanted.has(id));
+  const wanted = new Map(contracts.map(({ productId, productEdition }) => [productId, productEdition]));
+  wanted.delete(null);
+  const kept = known.filter(({ id, edition }) => wanted.has(id) && wanted.get(id) === edition);
   return { contracts, products: kept.length === wanted.size ? kept : await api.get('/products', { signal }) };
 }
 

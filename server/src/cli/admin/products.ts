@@ -1,10 +1,13 @@
 import type { Product, ProductHeading } from '@warranty-garage/domain';
+import { askProduct } from '@warranty-garage/domain/products/covered/ask';
+import type { ResolvedProduct } from '@warranty-garage/domain/products/covered/look-up';
 
-import { type CommandGroup, examples, readJsonFile, route, table } from './frame';
+import { type CommandGroup, examples, readJsonFile, record, route, table } from './frame';
+import { checkReport, checkText } from './product-check';
 
 const pathOf = (code: string) => route`/products/${code}`;
 
-const SET_BY_SERVER = ['id', 'code', 'revision'];
+const SET_BY_SERVER = ['id', 'code', 'revision', 'edition', 'table'];
 
 const termsOf = (product: Product) =>
   Object.fromEntries(Object.entries(product).filter(([field]) => !SET_BY_SERVER.includes(field)));
@@ -52,7 +55,34 @@ export const productCommands: CommandGroup = (admin, action) => {
     .action(
       action(async ({ api, show }, code: string, file: string) => {
         const product = await api.put<Product>(pathOf(code), await readJsonFile(file));
-        show(product, `${product.code} (${product.name}) is at revision ${product.revision}.`);
+        const unplaced = product.table?.unplaced.length;
+        const hint = unplaced
+          ? `\nUnplaced phrases: ${unplaced}. See them with \`products check ${product.code}\`.`
+          : '';
+        show(product, `${product.code} (${product.name}) is at revision ${product.revision}.${hint}`);
+      }),
+    );
+
+  products
+    .command('check <code>')
+    .description('Show what “Is it covered?” makes of each part, and the phrases that it could not place')
+    .addHelpText('after', examples('products check GOLD'))
+    .action(
+      action(async ({ api, show }, code: string) => {
+        const report = checkReport(await api.get<ResolvedProduct>(pathOf(code)));
+        show(report, checkText(report));
+      }),
+    );
+
+  products
+    .command('ask <code> <questions...>')
+    .description('Answer questions as the app would for a running contract')
+    .addHelpText('after', examples('products ask GOLD "water pump" "can I use my own mechanic"'))
+    .action(
+      action(async ({ api, show }, code: string, questions: string[]) => {
+        const product = await api.get<ResolvedProduct>(pathOf(code));
+        const answers = questions.map((question) => askProduct(product, question));
+        show(answers, answers.map((answer) => record(answer)).join('\n\n'));
       }),
     );
 };

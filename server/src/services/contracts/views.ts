@@ -12,7 +12,7 @@ import type { Context } from '../../core/context';
 import type { ContractRow } from '../../models/contracts';
 import type { Db } from '../../models/tables';
 import { ownedAsset } from '../ownership';
-import { productsById } from '../products/revisions';
+import { editionsById, productsById } from '../products/revisions';
 import { publishedFields } from './plan';
 import {
   asOwnerSeesIt,
@@ -60,9 +60,14 @@ function splitFields(row: ContractRow, totals: BenefitTotal[], pdfUrl: string) {
 
 async function toSummaries({ db, settings }: Context, rows: LinkedContract[]): Promise<ContractSummary[]> {
   const totalsOf = await benefitTotals(db, rows);
+  const editions = await editionsById(
+    db,
+    rows.map(({ productId }) => productId),
+  );
   return rows.map((row) => ({
     ...splitFields(asOwnerSeesIt(row), totalsOf(row), `${settings.publicUrl}/api/contracts/${row.id}/copy`).forAll,
     assetId: row.assetId,
+    productEdition: editions.get(row.productId),
     sample: settings.mode === 'sandbox',
   }));
 }

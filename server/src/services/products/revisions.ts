@@ -1,14 +1,15 @@
-import type { Product, ProductInput } from '@warranty-garage/domain';
+import type { CoverageTable, Product, ProductInput } from '@warranty-garage/domain';
+import { resolveProduct } from '@warranty-garage/domain/products/resolve/resolve-product';
 
 import type { ProductRow } from '../../models/contracts';
 import type { Db } from '../../models/tables';
 
-export const toProduct = ({ id, code, revision, terms }: ProductRow): Product => ({
-  id,
-  code,
-  revision,
-  ...(JSON.parse(terms) as ProductInput),
-});
+export function toProduct({ id, code, revision, edition, terms, coverageTable }: ProductRow): Product {
+  const input = JSON.parse(terms) as ProductInput;
+  // A revision from 0.1.0 has no stored table until the first sweep after the upgrade reaches it.
+  const table = coverageTable === null ? resolveProduct(input) : (JSON.parse(coverageTable) as CoverageTable);
+  return { id, code, revision, edition, ...input, table };
+}
 
 /** The newest revision of every product. */
 export function selectNewest(db: Db) {
@@ -26,9 +27,17 @@ export async function newestProducts(db: Db, codes: string[]): Promise<Map<strin
   return new Map(rows.map((row) => [row.code, row]));
 }
 
-export async function productsById(db: Db, ids: (string | null)[]): Promise<Map<string, Product>> {
+function selectByIds(db: Db, ids: (string | null)[]) {
   const wanted = [...new Set(ids)].filter((id) => id !== null);
-  if (wanted.length === 0) return new Map();
-  const rows = await db.selectFrom('products').selectAll().where('id', 'in', wanted).execute();
-  return new Map(rows.map((row) => [row.id, toProduct(row)]));
+  return wanted.length === 0 ? null : db.selectFrom('products').where('id', 'in', wanted);
+}
+
+export async function productsById(db: Db, ids: (string | null)[]): Promise<Map<string, Product>> {
+  const rows = await selectByIds(db, ids)?.selectAll().execute();
+  return new Map(rows?.map((row) => [row.id, toProduct(row)]));
+}
+
+export async function editionsById(db: Db, ids: (string | null)[]): Promise<Map<string | null, number>> {
+  const rows = await selectByIds(db, ids)?.select(['id', 'edition']).execute();
+  return new Map(rows?.map(({ id, edition }) => [id, edition]));
 }

@@ -1,0 +1,77 @@
+import { ENTRIES, type Entry, hasClass, type Part } from '../../parts/catalog';
+import { coreWords, familyOf, findMentions } from '../../parts/names';
+import { MODIFIERS, positionsIn, tokenize, wordsOf } from '../../parts/tokens';
+
+/** What a heading says of the bare words under it. */
+export interface Context {
+  /** Words that a name may borrow: "pump" under "Steering" is the steering pump. */
+  words: string[];
+  /** They narrow a class: "seals" under "Engine" are the engine's. */
+  systems: string[];
+  position?: string;
+  /** Under a heading such as "Gaskets", "oil pan" is the oil pan's gasket. */
+  nouns: string[];
+  /** Under a heading such as "Water pump", "internal parts" are that part. */
+  owners?: Part[];
+}
+
+export const NO_CONTEXT: Context = { words: [], systems: [], nouns: [] };
+
+const SEPARATE_SYSTEMS = new Set(ENTRIES.filter(({ separate }) => separate).map(({ parts }) => parts[0]?.system));
+
+/** A noun with fewer parts than this is one part's name, as "radiator" is. */
+const SMALLEST_FAMILY = 4;
+
+export const systemsOf = (parts: Part[]): string[] => [...new Set(parts.map(({ system }) => system))];
+
+export const isSeparate = ({ systems }: Context): boolean =>
+  systems.length > 0 && systems.every((system) => SEPARATE_SYSTEMS.has(system));
+
+export function contextOfSystems(systems: string[], words: string[] = []): Context {
+  return {
+    words: [
+      ...words,
+      ...systems.flatMap((system) => (system === 'electrical' ? system : coreWords(wordsOf(tokenize(system))))),
+    ],
+    systems,
+    nouns: [],
+  };
+}
+
+/** The nouns of a heading that names only kinds of part: "Seals and gaskets", "Engine sensors". */
+function nounsOf(heading: string): string[] {
+  const conjuncts = heading
+    .replace(/\(.*/s, '')
+    .split(/,|&|\/|\band\b/i)
+    .filter((text) => text.trim());
+  const heads = conjuncts.flatMap((text) =>
+    tokenize(text)
+      .filter(({ word }) => !MODIFIERS.has(word))
+      .slice(-1),
+  );
+  const areKinds = heads.every(({ word, plural }) => plural && familyOf(word).length >= SMALLEST_FAMILY);
+  return areKinds && heads.length === conjuncts.length ? wordsOf(heads) : [];
+}
+
+/** A system's entry also holds a few parts of other systems, such as the exhaust's manifold. */
+function ownParts({ kind, parts }: Entry): Part[] {
+  const isStray = ({ system }: Part) => parts.filter((other) => other.system === system).length < SMALLEST_FAMILY;
+  return kind === 'system' ? parts.filter((part) => !isStray(part)) : parts;
+}
+
+/** A heading that names no system, such as "Front", keeps those of the one above it. */
+export function contextOf(heading: string, above = NO_CONTEXT): Context {
+  const tokens = tokenize(heading);
+  const named = findMentions(tokens)
+    .map((mention) => ({ words: mention.words, entry: mention.entries.at(-1) ?? mention.entry }))
+    .filter(({ entry }) => entry.kind !== 'class' && entry.kind !== 'cause');
+  const parts = named.flatMap(({ entry }) => ownParts(entry));
+  const words = named.flatMap((name) => (name.entry.kind === 'system' ? [] : coreWords(name.words)));
+  const isOfParts = named.length > 0 && named.every(({ entry }) => entry.kind === 'part');
+  return {
+    ...(named.length > 0 ? contextOfSystems(systemsOf(parts), words) : above),
+    position: positionsIn(wordsOf(tokens))[0] ?? above.position,
+    nouns: isOfParts ? [] : nounsOf(heading),
+    owners: isOfParts && !parts.some((part) => hasClass(part, 'housing')) ? parts : undefined,
+  };
+}

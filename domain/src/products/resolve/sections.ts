@@ -1,0 +1,179 @@
+import { hasClass, type Part } from '../../parts/catalog';
+import { findMentions } from '../../parts/names';
+import { tokenize } from '../../parts/tokens';
+import { type Clause, clausesAt, quotedWords } from '../clauses';
+import type { Benefit, ProductInput } from '../schemas';
+import type { Quote } from '../table';
+import { contextOf, NO_CONTEXT, systemsOf } from './context';
+import { demote, type Finding, hasParts, OPTION } from './findings';
+import type { Side } from './meaning';
+import { NO_MEANING } from './phrases';
+import { splitSentences, trimmed, withoutNoise } from './sentences';
+import { readStatement, type Scope } from './statement';
+
+/** A sentence that names no part, and puts a condition on the others. */
+const REFERS_BACK = /^\W*(the above|these|they|all of the above|covered only|only (if|when)|applies only)\b/i;
+
+/** A sum for a whole system, in a sentence or in brackets of its own. */
+const SYSTEM_LIMIT = /(?<=^|\. |\(|[-–] )(max|limit|up to)[^.$£€]{0,40}[$£€]\d[\d,]*( (per|a|each) \w+)?/i;
+
+const TIER = /\b(bronze|silver|gold|platinum|diamond|titanium|premium|premier|elite|deluxe|ultimate)\b/i;
+
+/** From this many parts, a list spells out what it means by their system. */
+const SPELLED_OUT = 2;
+
+function makeConditional(findings: Finding[], condition: Quote): void {
+  for (const finding of findings.filter(({ side, conditional }) => side === 'covered' && !conditional)) {
+    Object.assign(finding, { condition, conditional: true });
+  }
+}
+
+/** An exclusion that is about a cause names some things only in passing. */
+function withoutIncidental(findings: Finding[], text: string): Finding[] {
+  const causes = [...new Set(findings.flatMap((finding) => finding.causes))];
+  if (causes.length === 0) return findings;
+  const gradual = causes.filter((cause) => hasClass(cause, 'arguable'));
+  return findings.flatMap((finding) => {
+    const { side, parts, precision, start, end } = finding;
+    if (side === 'covered' || parts.length === 0 || finding.causes.length > 0) return finding;
+    // "Use for hire, rental or towing"
+    if (parts.every(isRoadside) && /\bused?\b/i.test(text.slice(0, start))) return [];
+    // "Engine, transmission or suspension modifications"
+    if (precision === 'system' && !/(s|system|exhaust|equipment)$/i.test(text.slice(start, end))) return [];
+    // "Repair of valves or rings to correct oil consumption"
+    return parts.every((part) => hasClass(part, 'internal')) ? { ...finding, causes: gradual } : finding;
+  });
+}
+
+/** `general` is a condition that no part of the clause took, and so is on its whole section. */
+function readClause({ path, text: written }: Clause, outer: Scope) {
+  const clause = { path, text: withoutNoise(written) };
+  const { text, sentences } = splitSentences(clause.text, { start: 0, end: written.length });
+  const scope = { ...outer, section: outer.context };
+  const all: Finding[] = [];
+  let general: Quote | undefined;
+  for (const sentence of sentences) {
+    const words = written.slice(sentence.start, sentence.end);
+    const { findings, opening } = readStatement(clause, text, sentence, scope);
+    const named = findings.filter(hasParts);
+    const { start, end } = trimmed(written, sentence);
+
+    if (opening && /^\s*\(/.test(words) && all.length === 0) general = opening;
+    else if (
+      named.length === 0 &&
+      (OPTION.test(words) || /\b(plans?|tier|level) only\W*$/i.test(words) || (opening && REFERS_BACK.test(words)))
+    ) {
+      if (all.some(hasParts)) makeConditional(all, [path, start, end]);
+      else general = [path, start, end];
+    }
+    // A system's name alone on a line is the heading of the next.
+    if (written.charAt(sentence.end) === '\n' && named.length > 0 && named.every((one) => one.precision === 'system')) {
+      scope.context = contextOf(words, outer.context);
+    }
+    all.push(...withoutIncidental(findings, written));
+  }
+  // Cover that stands among the exclusions is never plain.
+  if (outer.side === 'excluded') for (const one of all) one.conditional ||= one.side === 'covered';
+  return { findings: all, general };
+}
+
+function readSection(clauses: Clause[], scope: Scope): Finding[] {
+  const read = clauses.map((clause) => readClause(clause, scope));
+  const findings = read.flatMap((clause) => clause.findings);
+  for (const { general } of read) if (general) makeConditional(findings, general);
+
+  const covers = findings.filter(({ side }) => side === 'covered');
+  const listed = new Set(covers.flatMap(({ precision, parts }) => (precision === 'system' ? [] : parts)));
+  for (const finding of covers.filter(({ precision, words }) => precision === 'system' && words.length > 0)) {
+    if (finding.parts.filter((part) => listed.has(part)).length >= SPELLED_OUT)
+      demote(
+        finding,
+        finding.parts.filter((part) => hasClass(part, 'internal')),
+      );
+  }
+  return findings;
+}
+
+const readAlone = (clause: Clause, side: Side) => readSection([clause], { side, context: NO_CONTEXT });
+
+function readSystem({ name, parts }: ProductInput['systems'][number], at: number): Finding[] {
+  const path = `systems.${at}.name`;
+  const own = readAlone({ path, text: name }, 'covered');
+  const isLimited = OPTION.test(name) || /\b(if|when|only)\b/i.test(withoutNoise(name).replace(/parts only/i, ''));
+  const condition: Quote | undefined = isLimited ? [path, 0, name.length] : undefined;
+  if (condition) makeConditional(own, condition);
+  if (parts.length === 0) return own;
+
+  const clauses = clausesAt(`systems.${at}.parts`, parts);
+  const findings = readSection(clauses, { side: 'covered', context: contextOf(name), condition });
+  const limit = [{ path, text: name }, ...clauses].flatMap((clause) => {
+    const match = SYSTEM_LIMIT.exec(clause.text);
+    return match ? [[clause.path, match.index, match.index + match[0].length] satisfies Quote] : [];
+  })[0];
+  for (const finding of findings) if (finding.side === 'covered') finding.condition ??= limit;
+  // A heading such as "Timing belt" is itself what is covered, on the terms below it.
+  const headed = own.filter(({ precision, parts: named }) => precision === 'named' && named.length === 1);
+  const [first] = clauses;
+  if (first && /^\W*(if|when|provid|only|covered (only|if|when))/i.test(first.text))
+    makeConditional(headed, [first.path, 0, first.text.length]);
+  const isListed = (part: Part) =>
+    hasClass(part, 'service') || findings.some((finding) => finding.parts.includes(part));
+  return [...headed.filter((finding) => !finding.parts.some(isListed)), ...findings];
+}
+
+/** A benefit gives what its name says, and any roadside help that its description lists. */
+function readBenefit({ name, description }: Benefit, at: number): Finding[] {
+  const terms: Quote = [`benefits.${at}.description`, 0, description?.length ?? 0];
+  const conditional = /\b(if|when|only|unless|provided|due to|caused by)\b/i.test(description ?? '');
+  const mentioned = (path: string, text: string, isWanted: (part: Part) => boolean) =>
+    findMentions(tokenize(text)).flatMap(({ entry, words }): Finding[] => {
+      const parts = entry.parts.filter((part) => entry.kind !== 'cause' && isWanted(part));
+      const isGroup = entry.kind === 'system' || entry.kind === 'class';
+      if (isGroup && !parts.every(isRoadside)) return [];
+      const meaning = { ...NO_MEANING, parts, causes: [], words };
+      const place = { path, start: 0, end: text.length, joined: false };
+      const condition = conditional && !parts.every(isRoadside) ? { conditional, condition: terms } : {};
+      return [
+        {
+          ...meaning,
+          ...place,
+          ...condition,
+          side: 'covered',
+          state: 'placed',
+          precision: isGroup ? 'class' : 'named',
+        },
+      ];
+    });
+  return [...mentioned(`benefits.${at}.name`, name, () => true), ...mentioned(terms[0], description ?? '', isRoadside)];
+}
+
+const isRoadside = ({ system }: Part) => system === 'roadside';
+
+/** Everything that a product's wording says of parts and causes. */
+export function readFindings(product: ProductInput): Finding[] {
+  const findings = [
+    ...clausesAt('covered', product.covered).flatMap((clause) => readAlone(clause, 'covered')),
+    ...product.systems.flatMap(readSystem),
+    ...product.benefits.flatMap(readBenefit),
+    ...clausesAt('excluded', product.excluded).flatMap((clause) => readAlone(clause, 'excluded')),
+  ];
+  // "Gold and Platinum only" is no condition on the product named Gold.
+  const tier = TIER.exec(product.name)?.[0].toLowerCase();
+  for (const finding of tier ? findings : []) {
+    const condition = finding.condition ? quotedWords(product, finding.condition).toLowerCase() : '';
+    const isMet = new RegExp(`\\b${tier}\\b[^()]{0,40}only`).test(condition) && !OPTION.test(condition);
+    if (isMet && finding.side === 'covered') finding.conditional = false;
+  }
+  if (product.scope === 'all_but_excluded') return findings;
+
+  // "Seals and gaskets" under no system are those of the systems that the product covers.
+  const covers = findings.filter(({ side }) => side === 'covered');
+  const isSpread = ({ precision, parts }: Finding) =>
+    precision === 'class' && systemsOf(parts).length > SPELLED_OUT + 1;
+  const systems = systemsOf(covers.flatMap((finding) => (isSpread(finding) ? [] : finding.parts)));
+  for (const finding of covers.filter((each) => isSpread(each) && product.kind === 'service_contract')) {
+    if (finding.words.includes('internal') && systemsOf(finding.parts).includes('generator')) demote(finding);
+    else if (systems.length > 0) finding.parts = finding.parts.filter(({ system }) => systems.includes(system));
+  }
+  return findings;
+}

@@ -1,0 +1,27 @@
+import { expect, it } from 'vitest';
+
+import { linkedContract, publishProduct } from '../../../../test/contracts';
+import { testServer } from '../../../../test/harness';
+import { addAsset } from '../../../../test/owners';
+
+it('resolves a revision from 0.1.0 without changing its wording, and tells phones to fetch it again', async () => {
+  const server = await testServer();
+  const owner = await server.newOwner();
+  const terms = { covered: ['Alternator'] };
+  await publishProduct(server.admin, 'GOLD', terms);
+  await linkedContract(server, owner, await addAsset(owner), { productCode: 'GOLD' });
+  const [published] = (await owner.get('/products')).body;
+  const { db } = server.ctx;
+  await db.updateTable('products').set({ coverageTable: null, resolverVersion: 0, edition: 0 }).execute();
+
+  expect((await owner.get('/products')).body).toEqual([{ ...published, edition: 0 }]);
+  expect((await owner.get('/contracts')).body).toMatchObject([{ productEdition: 0 }]);
+
+  await server.background.runSweeps();
+  await server.background.runSweeps();
+  await publishProduct(server.admin, 'GOLD', terms);
+  expect(await db.selectFrom('products').select('coverageTable').execute()).toEqual([
+    { coverageTable: JSON.stringify(published.table) },
+  ]);
+  expect((await owner.get('/contracts')).body).toMatchObject([{ productEdition: 1 }]);
+});
