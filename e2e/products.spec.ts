@@ -4,6 +4,7 @@ import { PRODUCT_KINDS } from '@warranty-garage/domain/schemas';
 
 import { SAMPLE_VIN } from '../server/sandbox/contracts/samples';
 import { linkedContract, publishProduct } from '../server/test/contracts';
+import { pdfOf } from '../server/test/manuals';
 import { addAsset } from '../server/test/owners';
 import { button, shown } from './support/actions';
 import { expectAccessible } from './support/accessibility';
@@ -103,6 +104,32 @@ test('the samples answer at a service desk with no signal', async ({ page, owner
     await expect(shown(page, '4 visits left')).toHaveCount(3);
     await expectAccessible(page, 'contract-maintenance');
   });
+});
+
+test('where the terms are silent, the signed copy is searched, offline too', async ({ page, server, owner, admin }) => {
+  const asset = await addAsset(owner);
+  await publishProduct(admin, 'SILENT', { covered: ['Turbocharger, if the car was built with one; water pump'] });
+  const { contractNumber } = await linkedContract(server, owner, asset, {
+    productCode: 'SILENT',
+    endDate: '2199-01-01',
+  });
+  const form = new FormData();
+  form.append('file', new Blob([await pdfOf(['Declarations', 'Territory\nRepairs in Canada are paid too.'])]), 'a.pdf');
+  await admin.put(`/admin/contracts/${contractNumber}/copy`, form);
+  const hit = page.getByRole('button', { name: /Repairs in Canada/ });
+
+  await page.goto('/covered');
+  await ask(page, 'am I covered in Canada');
+  const reader = page.context().waitForEvent('page');
+  await hit.click();
+  await expect(await reader).toHaveURL(/page=2/);
+  await page.bringToFront();
+
+  await goOffline(page);
+  await relaunch(page, '/covered');
+  await ask(page, 'am I covered in Canada');
+  await expect(hit).toBeVisible();
+  await expectAccessible(page, 'covered-copy');
 });
 
 test('each kind shows what suits it', async ({ page, server, owner, admin }) => {

@@ -73,6 +73,7 @@ export const RECORD_CALLS: Record<string, Calls> = {
   ],
   'GET /contracts/:id': onContract(),
   'GET /contracts/:id/copy': onContract('/copy'),
+  'GET /contracts/:id/text': onContract('/text'),
   'DELETE /contracts/:id/link': onContract('/link'),
   'POST /contracts/:id/claims': ({ contract }) => [
     [`/contracts/${contract.id}/claims`, { ...REPORT, lossDate: contract.startDate, photoIds: [] }],

@@ -12,6 +12,7 @@ import {
 
 import { useActiveAsset } from './useActiveAsset';
 import { useAssets } from './useAssets';
+import { useCopyTexts } from './useCopyTexts';
 import { documentsQuery } from './useDocuments';
 import { useFileCache } from './useFileCache';
 import { BULKY, manualsQuery, manualTextQuery } from './useManuals';
@@ -50,6 +51,7 @@ export function usePrefetchManuals(): void {
   const asset = useActiveAsset();
   const assetId = asset?.id;
   const { data: manuals, dataUpdatedAt } = useCurrentManuals(asset);
+  const copies = useCopyTexts(assetId);
   const assetIds = useAssets()
     .data?.map(({ id }) => id)
     .join();
@@ -62,7 +64,8 @@ export function usePrefetchManuals(): void {
   useEffect(() => {
     if (!assetId || !manuals) return;
     const versions = manuals.flatMap(({ file }) => file?.storageId ?? []);
-    for (const kind of ['manual', 'text'] as const) void fileCache.retain(assetId, kind, versions);
+    void fileCache.retain(assetId, 'manual', versions);
+    if (copies) void fileCache.retain(assetId, 'text', [...versions, ...copies.map(({ version }) => version)]);
     for (const file of searchableFiles(assetId, manuals)) void prefetchText(client, fileCache, file);
-  }, [fileCache, client, assetId, manuals, dataUpdatedAt]);
+  }, [fileCache, client, assetId, manuals, copies, dataUpdatedAt]);
 }

@@ -3,6 +3,7 @@ import * as z from 'zod';
 
 import type { Router } from '../core/module';
 import { copyFile } from '../services/contracts/copies';
+import { copyText } from '../services/contracts/copy-text';
 import { linkContract, unlinkContract } from '../services/contracts/linking';
 import { ownedContract } from '../services/contracts/records';
 import { getContract, listAllContracts, listAssetContracts, listOwnedProducts } from '../services/contracts/views';
@@ -90,5 +91,18 @@ export const contractRoutes: Router = (api, ctx) => {
       const file = copyFile(await ownedContract(ctx.db, request.ownerId, request.params.id));
       return sendStoredFile(ctx, reply, file);
     },
+  );
+
+  api.get(
+    '/contracts/:id/text',
+    {
+      schema: {
+        tags,
+        summary: 'Get the text of a contract’s copy',
+        description: 'Replies as `/manuals/:id/text` does. The first request starts the reading, and gets a 409.',
+        params: idParams,
+      },
+    },
+    async ({ ownerId, params }, reply) => reply.type('application/json').send(await copyText(ctx, ownerId, params.id)),
   );
 };

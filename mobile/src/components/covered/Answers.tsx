@@ -20,6 +20,7 @@ import { useAuthorizationPhone } from '@/hooks/useContracts';
 import { t } from '@/i18n';
 
 import { AnswerCard } from './AnswerCard';
+import { CopySearch } from './CopySearch';
 import { payerName, verdictStyle } from './verdicts';
 
 const words = t.products.ask;
@@ -87,6 +88,12 @@ export function Answers({ phrase, contracts, asset, onAsk }: Props) {
   const [lead] = answers;
   const factory = answers.find((answer) => answer.payer === 'factory');
   const ofContracts = answers.filter((answer) => answer.payer === 'contract');
+  const silent = ofContracts.filter(
+    ({ verdict }) => verdict === 'no_terms' || (verdict === 'unknown' && lead?.verdict === verdict),
+  );
+  const inCopies = silent.length > 0 && (
+    <CopySearch contracts={silent.map(({ contract }) => contract)} phrase={phrase} question={question} />
+  );
 
   if (['unknown', 'guess'].includes(question.kind) && !ofContracts[0]?.quote) {
     const { title, body } = words.notUnderstood;
@@ -94,6 +101,7 @@ export function Answers({ phrase, contracts, asset, onAsk }: Props) {
       <>
         <NoAnswer title={title} body={body(phrase)} contract={ofContracts[0]?.contract} />
         <PartList {...result} onAsk={onAsk} />
+        {inCopies}
       </>
     );
   }
@@ -106,6 +114,7 @@ export function Answers({ phrase, contracts, asset, onAsk }: Props) {
     <>
       <AnswerCard leads answer={lead} factory={factory?.outdated?.probablyPassed ? undefined : factory} {...about} />
       <PartList {...result} onAsk={onAsk} />
+      {inCopies}
       {others.length > 0 && (
         <Section title={words.others}>
           {useful.map((answer) => (

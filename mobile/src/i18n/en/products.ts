@@ -87,6 +87,7 @@ export const products = {
     needsRefresh: 'Connect once to update this plan’s terms.',
     condition: (words: string) => `Condition: “${words}”`,
     quote: (words: string) => `“${words}”`,
+    inCopy: 'In your signed contract',
     wholeClause: 'Whole clause',
     usedUp: (name: string) => `Nothing is left of “${name}”.`,
     distanceUnknown: (limit: string) => `Only up to ${limit}, and your odometer isn’t known.`,

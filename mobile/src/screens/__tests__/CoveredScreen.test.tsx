@@ -76,9 +76,13 @@ test('answers from factory cover with no contract linked', async () => {
   await expectShown('No cover on file for it');
 });
 
-test('points to the phone when a contract has no terms on file', async () => {
-  await renderApp('/covered', { api: contractRoutes(aContract()) });
+test('searches the signed copy of a contract with no terms on file', async () => {
+  const text = { pages: ['Declarations', 'Repairs\nTake your vehicle to a licensed repair facility.'], outline: [] };
+  const api = { ...contractRoutes(aContract({ copy: { id: 's1', sizeBytes: 9 } })), 'GET /contracts/c1/text': text };
+  await renderApp('/covered', { api });
   await ask('alternator');
-  await expectShown('No terms on file');
-  expect(screen.getByRole('button', { name: 'Call' })).toBeVisible();
+  await expectShown('No terms on file', 'View contract copy');
+  await ask('can I use my own mechanic');
+  await expectShown('In your signed contract');
+  expect(screen.getByRole('button', { name: /licensed/ })).toHaveTextContent(/p\w*\.? 2/i);
 });
