@@ -19,6 +19,8 @@ export interface Entry {
   name: string;
   otherNames: string[];
   parts: Part[];
+  /** The systems that it stands for as a heading. */
+  systems: string[];
   /** The parts that an owner most likely means by it. */
   main: Part[];
   /** Parts that a contract may or may not mean by it, as "shock absorbers" may mean struts. */
@@ -57,6 +59,8 @@ export const partsNamed = (list?: string): Part[] =>
 export const hasClass = (part: Part, ...classes: string[]): boolean =>
   classes.some((name) => part.classes.includes(name));
 
+export const systemsOf = (parts: Part[]): string[] => [...new Set(parts.map(({ system }) => system))];
+
 export const isCause = (part: Part): boolean => part.system === 'cause';
 
 /** It can break down, as opposed to wearing out, being used up, or being bodywork or a service. */
@@ -69,7 +73,16 @@ function toGroup(kind: Entry['kind'], row: GroupRow): Entry {
   const parts = [...members, ...partsNamed(row.parts)];
   const main = row.main ? partsNamed(row.main) : parts.slice(0, MAX_MAIN_PARTS);
   const { name, separate = false } = row;
-  return { kind, name, otherNames: splitList(row.aka), parts, main, near: partsNamed(row.near), separate };
+  return {
+    kind,
+    name,
+    otherNames: splitList(row.aka),
+    parts,
+    systems: row.systems ? systems : systemsOf(parts),
+    main,
+    near: partsNamed(row.near),
+    separate,
+  };
 }
 
 /** Narrowest kind first. */
@@ -77,7 +90,16 @@ export const ENTRIES: Entry[] = [
   ...rows.map(({ part, near }): Entry => {
     const { name, otherNames } = part;
     const kind = isCause(part) ? 'cause' : 'part';
-    return { kind, name, otherNames, parts: [part], main: [part], near: partsNamed(near), separate: false };
+    return {
+      kind,
+      name,
+      otherNames,
+      parts: [part],
+      systems: [part.system],
+      main: [part],
+      near: partsNamed(near),
+      separate: false,
+    };
   }),
   ...(['assembly', 'class', 'system'] as const).flatMap((kind) => groupData[kind].map((row) => toGroup(kind, row))),
 ];

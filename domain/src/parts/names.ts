@@ -15,16 +15,30 @@ export interface Mention extends Name {
 }
 
 const LONGEST_MENTION = 8;
-const ON_ENGINE = new Set(['turbo', 'cooling', 'fuel', 'ignition', 'engine management', 'emission', 'exhaust']);
+/** Words that may stand before any part of a system, besides its own name: "engine fan clutch". */
+const WIDER_SYSTEMS: Record<string, string[] | undefined> = {
+  turbo: ['engine'],
+  cooling: ['engine'],
+  fuel: ['engine'],
+  ignition: ['engine'],
+  'engine management': ['engine'],
+  emission: ['engine', 'exhaust'],
+  clutch: ['transmission'],
+  differential: ['axle'],
+  abs: ['brake'],
+  ac: ['hvac'],
+  heater: ['hvac', 'ac'],
+};
 const WEIGHT = { word: 10, context: 5, modifier: 4 };
 
 export const coreWords = (words: string[]): string[] => words.filter((word) => !MODIFIERS.has(word));
 
 /** The noun that says what a thing is: "pump" in "water pump assembly". */
-export const headOf = (words: string[]): string =>
-  coreWords(words).at(-1) ?? words.filter((word) => !GENERIC_WORDS.has(word)).at(-1) ?? words.at(-1) ?? '';
-
-const keyOf = (words: string[]) => [...new Set(words)].sort().join(' ');
+export function headOf(words: string[]): string {
+  const last = words.at(-1) ?? '';
+  if (!MODIFIERS.has(last)) return last;
+  return coreWords(words).at(-1) ?? words.filter((word) => !GENERIC_WORDS.has(word)).at(-1) ?? last;
+}
 
 export function addTo<Key, Value>(map: Map<Key, Value[]>, key: Key, value: Value): void {
   const values = map.get(key);
@@ -34,36 +48,42 @@ export function addTo<Key, Value>(map: Map<Key, Value[]>, key: Key, value: Value
 
 export const nameIndex = lazy(() => {
   const byHead = new Map<string, Name[]>();
-  const byKey = new Map<string, Name[]>();
+  const vocabulary = new Set<string>();
   const vocabularies = new Map<Entry, Set<string>>();
   for (const entry of ENTRIES) {
-    const names = [entry.name, ...entry.otherNames].map((name) => wordsOf(tokenize(name)));
-    for (const words of names) {
+    const own = new Set<string>();
+    for (const name of [entry.name, ...entry.otherNames]) {
+      const words = wordsOf(tokenize(name));
       addTo(byHead, headOf(words), { entry, words });
-      addTo(byKey, keyOf(words), { entry, words });
+      words.forEach((word) => own.add(word));
     }
-    vocabularies.set(entry, new Set(names.flat()));
+    own.forEach((word) => vocabulary.add(word));
+    vocabularies.set(entry, own);
   }
   const families = new Map<string, Part[]>();
   for (const part of PARTS.filter((each) => !isCause(each) && !hasClass(each, 'service'))) {
     addTo(families, headOf(wordsOf(tokenize(part.name))), part);
   }
-  const vocabulary = new Set([...vocabularies.values()].flatMap((words) => [...words]));
-  return { byHead, byKey, vocabularies, families, vocabulary };
+  return { byHead, vocabularies, families, vocabulary };
 });
 
 /** The parts that are a kind of `noun`, such as every pump. */
 export const familyOf = (noun: string): Part[] => nameIndex().families.get(noun) ?? [];
 
 /** The name made of just these words, in any order. */
-export const nameOfWords = (words: string[]): Name | undefined => nameIndex().byKey.get(keyOf(words))?.[0];
+export const nameOfWords = (words: string[]): Name | undefined =>
+  [headOf(words), ...words]
+    .flatMap((head) => nameIndex().byHead.get(head) ?? [])
+    .find(
+      (name) => name.words.every((word) => words.includes(word)) && words.every((word) => name.words.includes(word)),
+    );
 
 /** Whether an extra word leaves a name meaning the same thing. */
 function isHarmless(word: string, entry: Entry): boolean {
   if (entry.kind === 'system') return GENERIC_WORDS.has(word);
   if (MODIFIERS.has(word)) return true;
   if (entry.kind !== 'part') return false;
-  const isItsSystem = entry.parts.some(({ system }) => system === word || (word === 'engine' && ON_ENGINE.has(system)));
+  const isItsSystem = entry.parts.some(({ system }) => system === word || WIDER_SYSTEMS[system]?.includes(word));
   return isItsSystem || !!nameIndex().vocabularies.get(entry)?.has(word);
 }
 

@@ -40,17 +40,19 @@ export const positionsIn = (words: string[]): string[] =>
   words.filter((word) => OPPOSITES.has(word) && !words.some((other) => other === oppositeOf(word)));
 
 function singular(word: string): string {
-  if (word.length <= 3 || !/[^siu]s$/.test(word)) return word;
+  if (word.length <= 3 || !word.endsWith('s') || /[siu]s$/.test(word)) return word;
   if (/..ies$/.test(word)) return `${word.slice(0, -3)}y`;
   return word.slice(0, /(ss|sh|ch|x)es$/.test(word) ? -2 : -1);
 }
 
 function split(text: string, offset = 0): Token[] {
-  return [...text.matchAll(WRITTEN)].map(({ 0: written, 1: separator, 2: pause, index }) => {
-    const plain = pause ? ',' : (separator ?? plainWord(written));
+  const tokens: Token[] = [];
+  for (let match = WRITTEN.exec(text); match; match = WRITTEN.exec(text)) {
+    const plain = match[2] ? ',' : (match[1] ?? plainWord(match[0]));
     const word = singular(plain);
-    return { word, start: offset + index, end: offset + index + written.length, plural: word !== plain };
-  });
+    tokens.push({ word, start: offset + match.index, end: offset + WRITTEN.lastIndex, plural: word !== plain });
+  }
+  return tokens;
 }
 
 /** "Crank-shaft" and "air bag" become the one word that the catalog has. */
@@ -105,12 +107,15 @@ function synonymAt(tokens: Token[], at: number) {
 /** Singular US spellings, with short forms written out and words such as "the" left out. */
 export function tokenize(text: string, offset = 0): Token[] {
   const tokens = joinCompounds(split(text, offset), spellings().compounds);
+  const result: Token[] = [];
   let next = 0;
-  return tokens.flatMap((token, at) => {
-    if (at < next) return [];
+  tokens.forEach((token, at) => {
+    if (at < next) return;
     const synonym = synonymAt(tokens, at);
-    if (!synonym) return token;
+    if (!synonym) return void result.push(token);
     next = at + synonym.written.length;
-    return synonym.words.map((word) => ({ ...token, ...synonym.written.at(-1), word, start: token.start }));
+    const { end, plural } = tokens[next - 1] ?? token;
+    for (const word of synonym.words) result.push({ word, start: token.start, end, plural });
   });
+  return result;
 }

@@ -10,11 +10,12 @@ it('numbers its parts from 1 with no gaps, as stored tables need', () => {
 });
 
 it('gives no name to two parts', () => {
-  const shared = [...nameIndex().byKey.values()].flatMap((names) => {
-    const own = names.filter(({ entry }) => entry.kind === 'part' || entry.kind === 'cause');
-    const [first] = own;
-    const other = own.find(({ entry, words }) => entry !== first.entry && headOf(words) === headOf(first.words));
-    return other ? `${first.words.join(' ')}: ${first.entry.name}, ${other.entry.name}` : [];
+  const owners = new Map();
+  const shared = [...nameIndex().byHead.values()].flat().flatMap(({ entry, words }) => {
+    if (entry.kind !== 'part' && entry.kind !== 'cause') return [];
+    const key = `${headOf(words)}: ${words.toSorted().join(' ')}`;
+    owners.set(key, owners.get(key) ?? entry);
+    return owners.get(key) === entry ? [] : key;
   });
   expect(shared).toEqual([]);
 });

@@ -79,6 +79,16 @@ it.each<[string, object, Record<string, string>]>([
     { not_excluded: 'exhaust valve' },
   ],
   [
+    'a circumstance excludes no whole unit',
+    allBut('Repairs to the engine, gearbox or axles while the maker still warrants them'),
+    { not_excluded: 'piston, valve body' },
+  ],
+  [
+    'a breakdown is no condition, and a cap no second listing',
+    { ...covers('Radiator and starter, when they fail'), benefits: [{ name: 'Starter' }, { name: 'Tire hazard' }] },
+    { covered: 'radiator, starter', depends: 'new tires' },
+  ],
+  [
     'a position limits a part',
     under('Front suspension', 'Struts, lower ball joints'),
     { covered: 'LF strut, ball joint', depends: 'strut', not_listed: 'RR strut' },

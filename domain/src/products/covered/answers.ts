@@ -4,6 +4,8 @@ import type { Contract } from '../../contracts/schemas';
 import { contractStanding, type ContractStanding, outdatedContractOdometer } from '../../contracts/standing';
 import { type OutdatedOdometer, outdatedOdometer } from '../../limits';
 import type { Part } from '../../parts/catalog';
+import { findMentions } from '../../parts/names';
+import { tokenize } from '../../parts/tokens';
 import { type RatedCoverage, rateCoverages } from '../../warranty/badge';
 import { type BenefitBalance, benefitBalances } from '../benefits';
 import { quotedBenefit } from '../clauses';
@@ -64,13 +66,9 @@ export const mayPay = (verdict: Answer['verdict']): boolean =>
 
 const resolved = ({ product }: Contract) => (product?.table ? (product as ResolvedProduct) : null);
 
-const partsByBenefit = new Map<string, Part[]>();
-
 function isAbout(benefit: string, { parts }: Question): boolean {
-  const own =
-    partsByBenefit.get(benefit) ?? [readQuestion(benefit)].flatMap((read) => (read.kind === 'parts' ? read.parts : []));
-  partsByBenefit.set(benefit, own);
-  return parts.length > 0 && parts.every((part) => own.includes(part));
+  const named = findMentions(tokenize(benefit)).flatMap(({ entry }) => entry.parts);
+  return parts.length > 0 && parts.every((part) => named.includes(part));
 }
 
 function termsOutcome(contract: Contract, question: Question): Omit<Outcome, 'verdict'> & { verdict: Verdict } {

@@ -1,5 +1,5 @@
 import { hasClass, isCause, isMechanical, type Part } from '../../parts/catalog';
-import { addTo, coreWords } from '../../parts/names';
+import { addTo, coreWords, findMentions } from '../../parts/names';
 import { oppositeOf, tokenize, wordsOf } from '../../parts/tokens';
 import { quotedBenefit, quotedWords } from '../clauses';
 import type { ProductInput } from '../schemas';
@@ -76,6 +76,8 @@ function withCauses(product: ResolvedProduct, outcome: Outcome, part: Part, ques
   const isArguable = (cause: Part) => hasClass(cause, 'arguable') && !hasClass(part, 'wear');
   const refusal = rulings.find(({ cause, ruling }) => ruling?.verdict === 'excluded' && !isArguable(cause));
   if (outcome.verdict === 'excluded') return outcome;
+  // A road-hazard benefit stands beside an exclusion of road hazards.
+  if (outcome.verdict === 'conditional' && outcome.quote && quotedBenefit(product, outcome.quote)) return outcome;
   if (refusal?.ruling) return refusal.ruling;
   if (outcome.verdict !== 'covered' && outcome.verdict !== 'not_excluded') return outcome;
 
@@ -126,9 +128,18 @@ function combine(outcomes: Outcome[], { kind }: Question): Outcome {
   return outcomes.find(({ verdict }) => verdict === agreed?.[0]) ?? { verdict: 'mixed' };
 }
 
+/** The benefit that a question names, as "what's the limit on the engine" names "Engine repairs". */
+function namedBenefit({ benefits }: ResolvedProduct, { words }: Question): Quote | undefined {
+  const at = benefits.findIndex(({ name }) =>
+    findMentions(tokenize(name)).some((mention) => coreWords(mention.words).every((word) => words.includes(word))),
+  );
+  return benefits[at] && [`benefits.${at}.name`, 0, benefits[at].name.length];
+}
+
 /** What a product's table says of a whole question. */
 export function lookUp(product: ResolvedProduct, question: Question): Outcome {
-  const rule = question.topic && product.table.rules[question.topic];
+  const cap = question.topic === 'limit' ? namedBenefit(product, question) : undefined;
+  const rule = cap ?? (question.topic && product.table.rules[question.topic]);
   if (question.topic) return rule ? { verdict: 'rule', quote: rule } : { verdict: 'unknown' };
   const outcomes = question.parts.map((part) => lookUpPart(product, part, question));
   const outcome = combine(outcomes, question);

@@ -143,7 +143,8 @@ export function readQuestion(typed: string, type: AssetType = 'vehicle'): Questi
   const topic = findTopic(written, asWritten.mentions);
   const subject: Subject = topic ? { kind: 'rule', name: '', parts: [], topic } : findSubject(tokens, mentions, type);
   const words = wordsOf(tokens);
-  // "Overheating" is the symptom itself, and not the cause of its likely parts' failure.
-  const causes = causesIn(mentions).filter((cause) => subject.kind !== 'symptom' || !hasClass(cause, 'arguable'));
+  // "Overheating" is the symptom itself, and not the cause of its likely parts' failure. A frozen screen isn't cold.
+  const isFault = subject.kind === 'symptom' || subject.parts.some(({ system }) => ['audio', 'brake'].includes(system));
+  const causes = causesIn(mentions).filter((cause) => !isFault || !hasClass(cause, 'arguable'));
   return { ...subject, causes, positions: positionsIn(words), words };
 }

@@ -22,8 +22,6 @@ const SEPARATE_SYSTEMS = new Set(ENTRIES.filter(({ separate }) => separate).map(
 /** A noun with fewer parts than this is one part's name, as "radiator" is. */
 const SMALLEST_FAMILY = 4;
 
-export const systemsOf = (parts: Part[]): string[] => [...new Set(parts.map(({ system }) => system))];
-
 export const isSeparate = ({ systems }: Context): boolean =>
   systems.length > 0 && systems.every((system) => SEPARATE_SYSTEMS.has(system));
 
@@ -53,23 +51,17 @@ function nounsOf(heading: string): string[] {
   return areKinds && heads.length === conjuncts.length ? wordsOf(heads) : [];
 }
 
-/** A system's entry also holds a few parts of other systems, such as the exhaust's manifold. */
-function ownParts({ kind, parts }: Entry): Part[] {
-  const isStray = ({ system }: Part) => parts.filter((other) => other.system === system).length < SMALLEST_FAMILY;
-  return kind === 'system' ? parts.filter((part) => !isStray(part)) : parts;
-}
-
 /** A heading that names no system, such as "Front", keeps those of the one above it. */
 export function contextOf(heading: string, above = NO_CONTEXT): Context {
   const tokens = tokenize(heading);
   const named = findMentions(tokens)
     .map((mention) => ({ words: mention.words, entry: mention.entries.at(-1) ?? mention.entry }))
     .filter(({ entry }) => entry.kind !== 'class' && entry.kind !== 'cause');
-  const parts = named.flatMap(({ entry }) => ownParts(entry));
+  const parts = named.flatMap(({ entry }) => entry.parts);
   const words = named.flatMap((name) => (name.entry.kind === 'system' ? [] : coreWords(name.words)));
   const isOfParts = named.length > 0 && named.every(({ entry }) => entry.kind === 'part');
   return {
-    ...(named.length > 0 ? contextOfSystems(systemsOf(parts), words) : above),
+    ...(named.length > 0 ? contextOfSystems([...new Set(named.flatMap(({ entry }) => entry.systems))], words) : above),
     position: positionsIn(wordsOf(tokens))[0] ?? above.position,
     nouns: isOfParts ? [] : nounsOf(heading),
     owners: isOfParts && !parts.some((part) => hasClass(part, 'housing')) ? parts : undefined,

@@ -1,4 +1,6 @@
 import { hasClass, type Part } from '../../parts/catalog';
+import { coreWords } from '../../parts/names';
+import { tokenize, wordsOf } from '../../parts/tokens';
 import type { Quote } from '../table';
 import type { Side } from './meaning';
 import type { Phrase } from './phrases';
@@ -23,10 +25,25 @@ const MONEY_LIMIT = /^(up to|limited to|max\w*)\D{0,25}[$£€][\d,.]+( (per|a|e
 const LISTED_ELSEWHERE =
   /^(unless|except|not|other than|if not)\b.{0,50}\b(listed|stated|specified|described|mentioned|named|noted|outlined|provided|covered (above|under|in|by))/i;
 const INTERNAL_DAMAGE =
-  /(damage|caused|result|fail).{0,80}(internal|lubricated|covered (part|comp|item)|above|listed)/is;
+  /(damage|caused|result|fail).{0,80}(internal|within|lubricated|covered (part|comp|item)|above|listed)/is;
 const WITH_REPAIR =
   /conjunction|connection with|part of|covered (repair|breakdown|claim|failure)|\b(during|required|necessary|needed)\b/i;
 const FACTORY_FITTED = /(factory|manufacturer|oem).{0,12}(install|fitted|equip|only)/i;
+
+const BOILERPLATE = new Set(
+  `if when in event they it fail due to occur sudden unexpected unforeseen against from that which subject term condition
+  during period result as defect material workmanship suffer use under caused by is are has have and , /`.split(/\s+/),
+);
+
+/** "When they fail" and "subject to the terms" are true of all cover, and so are no condition. */
+export const isBoilerplate = (condition: string): boolean =>
+  !/covered|above|factory|manufacturer|only/i.test(condition) &&
+  !INTERNAL_DAMAGE.test(condition) &&
+  coreWords(wordsOf(tokenize(condition))).every((word) => BOILERPLATE.has(word));
+
+/** Whether a condition that opens a list is on one of its findings. An internal part is always damaged from inside. */
+export const bearsOn = (condition: string, finding: Finding): boolean =>
+  !INTERNAL_DAMAGE.test(condition) || WITH_REPAIR.test(condition) || !areAll(finding, 'internal');
 
 /** In a longer list, a condition of a known kind is taken to be on the parts that it suits. */
 const SHORT_LIST = 4;
@@ -34,11 +51,16 @@ const SHORT_LIST = 4;
 /** The last item of a list, with those that "and", "or" or "/" join to it. */
 export function lastItem(findings: Finding[]): Finding[] {
   let from = findings.length - 1;
-  while (from > 0 && findings[from]?.joined) from -= 1;
+  const areSystems = () => findings.slice(from - 1, from + 1).every(({ precision }) => precision === 'system');
+  while (from > 0 && (findings[from]?.joined || (from < findings.length - 1 && areSystems()))) from -= 1;
   return findings.slice(Math.max(0, from));
 }
 
 export const hasParts = ({ parts }: Finding): boolean => parts.length > 0;
+
+export const partsOf = (findings: Finding[]): Part[] => findings.flatMap(({ parts }) => parts);
+
+export const isCauseOnly = (finding: Finding): boolean => !hasParts(finding) && finding.causes.length > 0;
 
 /** Its parts, other than those `kept`, become ones that it only may mean. */
 export function demote(finding: Finding, kept: Part[] = []): void {

@@ -1,7 +1,7 @@
-import { hasClass, isMechanical, type Part } from '../../parts/catalog';
+import { hasClass, isMechanical, type Part, systemsOf } from '../../parts/catalog';
 import { coreWords, familyOf, matchName, type Name } from '../../parts/names';
 import { AMBIGUOUS_WORDS, GENERIC_WORDS } from '../../parts/tokens';
-import { type Context, contextOfSystems, isSeparate, systemsOf } from './context';
+import { type Context, contextOfSystems, isSeparate } from './context';
 
 export type Side = 'covered' | 'excluded';
 
@@ -111,7 +111,7 @@ function systemAndKind(words: string[], side: Side): Meaning | null {
     const system = matchName(core.slice(0, length)).find(({ entry }) => entry.kind === 'system');
     const rest = words.filter((word) => !system?.words.includes(word));
     if (!system || rest.length === 0) continue;
-    const context = contextOfSystems(systemsOf(system.entry.main));
+    const context = contextOfSystems(system.entry.systems);
     const named = namedMeaning(rest, context, side);
     const isWithin = named?.parts.some((part) => system.entry.parts.includes(part));
     return isWithin ? named : kindWithin(rest, context, side);

@@ -13,7 +13,9 @@ export function findRules(product: ProductInput): CoverageTable['rules'] {
   const rules: CoverageTable['rules'] = {};
   for (const [topic, { asked, field, worded }] of TOPIC_PATTERNS) {
     const matches = (text: string) => (worded[0]?.test(text) ? worded.filter((words) => words.test(text)).length : 0);
-    const benefit = product.benefits.findIndex(({ name }) => asked.test(name.toLowerCase()) && worded[0]?.test(name));
+    const benefit = product.benefits.findIndex(
+      ({ name }) => asked.test(name.toLowerCase()) && (topic === 'limit' || worded[0]?.test(name)),
+    );
     const own = clauses.filter(({ path }) =>
       field ? path.startsWith(field) : path === `benefits.${benefit}.description`,
     );

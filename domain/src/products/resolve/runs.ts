@@ -14,7 +14,7 @@ const MARKERS = {
   including: String.raw`(?:which )?includ(?:ing|es?)|incl\b\.?|inclusive of|such as|for example|examples? of|e\.g\b\.?|i\.e\b\.?|compris(?:ing|es)(?: of)?|consist(?:ing|s) of|(?:${BE})?limited to(?!\s+(?:[$£€\d]|one|two|a max))|covers(?=\s+(?:the|all)\b)|(?:we |will )+(?:cover|pay for)|pays for|(?:is|are)(?: as follows)?(?=\s*:)`,
   condition: String.raw`(?:but )?only (?:${PREPOSITION})|except (?:as|if|when|where|in|on|during)|if|when(?:ever)?|where|unless|provid(?:ed|ing)|[as][so] long as|subject to|in (?:conjunction|connection) with|as part of|as (?:required|needed|necessary)|(?:required|needed|necessary) (?:to|for|in|with|as)|during|while|until|after(?![ -]?market)|up to|limited to|max(?:imum)?|(?:no )?(?:larger|longer|more|less|older|greater) than|in the event|with (?:an?|the) covered|for (?:an? )?covered (?:repair|breakdown)s?|without|not (?:specifically |otherwise )?(?:listed|named|mentioned|specified)`,
   except: String.raw`except(?:ing| for)?|excluding|excl\b\.?|but (?:not|no|excluding)|other than|with the exception of|apart from|not including|do(?:es)? not include|(?<=(?:^|[,;])\s*)not?(?= )`,
-  cause: String.raw`caused|due to|result(?:s|ing)? (?:of|from)|as a result|arising|because of|attributable to|damaged (?:by|due|from|with|in|as|through)|failure to|from|by`,
+  cause: String.raw`caused|due to|result(?:s|ing)? (?:of|from)|as a result|arising|because of|attributable to|damaged (?:by|due|from|with|in|as|through)|failure to|from|by|against`,
   remark: String.raw`that|which|is|are|was|were|will|shall|must|may|has|have`,
   within: String.raw`(?:(?:contained|located|housed|included|found) )?(?:within|inside(?: of)?(?= the))|(?:contained|located|housed) in|internal to`,
   preposition: String.raw`(?<!-)(?:in|of|for|on|to|with|at|under)(?!-)`,
@@ -84,6 +84,10 @@ function splitRuns(text: string, sentence: Span, side: Side) {
   let open: Run = { link: 'start', start: sentence.start, textStart: sentence.start, end: sentence.end, side };
   const runs = [open];
   markers.forEach((marker, at) => {
+    const isSwallowed = isQualifier(open) && (isQualifier(marker) || ['within', 'preposition'].includes(marker.link));
+    if (isSwallowed && text.charAt(marker.textStart - 1) === ':') {
+      Object.assign(marker, { link: 'colon', start: marker.textStart - 1 });
+    }
     if (isQualifier(open) ? !endsQualifier(open, marker, at) : marker.link === 'comma') return;
     open.end = marker.start;
     runs.push((open = marker));

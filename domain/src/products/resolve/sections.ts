@@ -1,15 +1,16 @@
-import { hasClass, type Part } from '../../parts/catalog';
+import { hasClass, type Part, systemsOf } from '../../parts/catalog';
 import { findMentions } from '../../parts/names';
 import { tokenize } from '../../parts/tokens';
 import { type Clause, clausesAt, quotedWords } from '../clauses';
 import type { Benefit, ProductInput } from '../schemas';
 import type { Quote } from '../table';
-import { contextOf, NO_CONTEXT, systemsOf } from './context';
-import { demote, type Finding, hasParts, OPTION } from './findings';
-import type { Side } from './meaning';
+import { contextOf, NO_CONTEXT } from './context';
+import { demote, type Finding, hasParts, OPTION, partsOf } from './findings';
+import { isMajorUnit, type Side } from './meaning';
 import { NO_MEANING } from './phrases';
+import type { Scope } from './sentence-reader';
 import { splitSentences, trimmed, withoutNoise } from './sentences';
-import { readStatement, type Scope } from './statement';
+import { readStatement } from './statement';
 
 /** A sentence that names no part, and puts a condition on the others. */
 const REFERS_BACK = /^\W*(the above|these|they|all of the above|covered only|only (if|when)|applies only)\b/i;
@@ -28,10 +29,13 @@ function makeConditional(findings: Finding[], condition: Quote): void {
   }
 }
 
-/** An exclusion that is about a cause names some things only in passing. */
+/** An exclusion that is about a cause or a circumstance names some things only in passing. */
 function withoutIncidental(findings: Finding[], text: string): Finding[] {
   const causes = [...new Set(findings.flatMap((finding) => finding.causes))];
-  if (causes.length === 0) return findings;
+  const isProse = findings.some(({ conditional, state }) => conditional || state === 'unplaced');
+  const isMentioned = ({ side, precision, parts }: Finding) =>
+    side === 'excluded' && precision === 'system' && isMajorUnit(parts);
+  if (causes.length === 0) return isProse ? findings.filter((finding) => !isMentioned(finding)) : findings;
   const gradual = causes.filter((cause) => hasClass(cause, 'arguable'));
   return findings.flatMap((finding) => {
     const { side, parts, precision, start, end } = finding;
@@ -61,7 +65,9 @@ function readClause({ path, text: written }: Clause, outer: Scope) {
     if (opening && /^\s*\(/.test(words) && all.length === 0) general = opening;
     else if (
       named.length === 0 &&
-      (OPTION.test(words) || /\b(plans?|tier|level) only\W*$/i.test(words) || (opening && REFERS_BACK.test(words)))
+      (OPTION.test(words) ||
+        /\b(plans?|tier|level|installed|fitted) only\W*$/i.test(words) ||
+        (opening && REFERS_BACK.test(words)))
     ) {
       if (all.some(hasParts)) makeConditional(all, [path, start, end]);
       else general = [path, start, end];
@@ -121,40 +127,48 @@ function readSystem({ name, parts }: ProductInput['systems'][number], at: number
   return [...headed.filter((finding) => !finding.parts.some(isListed)), ...findings];
 }
 
-/** A benefit gives what its name says, and any roadside help that its description lists. */
-function readBenefit({ name, description }: Benefit, at: number): Finding[] {
+/**
+ * A benefit gives what its name says, and any roadside help that its description lists.
+ * One named for a part that is `listed` anyway is only that part's cap.
+ */
+function readBenefit({ name, description }: Benefit, at: number, listed: Set<Part>): Finding[] {
   const terms: Quote = [`benefits.${at}.description`, 0, description?.length ?? 0];
-  const conditional = /\b(if|when|only|unless|provided|due to|caused by)\b/i.test(description ?? '');
+  const hasCondition = /\b(if|when|only|unless|provided|due to|caused by)\b/i.test(description ?? '');
+  const isService = (part: Part) => hasClass(part, 'service', 'maintenance');
   const mentioned = (path: string, text: string, isWanted: (part: Part) => boolean) =>
-    findMentions(tokenize(text)).flatMap(({ entry, words }): Finding[] => {
+    findMentions(tokenize(text)).flatMap(({ entry }): Finding[] => {
       const parts = entry.parts.filter((part) => entry.kind !== 'cause' && isWanted(part));
       const isGroup = entry.kind === 'system' || entry.kind === 'class';
       if (isGroup && !parts.every(isRoadside)) return [];
-      const meaning = { ...NO_MEANING, parts, causes: [], words };
+      const conditional = !parts.every(isRoadside) && (hasCondition || !parts.every(isService));
+      const condition = conditional && description ? terms : undefined;
       const place = { path, start: 0, end: text.length, joined: false };
-      const condition = conditional && !parts.every(isRoadside) ? { conditional, condition: terms } : {};
-      return [
-        {
-          ...meaning,
-          ...place,
-          ...condition,
-          side: 'covered',
-          state: 'placed',
-          precision: isGroup ? 'class' : 'named',
-        },
-      ];
+      const meaning = {
+        ...NO_MEANING,
+        parts,
+        causes: [],
+        precision: isGroup ? ('class' as const) : ('named' as const),
+      };
+      return [{ ...meaning, ...place, conditional, condition, side: 'covered', state: 'placed' }];
     });
-  return [...mentioned(`benefits.${at}.name`, name, () => true), ...mentioned(terms[0], description ?? '', isRoadside)];
+  return [
+    ...mentioned(`benefits.${at}.name`, name, (part) => isService(part) || !listed.has(part)),
+    ...mentioned(terms[0], description ?? '', isRoadside),
+  ];
 }
 
 const isRoadside = ({ system }: Part) => system === 'roadside';
 
 /** Everything that a product's wording says of parts and causes. */
 export function readFindings(product: ProductInput): Finding[] {
-  const findings = [
+  const listings = [
     ...clausesAt('covered', product.covered).flatMap((clause) => readAlone(clause, 'covered')),
     ...product.systems.flatMap(readSystem),
-    ...product.benefits.flatMap(readBenefit),
+  ];
+  const listed = new Set(partsOf(listings));
+  const findings = [
+    ...listings,
+    ...product.benefits.flatMap((benefit, at) => readBenefit(benefit, at, listed)),
     ...clausesAt('excluded', product.excluded).flatMap((clause) => readAlone(clause, 'excluded')),
   ];
   // "Gold and Platinum only" is no condition on the product named Gold.

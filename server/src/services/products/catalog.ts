@@ -25,7 +25,7 @@ const wordingOf = (terms: ProductInput) => JSON.stringify({ ...terms, placements
 /** Adds a revision if the wording is new; contracts already sold keep theirs. New placements amend the newest. */
 export async function publishProduct(ctx: Context, actor: string, code: string, input: ProductInput) {
   refuseIfAny(placementErrors(input));
-  const columns = { terms: JSON.stringify(input), ...tableColumns(input) };
+  const columns = { terms: JSON.stringify(input), ...(await tableColumns(input)) };
   return ctx.db.transaction().execute(async (trx) => {
     const newest = await newestRow(trx, code);
     if (newest?.terms === columns.terms) return { created: false, product: toProduct(newest) };

@@ -1,12 +1,22 @@
 import { setImmediate as yieldToRequests } from 'node:timers/promises';
 
-import { HOUR_MS, type ProductInput } from '@warranty-garage/domain';
+import { type CoverageTable, HOUR_MS, type ProductInput } from '@warranty-garage/domain';
 import { resolveProduct, RESOLVER_VERSION } from '@warranty-garage/domain/products/resolve/resolve-product';
 
 import type { Sweep } from '../../core/outbox';
+import { workerPool } from '../../core/workers';
 
-export const tableColumns = (terms: ProductInput) => ({
-  coverageTable: JSON.stringify(resolveProduct(terms)),
+/** About twice a real contract. Longer wording is worth starting a thread for. */
+const LONG_WORDING = 30_000;
+
+async function resolve(terms: ProductInput): Promise<CoverageTable> {
+  if (JSON.stringify(terms).length < LONG_WORDING) return resolveProduct(terms);
+  const pool = workerPool<ProductInput, CoverageTable>('resolve-product');
+  return pool.run(terms).finally(() => pool.destroy());
+}
+
+export const tableColumns = async (terms: ProductInput) => ({
+  coverageTable: JSON.stringify(await resolve(terms)),
   resolverVersion: RESOLVER_VERSION,
 });
 
@@ -19,9 +29,10 @@ export const resolveOutdatedProducts: Sweep = {
     for (const { id } of await outdated.select('id').execute()) {
       const row = await outdated.select(['terms', 'edition']).where('id', '=', id).executeTakeFirst();
       if (!row) continue;
+      const columns = await tableColumns(JSON.parse(row.terms) as ProductInput);
       await db
         .updateTable('products')
-        .set({ ...tableColumns(JSON.parse(row.terms) as ProductInput), edition: row.edition + 1 })
+        .set({ ...columns, edition: row.edition + 1 })
         .where('id', '=', id)
         .where('edition', '=', row.edition)
         .execute();

@@ -25,3 +25,10 @@ it('resolves a revision from 0.1.0 without changing its wording, and tells phone
   ]);
   expect((await owner.get('/contracts')).body).toMatchObject([{ productEdition: 1 }]);
 });
+
+it('resolves long wording, in a thread, to a table no larger for its repeats', async () => {
+  const { admin } = await testServer();
+  const excluded = ['Batteries, glass and shock absorbers'];
+  const long = await publishProduct(admin, 'LONG', { excluded: Array(900).fill(excluded[0]) });
+  expect(long.table).toEqual((await publishProduct(admin, 'SHORT', { excluded })).table);
+});

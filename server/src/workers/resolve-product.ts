@@ -1,0 +1,1 @@
+export { resolveProduct as default } from '@warranty-garage/domain/products/resolve/resolve-product';
