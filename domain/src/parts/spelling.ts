@@ -32,13 +32,15 @@ function isLikelySlip(typed: string, word: string, edits: number): boolean {
 function correction(typed: string, isLast: boolean): string | undefined {
   const known = knownWords();
   if (typed.length < SHORTEST_WORD || known.has(typed) || EVERYDAY.test(typed) || /\d/.test(typed)) return undefined;
+  const completions = isLast ? [...known.atPrefix(typed).keys()] : [];
+  const completion = completions.find((word) => (nameOfWords([word])?.entry.kind ?? 'cause') !== 'cause');
+  if (completion) return completion;
   const stem = stemOf(typed);
   if (symptomCues().some(({ stems }) => stems.some((slot) => slot.includes(stem)))) return undefined;
   const [slip] = [...known.fuzzyGet(typed, 2)]
     .filter(([word, [, edits]]) => isLikelySlip(typed, word, edits))
     .sort(([, [, a]], [, [, b]]) => a - b);
-  const completions = isLast ? [...known.atPrefix(typed).keys()] : [];
-  return completions.find((word) => (nameOfWords([word])?.entry.kind ?? 'cause') !== 'cause') ?? slip?.[0];
+  return slip?.[0];
 }
 
 /** The text with misspelled catalog words mended, and its last word completed while it is being typed. */

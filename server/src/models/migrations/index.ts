@@ -15,6 +15,7 @@ import * as assetChanges from './0012-assets';
 import * as claimReadMarks from './0013-claim-read-marks';
 import * as operations from './0014-operations';
 import * as office from './0015-office';
+import * as coverageTables from './0016-coverage-tables';
 import * as textVersions from './0017-text-versions';
 
 /** Applied in name order. A released migration is never edited: add one after it. */
@@ -34,5 +35,6 @@ export const migrations: Record<string, Migration> = {
   '0013-claim-read-marks': claimReadMarks,
   '0014-operations': operations,
   '0015-office': office,
+  '0016-coverage-tables': coverageTables,
   '0017-text-versions': textVersions,
 };
