@@ -22,7 +22,7 @@ export function CopyRow({ contract }: { contract: Contract }) {
       icon="contract"
       title={words.view}
       subtitle={status === 'cached' ? words.kept : words.size(format.fileSize(copy.sizeBytes))}
-      onPress={() => open(copy).catch((error) => showToast(errorMessage(error)))}
+      onPress={() => open(copy).catch((error) => showToast(errorMessage(error), 'bad'))}
     />
   );
 }

@@ -9,6 +9,7 @@ import { useOnline } from '@/hooks/useOnline';
 import { t } from '@/i18n';
 import { isApiError } from '@/services/api/errors';
 
+import { Announcement } from '@/components/ui/Announcement';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
 import { EmptyState, ErrorState, LoadingState } from '@/components/ui/States';
@@ -34,12 +35,14 @@ function Hits({ asset, manuals, query, results }: Props & { results: ManualResul
   const places = useManualPlaces(asset.id);
   const { openPage, openText } = useOpenManual(asset.id);
   const { hits, total, isGoodMatch } = results;
+  const summary = isGoodMatch ? words.found(total) : words.partial;
 
   return (
     <Column gap="gap">
-      <Text variant="caption" aria-live="polite">
-        {isGoodMatch ? words.found(total) : words.partial}
+      <Text variant="caption" role="status">
+        {summary}
       </Text>
+      <Announcement message={summary} />
       {hits.map((found, rank) => {
         const manual = manuals.find(({ id }) => id === found.manualId);
         if (!manual?.file) return null;
