@@ -91,13 +91,13 @@ export const linkSentPage = (authorization: Authorization): Page => ({
 const RESET_SCRIPT = `
 const form = document.forms[0];
 async function readToken() {
-  const token = new URLSearchParams(location.hash.slice(1)).get('token') ?? form.token.value;
+  const token = new URLSearchParams(location.hash.slice(1)).get('token') ?? '';
   form.token.value = token;
   const reply = await fetch('/auth/reset-password/check', { method: 'POST', body: new URLSearchParams({ token }) });
   if (reply.status === 410) form.submit();
 }
 addEventListener('hashchange', readToken);
-readToken();`;
+if (!form.token.value) readToken();`;
 
 export const resetPasswordPage = (token = '', refusal?: Refusal): Page => ({
   title: 'Choose a new password',

@@ -98,7 +98,9 @@ function setPassword(ctx: Context, tokenHash: string, passwordHash: string): Pro
 export async function resetPassword(ctx: Context, token: string, form: unknown): Promise<void> {
   const tokenHash = hashToken(token);
   const { usedAt } = await findLink(ctx, tokenHash);
-  const { password } = z.object({ password: newPasswordSchema }).parse(form);
+  const typed = z.object({ password: newPasswordSchema }).safeParse(form);
+  if (!typed.success) throw usedAt ? linkExpired() : typed.error;
+  const { password } = typed.data;
   if (!usedAt && (await setPassword(ctx, tokenHash, await hashPassword(password)))) return;
 
   // Limited, so that a used link can't be used to guess the new password.
