@@ -9,6 +9,7 @@ import type { FastifyRequest } from 'fastify';
 
 import type { Context } from './context';
 import { knownFields } from './known-fields';
+import { paced } from './paced';
 import { invalid, Problem } from './problems';
 import type { Settings } from './settings';
 
@@ -46,7 +47,7 @@ export async function withTempFile<Result>(
 
 async function save(part: MultipartFile, target: string, maxBytes: number): Promise<UploadedFile> {
   const output = createWriteStream(target, { mode: 0o600 });
-  await pipeline(part.file, output);
+  await pipeline(part.file, paced, output);
   if (part.file.truncated) {
     throw new Problem(413, 'too_large', `That file is too large. The limit is ${maxBytes / BYTES_PER_MB} MB.`);
   }

@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { createReadStream } from 'node:fs';
 
 import type { Job } from '../core/outbox';
+import { paced } from '../core/paced';
 import { backupIsRunning } from './backup/lease';
 
 export interface StoredFile {
@@ -14,7 +15,7 @@ export interface StoredFile {
 
 export async function contentHash(path: string): Promise<string> {
   const hash = createHash('sha256');
-  for await (const chunk of createReadStream(path)) hash.update(chunk as Buffer);
+  for await (const chunk of paced(createReadStream(path))) hash.update(chunk);
   return hash.digest('hex');
 }
 
