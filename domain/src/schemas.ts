@@ -8,6 +8,7 @@ export * from './common/problem';
 export * from './contracts/schemas';
 export * from './documents/schemas';
 export * from './manuals/schemas';
+export * from './products/benefit-schemas';
 export * from './products/schemas';
 export * from './readings/connect';
 export * from './readings/schemas';

@@ -33,6 +33,12 @@ export function stepsAhead(status: ClaimStatus): ClaimStatus[] {
 export const denialOf = ({ events }: Pick<Claim, 'events'>): ClaimEvent | undefined =>
   events.find(({ status }) => status === 'denied');
 
+/** What a claim counts against a cap: what was paid, else what was approved. A zero before the payment is no payment. */
+export function countedAmount(claim: Pick<Claim, 'status' | 'approvedAmount' | 'paidAmount'>): number | null {
+  const paid = claim.status === 'approved' ? claim.paidAmount || null : claim.paidAmount;
+  return paid ?? claim.approvedAmount;
+}
+
 const UNREAD_MAX_AGE_DAYS = 90;
 
 /** How many of a claim's events count as read. The owner's own submission does, and so does a long-closed claim. */

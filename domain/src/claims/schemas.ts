@@ -11,7 +11,7 @@ import {
   storable,
 } from '../common/fields';
 import { characterCount } from '../common/text';
-import { benefitUsesSchema } from '../products/schemas';
+import { benefitUsesSchema } from '../products/benefit-schemas';
 import { MAX_CLAIM_PHOTOS, MAX_DESCRIPTION_LENGTH, MAX_PHOTOS_AT_ONCE, MIN_DESCRIPTION_LENGTH } from './limits';
 
 export const CLAIM_STATUSES = ['submitted', 'in_review', 'approved', 'denied', 'paid', 'closed'] as const;

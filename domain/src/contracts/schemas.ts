@@ -11,7 +11,8 @@ import {
   requiredText,
   storable,
 } from '../common/fields';
-import { benefitTotalSchema, productCodeSchema, productSchema } from '../products/schemas';
+import { balanceSchema, benefitTotalSchema, claimTotalSchema } from '../products/benefit-schemas';
+import { productCodeSchema, productSchema } from '../products/schemas';
 
 export const CONTRACT_STATUSES = ['pending', 'active', 'expired', 'cancelled'] as const;
 
@@ -57,6 +58,7 @@ export const contractSummarySchema = z.object({
   productId: z.string().nullable(),
   productEdition: z.int().optional().describe('The product’s `edition`. Fetch the product again when it changes.'),
   benefitTotals: z.array(benefitTotalSchema),
+  claimTotals: z.array(claimTotalSchema).optional(),
   sample: z.boolean(),
   syncedAt: instantSchema,
 });
@@ -97,6 +99,7 @@ export const adminContractSchema = contractSchema.omit({ assetId: true, sample: 
   sellingDealer: z.string().nullable(),
   retailPrice: z.number().nullable(),
   lienholder: z.string().nullable(),
+  balances: z.array(balanceSchema),
   copyWithheld: z.boolean().describe('The copy is an earlier holder’s, so only staff get it.'),
   link: z.object({ status: z.enum(['active', 'suspended']), linkedAt: instantSchema, email: z.string() }).nullable(),
 });

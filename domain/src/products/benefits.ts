@@ -1,26 +1,44 @@
 import { type Day, fromMinorUnits, looseKey, plusMonths, toMinorUnits } from '../common';
-import type { Benefit, BenefitCap, BenefitTotal, BenefitUse, Product } from './schemas';
+import type { Balance, Benefit, BenefitCap, BenefitTotal, ClaimTotal } from './benefit-schemas';
 
-export interface CapBalance extends BenefitCap {
-  used: number;
-  left: number;
-  /** The day that a yearly cap starts afresh, if the contract runs that long. */
-  renewsOn: Day | null;
-}
+export type CapBalance = Omit<Balance, 'benefit'>;
 
-export interface BenefitBalance extends Omit<Benefit, 'caps'> {
+/** A benefit, or a system that has caps of its own. */
+export type ContractBenefit = Benefit & { isSystem?: true };
+
+export interface BenefitBalance extends Omit<ContractBenefit, 'caps'> {
   caps: CapBalance[];
   /** One of its caps has nothing left. */
   usedUp: boolean;
 }
 
-interface Benefited {
+export interface ProductBenefits {
+  benefits: Benefit[];
+  systems: { name: string; caps?: BenefitCap[] }[];
+}
+
+/** The parts of a contract that decide its caps. */
+export interface BenefitTerms {
   startDate: Day;
   endDate: Day;
   benefits: string[];
-  benefitTotals: BenefitTotal[];
-  product: Pick<Product, 'benefits'> | null;
+  product: ProductBenefits | null;
 }
+
+export interface LedgerTotals {
+  benefitTotals: BenefitTotal[];
+  /** Missing from a contract that 0.1.0 cached. */
+  claimTotals?: ClaimTotal[];
+}
+
+export type Quantities = Omit<ClaimTotal, 'year'>;
+
+const FIELD_OF_UNIT = { money: 'amount', days: 'days', visits: 'visits', tires: 'tires' } as const;
+
+export const addMoney = (a: number, b: number): number => fromMinorUnits(toMinorUnits(a) + toMinorUnits(b));
+
+export const sumInUnit = (rows: Quantities[], unit: BenefitCap['unit']): number =>
+  rows.reduce((sum, row) => addMoney(sum, row[FIELD_OF_UNIT[unit]] ?? 0), 0);
 
 const anniversary = (startDate: Day, year: number) => plusMonths(startDate, 12 * year);
 
@@ -30,55 +48,45 @@ export function contractYear(startDate: Day, day: Day): number {
   return Math.max(0, anniversary(startDate, years) > day ? years - 1 : years);
 }
 
-const addMoney = (a: number, b: number) => fromMinorUnits(toMinorUnits(a) + toMinorUnits(b));
-
-/** Sums claims' uses by benefit and contract year, so that a phone can work out any day's balance offline. */
-export function totalBenefitUses(startDate: Day, uses: (BenefitUse & { lossDate: Day })[]): BenefitTotal[] {
-  const totals = new Map<string, BenefitTotal>();
-  for (const { benefit, lossDate, amount, days, visits } of uses) {
-    const year = contractYear(startDate, lossDate);
-    const key = `${year} ${benefit}`;
-    const sum = totals.get(key) ?? { amount: 0, days: 0, visits: 0 };
-    totals.set(key, {
-      benefit,
-      year,
-      amount: addMoney(sum.amount, amount),
-      days: sum.days + days,
-      visits: sum.visits + visits,
-    });
+/** Everything that a claim can name: the product's benefits, its capped systems, then the contract's plain benefits. */
+export function contractBenefits({ product, benefits }: Pick<BenefitTerms, 'product' | 'benefits'>): ContractBenefit[] {
+  const plain = (name: string): Benefit => ({ name, description: null, caps: [], limitsAll: false });
+  const systems = (product?.systems ?? []).flatMap(({ name, caps }): ContractBenefit[] =>
+    caps?.length ? [{ ...plain(name), caps, isSystem: true }] : [],
+  );
+  const byName = new Map<string, ContractBenefit>();
+  for (const benefit of [...(product?.benefits ?? []), ...systems, ...benefits.map(plain)]) {
+    const first = byName.get(looseKey(benefit.name));
+    byName.set(looseKey(benefit.name), first ? { ...first, caps: [...first.caps, ...benefit.caps] } : benefit);
   }
-  return [...totals.values()];
+  return [...byName.values()];
 }
 
-const FIELD_OF_UNIT = { money: 'amount', days: 'days', visits: 'visits' } as const;
-
-/** The figures that a use leaves out although a running total needs them, which would overstate what is left. */
-export function uncountedFields(use: BenefitUse, benefits: Benefit[]): ('amount' | 'days')[] {
-  const caps = benefits.filter(({ name, limitsAll }) => limitsAll || name === use.benefit).flatMap(({ caps }) => caps);
-  const isTotalled = (field: string) => caps.some(({ unit, per }) => per !== 'claim' && FIELD_OF_UNIT[unit] === field);
-  return (['amount', 'days'] as const).filter((field) => use[field] === 0 && isTotalled(field));
+/** What a yearly or term cap has counted, as of a contract year. */
+export function capUsed(totals: LedgerTotals, benefit: Benefit, { unit, per }: BenefitCap, year: number): number {
+  const key = looseKey(benefit.name);
+  const rows = benefit.limitsAll
+    ? (totals.claimTotals ?? totals.benefitTotals)
+    : totals.benefitTotals.filter((total) => looseKey(total.benefit) === key);
+  const inPeriod = rows.filter((row) => per === 'term' || (per === 'year' && row.year === year));
+  return sumInUnit(inPeriod, unit);
 }
 
-function capBalance(cap: BenefitCap, totals: BenefitTotal[], contract: Benefited, today: Day): CapBalance {
-  const year = contractYear(contract.startDate, today < contract.endDate ? today : contract.endDate);
-  const counted = cap.per === 'claim' ? [] : totals.filter((total) => cap.per === 'term' || total.year === year);
-  const used = counted.reduce((sum, total) => addMoney(sum, total[FIELD_OF_UNIT[cap.unit]]), 0);
-  const renewal = anniversary(contract.startDate, year + 1);
-  const renewsOn = cap.per === 'year' && renewal <= contract.endDate ? renewal : null;
-  return { ...cap, used, left: Math.max(0, addMoney(cap.limit, -used)), renewsOn };
-}
-
-/** The product's benefits with what is left of each cap, then the contract's own plain ones. */
-export function benefitBalances(contract: Benefited, today: Day): BenefitBalance[] {
-  const ofProduct = contract.product?.benefits ?? [];
-  const named = new Set(ofProduct.map(({ name }) => looseKey(name)));
-  const plain = [...new Set(contract.benefits)]
-    .filter((name) => !named.has(looseKey(name)))
-    .map((name): Benefit => ({ name, description: null, caps: [], limitsAll: false }));
-  return [...ofProduct, ...plain].map((benefit) => {
-    const key = looseKey(benefit.name);
-    const totals = contract.benefitTotals.filter((total) => benefit.limitsAll || looseKey(total.benefit) === key);
-    const caps = benefit.caps.map((cap) => capBalance(cap, totals, contract, today));
+/** Each of `contractBenefits`, with what is left of its caps today. */
+export function benefitBalances(contract: BenefitTerms & LedgerTotals, today: Day): BenefitBalance[] {
+  const { startDate, endDate } = contract;
+  const year = contractYear(startDate, today < endDate ? today : endDate);
+  const renewal = anniversary(startDate, year + 1);
+  return contractBenefits(contract).map((benefit) => {
+    const caps = benefit.caps.map((cap): CapBalance => {
+      const used = capUsed(contract, benefit, cap, year);
+      const renewsOn = cap.per === 'year' && renewal <= endDate ? renewal : null;
+      return { ...cap, used, left: Math.max(0, addMoney(cap.limit, -used)), renewsOn };
+    });
     return { ...benefit, caps, usedUp: caps.some(({ left }) => left === 0) };
   });
 }
+
+/** One row for each cap. */
+export const capBalances = (contract: BenefitTerms & LedgerTotals, today: Day): Balance[] =>
+  benefitBalances(contract, today).flatMap(({ name, caps }) => caps.map((cap) => ({ benefit: name, ...cap })));

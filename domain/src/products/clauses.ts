@@ -45,3 +45,9 @@ export function quotedBenefit({ benefits }: ProductInput, [path]: Quote) {
   const [field, at] = path.split('.');
   return field === 'benefits' ? benefits[Number(at)] : undefined;
 }
+
+/** The system that a quote is from, if any. */
+export function quotedSystem({ systems }: ProductInput, [path]: Quote) {
+  const [field, at] = path.split('.');
+  return field === 'systems' ? systems[Number(at)] : undefined;
+}

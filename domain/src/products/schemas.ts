@@ -1,7 +1,8 @@
 import * as z from 'zod';
 
 import { looseKey } from '../common';
-import { amountSchema, instantSchema, odometerKmSchema, requiredText } from '../common/fields';
+import { instantSchema, odometerKmSchema, requiredText } from '../common/fields';
+import { benefitSchema, capsSchema, clauseSchema, countSchema, MAX_BENEFITS } from './benefit-schemas';
 import { coverageTableSchema } from './table';
 
 export const PRODUCT_KINDS = [
@@ -19,48 +20,14 @@ export const PRODUCT_KINDS = [
 ] as const;
 
 const MAX_PRODUCT_TERMS = 5000;
-/** Room for a whole section of a contract, pasted as one text. */
-const MAX_CLAUSE_LENGTH = 20_000;
 const MAX_PLACEMENTS = 500;
-const MAX_BENEFITS = 50;
-const MAX_COUNT = 10_000;
 
 export const productCodeSchema = requiredText(40, 'Give the product code.').toUpperCase();
 
 /** Unlike `optional`, it also describes replies, which the same shapes serve. */
 const orNull = <Schema extends z.ZodType>(schema: Schema) => schema.nullable().default(null as never);
 
-const clauseSchema = requiredText(MAX_CLAUSE_LENGTH);
 const termsSchema = z.array(clauseSchema, 'Give a list of terms.').max(MAX_PRODUCT_TERMS);
-const benefitNameSchema = requiredText(120, 'Name the benefit.');
-const countSchema = z.int('Give a whole number.').min(0).max(MAX_COUNT);
-
-const capSchema = z
-  .strictObject({
-    unit: z.enum(['money', 'days', 'visits']),
-    limit: amountSchema.positive('A cap is more than zero.'),
-    /** A year runs from the contract's start date or its anniversary. */
-    per: z.enum(['claim', 'year', 'term']),
-  })
-  .refine(({ unit, limit }) => unit === 'money' || Number.isInteger(limit), {
-    path: ['limit'],
-    error: 'Days and visits are whole numbers.',
-  });
-
-const benefitSchema = z.strictObject({
-  name: benefitNameSchema,
-  description: orNull(clauseSchema),
-  caps: z
-    .array(capSchema)
-    .max(6)
-    .refine(
-      (caps) => new Set(caps.map(({ unit, per }) => `${unit} ${per}`)).size === caps.length,
-      'Two caps have the same unit and period.',
-    )
-    .default([]),
-  /** Its caps limit everything that the product pays, such as a key plan's yearly sum. */
-  limitsAll: z.boolean().default(false),
-});
 
 const phoneSchema = z.strictObject({
   purpose: z.enum(['authorization', 'claims', 'roadside', 'service']),
@@ -84,7 +51,7 @@ const productShape = {
   covered: termsSchema.default([]),
   /** More covered terms, grouped. A system without parts is covered as a whole. */
   systems: z
-    .array(z.strictObject({ name: requiredText(120), parts: termsSchema.default([]) }))
+    .array(z.strictObject({ name: requiredText(120), parts: termsSchema.default([]), caps: capsSchema.optional() }))
     .max(200)
     .default([]),
   excluded: termsSchema.default([]),
@@ -131,31 +98,8 @@ export const productHeadingSchema = productSchema
   .pick({ code: true, name: true, kind: true, revision: true })
   .extend({ publishedAt: instantSchema });
 
-/** What one claim used of one benefit. Strict, since a misspelled `amount` would count as nothing. */
-export const benefitUseSchema = z.strictObject({
-  benefit: benefitNameSchema,
-  amount: amountSchema.default(0),
-  days: countSchema.default(0),
-  visits: countSchema.default(1),
-});
-
-export const benefitUsesSchema = z.array(benefitUseSchema).max(MAX_BENEFITS);
-
-/** What all claims used of one benefit in one contract year, counted from 0. */
-export const benefitTotalSchema = z.object({
-  benefit: z.string(),
-  year: z.int(),
-  amount: z.number(),
-  days: z.int(),
-  visits: z.int(),
-});
-
 export type ProductKind = (typeof PRODUCT_KINDS)[number];
 export type ProductInput = z.infer<typeof productInputSchema>;
 export type Product = z.infer<typeof productSchema>;
 export type ProductHeading = z.infer<typeof productHeadingSchema>;
-export type Benefit = Product['benefits'][number];
-export type BenefitCap = Benefit['caps'][number];
 export type ProductPhone = Product['phones'][number];
-export type BenefitUse = z.infer<typeof benefitUseSchema>;
-export type BenefitTotal = z.infer<typeof benefitTotalSchema>;

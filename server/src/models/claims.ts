@@ -35,6 +35,14 @@ export interface ClaimTables {
   /** `eventsRead` is how many of the claim's events its owner has read. */
   claims: ClaimRow & { eventsRead: Generated<number> };
   claimEvents: ClaimEvent & { claimId: string; position: number };
+  benefitUses: {
+    claimId: string;
+    benefit: string;
+    amountMinor: number;
+    days: number;
+    visits: number;
+    tires: number | null;
+  };
   /** `copiedFrom` is the glovebox document that this one is a copy of, which may be gone. */
   claimFiles: { claimId: string; position: number; documentId: string; copiedFrom: string | null };
 }

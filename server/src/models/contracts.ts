@@ -71,13 +71,4 @@ export interface ContractTables {
     linkedAt: string;
     suspendedAt: string | null;
   };
-  benefitUses: {
-    claimId: string;
-    benefit: string;
-    contractId: string;
-    lossDate: string;
-    amountMinor: number;
-    days: number;
-    visits: number;
-  };
 }

@@ -3,23 +3,20 @@ import { describe, expect, it } from 'vitest';
 
 import { aContract, TODAY } from '../../../test/contracts';
 import { plusDays } from '../../common';
-import { benefitBalances, contractYear, totalBenefitUses } from '../benefits';
+import { benefitBalances, contractYear } from '../benefits';
+import { ledgerTotals } from '../ledger';
 import { authorizationPhone } from '../traits';
 
 const START = '2025-03-17';
 const use = (lossDate: string, amount: number, benefit = 'Rental') => ({
-  benefit,
+  claimId: `${benefit} ${lossDate}`,
   lossDate,
   amount,
-  days: 2,
-  visits: 1,
+  uses: [{ benefit, amount, days: 2, visits: 1 }],
 });
 
 function rental(caps: object[], uses: ReturnType<typeof use>[], today = TODAY) {
-  const contract = aContract(
-    { benefitTotals: totalBenefitUses(START, uses) },
-    { benefits: [{ name: 'Rental', caps }] },
-  );
+  const contract = aContract(ledgerTotals(START, uses), { benefits: [{ name: 'Rental', caps }] });
   return benefitBalances(contract, today)[0]!;
 }
 

@@ -1,5 +1,5 @@
 import type { Asset } from '../../assets/schemas';
-import type { Day } from '../../common';
+import { type Day, looseKey } from '../../common';
 import type { Contract } from '../../contracts/schemas';
 import { contractStanding, type ContractStanding, outdatedContractOdometer } from '../../contracts/standing';
 import { type OutdatedOdometer, outdatedOdometer } from '../../limits';
@@ -8,7 +8,8 @@ import { findMentions } from '../../parts/names';
 import { tokenize } from '../../parts/tokens';
 import { type RatedCoverage, rateCoverages } from '../../warranty/badge';
 import { type BenefitBalance, benefitBalances } from '../benefits';
-import { quotedBenefit } from '../clauses';
+import { quotedBenefit, quotedSystem } from '../clauses';
+import type { Quote } from '../table';
 import { factoryUsuallyCovers } from './factory';
 import { SPECIALTIES } from './kinds';
 import { indexOf, lookUp, type Outcome, type ResolvedProduct, type TermsVerdict } from './look-up';
@@ -90,13 +91,26 @@ function stateVerdict({ verdict, standing, outdated, benefits }: ContractAnswer)
   return outdated && (outdated.probablyPassed || outdated.estimatedKm === null) ? 'check_odometer' : verdict;
 }
 
+function benefitsFor(question: Question, contract: Contract, quote: Quote | undefined, today: Day): BenefitBalance[] {
+  const { product } = contract;
+  const system = product && quote && quotedSystem(product, quote);
+  const quoted = looseKey((system ?? (product && quote && quotedBenefit(product, quote)))?.name ?? '');
+  // A part that one system lists is under that system's cap, and no other's.
+  return benefitBalances(contract, today).filter(
+    ({ name, limitsAll, isSystem }) =>
+      limitsAll || looseKey(name) === quoted || (!(isSystem && system) && isAbout(name, question)),
+  );
+}
+
+/** The deductible of the benefit that answers, where it has its own. */
+export const benefitDeductible = ({ benefits }: ContractAnswer): number | undefined =>
+  benefits.find(({ deductible, limitsAll }) => deductible !== undefined && !limitsAll)?.deductible ??
+  benefits.find(({ deductible }) => deductible !== undefined)?.deductible;
+
 function contractAnswer(question: Question, contract: Contract, asset: Covered, today: Day): ContractAnswer {
   const outcome = termsOutcome(contract, question);
   const standing = contractStanding(contract, asset.reading?.odometerKm ?? null, today);
-  const quoted = contract.product && outcome.quote && quotedBenefit(contract.product, outcome.quote);
-  const benefits = (mayPay(outcome.verdict) ? benefitBalances(contract, today) : []).filter(
-    ({ name, limitsAll }) => limitsAll || name === quoted?.name || isAbout(name, question),
-  );
+  const benefits = mayPay(outcome.verdict) ? benefitsFor(question, contract, outcome.quote, today) : [];
   const outdated = outdatedContractOdometer(asset, standing, today);
   const answer: ContractAnswer = { payer: 'contract', ...outcome, contract, standing, outdated, benefits };
   return { ...answer, verdict: stateVerdict(answer) };

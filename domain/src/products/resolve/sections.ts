@@ -1,8 +1,9 @@
 import { hasClass, type Part, systemsOf } from '../../parts/catalog';
 import { findMentions } from '../../parts/names';
 import { tokenize } from '../../parts/tokens';
+import type { Benefit } from '../benefit-schemas';
 import { type Clause, clausesAt, quotedWords } from '../clauses';
-import type { Benefit, ProductInput } from '../schemas';
+import type { ProductInput } from '../schemas';
 import type { Quote } from '../table';
 import { contextOf, NO_CONTEXT } from './context';
 import { demote, type Finding, hasParts, OPTION, partsOf } from './findings';

@@ -1,6 +1,7 @@
 import type { Asset } from '@warranty-garage/domain';
 import {
   type Answer,
+  benefitDeductible,
   type ContractAnswer,
   type FactoryAnswer,
   mayPay,
@@ -19,6 +20,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
 import { t } from '@/i18n';
+import { ownDeductibleLine } from '@/lib/benefit-text';
 import { deductibleLine, isWaivedAtSeller, reasonText } from '@/lib/contract-text';
 import { coverageName } from '@/lib/coverage-text';
 import { amountsLeft } from '@/lib/limit-text';
@@ -63,12 +65,16 @@ function ContractCard({ answer, question, asset, leads, factory }: Props<Contrac
   const { contract, standing, verdict, quote, condition, outdated } = answer;
   const isInForce = verdict !== 'not_in_force';
   const advice = leads && adviceFor(answer);
+  const ownDeductible = benefitDeductible(answer);
   const hasDeductible =
-    (mayPay(verdict) && verdict !== 'benefit') || verdict === 'mixed' || question.topic === 'deductible';
-  const deductible = [
-    deductibleLine(contract, format),
-    isWaivedAtSeller(contract) ? t.contracts.deductible.waived : [],
-  ];
+    ownDeductible !== undefined ||
+    (mayPay(verdict) && verdict !== 'benefit') ||
+    verdict === 'mixed' ||
+    question.topic === 'deductible';
+  const deductible =
+    ownDeductible === undefined
+      ? [deductibleLine(contract, format), isWaivedAtSeller(contract) ? t.contracts.deductible.waived : []]
+      : [ownDeductibleLine(ownDeductible, contract.currency, format)];
   return (
     <VerdictCard answer={answer} leads={leads} subject={question.name}>
       {contract.product && quote && isInForce && (

@@ -2,6 +2,7 @@ import type { BenefitBalance, CapBalance } from '@warranty-garage/domain';
 
 import { useFormat } from '@/hooks/useFormat';
 import { t } from '@/i18n';
+import { quantityText } from '@/lib/benefit-text';
 
 import { Column } from '@/components/ui/Layout';
 import { ProgressBar } from '@/components/ui/ProgressBar';
@@ -19,8 +20,7 @@ interface Props {
 /** A benefit's limit for each claim, and a bar for what is left of each longer one. */
 export function BenefitCaps({ benefit, currency, ended }: Props) {
   const format = useFormat();
-  const quantity = ({ unit }: CapBalance, value: number) =>
-    ({ money: () => format.money(value, currency), days: t.contracts.days, visits: words.visits })[unit](value);
+  const quantity = ({ unit }: CapBalance, value: number) => quantityText(unit, value, currency, format);
   const perClaim = benefit.caps.filter(({ per }) => per === 'claim').map((cap) => quantity(cap, cap.limit));
 
   function balance(cap: CapBalance, at: number) {
@@ -48,6 +48,9 @@ export function BenefitCaps({ benefit, currency, ended }: Props) {
 
   return (
     <>
+      {benefit.dailyRate ? (
+        <Text variant="label">{words.perDay(format.money(benefit.dailyRate, currency))}</Text>
+      ) : null}
       {perClaim.length > 0 && <Text variant="label">{words.perClaim(perClaim)}</Text>}
       {benefit.caps.filter(({ per }) => per !== 'claim').map(balance)}
     </>

@@ -17,6 +17,10 @@ export const products = {
   benefits: {
     title: 'Benefits',
     visits: (count: number) => plural(count, 'visit'),
+    tires: (count: number) => plural(count, 'tire'),
+    perDay: (amount: string) => `Up to ${amount} a day`,
+    systemLimits: 'Limits by system',
+    systems: (count: number) => plural(count, 'system'),
     perClaim: (limits: string[]) => `Up to ${limits.join(' and ')} per claim`,
     left: (amount: string) => `${amount} left`,
     usedUp: 'Used up',

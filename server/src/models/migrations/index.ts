@@ -17,6 +17,7 @@ import * as operations from './0014-operations';
 import * as office from './0015-office';
 import * as coverageTables from './0016-coverage-tables';
 import * as textVersions from './0017-text-versions';
+import * as claimLedger from './0019-claim-ledger';
 
 /** Applied in name order. A released migration is never edited: add one after it. */
 export const migrations: Record<string, Migration> = {
@@ -37,4 +38,5 @@ export const migrations: Record<string, Migration> = {
   '0015-office': office,
   '0016-coverage-tables': coverageTables,
   '0017-text-versions': textVersions,
+  '0019-claim-ledger': claimLedger,
 };

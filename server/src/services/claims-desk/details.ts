@@ -5,7 +5,7 @@ import * as z from 'zod';
 import type { Context } from '../../core/context';
 import { found } from '../../core/problems';
 import { hasNumber } from '../claims/records';
-import { benefitUsesOfClaim } from '../contracts/benefit-uses';
+import { benefitUsesOfClaim } from '../claims/benefit-uses';
 import type { StoredFile } from '../stored-files';
 import { deskClaims, deskClaimSchema, selectDeskClaims } from './search';
 
@@ -39,7 +39,7 @@ export async function claimDetails(ctx: Context, claimNumber: string): Promise<C
   const files = await filesOf(ctx, claimNumber);
   return {
     ...claim,
-    benefits: await benefitUsesOfClaim(ctx.db, claim.id),
+    benefits: await benefitUsesOfClaim(ctx.db, claim),
     files: files.map(({ id, fileName, mimeType, sizeBytes }) => ({ id, fileName, mimeType, sizeBytes })),
   };
 }

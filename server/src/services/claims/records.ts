@@ -26,7 +26,7 @@ export function selectClaims(db: Db) {
     .select(['contracts.contractNumber', 'contracts.productName', 'contracts.currency']);
 }
 
-const toAmount = (minor: number | null) => (minor === null ? null : fromMinorUnits(minor));
+export const toAmount = (minor: number | null) => (minor === null ? null : fromMinorUnits(minor));
 
 function toBareRecord(row: ClaimWithContract): ClaimRecord {
   return {

@@ -14,7 +14,7 @@ import type { Context } from '../../core/context';
 import { conflict, refuseIfAny } from '../../core/problems';
 import type { Db } from '../../models/tables';
 import { recordAudit } from '../admin/audit';
-import { recordBenefitUses } from '../contracts/benefit-uses';
+import { recordBenefitUses } from './benefit-uses';
 import { explainTakenNumber, setExternalNumber } from './external-numbers';
 import { claimByNumber, lockClaim } from './records';
 
@@ -49,7 +49,6 @@ export async function updateClaimWithin(
   const steps = stepsOf(claim, update);
   refuseIfAny(claimUpdateErrors(claim, update));
   if (update.externalNumber) await setExternalNumber(trx, claim.claimNumber, update.externalNumber);
-  if (update.benefits) await recordBenefitUses(trx, claim, update.benefits);
 
   const status = update.status ?? claim.status;
   await trx
@@ -62,6 +61,7 @@ export async function updateClaimWithin(
     })
     .where('id', '=', claim.id)
     .execute();
+  if (update.benefits) await recordBenefitUses(trx, await claimByNumber(trx, claimNumber), update.benefits);
   const events = steps.map((step, at) => ({
     claimId: claim.id,
     position: claim.events.length + at,

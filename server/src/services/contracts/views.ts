@@ -1,16 +1,18 @@
 import {
   type AdminContract,
-  type BenefitTotal,
+  capBalances,
   type Contract,
   type ContractSummary,
-  fromMinorUnits,
+  type LedgerEntry,
+  ledgerTotals,
   type Product,
-  totalBenefitUses,
+  utcDay,
 } from '@warranty-garage/domain';
 
 import type { Context } from '../../core/context';
 import type { ContractRow } from '../../models/contracts';
 import type { Db } from '../../models/tables';
+import { ledgersOf } from '../claims/ledger';
 import { ownedAsset } from '../ownership';
 import { editionsById, productsById } from '../products/revisions';
 import { publishedFields } from './plan';
@@ -23,23 +25,7 @@ import {
   selectLinked,
 } from './records';
 
-/** Totals every claim on each contract, whoever made it: a cap is the contract's, not the holder's. */
-async function benefitTotals(db: Db, contracts: ContractRow[]): Promise<(contract: ContractRow) => BenefitTotal[]> {
-  const ids = contracts.map(({ id }) => id);
-  const uses =
-    ids.length === 0
-      ? []
-      : await db.selectFrom('benefitUses').selectAll().where('contractId', 'in', ids).orderBy('lossDate').execute();
-  const byContract = new Map(ids.map((id) => [id, [] as typeof uses]));
-  for (const use of uses) byContract.get(use.contractId)?.push(use);
-  return ({ id, startDate }) =>
-    totalBenefitUses(
-      startDate,
-      (byContract.get(id) ?? []).map((use) => ({ ...use, amount: fromMinorUnits(use.amountMinor) })),
-    );
-}
-
-function splitFields(row: ContractRow, totals: BenefitTotal[], pdfUrl: string) {
+function splitFields(row: ContractRow, ledgers: Map<string, LedgerEntry[]>, pdfUrl: string) {
   const { lastName, coBuyerLastName, vin, productCode, sellingDealer, retailPrice, lienholder, ...terms } =
     publishedFields(row);
   const copy = row.copyStorageId === null ? null : { id: row.copyStorageId, sizeBytes: row.copySizeBytes ?? 0 };
@@ -52,20 +38,20 @@ function splitFields(row: ContractRow, totals: BenefitTotal[], pdfUrl: string) {
       pdfUrl: copy && pdfUrl,
       copy,
       productId: row.productId,
-      benefitTotals: totals,
+      ...ledgerTotals(row.startDate, ledgers.get(row.id) ?? []),
       syncedAt: row.updatedAt,
     },
   };
 }
 
 async function toSummaries({ db, settings }: Context, rows: LinkedContract[]): Promise<ContractSummary[]> {
-  const totalsOf = await benefitTotals(db, rows);
+  const ledgers = await ledgersOf(db, rows);
   const editions = await editionsById(
     db,
     rows.map(({ productId }) => productId),
   );
   return rows.map((row) => ({
-    ...splitFields(asOwnerSeesIt(row), totalsOf(row), `${settings.publicUrl}/api/contracts/${row.id}/copy`).forAll,
+    ...splitFields(asOwnerSeesIt(row), ledgers, `${settings.publicUrl}/api/contracts/${row.id}/copy`).forAll,
     assetId: row.assetId,
     productEdition: editions.get(row.productId),
     sample: settings.mode === 'sandbox',
@@ -110,7 +96,7 @@ export async function getContract(ctx: Context, ownerId: string, contractId: str
   return contract as Contract;
 }
 
-export async function getAdminContract({ db, settings }: Context, contractNumber: string): Promise<AdminContract> {
+export async function getAdminContract({ db, now, settings }: Context, contractNumber: string): Promise<AdminContract> {
   const row = await contractByNumber(db, contractNumber);
   const link = await db
     .selectFrom('contractLinks')
@@ -119,12 +105,13 @@ export async function getAdminContract({ db, settings }: Context, contractNumber
     .where('contractId', '=', row.id)
     .executeTakeFirst();
   const pdfUrl = `${settings.publicUrl}/api/admin/contracts/${encodeURIComponent(row.contractNumber)}/copy`;
-  const { forAll, forStaff } = splitFields(row, (await benefitTotals(db, [row]))(row), pdfUrl);
+  const { forAll, forStaff } = splitFields(row, await ledgersOf(db, [row]), pdfUrl);
   const [product = null] = (await productsById(db, [row.productId])).values();
   return {
     ...forAll,
     ...forStaff,
     product,
+    balances: capBalances({ ...forAll, product }, utcDay(now())),
     copyWithheld: isCopyWithheld(row),
     link: link
       ? { status: link.suspendedAt ? 'suspended' : 'active', linkedAt: link.linkedAt, email: link.email }

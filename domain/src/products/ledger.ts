@@ -1,0 +1,146 @@
+import { type Day, type FieldError, fromMinorUnits, looseKey, toMinorUnits } from '../common';
+import type { BenefitCap, BenefitTotal, BenefitUse, ClaimTotal } from './benefit-schemas';
+import {
+  addMoney,
+  type BenefitTerms,
+  capUsed,
+  type ContractBenefit,
+  contractBenefits,
+  contractYear,
+  type LedgerTotals,
+  type Quantities,
+  sumInUnit,
+} from './benefits';
+
+/** An approved claim, as the caps count it. No other claim is in the ledger. */
+export interface LedgerEntry {
+  claimId: string;
+  lossDate: Day;
+  /** What was paid, else what was approved. Null if staff gave neither. */
+  amount: number | null;
+  /** As staff typed them. `countedUses` gives what they count for. */
+  uses: BenefitUse[];
+}
+
+export interface ExceededCap extends Omit<BenefitCap, 'per'> {
+  benefit: string;
+  per: BenefitCap['per'] | 'day';
+  used: number;
+}
+
+/** A claim's uses, scaled down in proportion if they add up to more than the claim now does. */
+export function countedUses({ amount, uses }: Pick<LedgerEntry, 'amount' | 'uses'>): BenefitUse[] {
+  let typed = toMinorUnits(sumInUnit(uses, 'money'));
+  let left = amount === null ? typed : toMinorUnits(amount);
+  if (typed <= left) return uses;
+  return uses.map((use) => {
+    const cents = toMinorUnits(use.amount);
+    const share = cents === 0 ? 0 : Math.round(left * (cents / typed));
+    typed -= cents;
+    left -= share;
+    return { ...use, amount: fromMinorUnits(share) };
+  });
+}
+
+/** What a claim counts against a cap on the whole product. One that pays nothing and used nothing is no visit. */
+function wholeClaim({ amount, uses }: LedgerEntry): Quantities {
+  return {
+    amount: amount ?? sumInUnit(uses, 'money'),
+    days: sumInUnit(uses, 'days'),
+    visits: amount === 0 && uses.length === 0 ? 0 : 1,
+    tires: sumInUnit(uses, 'tires'),
+  };
+}
+
+function addTo<Total extends Quantities>(totals: Map<string, Total>, key: string, row: Total): void {
+  const { amount = 0, days = 0, visits = 0, tires = 0 }: Partial<Quantities> = totals.get(key) ?? {};
+  totals.set(key, {
+    ...row,
+    amount: addMoney(amount, row.amount),
+    days: days + row.days,
+    visits: visits + row.visits,
+    tires: tires + (row.tires ?? 0) || undefined,
+  });
+}
+
+/** Sums the ledger by contract year, so that a phone can work out any day's balance offline. */
+export function ledgerTotals(startDate: Day, ledger: LedgerEntry[]): Required<LedgerTotals> {
+  const ofBenefits = new Map<string, BenefitTotal>();
+  const ofClaims = new Map<string, ClaimTotal>();
+  for (const entry of ledger) {
+    const year = contractYear(startDate, entry.lossDate);
+    addTo(ofClaims, `${year}`, { year, ...wholeClaim(entry) });
+    for (const use of countedUses(entry)) addTo(ofBenefits, `${year} ${use.benefit}`, { year, ...use });
+  }
+  return { benefitTotals: [...ofBenefits.values()], claimTotals: [...ofClaims.values()] };
+}
+
+function usedByClaim(entry: LedgerEntry | undefined, { name, limitsAll }: ContractBenefit): Quantities[] {
+  if (!entry) return [];
+  return limitsAll ? [wholeClaim(entry)] : countedUses(entry).filter((use) => looseKey(use.benefit) === looseKey(name));
+}
+
+/** Rounded up to the cent. Zero when no days are known. */
+function amountPerDay(used: Quantities[]): number {
+  const days = sumInUnit(used, 'days');
+  return days && fromMinorUnits(Math.ceil(toMinorUnits(sumInUnit(used, 'money')) / days));
+}
+
+/** The caps that adding or changing an entry would take past their limit, or further past it. */
+export function exceededCaps(terms: BenefitTerms, ledger: LedgerEntry[], entry: LedgerEntry): ExceededCap[] {
+  const year = contractYear(terms.startDate, entry.lossDate);
+  const others = ledger.filter(({ claimId }) => claimId !== entry.claimId);
+  const usageWith = (own: LedgerEntry | undefined): ExceededCap[] => {
+    const totals = ledgerTotals(terms.startDate, own ? [...others, own] : others);
+    return contractBenefits(terms).flatMap((benefit) => {
+      const { name, caps, dailyRate } = benefit;
+      const ofClaim = usedByClaim(own, benefit);
+      const usage = caps.map((cap): ExceededCap => {
+        const used = cap.per === 'claim' ? sumInUnit(ofClaim, cap.unit) : capUsed(totals, benefit, cap, year);
+        return { benefit: name, ...cap, used };
+      });
+      if (!dailyRate) return usage;
+      return [...usage, { benefit: name, unit: 'money', per: 'day', limit: dailyRate, used: amountPerDay(ofClaim) }];
+    });
+  };
+  const before = usageWith(ledger.find(({ claimId }) => claimId === entry.claimId));
+  return usageWith(entry).filter(({ used, limit }, at) => used > limit && used > (before[at]?.used ?? 0));
+}
+
+/** The figures that a use leaves out although a cap needs them, which would overstate what is left. */
+function missingFigures(use: BenefitUse, benefit: ContractBenefit, all: ContractBenefit[]): string[] {
+  // A cap on the whole product takes its money from the claim, and its days and tires from the uses.
+  const shared = all.filter(({ limitsAll }) => limitsAll).flatMap(({ caps }) => caps);
+  const caps = [...(benefit.limitsAll ? [] : benefit.caps), ...shared.filter(({ unit }) => unit !== 'money')];
+  const isTotalled = (wanted: string) => caps.some(({ unit, per }) => unit === wanted && per !== 'claim');
+  return [
+    use.amount === 0 && isTotalled('money') ? 'amount' : [],
+    use.days === 0 && (isTotalled('days') || benefit.dailyRate) ? 'days' : [],
+    use.tires === undefined && caps.some(({ unit }) => unit === 'tires') ? 'tires' : [],
+  ].flat();
+}
+
+/** What is wrong with the uses that staff typed. Each must name one of `contractBenefits`, in any case or spacing. */
+export function benefitUseErrors(terms: BenefitTerms, { amount, uses }: LedgerEntry): FieldError[] {
+  const benefits = contractBenefits(terms);
+  const keys = uses.map(({ benefit }) => looseKey(benefit));
+  const errors = uses.flatMap((use, at): FieldError[] => {
+    const field = `benefits.${at}.benefit`;
+    const benefit = benefits.find(({ name }) => looseKey(name) === keys[at]);
+    if (!benefit) {
+      const names = benefits.map(({ name }) => name).join('; ') || 'it has none';
+      return [{ field, message: `Name one of the contract’s benefits: ${names}.` }];
+    }
+    if (keys.indexOf(looseKey(use.benefit)) < at) return [{ field, message: 'This benefit is named twice.' }];
+    return missingFigures(use, benefit, benefits).map((figure) => ({
+      field: `benefits.${at}.${figure}`,
+      message: `Give the ${figure} used of ${benefit.name}: a cap counts it.`,
+    }));
+  });
+  const total = sumInUnit(uses, 'money');
+  if (amount === null || total <= amount) return errors;
+  return [
+    ...errors,
+    { field: 'benefits', message: `The benefits add up to ${total}, more than the claim’s ${amount}.` },
+  ];
+}
