@@ -1,5 +1,7 @@
 import { newMockXhr } from 'mock-xmlhttprequest';
 
+import { replyFaults } from './reply-check';
+
 export interface SeenRequest {
   method: string;
   /** Without `/api` or the query. */
@@ -36,6 +38,8 @@ const matches = (route: string, { method, path }: SeenRequest) =>
 /** Answers the app at the HTTP boundary. Routes read like `GET /assets/:id/reading`, and the latest one wins. */
 export const server = {
   reachable: true,
+  /** How the replies so far differ from the real server's schemas. Any fails the test. */
+  faults: new Set<string>(),
   on(route: string, answer: Answer) {
     routes.unshift([route, answer]);
   },
@@ -48,6 +52,7 @@ export const server = {
     server.reachable = true;
     routes = [['HEAD /health/live', undefined]];
     seen = [];
+    server.faults.clear();
   },
 };
 
@@ -71,6 +76,8 @@ Xhr.onSend = async (xhr) => {
   };
   seen.push(request);
   const { status, body, headers } = await answer(request);
+  if (status < 300 && typeof body !== 'string')
+    replyFaults(request.method, request.path, body).forEach((fault) => server.faults.add(fault));
   const text = typeof body === 'string' ? body : JSON.stringify(body);
   xhr.respond(status, { 'content-type': 'application/json', ...headers }, text);
 };

@@ -12,3 +12,5 @@ beforeEach(async () => {
   await require('@react-native-async-storage/async-storage').clear();
   await require('@/services/storage/query-storage').queryStorage('u1').remove(['']);
 });
+
+afterEach(() => expect([...server.faults]).toEqual([]));
