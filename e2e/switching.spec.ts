@@ -7,7 +7,7 @@ import { linkedContract, publishProduct } from '../server/test/contracts';
 import { uploadDocument } from '../server/test/documents';
 import { addVan, shown, switcher, switchTo } from './support/garage';
 import { expectAccessible } from './support/accessibility';
-import { goOffline, openTab, relaunch } from './support/phone';
+import { goOffline, openTab, relaunch, savedOnPhone } from './support/phone';
 import { expect, test } from './support/test';
 
 const SEED = 20270106;
@@ -162,9 +162,7 @@ test('with 200 assets, a few requests fetch all ahead, and one never opened work
   page.on('request', (request) => request.url().includes('/api/') && requests.push(request.url()));
   await page.goto('/');
   await expect(shown(page, '200 assets')).toBeVisible();
-  await page.waitForFunction(() =>
-    ['hitch', 'plan', 'grinds'].every((word) => JSON.stringify(localStorage).includes(`Mark173x ${word}`)),
-  );
+  await savedOnPhone(page, ...['hitch', 'plan', 'grinds'].map((word) => `Mark173x ${word}`));
   expect(requests.length).toBeLessThan(20);
   await expectAccessible(page, 'garage-fleet');
 

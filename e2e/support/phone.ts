@@ -1,5 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
+import { readProfile } from '../releases/profile';
+
 export const offlineBanner = (page: Page) => page.getByText('You’re offline. Showing').filter({ visible: true });
 
 /** Waits until the service worker holds the whole app. */
@@ -38,3 +40,10 @@ export async function pullToRefresh(page: Page) {
   await input.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await input.detach();
 }
+
+/** Waits until the browser's storage holds each of these texts. */
+export const savedOnPhone = (page: Page, ...texts: string[]) =>
+  expect(async () => {
+    const stored = JSON.stringify(await readProfile(page));
+    expect(texts.filter((text) => !stored.includes(text))).toEqual([]);
+  }).toPass({ timeout: 60_000 });
