@@ -14,4 +14,8 @@ const project = (platform) => {
 };
 
 // A file's first test also compiles the app.
-module.exports = { projects: [project('ios'), project('android')], globalSetup: '<rootDir>/test/global-setup.js', testTimeout: 180_000 };
+module.exports = {
+  projects: [project('ios'), project('android')],
+  globalSetup: '<rootDir>/test/global-setup.js',
+  testTimeout: 180_000,
+};

@@ -1,4 +1,4 @@
-import type { Asset, Coverage, Deployment, Reading, User } from '@warranty-garage/domain';
+import type { Asset, AssetDocument, Coverage, Deployment, Reading, User } from '@warranty-garage/domain';
 
 /** Every test starts at this local time. */
 export const NOW = new Date(2026, 5, 15, 12);
@@ -68,3 +68,18 @@ export const aCoverage = (changes: Partial<Coverage> = {}): Coverage => ({
   source: 'manual',
   ...changes,
 });
+
+export const aDocument = (changes: Partial<AssetDocument> = {}): AssetDocument => ({
+  id: 'd1',
+  assetId: 'a1',
+  title: 'TÜV Prüfung',
+  category: 'registration',
+  mimeType: 'application/pdf',
+  sizeBytes: 1024,
+  storageId: 's1',
+  url: null,
+  uploadedAt: NOW.toISOString(),
+  ...changes,
+});
+
+export const aFileLink = (url = 'https://example.com/read') => ({ url, expiresAt: NOW.toISOString() });

@@ -24,7 +24,7 @@ const GASOLINE = { ...decoded, vin: '4T1G11AK7NU000123', year: 2022 };
 const CHASSIS = { ...GASOLINE, vin: '3C6MRVJG2NE100123', make: 'Ram', model: 'ProMaster' };
 const decodingApi = {
   ...savingApi,
-  'PATCH /assets/a1': ({ body }) => anAsset(body),
+  'PATCH /assets/a1': ({ body }) => anAsset({ ...body, dropLinks: undefined }),
   'GET /vin/:vin/decode': ({ path }) => [decoded, HYBRID, GASOLINE, CHASSIS].find(({ vin }) => path.includes(vin)),
 };
 const patches = () => server.requests('PATCH /assets/a1').map(({ body }) => body);
@@ -109,7 +109,7 @@ test('decoded values follow a VIN that is corrected before the first save', asyn
 });
 
 test('decoded values follow a saved VIN that is corrected offline', async () => {
-  await renderApp('/asset/a1/edit', { assets: [anAsset(HYBRID)], api: decodingApi });
+  await renderApp('/asset/a1/edit', { assets: [anAsset({ ...HYBRID, usMarket: undefined })], api: decodingApi });
   server.reachable = false;
   await fill('VIN', GASOLINE.vin);
   await advance(50);
@@ -151,7 +151,9 @@ test('a chassis’s VIN leaves an RV as it was typed', async () => {
 
 test('a new type lists what will go before it is saved, and a blank nickname stays blank', async () => {
   const refusal = problem(409, 'links_would_drop', '', [{ field: 'type', message: 'erases the odometer history' }]);
-  const api = { 'PATCH /assets/a1': ({ body }) => (body.dropLinks ? anAsset(body) : refusal) };
+  const api = {
+    'PATCH /assets/a1': ({ body }) => (body.dropLinks ? anAsset({ ...body, dropLinks: undefined }) : refusal),
+  };
   await renderApp('/asset/a1/edit', { assets: [anAsset({ nickname: 'Accord' })], api });
   expect(screen.getByLabelText('Nickname')).toHaveDisplayValue('');
   await chooseType('other');

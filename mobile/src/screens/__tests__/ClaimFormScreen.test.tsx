@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { aClaim } from '@test/claims';
-import { anAsset, aReading, TODAY } from '@test/fixtures';
+import { aDocument, anAsset, aReading, TODAY } from '@test/fixtures';
 import { advance, fill, press, relaunch, renderApp, setOnline } from '@test/render';
 import { problem, server } from '@test/server';
 import { act, fireEvent, screen } from '@testing-library/react-native';
@@ -46,7 +46,9 @@ async function pickPhotos(count: number, ms = 0) {
   const renderAsync = () => new Promise((_, reject) => setTimeout(reject, ms));
   jest.mocked(ImageManipulator.manipulate).mockReturnValue({ renderAsync } as any);
   jest.mocked(launchImageLibraryAsync).mockResolvedValue({ assets } as any);
-  server.on(UPLOAD, () => ({ id: `p${server.requests(UPLOAD).length}`, uploadedAt: TODAY }));
+  server.on(UPLOAD, () =>
+    aDocument({ id: `p${server.requests(UPLOAD).length}`, category: 'claim_photo', mimeType: 'image/jpeg' }),
+  );
   await press('Add photo');
   await press('Photos');
 }

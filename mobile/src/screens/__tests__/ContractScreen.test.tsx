@@ -1,5 +1,5 @@
 import { aContract, contractRoutes } from '@test/contracts';
-import { anAsset, aReading } from '@test/fixtures';
+import { aFileLink, anAsset, aReading } from '@test/fixtures';
 import { press, pullToRefresh, renderApp } from '@test/render';
 import { server } from '@test/server';
 import { screen } from '@testing-library/react-native';
@@ -47,7 +47,7 @@ test('shows what is left of each benefit, and a long list a part at a time', asy
 test('a claim can’t be started once the contract is cancelled', async () => {
   await open(aContract());
   expect(await screen.findByRole('button', { name: 'Start claim' })).toBeEnabled();
-  server.on('GET /contracts', [aContract({ status: 'cancelled' })]);
+  server.on('GET /contracts', contractRoutes(aContract({ status: 'cancelled' }))['GET /contracts']);
   await pullToRefresh();
   expect(screen.getByRole('button', { name: 'Start claim' })).toBeDisabled();
 });
@@ -78,7 +78,7 @@ test('shares the shop card as text', async () => {
 
 test('opens the copy through a signed link', async () => {
   await open(aContract({ copy: { id: 's1', sizeBytes: 9 } }), {
-    'POST /file-links': { url: 'https://example.com/read' },
+    'POST /file-links': aFileLink(),
   });
   await press(/View contract copy/);
   expect(server.requests('POST /file-links')[0]?.body).toMatchObject({ kind: 'contract', id: 'c1' });

@@ -53,7 +53,7 @@ test('links a contract after a miss, keeping what was typed', async () => {
   expect(await screen.findByText('No matching contract')).toBeVisible();
 
   server.on('POST /contracts/link', aContract());
-  server.on('GET /contracts', [aContract()]);
+  server.on('GET /contracts', contractRoutes(aContract())['GET /contracts']);
   await fill('Purchaser’s last name', 'Reyes');
   await press('Link contract');
   expect(server.requests('POST /contracts/link').at(-1)?.body).toEqual({

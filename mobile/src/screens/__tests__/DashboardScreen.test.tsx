@@ -1,4 +1,5 @@
-import { aCoverage, aDeployment, anAsset, aReading, aUser, NOW } from '@test/fixtures';
+import { aClaim } from '@test/claims';
+import { aCoverage, aDeployment, aDocument, anAsset, aReading, aUser, NOW } from '@test/fixtures';
 import { advance, press, pullToRefresh, renderApp, setOnline } from '@test/render';
 import { problem, server } from '@test/server';
 import { screen, within } from '@testing-library/react-native';
@@ -142,10 +143,10 @@ test.each([
 });
 
 test('the shortcuts sum up this asset’s records only', async () => {
-  const claim = (id: string, assetId: string, status: string) => ({ id, assetId, status, events: [] });
+  const claim = (id: string, assetId: string, status: string) => aClaim({ id, assetId, status });
   const claims = [claim('k1', 'a1', 'in_review'), claim('k2', 'a1', 'closed'), claim('k3', 'a2', 'submitted')];
   await renderApp('/dashboard', {
-    api: { 'GET /claims': claims, 'GET /assets/a1/documents': [{ id: 'd1', category: 'other' }] },
+    api: { 'GET /claims': claims, 'GET /assets/a1/documents': [aDocument()] },
   });
   expect(screen.getByText('1 open · In review')).toBeOnTheScreen();
   expect(screen.getByText('No manual on file')).toBeOnTheScreen();

@@ -13,6 +13,7 @@ test('a screen that a bad reply crashed is reported, and Retry draws it from a n
   expect(await screen.findByText('This screen ran into a problem')).toBeOnTheScreen();
   expect(reportCrash).toHaveBeenCalledTimes(1);
   logged.mockRestore();
+  server.faults.clear();
 
   server.on('GET /assets', [anAsset()]);
   await press('Retry');

@@ -3,7 +3,7 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { aClaim } from '@test/claims';
 import { aContract, contractRoutes } from '@test/contracts';
-import { aDeployment, anAsset, aReading, NOW, TODAY } from '@test/fixtures';
+import { aDeployment, aFileLink, anAsset, aReading, NOW, TODAY } from '@test/fixtures';
 import { advance, fill, pickDate, press, relaunch, renderApp, setOnline } from '@test/render';
 import { server } from '@test/server';
 import { act, fireEvent, screen } from '@testing-library/react-native';
@@ -55,7 +55,7 @@ async function openGlovebox() {
   server.on('GET /assets/a1/documents', [
     { id: 'd1', assetId: 'a1', title: 'Policy', category: 'insurance', uploadedAt: NOW.toISOString(), ...file },
   ]);
-  server.on('POST /file-links', { url: 'https://example.com/read' });
+  server.on('POST /file-links', aFileLink());
   await open('/glovebox');
 }
 

@@ -1,4 +1,4 @@
-import { NOW } from '@test/fixtures';
+import { aDocument as anyDocument } from '@test/fixtures';
 import { fill, press, renderApp, setOnline } from '@test/render';
 import { problem, reply, server } from '@test/server';
 import { screen } from '@testing-library/react-native';
@@ -16,18 +16,7 @@ jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 const PDF = '%PDF-1.4 registration';
 
-const aDocument = (changes = {}) => ({
-  id: 'd1',
-  assetId: 'a1',
-  title: 'TÜV Prüfung',
-  category: 'registration',
-  mimeType: 'application/pdf',
-  sizeBytes: PDF.length,
-  storageId: 's1',
-  url: null,
-  uploadedAt: NOW.toISOString(),
-  ...changes,
-});
+const aDocument = (changes = {}) => anyDocument({ sizeBytes: PDF.length, ...changes });
 
 const link = aDocument({
   id: 'd2',

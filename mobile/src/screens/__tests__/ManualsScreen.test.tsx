@@ -1,4 +1,4 @@
-import { anAsset } from '@test/fixtures';
+import { aFileLink, anAsset } from '@test/fixtures';
 import { aManual, aManualFile, MANUAL_TEXT, PDF_BYTES } from '@test/manuals';
 import { advance, fill, press, pullToRefresh, relaunch, renderApp, setOnline } from '@test/render';
 import { problem, server } from '@test/server';
@@ -27,7 +27,7 @@ const arrives = (bytes) => async (_url, target) => target.write(bytes);
 const open = (url = '/manuals', api = {}, assets = [anAsset()]) =>
   renderApp(url, {
     assets,
-    api: { [LIST]: [aManual()], 'GET /manuals/m1/text': MANUAL_TEXT, 'POST /file-links': { url: READER }, ...api },
+    api: { [LIST]: [aManual()], 'GET /manuals/m1/text': MANUAL_TEXT, 'POST /file-links': aFileLink(READER), ...api },
   });
 
 beforeEach(() => {

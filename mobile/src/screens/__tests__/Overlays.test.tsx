@@ -49,7 +49,7 @@ test('a sheet closes when a link leads away from its screen', async () => {
 });
 
 test('the photo viewer zooms, and starts each photo zoomed out', async () => {
-  const photos = ['p1', 'p2'].map((id) => ({ id, title: id, mimeType: 'image/jpeg', sizeBytes: 4, storageId: id }));
+  const photos = ['p1', 'p2'].map((id) => ({ id, title: id, mimeType: 'image/jpeg', sizeBytes: 4 }));
   await renderApp('/claims/cl1', { api: { ...api, 'GET /claims': [aClaim({ photos, photoIds: ['p1', 'p2'] })] } });
   await press('Photo 1');
   fireEvent(screen.getByTestId('zoomable'), 'layout', { nativeEvent: { layout: { width: 400, height: 600 } } });

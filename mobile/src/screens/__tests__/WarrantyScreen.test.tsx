@@ -3,6 +3,7 @@ import { fill, pickDate, press, renderApp, setOnline } from '@test/render';
 import { problem, server } from '@test/server';
 import { screen } from '@testing-library/react-native';
 
+const aTerm = (kind: string) => ({ kind, label: null, months: 60, distanceKm: null, note: null });
 const typical = (changes = {}) => ({ applied: false, terms: [], questions: [], trims: [], trim: null, ...changes });
 
 function openWarranty(changes = {}, { api = {}, user = aUser() } = {}) {
@@ -82,7 +83,7 @@ test.each([
   ['Restore typical Corrosion', [aCoverage()]],
   ['Use these terms', []],
 ])('a removed term comes back with “%s”', async (label, coverages) => {
-  const terms = typical({ applied: true, restorable: [aCoverage({ kind: 'corrosion' })] });
+  const terms = typical({ applied: true, restorable: [aTerm('corrosion')] });
   await openWarranty(
     { coverages },
     { api: { 'GET /assets/a1/typical-terms': terms, 'PUT /assets/a1/typical-terms': terms } },
@@ -102,7 +103,7 @@ test('labels typical terms, and asks for the trim', async () => {
 
 test.each([
   ['Not Long Range?', typical({ applied: true, trim: 'Long Range' })],
-  ['Add typical US terms for the rest', typical({ terms: [aCoverage({ kind: 'powertrain' })] })],
+  ['Add typical US terms for the rest', typical({ terms: [aTerm('powertrain')] })],
 ])('an earlier choice can be revisited with “%s”', async (label, terms) => {
   await openWarranty({}, { api: { 'GET /assets/a1/typical-terms': terms, 'PUT /assets/a1/typical-terms': terms } });
   await press(label);
