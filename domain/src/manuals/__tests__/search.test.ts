@@ -1,7 +1,9 @@
 import fc from 'fast-check';
 import { describe, expect, it, vi } from 'vitest';
 
+import { buildIndex } from '../search/build-index';
 import { indexManuals } from '../search/manual-index';
+import { packPositions, unpackPositions } from '../search/postings';
 
 const SECTIONS = {
   Contents: ['Jump starting', 'Flat tyre', 'Fuses', 'Towing', 'Lamps', 'Cooling']
@@ -89,6 +91,26 @@ describe('searching manuals', () => {
     const pause = vi.fn(async () => {});
     await indexOf({ long: { pages: Array(100).fill('word '.repeat(600)), outline: [] } }, pause);
     expect(pause.mock.calls.length).toBeGreaterThan(20);
+  });
+
+  it('only loads an index that came with the text, unless it is in another format', async () => {
+    const pause = vi.fn(async () => {});
+    const stored = JSON.parse(JSON.stringify(await buildIndex(MANUAL)));
+    const loaded = await indexOf({ owner: { ...MANUAL, index: stored } }, pause);
+    expect(loaded.search('jump start', 3)).toEqual(index.search('jump start', 3));
+    expect(pause).not.toHaveBeenCalled();
+    const rebuilt = await indexOf({ owner: { ...MANUAL, index: { format: -1 } } });
+    expect(rebuilt.search('jump start', 3)).toEqual(index.search('jump start', 3));
+  });
+
+  it('packs any positions into text that JSON leaves as it is', () => {
+    const sorted = fc.array(fc.nat(5_000_000)).map((numbers) => numbers.sort((a, b) => a - b));
+    fc.assert(
+      fc.property(sorted, (positions) => {
+        expect(unpackPositions(JSON.stringify(packPositions(positions)).slice(1, -1))).toEqual(positions);
+      }),
+      { seed: 1 },
+    );
   });
 
   it('ranks the page that has a phrase above pages that have only its words', async () => {

@@ -8,11 +8,17 @@ import { createTokenizer } from './terms';
 /** Raise it, with `TEXT_VERSION`, when the layout of a `StoredIndex` or the way that words become terms changes. */
 export const INDEX_FORMAT = 1;
 
+/** Marks where a procedure begins. */
+export const STEP_TERM = '#step';
+
 /** Left between paragraphs, so that no phrase runs from one into the next. */
 const PARAGRAPH_GAP = 2;
 /** The part of a heading that says which models it is for, and not what it is about. */
 const APPLICABILITY =
   /[\s(—–-]+(?:(?:if|where) (?:so )?(?:equipped|fitted|applicable)|[(—–-]\s*(?:vehicles|models|excluding|except)\b).*$/i;
+
+/** Straight under another heading, it only opens that heading's section. */
+const INTRODUCTION = /^(?:brief )?(?:introduction|overview|description|general(?: \w+)?|summary of functions?)$/i;
 
 function createWriter() {
   const tokenize = createTokenizer();
@@ -35,6 +41,7 @@ function createWriter() {
         const offset = paragraph.search(pattern);
         if (offset >= 0) post(figureTerm(kind), next + tokens.filter(({ end }) => end <= offset).length);
       }
+      if (/^1[.)] /.test(paragraph)) post(STEP_TERM, next);
       for (const { word, term } of tokens) {
         post(term, next++);
         words.add(word);
@@ -60,7 +67,7 @@ export async function buildIndex(text: ManualText, pause?: () => Promise<void>):
     if (listings.pages.has(page)) continue;
     const depths = new Map(headingsOn(text, page).map(({ paragraph, depth }) => [paragraph, depth]));
     paragraphsOf(text, page).forEach((paragraph, at) => {
-      const depth = depths.get(at);
+      const depth = depths.has(at - 1) && INTRODUCTION.test(paragraph) ? undefined : depths.get(at);
       if (at === 0 || depth !== undefined) {
         while (depth !== undefined && (open.at(-1)?.depth ?? -1) >= depth) open.pop();
         passages.headingLength.push(

@@ -51,10 +51,10 @@ export function findListings({ pages, printedPages = [] }: Pick<ManualText, 'pag
     const isUnnumbered =
       at < frontPages &&
       !printedPages[at] &&
-      sentences === 0 &&
+      sentences < 0.05 * lines.length &&
       lines.length >= MIN_UNNUMBERED_ENTRIES &&
       (listings.pages.has(at) ||
-        lines.filter((line) => laterLines.has(line.toLowerCase())).length > 0.15 * lines.length);
+        lines.filter((line) => laterLines.has(line.toLowerCase())).length > 0.1 * lines.length);
     if (isUnnumbered || (isList && fillsPage && sentences < 0.2 * credible.length)) listings.pages.add(at + 1);
   });
   return listings;

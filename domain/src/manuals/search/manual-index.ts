@@ -5,7 +5,7 @@ import { buildIndex, INDEX_FORMAT } from './build-index';
 import { markedPieces, type Piece, snippetOf } from './marks';
 import { type OpenIndex, openIndex } from './matches';
 import { parseQuery, type Query } from './query';
-import { type RankedPassage, rankPassages } from './ranking';
+import { type RankedPassage, rankPassages, sectionOf } from './ranking';
 import { createVocabulary } from './vocabulary';
 
 export interface PageHit {
@@ -43,7 +43,7 @@ interface OpenManual {
 }
 
 const MAX_HIGHLIGHTED_WORDS = 12;
-const GOOD_COVERAGE = 0.65;
+const GOOD_COVERAGE = 0.5;
 /** A page that scores less than this share of the best is not listed. */
 const LOWEST_SCORE_SHARE = 0.25;
 
@@ -53,11 +53,11 @@ function toHit(
   query: Query,
   shares: number[],
 ): PageHit {
-  const { headingLength, parent, page: pageOf, paragraph } = index.passages;
+  const { parent, page: pageOf, paragraph } = index.passages;
   const headingOf = (number: number) =>
     number < 0 ? null : titleOf(paragraphsOf(text, pageOf[number] ?? 0)[paragraph[number] ?? 0] ?? '');
 
-  const section = headingLength[passage] ? passage : (parent[passage] ?? -1);
+  const section = sectionOf(index, passage);
   const own = paragraphsOf(text, page).slice(
     paragraph[passage],
     pageOf[passage + 1] === page ? paragraph[passage + 1] : undefined,
@@ -101,7 +101,7 @@ export async function indexManuals(texts: Map<string, ManualText>, pause?: () =>
         const manual = manuals[found.manual];
         return manual ? toHit(manual, found, query, shares) : [];
       });
-      return { hits, total: listed.length, isGoodMatch: (ranked[0]?.coverage ?? 0) >= GOOD_COVERAGE };
+      return { hits, total: listed.length, isGoodMatch: (ranked[0]?.signals.coverage ?? 0) >= GOOD_COVERAGE };
     },
     markPage(manualId, page, question) {
       const text = texts.get(manualId)?.pages[page - 1];

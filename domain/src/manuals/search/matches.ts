@@ -15,6 +15,8 @@ export interface Match {
 
 /** The share of its weight that a phrase has with its words apart or in another order. */
 const SLOPPY_SHARE = 0.7;
+/** How far apart the two words of "switching the lane keeping system off" may be. */
+const LONGEST_OBJECT = 6;
 
 export interface OpenIndex extends StoredIndex {
   positionsOf: (term: string) => number[];
@@ -46,11 +48,17 @@ function findWording(index: OpenIndex, wording: Wording): Match[] {
 
   const offset = lists.indexOf(rarest);
   const allowsSlop = terms.every((term) => emphasisOf(term) > 0);
+  const isPhrasalVerb = /^(?:turn|switch|shut) (?:on|off)$/.test(terms.join(' '));
   const matches: Match[] = [];
   for (const anchor of rarest) {
     const from = anchor - offset;
     if (lists.every((list, at) => positionWithin(list, from + at, from + at) !== undefined)) {
       matches.push({ wording, from, to: from + terms.length - 1, weight });
+    } else if (isPhrasalVerb) {
+      const [verbs = [], particles = []] = lists;
+      const verb = offset === 0 ? anchor : positionWithin(verbs, anchor - LONGEST_OBJECT, anchor);
+      const particle = offset === 0 ? positionWithin(particles, anchor, anchor + LONGEST_OBJECT) : anchor;
+      if (verb !== undefined && particle !== undefined) matches.push({ wording, from: verb, to: particle, weight });
     } else if (allowsSlop) {
       const near = lists.map((list) => positionWithin(list, anchor - terms.length, anchor + terms.length) ?? Infinity);
       const [first, last] = [Math.min(...near), Math.max(...near)];

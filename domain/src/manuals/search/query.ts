@@ -1,6 +1,6 @@
 import { type FigureKind, figureAskedFor } from '../amounts';
-import { findSynonyms, isInThesaurus } from './synonyms';
-import { createTokenizer, emphasisOf, termOf } from './terms';
+import { findPartNames, findSynonyms, isInThesaurus, type Synonyms } from './synonyms';
+import { createTokenizer, emphasisOf, MODIFIER_EMPHASIS, termOf } from './terms';
 import type { Vocabulary } from './vocabulary';
 
 /** A word or phrase that a manual may use for some of the typed words. */
@@ -15,8 +15,6 @@ export interface Wording {
 export interface Query {
   /** How much each typed word counts, before its rarity is known. */
   emphasis: number[];
-  /** The typed words that together name one thing, such as "check engine light". */
-  phrases: number[][];
   wordings: Wording[];
   figure: FigureKind | null;
 }
@@ -33,14 +31,9 @@ const MAX_WORDS = 16;
 const MAX_LENGTH = 300;
 const LONGEST_WORD = 40;
 const SHORTEST_HALF = 3;
-export const WEIGHTS = {
-  synonym: 0.9,
-  looseSynonym: 0.75,
-  guess: 0.8,
-  longerWord: 0.25,
-  pair: 1.15,
-  partOfPhrase: 0.55,
-};
+const WEIGHTS = { pair: 1.15, synonym: 0.9, loose: 0.85, indirect: 0.8, guess: 0.8, partOfPhrase: 0.7, longerWord: 0.25 };
+/** A phrase counts for more than one word, and for less than all of its words. */
+const emphasisInPhrase = (length: number) => 1.2 / length ** 0.7;
 
 const isKnown = (term: string, vocabulary: Vocabulary) =>
   vocabulary.has(term) || emphasisOf(term) < 1 || isInThesaurus(term);
@@ -92,29 +85,49 @@ function withoutRepeats(wordings: Wording[]): Wording[] {
   return [...new Map(weakestFirst.map((each) => [`${each.terms.join()} ${each.covers.join()}`, each])).values()];
 }
 
+/** The thesaurus goes first: the parts catalog is asked only about words that it has no entry for. */
+function synonymsOf(text: string, terms: string[]): Synonyms[] {
+  const own = findSynonyms(terms);
+  const isNew = ({ covers }: Synonyms) => !own.some((entry) => covers.every((at) => entry.covers.includes(at)));
+  return [...own, ...findPartNames(text, terms).filter(isNew)];
+}
+
+function synonymWordings({ covers, phrases, indirect, isLoose }: Synonyms, typed: string[]): Wording[] {
+  const asTyped = covers.map((at) => typed[at]).join();
+  const share = isLoose ? WEIGHTS.loose : 1;
+  return [
+    ...phrases.map((terms) => ({ terms, covers, weight: share * (terms.join() === asTyped ? 1 : WEIGHTS.synonym) })),
+    ...indirect.map((terms) => ({ terms, covers, weight: share * WEIGHTS.indirect })),
+  ];
+}
+
+/** The words of a phrase share its emphasis, so the filler in "car seat" counts and "turn off" stays a modifier. */
+function emphasisOfEach(terms: string[], synonyms: Synonyms[]): number[] {
+  const own = terms.map(emphasisOf);
+  const longestFirst = synonyms.filter(({ covers }) => covers.length > 1).sort((one, other) => Number(one.isLoose) - Number(other.isLoose) || other.covers.length - one.covers.length);
+  const emphasis = own.map((alone, word) => {
+    const { covers, isLoose } = longestFirst.find((phrase) => phrase.covers.includes(word)) ?? {};
+    if (!covers || (isLoose && alone > 0)) return alone;
+    return emphasisInPhrase(covers.length) * Math.max(MODIFIER_EMPHASIS, ...covers.map((at) => own[at] ?? 0));
+  });
+  return emphasis.some(Boolean) ? emphasis : terms.map(() => 1);
+}
+
 export function parseQuery(question: string, vocabulary: Vocabulary): Query {
   const text = question.slice(0, MAX_LENGTH);
   const words = typedWords(text, vocabulary);
-  const synonyms = findSynonyms(words.map(({ term }) => term));
-  const phrases = synonyms.filter(({ covers, isLoose }) => covers.length > 1 && !isLoose).map(({ covers }) => covers);
-  const onlyFillers = phrases.length === 0 && words.every(({ term }) => emphasisOf(term) === 0);
-  const emphasis = words.map(({ term }) => (onlyFillers ? 1 : emphasisOf(term)));
+  const terms = words.map(({ term }) => term);
+  const synonyms = synonymsOf(text, terms);
+  const emphasis = emphasisOfEach(terms, synonyms);
+  const counts = (at: number) => emphasis[at] === 1 || emphasisOf(terms[at] ?? '') > 0;
+  // A page with "seat" somewhere says little about a "car seat".
+  const isPartOfPhrase = ({ covers }: Wording) =>
+    synonyms.some((phrase) => !phrase.isLoose && phrase.covers.length > covers.length && covers.every((at) => phrase.covers.includes(at)));
 
-  const wordings = [
-    ...literalWordings(words, vocabulary, (at) => emphasis[at] !== 0),
-    ...synonyms.flatMap(({ covers, phrases: others, isLoose }) =>
-      others.map((terms) => {
-        const isAsTyped = terms.join() === covers.map((at) => words[at]?.term).join();
-        return { terms, covers, weight: isLoose ? WEIGHTS.looseSynonym : isAsTyped ? 1 : WEIGHTS.synonym };
-      }),
-    ),
-  ].map((wording) => {
-    // A page with "seat" somewhere says little about a "car seat".
-    const { covers, weight } = wording;
-    const isPart = phrases.some((phrase) => phrase.length > covers.length && covers.every((at) => phrase.includes(at)));
-    return isPart ? { ...wording, weight: weight * WEIGHTS.partOfPhrase } : wording;
-  });
-  return { emphasis, phrases, wordings: withoutRepeats(wordings), figure: figureAskedFor(text) };
+  const wordings = [...literalWordings(words, vocabulary, counts), ...synonyms.flatMap((each) => synonymWordings(each, terms))].map(
+    (wording) => (isPartOfPhrase(wording) ? { ...wording, weight: wording.weight * WEIGHTS.partOfPhrase } : wording),
+  );
+  return { emphasis, wordings: withoutRepeats(wordings), figure: figureAskedFor(text) };
 }
 
 /** False for a start such as "how do I", which gives nothing to search for yet. */

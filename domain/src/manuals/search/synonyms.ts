@@ -1,3 +1,4 @@
+import { PARTS } from '../../parts/catalog';
 import { THESAURUS } from '../thesaurus';
 import { createTokenizer } from './terms';
 
@@ -7,7 +8,10 @@ type Phrase = string;
 export interface Synonyms {
   /** Which of the typed words the phrases stand for. */
   covers: number[];
+  /** Other names for them. */
   phrases: string[][];
+  /** The other names of what they lead to. */
+  indirect: string[][];
   /** Whether the typed words were apart, or in another order than the table's. */
   isLoose: boolean;
 }
@@ -45,10 +49,11 @@ function parseThesaurus() {
     append(byFirstTerm, terms[0] ?? '', terms);
   }
 
-  function expand(phrase: Phrase): string[][] {
-    const direct = [phrase, ...(mappings.get(phrase) ?? []).flatMap(toPhrases)];
-    const all = new Set([...direct, ...direct.flatMap((each) => equivalents.get(each)?.flat() ?? [])]);
-    return [...all].map((each) => each.split(' '));
+  function expand(phrase: Phrase): Pick<Synonyms, 'phrases' | 'indirect'> {
+    const namesOf = (each: Phrase) => equivalents.get(each)?.flat() ?? [];
+    const mapped = (mappings.get(phrase) ?? []).flatMap(toPhrases);
+    const split = (phrases: Phrase[]) => phrases.map((each) => each.split(' '));
+    return { phrases: split([phrase, ...namesOf(phrase), ...mapped]), indirect: split(mapped.flatMap(namesOf)) };
   }
   return { byFirstTerm, expand, terms: new Set([...byFirstTerm.values()].flat(2)) };
 }
@@ -74,7 +79,7 @@ function locate(phrase: string[], first: number, readings: Set<string>[]): numbe
 /** The table's phrases for each typed word or phrase. "Gas cap" finds "fuel cap", since "gas" finds "fuel". */
 export function findSynonyms(typed: string[]): Synonyms[] {
   const { byFirstTerm, expand } = thesaurus();
-  const readings = typed.map((term) => new Set(expand(term).flatMap((phrase) => (phrase.length === 1 ? phrase : []))));
+  const readings = typed.map((term) => new Set(expand(term).phrases.flatMap((phrase) => (phrase.length === 1 ? phrase : []))));
   return readings.flatMap((reading, first) =>
     [...reading]
       .flatMap((term) => byFirstTerm.get(term) ?? [])
@@ -84,7 +89,21 @@ export function findSynonyms(typed: string[]): Synonyms[] {
         const inserted = Math.max(...covers) - Math.min(...covers) + 1 - covers.length;
         const isInOrder = covers.every((place, at) => place > (covers[at - 1] ?? -1));
         if (inserted > (isInOrder ? MAX_INSERTED_WORDS : covers.length - 2)) return [];
-        return { covers, phrases: expand(phrase.join(' ')), isLoose: inserted > 0 || !isInOrder };
+        return { covers, ...expand(phrase.join(' ')), isLoose: inserted > 0 || !isInOrder };
       }),
   );
+}
+
+/** The parts catalog's other names for a part that the question names. They may be near ones, so they count as loose. */
+export function findPartNames(question: string, typed: string[]): Synonyms[] {
+  const lowered = question.toLowerCase();
+  const tokenize = createTokenizer();
+  const termsOf = (name: string) => tokenize(name).map(({ term }) => term);
+  return PARTS.flatMap(({ name, otherNames }) => {
+    const written = lowered.includes(name) ? name : otherNames.find((other) => lowered.includes(other));
+    const terms = written ? termsOf(written) : [];
+    const first = typed.findIndex((_, at) => terms.every((term, step) => typed[at + step] === term));
+    if (terms.length === 0 || first < 0) return [];
+    return { covers: terms.map((_, step) => first + step), phrases: [name, ...otherNames].map(termsOf).filter(({ length }) => length > 0), indirect: [], isLoose: true };
+  });
 }

@@ -83,7 +83,7 @@ const termSet = (words: string) => new Set([...wordSet(words)].map(termOf));
 const FILLERS = termSet(`
   on off in out up down over back all just still again really very too even ever much many more own way thing stuff
   something anything someone anymore actually supposed ok okay mean means need get got getting gets go goes going
-  went come comes came coming put putting take takes took make makes made making let want know tell say says said
+  went gone feel seem like always sometimes now come comes came coming put putting take takes took make makes made making let want know tell say says said
   try trying find found give happen happens keep keeps kept car vehicle truck bike suv right wrong kind sort best good bad
   possible able help yourself myself while during after before every often weird strange random suddenly`);
 
@@ -94,8 +94,10 @@ const MODIFIERS = termSet(`
   between safe allowed problem issue correct proper recommended normal location locate fix system motorcycle boat
   automatic automatically itself change replace adjust remove install button only`);
 
+export const MODIFIER_EMPHASIS = 0.65;
+
 /** How much a typed word counts by its kind, so that a rare filler never outweighs the subject. */
 export function emphasisOf(term: string): number {
   if (FILLERS.has(term) || /^[a-z]$/.test(term)) return 0;
-  return MODIFIERS.has(term) ? 0.55 : 1;
+  return MODIFIERS.has(term) ? MODIFIER_EMPHASIS : 1;
 }

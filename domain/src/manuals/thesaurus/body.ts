@@ -57,6 +57,9 @@ roof rack, roof rails, roof bars, cross bars, crossbars, roof carrier, luggage c
 roof box, kayak, ski rack, on roof, rooftop => roof rack
 bike rack, bicycle carrier, bicycle rack, cycle carrier
 running board, side step, power step, step bar
+door ajar, door open warning, door not closed
+door frozen, lock frozen => frozen lock, door seals, de icer
+open windows with key, close windows with key, windows with remote => global opening, comfort opening, convenience opening, remote window, door lock linked window
 sliding door, side sliding door
 soft close, power closing, door closer
 
@@ -73,6 +76,8 @@ sunshade, sun shade, sunblind, sun blind, roller blind, roll up blind
 sun visor, visor, sunvisor
 vanity mirror, makeup mirror, make up mirror, courtesy mirror
 convertible top, soft top, folding top, cabriolet top, fabric roof
+wind deflector, wind blocker, windstop, wind stop
+wind noise, buffeting, helicopter noise => wind buffeting, wind noise
 hardtop, hard top, roof panel
 roof off, top off roof, top down, remove roof => hardtop, convertible top
 side mirror, wing mirror, door mirror, outside mirror, exterior mirror, outside rear view mirror, side view mirror
@@ -123,6 +128,8 @@ follow me home, headlight delay, guide me home, coming home, headlight off delay
 headlights stay on => headlight delay, automatic light off
 headlight aim, headlight leveling, beam height, headlight adjustment, headlight range, headlight alignment, beam adjustment
 headlights too high, headlights too low => headlight aim
+drive on other side, driving abroad, headlights abroad, beam deflector => driving abroad, travelling abroad, left hand traffic, right hand traffic
+three flashes, triple flash, lane change signal, comfort turn signal, convenience turn signal, one touch signal
 cornering light, adaptive headlights, bending light, dynamic light
 bulb, light bulb, globe
 burned out, burnt out, headlight out, light blown => bulb, replace bulb

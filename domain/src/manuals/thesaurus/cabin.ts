@@ -16,6 +16,10 @@ rear seat, back seat, backseat, rear bench, bench seat
 rear seat => second row
 legroom, leg room, slide seat => seat adjustment, seat position, forward rearward
 armrest, arm rest
+ski hatch, ski flap, pass through, ski bag, through loading
+seat cushion length, thigh support, cushion extension
+side bolster, bolster
+driving position, seating position, sitting position, driving posture, seat position
 massage, massaging seat, multicontour
 adjust steering wheel, steering wheel height, tilt steering, telescoping steering, steering column, steering wheel position, telescopic steering
 heated steering wheel, steering wheel heater, steering wheel heating
@@ -48,6 +52,10 @@ ac, air conditioning, air conditioner, aircon, air con, climate control, hvac, c
 heater, heating, heat
 ac not cold, ac blows warm, blowing hot air, cool down fast => max ac, cooling, air conditioning
 fan, blower
+air distribution, airflow mode, air flow mode, mode control, air direction
+air to feet, air on face, feet cold => air distribution, footwell
+warmer, colder, too cold, too hot inside => temperature, heating
+rear ac, rear climate, rear air conditioning, rear heater
 fan speed, air flow, airflow, blower speed, air quantity
 vent, air vent, air outlet, register vent
 recirculation, recirculate, recirc, recirculated air
@@ -79,6 +87,10 @@ usb, usb port, usb socket
 charge phone, phone charger => usb, wireless charging, power outlet
 wireless charging, wireless charger, charging pad, qi, inductive charging, wireless smartphone charger, wireless accessory charger
 floor mat, carpet mat, mat
+ashtray, ash tray
+cooled glove box, glove box cooling, refrigerated compartment, cool box
+under floor storage, underfloor, boot floor, load floor, deck board, cargo floor
+change holder, coin holder
 coat hook, clothes hook, garment hook, hanger
 grab handle, assist grip, grab bar
 garage door opener, homelink, universal transceiver, garage opener, garage remote, universal remote, gate opener
@@ -96,13 +108,17 @@ mileage => odometer, fuel economy
 trip meter, tripmeter, trip odometer, trip counter, trip recorder, trip distance
 trip computer, trip information, driving data, journey data, drive information, on board computer, trip data
 fuel economy, fuel consumption, mpg, gas mileage, fuel mileage, fuel efficiency
-save fuel, better mileage, better mpg => fuel economy, eco driving, economical driving, save fuel
+save fuel, better mileage, better mpg, better fuel economy, better fuel mileage, improve fuel economy, use less fuel => eco driving, economical driving, save fuel, fuel saving, reduce fuel consumption
 distance to empty, driving range, cruising range, remaining range, miles to empty, miles left
 fuel gauge, fuel level, fuel meter
 low fuel, fuel reserve, fuel light, reserve fuel
 temperature gauge, coolant temperature, engine temperature
 outside temperature, ambient temperature, exterior temperature, outdoor temperature
 dash brightness, dim dash, dash lights, instrument lighting, instrument panel light, instrument illumination, lighting dimmer, dimmer control, panel brightness
+gear shift indicator, gear change indicator, shift indicator, gear efficiency indicator, upshift indicator, shift light
+boost gauge, boost pressure, turbo gauge
+lap timer, stopwatch, chrono
+oil temperature, oil temp
 head up display, heads up display, hud
 information display, multi information display, driver information center, cluster display, multifunction display, message center
 clock, time setting, set time, date time, adjusting time

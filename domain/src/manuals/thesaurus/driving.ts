@@ -7,7 +7,7 @@ accessory mode, acc mode, accessory position, ignition mode
 radio with engine off, without starting engine => accessory mode
 key stuck, key not come out => removing key, key release, key removal, ignition key lock
 auto start stop, stop start, start stop, idle stop, idling stop, auto stop, automatic engine stop, istop
-engine shuts off at lights, engine turns off when stopped, engine stops at red light, shuts off at stop => auto start stop
+engine shuts off at lights, engine shuts off at red light, engine shuts off at stop light, engine shuts off at stoplight, engine shuts off in traffic, engine turns off when stopped, engine stops at lights, engine stops at red light, engine stops at traffic light, shuts off at stop, cuts out at lights => auto start stop
 break in, breaking in, running in, run in, bedding in
 new engine, first 1000 miles, brand new => break in
 block heater, engine heater, coolant heater
@@ -32,8 +32,9 @@ stuck in park, not shift out of park, not come out of park, shifter stuck, shift
 neutral with dead battery, neutral without key => stuck in park, neutral hold, stay in neutral
 reverse, backing up, back up, reversing
 four wheel drive, 4wd, 4x4, 4 wheel drive
+put in 4wd, put in four wheel drive, put in 4 wheel drive, engage 4wd => selecting four wheel drive, four wheel drive operation, shifting transfer case, 4wd
 all wheel drive, awd, 4matic, quattro, xdrive, 4motion
-4wd => awd, transfer case
+4wd, 4x4, four wheel drive, 4 wheel drive => awd, transfer case
 awd => 4wd
 low range, 4l, 4 low, 4lo, 4wd low, four low, four wheel drive low
 4h, 4 high, 4hi, 4wd high, four wheel drive high
@@ -49,6 +50,16 @@ track day, race track, racetrack, race circuit, track use, circuit driving
 air suspension, ride height, level control, leveling system, chassis height, suspension height
 raise vehicle, lower vehicle, lower truck, raise truck => ride height
 spoiler, rear wing
+adaptive suspension, active suspension, adaptive damping, damper control, suspension management, variable damping, suspension mode
+sport exhaust, exhaust mode, active exhaust, exhaust valve
+louder exhaust, exhaust sound => sport exhaust
+nose lift, front axle lift, front lift
+coast, sailing, freewheel
+kickdown, kick down
+dual clutch, dct, dsg, pdk
+automatic transmission, automatic gearbox => dual clutch, cvt
+cvt, continuously variable
+ground clearance, ride clearance, approach angle
 
 # Brakes
 parking brake, handbrake, hand brake, park brake, epb
@@ -65,6 +76,7 @@ stability control, esc, esp, vsc, dsc, psm, vdc, vsa, stabilitrak, advancetrac, 
 traction control => stability control
 skid, sliding, fishtail, squiggly lines => skid, stability control, slip indicator
 regenerative braking, regen, recuperation, energy recovery, one pedal
+park on hill, parking on slope => parking brake, parking on hill, turn wheels curb
 exhaust brake, engine brake, jake brake
 
 # Driver assistance
@@ -107,13 +119,14 @@ ethanol, e85, e15, e10, flex fuel, flexible fuel, gasohol, bioethanol
 biodiesel, b20, b7
 wrong fuel, misfuel, diesel in gas, gas in diesel, incorrect fuel
 out of fuel, ran out fuel, run out fuel, empty tank, running out fuel, tank run dry
-jerry can, gas can, fuel can, fuel container, fuel canister, portable container
+jerrycan, fuel container, fuel canister, portable container
+jerry, funnel => fuel container, funnel
 fuel additive, injector cleaner, fuel treatment, materials added to fuel
 def, adblue, diesel exhaust fluid, urea, reducing agent, ad blue
 dpf, particulate filter, particle filter, soot filter, gpf
 regen => regeneration
 catalytic converter, catalyst, cat converter
-emissions test, smog, smog check, inspection maintenance, emissions inspection, state inspection, readiness
+emissions test, smog, smog check, inspection maintenance, emissions inspection, state inspection, inspection readiness
 exhaust fumes, carbon monoxide, exhaust gas
 high voltage battery, traction battery, hybrid battery, drive battery, ev battery, battery pack
 charge port, charging port, charging inlet, charging socket, charging flap, charging connector

@@ -9,6 +9,7 @@ raise, lift, higher => raise, height
 set up, setup, configure, program
 customize, personalize, customizable features, programmable features, vehicle settings, personalization
 turn off, switch off, deactivate, disable, shut off
+turn off, switch off, disable => off
 get rid, kill, silence, shut up => turn off, cancel, mute
 turn on, switch on, activate, enable
 engage => activate, select, shift
@@ -65,15 +66,14 @@ drip, puddle => leak, drip
 frozen, iced, icy => freeze, ice, frost
 hot => temperature, overheat, hot
 auto, automatic
-by itself, on its own, by themselves => automatic
-manual, by hand
+itself, on its own, themselves => automatic
 max, maximum
 min, minimum
 limit => maximum
 temp, temperature
 info, information
 spec, specs, specification, technical data, technical specifications, vehicle data
-size, how big => capacity, dimensions, size
+size, big => capacity, dimensions, size
 capacity, quantity, volume
 quart, qt
 quart, gallon, liter => capacity

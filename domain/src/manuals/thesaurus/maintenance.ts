@@ -4,7 +4,7 @@ maintenance, service, servicing, upkeep
 maintenance schedule, service schedule, service interval, scheduled maintenance, scheduled servicing, maintenance plan, periodic maintenance, periodical maintenance, maintenance chart, maintenance interval
 tune up, next service, first service, due for service, often service => maintenance schedule
 severe service, severe duty, severe conditions, special operating conditions, arduous conditions
-diy, do it yourself, owner maintenance, owner checks
+diy, yourself service, owner maintenance, owner checks
 
 # Oil and fluids
 engine oil, motor oil
@@ -64,7 +64,7 @@ tire pressure, inflation pressure, air pressure, tire inflation, cold pressure
 psi, air in tires, much air, pump up, inflate, air up => tire pressure, psi, inflate
 air down, deflate, lower tire pressure => reduce tire pressure, deflate
 tire rotation, rotate tires, rotating wheels, swap tires, interchanging wheels
-tread depth, tread wear, wear indicator, wear bar, tire wear, treadwear, worn tire
+tread depth, tread wear, treadwear indicator, wear bar, tire wear, worn tire, tires worn out
 bald, new tires, tires last, old tires => tread depth, replacement tires, tire life, tire age
 tire age, date code, tire identification number, dot code, manufacture date
 tire size, tire dimensions, size designation, tire sizing
@@ -79,10 +79,18 @@ alignment, tracking, wheel alignment
 pulls to one side, pulls left, pulls right, wanders, drifts => alignment, pull to one side
 brake pad, brake lining, brake shoe
 rotor, brake disc, brake rotor
-brakes squeal, brake noise, squeaky brakes, brakes grind => brake pad wear, wear indicator, brake noise, brake squeal
+brakes squeal, brake noise, squeaky brakes, brakes grind => brake pad wear, brake wear, brake noise, brake squeal
 shock absorber, shocks, damper, strut
 
+ceramic brakes, carbon ceramic, ceramic composite
+valve cap, valve stem, tire valve
+wheel spacer, spacer
+balance wheels, wheel balancing, tire balance
+speed rating, speed symbol, speed index, speed code
+load rating, load index
+
 # Cleaning and storage
+clean screen, clean touchscreen, fingerprints => clean display, clean screen, soft cloth
 car wash, carwash, automatic wash, washing vehicle, wash car, cleaning exterior, exterior care, wash truck, wash bike
 pressure washer, power washer, jet wash, high pressure wash, high pressure cleaner, high pressure water, steam cleaner
 wax, polish

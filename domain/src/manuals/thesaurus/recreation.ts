@@ -127,7 +127,7 @@ gray tank, gray water, waste water, wastewater
 dump, dump tanks, empty tanks, sewer hose, dump station => dump, draining holding tank, emptying, sewer
 toilet, commode, marine head, loo
 water heater, hot water, boiler
-bypass, by pass
+bypass valve, bypass kit, water heater bypass
 low point drain, drain valve, drain cock
 furnace, space heater, cabin heater
 fridge, refrigerator, freezer, icebox

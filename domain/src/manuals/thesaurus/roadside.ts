@@ -47,7 +47,7 @@ spare tire, spare wheel, compact spare, temporary spare, space saver, emergency 
 donut, doughnut => spare tire
 tire repair kit, puncture repair kit, tire sealant, tire service kit, tire mobility, inflator kit, sealant kit, fix flat, breakdown kit
 air pump, inflator, compressor
-jack point, jacking point, jack location, jacking location, lift point, jack position, lifting point, jacking position
+jack point, jacking point, jacking instructions, lift point, jack position, lifting point, jacking position
 jack up, put jack, place jack, lift car => jack point, jacking, raising vehicle
 tool kit, toolkit, tools, tool bag, tool box
 lug nut, wheel nut, wheel bolt, lug bolt, lugnut, lug

@@ -82,6 +82,11 @@ describe('a page’s text', () => {
     ).toBe('1. Open the hood.\n2. Clamp the cable.');
   });
 
+  it('closes the gaps in a letter-spaced word, but not between words', () => {
+    const { pages } = read([run('P ress H and L.', 0, 100)], [run('Press by hand, and press and hand it over and over and again.', 0, 300)]);
+    expect(pages[0]).toBe('Press H and L.');
+  });
+
   it('shows a dingbat as a bullet', () => {
     expect(textOf(run('f', 0, 100, { font: 'dingbats' }), run('Stop the engine.', 14, 100))).toBe('• Stop the engine.');
   });

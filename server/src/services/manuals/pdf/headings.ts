@@ -12,7 +12,7 @@ const COVER_SHARE = 0.06;
 /** The labels of warning boxes and of continued text, which are set like headings and name no subject. */
 const LABEL =
   /^\W*(?:\w ?)?(?:warnings?|caution|danger|notice|notes?|important|attention|information|tips?|hint|continued|for the sake of the environment)\W*$/i;
-const FIGURE_LABEL = /^(?:fig(?:ure)?|table)\.? ?\d/i;
+const REFERENCE = /^(?:fig(?:ure)?|table)\.? ?\d|\bpage \d/i;
 const QUANTITY = /^\d[\d.,\s-]* (?:kPa|psi|bar|mm|kg|lbs?|N.?m|rpm)\b/;
 const TITLE_CASE = /^\p{Lu}\S*(?: (?:[\p{Lu}\d(—–-]\S*|an?|and|f?or|in|of|on|the|to|with))+$/u;
 
@@ -30,7 +30,7 @@ function readsAsTitle({ text, lineCount, isUniform }: Paragraph): boolean {
     /\p{L}{3}|\p{Lo}/u.test(title) &&
     !/[.,;]$|\. ?\(.*\)$|…/.test(title) &&
     !LABEL.test(title) &&
-    !FIGURE_LABEL.test(title) &&
+    !REFERENCE.test(title) &&
     !QUANTITY.test(title)
   );
 }

@@ -43,6 +43,8 @@ export function splitRunningHeads(pages: Line[][]): { content: Line[]; margins: 
     );
 
   const all = pages.flat();
+  const bodySize = dominant(all, ({ size }) => size) ?? 0;
+  const isTitle = ({ line }: Candidate) => line.size >= TITLE_SCALE * bodySize;
   const byBaseline = groupBy(all, ({ baseline }) => Math.round(baseline));
   const linesAround = ({ baseline }: Line) =>
     sumOf([-4, -3, -2, -1, 0, 1, 2, 3, 4], (step) => byBaseline.get(Math.round(baseline) + step)?.length ?? 0);
@@ -52,13 +54,12 @@ export function splitRunningHeads(pages: Line[][]): { content: Line[]; margins: 
     if (slot === 'rotated') return repeated;
     const isCommon = new Set(group.map(({ page }) => page)).size >= Math.max(MIN_PAGES, MIN_PAGE_SHARE * pages.length);
     const isInMargin = group[0] && linesAround(group[0].line) < MOST_LINES_AROUND * group.length;
-    return isCommon && isInMargin && repeated.length >= MIN_REPEATED_SHARE * group.length ? group : [];
+    return isCommon && isInMargin && repeated.length >= MIN_REPEATED_SHARE * group.length ? group : repeated.filter(isTitle);
   });
 
-  const bodySize = dominant(all, ({ size }) => size) ?? 0;
   const opensChapter = (head: Candidate) =>
     !head.line.isRotated &&
-    head.line.size >= TITLE_SCALE * bodySize &&
+    isTitle(head) &&
     /\p{L}{3}/u.test(head.wording) &&
     !repeats(head, [-2, -1]);
   const margins = new Set(found.filter((head) => !opensChapter(head)).map(({ line }) => line));

@@ -4,6 +4,7 @@ import { findListings } from '@warranty-garage/domain/manuals/search/listings';
 
 import { findHeadings, withoutBullet } from './headings';
 import { dehyphenate } from './hyphens';
+import { closeLetterGaps } from './letter-gaps';
 import type { Line } from './lines';
 import { joinAcrossColumns, type Paragraph, toParagraphs } from './paragraphs';
 import { inReadingOrder } from './reading-order';
@@ -51,7 +52,7 @@ export function readStructure(linesByPage: Line[][], outline: OutlineEntry[]): M
     const heading = laidOut[page - 1]?.[paragraph];
     if (heading) heading.text = withoutBullet(heading.text);
   }
-  const pages = dehyphenate(textOfPages());
+  const pages = closeLetterGaps(dehyphenate(textOfPages()));
   const text = { pages, outline: bestOutline(outline, pages, headings), headings, printedPages };
   const isDoubtful = (page: number, paragraph: number) => isInBrokenTable(laidOut[page - 1] ?? [], paragraph);
   return { ...text, facts: findQuickFacts(text, isDoubtful) };

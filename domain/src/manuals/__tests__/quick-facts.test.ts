@@ -1,0 +1,46 @@
+import { describe, expect, it } from 'vitest';
+
+import { findQuickFacts } from '../quick-facts';
+import { manualOf } from './fixtures';
+
+const factsOf = (...pages) => findQuickFacts(manualOf(...pages));
+
+describe('quick facts', () => {
+  it('quote a table with every engine, and stop at the next subject', () => {
+    const oil = ['Engine Oil With Filter', '3.6L Engine · 5 Quarts', '5.7L Engine · 7 Quarts'];
+    const page = ['# Capacities', 'Fuel · 23 Gallons', ...oil, 'Cooling System', '3.6L Engine · 13 Quarts'].join('\n');
+    expect(factsOf('Cover', page)).toEqual([{ kind: 'oil_capacity', page: 2, section: null, lines: oil }]);
+  });
+
+  it('keep the heading that names a variant, and a figure’s footnote', () => {
+    const page = (engine, weight) => `# ${engine}\n## Weights\nMaximum trailer weight · ${weight} kg*1\n*1: With brakes\n*2: Unladen`;
+    expect(factsOf(page('1.2 petrol', 900), page('1.6 diesel', 1200))).toMatchObject([
+      { section: '1.2 petrol', lines: ['Maximum trailer weight · 900 kg*1', '*1: With brakes'] },
+      { section: '1.6 diesel', page: 2 },
+    ]);
+  });
+
+  it('quote a sentence once, or say where the vehicle has the figure', () => {
+    const torque = 'Tighten the wheel bolts to 120 Nm.';
+    const label = 'The tire pressures are listed on the driver’s door.';
+    expect(factsOf(`${torque} Do it soon.`, torque, `# Tire pressure\n${label}`).map(({ lines }) => lines)).toEqual([[label], [torque]]);
+  });
+
+  it.each([
+    ['an example', '# Tires\nFor example, a tire pressure of 30 psi falls to 27 psi overnight.'],
+    ['a repair kit’s threshold', '# Tire pressure\nIf the tire pressure is less than 1.3 bar:'],
+    ['a hitch’s rating', '# Hitch type\nClass · Max. trailer weight\nIV · 12,750 lb'],
+    ['a spare wheel carrier', 'Tighten the wheel nuts on the spare wheel carrier to 55 Nm.'],
+    ['a top-up', '# Checking the oil level\nEngine oil · 1 quart between the marks'],
+    ['columns without their titles', '# Weights\nBraked trailer (kg) · 1200 · 1400'],
+    ['rows that lack a cell', '# Towing capacity\nEngine · GCWR · Trailer\nV6 · 6000 lb · 2000 lb\n9000 lb · 5000 lb'],
+    ['a label in the middle of its rows', 'Front · 29 psi\nTire pressure\nRear · 33 psi'],
+  ])('leave out %s', (_, page) => {
+    expect(factsOf(page)).toEqual([]);
+  });
+
+  it('leave out every variant if the layout of one is in doubt', () => {
+    const text = manualOf('Wheel nut torque · 100 Nm', 'Wheel nut torque · 140 Nm');
+    expect(findQuickFacts(text, (page) => page === 2)).toEqual([]);
+  });
+});
