@@ -117,6 +117,9 @@ function isAmbiguous(rows: string[], header: string[], before: string, { figure,
   return rows.length > MAX_LINES || (needsTitles && (figuresIn(table[0] ?? '').length > 0 || !isRegular));
 }
 
+const isQuotable = (text: string, patterns: (RegExp | undefined)[], { other }: FactRule) =>
+  text.length <= LONGEST_QUOTE && /^(?:• |\d+\. )?\p{Lu}/u.test(text) && !isRow(text) && patterns.every((pattern) => pattern?.test(text)) && !other.test(text);
+
 function tablesIn(section: Section, rule: FactRule): TableExcerpt[] {
   const { figure, label, other } = rule;
   const texts = section.lines.map(({ text }) => text);
@@ -130,7 +133,10 @@ function tablesIn(section: Section, rule: FactRule): TableExcerpt[] {
     if (!isTabular(text) || !(opensTable || label.test(figure.test(text) ? (cellsOf(text)[0] ?? '') : text))) continue;
     const namesUnit = [text, opensTable ? heading : ''].some((title) => figure.test(title.replace(/\d/g, '')));
     const hasFigure = (row: string) => (namesUnit ? / · \d/.test(row) : figure.test(row));
-    const end = endOfFigures(texts, start, rule, hasFigure);
+    // A row with a long cell is read as its label and then paragraphs.
+    const next = texts[start + 1] ?? '';
+    const leadsProse = !isRow(text) && VARIANT.test(text) && !other.test(text) && isQuotable(next, [figure, rule.sentence], rule);
+    const end = leadsProse && !isTabular(next) ? start + 2 : endOfFigures(texts, start, rule, hasFigure);
     if (end === start) continue;
 
     const rows = texts.slice(start, end);
@@ -173,8 +179,7 @@ function fullestTables(excerpts: TableExcerpt[]): Excerpt[] {
 function sentencesWith(patterns: RegExp[], sections: Section[], rule: FactRule): Excerpt[] {
   return sections.flatMap((section) =>
     section.lines
-      .filter(({ text }) => text.length <= LONGEST_QUOTE && /^(?:• |\d+\. )?\p{Lu}/u.test(text) && !isRow(text))
-      .filter(({ text }) => patterns.every((pattern) => pattern.test(text)) && !rule.other.test(text))
+      .filter(({ text }) => isQuotable(text, patterns, rule))
       .map(({ text, page }) => ({ page, section: titleFor(section, rule), lines: [text] })),
   );
 }

@@ -2,7 +2,6 @@ import { FIGURES } from '../amounts';
 import { CELL_BREAK } from '../paragraphs';
 import type { Piece } from '../piece';
 import type { Query, Wording } from './query';
-import { createTokenizer, emphasisOf } from './terms';
 
 export type { Piece };
 
@@ -19,17 +18,18 @@ const SNIPPET_LENGTH = 190;
 const FAINT_WEIGHT = 0.3;
 
 /** "Starter" stands in for "start" only in a text that lacks the word itself. */
-function findMarks(text: string, { wordings }: Query): Mark[] {
-  const tokens = createTokenizer()(text);
-  const marks = wordings
-    .filter(({ terms, weight }) => terms.length !== 2 || weight < 1 || terms.every(emphasisOf))
-    .flatMap((wording) =>
-      tokens.flatMap(({ start, term }, at) => {
-        const isHere =
-          term === wording.terms[0] && wording.terms.every((each, step) => tokens[at + step]?.term === each);
-        return isHere ? { start, end: tokens[at + wording.terms.length - 1]?.end ?? start, wording } : [];
-      }),
-    );
+function findMarks(text: string, { wordings, tokenize }: Query): Mark[] {
+  const tokens = tokenize(text);
+  const present = new Set(tokens.map(({ term }) => term));
+  const marks: Mark[] = [];
+  for (const wording of wordings) {
+    const { terms } = wording;
+    if (!terms.every((term) => present.has(term))) continue;
+    tokens.forEach(({ start, term }, at) => {
+      if (term === terms[0] && terms.every((each, step) => tokens[at + step]?.term === each))
+        marks.push({ start, end: tokens[at + terms.length - 1]?.end ?? start, wording });
+    });
+  }
   const found = new Set(marks.flatMap(({ wording }) => (wording.weight > FAINT_WEIGHT ? wording.covers : [])));
   return marks
     .filter(({ wording }) => wording.weight > FAINT_WEIGHT || !wording.covers.some((word) => found.has(word)))

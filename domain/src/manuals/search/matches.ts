@@ -39,6 +39,15 @@ export function positionWithin(positions: number[], from: number, to: number): n
   return position !== undefined && position <= to ? position : undefined;
 }
 
+/** Those of the sorted positions that have one of the others within reach. */
+function positionsNear(positions: number[], others: number[], reach: number): number[] {
+  let next = 0;
+  return positions.filter((position) => {
+    while (next < others.length && (others[next] ?? 0) < position - reach) next++;
+    return next < others.length && (others[next] ?? 0) <= position + reach;
+  });
+}
+
 function findWording(index: OpenIndex, wording: Wording): Match[] {
   const { terms, weight } = wording;
   if (terms.some((term) => !packedPositions(index, term))) return [];
@@ -50,7 +59,9 @@ function findWording(index: OpenIndex, wording: Wording): Match[] {
   const allowsSlop = terms.every((term) => emphasisOf(term) > 0);
   const isPhrasalVerb = /^(?:turn|switch|shut) (?:on|off)$/.test(terms.join(' '));
   const matches: Match[] = [];
-  for (const anchor of rarest) {
+  const reach = isPhrasalVerb ? LONGEST_OBJECT : terms.length;
+  const anchors = lists.reduce((kept, list) => (list === rarest ? kept : positionsNear(kept, list, reach)), rarest);
+  for (const anchor of anchors) {
     const from = anchor - offset;
     if (lists.every((list, at) => positionWithin(list, from + at, from + at) !== undefined)) {
       matches.push({ wording, from, to: from + terms.length - 1, weight });
@@ -73,13 +84,21 @@ export function findMatches(index: OpenIndex, wordings: Wording[]) {
   const found = { passages: new Map<number, Match[]>(), pointers: new Map<number, Match[]>() };
   const firstPointer = index.pointers.start[0] ?? Infinity;
   for (const wording of wordings) {
-    for (const match of findWording(index, wording)) {
-      const part = match.from < firstPointer ? 'passages' : 'pointers';
-      const number = lowerBound(index[part].start, match.from + 1) - 1;
-      const others = found[part].get(number);
-      if (others) others.push(match);
-      else found[part].set(number, [match]);
-    }
+    let group: Match[] = [];
+    let [groupStart, groupEnd] = [0, 0];
+    findWording(index, wording).forEach((match) => {
+      if (match.from >= groupEnd || match.from < groupStart) {
+        const isInPassage = match.from < firstPointer;
+        const { start } = isInPassage ? index.passages : index.pointers;
+        const groups = isInPassage ? found.passages : found.pointers;
+        const number = lowerBound(start, match.from + 1) - 1;
+        groupStart = start[number] ?? 0;
+        groupEnd = start[number + 1] ?? 0;
+        group = groups.get(number) ?? [];
+        if (group.length === 0) groups.set(number, group);
+      }
+      group.push(match);
+    });
   }
   return found;
 }

@@ -17,6 +17,8 @@ export interface Query {
   emphasis: number[];
   wordings: Wording[];
   figure: FigureKind | null;
+  /** Shared by the texts that are marked for this query. */
+  tokenize: ReturnType<typeof createTokenizer>;
 }
 
 interface TypedWord {
@@ -31,7 +33,9 @@ const MAX_WORDS = 16;
 const MAX_LENGTH = 300;
 const LONGEST_WORD = 40;
 const SHORTEST_HALF = 3;
-const WEIGHTS = { pair: 1.15, synonym: 0.9, loose: 0.85, indirect: 0.8, guess: 0.8, partOfPhrase: 0.7, longerWord: 0.25 };
+/** From this many words on, the question may be a message copied from the dashboard. */
+const SHORTEST_QUOTE = 4;
+const WEIGHTS = { verbatim: 1.6, pair: 1.15, synonym: 0.9, loose: 0.85, indirect: 0.8, guess: 0.8, partOfPhrase: 0.7, longerWord: 0.25 };
 /** A phrase counts for more than one word, and for less than all of its words. */
 const emphasisInPhrase = (length: number) => 1.2 / length ** 0.7;
 
@@ -61,7 +65,7 @@ function typedWords(text: string, vocabulary: Vocabulary): TypedWord[] {
   });
 }
 
-/** The typed words themselves: alone, in pairs, joined and split. */
+/** The typed words themselves: alone, in pairs, joined, split and all together. */
 function literalWordings(words: TypedWord[], vocabulary: Vocabulary, counts: (at: number) => boolean): Wording[] {
   return words.flatMap(({ word, term, guesses, isKnown }, at) => {
     const wordings: Wording[] = [];
@@ -76,6 +80,7 @@ function literalWordings(words: TypedWord[], vocabulary: Vocabulary, counts: (at
     if (next && (counts(at) || counts(at + 1)))
       add([term, next.term], counts(at) && counts(at + 1) ? WEIGHTS.pair : 1, [at, at + 1]);
     if (next && vocabulary.has(termOf(word + next.word))) add([termOf(word + next.word)], 1, [at, at + 1]);
+    if (at === 0 && words.length >= SHORTEST_QUOTE) add(words.map((each) => each.term), WEIGHTS.verbatim, [...words.keys()]);
     return wordings;
   });
 }
@@ -127,7 +132,7 @@ export function parseQuery(question: string, vocabulary: Vocabulary): Query {
   const wordings = [...literalWordings(words, vocabulary, counts), ...synonyms.flatMap((each) => synonymWordings(each, terms))].map(
     (wording) => (isPartOfPhrase(wording) ? { ...wording, weight: wording.weight * WEIGHTS.partOfPhrase } : wording),
   );
-  return { emphasis, wordings: withoutRepeats(wordings), figure: figureAskedFor(text) };
+  return { emphasis, wordings: withoutRepeats(wordings), figure: figureAskedFor(text), tokenize: createTokenizer() };
 }
 
 /** False for a start such as "how do I", which gives nothing to search for yet. */

@@ -23,6 +23,7 @@ const SIDE_TOPICS = 'indicator message bulb fuse limitations precautions trailer
   .split(' ')
   .map(termOf);
 
+const cube = (number: number) => number * number * number;
 const highest = (numbers: number[]) => numbers.reduce((most, number) => Math.max(most, number), 0);
 
 /** Measures how well the passages of one manual answer a query. Each signal runs from 0 to about 1. */
@@ -47,11 +48,21 @@ export function createSignals(index: OpenIndex, found: Matches, query: Query, sh
   }
 
   /** Weights are cubed and the result is capped, so that many weak matches never add up to one strong match. */
-  function bm25(matches: Match[], norm: number, titled = none, above = none): number {
-    const counts = none.map((_, word) => HEADING_COUNT * (titled[word] ?? 0) ** 3 + ANCESTOR_COUNT * (above[word] ?? 0) ** 3);
-    for (const { wording, weight } of matches)
-      for (const word of wording.covers) counts[word] = (counts[word] ?? 0) + (weight * weight * weight) / norm;
-    return weigh(bestOf(matches, above).map((best, word) => best && best / (1 + (K * best ** 3) / (counts[word] ?? 0))));
+  function bm25(matches: Match[], norm: number, bodyStart = 0, above = none): number {
+    let score = 0;
+    for (let word = 0; word < shares.length; word++) {
+      let best = above[word] ?? 0;
+      let count = ANCESTOR_COUNT * cube(best);
+      let titled = 0;
+      for (let at = 0, match = matches[0]; match; match = matches[++at]) {
+        if (!match.wording.covers.includes(word)) continue;
+        best = Math.max(best, match.weight);
+        count += cube(match.weight) / norm;
+        if (match.from < bodyStart) titled = Math.max(titled, match.weight);
+      }
+      if (best > 0) score += ((shares[word] ?? 0) * best) / (1 + (K * cube(best)) / (count + HEADING_COUNT * cube(titled)));
+    }
+    return score;
   }
   const lengthNorm = (length: number, average: number) => 1 - B + (B * length) / average;
 
@@ -68,7 +79,11 @@ export function createSignals(index: OpenIndex, found: Matches, query: Query, sh
   const paths = new Map([[-1, none]]);
   /** For each typed word, its best match in a passage's heading or, counting less with each step, one above it. */
   function pathOf(passage: number): number[] {
-    const path = paths.get(passage) ?? bestOf(inHeading(passage), pathOf(parentOf(passage)).map((weight) => ANCESTOR_DECAY * weight));
+    const known = paths.get(passage);
+    if (known) return known;
+    const above = pathOf(parentOf(passage));
+    const own = inHeading(passage);
+    const path = above === none && own.length === 0 ? none : bestOf(own, above.map((weight) => ANCESTOR_DECAY * weight));
     paths.set(passage, path);
     return path;
   }
@@ -83,7 +98,7 @@ export function createSignals(index: OpenIndex, found: Matches, query: Query, sh
   const sideTopics = SIDE_TOPICS.filter((term) => !query.wordings.some(({ terms }) => terms.includes(term))).map(index.positionsOf);
   const isSideTopic = (passage: number) =>
     passage >= 0 && sideTopics.some((positions) => positionWithin(positions, startOf(passage), bodyOf(passage) - 1) !== undefined);
-  const matchesFrom = (first: number, end: number) => pageOf.slice(first, end).flatMap((_, at) => matchesIn(first + at));
+  const matchesFrom = (first: number, end: number) => ([] as Match[]).concat(...pageOf.slice(first, end).map((_, at) => matchesIn(first + at)));
 
   /** The passage after the last that comes under this one. */
   function sectionEnd(passage: number): number {
@@ -93,7 +108,7 @@ export function createSignals(index: OpenIndex, found: Matches, query: Query, sh
   }
 
   const text = (passage: number) =>
-    bm25(matchesIn(passage), lengthNorm(startOf(passage + 1) - startOf(passage), averagePassage), bestOf(inHeading(passage)), pathOf(parentOf(passage)));
+    bm25(matchesIn(passage), lengthNorm(startOf(passage + 1) - startOf(passage), averagePassage), bodyOf(passage), pathOf(parentOf(passage)));
 
   function all(passage: number) {
     const [matches, path, page] = [matchesIn(passage), pathOf(passage), pageOf[passage] ?? 0];

@@ -1,6 +1,7 @@
 import { PARTS } from '../../parts/catalog';
+import { usSpelling } from '../../search/spellings';
 import { THESAURUS } from '../thesaurus';
-import { createTokenizer } from './terms';
+import { createTokenizer, termOf } from './terms';
 
 /** Terms with a space between them. */
 type Phrase = string;
@@ -20,16 +21,10 @@ export interface Synonyms {
 const MAX_INSERTED_WORDS = 2;
 
 function parseThesaurus() {
-  const tokenize = createTokenizer();
+  // The table is in plain lower-case words, which spares it the tokenizer.
+  const terms = new Map([...new Set(THESAURUS.match(/\w+/g))].map((word) => [word, termOf(usSpelling(word))]));
   const toPhrases = (list: string): Phrase[] =>
-    list
-      .split(',')
-      .map((phrase) =>
-        tokenize(phrase)
-          .map(({ term }) => term)
-          .join(' '),
-      )
-      .filter(Boolean);
+    list.replace(/\w+ ?/g, (word) => terms.get(word.trim())?.concat(' ').trimStart() ?? '').trim().split(/ ?, /).filter(Boolean);
   const append = <Item>(map: Map<string, Item[]>, key: string, item: Item) =>
     map.get(key)?.push(item) ?? map.set(key, [item]);
 
@@ -45,8 +40,8 @@ function parseThesaurus() {
   }
   const byFirstTerm = new Map<string, string[][]>();
   for (const phrase of new Set([...equivalents.keys(), ...mappings.keys()])) {
-    const terms = phrase.split(' ');
-    append(byFirstTerm, terms[0] ?? '', terms);
+    const words = phrase.split(' ');
+    append(byFirstTerm, words[0] ?? '', words);
   }
 
   function expand(phrase: Phrase): Pick<Synonyms, 'phrases' | 'indirect'> {
@@ -55,7 +50,7 @@ function parseThesaurus() {
     const split = (phrases: Phrase[]) => phrases.map((each) => each.split(' '));
     return { phrases: split([phrase, ...namesOf(phrase), ...mapped]), indirect: split(mapped.flatMap(namesOf)) };
   }
-  return { byFirstTerm, expand, terms: new Set([...byFirstTerm.values()].flat(2)) };
+  return { byFirstTerm, expand, terms: new Set(terms.values()) };
 }
 
 let parsed: ReturnType<typeof parseThesaurus> | undefined;

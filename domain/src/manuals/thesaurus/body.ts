@@ -26,7 +26,7 @@ child opening door, rear door not open inside => child lock
 deadlock, double lock, safelock, safe lock, superlock
 alarm, security system, anti theft, antitheft, theft deterrent, security alarm, burglar alarm
 alarm going off, alarm goes off, false alarm, stop alarm => alarm triggered, disarm, deactivating alarm, stopping alarm
-stolen, steal, thief, break into => theft
+stolen, steal, thief, burglar => theft
 immobilizer, sentry key, passive anti theft, engine immobilizer
 motion sensor, interior monitoring, interior surveillance, volumetric protection, intrusion sensor, passenger compartment monitoring
 tilt sensor, tow away protection, inclination sensor, anti tow
