@@ -19,6 +19,7 @@ const MANUAL = manualOf(
   '# Changing a wheel\n1. Park on firm ground.\n2. Loosen the nuts.',
   '3. Take off the wheel.\n4. Fit the spare wheel. After changing a wheel, check its pressure.',
   '# Emissions\n## Oxygen sensor\nIt needs no care.',
+  '# Run flat tires\nA run flat tire can go 50 miles. Replace a run flat tire after that.',
 );
 
 const { search } = await indexManuals(new Map([['m', MANUAL]]));

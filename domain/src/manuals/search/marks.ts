@@ -81,7 +81,7 @@ function bestPlace(paragraphs: string[], query: Query, shares: number[], inHeadi
 
 /** A few lines of a passage. A hit already shows its heading, so the lines are chosen for what that lacks. */
 export function snippetOf(heading: string, paragraphs: string[], query: Query, shares: number[]): Piece[] {
-  const inHeading = new Set(findMarks(heading, query).flatMap(({ wording }) => wording.covers));
+  const inHeading = new Set(findMarks(query.figure ? '' : heading, query).flatMap(({ wording }) => wording.covers));
   const { paragraph, offset } = bestPlace(paragraphs, query, shares, inHeading);
   const rest = paragraphs.slice(paragraph).join('\n');
   const from = offset > 0 ? rest.lastIndexOf(' ', offset) + 1 : 0;

@@ -15,6 +15,8 @@ export interface Match {
 
 /** The share of its weight that a phrase has with its words apart or in another order. */
 const SLOPPY_SHARE = 0.7;
+/** The same, within a compound that names something else. */
+const COMPOUND_SHARE = 0.55;
 /** How far apart the two words of "switching the lane keeping system off" may be. */
 const LONGEST_OBJECT = 6;
 
@@ -38,6 +40,9 @@ export function positionWithin(positions: number[], from: number, to: number): n
   const position = positions[lowerBound(positions, from)];
   return position !== undefined && position <= to ? position : undefined;
 }
+
+const isInAny = (lists: number[][], position: number) =>
+  lists.some((list) => positionWithin(list, position, position) !== undefined);
 
 /** Those of the sorted positions that have one of the others within reach. */
 function positionsNear(positions: number[], others: number[], reach: number): number[] {
@@ -86,7 +91,10 @@ export function findMatches(index: OpenIndex, wordings: Wording[]) {
   for (const wording of wordings) {
     let group: Match[] = [];
     let [groupStart, groupEnd] = [0, 0];
+    const before = wording.unwanted?.before.map(index.positionsOf) ?? [];
+    const after = wording.unwanted?.after.map(index.positionsOf) ?? [];
     findWording(index, wording).forEach((match) => {
+      if (isInAny(before, match.from - 1) || isInAny(after, match.to + 1)) match.weight *= COMPOUND_SHARE;
       if (match.from >= groupEnd || match.from < groupStart) {
         const isInPassage = match.from < firstPointer;
         const { start } = isInPassage ? index.passages : index.pointers;

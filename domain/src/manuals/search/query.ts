@@ -1,4 +1,5 @@
 import { type FigureKind, figureAskedFor } from '../amounts';
+import { unwantedNeighbors } from './compounds';
 import { findPartNames, findSynonyms, isInThesaurus, type Synonyms } from './synonyms';
 import { createTokenizer, emphasisOf, MODIFIER_EMPHASIS, termOf } from './terms';
 import type { Vocabulary } from './vocabulary';
@@ -10,6 +11,7 @@ export interface Wording {
   covers: number[];
   /** 1 for what was typed. */
   weight: number;
+  unwanted?: ReturnType<typeof unwantedNeighbors>;
 }
 
 export interface Query {
@@ -119,7 +121,7 @@ function emphasisOfEach(terms: string[], synonyms: Synonyms[]): number[] {
 }
 
 export function parseQuery(question: string, vocabulary: Vocabulary): Query {
-  const text = question.slice(0, MAX_LENGTH);
+  const text = question.slice(0, MAX_LENGTH).replace(/^where(?:['’]?s)?\b/i, 'location');
   const words = typedWords(text, vocabulary);
   const terms = words.map(({ term }) => term);
   const synonyms = synonymsOf(text, terms);
@@ -132,7 +134,8 @@ export function parseQuery(question: string, vocabulary: Vocabulary): Query {
   const wordings = [...literalWordings(words, vocabulary, counts), ...synonyms.flatMap((each) => synonymWordings(each, terms))].map(
     (wording) => (isPartOfPhrase(wording) ? { ...wording, weight: wording.weight * WEIGHTS.partOfPhrase } : wording),
   );
-  return { emphasis, wordings: withoutRepeats(wordings), figure: figureAskedFor(text), tokenize: createTokenizer() };
+  const asked = new Set([...terms, ...wordings.flatMap((wording) => wording.terms)]);
+  return { emphasis, wordings: withoutRepeats(wordings).map((wording) => ({ ...wording, unwanted: unwantedNeighbors(wording.terms, asked) })), figure: figureAskedFor(text), tokenize: createTokenizer() };
 }
 
 /** False for a start such as "how do I", which gives nothing to search for yet. */

@@ -9,6 +9,7 @@ const SIGNAL_WEIGHTS: Signals = {
 
 /** A further page of a section that is already listed keeps this share of its score. */
 const REPEAT_SHARE = 0.9;
+const CLOSE_HEADING = 0.7;
 
 /** How many passages, the best by their text alone, get the costlier signals. */
 const SHORTLIST = 80;
@@ -60,13 +61,18 @@ export function rankPassages(query: Query, indexes: OpenIndex[]): { ranked: Rank
   const manuals = indexes.map((index) => ({ index, found: findMatches(index, query.wordings) }));
   const shares = wordShares(query, manuals);
   const [pages, sections] = [new Set<string>(), new Set<string>()];
-  const ranked = scorePassages(query, manuals, shares).flatMap(({ section, ...passage }) => {
+  const scored = scorePassages(query, manuals, shares);
+  const ranked = scored.flatMap(({ section, ...passage }) => {
     const [pageKey, sectionKey] = [`${passage.manual} ${passage.page}`, `${passage.manual} ${section}`];
     if (pages.has(pageKey)) return [];
     const isRepeat = section >= 0 && sections.has(sectionKey);
     pages.add(pageKey);
     sections.add(sectionKey);
-    return { ...passage, score: passage.score * (isRepeat ? REPEAT_SHARE : 1) };
+    // "Warning lights" opens at the heading of the list, and not at one light in it.
+    const opening = scored
+      .filter(({ manual, page, signals }) => manual === passage.manual && page === passage.page && signals.heading >= Math.max(CLOSE_HEADING, passage.signals.heading))
+      .reduce((first, other) => Math.min(first, other.passage), passage.passage);
+    return { ...passage, passage: query.figure ? passage.passage : opening, score: passage.score * (isRepeat ? REPEAT_SHARE : 1) };
   });
   return { ranked: ranked.sort(bestFirst), shares };
 }

@@ -19,7 +19,7 @@ const NEAR_FIGURE = 20;
 const MAX_WINDOWS = 200;
 
 /** A heading with one of these is about that, and only in passing about the part that it names. */
-const SIDE_TOPICS = 'indicator message bulb fuse limitations precautions trailer cleaning certification malfunction fault videos glossary definitions grading'
+const SIDE_TOPICS = 'indicator monitoring message bulb fuse limitations precautions trailer cleaning certification malfunction fault videos glossary definitions grading'
   .split(' ')
   .map(termOf);
 
