@@ -118,7 +118,11 @@ function isAmbiguous(rows: string[], header: string[], before: string, { figure,
 }
 
 const isQuotable = (text: string, patterns: (RegExp | undefined)[], { other }: FactRule) =>
-  text.length <= LONGEST_QUOTE && /^(?:• |\d+\. )?\p{Lu}/u.test(text) && !isRow(text) && patterns.every((pattern) => pattern?.test(text)) && !other.test(text);
+  text.length <= LONGEST_QUOTE &&
+  /^(?:• |\d+\. )?\p{Lu}/u.test(text) &&
+  !isRow(text) &&
+  patterns.every((pattern) => pattern?.test(text)) &&
+  !other.test(text);
 
 function tablesIn(section: Section, rule: FactRule): TableExcerpt[] {
   const { figure, label, other } = rule;
@@ -135,7 +139,8 @@ function tablesIn(section: Section, rule: FactRule): TableExcerpt[] {
     const hasFigure = (row: string) => (namesUnit ? / · \d/.test(row) : figure.test(row));
     // A row with a long cell is read as its label and then paragraphs.
     const next = texts[start + 1] ?? '';
-    const leadsProse = !isRow(text) && VARIANT.test(text) && !other.test(text) && isQuotable(next, [figure, rule.sentence], rule);
+    const leadsProse =
+      !isRow(text) && VARIANT.test(text) && !other.test(text) && isQuotable(next, [figure, rule.sentence], rule);
     const end = leadsProse && !isTabular(next) ? start + 2 : endOfFigures(texts, start, rule, hasFigure);
     if (end === start) continue;
 

@@ -5,7 +5,13 @@ import { buildIndex } from '@warranty-garage/domain/manuals/search/build-index';
 import { getDocumentProxy } from 'unpdf';
 
 import { readOutline } from '../services/manuals/pdf/outline';
-import { damagedRanges, type PageContent, type Pdf, readPage } from '../services/manuals/pdf/page-content';
+import {
+  countScannedPages,
+  damagedRanges,
+  type PageContent,
+  type Pdf,
+  readPage,
+} from '../services/manuals/pdf/page-content';
 import { characterCount } from '../services/manuals/pdf/statistics';
 import { readStructure } from '../services/manuals/pdf/structure';
 
@@ -41,7 +47,7 @@ async function readPages(pdf: Pdf, limits: PdfToRead['limits']): Promise<PdfRead
     if (characters > limits.characters) return tooLarge;
   }
 
-  const scannedPages = pages.filter(({ kind }) => kind === 'scanned').length;
+  const scannedPages = countScannedPages(pages);
   const damagedPages = damagedRanges(pages);
   const counts = { pageCount, scannedPages, damagedPages };
   if (!pages.some(({ kind }) => kind === 'text'))

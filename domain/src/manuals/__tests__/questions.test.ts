@@ -56,7 +56,10 @@ describe('an owner’s question', () => {
 describe('an index page', () => {
   const subjects = ['Horn', 'Jack', 'Keys', 'Locks', 'Mirrors'];
   const listingsOf = (last) =>
-    findListings({ pages: ['Cover', ...subjects.map((each) => `About the ${each}.`), last], printedPages: [null, '1-1', '1-2', '1-3', '1-4', '1-5', null] });
+    findListings({
+      pages: ['Cover', ...subjects.map((each) => `About the ${each}.`), last],
+      printedPages: [null, '1-1', '1-2', '1-3', '1-4', '1-5', null],
+    });
 
   it('points to pages by their printed numbers', () => {
     const { pages, pointers } = listingsOf(subjects.map((subject, at) => `${subject} · 1-${at + 1}`).join('\n'));
@@ -70,6 +73,10 @@ describe('an index page', () => {
 
 it('has no phrase in the thesaurus that its stop words reduce to one word', () => {
   const tokenize = createTokenizer();
-  const phrases = THESAURUS.replace(/^#.*/gm, '').split(/,|=>|\n/).map((phrase) => phrase.trim());
-  expect(phrases.filter((phrase) => phrase && tokenize(phrase).length < Math.min(2, phrase.split(' ').length))).toEqual([]);
+  const phrases = THESAURUS.replace(/^#.*/gm, '')
+    .split(/,|=>|\n/)
+    .map((phrase) => phrase.trim());
+  expect(phrases.filter((phrase) => phrase && tokenize(phrase).length < Math.min(2, phrase.split(' ').length))).toEqual(
+    [],
+  );
 });

@@ -13,7 +13,8 @@ describe('quick facts', () => {
   });
 
   it('keep the heading that names a variant, and a figure’s footnote', () => {
-    const page = (engine, weight) => `# ${engine}\n## Weights\nMaximum trailer weight · ${weight} kg*1\n*1: With brakes\n*2: Unladen`;
+    const page = (engine, weight) =>
+      `# ${engine}\n## Weights\nMaximum trailer weight · ${weight} kg*1\n*1: With brakes\n*2: Unladen`;
     expect(factsOf(page('1.2 petrol', 900), page('1.6 diesel', 1200))).toMatchObject([
       { section: '1.2 petrol', lines: ['Maximum trailer weight · 900 kg*1', '*1: With brakes'] },
       { section: '1.6 diesel', page: 2 },
@@ -23,7 +24,10 @@ describe('quick facts', () => {
   it('quote a sentence once, or say where the vehicle has the figure', () => {
     const torque = 'Tighten the wheel bolts to 120 Nm.';
     const label = 'The tire pressures are listed on the driver’s door.';
-    expect(factsOf(`${torque} Do it soon.`, torque, `# Tire pressure\n${label}`).map(({ lines }) => lines)).toEqual([[label], [torque]]);
+    expect(factsOf(`${torque} Do it soon.`, torque, `# Tire pressure\n${label}`).map(({ lines }) => lines)).toEqual([
+      [label],
+      [torque],
+    ]);
   });
 
   it.each([

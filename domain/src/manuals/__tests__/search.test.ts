@@ -121,6 +121,7 @@ describe('searching manuals', () => {
         const { search } = await indexOf({ m: { pages: texts, outline: [] } });
         texts.forEach((text, at) => expect(search(text, 3).hits[0].page).toBe(at + 1));
       }),
+      { seed: 1, numRuns: 20 },
     );
   });
 

@@ -37,7 +37,16 @@ const LONGEST_WORD = 40;
 const SHORTEST_HALF = 3;
 /** From this many words on, the question may be a message copied from the dashboard. */
 const SHORTEST_QUOTE = 4;
-const WEIGHTS = { verbatim: 1.6, pair: 1.15, synonym: 0.9, loose: 0.85, indirect: 0.8, guess: 0.8, partOfPhrase: 0.7, longerWord: 0.25 };
+const WEIGHTS = {
+  verbatim: 1.6,
+  pair: 1.15,
+  synonym: 0.9,
+  loose: 0.85,
+  indirect: 0.8,
+  guess: 0.8,
+  partOfPhrase: 0.7,
+  longerWord: 0.25,
+};
 /** A phrase counts for more than one word, and for less than all of its words. */
 const emphasisInPhrase = (length: number) => 1.2 / length ** 0.7;
 
@@ -82,7 +91,12 @@ function literalWordings(words: TypedWord[], vocabulary: Vocabulary, counts: (at
     if (next && (counts(at) || counts(at + 1)))
       add([term, next.term], counts(at) && counts(at + 1) ? WEIGHTS.pair : 1, [at, at + 1]);
     if (next && vocabulary.has(termOf(word + next.word))) add([termOf(word + next.word)], 1, [at, at + 1]);
-    if (at === 0 && words.length >= SHORTEST_QUOTE) add(words.map((each) => each.term), WEIGHTS.verbatim, [...words.keys()]);
+    if (at === 0 && words.length >= SHORTEST_QUOTE)
+      add(
+        words.map((each) => each.term),
+        WEIGHTS.verbatim,
+        [...words.keys()],
+      );
     return wordings;
   });
 }
@@ -111,7 +125,9 @@ function synonymWordings({ covers, phrases, indirect, isLoose }: Synonyms, typed
 /** The words of a phrase share its emphasis, so the filler in "car seat" counts and "turn off" stays a modifier. */
 function emphasisOfEach(terms: string[], synonyms: Synonyms[]): number[] {
   const own = terms.map(emphasisOf);
-  const longestFirst = synonyms.filter(({ covers }) => covers.length > 1).sort((one, other) => Number(one.isLoose) - Number(other.isLoose) || other.covers.length - one.covers.length);
+  const longestFirst = synonyms
+    .filter(({ covers }) => covers.length > 1)
+    .sort((one, other) => Number(one.isLoose) - Number(other.isLoose) || other.covers.length - one.covers.length);
   const emphasis = own.map((alone, word) => {
     const { covers, isLoose } = longestFirst.find((phrase) => phrase.covers.includes(word)) ?? {};
     if (!covers || (isLoose && alone > 0)) return alone;
@@ -129,13 +145,27 @@ export function parseQuery(question: string, vocabulary: Vocabulary): Query {
   const counts = (at: number) => emphasis[at] === 1 || emphasisOf(terms[at] ?? '') > 0;
   // A page with "seat" somewhere says little about a "car seat".
   const isPartOfPhrase = ({ covers }: Wording) =>
-    synonyms.some((phrase) => !phrase.isLoose && phrase.covers.length > covers.length && covers.every((at) => phrase.covers.includes(at)));
+    synonyms.some(
+      (phrase) =>
+        !phrase.isLoose && phrase.covers.length > covers.length && covers.every((at) => phrase.covers.includes(at)),
+    );
 
-  const wordings = [...literalWordings(words, vocabulary, counts), ...synonyms.flatMap((each) => synonymWordings(each, terms))].map(
-    (wording) => (isPartOfPhrase(wording) ? { ...wording, weight: wording.weight * WEIGHTS.partOfPhrase } : wording),
+  const wordings = [
+    ...literalWordings(words, vocabulary, counts),
+    ...synonyms.flatMap((each) => synonymWordings(each, terms)),
+  ].map((wording) =>
+    isPartOfPhrase(wording) ? { ...wording, weight: wording.weight * WEIGHTS.partOfPhrase } : wording,
   );
   const asked = new Set([...terms, ...wordings.flatMap((wording) => wording.terms)]);
-  return { emphasis, wordings: withoutRepeats(wordings).map((wording) => ({ ...wording, unwanted: unwantedNeighbors(wording.terms, asked) })), figure: figureAskedFor(text), tokenize: createTokenizer() };
+  return {
+    emphasis,
+    wordings: withoutRepeats(wordings).map((wording) => ({
+      ...wording,
+      unwanted: unwantedNeighbors(wording.terms, asked),
+    })),
+    figure: figureAskedFor(text),
+    tokenize: createTokenizer(),
+  };
 }
 
 /** False for a start such as "how do I", which gives nothing to search for yet. */

@@ -5,7 +5,21 @@ import { sum, wordShares } from './word-shares';
 
 /** What each signal adds to a passage's score. Measure a change with `bench/manual-questions.ts`. */
 const SIGNAL_WEIGHTS: Signals = {
- text: 1, coverage: 0.1, page: 0.7, section: 0.3, ahead: 0.55, heading: 0.35, headingPath: 0.3, path: 0.2, isStart: 0.25, proximity: 0.5, pointer: 0.7, figure: 0.7, steps: 0.2, sideTopic: -0.3 };
+  text: 1,
+  coverage: 0.1,
+  page: 0.7,
+  section: 0.3,
+  ahead: 0.55,
+  heading: 0.35,
+  headingPath: 0.3,
+  path: 0.2,
+  isStart: 0.25,
+  proximity: 0.5,
+  pointer: 0.7,
+  figure: 0.7,
+  steps: 0.2,
+  sideTopic: -0.3,
+};
 
 /** A further page of a section that is already listed keeps this share of its score. */
 const REPEAT_SHARE = 0.9;
@@ -70,9 +84,18 @@ export function rankPassages(query: Query, indexes: OpenIndex[]): { ranked: Rank
     sections.add(sectionKey);
     // "Warning lights" opens at the heading of the list, and not at one light in it.
     const opening = scored
-      .filter(({ manual, page, signals }) => manual === passage.manual && page === passage.page && signals.heading >= Math.max(CLOSE_HEADING, passage.signals.heading))
+      .filter(
+        ({ manual, page, signals }) =>
+          manual === passage.manual &&
+          page === passage.page &&
+          signals.heading >= Math.max(CLOSE_HEADING, passage.signals.heading),
+      )
       .reduce((first, other) => Math.min(first, other.passage), passage.passage);
-    return { ...passage, passage: query.figure ? passage.passage : opening, score: passage.score * (isRepeat ? REPEAT_SHARE : 1) };
+    return {
+      ...passage,
+      passage: query.figure ? passage.passage : opening,
+      score: passage.score * (isRepeat ? REPEAT_SHARE : 1),
+    };
   });
   return { ranked: ranked.sort(bestFirst), shares };
 }

@@ -19,9 +19,10 @@ const NEAR_FIGURE = 20;
 const MAX_WINDOWS = 200;
 
 /** A heading with one of these is about that, and only in passing about the part that it names. */
-const SIDE_TOPICS = 'indicator monitoring message bulb fuse limitations precautions trailer cleaning certification malfunction fault videos glossary definitions grading'
-  .split(' ')
-  .map(termOf);
+const SIDE_TOPICS =
+  'indicator monitoring message bulb fuse limitations precautions trailer cleaning certification malfunction fault videos glossary definitions grading'
+    .split(' ')
+    .map(termOf);
 
 const cube = (number: number) => number * number * number;
 const highest = (numbers: number[]) => numbers.reduce((most, number) => Math.max(most, number), 0);
@@ -60,7 +61,8 @@ export function createSignals(index: OpenIndex, found: Matches, query: Query, sh
         count += cube(match.weight) / norm;
         if (match.from < bodyStart) titled = Math.max(titled, match.weight);
       }
-      if (best > 0) score += ((shares[word] ?? 0) * best) / (1 + (K * cube(best)) / (count + HEADING_COUNT * cube(titled)));
+      if (best > 0)
+        score += ((shares[word] ?? 0) * best) / (1 + (K * cube(best)) / (count + HEADING_COUNT * cube(titled)));
     }
     return score;
   }
@@ -83,7 +85,13 @@ export function createSignals(index: OpenIndex, found: Matches, query: Query, sh
     if (known) return known;
     const above = pathOf(parentOf(passage));
     const own = inHeading(passage);
-    const path = above === none && own.length === 0 ? none : bestOf(own, above.map((weight) => ANCESTOR_DECAY * weight));
+    const path =
+      above === none && own.length === 0
+        ? none
+        : bestOf(
+            own,
+            above.map((weight) => ANCESTOR_DECAY * weight),
+          );
     paths.set(passage, path);
     return path;
   }
@@ -95,10 +103,14 @@ export function createSignals(index: OpenIndex, found: Matches, query: Query, sh
   });
 
   const figures = query.figure ? index.positionsOf(figureTerm(query.figure)) : [];
-  const sideTopics = SIDE_TOPICS.filter((term) => !query.wordings.some(({ terms }) => terms.includes(term))).map(index.positionsOf);
+  const sideTopics = SIDE_TOPICS.filter((term) => !query.wordings.some(({ terms }) => terms.includes(term))).map(
+    index.positionsOf,
+  );
   const isSideTopic = (passage: number) =>
-    passage >= 0 && sideTopics.some((positions) => positionWithin(positions, startOf(passage), bodyOf(passage) - 1) !== undefined);
-  const matchesFrom = (first: number, end: number) => ([] as Match[]).concat(...pageOf.slice(first, end).map((_, at) => matchesIn(first + at)));
+    passage >= 0 &&
+    sideTopics.some((positions) => positionWithin(positions, startOf(passage), bodyOf(passage) - 1) !== undefined);
+  const matchesFrom = (first: number, end: number) =>
+    ([] as Match[]).concat(...pageOf.slice(first, end).map((_, at) => matchesIn(first + at)));
 
   /** The passage after the last that comes under this one. */
   function sectionEnd(passage: number): number {
@@ -108,7 +120,12 @@ export function createSignals(index: OpenIndex, found: Matches, query: Query, sh
   }
 
   const text = (passage: number) =>
-    bm25(matchesIn(passage), lengthNorm(startOf(passage + 1) - startOf(passage), averagePassage), bodyOf(passage), pathOf(parentOf(passage)));
+    bm25(
+      matchesIn(passage),
+      lengthNorm(startOf(passage + 1) - startOf(passage), averagePassage),
+      bodyOf(passage),
+      pathOf(parentOf(passage)),
+    );
 
   function all(passage: number) {
     const [matches, path, page] = [matchesIn(passage), pathOf(passage), pageOf[passage] ?? 0];
@@ -136,7 +153,9 @@ export function createSignals(index: OpenIndex, found: Matches, query: Query, sh
       /** The best contents or index entry that leads to its page. */
       pointer: pointerFits.get(page) ?? 0,
       /** The share of the question near a figure of the kind that it asks for. */
-      figure: highest(ownFigures.slice(0, MAX_WINDOWS).map((at) => weigh(bestOf(between(at - NEAR_FIGURE, at + NEAR), path)))),
+      figure: highest(
+        ownFigures.slice(0, MAX_WINDOWS).map((at) => weigh(bestOf(between(at - NEAR_FIGURE, at + NEAR), path))),
+      ),
       steps: hasSteps && !query.figure ? weigh(path) : 0,
       sideTopic: isSideTopic(passage) || isSideTopic(parentOf(passage)) ? coverage : 0,
     };

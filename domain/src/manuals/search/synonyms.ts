@@ -24,7 +24,11 @@ function parseThesaurus() {
   // The table is in plain lower-case words, which spares it the tokenizer.
   const terms = new Map([...new Set(THESAURUS.match(/\w+/g))].map((word) => [word, termOf(usSpelling(word))]));
   const toPhrases = (list: string): Phrase[] =>
-    list.replace(/\w+ ?/g, (word) => terms.get(word.trim())?.concat(' ').trimStart() ?? '').trim().split(/ ?, /).filter(Boolean);
+    list
+      .replace(/\w+ ?/g, (word) => terms.get(word.trim())?.concat(' ').trimStart() ?? '')
+      .trim()
+      .split(/ ?, /)
+      .filter(Boolean);
   const append = <Item>(map: Map<string, Item[]>, key: string, item: Item) =>
     map.get(key)?.push(item) ?? map.set(key, [item]);
 
@@ -74,7 +78,9 @@ function locate(phrase: string[], first: number, readings: Set<string>[]): numbe
 /** The table's phrases for each typed word or phrase. "Gas cap" finds "fuel cap", since "gas" finds "fuel". */
 export function findSynonyms(typed: string[]): Synonyms[] {
   const { byFirstTerm, expand } = thesaurus();
-  const readings = typed.map((term) => new Set(expand(term).phrases.flatMap((phrase) => (phrase.length === 1 ? phrase : []))));
+  const readings = typed.map(
+    (term) => new Set(expand(term).phrases.flatMap((phrase) => (phrase.length === 1 ? phrase : []))),
+  );
   return readings.flatMap((reading, first) =>
     [...reading]
       .flatMap((term) => byFirstTerm.get(term) ?? [])
@@ -99,6 +105,11 @@ export function findPartNames(question: string, typed: string[]): Synonyms[] {
     const terms = written ? termsOf(written) : [];
     const first = typed.findIndex((_, at) => terms.every((term, step) => typed[at + step] === term));
     if (terms.length === 0 || first < 0) return [];
-    return { covers: terms.map((_, step) => first + step), phrases: [name, ...otherNames].map(termsOf).filter(({ length }) => length > 0), indirect: [], isLoose: true };
+    return {
+      covers: terms.map((_, step) => first + step),
+      phrases: [name, ...otherNames].map(termsOf).filter(({ length }) => length > 0),
+      indirect: [],
+      isLoose: true,
+    };
   });
 }

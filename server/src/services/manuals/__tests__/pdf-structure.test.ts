@@ -83,7 +83,10 @@ describe('a page’s text', () => {
   });
 
   it('closes the gaps in a letter-spaced word, but not between words', () => {
-    const { pages } = read([run('P ress H and L.', 0, 100)], [run('Press by hand, and press and hand it over and over and again.', 0, 300)]);
+    const { pages } = read(
+      [run('P ress H and L.', 0, 100)],
+      [run('Press by hand, and press and hand it over and over and again.', 0, 300)],
+    );
     expect(pages[0]).toBe('Press H and L.');
   });
 

@@ -1,4 +1,5 @@
 import type { PageRange } from '@warranty-garage/domain';
+import { countPages } from '@warranty-garage/domain/manuals/page-ranges';
 import { type getDocumentProxy, getResolvedPDFJS } from 'unpdf';
 
 import { type Line, toLines } from './lines';
@@ -14,8 +15,9 @@ export interface PageContent {
 }
 
 const LONGEST_STAMP = 160;
-/** Printers leave a blank page or two between chapters. More in a row have lost their content. */
-const MOST_BLANKS_IN_A_ROW = 3;
+/** A blank or picture page or two may stand between chapters. More in a row are damaged or scanned. */
+const MOST_IN_A_ROW = 3;
+const USUAL_PICTURE_SHARE = 0.1;
 
 async function kindOf(page: Page, lines: Line[]): Promise<PageContent['kind']> {
   if (characterCount(lines) > LONGEST_STAMP) return 'text';
@@ -43,16 +45,27 @@ export async function readPage(pdf: Pdf, number: number): Promise<PageContent> {
   }
 }
 
-export function damagedRanges(pages: PageContent[]): PageRange[] {
+function rangesOf(pages: PageContent[], kinds: PageContent['kind'][]): PageRange[] {
   const ranges: PageRange[] = [];
   pages.forEach(({ kind }, at) => {
-    if (kind !== 'empty' && kind !== 'unreadable') return;
+    if (!kinds.includes(kind)) return;
     const last = ranges.at(-1);
     if (last?.to === at) last.to++;
     else ranges.push({ from: at + 1, to: at + 1 });
   });
-  return ranges.filter(
-    ({ from, to }) =>
-      to - from >= MOST_BLANKS_IN_A_ROW || pages.slice(from - 1, to).some(({ kind }) => kind === 'unreadable'),
+  return ranges;
+}
+
+const isLong = ({ from, to }: PageRange) => to - from >= MOST_IN_A_ROW;
+
+export const damagedRanges = (pages: PageContent[]): PageRange[] =>
+  rangesOf(pages, ['empty', 'unreadable']).filter(
+    (range) => isLong(range) || pages.slice(range.from - 1, range.to).some(({ kind }) => kind === 'unreadable'),
   );
+
+/** None if the only pictures are a cover and the odd full-page drawing. */
+export function countScannedPages(pages: PageContent[]): number {
+  const ranges = rangesOf(pages, ['scanned']);
+  const count = countPages(ranges);
+  return ranges.some(isLong) || count > USUAL_PICTURE_SHARE * pages.length ? count : 0;
 }

@@ -54,14 +54,13 @@ export function splitRunningHeads(pages: Line[][]): { content: Line[]; margins: 
     if (slot === 'rotated') return repeated;
     const isCommon = new Set(group.map(({ page }) => page)).size >= Math.max(MIN_PAGES, MIN_PAGE_SHARE * pages.length);
     const isInMargin = group[0] && linesAround(group[0].line) < MOST_LINES_AROUND * group.length;
-    return isCommon && isInMargin && repeated.length >= MIN_REPEATED_SHARE * group.length ? group : repeated.filter(isTitle);
+    return isCommon && isInMargin && repeated.length >= MIN_REPEATED_SHARE * group.length
+      ? group
+      : repeated.filter(isTitle);
   });
 
   const opensChapter = (head: Candidate) =>
-    !head.line.isRotated &&
-    isTitle(head) &&
-    /\p{L}{3}/u.test(head.wording) &&
-    !repeats(head, [-2, -1]);
+    !head.line.isRotated && isTitle(head) && /\p{L}{3}/u.test(head.wording) && !repeats(head, [-2, -1]);
   const margins = new Set(found.filter((head) => !opensChapter(head)).map(({ line }) => line));
   // Pages that are mostly alike are forms, and what they repeat is their content.
   if (characterCount([...margins]) > characterCount(all) / 2) margins.clear();
