@@ -141,12 +141,19 @@ function distance(answer: Answer, { parts }: Question): number {
 
 const tier = ({ verdict }: Answer) => ORDER.findIndex((verdicts) => verdicts.includes(verdict));
 const place = ({ verdict }: Answer) => ORDER.flat().indexOf(verdict);
+const isWaiting = (answer: Answer) => answer.payer === 'contract' && answer.standing.reason.kind === 'waiting';
 
 function answersTo(question: Question, contracts: Contract[], asset: Covered, today: Day): Answer[] {
   return [
     ...contracts.map((contract) => contractAnswer(question, contract, asset, today)),
     ...factoryAnswer(question, asset, today),
-  ].sort((a, b) => tier(a) - tier(b) || distance(a, question) - distance(b, question) || place(a) - place(b));
+  ].sort(
+    (a, b) =>
+      tier(a) - tier(b) ||
+      distance(a, question) - distance(b, question) ||
+      place(a) - place(b) ||
+      Number(isWaiting(a)) - Number(isWaiting(b)),
+  );
 }
 
 const payerOf = (answer: Answer) => (answer.payer === 'contract' ? answer.contract : null);

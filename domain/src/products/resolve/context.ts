@@ -1,4 +1,4 @@
-import { ENTRIES, type Entry, hasClass, type Part } from '../../parts/catalog';
+import { ENTRIES, hasClass, type Part } from '../../parts/catalog';
 import { coreWords, familyOf, findMentions } from '../../parts/names';
 import { MODIFIERS, positionsIn, tokenize, wordsOf } from '../../parts/tokens';
 

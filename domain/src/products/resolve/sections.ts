@@ -169,7 +169,9 @@ export function readFindings(product: ProductInput): Finding[] {
   const listed = new Set(partsOf(listings));
   const findings = [
     ...listings,
-    ...product.benefits.flatMap((benefit, at) => readBenefit(benefit, at, listed)),
+    ...product.benefits.flatMap((benefit, at) =>
+      benefit.limitsAll && listed.size > 0 ? [] : readBenefit(benefit, at, listed),
+    ),
     ...clausesAt('excluded', product.excluded).flatMap((clause) => readAlone(clause, 'excluded')),
   ];
   // "Gold and Platinum only" is no condition on the product named Gold.

@@ -1,5 +1,5 @@
 import type { Product, Quote } from '@warranty-garage/domain';
-import { clauseText, quotedBenefit, quotedWords } from '@warranty-garage/domain/products/clauses';
+import { clauseText, quotedBenefit, quotedSystem, quotedWords } from '@warranty-garage/domain/products/clauses';
 
 import { MarkedText } from '@/components/manuals/MarkedText';
 import { Disclosure } from '@/components/ui/Disclosure';
@@ -20,13 +20,14 @@ function WholeClause({ text, quote: [, start, end] }: { text: string; quote: Quo
 /** The deciding words and their condition, with the whole clause a tap away. */
 export function Quotation({ product, quote, condition }: { product: Product; quote: Quote; condition?: Quote }) {
   const quoted = quotedBenefit(product, quote)?.description ?? quotedWords(product, quote);
+  const system = quotedSystem(product, quote)?.name;
   const proviso = condition && quotedWords(product, condition);
   const clauses = [quote, ...(condition && condition[0] !== quote[0] ? [condition] : [])]
     .map((each) => ({ quote: each, text: clauseText(product, each) }))
     .filter((clause) => clause.text.length > quotedWords(product, clause.quote).length + FEW_CHARACTERS);
   return (
     <Column gap="xs">
-      <Text>{words.quote(quoted)}</Text>
+      <Text>{words.quote(quoted, system === quoted ? undefined : system)}</Text>
       {proviso && !quoted.includes(proviso) ? <Text variant="label">{words.condition(proviso)}</Text> : null}
       {clauses.length > 0 && (
         <Disclosure key={quote.join()} title={words.wholeClause}>

@@ -1,6 +1,6 @@
 import { aContract, contractRoutes } from '@test/contracts';
 import { aCoverage, anAsset } from '@test/fixtures';
-import { fill, press, renderApp } from '@test/render';
+import { fill, press, pullToRefresh, renderApp } from '@test/render';
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
@@ -31,7 +31,7 @@ test('quotes the deciding words, names who is called, and starts a claim for the
     '“Alternator”',
     'Deductible: $100',
     'Only up to 100,000 mi, and your odometer isn’t known.',
-    'Call reaches: Repair authorization · 555-0142 · Mon–Fri',
+    'Call reaches: Repair authorization 555-0142 · Mon–Fri',
     /factory warranty \(Basic\) usually pays first/,
   );
 
@@ -85,4 +85,16 @@ test('searches the signed copy of a contract with no terms on file', async () =>
   await ask('can I use my own mechanic');
   await expectShown('In your signed contract');
   expect(screen.getByRole('button', { name: /licensed/ })).toHaveTextContent(/p\w*\.? 2/i);
+});
+
+test('fetches a product again that was cached without its table', async () => {
+  const api = contractRoutes({ ...GOLD, product: { ...GOLD.product, table: undefined } });
+  await renderApp('/covered', { api });
+  await ask('alternator');
+  await expectShown('Connect once to update this plan’s terms.');
+
+  api['GET /contracts'][0].productEdition = 1;
+  api['GET /products'][0] = { ...GOLD.product, edition: 1 };
+  await pullToRefresh();
+  await expectShown('Covered');
 });

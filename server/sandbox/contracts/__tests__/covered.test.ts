@@ -66,7 +66,7 @@ it.each([
   ['oil change', { by: 'MAINTENANCE', verdict: 'covered', benefits: [{ name: 'Oil change' }] }],
   ['rental car', { by: 'POWERTRAIN', verdict: 'benefit' }],
 ])('with every sample linked, “%s” gives %j', (typed, expected) => {
-  expect(ask(typed, ALL)).toMatchObject(expected);
+  for (const contracts of [ALL, ALL.toReversed()]) expect(ask(typed, contracts)).toMatchObject(expected);
 });
 
 it('tells a wheel bearing from a wheel, and an aftermarket turbo from the factory’s', () => {

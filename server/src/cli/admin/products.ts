@@ -1,9 +1,7 @@
 import type { Product, ProductHeading } from '@warranty-garage/domain';
-import { askProduct } from '@warranty-garage/domain/products/covered/ask';
 import type { ResolvedProduct } from '@warranty-garage/domain/products/covered/look-up';
 
 import { type CommandGroup, examples, readJsonFile, record, route, table } from './frame';
-import { checkReport, checkText } from './product-check';
 
 const pathOf = (code: string) => route`/products/${code}`;
 
@@ -69,6 +67,8 @@ export const productCommands: CommandGroup = (admin, action) => {
     .addHelpText('after', examples('products check GOLD'))
     .action(
       action(async ({ api, show }, code: string) => {
+        // Other commands start sooner without the parts catalog.
+        const { checkReport, checkText } = await import('./product-check');
         const report = checkReport(await api.get<ResolvedProduct>(pathOf(code)));
         show(report, checkText(report));
       }),
@@ -80,6 +80,7 @@ export const productCommands: CommandGroup = (admin, action) => {
     .addHelpText('after', examples('products ask GOLD "water pump" "can I use my own mechanic"'))
     .action(
       action(async ({ api, show }, code: string, questions: string[]) => {
+        const { askProduct } = await import('@warranty-garage/domain/products/covered/ask');
         const product = await api.get<ResolvedProduct>(pathOf(code));
         const answers = questions.map((question) => askProduct(product, question));
         show(answers, answers.map((answer) => record(answer)).join('\n\n'));
