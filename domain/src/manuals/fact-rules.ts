@@ -21,7 +21,7 @@ export const FACT_RULES: Record<FactKind, FactRule> = {
     figure: FIGURES.pressure,
     label: /\bt[iy]res? (?:air |inflation )?pressure|\binflation pressure/i,
     other:
-      /monitor|sensor|TPMS|warning|example|maximum|sealant|repair|compressor|trailer t[iy]re|temperature|\b(?:oil|radiator)\b|fuel pressure/i,
+      /monitor|sensor|TPMS|warning|example|maximum (?:\w+ ){0,3}pressure|sealant|repair|compressor|trailer t[iy]re|temperature|\b(?:oil|radiator)\b|fuel pressure/i,
     referral: [
       /\b(?:t[iy]re|inflation) pressures?\b/i,
       /\b(?:is|are|be) (?:listed|found|shown|given|located|indicated|specified)/i,

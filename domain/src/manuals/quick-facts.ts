@@ -34,6 +34,8 @@ const MAX_LINES = 30;
 const PAGES_BETWEEN_VARIANTS = 3;
 const VARIANT = /\d|\b(?:diesel|petrol|gasoline|hybrid|models?|vehicles with\w*|type [A-Z])\b| [-–—] /i;
 const SENTENCE = /[a-z]{4}[.!]$|\b(?:if|is|are|than|when|will|must|should|may|can|until|do not)\b/i;
+/** A figure that is a difference or a rate, and not the amount itself. */
+const RELATIVE = /\b(?:between|difference|increased?|top(?:ping)?.up|per \d)/i;
 const FOOTNOTE_MARK = /^(?:\*+\d?|[a-e1-9]\)|\(\d\))/;
 
 const cellsOf = (text: string) => text.split(CELL_BREAK);
@@ -101,6 +103,7 @@ function headerOf(texts: string[], start: number, width: number): string[] {
 }
 
 function isAmbiguous(rows: string[], header: string[], before: string, { figure, label, other }: FactRule): boolean {
+  if (rows.some((row) => RELATIVE.test(row))) return true;
   // A label that spans several rows is centered on them, so its first figures come before it.
   const [firstCell = ''] = cellsOf(before);
   const isOrphan =

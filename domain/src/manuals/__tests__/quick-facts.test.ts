@@ -35,7 +35,7 @@ describe('quick facts', () => {
     ['a repair kit’s threshold', '# Tire pressure\nIf the tire pressure is less than 1.3 bar:'],
     ['a hitch’s rating', '# Hitch type\nClass · Max. trailer weight\nIV · 12,750 lb'],
     ['a spare wheel carrier', 'Tighten the wheel nuts on the spare wheel carrier to 55 Nm.'],
-    ['a top-up', '# Checking the oil level\nEngine oil · 1 quart between the marks'],
+    ['a top-up', '# Dipstick\nEngine oil · 1 quart between the marks'],
     ['columns without their titles', '# Weights\nBraked trailer (kg) · 1200 · 1400'],
     ['rows that lack a cell', '# Towing capacity\nEngine · GCWR · Trailer\nV6 · 6000 lb · 2000 lb\n9000 lb · 5000 lb'],
     ['a label in the middle of its rows', 'Front · 29 psi\nTire pressure\nRear · 33 psi'],

@@ -1,5 +1,4 @@
 import type { FactKind, Manual, QuickFact } from '@warranty-garage/domain';
-import { CELL_BREAK, CELL_LINE_BREAK } from '@warranty-garage/domain/manuals/paragraphs';
 import { FACT_KINDS } from '@warranty-garage/domain/manuals/text';
 import { router } from 'expo-router';
 import { useState } from 'react';
@@ -16,6 +15,7 @@ import { Column, Row } from '@/components/ui/Layout';
 import { ListCard } from '@/components/ui/ListCard';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
+import { FactLines } from './FactLines';
 import { useOpenManual } from './useOpenManual';
 
 interface FactGroup {
@@ -60,33 +60,6 @@ export function QuickFactsLink({ groups }: { groups: FactGroup[] }) {
   );
 }
 
-/** A row with fewer cells than the table lacks its first ones, as a row of column titles does. */
-function Lines({ lines }: { lines: string[] }) {
-  const rows = lines.map((line) => line.split(CELL_LINE_BREAK).join('\n').split(CELL_BREAK));
-  const width = Math.max(...rows.map(({ length }) => length));
-  return rows.map((cells, at) =>
-    cells.length === 1 ? (
-      <Text key={at} selectable>
-        {cells[0]?.replace(/^• /, '')}
-      </Text>
-    ) : (
-      <Row key={at} align="flex-start" gap="gap">
-        {[...Array<string>(width - cells.length).fill(''), ...cells].map((cell, column) => (
-          <Text
-            key={column}
-            selectable
-            variant="label"
-            tone={column === 0 && !/^\d+ /.test(cell) ? 'muted' : 'text'}
-            style={width === 2 && column === 1 ? styles.value : styles.grow}
-          >
-            {cell}
-          </Text>
-        ))}
-      </Row>
-    ),
-  );
-}
-
 export function FactSection({ assetId, kind, manual, facts }: FactGroup & { assetId: string }) {
   const [showsAll, setShowsAll] = useState(false);
   const { openPage } = useOpenManual(assetId);
@@ -101,7 +74,7 @@ export function FactSection({ assetId, kind, manual, facts }: FactGroup & { asse
         {shown.map(({ section, lines, page }, at) => (
           <Column key={at} style={styles.excerpt}>
             {section && section.toLowerCase() !== title.toLowerCase() ? <Text variant="strong">{section}</Text> : null}
-            <Lines lines={lines} />
+            <FactLines lines={lines} />
             <Row>
               <Text variant="caption" numberOfLines={1} style={styles.grow}>
                 {manual.title}
@@ -128,6 +101,5 @@ export function FactSection({ assetId, kind, manual, facts }: FactGroup & { asse
 const styles = StyleSheet.create({
   excerpt: { paddingTop: space.gap },
   grow: { flex: 1 },
-  value: { flex: 1.5 },
   link: { marginRight: -space.sm },
 });

@@ -95,9 +95,8 @@ export function findHeadings(pages: Paragraph[][], outline: OutlineEntry[]): Man
   });
 
   // The cover's large type is a title, and the chapters don't come under it.
-  const inside = found.filter(
-    ({ page }) => Math.min(page - 1, pages.length - page) >= Math.floor(COVER_SHARE * pages.length),
-  );
+  const coverPages = pages.length > 4 ? Math.ceil(COVER_SHARE * pages.length) : 0;
+  const inside = found.filter(({ page }) => Math.min(page - 1, pages.length - page) >= coverPages);
   const highest = inside.reduce((most, { rank }) => Math.max(most, rank), 0);
   const open: number[] = [];
   return found.map(({ rank, ...place }) => {
