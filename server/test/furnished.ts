@@ -39,12 +39,15 @@ export async function furnish(admin: Client, owner: Client) {
   accepted(
     await admin.post(`/admin/claims/${claim.claimNumber}/events`, { status: 'approved', approvedAmount: 1234.56 }),
   );
+  const released = await linkedContract({ admin }, owner, asset, { contractNumber: `${contract.contractNumber}-2` });
+  accepted(await admin.post(`/admin/contracts/${released.contractNumber}/release`));
 
   return {
     asset,
     coverage,
     document,
     contract,
+    released,
     claim,
     claimPhotoId,
     waitingPhotoId: await uploadPhoto(owner, asset.id),

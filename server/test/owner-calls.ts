@@ -75,6 +75,7 @@ export const RECORD_CALLS: Record<string, Calls> = {
   'GET /contracts/:id/copy': onContract('/copy'),
   'GET /contracts/:id/text': onContract('/text'),
   'DELETE /contracts/:id/link': onContract('/link'),
+  'DELETE /contracts/:id/notice': ({ released }) => [[`/contracts/${released.id}/notice`]],
   'POST /contracts/:id/claims': ({ contract }) => [
     [`/contracts/${contract.id}/claims`, { ...REPORT, lossDate: contract.startDate, photoIds: [] }],
   ],
@@ -98,6 +99,7 @@ export const ACCOUNT_CALLS: Record<string, Call> = {
   'POST /assets': ['/assets', CAMRY],
   'GET /file-lists': ['/file-lists'],
   'GET /contracts': ['/contracts'],
+  'GET /contract-notices': ['/contract-notices'],
   'GET /products': ['/products'],
   'GET /claims': ['/claims'],
   'GET /vin/:vin/decode': [`/vin/${CAMRY.vin}/decode`],

@@ -44,6 +44,7 @@ export const contractSummarySchema = z.object({
   productName: z.string(),
   /** The administrator's status. `contractStatus` gives the one to show. */
   status: z.enum(CONTRACT_STATUSES),
+  cancelDate: daySchema.nullish(),
   startDate: daySchema,
   endDate: daySchema,
   startOdometerKm: z.number().nullable(),
@@ -74,6 +75,7 @@ export const contractInputSchema = z
     productName: requiredText(120, 'Name the product.'),
     productCode: productCodeSchema.nullable(),
     status: z.enum(CONTRACT_STATUSES),
+    cancelDate: daySchema.nullable().describe('Without it, a cancellation is dated today.'),
     startDate: daySchema,
     endDate: daySchema,
     startOdometerKm: odometerKmSchema.nullable(),
@@ -115,6 +117,21 @@ export const contractListingSchema = adminContractSchema.pick({
   >),
 });
 
+export const transferInputSchema = contractInputSchema.pick({ coBuyerLastName: true, lienholder: true }).extend({
+  lastName: lastNameSchema,
+  toFormerHolder: z.boolean().optional().describe('Lets the accounts that it was earlier transferred from link it.'),
+});
+
+/** Why a contract has left an owner's list. */
+export const contractNoticeSchema = z.object({
+  contractId: z.string(),
+  assetId: z.string(),
+  contractNumber: z.string(),
+  productName: z.string().describe('As it was when the owner linked it.'),
+  reason: z.enum(['on_hold', 'transferred', 'released']),
+  at: instantSchema,
+});
+
 /** What the sandbox suggests on the Link contract form. */
 export const sampleContractSchema = adminContractSchema.pick({
   contractNumber: true,
@@ -136,5 +153,7 @@ export type Contract = z.infer<typeof contractSchema>;
 export type ContractInput = z.infer<typeof contractInputSchema>;
 export type AdminContract = z.infer<typeof adminContractSchema>;
 export type ContractListing = z.infer<typeof contractListingSchema>;
+export type ContractNotice = z.infer<typeof contractNoticeSchema>;
+export type TransferInput = z.infer<typeof transferInputSchema>;
 export type LinkInput = z.infer<typeof linkInputSchema>;
 export type SampleContract = z.infer<typeof sampleContractSchema>;

@@ -12,13 +12,18 @@ export interface ContractRow {
   coBuyerLastName: string | null;
   /** `nameKeys` of both names, for staff's search. */
   nameKeys: string;
+  /** The instant of the transfer or new last name that made it its present holder's. Null for the purchaser. */
+  heldSince: string | null;
   /** A VIN or a hull number. */
   vin: string | null;
   productName: string;
   productCode: string | null;
   /** The revision that it was sold under. */
   productId: string | null;
+  /** A JSON object: the revision of each add-on that it was sold with, by product code. */
+  addOns: string;
   status: ContractStatus;
+  cancelDate: string | null;
   startDate: string;
   endDate: string;
   startOdometerKm: number | null;
@@ -34,6 +39,7 @@ export interface ContractRow {
   copySizeBytes: number | null;
   /** The holder whose copy it is. */
   copyLastName: string | null;
+  copyPredatesTransfer: 0 | 1;
   /** Rises with each published change, so that two at once can't overwrite each other. */
   version: number;
   updatedAt: string;
@@ -66,9 +72,22 @@ export interface ContractTables {
     contractId: string;
     assetId: string;
     userId: string;
-    /** The contract's last name when it was linked, or when staff last confirmed the link. */
+    /** The contract's `lastName`, `heldSince` and `productName` when it was linked, or the link last confirmed. */
     holderName: string;
+    holderSince: string | null;
+    linkedProductName: string;
     linkedAt: string;
     suspendedAt: string | null;
+  };
+  /** A link that staff took away. After a transfer, it keeps that account from linking the contract again. */
+  endedLinks: {
+    contractId: string;
+    userId: string;
+    /** Where its notice shows. Null once that is dismissed, or the asset deleted. */
+    assetId: string | null;
+    reason: 'transferred' | 'released';
+    holderName: string;
+    linkedProductName: string;
+    endedAt: string;
   };
 }

@@ -3,20 +3,15 @@ import {
   adminContractSchema,
   contractInputSchema,
   contractNumberSchema,
-  lastNameSchema,
+  transferInputSchema,
 } from '@warranty-garage/domain/schemas';
 import * as z from 'zod';
 
 import type { Router } from '../core/module';
 import { requiredFile, withUpload } from '../core/upload';
 import { attachCopy, copyFile } from '../services/contracts/copies';
-import {
-  cancelContract,
-  confirmLink,
-  publishContract,
-  releaseLink,
-  transferContract,
-} from '../services/contracts/desk';
+import { cancelContract, publishContract } from '../services/contracts/desk';
+import { confirmLink, releaseLink, transferContract } from '../services/contracts/holders';
 import { contractByNumber } from '../services/contracts/records';
 import { getAdminContract } from '../services/contracts/views';
 import { sendStoredFile } from './send-file';
@@ -89,9 +84,7 @@ export const adminContractRoutes: Router = (api, ctx) => {
         tags,
         summary: 'Put a contract in a buyer’s name, and take it from the seller',
         params,
-        body: contractInputSchema
-          .pick({ coBuyerLastName: true, lienholder: true })
-          .extend({ lastName: lastNameSchema }),
+        body: transferInputSchema,
         response,
       },
     },

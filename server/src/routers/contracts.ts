@@ -1,10 +1,17 @@
-import { contractSchema, contractSummarySchema, linkInputSchema, productSchema } from '@warranty-garage/domain/schemas';
+import {
+  contractNoticeSchema,
+  contractSchema,
+  contractSummarySchema,
+  linkInputSchema,
+  productSchema,
+} from '@warranty-garage/domain/schemas';
 import * as z from 'zod';
 
 import type { Router } from '../core/module';
 import { copyFile } from '../services/contracts/copies';
 import { copyText } from '../services/contracts/copy-text';
 import { linkContract, unlinkContract } from '../services/contracts/linking';
+import { dismissNotice, listNotices } from '../services/contracts/notices';
 import { ownedContract } from '../services/contracts/records';
 import { getContract, listAllContracts, listAssetContracts, listOwnedProducts } from '../services/contracts/views';
 import { clientAddress } from './client-address';
@@ -51,6 +58,27 @@ export const contractRoutes: Router = (api, ctx) => {
       },
     },
     ({ ownerId }) => listAllContracts(ctx, ownerId),
+  );
+
+  api.get(
+    '/contract-notices',
+    {
+      schema: {
+        tags,
+        summary: 'List the contracts that are on hold, or that staff have transferred or released',
+        response: { 200: z.array(contractNoticeSchema) },
+      },
+    },
+    ({ ownerId }) => listNotices(ctx, ownerId),
+  );
+
+  api.delete(
+    '/contracts/:id/notice',
+    { schema: { tags, summary: 'Dismiss the notice of a transfer or release', params: idParams, response: noContent } },
+    async ({ ownerId, params }, reply) => {
+      await dismissNotice(ctx, ownerId, params.id);
+      return reply.status(204).send();
+    },
   );
 
   api.get(

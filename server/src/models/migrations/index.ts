@@ -18,6 +18,7 @@ import * as office from './0015-office';
 import * as coverageTables from './0016-coverage-tables';
 import * as textVersions from './0017-text-versions';
 import * as claimLedger from './0019-claim-ledger';
+import * as contractHolders from './0020-contract-holders';
 
 /** Applied in name order. A released migration is never edited: add one after it. */
 export const migrations: Record<string, Migration> = {
@@ -39,4 +40,5 @@ export const migrations: Record<string, Migration> = {
   '0016-coverage-tables': coverageTables,
   '0017-text-versions': textVersions,
   '0019-claim-ledger': claimLedger,
+  '0020-contract-holders': contractHolders,
 };

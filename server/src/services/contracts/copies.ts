@@ -35,7 +35,14 @@ export async function setCopy(ctx: Context, actor: string, contractId: string, s
       .set({ updatedAt: ctx.now().toISOString(), changeSeq: null })
       .returning(['contractNumber', 'copyStorageId', 'lastName'])
       .executeTakeFirstOrThrow();
-    await contract.set({ copyStorageId: storageId, copySizeBytes: sizeBytes, copyLastName: before.lastName }).execute();
+    await contract
+      .set({
+        copyStorageId: storageId,
+        copySizeBytes: sizeBytes,
+        copyLastName: before.lastName,
+        copyPredatesTransfer: 0,
+      })
+      .execute();
     if (before.copyStorageId) await defer(trx, removeFiles, { storageIds: [before.copyStorageId] }, ctx.now());
     await recordAudit(trx, ctx.now(), { actor, action: 'contract.copy_attached', target: before.contractNumber });
   });

@@ -23,6 +23,7 @@ const columnsIn = (unit: DistanceUnit): CsvColumns<ContractListing> => ({
   product_name: (contract) => contract.productName,
   product_code: (contract) => contract.productCode,
   status: (contract) => contract.status,
+  cancel_date: (contract) => contract.cancelDate,
   start_date: (contract) => contract.startDate,
   end_date: (contract) => contract.endDate,
   [`start_odometer_${unit}`]: (contract) => inUnit(contract.startOdometerKm, unit),

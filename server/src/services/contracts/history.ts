@@ -38,10 +38,10 @@ const changesBetween = (before: Values, after: Values, fields = Object.keys(afte
 function contractEntries(contract: ContractRow, trail: AuditEntry[]): HistoryEntry[] {
   const oldValues = ({ details }: AuditEntry): Values => (details as ChangeDetails).was ?? {};
   // The terms at the sale are today's, with every change undone.
-  const asSold = trail.reduceRight<Values>(
-    (terms, entry) => ({ ...terms, ...oldValues(entry) }),
-    publishedFields(contract),
-  );
+  const asSold = trail.reduceRight<Values>((terms, entry) => ({ ...terms, ...oldValues(entry) }), {
+    ...publishedFields(contract),
+    cancelDate: null,
+  });
   return trail.map((entry) => {
     const { at, actor, action, details } = entry;
     const note = details.linkSuspended ? 'The link was suspended.' : null;

@@ -7,6 +7,7 @@ import type { AssetRow } from '../../models/assets';
 import type { ContractRow } from '../../models/contracts';
 import type { Db } from '../../models/tables';
 import { OWNER_ACTOR, recordAudit } from '../admin/audit';
+import { adoptPhonedClaims } from '../claims/phoned-claims';
 import { ownedAsset, ownedBy } from '../ownership';
 import { type Limit, throttleMisses } from '../throttle';
 import { deleteOwnersLinks } from './links';
@@ -42,14 +43,21 @@ async function findMatch(db: Db, { contractNumber, lastName }: LinkInput): Promi
 }
 
 /** Holds the row until the link is in, so that a change of holder either is seen here or suspends the new link. */
-async function lockContract(trx: Db, { id, lastName, coBuyerLastName, vin }: ContractRow): Promise<void> {
+async function lockContract(trx: Db, { id, lastName, coBuyerLastName, vin }: ContractRow): Promise<ContractRow> {
   const held = await trx
     .updateTable('contracts')
     .set((eb) => ({ version: eb.ref('version') }))
     .where('id', '=', id)
-    .returning(['lastName', 'coBuyerLastName', 'vin'])
+    .returningAll()
     .executeTakeFirstOrThrow();
   if (held.lastName !== lastName || held.coBuyerLastName !== coBuyerLastName || held.vin !== vin) throw noMatch();
+  return held;
+}
+
+/** A seller gets the answer to a wrong name, which doesn't confirm the buyer's. The refusal rolls the deletion back. */
+async function clearEndedLink(trx: Db, ownerId: string, contractId: string): Promise<void> {
+  const ended = trx.deleteFrom('endedLinks').where('contractId', '=', contractId).where(ownedBy('endedLinks', ownerId));
+  if ((await ended.returning('reason').executeTakeFirst())?.reason === 'transferred') throw noMatch();
 }
 
 /** Returns false if the asset already has the contract. */
@@ -71,10 +79,13 @@ async function addLink(trx: Db, contract: ContractRow, asset: AssetRow, now: Dat
       assetId: asset.id,
       userId: asset.userId,
       holderName: contract.lastName,
+      holderSince: contract.heldSince,
+      linkedProductName: contract.productName,
       linkedAt: now.toISOString(),
       suspendedAt: null,
     };
     await trx.insertInto('contractLinks').values(row).execute();
+    await adoptPhonedClaims(trx, row, contract.heldSince);
     await recordAudit(trx, now, { actor: OWNER_ACTOR, action: 'contract.linked', target: contract.contractNumber });
     return true;
   }
@@ -104,8 +115,9 @@ export async function linkContract(
   const match = await throttleMisses(ctx, limits, () => findMatch(ctx.db, input));
   if (!match) throw noMatch();
   const created = await ctx.db.transaction().execute(async (trx) => {
-    await lockContract(trx, match);
-    return addLink(trx, match, await ownedAsset(trx, ownerId, input.assetId), ctx.now());
+    const contract = await lockContract(trx, match);
+    await clearEndedLink(trx, ownerId, contract.id);
+    return addLink(trx, contract, await ownedAsset(trx, ownerId, input.assetId), ctx.now());
   });
   return { created, contract: await getContract(ctx, ownerId, match.id) };
 }

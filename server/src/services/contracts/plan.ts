@@ -1,4 +1,12 @@
-import { type ContractInput, type FieldError, fromMinorUnits, looseKey, toMinorUnits } from '@warranty-garage/domain';
+import {
+  type ContractInput,
+  type FieldError,
+  fromMinorUnits,
+  latestDayAnywhere,
+  localDay,
+  looseKey,
+  toMinorUnits,
+} from '@warranty-garage/domain';
 import { nameKeys } from '@warranty-garage/domain/contracts/name-keys';
 import { contractKey } from '@warranty-garage/domain/schemas';
 import { v7 as uuidv7 } from 'uuid';
@@ -14,7 +22,7 @@ type Fields = { [Field in keyof ContractInput]-?: Exclude<ContractInput[Field], 
 export type ContractPlan =
   | { result: 'refused'; errors: FieldError[] }
   | { result: 'unchanged' }
-  | { result: 'created' | 'changed'; row: ContractRow; changed: ContractInput; was: ContractInput; newHolder: boolean };
+  | { result: 'created' | 'changed'; row: ContractRow; changed: ContractInput; was: ContractInput; renamed: boolean };
 
 export interface PlanFacts {
   stored: ContractRow | undefined;
@@ -30,6 +38,7 @@ const NEW_CONTRACT = {
   vin: null,
   productCode: null,
   status: 'active',
+  cancelDate: null,
   startOdometerKm: null,
   maxOdometerKm: null,
   deductible: null,
@@ -51,6 +60,7 @@ export function publishedFields(row: ContractRow): Fields {
     productName: row.productName,
     productCode: row.productCode,
     status: row.status,
+    cancelDate: row.cancelDate,
     startDate: row.startDate,
     endDate: row.endDate,
     startOdometerKm: row.startOdometerKm,
@@ -76,8 +86,8 @@ function differences(before: ContractInput, given: ContractInput): ContractInput
   return Object.fromEntries(Object.entries(given).filter(differs));
 }
 
-function termErrors(fields: ContractInput): FieldError[] {
-  const { startDate, endDate, startOdometerKm, maxOdometerKm } = fields;
+function termErrors(fields: ContractInput, now: string): FieldError[] {
+  const { status, cancelDate, startDate, endDate, startOdometerKm, maxOdometerKm } = fields;
   const errors: FieldError[] = REQUIRED.filter((field) => fields[field] === undefined).map((field) => ({
     field,
     message: 'A new contract needs this.',
@@ -87,6 +97,11 @@ function termErrors(fields: ContractInput): FieldError[] {
   }
   if (typeof maxOdometerKm === 'number' && maxOdometerKm < (startOdometerKm ?? 0)) {
     errors.push({ field: 'maxOdometerKm', message: 'The limit is below the starting odometer.' });
+  }
+  if (cancelDate && status !== 'cancelled') {
+    errors.push({ field: 'cancelDate', message: 'Only a cancelled contract has one.' });
+  } else if (cancelDate && cancelDate > latestDayAnywhere(new Date(now))) {
+    errors.push({ field: 'cancelDate', message: 'This day has not come yet.' });
   }
   return errors;
 }
@@ -115,9 +130,10 @@ export function planContract({ contractNumber, ...given }: ContractChange, facts
   if (stored?.coBuyerLastName && given.coBuyerLastName === undefined && isRenamed(stored.lastName, given.lastName)) {
     changed.coBuyerLastName = null;
   }
+  if (changed.status && before.cancelDate) changed.cancelDate ??= null;
 
   const merged = { ...before, ...changed };
-  const errors = termErrors(merged);
+  const errors = termErrors(merged, now);
   if (errors.length > 0) return { result: 'refused', errors };
 
   const { deductible, retailPrice, benefits, ...fields } = merged as Fields;
@@ -128,6 +144,10 @@ export function planContract({ contractNumber, ...given }: ContractChange, facts
     numberKey: contractKey(contractNumber),
     matchKey: looseKey(contractNumber),
     nameKeys: nameKeys(fields.lastName, fields.coBuyerLastName),
+    heldSince: stored && isRenamed(stored.lastName, fields.lastName) ? now : (stored?.heldSince ?? null),
+    // The day of a cancellation that gives none is no part of `changed`, so a later file may correct it.
+    cancelDate: fields.cancelDate ?? (stored && changed.status === 'cancelled' ? localDay(new Date(now)) : null),
+    addOns: '{}',
     productId: fields.productCode === null ? null : (product?.id ?? stored?.productId ?? null),
     deductibleMinor: deductible === null ? null : toMinorUnits(deductible),
     retailPriceMinor: retailPrice === null ? null : toMinorUnits(retailPrice),
@@ -135,15 +155,13 @@ export function planContract({ contractNumber, ...given }: ContractChange, facts
     copyStorageId: null,
     copySizeBytes: null,
     copyLastName: null,
+    copyPredatesTransfer: 0,
     version: (stored?.version ?? 0) + 1,
     updatedAt: now,
     changeSeq: null,
   };
-  const newHolder =
-    !!stored &&
-    (isRenamed(stored.lastName, row.lastName) ||
-      isRenamed(stored.coBuyerLastName, row.coBuyerLastName) ||
-      stored.vin !== row.vin);
+  const renamed =
+    !!stored && (isRenamed(stored.lastName, row.lastName) || isRenamed(stored.coBuyerLastName, row.coBuyerLastName));
   const was = stored ? differences(merged, before) : {};
-  return { result: stored ? 'changed' : 'created', row, changed, was, newHolder };
+  return { result: stored ? 'changed' : 'created', row, changed, was, renamed };
 }

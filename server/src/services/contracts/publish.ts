@@ -31,11 +31,14 @@ const PUBLISHED_COLUMNS = [
   'lastName',
   'coBuyerLastName',
   'nameKeys',
+  'heldSince',
   'vin',
   'productName',
   'productCode',
   'productId',
+  'addOns',
   'status',
+  'cancelDate',
   'startDate',
   'endDate',
   'startOdometerKm',
@@ -79,16 +82,27 @@ async function writeRows(trx: Db, rows: ContractRow[]): Promise<void> {
   }
 }
 
-/** Returns the ids of the contracts whose links it suspends, or would. */
+/** A new name suspends a link, as does a VIN that isn't the linked asset's own. Returns the ids of those contracts. */
 async function suspendLinks(db: Db, writes: Write[], now: string, dryRun: boolean): Promise<Set<string>> {
-  const ids = writes.filter(({ newHolder }) => newHolder).map(({ row }) => row.id);
-  if (ids.length === 0) return new Set();
-  const links = await (
-    dryRun
-      ? db.selectFrom('contractLinks').select('contractId').where('contractId', 'in', ids)
-      : db.updateTable('contractLinks').set({ suspendedAt: now }).where('contractId', 'in', ids).returning('contractId')
-  ).execute();
-  return new Set(links.map(({ contractId }) => contractId));
+  const suspects = new Map(
+    writes.filter(({ renamed, was }) => renamed || 'vin' in was).map((write) => [write.row.id, write]),
+  );
+  if (suspects.size === 0) return new Set();
+  const links = await db
+    .selectFrom('contractLinks')
+    .innerJoin('assets', 'assets.id', 'contractLinks.assetId')
+    .select(['contractId', 'vin', 'hullNumber'])
+    .where('contractId', 'in', [...suspects.keys()])
+    .execute();
+  const ids = links.flatMap(({ contractId, vin, hullNumber }) => {
+    const { renamed, row } = suspects.get(contractId) as Write;
+    return !renamed && row.vin !== null && [vin, hullNumber].includes(row.vin) ? [] : contractId;
+  });
+  if (!dryRun && ids.length > 0) {
+    const active = db.updateTable('contractLinks').where('contractId', 'in', ids).where('suspendedAt', 'is', null);
+    await active.set({ suspendedAt: now }).execute();
+  }
+  return new Set(ids);
 }
 
 /** `publishContracts`, inside the caller's transaction. */

@@ -9,8 +9,8 @@ import { ownedBy } from '../ownership';
 export type LinkedContract = ContractRow & { assetId: string };
 
 /** A signed copy has its holder's address and signature, so a later holder doesn't get it. */
-export const isCopyWithheld = ({ copyLastName, lastName }: ContractRow): boolean =>
-  copyLastName !== null && looseKey(copyLastName) !== looseKey(lastName);
+export const isCopyWithheld = ({ copyLastName, copyPredatesTransfer, lastName }: ContractRow): boolean =>
+  copyLastName !== null && (copyPredatesTransfer === 1 || looseKey(copyLastName) !== looseKey(lastName));
 
 export const asOwnerSeesIt = (contract: LinkedContract): LinkedContract =>
   isCopyWithheld(contract) ? { ...contract, copyStorageId: null, copySizeBytes: null } : contract;

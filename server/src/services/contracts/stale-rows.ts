@@ -37,6 +37,8 @@ function staleFields(change: Change, trail: AuditEntry[], { revive }: StaleRowOp
       const revival = `The contract is cancelled, and this would make it ${change.changed.status} again.`;
       return revive ? [] : [{ field, message: `${revival} If that is meant, give --revive.` }];
     }
+    // It comes and goes with the status, which has its own rule.
+    if (field === 'cancelDate' && change.changed.status) return [];
     const entry = undoneEntry(field, change, trail);
     if (!entry) return [];
     const undoing = `This would undo a change that ${entry.actor} made on ${entry.at.slice(0, 10)}.`;

@@ -16,6 +16,7 @@ interface Terms {
   product?: string;
   productCode?: string;
   status?: string;
+  cancelDate?: string;
   start?: string;
   end?: string;
   startOdometer?: number | typeof NONE;
@@ -39,6 +40,7 @@ const bodyOf = (terms: Terms) => ({
   productName: terms.product,
   productCode: cleared(terms.productCode),
   status: terms.status,
+  cancelDate: terms.cancelDate,
   startDate: terms.start,
   endDate: terms.end,
   startOdometerKm: cleared(terms.startOdometer),
@@ -78,6 +80,7 @@ export const recordCommands: CommandGroup = (contracts, action) => {
     .option('--product <name>', 'the product’s name')
     .option('--product-code <code>', 'a published product, whose terms the contract takes, or "none"')
     .addOption(new Option('--status <status>', 'active, for a new contract').choices(CONTRACT_STATUSES))
+    .option('--cancel-date <YYYY-MM-DD>', 'the day of a cancellation, if not today')
     .option('--start <YYYY-MM-DD>', 'the first day')
     .option('--end <YYYY-MM-DD>', 'the last day')
     .option('--start-odometer <distance>', 'with its unit, such as 24310mi, or "none"', orNone(parseDistance))
@@ -141,10 +144,12 @@ export const recordCommands: CommandGroup = (contracts, action) => {
     .requiredOption('--last-name <name>', 'the buyer’s last name')
     .option('--co-buyer <name>', 'the last name of the buyer’s co-buyer')
     .option('--lienholder <name>', 'the buyer’s lender')
+    .option('--to-former-holder', 'let an account that it was earlier transferred from link it')
     .addHelpText('after', examples('contracts transfer VSC-1042 --last-name Lindqvist'))
     .action(
-      action(async ({ api, show }, number: string, buyer: Terms) => {
-        const contract = await api.post<AdminContract>(route`/contracts/${number}/transfer`, bodyOf(buyer));
+      action(async ({ api, show }, number: string, buyer: Terms & { toFormerHolder?: true }) => {
+        const body = { ...bodyOf(buyer), toFormerHolder: buyer.toFormerHolder };
+        const contract = await api.post<AdminContract>(route`/contracts/${number}/transfer`, body);
         show(contract, contractSheet(contract));
       }),
     );

@@ -14,6 +14,7 @@ export const contractSheet = (contract: AdminContract) =>
   record({
     Contract: contract.contractNumber,
     Status: contract.status,
+    'Cancelled on': contract.cancelDate,
     Holder: contract.lastName,
     'Co-buyer': contract.coBuyerLastName,
     VIN: contract.vin,
@@ -27,7 +28,7 @@ export const contractSheet = (contract: AdminContract) =>
     Price: money(contract.retailPrice, contract.currency),
     Lienholder: contract.lienholder,
     'Signed copy': contract.copy ? `${count(contract.copy.sizeBytes)} bytes` : 'none',
-    'Copy withheld': contract.copyWithheld ? 'it is in an earlier name; attach one for this holder' : null,
+    'Copy withheld': contract.copyWithheld ? 'it is an earlier holder’s; attach one for this holder' : null,
     Account: linkOf(contract),
   });
 

@@ -132,8 +132,15 @@ describe('importing contracts', () => {
     const file = csv('Contract Number,Effective Date,Reason', 'A,2026-03-04,Sold');
     expect((await importFile(server.admin, 'contracts', file)).body.detail).toContain('--column cancel_date');
     await importFile(server.admin, 'contracts', file, { column: 'cancel_date=Effective Date' });
-    expect((await storedContracts(server)).A).toMatchObject({ status: 'cancelled', startDate: '2025-06-21' });
-    expect((await server.admin.get('/admin/audit?target=A')).body[0].details.was).toEqual({ status: 'active' });
+    expect((await storedContracts(server)).A).toMatchObject({
+      status: 'cancelled',
+      cancelDate: '2026-03-04',
+      startDate: '2025-06-21',
+    });
+    expect((await server.admin.get('/admin/audit?target=A')).body[0].details.was).toEqual({
+      status: 'active',
+      cancelDate: null,
+    });
   });
 
   it('refuses a VIN that no asset can have', async () => {

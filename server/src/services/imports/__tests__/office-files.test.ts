@@ -12,6 +12,7 @@ const terms = {
   vin: null,
   productCode: null,
   status: 'active',
+  cancelDate: null,
   maxOdometerKm: null,
   currency: 'USD',
   benefits: [],

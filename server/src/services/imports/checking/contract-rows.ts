@@ -82,11 +82,12 @@ function readMaxOdometer(row: ContractRow, startKm: number | null | undefined, {
 
 function readState(row: ContractRow, today: Day) {
   const status = row.value('status', readStatus) ?? undefined;
-  const cancelledOn = row.value('cancelDate', row.parsers.day);
-  if (!cancelledOn || status === 'cancelled') return status;
-  if (status) return row.refuse('cancelDate', `The row’s status is ${status}, not cancelled.`);
-  if (cancelledOn > today) return row.refuse('cancelDate', 'This day has not come yet. Leave it empty until it has.');
-  return 'cancelled';
+  const cancelDate = row.value('cancelDate', row.parsers.day);
+  if (!cancelDate || (status === 'cancelled' && cancelDate > today)) return { status };
+  if (status && status !== 'cancelled')
+    return row.refuse('cancelDate', `The row’s status is ${status}, not cancelled.`);
+  if (cancelDate > today) return row.refuse('cancelDate', 'This day has not come yet. Leave it empty until it has.');
+  return { status: 'cancelled', cancelDate };
 }
 
 /** An end date wins over a term in months. */
@@ -123,7 +124,7 @@ function readAmounts(row: ContractRow, isCancelled: boolean) {
 
 /** A bad row never meets the stored contract, so what it contradicts in itself is found here. */
 function addContradictions(row: ContractRow, fields: Partial<ContractChange>): void {
-  const change = { ...fields, contractNumber: '', productCode: undefined };
+  const change = { ...fields, contractNumber: '', productCode: undefined, cancelDate: undefined };
   const plan = planContract(change, {
     stored: undefined,
     products: new Map(),
@@ -139,7 +140,7 @@ function read(row: ContractRow, options: ImportOptions, today: Day): Partial<Con
   const contractNumber = readNumber(row);
   const startOdometerKm = row.value('startOdometerKm', row.parsers.km);
   const benefits = row.value('benefits', (cell) => splitBenefits(readText(cell)));
-  const status = readState(row, today);
+  const state = readState(row, today);
   const change = row.checked(changeSchema, {
     contractNumber,
     lastName: row.literal('lastName', readLastName) ?? undefined,
@@ -147,14 +148,14 @@ function read(row: ContractRow, options: ImportOptions, today: Day): Partial<Con
     vin: row.value('vin', readVin),
     productName: row.value('productName', readName) ?? undefined,
     productCode: row.value('productCode', readIdentifier) ?? undefined,
-    status,
+    ...state,
     ...readTerm(row),
     startOdometerKm,
     maxOdometerKm: readMaxOdometer(row, startOdometerKm, options),
     benefits: benefits === null ? [] : benefits,
     sellingDealer: row.value('sellingDealer', readName),
     lienholder: row.value('lienholder', unlessNobody(readName)),
-    ...readAmounts(row, status === 'cancelled'),
+    ...readAmounts(row, state?.status === 'cancelled'),
   });
   if (row.errors.length > 0) addContradictions(row, change);
   return change;
