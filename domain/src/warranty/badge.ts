@@ -1,4 +1,5 @@
 import type { Asset } from '../assets/schemas';
+import { ASSET_TRAITS } from '../assets/traits';
 import type { Day } from '../common';
 import { estimatedDaysLeft, type Limit } from '../limits/limits';
 import { COVERAGE_KINDS } from './kinds';
@@ -7,7 +8,7 @@ import { coverageLimits, type CoverageStanding, type CoverageStatus, standingFro
 
 export type RatedCoverage = Coverage & CoverageStanding & { limits: Limit[] };
 
-type Warranted = Pick<Asset, 'coverages' | 'inServiceDate' | 'reading'>;
+type Warranted = Pick<Asset, 'type' | 'coverages' | 'inServiceDate' | 'reading'>;
 
 const byKind = (a: Coverage, b: Coverage) => COVERAGE_KINDS.indexOf(a.kind) - COVERAGE_KINDS.indexOf(b.kind);
 
@@ -19,10 +20,12 @@ const nextToEndFirst = (a: RatedCoverage, b: RatedCoverage) =>
   estimatedDaysLeft(a.limits) - estimatedDaysLeft(b.limits);
 
 /** An asset's coverages with what is left of each: broadest first and, within a kind, the next to end first. */
-export function rateCoverages({ coverages, inServiceDate, reading }: Warranted, today: Day): RatedCoverage[] {
+export function rateCoverages({ type, coverages, inServiceDate, reading }: Warranted, today: Day): RatedCoverage[] {
   const odometerKm = reading?.odometerKm ?? null;
   return coverages
-    .map((coverage) => {
+    .map((stored) => {
+      // Release 0.1.0 kept distance limits when an asset became a type that has no odometer.
+      const coverage = ASSET_TRAITS[type].hasOdometer ? stored : { ...stored, distanceKm: null };
       const limits = coverageLimits({ ...coverage, inServiceDate, odometerKm, today });
       return { ...coverage, ...standingFromLimits(limits), limits };
     })

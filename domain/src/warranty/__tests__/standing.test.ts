@@ -75,7 +75,7 @@ test('a limit reads as it was typed, though it is stored rounded down', () => {
 describe('the leading coverage', () => {
   const leader = (inServiceDate: string | null, months: Record<string, number>) => {
     const coverages: any = Object.entries(months).map(([kind, months]) => ({ kind, months, distanceKm: null }));
-    const coverage = leadingCoverage({ coverages, inServiceDate, reading: null }, today);
+    const coverage = leadingCoverage({ type: 'vehicle', coverages, inServiceDate, reading: null }, today);
     return coverage && [coverage.kind, coverage.status];
   };
 
@@ -93,10 +93,20 @@ describe('the leading coverage', () => {
         distanceKm,
       }));
       const reading: any = { odometerKm: 27_000 };
-      return leadingCoverage({ coverages, inServiceDate: '2024-04-06', reading }, today)?.label;
+      return leadingCoverage({ type: 'rv', coverages, inServiceDate: '2024-04-06', reading }, today)?.label;
     };
     expect(lead(['Hull', 120], ['Canvas', 60], ['Engine', 36], ['Battery', 12])).toBe('Engine');
     expect(lead(['Awning', 48], ['Tires', 72, 30_000])).toBe('Tires');
+  });
+
+  test('has no distance limit on an asset without an odometer, whatever is stored', () => {
+    const asset: any = {
+      coverages: [{ kind: 'basic', months: 60, distanceKm: 8046 }],
+      inServiceDate: '2024-04-06',
+      reading: { odometerKm: 9000 },
+    };
+    expect(leadingCoverage({ ...asset, type: 'other' }, today)).toMatchObject({ status: 'active', distanceKm: null });
+    expect(leadingCoverage({ ...asset, type: 'motorcycle' }, today)?.status).toBe('expired');
   });
 
   test('is otherwise unknown, expired or missing', () => {

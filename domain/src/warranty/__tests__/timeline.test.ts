@@ -7,6 +7,7 @@ import { coverSpans, periodsFrom, repairPeriods } from '../timeline';
 const today = '2027-01-06';
 
 const car = (odometerKm: number | null = null): any => ({
+  type: 'vehicle',
   inServiceDate: '2025-01-01',
   reading: { odometerKm },
   coverages: [

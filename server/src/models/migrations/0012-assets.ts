@@ -1,4 +1,4 @@
-import { type Kysely, sql } from 'kysely';
+import type { Kysely } from 'kysely';
 
 import { primary, required } from './columns';
 
@@ -8,10 +8,4 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .addColumn('tokenHash', 'text', primary)
     .addColumn('expiresAt', 'text', required)
     .execute();
-
-  // A change of type used to leave distance limits on assets that have no odometer.
-  await sql`
-    update "coverages" set "distanceKm" = null
-    where "distanceKm" is not null and "assetId" in (select "id" from "assets" where "type" in ('boat', 'other'))
-  `.execute(db);
 }
