@@ -20,6 +20,19 @@ interface Run<Point> {
   previous?: Run<Point>;
 }
 
+/** Whether an owner with this pace is likely to have driven from one figure to the other. */
+const likelyFollows = (before: Timed<number>, { value, at }: Timed<number>, kmPerDay: number) =>
+  couldFollow(before, { value: value + ROUNDING_KM, at }, Math.max(UNUSUAL_KM_PER_DAY, 2 * kmPerDay));
+
+/** No earlier reading can show that the first is too low, so it is judged by the pace of those after it. */
+function withoutDoubtfulFirst<Point extends Timed<number>>(points: Point[]): Point[] {
+  const [first, second] = points;
+  const last = points.at(-1);
+  if (!first || !second || !last) return points;
+  const days = (Date.parse(last.at) - Date.parse(second.at)) / DAY_MS;
+  return likelyFollows(first, second, (last.value - second.value) / Math.max(1, days)) ? points : points.slice(1);
+}
+
 /**
  * The readings, given oldest first, without the likely mistakes: the longest sequence that a vehicle could have driven
  * and that ends at the latest. Of two as long, the one nearer the usual pace wins, then the one with later readings.
@@ -48,7 +61,7 @@ export function believableHistory<Point extends Timed<number>>(points: Point[]):
 
   const kept: Point[] = [];
   for (let run = runs.at(-1); run; run = run.previous) kept.push(run.point);
-  return kept.reverse();
+  return withoutDoubtfulFirst(kept.reverse());
 }
 
 /** The last believable reading of each UTC day. */
@@ -68,8 +81,8 @@ export function usualKmPerDay(points: Timed<number>[]): number | undefined {
  * A figure that corrects a doubtful reading is not questioned. `known` is oldest first.
  */
 export function isDoubtfulOdometer(known: Timed<number>[], typed: Timed<number>, kmPerDay = 0): boolean {
-  const follows = (before: Timed<number> | undefined, { value, at }: Timed<number>) =>
-    !before || couldFollow(before, { value: value + ROUNDING_KM, at }, Math.max(UNUSUAL_KM_PER_DAY, 2 * kmPerDay));
+  const follows = (before: Timed<number> | undefined, after: Timed<number>) =>
+    !before || likelyFollows(before, after, kmPerDay);
   let trusted: Timed<number> | undefined;
   known.forEach((reading, index) => {
     if (follows(trusted, reading) || follows(known[index - 1], reading)) trusted = reading;

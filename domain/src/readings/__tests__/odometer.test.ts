@@ -100,6 +100,8 @@ describe('the odometer’s history', () => {
     { 0: 20_000, 30: 12_500, 60: 23_000 },
     { 0: 20_000, 30: 2150, 60: 2300, 90: 24_500 },
     { 0: 12_000, 4: 21_100, 34: 22_600 },
+    { 0: 12_000, 30: 21_500, 60: 23_000 },
+    { 0: 12_000, 25: 21_100, 55: 22_600, 85: 24_100 },
     { 0: 22_900, 1: 20_900, 31: 22_400, 61: 23_900 },
   ])('miles of %j by day are 1,520 a month, without the typos', (readings) => {
     const points = Object.entries(readings).map(([day, miles]) => point(Number(day) * 24, toKm(miles, 'mi')));
@@ -107,6 +109,11 @@ describe('the odometer’s history', () => {
     const trueOnes = Object.entries(readings).filter(([day, miles]) => lastMiles - miles === 50 * (+lastDay - +day));
     expect(believableHistory(points).map(({ value }) => value)).toEqual(trueOnes.map(([, mi]) => toKm(mi, 'mi')));
     expect(fromKm(usualKmPerDay(points)!, 'mi') * 30.4).toBeCloseTo(1520, 0);
+  });
+
+  test('a courier’s 12,000 km a month is believed once a third reading agrees', () => {
+    const monthly = (...kms: number[]) => usualKmPerDay(kms.map((km, month) => point(month * 30 * 24, km)));
+    expect([monthly(20_000, 32_000), monthly(20_000, 32_000, 44_000)]).toEqual([undefined, 400]);
   });
 
   test('one typo anywhere among monthly readings moves the pace by under a fifth', () => {

@@ -4,19 +4,13 @@ import { type Kysely, sql } from 'kysely';
 interface Tables {
   odometerPoints: { assetId: string; id: string; source: string; odometerKm: number; at: string };
   readings: { assetId: string; json: string; state: string };
-  connections: { assetId: string; status: string };
 }
 
-/** A car that is connected gets its pace with its next day's report. */
 async function addPaces(db: Kysely<Tables>) {
   const assets = await db
     .selectFrom('odometerPoints')
-    .leftJoin('connections', (join) =>
-      join.onRef('connections.assetId', '=', 'odometerPoints.assetId').on('status', '=', 'active'),
-    )
-    .select('odometerPoints.assetId')
-    .where('status', 'is', null)
-    .groupBy('odometerPoints.assetId')
+    .select('assetId')
+    .groupBy('assetId')
     .having(sql<boolean>`count(*) > 1`)
     .execute();
   for (const { assetId } of assets) {
