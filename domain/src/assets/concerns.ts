@@ -1,7 +1,7 @@
 import type { Day } from '../common';
 import type { Contract } from '../contracts/schemas';
 import { contractStanding, type ContractStanding } from '../contracts/standing';
-import { estimatedDaysLeft, firstOutdated, type OutdatedOdometer } from '../limits';
+import { estimatedDaysLeft, type Limit, outdatedOdometer, type OutdatedOdometer } from '../limits';
 import type { TirePosition } from '../readings/schemas';
 import { lowTires } from '../readings/status';
 import { rateCoverages, type RatedCoverage } from '../warranty/badge';
@@ -20,12 +20,15 @@ export const DUE_IN_DAYS = {
 
 const FLAT_TIRE_KPA = 150;
 
+type Ending =
+  | { kind: 'coverage_ending'; coverage: RatedCoverage }
+  | { kind: 'contract_ending'; contract: Contract; standing: ContractStanding };
+
 export type Concern = { dueInDays: number } & (
   | { kind: 'low_tire'; tires: TirePosition[] }
   | { kind: 'reconnect' }
   | { kind: 'outdated_odometer'; outdated: OutdatedOdometer }
-  | { kind: 'coverage_ending'; coverage: RatedCoverage }
-  | { kind: 'contract_ending'; contract: Contract; standing: ContractStanding }
+  | (Ending & { outdated: OutdatedOdometer | null })
 );
 
 /** What an asset's readings, warranty and contracts ask of its owner today. */
@@ -40,23 +43,25 @@ export function concernsOf(asset: Asset, contracts: Contract[], today: Day): Con
   }
   if (reading?.status === 'revoked') concerns.push({ kind: 'reconnect', dueInDays: DUE_IN_DAYS.reconnect });
 
-  const coverages = rateCoverages(asset, today);
-  for (const coverage of coverages.filter(({ status }) => status === 'expiring')) {
-    concerns.push({ kind: 'coverage_ending', coverage, dueInDays: estimatedDaysLeft(coverage.limits) });
+  const probablyEnded: Concern[] = [];
+  function checkLimits(ending: Ending, limits: Limit[], endingSoon: boolean) {
+    const outdated = outdatedOdometer(asset, limits, today);
+    const daysLeft = estimatedDaysLeft(limits);
+    if (outdated?.probablyPassed) {
+      const dueInDays = Math.min(daysLeft, DUE_IN_DAYS.outdatedOdometer);
+      probablyEnded.push({ kind: 'outdated_odometer', outdated, dueInDays });
+    } else if (endingSoon) concerns.push({ ...ending, outdated, dueInDays: daysLeft });
   }
 
-  const activeContracts: ContractStanding[] = [];
+  for (const coverage of rateCoverages(asset, today)) {
+    checkLimits({ kind: 'coverage_ending', coverage }, coverage.limits, coverage.status === 'expiring');
+  }
   for (const contract of contracts) {
     const standing = contractStanding(contract, reading?.odometerKm ?? null, today);
-    if (standing.status === 'active') activeContracts.push(standing);
-    if (standing.endingSoon) {
-      concerns.push({ kind: 'contract_ending', contract, standing, dueInDays: estimatedDaysLeft(standing.limits) });
-    }
+    if (standing.status !== 'active') continue;
+    checkLimits({ kind: 'contract_ending', contract, standing }, standing.limits, standing.endingSoon);
   }
 
-  const outdated = firstOutdated(asset, [...coverages, ...activeContracts], today);
-  if (outdated?.probablyPassed) {
-    concerns.push({ kind: 'outdated_odometer', outdated, dueInDays: DUE_IN_DAYS.outdatedOdometer });
-  }
-  return concerns;
+  // One new odometer answers them all.
+  return [...concerns, ...probablyEnded.sort((a, b) => a.dueInDays - b.dueInDays).slice(0, 1)];
 }

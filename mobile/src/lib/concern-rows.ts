@@ -1,4 +1,4 @@
-import type { Concern } from '@warranty-garage/domain';
+import type { Concern, OutdatedOdometer } from '@warranty-garage/domain';
 import type { Href } from 'expo-router';
 
 import type { IconName } from '@/constants/icons';
@@ -21,6 +21,9 @@ export interface AttentionRow {
 }
 
 const words = t.garage.attention;
+
+const withAge = (left: string, outdated: OutdatedOdometer | null) =>
+  outdated ? `${left} · ${t.limits.outdated.age(outdated.ageDays)}` : left;
 
 export function concernRow(concern: Concern, format: Format): AttentionRow {
   const key = concern.kind;
@@ -53,7 +56,7 @@ export function concernRow(concern: Concern, format: Format): AttentionRow {
       return {
         key: coverage.id,
         title,
-        detail: t.warranty.left(amountsLeft(coverage.limits, format)[0] ?? ''),
+        detail: withAge(t.warranty.left(amountsLeft(coverage.limits, format)[0] ?? ''), concern.outdated),
         icon: 'warranty',
         tone: 'warning',
         href: '/warranty',
@@ -61,7 +64,7 @@ export function concernRow(concern: Concern, format: Format): AttentionRow {
     }
     case 'contract_ending': {
       const { id, productName } = concern.contract;
-      const detail = leftText(concern.contract, concern.standing, format);
+      const detail = withAge(leftText(concern.contract, concern.standing, format), concern.outdated);
       return {
         key: id,
         title: words.ending(productName),

@@ -125,6 +125,16 @@ test('a claim that is failing or queued needs attention, and so does a limit tha
   expect(screen.getByText('Probably past a distance limit')).toBeOnTheScreen();
 });
 
+test.each([
+  [2, / mi left · .*151 days/, 'Probably past a distance limit'],
+  [50, /^Probably past a distance limit/, 'Basic warranty ends soon'],
+])('an old odometer near a limit, at %d km a day, gives the one row %s', async (kmPerDay, name, other) => {
+  const reading = aReading({ status: null, odometerKm: 57_000, kmPerDay, recordedAt: '2026-01-15T12:00:00.000Z' });
+  await renderApp('/', { assets: [{ ...daily, reading }] });
+  expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+  expect(screen.queryByText(other)).toBeNull();
+});
+
 test('like boats with no hull number are numbered in the header, cards and attention rows', async () => {
   const first = { ...boat, inServiceDate: '2023-07-01', coverages: [aCoverage({ distanceKm: null })] };
   await renderApp('/', { assets: [first, { ...first, id: 'a3' }] });
