@@ -32,8 +32,9 @@ export const garage = {
   attention: {
     title: 'Needs attention',
     showAll: (count: number) => `Show all ${count}`,
-    stranded: 'Not sent: their asset was deleted',
+    showMore: 'Show more',
     showFewer: 'Show fewer',
+    stranded: 'Not sent: their asset was deleted',
     lowTires: (count: number) => (count === 1 ? 'Low tire' : `${count} low tires`),
     reconnect: 'Reconnect to see readings',
     probablyEnded: 'Probably past a distance limit',

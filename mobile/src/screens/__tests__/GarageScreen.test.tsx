@@ -110,6 +110,15 @@ test('of 22 things, the one with two days left is first', async () => {
   expect(details).toEqual(['Last · 2 days left', 'Daily · Front left', 'Van 0 · 25 days left']);
 });
 
+test('a long list of what needs attention unfolds a page at a time', async () => {
+  const coverages = Array.from({ length: 32 }, (_, at) => aCoverage({ id: `w${at}` }));
+  await renderApp('/', { assets: [anAsset({ inServiceDate: '2023-07-10', coverages })] });
+  for (const [button, rows] of Object.entries({ 'Show all 32': 30, 'Show more': 32, 'Show fewer': 3 })) {
+    fireEvent.press(screen.getByText(button));
+    expect(screen.getAllByText(/ends soon$/)).toHaveLength(rows);
+  }
+});
+
 test('a claim that is failing or queued needs attention, and so does a limit that has probably passed', async () => {
   const reading = aReading({ status: null, odometerKm: 55_000, recordedAt: '2026-01-15T12:00:00.000Z' });
   const api = { 'POST /contracts/c1/claims': problem(503, 'unavailable', 'Try again soon.') };
