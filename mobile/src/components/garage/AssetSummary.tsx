@@ -27,9 +27,7 @@ export function AssetSummary({ asset, suffix, active }: AssetSummaryProps) {
       <Column grow>
         <Row align="flex-start">
           <Column grow gap="none">
-            <Text variant="heading" numberOfLines={2}>
-              {asset.nickname}
-            </Text>
+            <Text variant="heading">{asset.nickname}</Text>
             <Text variant="caption">{describeAsset(asset, suffix)}</Text>
           </Column>
           {active && (

@@ -18,6 +18,12 @@ import { SwitcherMenu } from './SwitcherMenu';
 /** What a narrow header fits on one line at the title's size. */
 const TITLE_CHARACTERS = 12;
 
+/** Cutting such a nickname short could make it read like the other. */
+function startsLikeAnother({ nickname }: Asset, garage: Asset[]): boolean {
+  const start = nickname.slice(0, TITLE_CHARACTERS);
+  return garage.some((other) => other.nickname !== nickname && other.nickname.startsWith(start));
+}
+
 interface Props {
   active: Asset;
   /** Smaller, beside a back button. */
@@ -49,7 +55,7 @@ export function AssetSwitcher({ active, compact }: Props) {
         <Row wrap gap="none" align="baseline" style={styles.shrinks}>
           <Text
             variant={compact || name.length > TITLE_CHARACTERS ? 'heading' : 'title'}
-            numberOfLines={2}
+            numberOfLines={startsLikeAnother(active, assets) ? undefined : 2}
             style={styles.shrinks}
           >
             {suffix ? `${active.nickname} ` : active.nickname}

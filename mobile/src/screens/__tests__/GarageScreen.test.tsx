@@ -152,6 +152,12 @@ test('like boats with no hull number are numbered in the header, cards and atten
   expect(screen.getByText('Reel Time #2 · 16 days left')).toBeOnTheScreen();
 });
 
+test('long nicknames that differ only at the end are never cut short', async () => {
+  const [first, second] = vans.map((van) => ({ ...van, nickname: `Northside Plumbing and Heating ${van.nickname}` }));
+  await renderApp('/', { assets: [first!, second!] });
+  expect(screen.getAllByText(first!.nickname).map(({ props }) => props.numberOfLines)).toEqual([undefined, undefined]);
+});
+
 test('a link to an asset opens its Dashboard, and one to a deleted asset says so', async () => {
   const app = await renderApp('/asset/a2', { assets: [daily, boat] });
   await advance(50);
