@@ -5,29 +5,34 @@ import { useAccount } from '@/context/AccountProvider';
 import { t } from '@/i18n';
 import { ApiError } from '@/services/api/errors';
 import { view, type Viewable } from '@/services/device/viewer';
-import { documentFile, type RemoteFile } from '@/services/file-cache/remote-file';
+import { documentFile, originalOf, type RemoteFile } from '@/services/file-cache/remote-file';
+import { saveInBackground } from '@/services/file-cache/uploads';
 import { queuedFileUri } from '@/services/sync/device/disk';
 import { FILE_LOST, type QueuedFile, type RecordOf } from '@/services/sync/records';
 
-import { useFileCache } from './useFileCache';
+import { useCacheState, useFileCache } from './useFileCache';
 import { openLink, useOpenFile } from './useOpenFile';
 
-/** Opens a file and saves it on the phone, so that it opens offline from then on. */
-export function useOpenAndSaveFile(): (file: RemoteFile) => Promise<void> {
+/** Opens a file, or a stand-in for it, and saves it on the phone, so that it opens offline from then on. */
+export function useOpenAndSaveFile(): (file: RemoteFile, standIn?: RemoteFile) => Promise<void> {
   const open = useOpenFile();
   const fileCache = useFileCache();
-  return (file) => {
-    fileCache.save(file).catch(() => undefined);
-    return open(file);
+  return (file, standIn) => {
+    saveInBackground(fileCache, file);
+    return open(standIn ?? file);
   };
 }
 
-/** Opens a document or its link. */
-export function useOpenDocument(): (document: AssetDocument) => Promise<void> {
+/** Opens a document or its link, and tells whether it opens offline. */
+export function useOpenDocument(document: AssetDocument): { open: () => Promise<void>; isSaved: boolean } {
   const open = useOpenAndSaveFile();
-  return (document) => {
-    const file = documentFile(document);
-    return file ? open(file) : openLink(document.url ?? '');
+  const file = documentFile(document);
+  const isCached = useCacheState(file).status === 'cached';
+  const hasOriginal = useCacheState(file && originalOf(file)).status === 'cached';
+  return {
+    open: () =>
+      file ? open(file, hasOriginal && !isCached ? originalOf(file) : undefined) : openLink(document.url ?? ''),
+    isSaved: isCached || hasOriginal,
   };
 }
 
@@ -46,11 +51,9 @@ export function useOpenQueuedDocument(): (document: RecordOf<'document'>) => Pro
 export function useDropDeletedFiles(assetId: string, documents: AssetDocument[] | undefined): void {
   const fileCache = useFileCache();
   useEffect(() => {
-    if (documents)
-      void fileCache.retain(
-        assetId,
-        'document',
-        documents.flatMap(({ storageId }) => storageId ?? []),
-      );
+    if (!documents) return;
+    const files = documents.flatMap((document) => documentFile(document) ?? []);
+    const versions = [...files, ...files.map(originalOf)].map(({ version }) => version);
+    void fileCache.retain(assetId, 'document', versions);
   }, [fileCache, assetId, documents]);
 }

@@ -11,7 +11,6 @@ import { Touchable } from '@/components/ui/Touchable';
 import { space } from '@/constants/theme';
 import { useOpenDocument } from '@/hooks/useDocumentFiles';
 import { useFormat } from '@/hooks/useFormat';
-import { useCacheState } from '@/hooks/useFileCache';
 import { t } from '@/i18n';
 import { errorMessage } from '@/services/api/errors';
 import { documentFile } from '@/services/file-cache/remote-file';
@@ -20,18 +19,17 @@ import { asCategory, CATEGORY_ICONS } from './categories';
 
 export function DocumentCard({ document, onMore }: { document: AssetDocument; onMore: () => void }) {
   const format = useFormat();
-  const open = useOpenDocument();
+  const { open, isSaved } = useOpenDocument(document);
   const file = documentFile(document);
-  const isCached = useCacheState(file).status === 'cached';
   const category = asCategory(document.category) ?? 'other';
   const facts = [t.documents.categories[category], file ? format.fileSize(file.sizeBytes) : t.documents.link];
-  if (isCached) facts.push(t.documents.kept);
+  if (isSaved) facts.push(t.documents.kept);
 
   return (
     <Card style={styles.card}>
       <Touchable
         style={styles.main}
-        onPress={() => void open(document).catch((error: unknown) => showToast(errorMessage(error), 'bad'))}
+        onPress={() => void open().catch((error: unknown) => showToast(errorMessage(error), 'bad'))}
       >
         <IconTile name={file ? CATEGORY_ICONS[category] : 'link'} />
         <Column grow gap="none">

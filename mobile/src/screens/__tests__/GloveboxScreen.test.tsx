@@ -12,6 +12,8 @@ import { Linking, Share } from 'react-native';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-image-picker', () => ({ requestCameraPermissionsAsync: jest.fn(async () => ({ granted: false })) }));
+// No photo can be decoded, so each is sent as it is.
+jest.mock('expo-image-manipulator', () => ({}));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 const PDF = '%PDF-1.4 registration';
@@ -29,9 +31,9 @@ const link = aDocument({
 const openGlovebox = (documents: object[], api = {}) =>
   renderApp('/glovebox', { api: { 'GET /assets/a1/documents': () => documents, ...api } });
 
-async function pickFile(name: string, size?: number) {
+async function pickFile(name: string, size?: number, content = PDF) {
   const file = new File(Paths.cache, name);
-  file.write(PDF);
+  file.write(content);
   jest.mocked(getDocumentAsync).mockResolvedValue({ assets: [{ uri: file.uri, name, size }] } as any);
   await press('Files');
 }
@@ -146,17 +148,39 @@ describe('adding a document', () => {
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Tires');
   });
 
+  async function openedText() {
+    // Without a viewer, Android falls back to the share sheet that iOS uses.
+    jest.mocked(startActivityAsync).mockRejectedValue(new Error('No viewer'));
+    jest.mocked(shareAsync).mockClear();
+    await press(/^Policy/);
+    return new File(jest.mocked(shareAsync).mock.lastCall![0]).text();
+  }
+
+  test('a photo sent as it was opens offline before its download, and then gives way to the server’s copy', async () => {
+    const photo = '\0\0\0\x18ftypheic\0\0\0\0mif1heic with a location';
+    const download = jest.spyOn(File, 'downloadFileAsync').mockRejectedValue(new Error('Unable to download a file'));
+    const documents: object[] = [link];
+    const added = aDocument({ title: 'Policy', storageId: 'sent-as-it-was', mimeType: 'image/heic' });
+    await openGlovebox(documents, { 'POST /assets/a1/documents': () => (documents[0] = added) });
+    await press('Insurance', 'radio');
+    await press('Add document');
+    await pickFile('Policy.heic', undefined, photo);
+    await press('Save to glovebox');
+    await screen.findByText(/On this phone/);
+    await setOnline(false);
+    expect(await openedText()).toBe(photo);
+
+    download.mockImplementation(async (_url, target: any) => target.write(PDF));
+    await press('More for Policy');
+    await press('Share');
+    expect(await new File(jest.mocked(shareAsync).mock.lastCall![0]).text()).toBe(PDF);
+    expect(await openedText()).toBe(PDF);
+  });
+
   test('a file added here obeys the filter and opens while queued, and opens offline once sent', async () => {
     const documents: object[] = [link];
     const added = aDocument({ title: 'Policy', category: 'insurance', storageId: 'added-here' });
     await openGlovebox(documents, { 'POST /assets/a1/documents': () => (documents[0] = added) });
-    async function openedText() {
-      jest.mocked(shareAsync).mockClear();
-      await press(/^Policy/);
-      return new File(jest.mocked(shareAsync).mock.lastCall![0]).text();
-    }
-    // Without a viewer, Android falls back to the share sheet that iOS uses.
-    jest.mocked(startActivityAsync).mockRejectedValue(new Error('No viewer'));
     await setOnline(false);
     await press('Insurance', 'radio');
     await press('Add document');

@@ -40,6 +40,9 @@ export function documentFile({ id, assetId, title, storageId, mimeType, sizeByte
   return { kind: 'document', id, assetId, title, version: storageId, mimeType, sizeBytes };
 }
 
+/** A photo as this phone sent it, which may still hold its location. It stands in until the server's copy is saved. */
+export const originalOf = (file: RemoteFile): RemoteFile => ({ ...file, version: `${file.version}-original` });
+
 /** Null for a manual that is only a link. */
 export function manualFile(assetId: string, { id, source, title, file }: Manual): RemoteFile | null {
   if (!file) return null;

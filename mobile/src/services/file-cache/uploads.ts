@@ -5,11 +5,8 @@ import type { Account } from '@/services/session/account';
 import { queuedFileUri } from '@/services/sync/device/disk';
 import type { Acknowledgement } from '@/services/sync/ports';
 import type { QueuedFile } from '@/services/sync/records';
-import { fileCacheOf } from './file-cache';
-import { claimFile, documentFile, type RemoteFile } from './remote-file';
-
-/** After this long a download goes on in the background. */
-const DOWNLOAD_WAIT_MS = 10_000;
+import { type FileCache, fileCacheOf } from './file-cache';
+import { claimFile, documentFile, originalOf, type RemoteFile } from './remote-file';
 
 async function copyToCache(account: Account, file: RemoteFile, queued: QueuedFile | undefined): Promise<void> {
   const uri = queued && (await queuedFileUri(account.id, queued));
@@ -19,12 +16,21 @@ async function copyToCache(account: Account, file: RemoteFile, queued: QueuedFil
     .finally(() => dropCopy(uri));
 }
 
+/** Saves the server's copy of a file, in place of any original. If the download fails, the original stays. */
+export function saveInBackground(fileCache: FileCache, file: RemoteFile): void {
+  fileCache
+    .save(file)
+    .then(async () => (await fileCache.has(originalOf(file))) && fileCache.remove(originalOf(file)))
+    .catch(() => undefined);
+}
+
 async function cacheDocument(account: Account, document: AssetDocument, queued: QueuedFile | undefined) {
   const file = documentFile(document);
   if (!file) return;
   if (!isPhoto(file.mimeType) || queued?.reencoded) return copyToCache(account, file, queued);
   // A cached document can be shared, and only the server's copy of this photo is known to have no location.
-  await Promise.race([fileCacheOf(account).save(file), new Promise((done) => setTimeout(done, DOWNLOAD_WAIT_MS))]);
+  await copyToCache(account, originalOf(file), queued);
+  saveInBackground(fileCacheOf(account), file);
 }
 
 /** Keeps the files that this phone has just uploaded, so that they open offline. A full disk only skips this. */
