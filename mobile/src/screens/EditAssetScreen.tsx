@@ -2,9 +2,10 @@ import { type Asset, type AssetInput, type FieldError, typedNickname } from '@wa
 import { DECODED_FIELDS } from '@warranty-garage/domain/assets/decoded-fields';
 import { useRef, useState } from 'react';
 
-import { AssetForm, type Confirm, type Question } from '@/components/asset-form/AssetForm';
+import { AssetForm } from '@/components/asset-form/AssetForm';
 import { LossRow } from '@/components/asset-form/LossRow';
 import { RouteAsset } from '@/components/shell/RouteAsset';
+import type { Confirm, Question } from '@/components/ui/useConfirm';
 import { useAssetChanges } from '@/hooks/useAssetChanges';
 import { useAssetName } from '@/hooks/useAssetName';
 import { useOpenAsset } from '@/hooks/useOpenAsset';

@@ -2,14 +2,12 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type Asset, ASSET_TRAITS, type DistanceUnit, toKm } from '@warranty-garage/domain';
 import { odometerKmSchema } from '@warranty-garage/domain/schemas';
 import { isDoubtfulOdometer } from '@warranty-garage/domain/readings/history';
-import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import * as z from 'zod';
 
 import { PastReadings } from '@/components/readings/PastReadings';
 import { DeadEnd } from '@/components/shell/DeadEnd';
 import { RouteAsset } from '@/components/shell/RouteAsset';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { FormScreen } from '@/components/ui/form/FormScreen';
 import { NumberField } from '@/components/ui/form/NumberField';
 import { submitWith } from '@/components/ui/form/submit';
@@ -17,6 +15,7 @@ import { Notice } from '@/components/ui/Notice';
 import { goBack, Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/Toast';
+import { useConfirm } from '@/components/ui/useConfirm';
 import { typeScale } from '@/constants/theme';
 import { useAssetName } from '@/hooks/useAssetName';
 import { useNow } from '@/hooks/useClock';
@@ -33,12 +32,6 @@ const formSchema = (unit: DistanceUnit) =>
     odometer: z.preprocess((typed: number | null) => (typed === null ? typed : toKm(typed, unit)), odometerKmSchema),
   });
 
-interface Question {
-  title: string;
-  message: string;
-  answer: (confirmed: boolean) => void;
-}
-
 function OdometerForm({ asset }: { asset: Asset }) {
   const nameOf = useAssetName();
   const format = useFormat();
@@ -49,7 +42,7 @@ function OdometerForm({ asset }: { asset: Asset }) {
   const typed = useWatch({ control: form.control, name: 'odometer' });
   const entries = useOdometerEntries(asset.id);
   const last = entries.known.at(-1);
-  const [question, setQuestion] = useState<Question>();
+  const { confirm, sheet } = useConfirm();
 
   /** A figure with fewer digits than the last may be half typed, so it is questioned only on Save. */
   function doubtAbout(km: number) {
@@ -66,9 +59,12 @@ function OdometerForm({ asset }: { asset: Asset }) {
   async function save({ odometer }: { odometer: number }) {
     const doubt = doubtAbout(odometer);
     if (doubt?.askOnSave) {
-      const title = words.confirmTitle(format.distance(odometer));
-      const confirmed = await new Promise<boolean>((answer) => setQuestion({ title, message: doubt.message, answer }));
-      setQuestion(undefined);
+      const confirmed = await confirm({
+        title: words.confirmTitle(format.distance(odometer)),
+        message: doubt.message,
+        confirmLabel: words.confirm,
+        cancelLabel: words.change,
+      });
       if (!confirmed) return form.setError('odometer', { message: words.check }, { shouldFocus: true });
     }
     await queue.add({ kind: 'odometer', assetId: asset.id, odometerKm: odometer, files: [] });
@@ -92,17 +88,7 @@ function OdometerForm({ asset }: { asset: Asset }) {
       {typedDoubt && !typedDoubt.askOnSave && <Notice tone="warning" message={typedDoubt.message} />}
       <Text variant="caption">{asset.reading?.status === 'active' ? words.carWins : words.correctable}</Text>
       {last && <PastReadings entries={entries} />}
-      {question && (
-        <ConfirmSheet
-          visible
-          title={question.title}
-          message={question.message}
-          confirmLabel={words.confirm}
-          cancelLabel={words.change}
-          onConfirm={() => question.answer(true)}
-          onClose={() => question.answer(false)}
-        />
-      )}
+      {sheet}
     </FormScreen>
   );
 }

@@ -6,21 +6,16 @@ import { useState } from 'react';
 import { t } from '@/i18n';
 import { inServiceWarningText, vinMismatchText } from '@/lib/asset-warnings';
 
-import { ConfirmSheet, type ConfirmSheetProps } from '@/components/ui/ConfirmSheet';
 import { FormScreen } from '@/components/ui/form/FormScreen';
 import { Notice } from '@/components/ui/Notice';
 import type { ScreenProps } from '@/components/ui/Screen';
+import { type Confirm, useConfirm } from '@/components/ui/useConfirm';
 import { toAssetInput, useAssetForm } from './asset-form';
 import { AssetFields } from './AssetFields';
 import { DeleteAsset } from './DeleteAsset';
 import { useVinDecode } from './useVinDecode';
 
 const words = t.garage.form;
-
-export type Question = Omit<ConfirmSheetProps, 'visible' | 'onConfirm' | 'onClose'>;
-
-/** Resolves to the owner's answer. After a no, the form says that nothing was saved. */
-export type Confirm = (question: Question) => Promise<boolean>;
 
 interface Props extends Pick<ScreenProps, 'title' | 'eyebrow' | 'back'> {
   /** Undefined for a new one. */
@@ -33,11 +28,10 @@ export function AssetForm({ asset, onSave, ...screen }: Props) {
   const [opened] = useState(asset);
   const form = useAssetForm(opened);
   const vinDecode = useVinDecode(form, opened?.vin ?? null);
-  const [pending, setPending] = useState<{ question: Question; answer: (yes: boolean) => void } | null>(null);
+  const { confirm, sheet } = useConfirm();
 
-  const confirm: Confirm = async (question) => {
-    const yes = await new Promise<boolean>((answer) => setPending({ question, answer }));
-    setPending(null);
+  const confirmSave: Confirm = async (question) => {
+    const yes = await confirm(question);
     if (!yes) form.setError('root', { message: words.notSaved });
     return yes;
   };
@@ -58,21 +52,15 @@ export function AssetForm({ asset, onSave, ...screen }: Props) {
       .filter((warning) => warning !== null)
       .map((warning) => <Notice key={warning} tone="warning" message={warning} />);
 
-    if (warnings.length === 0 || (await confirm({ ...words.check, children: warnings }))) await onSave(input, confirm);
+    if (warnings.length > 0 && !(await confirmSave({ ...words.check, children: warnings }))) return;
+    await onSave(input, confirmSave);
   }
 
   return (
     <FormScreen {...screen} form={form} onSubmit={submit}>
       <AssetFields form={form} vinDecode={vinDecode} editedId={asset?.id} />
       {asset && <DeleteAsset asset={asset} form={form} />}
-      {pending && (
-        <ConfirmSheet
-          visible
-          {...pending.question}
-          onConfirm={() => pending.answer(true)}
-          onClose={() => pending.answer(false)}
-        />
-      )}
+      {sheet}
     </FormScreen>
   );
 }
