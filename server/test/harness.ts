@@ -8,7 +8,7 @@ import { createAdminKey } from '../src/services/admin/keys';
 import { clientFor } from './client';
 import { newOwner } from './owners';
 import { reservePort } from './ports';
-import { freshPostgresDatabase } from './postgres';
+import { dropPostgresDatabase, freshPostgresDatabase } from './postgres';
 import { removeFolder, temporaryFolder } from './process';
 import { watchReplies } from './reply-check';
 
@@ -25,7 +25,11 @@ export function testFolder(): string {
 
 /** The settings of an unused data folder and database: SQLite, unless a PostgreSQL server is at hand. */
 export async function emptyStores(postgresUrl = inject('postgresUrl')) {
-  return { DATA_DIR: testFolder(), ...(postgresUrl && { DATABASE_URL: await freshPostgresDatabase(postgresUrl) }) };
+  const databaseUrl = postgresUrl && (await freshPostgresDatabase(postgresUrl));
+  // The server that a whole run shares would otherwise grow by gigabytes.
+  if (databaseUrl && postgresUrl === inject('postgresUrl'))
+    onTestFinished(() => dropPostgresDatabase(postgresUrl, databaseUrl));
+  return { DATA_DIR: testFolder(), ...(databaseUrl && { DATABASE_URL: databaseUrl }) };
 }
 
 interface TestServerOptions extends Pick<ServerOptions, 'extraModules'> {

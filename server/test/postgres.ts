@@ -1,6 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { chmodSync, mkdtempSync, rmSync } from 'node:fs';
+import { chmodSync, mkdtempSync } from 'node:fs';
+import { rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -33,17 +34,25 @@ export async function startPostgres({ durable = false } = {}) {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
     start,
     stop,
-    remove() {
+    /** It must not block: Vitest is timing its workers' exits meanwhile. */
+    async remove() {
       stop();
-      rmSync(home, { recursive: true, force: true });
+      await rm(home, { recursive: true, force: true });
     },
   };
 }
 
-export async function freshPostgresDatabase(serverUrl: string) {
-  const name = `test_${randomUUID().replaceAll('-', '')}`;
+async function execute(serverUrl: string, statement: string) {
   const client = new pg.Client(serverUrl);
   await client.connect();
-  await client.query(`create database ${name}`).finally(() => client.end());
+  await client.query(statement).finally(() => client.end());
+}
+
+export async function freshPostgresDatabase(serverUrl: string) {
+  const name = `test_${randomUUID().replaceAll('-', '')}`;
+  await execute(serverUrl, `create database ${name}`);
   return new URL(`/${name}`, serverUrl).href;
 }
+
+export const dropPostgresDatabase = (serverUrl: string, databaseUrl: string) =>
+  execute(serverUrl, `drop database ${new URL(databaseUrl).pathname.slice(1)} with (force)`);
