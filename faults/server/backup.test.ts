@@ -5,6 +5,7 @@ import { furnish, ownersView } from '../../server/test/furnished';
 import { emptyStores, testFolder } from '../../server/test/harness';
 import { startPostgres } from '../../server/test/postgres';
 import { until } from '../../server/test/process';
+import { ADA, enterThrough } from '../../server/test/sign-in';
 import { forThisFile, missingFiles, runCommand, runningServer, signUp } from './deployment';
 import { startSeaweed } from './seaweed';
 import { expectKept, startWriter } from './writers';
@@ -44,7 +45,11 @@ it.for([
   await runCommand(empty, 'restore', folder);
   expect(await missingFiles(empty)).toEqual([]);
   const restored = await runningServer(empty);
-  for (const [at, { owner }] of writers.entries()) await expectKept(clientFor(restored.url, owner.token), before[at]!);
+  for (const [at, { owner }] of writers.entries()) {
+    const { email } = (await owner.get('/me')).body;
+    const { token } = await enterThrough(restored.url, 'sign-in', { ...ADA, email });
+    await expectKept(clientFor(restored.url, token), before[at]!);
+  }
 });
 
 it('one command moves SQLite and its files to PostgreSQL and S3', async () => {

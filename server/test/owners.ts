@@ -14,10 +14,15 @@ export const CAMRY = {
   model: 'Camry',
 };
 
-/** A signed-in owner, made without the sign-in page's slow password hash. */
+/** A new session, made without the sign-in page's slow password hash. */
+export const signedIn = async (ctx: Context, target: Target, id: string) => ({
+  id,
+  ...clientFor(target, await startSession(ctx, id)),
+});
+
 export async function newOwner(ctx: Context, target: Target) {
   const id = await createUser(ctx, { name: 'Test Owner', email: `${randomUUID()}@example.com`, passwordHash: '' });
-  return { id, ...clientFor(target, await startSession(ctx, id)) };
+  return signedIn(ctx, target, id);
 }
 
 export async function addAsset(owner: Client, fields: object = {}) {

@@ -13,7 +13,8 @@ import { copyDeployment, type CopyOptions, modeOf } from '../services/backup/cop
 import { markRestored } from '../services/backup/restored';
 
 const AFTER_RESTORE =
-  'The backup’s admin keys will be off. Start the server, check `admin keys list`, and run `admin keys confirm NAME…`.';
+  'Owners will have to sign in again, and the backup’s admin keys will be off.\n' +
+  'Start the server, check `admin keys list`, and run `admin keys confirm NAME…`.';
 
 /** A backup is laid out as a data folder: SQLite, with the files beside it. */
 const inFolder = (settings: Settings, folder: string): Settings => ({

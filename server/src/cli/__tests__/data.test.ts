@@ -11,6 +11,7 @@ import { clientFor } from '../../../test/client';
 import { storedFileIds } from '../../../test/documents';
 import { everyRow, furnish, ownersView } from '../../../test/furnished';
 import { emptyStores, testFolder, testServer } from '../../../test/harness';
+import { signedIn } from '../../../test/owners';
 import { openDatabase } from '../../core/database';
 import { readSettings } from '../../core/settings';
 import { migrations } from '../../models/migrations';
@@ -41,7 +42,8 @@ it('restores every row and file, and carries on from there', async () => {
   expect(await everyRow({ db }, ['deployment']).finally(() => db.destroy())).toEqual(
     await everyRow(ctx, ['deployment']),
   );
-  const sameOwner = clientFor((await testServer({ env })).app, owner.token);
+  const restored = await testServer({ env });
+  const sameOwner = await signedIn(restored.ctx, restored.app, owner.id);
   expect(await ownersView(sameOwner, garage)).toEqual(await ownersView(owner, garage));
   const next = await fileClaim(sameOwner, garage.contract.id);
   expect([next.status, next.body.claimNumber === garage.claim.claimNumber]).toEqual([201, false]);
@@ -112,7 +114,8 @@ it('can be run again after a restore that failed half way', async () => {
   rmSync(inTheWay);
   await restore(settingsOf(env), folder);
   const restored = await testServer({ env });
-  expect(await ownersView(clientFor(restored.app, owner.token), garage)).toEqual(await ownersView(owner, garage));
+  const sameOwner = await signedIn(restored.ctx, restored.app, owner.id);
+  expect(await ownersView(sameOwner, garage)).toEqual(await ownersView(owner, garage));
 });
 
 it('names a file that is lost, and still copies all the rest', async () => {

@@ -8,6 +8,7 @@ import { claimant } from '../../../test/claimant';
 import { fileClaim } from '../../../test/claims';
 import { clientFor } from '../../../test/client';
 import { emptyStores, testFolder, testServer } from '../../../test/harness';
+import { signedIn } from '../../../test/owners';
 import { postgresProgram } from '../../../test/postgres';
 import { readSettings } from '../../core/settings';
 import { backup, restore, restored } from '../data';
@@ -25,8 +26,9 @@ async function backedUp() {
   return {
     server,
     folder,
+    owner,
     asDana: ({ app }) => clientFor(app, key).get('/admin/keys'),
-    nextNumber: async ({ app }) => (await fileClaim(clientFor(app, owner.token), contract.id)).body.claimNumber,
+    nextNumber: async ({ ctx, app }) => (await fileClaim(await signedIn(ctx, app, owner.id), contract.id)).body.claimNumber,
   };
 }
 
@@ -73,6 +75,13 @@ it('keeps restored keys off until they are confirmed, and on from then', async (
   expect((await clientFor(after.app, server.admin.token).get('/admin/keys')).status).toBe(401);
   await run('keys', 'revoke', 'dana');
   expect((await run('keys', 'confirm', 'dana')).exitCode).toBe(4);
+});
+
+it('does not bring back a session that ended after the backup', async () => {
+  const { server, folder, owner } = await backedUp();
+  await server.admin.post(`/admin/accounts/${owner.id}/suspend`);
+  expect((await owner.get('/assets')).status).toBe(401);
+  expect((await clientFor((await restoredServer(folder)).app, owner.token).get('/assets')).status).toBe(401);
 });
 
 it('does the same for a backup that is served in place, and for data that the operator calls restored', async () => {

@@ -65,6 +65,11 @@ export async function revokeCredentials(trx: Db, userId: string): Promise<void> 
   for (const table of CREDENTIAL_TABLES) await trx.deleteFrom(table).where(ownedBy(table, userId)).execute();
 }
 
+/** A backup doesn't know which sessions and reset links ended after it. */
+export async function revokeRestoredCredentials(trx: Db): Promise<void> {
+  for (const table of CREDENTIAL_TABLES) await trx.deleteFrom(table).execute();
+}
+
 export const forgetExpiredCredentials: Sweep = {
   name: 'forget_expired_credentials',
   everyMs: 6 * HOUR_MS,

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import type { Context } from '../../core/context';
 import { isSqlite } from '../../core/database';
 import type { Db } from '../../models/tables';
+import { revokeRestoredCredentials } from '../accounts/sessions';
 import { disableRestoredKeys } from '../admin/keys';
 import { getDeploymentValue, setDeploymentValue } from '../deployment';
 
@@ -50,6 +51,7 @@ export function recoverFromRestore(ctx: Context): Promise<void> {
     if (recorded === undefined) return;
     await skipUsedClaimNumbers(trx, ctx.now());
     await disableRestoredKeys(trx, ctx.now());
-    ctx.log.warn('this data was restored, so its admin keys are off until `admin keys confirm` names them');
+    await revokeRestoredCredentials(trx);
+    ctx.log.warn('this data was restored: owners are signed out, and admin keys are off until `admin keys confirm`');
   });
 }
