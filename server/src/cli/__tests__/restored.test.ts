@@ -28,7 +28,8 @@ async function backedUp() {
     folder,
     owner,
     asDana: ({ app }) => clientFor(app, key).get('/admin/keys'),
-    nextNumber: async ({ ctx, app }) => (await fileClaim(await signedIn(ctx, app, owner.id), contract.id)).body.claimNumber,
+    nextNumber: async ({ ctx, app }) =>
+      (await fileClaim(await signedIn(ctx, app, owner.id), contract.id)).body.claimNumber,
   };
 }
 

@@ -202,6 +202,15 @@ describe('files as offices save them', () => {
     }
   });
 
+  it('refuses text that an earlier program garbled, in any column, and no text that is right', async () => {
+    const garbled = ['Citroën', 'CAFÉ AUTO', 'Joe’s', 'Škoda'].map((name) => iconv.decode(Buffer.from(name), 'cp1252'));
+    const dealers = [...garbled, 'Citroën', 'JOSÉ’S AUTO', 'SÃO JOÃO', 'Château™', 'ÅÄÖ Bil', 'Автомир'];
+    const rows = dealers.map((dealer, n) => `A-${n},Roy,Key,2025-04-09,2030-04-09,${dealer}`);
+    const file = csv('Contract,Surname,Plan,Effective,Expires,Dealer', ...rows);
+    const { errors } = (await importFile((await testServer()).admin, 'contracts', file)).body;
+    expect(errors).toMatchObject(garbled.map((value) => ({ value, message: expect.stringContaining('garbled') })));
+  });
+
   it('does not take a mileage for a date’s serial number', async () => {
     const file = csv('Contract,Surname,Plan,Effective,Expires', 'A-7,Roy,Key,2025-04-09,60000');
     expect((await importFile((await testServer()).admin, 'contracts', file)).body.detail).toContain('or a distance');

@@ -1,4 +1,7 @@
+import { isUtf8 } from 'node:buffer';
+
 import { looseKey } from '@warranty-garage/domain';
+import iconv from 'iconv-lite';
 
 import type { Cell } from '../../tables/source';
 import { Unreadable } from './unreadable';
@@ -15,10 +18,13 @@ const FORMATTED_AS_DATE = /^(?:19|20)\d\d-[01]\d-[0-3]\d$|^\d\d?-[JFMASOND][a-z]
 /** A spreadsheet keeps 15 digits, and turns the rest into zeros. */
 const LARGEST_EXACT = 1e15;
 
+/** UTF-8 that this program or an earlier one took for Windows-1252: CitroÃ«n. JOSÉ’S is valid UTF-8 only by chance. */
+const isMojibake = (text: string) => /[ÂÃÄÅÐâ]/.test(text) && isUtf8(iconv.encode(text, 'windows-1252'));
+
 export function readText(cell: Cell): string {
   const text = String(cell);
   if (SPREADSHEET_ERROR.test(text)) throw new Unreadable('This is a spreadsheet’s error, not a value.');
-  if (UNPRINTABLE.test(text)) throw new Unreadable(GARBLED);
+  if (UNPRINTABLE.test(text) || isMojibake(text)) throw new Unreadable(GARBLED);
   return text.normalize('NFC').replace(/\r\n?/g, '\n');
 }
 
