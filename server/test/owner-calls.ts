@@ -81,6 +81,10 @@ export const RECORD_CALLS: Record<string, Calls> = {
   ],
   'GET /claims/:id': ({ claim }) => [[`/claims/${claim.id}`]],
   'PUT /claims/:id/read': ({ claim }) => [[`/claims/${claim.id}/read`, { eventsRead: 1 }]],
+  'POST /claims/:id/messages': (theirs, mine) => [
+    [`/claims/${theirs.claim.id}/messages`, { text: 'Here it is.', photoIds: [mine.waitingPhotoId] }],
+    [`/claims/${mine.claim.id}/messages`, { documentIds: [theirs.document.id] }],
+  ],
   'POST /claims/:id/photos': (theirs, mine) => [
     [`/claims/${theirs.claim.id}/photos`, { photoIds: [mine.waitingPhotoId] }],
     [`/claims/${mine.claim.id}/photos`, { documentIds: [theirs.document.id] }],

@@ -1,4 +1,4 @@
-import { type Day, daysBetween, type FieldError } from '../common';
+import { type Day, type FieldError, plusDays } from '../common';
 import type { Contract } from '../contracts/schemas';
 import { contractStatus } from '../contracts/status';
 import type { ProductKind } from '../products/schemas';
@@ -56,6 +56,13 @@ export function overLimitSince(history: OdometerPoint[], limitKm: number): Day |
 
 export type ClaimTiming = 'in_time' | 'late' | 'too_late' | 'not_in_force';
 
+/** The last day on which a contract that has run out takes a claim, or null while it runs. */
+export function lateClaimDeadline({ endDate }: Pick<Contract, 'endDate'>, passedLimitOn: Day | null, today: Day): Day | null {
+  const endedOn = today > endDate ? endDate : null;
+  const [ranOutOn] = [endedOn, passedLimitOn].filter((day) => day !== null).sort();
+  return ranOutOn === undefined ? null : plusDays(ranOutOn, LATE_CLAIM_DAYS);
+}
+
 /** Whether a contract takes a claim that arrives today. `passedLimitOn` is null while it is within its distance. */
 export function claimTiming(
   { status, endDate }: Pick<Contract, 'status' | 'endDate'>,
@@ -63,8 +70,7 @@ export function claimTiming(
   today: Day,
 ): ClaimTiming {
   if (status === 'cancelled' || status === 'pending') return 'not_in_force';
-  const endedOn = today > endDate ? endDate : null;
-  const [ranOutOn] = [endedOn, passedLimitOn].filter((day) => day !== null).sort();
-  if (ranOutOn === undefined) return status === 'active' ? 'in_time' : 'not_in_force';
-  return daysBetween(ranOutOn, today) <= LATE_CLAIM_DAYS ? 'late' : 'too_late';
+  const deadline = lateClaimDeadline({ endDate }, passedLimitOn, today);
+  if (deadline === null) return status === 'active' ? 'in_time' : 'not_in_force';
+  return today <= deadline ? 'late' : 'too_late';
 }

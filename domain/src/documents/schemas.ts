@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
-import type { FieldError } from '../common';
-import { instantSchema, optional, requiredText, webLinkSchema } from '../common/fields';
+import type { Day, FieldError } from '../common';
+import { daySchema, instantSchema, odometerKmSchema, optional, requiredText, webLinkSchema } from '../common/fields';
 
 export const MAX_DOCUMENTS_PER_ASSET = 200;
 const MAX_TITLE_LENGTH = 120;
@@ -23,15 +23,21 @@ export const documentTitleSchema = requiredText(MAX_TITLE_LENGTH, 'Enter a title
 
 export const gloveboxCategorySchema = z.enum(GLOVEBOX_CATEGORIES, CATEGORY_MESSAGE);
 
+/** When a service record's work was done. Other categories don't keep these. */
+export const serviceRecordShape = { serviceDate: daySchema.nullish(), odometerKm: odometerKmSchema.nullish() };
+
 /** The text parts of an upload. */
 export const documentInputSchema = z.object({
   title: documentTitleSchema,
   category: z.enum(DOCUMENT_CATEGORIES, CATEGORY_MESSAGE),
   url: optional(webLinkSchema),
+  // No defaults, which would change the fingerprint of an upload that 0.1.0 has already received.
+  serviceDate: daySchema.optional(),
+  odometerKm: z.string().min(1).pipe(z.coerce.number()).pipe(odometerKmSchema).optional(),
 });
 
 export const documentChangesSchema = z
-  .object({ title: documentTitleSchema, category: gloveboxCategorySchema })
+  .object({ title: documentTitleSchema, category: gloveboxCategorySchema, ...serviceRecordShape })
   .partial();
 
 export const documentSchema = z.object({
@@ -45,6 +51,7 @@ export const documentSchema = z.object({
   storageId: z.string().nullable(),
   url: z.string().nullable(),
   uploadedAt: instantSchema,
+  ...serviceRecordShape,
 });
 
 export type GloveboxCategory = (typeof GLOVEBOX_CATEGORIES)[number];
@@ -62,3 +69,11 @@ export function documentErrors(
   if (hasFile) return [{ field: 'url', message: 'Give a file or a link, not both.' }];
   return category === 'manual' ? [] : [{ field: 'category', message: 'Only a manual can be a link.' }];
 }
+
+export const serviceDateErrors = (serviceDate: Day | null | undefined, today: Day): FieldError[] =>
+  serviceDate && serviceDate > today ? [{ field: 'serviceDate', message: 'The service date can’t be in the future.' }] : [];
+
+type ServiceFields = Pick<AssetDocument, 'category' | 'serviceDate' | 'odometerKm'>;
+
+export const serviceFieldsOf = ({ category, serviceDate = null, odometerKm = null }: ServiceFields) =>
+  category === 'service_record' ? { serviceDate, odometerKm } : { serviceDate: null, odometerKm: null };

@@ -107,16 +107,23 @@ export function exceededCaps(terms: BenefitTerms, ledger: LedgerEntry[], entry: 
   return usageWith(entry).filter(({ used, limit }, at) => used > limit && used > (before[at]?.used ?? 0));
 }
 
+/** A use under its benefit's own spelling, if the contract has that benefit. Where tires are counted, a visit is one. */
+export function matchUse(terms: BenefitTerms, use: BenefitUse): BenefitUse | undefined {
+  const benefit = contractBenefits(terms).find(({ name }) => looseKey(name) === looseKey(use.benefit));
+  if (!benefit) return undefined;
+  const countsTires = benefit.caps.some(({ unit }) => unit === 'tires');
+  return { ...use, benefit: benefit.name, ...(countsTires && { tires: use.tires ?? use.visits }) };
+}
+
 /** The figures that a use leaves out although a cap needs them, which would overstate what is left. */
 function missingFigures(use: BenefitUse, benefit: ContractBenefit, all: ContractBenefit[]): string[] {
-  // A cap on the whole product takes its money from the claim, and its days and tires from the uses.
+  // A cap on the whole product takes its money from the claim, and its days from the uses.
   const shared = all.filter(({ limitsAll }) => limitsAll).flatMap(({ caps }) => caps);
   const caps = [...(benefit.limitsAll ? [] : benefit.caps), ...shared.filter(({ unit }) => unit !== 'money')];
   const isTotalled = (wanted: string) => caps.some(({ unit, per }) => unit === wanted && per !== 'claim');
   return [
     use.amount === 0 && isTotalled('money') ? 'amount' : [],
     use.days === 0 && (isTotalled('days') || benefit.dailyRate) ? 'days' : [],
-    use.tires === undefined && caps.some(({ unit }) => unit === 'tires') ? 'tires' : [],
   ].flat();
 }
 

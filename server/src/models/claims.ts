@@ -1,4 +1,4 @@
-import type { Claim, ClaimEvent, ClaimStatus } from '@warranty-garage/domain';
+import type { Claim, ClaimEvent, ClaimStatus, Payee } from '@warranty-garage/domain';
 import type { Generated } from 'kysely';
 
 export interface ClaimRow {
@@ -22,7 +22,17 @@ export interface ClaimRow {
   facility: string;
   approvedMinor: number | null;
   paidMinor: number | null;
+  repairTotalMinor: number | null;
+  /** The deductible that staff applied, which need not be the contract's. */
+  deductibleMinor: number | null;
+  payee: Payee | null;
   authorizationNumber: string | null;
+  waitingOnOwner: 0 | 1;
+  /** The numbers of the claims before and after it, where staff opened a follow-up. */
+  followUpOf: string | null;
+  followUp: string | null;
+  /** For a follow-up, when the first claim of its chain was submitted. */
+  firstSubmittedAt: string | null;
   submittedAt: string;
   updatedAt: string;
   /** Its place in the change feed. `lockClaim` sets it to null. */
@@ -34,7 +44,8 @@ export interface ClaimTables {
   claimCounter: { last: number };
   /** `eventsRead` is how many of the claim's events its owner has read. */
   claims: ClaimRow & { eventsRead: Generated<number> };
-  claimEvents: ClaimEvent & { claimId: string; position: number };
+  /** `details` holds the event's other fields, as JSON. */
+  claimEvents: Pick<ClaimEvent, 'status' | 'at' | 'note'> & { claimId: string; position: number; details: string | null };
   benefitUses: {
     claimId: string;
     benefit: string;

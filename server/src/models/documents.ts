@@ -1,6 +1,8 @@
 import type { AssetDocument } from '@warranty-garage/domain';
 
-export type DocumentRow = Omit<AssetDocument, 'assetId'> & {
+export type DocumentRow = Omit<AssetDocument, 'assetId' | 'serviceDate' | 'odometerKm'> & {
+  serviceDate: string | null;
+  odometerKm: number | null;
   /** Both become null for a photo that outlives its asset or account on a claim. */
   userId: string | null;
   assetId: string | null;

@@ -1,6 +1,7 @@
 import {
   claimUpdateSchema,
   contractNumberSchema,
+  followUpSchema,
   idSchema,
   phonedClaimSchema,
   requiredText,
@@ -19,6 +20,7 @@ import {
   findClaims,
 } from '../services/claims-desk/search';
 import { enterPhonedClaim } from '../services/claims/filing';
+import { openFollowUp } from '../services/claims/follow-ups';
 import { updateClaim } from '../services/claims/updates';
 import { sendCsv, sendStoredFile } from './send-file';
 
@@ -63,7 +65,7 @@ export const claimsDeskRoutes: Router = (api, ctx) => {
     {
       schema: {
         tags,
-        summary: 'Get a claim with its files and the benefits it used',
+        summary: 'Get a claim with its files, its private notes and its contract’s balances',
         params: claimNumberParams,
         response: { 200: claimDetailsSchema },
       },
@@ -106,13 +108,28 @@ export const claimsDeskRoutes: Router = (api, ctx) => {
       schema: {
         tags,
         summary:
-          'Move a claim, or add a message, amounts, an authorization or external number, or the benefits it used',
+          'Move a claim, or add a message, a request, a private note, amounts, benefits or a correction',
         params: claimNumberParams,
         body: claimUpdateSchema,
         response: { 200: claimDetailsSchema },
       },
     },
     async ({ adminName, params, body }) =>
-      claimDetails(ctx, (await updateClaim(ctx, adminName, params.number, body)).claimNumber),
+      claimDetails(ctx, await updateClaim(ctx, adminName, params.number, body)),
+  );
+
+  api.post(
+    '/claims/:number/follow-up',
+    {
+      schema: {
+        tags,
+        summary: 'Open a new claim with a decided one’s details and files',
+        params: claimNumberParams,
+        body: followUpSchema,
+        response: { 201: claimDetailsSchema },
+      },
+    },
+    async ({ adminName, params, body }, reply) =>
+      reply.status(201).send(await claimDetails(ctx, await openFollowUp(ctx, adminName, params.number, body.note))),
   );
 };

@@ -1,11 +1,11 @@
-import { claimAdditionsSchema, claimInputSchema, claimReadSchema, claimSchema } from '@warranty-garage/domain/schemas';
+import { claimAdditionsSchema, claimInputSchema, claimMessageSchema, claimReadSchema, claimSchema } from '@warranty-garage/domain/schemas';
 import * as z from 'zod';
 
 import type { Router } from '../core/module';
-import { addToClaim } from '../services/claims/files';
 import { submitClaim } from '../services/claims/filing';
 import { listAssetClaims, listClaims, ownedClaim } from '../services/claims/owned';
 import { markClaimRead } from '../services/claims/read-marks';
+import { addClaimFiles, sendClaimMessage } from '../services/claims/replies';
 import { idempotencyHeaders } from '../services/idempotency';
 import { idParams, noContent } from './params';
 
@@ -52,13 +52,29 @@ export const claimRoutes: Router = (api, ctx) => {
     {
       schema: {
         tags,
-        summary: 'Add photos or glovebox documents to an open claim; those that it already has are skipped',
+        summary: 'Add photos, PDFs or glovebox documents to an open claim; those that it already has are skipped',
         params: idParams,
         body: claimAdditionsSchema,
         response: { 200: claimSchema },
       },
     },
-    ({ ownerId, params, body }) => addToClaim(ctx, ownerId, params.id, body),
+    ({ ownerId, params, body }) => addClaimFiles(ctx, ownerId, params.id, body),
+  );
+
+  api.post(
+    '/claims/:id/messages',
+    {
+      schema: {
+        tags,
+        summary: 'Send staff a message on an open claim, with any photos, PDFs or glovebox documents',
+        params: idParams,
+        headers: idempotencyHeaders,
+        body: claimMessageSchema,
+        response: { 201: claimSchema },
+      },
+    },
+    async ({ ownerId, params, body, headers }, reply) =>
+      reply.status(201).send(await sendClaimMessage(ctx, ownerId, params.id, body, headers['idempotency-key'])),
   );
 
   api.put(

@@ -129,6 +129,9 @@ describe('moves', () => {
     [['submitted'], { status: 'denied', note: 'Wear', approvedAmount: 0 }, []],
     [['submitted'], { approvedAmount: 5, authorizationNumber: 'A' }, ['approvedAmount', 'authorizationNumber']],
     [['submitted'], { status: 'approved', approvedAmount: 5 }, []],
+    [['submitted'], { overLimit: true }, ['status']],
+    [['submitted'], { waitingOn: 'owner' }, ['note']],
+    [['approved'], { approvedAmount: 0 }, ['note']],
     [['approved'], { status: 'paid', paidAmount: 100.01 }, ['paidAmount']],
     [['approved'], { status: 'paid', approvedAmount: 120, paidAmount: 120 }, []],
   ] as [ClaimStatus[], object, string[]][])('after %j, the update %j is wrong in %j', (statuses, update, fields) => {

@@ -1,16 +1,18 @@
-import { documentFileName } from '@warranty-garage/domain';
-import { benefitUseSchema } from '@warranty-garage/domain/schemas';
+import { capBalances, documentFileName, ledgerTotals } from '@warranty-garage/domain';
+import { balanceSchema, instantSchema } from '@warranty-garage/domain/schemas';
 import * as z from 'zod';
 
 import type { Context } from '../../core/context';
 import { found } from '../../core/problems';
+import { auditTrail } from '../admin/audit';
+import { readLedgers } from '../claims/ledger';
 import { hasNumber } from '../claims/records';
-import { benefitUsesOfClaim } from '../claims/benefit-uses';
 import type { StoredFile } from '../stored-files';
 import { deskClaims, deskClaimSchema, selectDeskClaims } from './search';
 
 export const claimDetailsSchema = deskClaimSchema.extend({
-  benefits: z.array(benefitUseSchema),
+  balances: z.array(balanceSchema).describe('The contract’s caps, in the year of this claim’s loss.'),
+  privateNotes: z.array(z.object({ at: instantSchema, actor: z.string(), text: z.string() })),
   files: z.array(z.object({ id: z.string(), fileName: z.string(), mimeType: z.string(), sizeBytes: z.int() })),
 });
 
@@ -37,9 +39,12 @@ export async function claimDetails(ctx: Context, claimNumber: string): Promise<C
   const matches = await deskClaims(ctx, selectDeskClaims(ctx.db).where(hasNumber(claimNumber)));
   const claim = found(matches[0], 'claim');
   const files = await filesOf(ctx, claimNumber);
+  const { terms, entries } = found((await readLedgers(ctx.db, [claim.contractId])).get(claim.contractId), 'contract');
+  const trail = await auditTrail(ctx.db, 'claim', [claim.claimNumber]);
   return {
     ...claim,
-    benefits: await benefitUsesOfClaim(ctx.db, claim),
+    balances: capBalances({ ...terms, ...ledgerTotals(terms.startDate, entries) }, claim.lossDate),
+    privateNotes: trail.flatMap(({ at, actor, details: { privateNote: text } }) => (text ? { at, actor, text: text as string } : [])),
     files: files.map(({ id, fileName, mimeType, sizeBytes }) => ({ id, fileName, mimeType, sizeBytes })),
   };
 }

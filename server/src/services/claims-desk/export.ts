@@ -2,7 +2,8 @@ import { denialOf, fromKm } from '@warranty-garage/domain';
 
 import type { Context } from '../../core/context';
 import { type CsvColumns, pagesAsCsv } from '../admin/paging';
-import { type ClaimFilter, type DeskClaim, findClaims } from './search';
+import { formatBenefitUse } from '../claims/benefit-text';
+import { type ClaimFilter, type DeskClaim, exportVersion, findClaims } from './search';
 
 /** The claims import reads these headings, so an export can be filled in and sent back. */
 const COLUMNS: CsvColumns<DeskClaim> = {
@@ -28,8 +29,13 @@ const COLUMNS: CsvColumns<DeskClaim> = {
   authorization_number: (claim) => claim.authorizationNumber,
   denial_reason: (claim) => denialOf(claim)?.note,
   message: () => null,
-  export_version: (claim) => claim.events.length,
+  export_version: exportVersion,
   external_number: (claim) => claim.externalNumber,
+  benefits: (claim) => claim.benefits?.map(formatBenefitUse).join('; '),
+  repair_total: (claim) => claim.repairTotal?.toFixed(2),
+  deductible_applied: (claim) => claim.deductible?.toFixed(2),
+  payee_type: (claim) => claim.payee,
+  waiting_on: (claim) => claim.waitingOn,
 };
 
 export const claimsAsCsv = (ctx: Context, filter: ClaimFilter) =>

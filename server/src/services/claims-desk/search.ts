@@ -1,5 +1,5 @@
-import { DAY_MS } from '@warranty-garage/domain';
-import { CLAIM_STATUSES, claimRecordSchema, contractKey, requiredText } from '@warranty-garage/domain/schemas';
+import { type ClaimRecord, DAY_MS, isFromOwner } from '@warranty-garage/domain';
+import { CLAIM_PARTIES, CLAIM_STATUSES, claimRecordSchema, contractKey, requiredText } from '@warranty-garage/domain/schemas';
 import { sql } from 'kysely';
 import * as z from 'zod';
 
@@ -22,6 +22,7 @@ export const claimFilterSchema = z.object({
   olderThanDays: daysSchema.describe('Submitted at least this many days ago.'),
   newerThanDays: daysSchema.describe('Submitted less than this many days ago.'),
   contractNumber: requiredText(64).optional(),
+  waitingOn: z.enum(CLAIM_PARTIES).optional().describe('`staff`: the open claims that don’t wait on the owner.'),
 });
 
 export const claimPageSchema = claimFilterSchema.extend({
@@ -38,6 +39,9 @@ export const deskClaimSchema = claimRecordSchema.extend({
 
 export type ClaimFilter = z.infer<typeof claimFilterSchema>;
 export type DeskClaim = z.infer<typeof deskClaimSchema>;
+
+/** Rises with each change by staff, which tells an import that an export is out of date. */
+export const exportVersion = ({ events }: ClaimRecord): number => events.filter((event) => !isFromOwner(event)).length;
 
 export const selectDeskClaims = (db: Db) => selectClaims(db).select('contracts.vin');
 
@@ -60,13 +64,16 @@ export async function deskClaims(ctx: Pick<Context, 'db' | 'now'>, query: DeskQu
  * with which the database would sort all the matching claims again for each page.
  */
 export async function findClaims(ctx: Context, page: z.infer<typeof claimPageSchema>, { wholeList = false } = {}) {
-  const { status, olderThanDays, newerThanDays, contractNumber, after, limit } = page;
+  const { status, olderThanDays, newerThanDays, contractNumber, waitingOn, after, limit } = page;
   const ago = (days: number) => new Date(ctx.now().getTime() - days * DAY_MS).toISOString();
   let query = selectDeskClaims(ctx.db).orderBy('submittedAt').orderBy('claimNumber').limit(limit);
   if (status) query = query.where(wholeList ? sql`claims.status || ''` : 'claims.status', 'in', status);
   if (olderThanDays !== undefined) query = query.where('submittedAt', '<=', ago(olderThanDays));
   if (newerThanDays !== undefined) query = query.where('submittedAt', '>', ago(newerThanDays));
   if (contractNumber) query = query.where('contracts.numberKey', '=', contractKey(contractNumber));
+  if (waitingOn) {
+    query = query.where('claims.status', '!=', 'closed').where('waitingOnOwner', '=', waitingOn === 'owner' ? 1 : 0);
+  }
   if (after) {
     const named = ctx.db.selectFrom('claims').select(['submittedAt', 'claimNumber']).where(hasNumber(after));
     const { submittedAt, claimNumber } = found(await named.executeTakeFirst(), 'claim');

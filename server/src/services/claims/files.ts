@@ -3,7 +3,6 @@ import { randomUUID } from 'node:crypto';
 import {
   type Claim,
   type ClaimAdditions,
-  isClaimOpen,
   MAX_CLAIM_PHOTOS,
   PHOTOS_MISSING,
 } from '@warranty-garage/domain';
@@ -15,8 +14,6 @@ import type { Db } from '../../models/tables';
 import { checkStorageQuota } from '../accounts/storage-quota';
 import { attachPhotos } from '../documents/claim-photos';
 import { ownedDocument } from '../ownership';
-import { ownedClaim } from './owned';
-import { lockClaim } from './records';
 
 type ClaimOnAsset = Pick<Claim, 'id' | 'assetId'>;
 
@@ -37,19 +34,18 @@ export async function putPhotosOnClaim(trx: Db, claim: ClaimOnAsset, photoIds: s
   await trx.insertInto('claimFiles').values(rows).execute();
 }
 
-/** What the claim doesn't have yet. A request that brings nothing new succeeds whatever the rules now say. */
-async function newTo(db: Db, claim: Pick<Claim, 'id' | 'status'>, additions: ClaimAdditions) {
-  const files = await db.selectFrom('claimFiles').selectAll().where('claimId', '=', claim.id).execute();
-  const present = new Set(files.map(({ documentId, copiedFrom }) => copiedFrom ?? documentId));
+/** Splits the named files into those that the claim has and those that are new, which must fit. */
+export async function newFiles(db: Db, claimId: string, additions: ClaimAdditions) {
+  const files = await db.selectFrom('claimFiles').selectAll().where('claimId', '=', claimId).execute();
+  const present = new Map(files.map(({ documentId, copiedFrom }) => [copiedFrom ?? documentId, documentId]));
   const photoIds = additions.photoIds.filter((id) => !present.has(id));
   const documentIds = additions.documentIds.filter((id) => !present.has(id));
-  const adding = photoIds.length + documentIds.length;
-  if (adding > 0 && !isClaimOpen(claim))
-    throw conflict('claim_closed', 'This claim is closed, so nothing can be added.');
-  if (files.length + adding > MAX_CLAIM_PHOTOS) {
+  const count = photoIds.length + documentIds.length;
+  if (files.length + count > MAX_CLAIM_PHOTOS) {
     throw conflict('photo_limit', `A claim holds up to ${MAX_CLAIM_PHOTOS} photos and documents.`);
   }
-  return { photoIds, documentIds, next: files.length };
+  const presentIds = [...additions.photoIds, ...additions.documentIds].flatMap((id) => present.get(id) ?? []);
+  return { photoIds, documentIds, count, presentIds, nextPosition: files.length };
 }
 
 /** Names the field, so that a missing attachment can be told from a missing claim. */
@@ -74,55 +70,52 @@ async function copyForClaim(ctx: Context, ownerId: string, claim: ClaimOnAsset, 
   };
 }
 
-/** Returns the copies that it used: a request that raced this one may have added the others. */
-function commitAdditions(
-  ctx: Context,
-  ownerId: string,
-  claim: Claim,
-  additions: ClaimAdditions,
+/** Returns the claim's ids of all the files that were named, new or not. */
+export async function attachFiles(
+  trx: Db,
+  claim: ClaimOnAsset,
+  { photoIds, documentIds, presentIds, nextPosition }: Awaited<ReturnType<typeof newFiles>>,
   copies: Copy[],
-): Promise<Copy[]> {
-  return ctx.db.transaction().execute(async (trx) => {
-    const sizeBytes = copies.reduce((sum, { row }) => sum + (row.sizeBytes ?? 0), 0);
-    await checkStorageQuota(ctx, trx, ownerId, { category: 'claim_photo', sizeBytes });
-    const { photoIds, documentIds, next } = await newTo(
-      trx,
-      await lockClaim(trx, claim.claimNumber, ctx.now()),
-      additions,
-    );
-    await putPhotosOnClaim(trx, claim, photoIds, next);
-    const needed = copies.filter(({ copiedFrom }) => documentIds.includes(copiedFrom));
-    for (const [at, { copiedFrom, row }] of needed.entries()) {
-      const position = next + photoIds.length + at;
-      await trx.insertInto('documents').values(row).execute();
-      await trx
-        .insertInto('claimFiles')
-        .values({ claimId: claim.id, position, documentId: row.id, copiedFrom })
-        .execute();
-    }
-    return needed;
-  });
+): Promise<string[]> {
+  await putPhotosOnClaim(trx, claim, photoIds, nextPosition);
+  // A request that raced this one may have added some of the copies.
+  const needed = copies.filter(({ copiedFrom }) => documentIds.includes(copiedFrom));
+  for (const [at, { copiedFrom, row }] of needed.entries()) {
+    const position = nextPosition + photoIds.length + at;
+    await trx.insertInto('documents').values(row).execute();
+    await trx.insertInto('claimFiles').values({ claimId: claim.id, position, documentId: row.id, copiedFrom }).execute();
+  }
+  return [...presentIds, ...photoIds, ...needed.map(({ row }) => row.id)];
 }
 
-/** Safe to repeat without a key: what the claim already has is skipped. */
-export async function addToClaim(
+async function removeUnattached(ctx: Context, copies: Copy[]): Promise<void> {
+  for (const { row } of copies) {
+    const attached = await ctx.db.selectFrom('documents').select('id').where('id', '=', row.id).executeTakeFirst();
+    if (!attached) await ctx.files.remove(row.storageId);
+  }
+}
+
+/** Copies glovebox files, runs `attach` in a transaction, and removes the copies that it didn't use. */
+export async function withCopies<Result>(
   ctx: Context,
   ownerId: string,
-  claimId: string,
-  additions: ClaimAdditions,
-): Promise<Claim> {
-  const claim = await ownedClaim(ctx.db, ownerId, claimId);
-  const { documentIds } = await newTo(ctx.db, claim, additions);
+  claim: ClaimOnAsset,
+  documentIds: string[],
+  attach: (trx: Db, copies: Copy[]) => Promise<Result>,
+): Promise<Result> {
   const copies: Copy[] = [];
-  const discard = (unused: Copy[]) => Promise.all(unused.map(({ row }) => ctx.files.remove(row.storageId)));
   try {
     for (const documentId of documentIds) copies.push(await copyForClaim(ctx, ownerId, claim, documentId));
-    const used = await commitAdditions(ctx, ownerId, claim, additions, copies);
-    await discard(copies.filter((copy) => !used.includes(copy)));
+    const sizeBytes = copies.reduce((sum, { row }) => sum + (row.sizeBytes ?? 0), 0);
+    const result = await ctx.db.transaction().execute(async (trx) => {
+      await checkStorageQuota(ctx, trx, ownerId, { category: 'claim_photo', sizeBytes });
+      return attach(trx, copies);
+    });
+    await removeUnattached(ctx, copies);
+    return result;
   } catch (error) {
-    // Any other failure may have come after the commit, and a stray file is better than a row without one.
-    if (error instanceof Problem) await discard(copies);
+    // After any other failure the commit may still land, so the copies are left to the sweep for stray files.
+    if (error instanceof Problem) await removeUnattached(ctx, copies);
     throw error;
   }
-  return ownedClaim(ctx.db, ownerId, claimId);
 }

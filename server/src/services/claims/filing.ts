@@ -34,7 +34,9 @@ import { ownedClaim } from './owned';
 import { claimByNumber } from './records';
 
 type Holder = { userId: string; assetId: string };
-type NewClaim = Pick<ClaimRow, 'contractId' | 'userId' | 'assetId' | 'holderName' | 'source' | 'late'> & ClaimReport;
+type NewClaim = Pick<ClaimRow, 'contractId' | 'userId' | 'assetId' | 'holderName' | 'source' | 'late'> &
+  Partial<Pick<ClaimRow, 'followUpOf' | 'firstSubmittedAt'>> &
+  ClaimReport;
 
 const REFUSALS: Partial<Record<ClaimTiming, string>> = {
   not_in_force: 'This contract isn’t active, so it can’t take a claim.',
@@ -68,7 +70,7 @@ async function admit(ctx: Context, contract: ContractRow, holder: Holder | undef
   };
 }
 
-async function insertClaim(trx: Db, now: Date, claim: NewClaim): Promise<{ id: string; claimNumber: string }> {
+export async function insertClaim(trx: Db, now: Date, claim: NewClaim, note = ''): Promise<{ id: string; claimNumber: string }> {
   const { last } = await trx
     .updateTable('claimCounter')
     .set((eb) => ({ last: eb('last', '+', 1) }))
@@ -78,11 +80,11 @@ async function insertClaim(trx: Db, now: Date, claim: NewClaim): Promise<{ id: s
   const at = now.toISOString();
   await trx
     .insertInto('claims')
-    .values({ ...claim, ...ids, facility: claim.facility ?? '', status: 'submitted', submittedAt: at, updatedAt: at })
+    .values({ ...claim, ...ids, facility: claim.facility ?? '', status: 'submitted', waitingOnOwner: 0, submittedAt: at, updatedAt: at })
     .execute();
   await trx
     .insertInto('claimEvents')
-    .values({ claimId: ids.id, position: 0, status: 'submitted', at, note: '' })
+    .values({ claimId: ids.id, position: 0, status: 'submitted', at, note })
     .execute();
   return ids;
 }
@@ -107,7 +109,7 @@ export function submitClaim(
   });
 }
 
-/** A claim that staff take by phone. Whoever holds the contract's link now will see it, and nobody else. */
+/** A claim that staff take by phone. The contract's holder sees it: now, or once they link the contract. */
 export async function enterPhonedClaim(
   ctx: Context,
   actor: string,

@@ -2,17 +2,16 @@ import {
   benefitRenamer,
   type BenefitTerms,
   type BenefitUse,
-  contractBenefits,
   countedAmount,
-  fromMinorUnits,
   type LedgerEntry,
-  looseKey,
+  matchUse,
+  type ProductKind,
 } from '@warranty-garage/domain';
 
 import type { ContractRow } from '../../models/contracts';
-import type { Db } from '../../models/tables';
+import type { Db, Tables } from '../../models/tables';
 import { productsById } from '../products/revisions';
-import { toAmount } from './records';
+import { toAmount, toBenefitUse } from './records';
 
 /** Each contract's benefits and caps, by its id. */
 export async function benefitTermsOf(db: Db, contracts: ContractRow[]): Promise<Map<string, BenefitTerms>> {
@@ -50,16 +49,10 @@ async function renamerFor(db: Db, productId: string | null) {
 
 /** Restates uses that were recorded under an earlier revision in today's names and units. */
 async function restate(db: Db, contract: ContractRow, terms: BenefitTerms, uses: BenefitUse[]): Promise<void> {
-  const benefits = new Map(contractBenefits(terms).map((benefit) => [looseKey(benefit.name), benefit]));
   let rename: ((name: string) => string) | undefined;
   for (const use of uses) {
-    let benefit = benefits.get(looseKey(use.benefit));
-    if (!benefit) {
-      rename ??= await renamerFor(db, contract.productId);
-      benefit = benefits.get(looseKey(rename(use.benefit)));
-    }
-    use.benefit = benefit?.name ?? use.benefit;
-    if (benefit?.caps.some(({ unit }) => unit === 'tires')) use.tires ??= use.visits;
+    if (!matchUse(terms, use)) use.benefit = (rename ??= await renamerFor(db, contract.productId))(use.benefit);
+    Object.assign(use, matchUse(terms, use));
   }
 }
 
@@ -68,7 +61,7 @@ const selectApproved = (db: Db, contractIds: string[]) =>
     .selectFrom('claims')
     .leftJoin('benefitUses', 'benefitUses.claimId', 'claims.id')
     .select(['id', 'contractId', 'status', 'lossDate', 'approvedMinor', 'paidMinor'])
-    .select(['benefit', 'amountMinor', 'days', 'visits', 'tires'])
+    .selectAll('benefitUses')
     .where('contractId', 'in', contractIds)
     .where(({ exists, selectFrom }) =>
       exists(
@@ -93,9 +86,7 @@ export async function ledgersOf(db: Db, contracts: ContractRow[]): Promise<Map<s
       const amounts = { approvedAmount: toAmount(row.approvedMinor), paidAmount: toAmount(row.paidMinor) };
       ledger.push({ claimId, lossDate, amount: countedAmount({ status, ...amounts }), uses: [] });
     }
-    if (benefit === null) continue;
-    const use = { benefit, amount: fromMinorUnits(row.amountMinor ?? 0), days: row.days ?? 0, visits: row.visits ?? 0 };
-    ledger.at(-1)?.uses.push(row.tires === null ? use : { ...use, tires: row.tires });
+    if (benefit !== null) ledger.at(-1)?.uses.push(toBenefitUse(row as Tables['benefitUses']));
   }
 
   const usesOf = ({ id }: ContractRow) => ledgers.get(id)?.flatMap(({ uses }) => uses) ?? [];
@@ -107,9 +98,41 @@ export async function ledgersOf(db: Db, contracts: ContractRow[]): Promise<Map<s
   return ledgers;
 }
 
-export async function ledgerOf(db: Db, contract: ContractRow): Promise<{ terms: BenefitTerms; ledger: LedgerEntry[] }> {
-  return {
-    terms: (await benefitTermsOf(db, [contract])).get(contract.id) as BenefitTerms,
-    ledger: (await ledgersOf(db, [contract])).get(contract.id) ?? [],
-  };
+/** All that is needed to check a claim against its contract's caps. */
+export interface ContractLedger {
+  contract: ContractRow;
+  productKind: ProductKind | null;
+  terms: BenefitTerms;
+  entries: LedgerEntry[];
+}
+
+/** By contract id. */
+export async function readLedgers(db: Db, contractIds: string[]): Promise<Map<string, ContractLedger>> {
+  if (contractIds.length === 0) return new Map();
+  const contracts = await db
+    .selectFrom('contracts')
+    .leftJoin('products', 'products.id', 'contracts.productId')
+    .selectAll('contracts')
+    .select('products.kind as productKind')
+    .where('contracts.id', 'in', contractIds)
+    .execute();
+  const termsById = await benefitTermsOf(db, contracts);
+  const entriesById = await ledgersOf(db, contracts);
+  return new Map(
+    contracts.map(({ productKind, ...contract }) => {
+      const { id } = contract;
+      return [id, { contract, productKind, terms: termsById.get(id) as BenefitTerms, entries: entriesById.get(id) ?? [] }];
+    }),
+  );
+}
+
+/** `readLedgers`, holding the contracts until the transaction ends. Lock a contract before any of its claims. */
+export async function lockLedgers(trx: Db, contractIds: string[]): Promise<Map<string, ContractLedger>> {
+  if (contractIds.length === 0) return new Map();
+  // The order in which publishing locks them, so that two batches can't deadlock on PostgreSQL.
+  const contracts = await trx.selectFrom('contracts').select(['id', 'numberKey']).where('id', 'in', contractIds).execute();
+  for (const { id } of contracts.sort((a, b) => (a.numberKey < b.numberKey ? -1 : 1))) {
+    await trx.updateTable('contracts').set((eb) => ({ version: eb.ref('version') })).where('id', '=', id).execute();
+  }
+  return readLedgers(trx, contractIds);
 }

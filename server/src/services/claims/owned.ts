@@ -5,7 +5,7 @@ import { prepared } from '../../core/prepared';
 import { found } from '../../core/problems';
 import type { Db } from '../../models/tables';
 import { ownedAsset, ownedBy } from '../ownership';
-import { assembleClaims, selectClaims, selectEvents, selectFiles, toClaimRecords } from './records';
+import { assembleClaims, selectClaims, selectEvents, selectFiles, selectUses, toClaimRecords } from './records';
 
 /**
  * An owner's own claims. Each shows on the asset that holds its contract, or else on the one it was made for.
@@ -38,15 +38,15 @@ const ownedEvents = prepared(['ownerId'], (db, { ownerId }) =>
 const ownedFiles = prepared(['ownerId'], (db, { ownerId }) =>
   selectFiles(db).where('claimId', 'in', ownedIds(db, ownerId)),
 );
+const ownedUses = prepared(['ownerId'], (db, { ownerId }) => selectUses(db).where(ownedBy('claims', ownerId)));
 
 /** Newest first. */
 export async function listClaims(ctx: Context, ownerId: string): Promise<Claim[]> {
   const rows = await ownedRows(ctx, { ownerId });
   if (rows.length === 0) return [];
-  return toOwnersClaims(
-    rows,
-    assembleClaims(rows, await ownedEvents(ctx, { ownerId }), await ownedFiles(ctx, { ownerId })),
-  );
+  const events = await ownedEvents(ctx, { ownerId });
+  const files = await ownedFiles(ctx, { ownerId });
+  return toOwnersClaims(rows, assembleClaims(rows, { events, files, uses: await ownedUses(ctx, { ownerId }) }));
 }
 
 /** Anyone else's claim is a 404. */

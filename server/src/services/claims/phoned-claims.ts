@@ -15,6 +15,6 @@ export async function adoptPhonedClaims(
     .where('contractId', '=', contractId)
     .where('source', '=', 'phone')
     .where('userId', 'is', null)
-    .where('submittedAt', '>=', heldSince ?? '')
+    .where((eb) => eb(eb.fn.coalesce('firstSubmittedAt', 'submittedAt'), '>', heldSince ?? ''))
     .execute();
 }

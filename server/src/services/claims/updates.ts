@@ -1,90 +1,75 @@
-import {
-  type ClaimRecord,
-  type ClaimStatus,
-  type ClaimUpdate,
-  claimUpdateErrors,
-  isShownToOwner,
-  movesFrom,
-  stepsOfMove,
-  toMinorUnits,
-  withPaidAmount,
-} from '@warranty-garage/domain';
+import { type BenefitUse, type ClaimRecord, type ClaimUpdate, toMinorUnits } from '@warranty-garage/domain';
 
 import type { Context } from '../../core/context';
-import { conflict, refuseIfAny } from '../../core/problems';
+import { found } from '../../core/problems';
 import type { Db } from '../../models/tables';
 import { recordAudit } from '../admin/audit';
-import { recordBenefitUses } from './benefit-uses';
 import { explainTakenNumber, setExternalNumber } from './external-numbers';
-import { claimByNumber, lockClaim } from './records';
+import { type ContractLedger, lockLedgers } from './ledger';
+import { appendEvents, hasNumber, lockClaim } from './records';
+import { planUpdate, type UpdatePlan } from './update-plan';
 
-function stepsOf(
-  { claimNumber, status: from }: ClaimRecord,
-  { status: to, expectedStatus }: ClaimUpdate,
-): ClaimStatus[] {
-  if (expectedStatus && expectedStatus !== from) {
-    throw conflict('claim_moved', `${claimNumber} is now ${from}, not ${expectedStatus}.`);
-  }
-  const steps = to ? stepsOfMove(from, to) : [from];
-  if (steps) return steps;
-  const allowed = movesFrom(from).join(' or ');
-  const hint = allowed ? `It can move to ${allowed}.` : 'It can’t move any further.';
-  throw conflict('invalid_move', `${claimNumber} is ${from}, so it can’t move to ${to}. ${hint}`);
+const toMinor = (amount: number | null = null) => (amount === null ? null : toMinorUnits(amount));
+
+async function replaceBenefitUses(trx: Db, claimId: string, uses: BenefitUse[]): Promise<void> {
+  const rows = uses.map(({ benefit, amount, days, visits, tires = null }) => ({
+    claimId,
+    benefit,
+    amountMinor: toMinorUnits(amount),
+    days,
+    visits,
+    tires,
+  }));
+  await trx.deleteFrom('benefitUses').where('claimId', '=', claimId).execute();
+  if (rows.length > 0) await trx.insertInto('benefitUses').values(rows).execute();
 }
 
-/** Undefined leaves the column as it is. */
-const minorOrSame = (amount: number | null | undefined) =>
-  typeof amount === 'number' ? toMinorUnits(amount) : undefined;
-
-/** `updateClaim`, inside the caller's transaction. */
-export async function updateClaimWithin(
-  trx: Db,
-  now: Date,
-  actor: string,
-  claimNumber: string,
-  given: ClaimUpdate,
-): Promise<ClaimRecord> {
-  const claim = await lockClaim(trx, claimNumber, now);
-  const update = withPaidAmount(claim, given);
-  const steps = stepsOf(claim, update);
-  refuseIfAny(claimUpdateErrors(claim, update));
-  if (update.externalNumber) await setExternalNumber(trx, claim.claimNumber, update.externalNumber);
-
-  const status = update.status ?? claim.status;
-  await trx
+const saveFields = (trx: Db, claim: ClaimRecord) =>
+  trx
     .updateTable('claims')
     .set({
-      status,
-      approvedMinor: minorOrSame(update.approvedAmount),
-      paidMinor: minorOrSame(update.paidAmount),
-      authorizationNumber: update.authorizationNumber ?? undefined,
+      status: claim.status,
+      lossDate: claim.lossDate,
+      odometerKm: claim.odometerKm,
+      approvedMinor: toMinor(claim.approvedAmount),
+      paidMinor: toMinor(claim.paidAmount),
+      repairTotalMinor: toMinor(claim.repairTotal),
+      deductibleMinor: toMinor(claim.deductible),
+      payee: claim.payee,
+      authorizationNumber: claim.authorizationNumber,
+      waitingOnOwner: claim.waitingOn === 'owner' ? 1 : 0,
     })
     .where('id', '=', claim.id)
     .execute();
-  if (update.benefits) await recordBenefitUses(trx, await claimByNumber(trx, claimNumber), update.benefits);
-  const events = steps.map((step, at) => ({
-    claimId: claim.id,
-    position: claim.events.length + at,
-    status: step,
-    at: now.toISOString(),
-    note: step === status ? (update.note ?? '') : '',
-  }));
-  if (isShownToOwner(update)) await trx.insertInto('claimEvents').values(events).execute();
 
+/** `updateClaim`, in a transaction that has locked the contract's ledger. A refusal comes before any write. */
+export async function updateClaimWithin(
+  trx: Db,
+  { now, actor, ledger }: { now: Date; actor: string; ledger: ContractLedger },
+  claimNumber: string,
+  given: ClaimUpdate,
+): Promise<UpdatePlan> {
+  const claim = await lockClaim(trx, claimNumber);
+  const plan = planUpdate(claim, given, ledger, now);
+  const { update, next, events, entry } = plan;
+  if (update.externalNumber) await setExternalNumber(trx, claim.claimNumber, update.externalNumber);
+  if (update.benefits && entry) await replaceBenefitUses(trx, claim.id, entry.uses);
+  await saveFields(trx, next);
+  await appendEvents(trx, claim, events);
+
+  // A private note is kept only here, in the audit trail, which no owner's route reads.
   const action = update.status ? 'claim.moved' : 'claim.updated';
   await recordAudit(trx, now, { actor, action, target: claim.claimNumber, details: { from: claim.status, ...update } });
-  return claimByNumber(trx, claim.claimNumber);
+  return plan;
 }
 
-/** Of two people who make the same move, or opposite decisions, the second is refused. */
-export function updateClaim(
-  ctx: Context,
-  actor: string,
-  claimNumber: string,
-  update: ClaimUpdate,
-): Promise<ClaimRecord> {
-  return ctx.db
-    .transaction()
-    .execute((trx) => updateClaimWithin(trx, ctx.now(), actor, claimNumber, update))
-    .catch(explainTakenNumber);
+/** Of two people who make the same move, or spend the same last dollar of a cap, the second is refused. */
+export function updateClaim(ctx: Context, actor: string, claimNumber: string, update: ClaimUpdate): Promise<string> {
+  const updated = ctx.db.transaction().execute(async (trx) => {
+    const claim = trx.selectFrom('claims').select('contractId').where(hasNumber(claimNumber));
+    const { contractId } = found(await claim.executeTakeFirst(), 'claim');
+    const ledger = found((await lockLedgers(trx, [contractId])).get(contractId), 'contract');
+    return (await updateClaimWithin(trx, { now: ctx.now(), actor, ledger }, claimNumber, update)).next.claimNumber;
+  });
+  return updated.catch(explainTakenNumber);
 }

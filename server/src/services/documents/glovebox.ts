@@ -1,5 +1,5 @@
-import type { AssetDocument, DocumentChanges } from '@warranty-garage/domain';
-import { documentErrors } from '@warranty-garage/domain/schemas';
+import { type AssetDocument, type DocumentChanges, latestDayAnywhere } from '@warranty-garage/domain';
+import { documentErrors, serviceDateErrors, serviceFieldsOf } from '@warranty-garage/domain/schemas';
 
 import type { Context } from '../../core/context';
 import { conflict, found, refuseIfAny } from '../../core/problems';
@@ -11,7 +11,7 @@ import { ownedDocument } from '../ownership';
 import { removeDocument } from './removal';
 
 export function toDocument(row: DocumentRow): AssetDocument {
-  const { id, title, category, mimeType, sizeBytes, storageId, url, uploadedAt } = row;
+  const { id, title, category, mimeType, sizeBytes, storageId, url, uploadedAt, serviceDate, odometerKm } = row;
   return {
     id,
     assetId: found(row.assetId, 'document'),
@@ -22,6 +22,8 @@ export function toDocument(row: DocumentRow): AssetDocument {
     storageId,
     url,
     uploadedAt,
+    serviceDate,
+    odometerKm,
   };
 }
 
@@ -56,9 +58,11 @@ export async function updateDocument(
     if (before.category === 'claim_photo') throw conflict('claim_photo', 'A claim’s photo can’t be changed.');
     const { title = before.title, category = before.category } = changes;
     refuseIfAny(documentErrors({ category, url: before.url }, before.storageId !== null));
-    await trx.updateTable('documents').set({ title, category }).where('id', '=', documentId).execute();
+    refuseIfAny(serviceDateErrors(changes.serviceDate, latestDayAnywhere(ctx.now())));
+    const fields = { title, category, ...serviceFieldsOf({ ...before, ...changes, category }) };
+    await trx.updateTable('documents').set(fields).where('id', '=', documentId).execute();
     await deferDocumentText(ctx, trx, { ...before, category });
-    return toDocument({ ...before, title, category });
+    return toDocument({ ...before, ...fields });
   });
 }
 

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { createReadStream } from 'node:fs';
 
-import { type AssetDocument, type DocumentInput, isPhoto } from '@warranty-garage/domain';
-import { documentErrors } from '@warranty-garage/domain/schemas';
+import { type AssetDocument, type DocumentInput, latestDayAnywhere } from '@warranty-garage/domain';
+import { documentErrors, serviceDateErrors, serviceFieldsOf } from '@warranty-garage/domain/schemas';
 
 import type { Context } from '../../core/context';
 import { Problem, refuseIfAny } from '../../core/problems';
@@ -26,11 +26,9 @@ export interface DocumentUpload extends DocumentInput {
 
 const NO_FILE = { storageId: null, mimeType: null, sizeBytes: null };
 
-async function storeFile(ctx: Context, file: UploadedFile, photosOnly: boolean) {
+async function storeFile(ctx: Context, file: UploadedFile) {
   const mimeType = await documentTypeOf(file.path);
-  if (mimeType === null || (photosOnly && !isPhoto(mimeType))) {
-    throw new Problem(415, 'unsupported_type', `Choose a ${photosOnly ? '' : 'PDF, '}JPEG, PNG or HEIC file.`);
-  }
+  if (mimeType === null) throw new Problem(415, 'unsupported_type', 'Choose a PDF, JPEG, PNG or HEIC file.');
   const sizeBytes = mimeType === 'application/pdf' ? file.sizeBytes : await removeLocation(ctx, file, mimeType);
   const storageId = randomUUID();
   await ctx.files.put(storageId, createReadStream(file.path));
@@ -54,10 +52,12 @@ export async function addDocument(
   return oncePerKey<AssetDocument>(ctx.db, { ownerId, key, identity }, async (keepReply) => {
     await ownedAsset(ctx.db, ownerId, assetId);
     refuseIfAny(documentErrors(input, file !== null));
-    const stored = file ? await storeFile(ctx, file, input.category === 'claim_photo') : NO_FILE;
+    refuseIfAny(serviceDateErrors(input.serviceDate, latestDayAnywhere(ctx.now())));
+    const stored = file ? await storeFile(ctx, file) : NO_FILE;
     const uploadedAt = ctx.now().toISOString();
     const row: DocumentRow = {
       ...input,
+      ...serviceFieldsOf(input),
       ...stored,
       id: randomUUID(),
       userId: ownerId,

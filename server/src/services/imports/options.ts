@@ -23,6 +23,7 @@ export const importOptionsSchema = z.strictObject({
   skipBadRows: flag.describe('Write the good rows even if others are bad.'),
   revive: flag.describe('Let the file put cancelled contracts back in force.'),
   overwrite: flag.describe('Let the file undo later changes.'),
+  overLimit: flag.describe('Let the file take claims past their caps.'),
   dateOrder: z.enum(DATE_ORDERS).optional(),
   decimal: z.enum(DECIMAL_MARKS).optional(),
   distanceUnit: z.enum(DISTANCE_UNITS).optional().describe('For distances whose heading and cell name no unit.'),

@@ -1,48 +1,13 @@
-import type { ClaimRecord, ClaimStatus } from '@warranty-garage/domain';
+import { type ClaimRecord, type ClaimStatus, withdrawalOf } from '@warranty-garage/domain';
 import { CLAIM_STATUSES } from '@warranty-garage/domain/schemas';
-import { Argument, type Command, InvalidArgumentError, Option } from 'commander';
+import { Argument } from 'commander';
 
 import { type CommandGroup, type Desk, examples, Failure, route } from '../frame';
-import { each, money, parseAmount, parseCount, parseDistance } from '../frame/values';
+import { money, parseAmount, parseDistance } from '../frame/values';
+import { toUpdate, type UpdateOptions, withAmounts, withBill, withCorrections, withExternalNumber, withNote, withReason } from './update-options';
+import { billLine } from './views';
 
-interface Change {
-  note?: string;
-  from?: ClaimStatus;
-  approved?: number;
-  paid?: number;
-  authorization?: string;
-  benefit?: object[];
-  externalNumber?: string;
-}
-
-function parseBenefit(typed: string) {
-  const [, benefit, amount = '', days] = /^([^=]+)(?:=([^/]*)(?:\/(.*?) ?(?:d|days?))?)?$/.exec(typed) ?? [];
-  if (!benefit) throw new InvalidArgumentError('Write it like "Towing=85" or "Rental car=120/3days".');
-  return { benefit, amount: amount ? parseAmount(amount) : 0, days: days ? parseCount(days) : 0 };
-}
-
-const withGuard = (command: Command) =>
-  command.addOption(new Option('--from <status>', 'refuse unless the claim is still here').choices(CLAIM_STATUSES));
-
-const withExternalNumber = (command: Command) =>
-  command.option('--external-number <number>', 'its number in your other claims system, which commands then accept');
-
-const withNote = (command: Command) =>
-  withExternalNumber(withGuard(command)).option('--note <text>', 'a message that the owner sees');
-
-const withAuthorization = (command: Command) =>
-  withNote(command)
-    .option('--authorization <number>', 'the number that the shop puts on its invoice')
-    .option(
-      '--benefit <name=amount>',
-      'a benefit used, such as "Rental car=120/3days"; repeat for each',
-      each(parseBenefit),
-    );
-
-const withAmounts = (command: Command) =>
-  withAuthorization(command)
-    .option('--approved <amount>', 'the amount approved', parseAmount)
-    .option('--paid <amount>', 'the amount paid so far', parseAmount);
+type AmountOptions = UpdateOptions & { amount?: number };
 
 /** The server pays the approved amount by default. With none, the owner would be told of a payment with no figure. */
 async function requireKnownAmount(api: Desk['api'], number: string): Promise<void> {
@@ -55,82 +20,90 @@ async function requireKnownAmount(api: Desk['api'], number: string): Promise<voi
   }
 }
 
-async function change({ api, show }: Desk, number: string, status: ClaimStatus | undefined, given: Change) {
-  if (status === 'paid' && (given.paid ?? given.approved) === undefined) await requireKnownAmount(api, number);
-  const claim = await api.post<ClaimRecord>(route`/claims/${number}/events`, {
-    status,
-    expectedStatus: given.from,
-    note: given.note,
-    approvedAmount: given.approved,
-    paidAmount: given.paid,
-    authorizationNumber: given.authorization,
-    benefits: given.benefit,
-    externalNumber: given.externalNumber,
-  });
+async function change({ api, show }: Desk, number: string, options: UpdateOptions) {
+  const { status, paid, approved } = options;
+  if (status === 'paid' && (paid ?? approved) === undefined) await requireKnownAmount(api, number);
+  const claim = await api.post<ClaimRecord>(route`/claims/${number}/events`, toUpdate(options));
   const facts = Object.entries({
     Approved: money(claim.approvedAmount, claim.currency),
     Paid: money(claim.paidAmount, claim.currency),
     Authorization: claim.authorizationNumber,
+    Bill: billLine(claim),
+    'Waiting on': claim.waitingOn === 'owner' ? 'the owner' : null,
+    'To finish it': withdrawalOf(claim) && claim.status === 'approved' ? 'run pay, which pays nothing, then close' : null,
   }).flatMap(([label, value]) => (value === null ? [] : ` ${label}: ${value}.`));
   show(claim, `${claim.claimNumber} is ${status ? 'now' : 'updated, and still'} ${claim.status}.${facts.join('')}`);
 }
 
 export const claimChangeCommands: CommandGroup = (claims, action) => {
-  const verb = (usage: string, description: string, example: string) =>
+  const verb = (usage: string, description: string, ...uses: string[]) =>
     claims
       .command(usage)
       .description(description)
-      .addHelpText('after', examples(`claims ${example}`));
+      .addHelpText('after', examples(...uses.map((use) => `claims ${use}`)));
+  const changeWith = (fixed: UpdateOptions) =>
+    action((desk, number: string, given: UpdateOptions) => change(desk, number, { ...given, ...fixed }));
 
-  withNote(verb('review <claim>', 'Take a claim into review', 'review CL-100001')).action(
-    action((desk, number: string, given: Change) => change(desk, number, 'in_review', given)),
-  );
+  withNote(verb('review <claim>', 'Take a claim into review', 'review CL-100001')).action(changeWith({ status: 'in_review' }));
 
-  withAuthorization(verb('approve <claim>', 'Approve a claim', 'approve CL-100001 --amount 450 --authorization A-7731'))
-    .option('--amount <amount>', 'the amount approved', parseAmount)
+  withBill(
+    verb(
+      'approve <claim>',
+      'Approve a claim',
+      'approve CL-100001 --amount 450 --authorization A-7731',
+      'approve CL-100001 --amount 1015 --repair-total 1460 --deductible 100 --payee shop --benefit "Rental car=105/3days"',
+    ),
+  )
+    .option('--amount <amount>', 'all that the plan pays: after the deductible, with any benefits', parseAmount)
     .action(
-      action((desk, number: string, given: Change & { amount?: number }) =>
-        change(desk, number, 'approved', { ...given, approved: given.amount }),
+      action((desk, number: string, { amount, ...given }: AmountOptions) =>
+        change(desk, number, { ...given, status: 'approved', approved: amount }),
       ),
     );
 
-  withGuard(verb('deny <claim>', 'Deny a claim', 'deny CL-100001 --reason "Brake pads are a wear item."'))
-    .requiredOption('--reason <text>', 'why, in words for the owner')
-    .action(
-      action((desk, number: string, given: Change & { reason: string }) =>
-        change(desk, number, 'denied', { ...given, note: given.reason }),
-      ),
-    );
+  withReason(verb('deny <claim>', 'Deny a claim', 'deny CL-100001 --reason "Brake pads are a wear item."')).action(changeWith({ status: 'denied' }));
 
-  withNote(verb('pay <claim>', 'Record that an approved claim was paid', 'pay CL-100001 --amount 450'))
+  withReason(
+    verb('withdraw <claim>', 'Cut a mistaken approval to nothing', 'withdraw CL-100001 --reason "It was meant for another claim."'),
+  ).action(changeWith({ approved: 0, benefit: [] }));
+
+  withBill(verb('pay <claim>', 'Record that an approved claim was paid', 'pay CL-100001 --amount 450'))
     .option('--amount <amount>', 'the amount paid (default: the amount approved)', parseAmount)
     .action(
-      action((desk, number: string, given: Change & { amount?: number }) =>
-        change(desk, number, 'paid', { ...given, paid: given.amount }),
+      action((desk, number: string, { amount, ...given }: AmountOptions) =>
+        change(desk, number, { ...given, status: 'paid', paid: amount }),
       ),
     );
 
-  withNote(verb('close <claim>', 'Close a paid or denied claim', 'close CL-100001')).action(
-    action((desk, number: string, given: Change) => change(desk, number, 'closed', given)),
-  );
+  withNote(verb('close <claim>', 'Close a paid or denied claim', 'close CL-100001')).action(changeWith({ status: 'closed' }));
 
   withAmounts(verb('move <claim>', 'Move a claim to a status by name', 'move CL-100001 approved --approved 450'))
     .addArgument(new Argument('<status>').choices(CLAIM_STATUSES))
-    .action(action((desk, number: string, status: ClaimStatus, given: Change) => change(desk, number, status, given)));
+    .action(action((desk, number: string, status: ClaimStatus, given: UpdateOptions) => change(desk, number, { ...given, status })));
 
-  verb(
-    'message <claim> <text>',
-    'Send the owner a message',
-    'message CL-100001 "Please add a photo of the invoice."',
-  ).action(action((desk, number: string, note: string) => change(desk, number, undefined, { note })));
+  verb('message <claim> <text>', 'Send the owner a message', 'message CL-100001 "The inspector comes on Tuesday."').action(
+    action((desk, number: string, note: string) => change(desk, number, { note })),
+  );
 
-  withAmounts(
-    verb(
-      'update <claim>',
-      'Change amounts, authorization or benefits without a move',
-      'update CL-100001 --approved 610',
-    ),
-  ).action(action((desk, number: string, given: Change) => change(desk, number, undefined, given)));
+  verb('ask <claim> <text>', 'Ask the owner for something, and wait for their reply', 'ask CL-100001 "Please send the estimate."').action(
+    action((desk, number: string, note: string) => change(desk, number, { note, waitingOn: 'owner' })),
+  );
+
+  verb('private-note <claim> <text>', 'Add a note that only staff see', 'private-note CL-100001 "Second pump from this shop."').action(
+    action((desk, number: string, privateNote: string) => change(desk, number, { privateNote })),
+  );
+
+  const update = verb('update <claim>', 'Change amounts, benefits, the date or the odometer without a move', 'update CL-100001 --approved 610', 'update CL-100001 --odometer 48210mi');
+  withCorrections(withAmounts(update)).action(changeWith({}));
+
+  verb('follow-up <claim>', 'Open a new claim with a decided one’s details and files', 'follow-up CL-100001')
+    .option('--note <text>', 'a message that the owner sees')
+    .action(
+      action(async ({ api, show }, number: string, given: { note?: string }) => {
+        const claim = await api.post<ClaimRecord>(route`/claims/${number}/follow-up`, given);
+        show(claim, `${claim.claimNumber} follows ${claim.followUpOf}.`);
+      }),
+    );
 
   withExternalNumber(
     verb(

@@ -2,8 +2,8 @@ import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 
 import { isClaimOpen } from '@warranty-garage/domain';
-import { CLAIM_STATUSES } from '@warranty-garage/domain/schemas';
-import type { Command } from 'commander';
+import { CLAIM_PARTIES, CLAIM_STATUSES } from '@warranty-garage/domain/schemas';
+import { type Command, Option } from 'commander';
 
 import type { ClaimDetails } from '../../../services/claims-desk/details';
 import type { DeskClaim } from '../../../services/claims-desk/search';
@@ -17,6 +17,7 @@ interface Filters {
   olderThan?: number;
   newerThan?: number;
   contract?: string;
+  waitingOn?: string;
 }
 
 const OPEN = CLAIM_STATUSES.filter((status) => isClaimOpen({ status })).join();
@@ -26,20 +27,22 @@ const withFilters = (command: Command, status: 'open' | 'all') =>
     .option('--status <list>', `open, all, or any of ${CLAIM_STATUSES.join(',')}`, (list) => list.toLowerCase(), status)
     .option('--older-than <days>', 'submitted at least this many days ago', parseCount)
     .option('--newer-than <days>', 'submitted less than this many days ago', parseCount)
-    .option('--contract <number>', 'only this contract’s claims');
+    .option('--contract <number>', 'only this contract’s claims')
+    .addOption(new Option('--waiting-on <who>', 'only open claims whose next step is theirs').choices(CLAIM_PARTIES));
 
-const queryOf = ({ status, olderThan, newerThan, contract }: Filters) => ({
+const queryOf = ({ status, olderThan, newerThan, contract, waitingOn }: Filters) => ({
   status: status === 'all' ? undefined : status === 'open' ? OPEN : status,
   olderThanDays: olderThan,
   newerThanDays: newerThan,
   contractNumber: contract,
+  waitingOn,
 });
 
 export const claimLookupCommands: CommandGroup = (claims, action) => {
   withFilters(claims.command('list').description('List claims, oldest first'), 'open')
     .option('--limit <count>', 'how many to show, up to 1000', parseCount, 100)
     .option('--after <claim>', 'continue after this claim')
-    .addHelpText('after', examples('claims list', 'claims list --status submitted,in_review --older-than 3'))
+    .addHelpText('after', examples('claims list --waiting-on staff', 'claims list --status submitted,in_review --older-than 3'))
     .action(
       action(async ({ api, show, terminal }, options: Filters & { limit: number; after?: string }) => {
         const { limit, after } = options;
@@ -51,7 +54,7 @@ export const claimLookupCommands: CommandGroup = (claims, action) => {
 
   claims
     .command('show <claim>')
-    .description('Show a claim with its timeline')
+    .description('Show a claim with its timeline, private notes and what is left of each cap')
     .addHelpText('after', examples('claims show CL-100001'))
     .action(
       action(async ({ api, show }, number: string) => {

@@ -1,8 +1,9 @@
 import type { AdminContract, ContractListing } from '@warranty-garage/domain';
 
 import type { HistoryEntry } from '../../../services/contracts/history';
+import { balanceTable } from '../balances';
 import { record, table } from '../frame';
-import { count, distance, moment, money } from '../frame/values';
+import { count, describeChange, distance, moment, money } from '../frame/values';
 
 function linkOf({ link }: AdminContract): string {
   if (!link) return 'not linked';
@@ -10,7 +11,7 @@ function linkOf({ link }: AdminContract): string {
   return link.status === 'suspended' ? `SUSPENDED until you confirm or release it: ${holder}` : holder;
 }
 
-export const contractSheet = (contract: AdminContract) =>
+const contractFacts = (contract: AdminContract) =>
   record({
     Contract: contract.contractNumber,
     Status: contract.status,
@@ -32,6 +33,9 @@ export const contractSheet = (contract: AdminContract) =>
     Account: linkOf(contract),
   });
 
+export const contractSheet = (contract: AdminContract): string =>
+  [contractFacts(contract), balanceTable(contract)].filter(Boolean).join('\n\n');
+
 export const contractList = (contracts: ContractListing[]): string =>
   table(
     contracts,
@@ -46,16 +50,6 @@ export const contractList = (contracts: ContractListing[]): string =>
     },
     'No contracts match.',
   );
-
-function describeChange({ field, from, to }: HistoryEntry['changes'][number]): string {
-  const label = field.replace(/Km$/, '').replace(/[A-Z]/g, (capital) => ` ${capital.toLowerCase()}`);
-  function shown(value: unknown) {
-    if (value === null || (Array.isArray(value) && value.length === 0)) return 'none';
-    if (typeof value === 'number') return field.endsWith('Km') ? distance(value) : value.toFixed(2);
-    return typeof value === 'string' ? value : JSON.stringify(value);
-  }
-  return `${label}: ${from === null ? '' : `${shown(from)} → `}${shown(to)}`;
-}
 
 export const historyList = (entries: HistoryEntry[]): string =>
   table(entries, {

@@ -38,3 +38,14 @@ export const money = (amount: number | null, currency: string): string | null =>
   amount === null ? null : `${amount.toLocaleString('en-US', { minimumFractionDigits: 2 })} ${currency}`;
 
 export const moment = (instant: string): string => `${instant.slice(0, 16).replace('T', ' ')} UTC`;
+
+export function describeChange({ field, from, to }: { field: string; from: unknown; to: unknown }): string {
+  const label = field.replace(/Km$/, '').replace(/[A-Z]/g, (capital) => ` ${capital.toLowerCase()}`);
+  function shown(value: unknown) {
+    if (value === null || (Array.isArray(value) && value.length === 0)) return 'none';
+    if (typeof value === 'number') return field.endsWith('Km') ? distance(value) : value.toFixed(2);
+    return typeof value === 'string' ? value : JSON.stringify(value);
+  }
+  return `${label}: ${from === null ? '' : `${shown(from)} → `}${shown(to)}`;
+}
+

@@ -42,6 +42,7 @@ export const contractImportCommand: CommandGroup = (contracts, action) => {
 
 export const claimImportCommand: CommandGroup = (claims, action) => {
   importCommand(claims, 'Update claims from a CSV or XLSX file')
+    .option('--over-limit', 'let the file take claims past their caps')
     .addHelpText(
       'after',
       examples('claims import payments.xlsx --dry-run', 'claims import run.csv --column "message=Notes"'),

@@ -1,8 +1,10 @@
-import type { ClaimUpdate } from '@warranty-garage/domain';
+import type { BenefitUse, ClaimUpdate } from '@warranty-garage/domain';
 import { claimUpdateSchema } from '@warranty-garage/domain/schemas';
 
+import { BENEFIT_USE_HINT, parseBenefitUse } from '../../claims/benefit-text';
 import { claimKey } from '../../claims/records';
 import { isDamaged, readIdentifier, readText, wordReader } from '../cells/text';
+import { Unreadable } from '../cells/unreadable';
 import type { Row, RowKind } from './row-reader';
 
 const columns = {
@@ -23,6 +25,11 @@ const columns = {
     'auth code',
     'authorization code',
   ],
+  benefits: ['benefits', 'benefit', 'benefits used', 'benefit used'],
+  repairTotal: ['repair_total', 'repair order total', 'ro total'],
+  // Not "deductible" or "payee", which in other systems' reports hold the contract's deductible and a name.
+  deductible: ['deductible_applied'],
+  payee: ['payee_type'],
   // These change nothing, and are compared with the claim.
   contractNumber: ['contract_number', 'contract'],
   suffix: ['contract_suffix'],
@@ -32,14 +39,14 @@ const columns = {
 
 type ClaimField = keyof typeof columns;
 
-export interface ClaimChange {
+export interface ClaimRowChange {
   /** Our number, or the external one. */
   claimNumber: string;
   update: ClaimUpdate;
   /** The currency signs or codes that the amounts were written with. */
   currencies: string[];
   contractNumber?: string;
-  /** How many events the claim had when it was exported. */
+  /** The claim's `exportVersion` when it was exported. */
   version?: number;
 }
 
@@ -52,20 +59,48 @@ const readStatus = wordReader({
   closed: [],
 });
 
+const readPayee = wordReader({
+  shop: ['repair shop', 'repair facility', 'facility', 'dealer'],
+  owner: ['customer', 'holder', 'contract holder'],
+  lender: ['lienholder'],
+});
+
+/** Uses with semicolons or line breaks between. Adds the currencies of their amounts to `currencies`. */
+function readBenefits(row: Row<ClaimField>, text: string, currencies: (string | undefined)[]): BenefitUse[] {
+  const written = text.split(/[;\n]/).filter((use) => use.trim() !== '');
+  return written.map((typed) => {
+    const use = parseBenefitUse(typed, (figure) => {
+      const { amount, currency } = row.parsers.money(figure, 'benefits');
+      currencies.push(currency);
+      return amount;
+    });
+    if (!use) throw new Unreadable(`${BENEFIT_USE_HINT} Put a semicolon between two benefits.`);
+    return use;
+  });
+}
+
 /** An empty cell changes nothing: blank is not zero. */
-function read(row: Row<ClaimField>): ClaimChange {
+function read(row: Row<ClaimField>): ClaimRowChange {
   const number = row.literal('claimNumber', readIdentifier);
   if (number === null) row.refuse('claimNumber', 'Each row needs a claim number.');
   const status = row.value('status', readStatus);
-  const approved = row.value('approvedAmount', row.parsers.money);
-  const paid = row.value('paidAmount', row.parsers.money);
+  const currencies = [row.value('currency', readText)?.toUpperCase()];
+  function amountIn(field: ClaimField) {
+    const money = row.value(field, row.parsers.money);
+    currencies.push(money?.currency);
+    return money?.amount;
+  }
   const message = row.value('note', readText);
   const reason = status === 'denied' ? row.value('denialReason', readText) : null;
   const update = row.checked(claimUpdateSchema, {
     status: status ?? undefined,
     note: [reason, message].filter(Boolean).join('\n') || undefined,
-    approvedAmount: approved?.amount,
-    paidAmount: paid?.amount,
+    approvedAmount: amountIn('approvedAmount'),
+    paidAmount: amountIn('paidAmount'),
+    repairTotal: amountIn('repairTotal') || undefined,
+    deductible: amountIn('deductible'),
+    payee: row.value('payee', readPayee) ?? undefined,
+    benefits: row.value('benefits', (cell) => readBenefits(row, readText(cell), currencies)) ?? undefined,
     authorizationNumber: row.value('authorizationNumber', readIdentifier) ?? undefined,
     externalNumber: row.value('externalNumber', readIdentifier) ?? undefined,
   });
@@ -74,15 +109,13 @@ function read(row: Row<ClaimField>): ClaimChange {
   return {
     claimNumber: claimKey(number ?? ''),
     update,
-    currencies: [approved?.currency, paid?.currency, row.value('currency', readText)?.toUpperCase()].flatMap(
-      (mark) => mark ?? [],
-    ),
+    currencies: currencies.flatMap((mark) => mark ?? []),
     contractNumber: contract && suffix ? `${contract}-${suffix}` : (contract ?? undefined),
     version: row.value('version', row.parsers.number) ?? undefined,
   };
 }
 
-export const claimRows: RowKind<ClaimField, ClaimChange> = {
+export const claimRows: RowKind<ClaimField, ClaimRowChange> = {
   layout: { columns, required: ['claimNumber'] },
   essentials: [
     {
@@ -93,7 +126,7 @@ export const claimRows: RowKind<ClaimField, ClaimChange> = {
     },
   ],
   dateFields: [],
-  numberFields: ['approvedAmount', 'paidAmount'],
+  numberFields: ['approvedAmount', 'paidAmount', 'repairTotal', 'deductible'],
   keyField: 'claimNumber',
   keyOf: ({ claimNumber }) => claimNumber,
   read,
