@@ -111,7 +111,7 @@ test('large photos hold up Submit, those that don’t fit are reported, and all 
   await openForm(page);
   await button(page, 'Add photo').click();
   await pick(page, 'Photos', ...photos(12, small));
-  await expect(shown(page, '2 photos weren’t added. There was room for 10.')).toBeVisible();
+  await expect(shown(page, '2 files weren’t added. There was room for 10.')).toBeVisible();
   await button(page, 'Remove photo 1').dblclick({ delay: 40 });
   await expect(shown(page, 'Optional · 9 of 10')).toBeVisible();
   await expectAccessible(page, 'claim-photo-removed');
@@ -213,7 +213,8 @@ test('a denied claim gives its reason, and takes a photo and a service record', 
   await expect(button(page, 'Photo 2')).toBeVisible();
   await button(page, 'Add photo').click();
   await expectAccessible(page, 'claim-add');
-  await page.getByRole('dialog').getByRole('button', { name: 'Transmission service' }).click();
+  await button(page, 'From the glovebox').click();
+  await page.getByRole('checkbox', { name: /Transmission service/ }).click();
   await button(page, 'Attach').click();
   await expect(page.getByRole('button', { name: /Transmission service.*KB/ })).toBeVisible();
   await shown(page, REPORT.facility).scrollIntoViewIfNeeded();

@@ -1,21 +1,21 @@
 import type { Client } from '../../server/test/client';
 import type { App, Phone } from './phone';
 
-/** What shares the queue with claims: photos added to an earlier claim, and glovebox uploads. Each is offered once. */
+/** What shares the queue with claims: messages and photos for an earlier claim, and glovebox uploads. Each is offered once. */
 export function sideWork(phone: Phone, assetId: string) {
   const offered: { photo: Buffer; claimId: string | undefined; saidQueued: boolean }[] = [];
 
   async function offer(app: App, photo: Buffer) {
     const latest = phone.acknowledged.findLast((reply) => reply.kind === 'claim');
     const claimId = offered.length % 2 === 0 ? undefined : latest?.claim.id;
+    const text = offered.length % 4 === 1 ? `Message ${offered.length}` : '';
     const work = { photo, claimId, saidQueued: false };
     offered.push(work);
     const files = await app.keepFiles([phone.pick(photo)]);
-    await app.add(
-      claimId
-        ? { kind: 'claim_photos', assetId, files, claimId, documentIds: [] }
-        : { kind: 'document', assetId, files, title: 'Receipt', category: 'receipt', url: null },
-    );
+    const place = { assetId, files };
+    if (!claimId) await app.add({ ...place, kind: 'document', title: 'Receipt', category: 'receipt', url: null });
+    else if (text) await app.add({ ...place, kind: 'claim_message', claimId, contractId: '', text, documents: [] });
+    else await app.add({ ...place, kind: 'claim_photos', claimId, documentIds: [] });
     work.saidQueued = true;
   }
 
@@ -31,7 +31,8 @@ export function sideWork(phone: Phone, assetId: string) {
       else if (saidQueued) tally.lost++;
       tally.doubled += Math.max(0, copies - 1);
     }
-    return tally;
+    const notes = (await owner.get('/claims')).body.flatMap(({ events }) => events.flatMap(({ note }) => note || []));
+    return { ...tally, doubled: tally.doubled + notes.length - new Set(notes).size };
   }
 
   return { offer, audit, count: () => offered.length };

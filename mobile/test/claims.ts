@@ -2,10 +2,10 @@ import type { Claim, ClaimStatus } from '@warranty-garage/domain';
 
 import { NOW } from './fixtures';
 
-/** A claim that has passed through these statuses after being submitted. Each may carry a note. */
-export function aClaim(changes: Partial<Claim> = {}, ...moves: [ClaimStatus, string?][]): Claim {
+/** A claim that has passed through these statuses after being submitted. Each may carry a note and other fields. */
+export function aClaim(changes: Partial<Claim> = {}, ...moves: [ClaimStatus, string?, object?][]): Claim {
   const at = NOW.toISOString();
-  const events = [['submitted'] as const, ...moves].map(([status, note = '']) => ({ status, at, note }));
+  const events = [['submitted'] as const, ...moves].map(([status, note = '', details]) => ({ status, at, note, ...details }));
   return {
     id: 'cl1',
     assetId: 'a1',

@@ -1,6 +1,6 @@
 import { type Day, daysBetween } from '../common';
 import { withdrawalOf } from './bill';
-import { denialOf } from './progress';
+import { denialOf, isClaimOpen } from './progress';
 import type { Claim, ClaimEvent } from './schemas';
 
 const UNREAD_MAX_AGE_DAYS = 90;
@@ -18,6 +18,10 @@ export const openRequestOf = (claim: Pick<Claim, 'events' | 'waitingOn'>): Claim
 /** The denial or withdrawn approval that an owner may ask staff to review. */
 export const refusalOf = (claim: Pick<Claim, 'events' | 'approvedAmount'>): ClaimEvent | undefined =>
   denialOf(claim) ?? withdrawalOf(claim);
+
+/** Whether the owner's next message asks for a review: the claim was refused, and no second look has begun. */
+export const mayAskReview = (claim: Claim): boolean =>
+  isClaimOpen(claim) && !!refusalOf(claim) && !claim.followUp && !openRequestOf(claim) && !claim.events.some(({ kind }) => kind === 'review_request');
 
 /** How many of a claim's events count as read. The owner's own submission does, and so does a long-closed claim. */
 export function readEventCount(

@@ -8,6 +8,7 @@ export const problemSchema = z.object({
   code: z.string(),
   detail: z.string(),
   requestId: z.string().optional(),
+  recordId: z.string().optional().describe('With `idempotency_key_reused`: the record that the key made.'),
   /** `field` is a dotted path into the request's body or query. */
   errors: z.array(z.object({ field: z.string(), message: z.string() })).optional(),
 });

@@ -2,7 +2,8 @@ import { MINUTE_MS } from '@warranty-garage/domain';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { REPORT } from '../../../server/test/claims';
+import { fileClaim, REPORT } from '../../../server/test/claims';
+import { samplePhoto } from '../../../server/test/documents';
 import { addAsset } from '../../../server/test/owners';
 import { offline, ownerWithPhone } from '../owner-with-phone';
 import { testPhone } from '../phone';
@@ -92,4 +93,33 @@ test('a half-sent claim whose contract moved to another asset arrives there with
   await app.moveToAsset(id, other.id);
   await phone.settle();
   expect(await claims()).toMatchObject([{ assetId: other.id, photoIds: [expect.any(String)] }]);
+});
+
+test('a late edit goes as a message on the claim that arrived, with only its new photo', async () => {
+  const { phone, app, place, http, addClaim, divertClaims, claims } = await ownerWithPhone();
+  divertClaims((request) => http(request).then(() => offline(request)));
+  await addClaim(app, {}, 'one');
+  await phone.settle();
+  await app.beginEdit('one');
+  await app.addDraftFiles('one', [phone.pick(await samplePhoto(32, 32))]);
+  phone.network = http;
+  await app.submitClaim({ ...place, id: 'one', report: EDITED });
+  await phone.advance(MINUTE_MS);
+
+  const { refusal, files } = app.entries()[0]!;
+  const message = { claimId: refusal!.recordId!, text: EDITED.facility, files: files.slice(1), documents: [] };
+  await app.add({ ...place, kind: 'claim_message', ...message }, 'one');
+  await phone.settle();
+  const photoIds = files.map(({ uploadedAs }) => uploadedAs);
+  expect(await claims()).toMatchObject([{ photoIds, events: [{}, { note: EDITED.facility }] }]);
+});
+
+test('a claim’s messages arrive in the order written, even if the first has to wait', async () => {
+  const { owner, phone, app, place, http, claims } = await ownerWithPhone();
+  const claimId = (await fileClaim(owner, place.contractId)).body.id;
+  http.mockImplementationOnce(offline);
+  for (const text of ['First', 'Second']) await app.submitMessage({ ...place, id: text, claimId, text, documents: [] });
+  await phone.settle();
+  await phone.advance(MINUTE_MS);
+  expect((await claims())[0].events.map(({ note }) => note)).toEqual(['', 'First', 'Second']);
 });

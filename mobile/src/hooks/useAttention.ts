@@ -3,9 +3,11 @@ import { groupBy } from '@warranty-garage/domain/common/group-by';
 import { useMemo } from 'react';
 
 import { t } from '@/i18n';
+import { shownStatus } from '@/lib/claim-text';
 import { type AttentionRow, concernRow } from '@/lib/concern-rows';
 import type { QueueEntry } from '@/services/sync/queue';
 
+import { unansweredRequest } from './useClaimReplies';
 import { useAllClaims, useUnreadEvents } from './useClaims';
 import { useToday } from './useClock';
 import { useAllContracts } from './useContracts';
@@ -20,31 +22,36 @@ export type AttentionItem = RankedRow & { asset: Asset };
 const QUEUE_SCREENS = {
   claim: '/claims',
   claim_photos: '/claims',
+  claim_message: '/claims',
   document: '/glovebox',
   odometer: '/dashboard',
 } as const;
 
-/** Whatever was refused, and any claim or claim photo that the server doesn't have yet. */
+/** Whatever was refused, and any claim or reply that the server doesn't have yet. */
 function queueRows({ id, kind, state }: QueueEntry, online: boolean): RankedRow[] {
-  const { refused, unsent } = t.garage.attention;
+  const refused = { ...t.garage.attention.refused, claim_message: t.queue.messageRefused };
+  const unsent = { ...t.garage.attention.unsent, claim_message: t.queue.messageUnsent };
   const row = { key: id, href: QUEUE_SCREENS[kind] };
   if (state === 'needs_attention') {
     return [{ ...row, title: refused[kind], icon: 'error', tone: 'bad', dueInDays: DUE_IN_DAYS.refused }];
   }
-  if (kind !== 'claim' && kind !== 'claim_photos') return [];
+  if (kind === 'document' || kind === 'odometer') return [];
   const detail = state === 'queued' ? (online ? t.queue.willRetry : t.queue.whenOnline) : t.queue.states[state];
   return [{ ...row, title: unsent[kind], detail, icon: 'upload', tone: 'warning', dueInDays: DUE_IN_DAYS.unsentClaim }];
 }
 
-const unreadRow = ({ id, claimNumber, status }: Claim): RankedRow => ({
-  key: id,
-  title: t.garage.attention.claimNews(claimNumber),
-  detail: t.claims.statuses[status],
-  icon: 'news',
-  tone: 'accent',
-  href: `/claims/${id}`,
-  dueInDays: DUE_IN_DAYS.claimUpdate,
-});
+/** A request waits until it is answered, and other news until it is read. */
+function claimRows(claim: Claim, isUnread: boolean, entries: QueueEntry[]): RankedRow[] {
+  const { claimNews } = t.garage.attention;
+  const { id, claimNumber } = claim;
+  const row = { key: id, href: `/claims/${id}`, dueInDays: DUE_IN_DAYS.claimUpdate } as const;
+  if (unansweredRequest(claim, entries)) {
+    const urgency = { tone: 'warning', dueInDays: DUE_IN_DAYS.unsentClaim } as const;
+    return [{ ...row, ...urgency, title: t.claims.waitingForYou, detail: t.claims.replyTo(claimNumber), icon: 'message' }];
+  }
+  const detail = t.claims.statuses[shownStatus(claim)];
+  return isUnread ? [{ ...row, title: claimNews(claimNumber), detail, icon: 'news', tone: 'accent' }] : [];
+}
 
 function byAsset<Each extends { assetId: string }>(records: Each[] = []): (assetId: string) => Each[] {
   const groups = groupBy(records, ({ assetId }) => assetId);
@@ -63,12 +70,12 @@ export function useAttention(assets: Asset[]): AttentionItem[] {
 
   return useMemo(() => {
     const contractsOf = byAsset(contracts);
-    const unreadClaimsOf = byAsset(claims?.filter(hasUnread));
+    const claimsOf = byAsset(claims);
     const entriesOf = byAsset(entries);
     const items = assets.flatMap((asset) =>
       [
         ...entriesOf(asset.id).flatMap((entry) => queueRows(entry, online)),
-        ...unreadClaimsOf(asset.id).map(unreadRow),
+        ...claimsOf(asset.id).flatMap((claim) => claimRows(claim, hasUnread(claim), entries)),
         ...concernsOf(asset, contractsOf(asset.id), today).map((concern) => ({
           ...concernRow(concern, format),
           dueInDays: concern.dueInDays,

@@ -1,5 +1,5 @@
 import { queryOptions, useQuery } from '@tanstack/react-query';
-import { type Claim, readEventCount } from '@warranty-garage/domain';
+import { type Claim, isFromOwner, readEventCount } from '@warranty-garage/domain';
 import { useCallback, useEffect } from 'react';
 
 import { fetchClaims, markClaimRead } from '@/services/api/claims';
@@ -35,7 +35,7 @@ export function useUnreadEvents() {
       marks === undefined ? claim.events.length : Math.max(marks?.[claim.id] ?? 0, readEventCount(claim, today)),
     [marks, today],
   );
-  const hasUnread = useCallback((claim: Claim) => claim.events.length > eventsSeen(claim), [eventsSeen]);
+  const hasUnread = useCallback((claim: Claim) => !claim.events.slice(eventsSeen(claim)).every(isFromOwner), [eventsSeen]);
   const markSeen = useCallback(
     (claim: Claim) => void (hasUnread(claim) && save({ ...marks, [claim.id]: claim.events.length })),
     [hasUnread, save, marks],

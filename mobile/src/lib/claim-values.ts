@@ -4,10 +4,10 @@ import {
   type ClaimReport,
   type Day,
   type DistanceUnit,
-  fromKm,
-  toKm,
 } from '@warranty-garage/domain';
 import { claimReportSchema } from '@warranty-garage/domain/schemas';
+
+import { shownOdometer, typedOdometerKm } from './odometer-field';
 
 /** A report as it is being filled in. */
 export type TypedReport = Omit<ClaimReport, 'lossDate'> & { lossDate: Day | null };
@@ -20,19 +20,15 @@ export interface ClaimValues {
   facility: string;
 }
 
-const shown = (km: number | null, unit: DistanceUnit) => (km === null ? null : Math.round(fromKm(km, unit)));
-
 export const toClaimValues = ({ odometerKm, facility, ...rest }: TypedReport, unit: DistanceUnit): ClaimValues => ({
   ...rest,
-  odometer: shown(odometerKm, unit),
+  odometer: shownOdometer(odometerKm, unit),
   facility: facility ?? '',
 });
 
-/** An odometer that was left as it was filled in keeps its exact value, so rounding can't push it past a limit. */
 export function toTypedReport(values: ClaimValues, unit: DistanceUnit, filledInKm: number | null): TypedReport {
   const { lossDate, odometer, description, facility } = values;
-  const typedKm = odometer === null ? null : toKm(odometer, unit);
-  return { lossDate, description, facility, odometerKm: odometer === shown(filledInKm, unit) ? filledInKm : typedKm };
+  return { lossDate, description, facility, odometerKm: typedOdometerKm(odometer, unit, filledInKm) };
 }
 
 /** Every mistake at once, by the form's field. */

@@ -17,14 +17,14 @@ export function ClaimDetailScreen() {
   const claim = claims.data?.find((each) => each.id === id);
 
   function body() {
-    if (claim && isLoaded) return <ClaimDetail key={id} claim={claim} />;
+    if (claim && isLoaded) return <ClaimDetail claim={claim} />;
     return claim || claims.isFetching ? <LoadingState /> : <DeadEnd {...t.claims.gone} />;
   }
 
   return (
     <AssetScreen title={t.claims.detailTitle} back="/claims" recordOf={claim?.assetId}>
       {() => (
-        <ScrollBody onRefresh={onRefresh}>
+        <ScrollBody key={id} onRefresh={onRefresh}>
           <QueryState query={claims}>{body}</QueryState>
         </ScrollBody>
       )}

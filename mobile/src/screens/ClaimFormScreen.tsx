@@ -30,7 +30,8 @@ function ClaimFlow({ contractId, itemId, part }: { contractId: string; itemId?: 
   // Not the router, which would change whichever screen is open when a slow submit ends.
   const navigation = useNavigation<{ setParams(params: { item?: string }): void }>();
   const queue = useQueue();
-  const { records, entries } = useQueueSnapshot();
+  const { records: allRecords, entries } = useQueueSnapshot();
+  const records = allRecords.filter((record) => record.kind === 'receipt' || !('claimId' in record));
   const contractQuery = useContract(contractId);
   const assetsQuery = useAssets();
   const today = useToday();

@@ -59,6 +59,7 @@ export function sendProblem(error: FastifyError | Problem, request: FastifyReque
     code,
     detail: message,
     requestId: request.id,
+    recordId: extras.recordId,
     errors: extras.errors,
   };
   void reply.type('application/problem+json').send(JSON.stringify(body));

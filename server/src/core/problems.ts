@@ -2,6 +2,7 @@ import type { FieldError } from '@warranty-garage/domain';
 
 interface ProblemExtras {
   errors?: FieldError[];
+  recordId?: string;
   retryAfterSeconds?: number;
   cause?: unknown;
 }

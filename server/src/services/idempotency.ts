@@ -62,13 +62,14 @@ export async function oncePerKey<Reply extends { id: string }>(
 async function firstReply<Reply>(db: Db, ownerId: string, key: string, fingerprint: string) {
   const used = await db
     .selectFrom('idempotencyKeys')
-    .select(['fingerprint', 'reply'])
+    .select(['fingerprint', 'recordId', 'reply'])
     .where(ownedBy('idempotencyKeys', ownerId))
     .where('key', '=', key)
     .executeTakeFirst();
   if (!used) return undefined;
   if (used.fingerprint !== fingerprint) {
-    throw new Problem(422, 'idempotency_key_reused', 'This Idempotency-Key was already used for a different request.');
+    const detail = 'This Idempotency-Key was already used for a different request.';
+    throw new Problem(422, 'idempotency_key_reused', detail, { recordId: used.recordId });
   }
   return JSON.parse(used.reply) as Reply;
 }

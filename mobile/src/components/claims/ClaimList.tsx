@@ -26,6 +26,7 @@ export function ClaimList({ asset }: { asset: Asset }) {
     ...useDrafts().filter(({ assetId }) => assetId === asset.id),
     ...useQueued('claim', asset.id),
     ...useQueued('claim_photos', asset.id),
+    ...useQueued('claim_message', asset.id),
     ...sent.filter(isClaimOpen),
     ...sent.filter((claim) => !isClaimOpen(claim)),
   ];

@@ -22,6 +22,7 @@ import { useManuals } from '@/hooks/useManuals';
 import { useQueued } from '@/hooks/useQueue';
 import { useRefresh } from '@/hooks/useRefresh';
 import { t } from '@/i18n';
+import { shownStatus } from '@/lib/claim-text';
 
 const words = t.readings.shortcuts;
 
@@ -41,7 +42,7 @@ function claimsSummary(claims: Claim[]): string {
   if (claims.length === 0) return words.noClaims;
   const open = claims.filter(isClaimOpen);
   const [newest] = open;
-  return newest ? words.openClaims(open.length, t.claims.statuses[newest.status]) : words.closedClaims(claims.length);
+  return newest ? words.openClaims(open.length, t.claims.statuses[shownStatus(newest)]) : words.closedClaims(claims.length);
 }
 
 /** A summary is left out until its list has loaded, so a row never says "none" of what it hasn't seen. */

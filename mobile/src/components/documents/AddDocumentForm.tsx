@@ -15,9 +15,11 @@ import { showToast } from '@/components/ui/Toast';
 import { useAssetName } from '@/hooks/useAssetName';
 import { useDocuments } from '@/hooks/useDocuments';
 import { useFilePicker } from '@/hooks/useFilePicker';
+import { useMe } from '@/hooks/useMe';
 import { useOnline } from '@/hooks/useOnline';
 import { useQueue } from '@/hooks/useQueue';
 import { t } from '@/i18n';
+import { shownOdometer, typedOdometerKm } from '@/lib/odometer-field';
 import type { PickedFile } from '@/services/device/picked-file';
 import type { EntryOf } from '@/services/sync/queue';
 
@@ -25,6 +27,7 @@ import { CATEGORY_CHOICES } from './categories';
 import { ChosenFile } from './ChosenFile';
 import { type CheckedDocument, documentFormSchema, isLink, type TypedDocument } from './document-form';
 import { FileSources } from './FileSources';
+import { ServiceRecordFields } from './ServiceRecordFields';
 
 const words = t.documents.form;
 const SOURCES = [
@@ -43,6 +46,7 @@ export function AddDocumentForm({ asset, category, refused }: Props) {
   const nameOf = useAssetName();
   const queue = useQueue();
   const online = useOnline();
+  const unit = useMe().distanceUnit;
   const isFull = (useDocuments(asset.id).data?.length ?? 0) >= MAX_DOCUMENTS_PER_ASSET;
   const [itemId] = useState(() => refused?.id ?? queue.newId());
   const form = useForm<TypedDocument, unknown, CheckedDocument>({
@@ -53,6 +57,8 @@ export function AddDocumentForm({ asset, category, refused }: Props) {
       url: refused?.url ?? '',
       title: refused?.title ?? '',
       category: refused?.category ?? category ?? '',
+      serviceDate: refused?.serviceDate ?? null,
+      odometer: shownOdometer(refused?.odometerKm ?? null, unit),
     },
   });
   const { control } = form;
@@ -77,9 +83,9 @@ export function AddDocumentForm({ asset, category, refused }: Props) {
     source.onChange('link');
   }
 
-  async function save({ file: chosen, ...fields }: CheckedDocument) {
+  async function save({ file: chosen, odometer, ...fields }: CheckedDocument) {
     const files = chosen === null ? [] : 'uri' in chosen ? await queue.keepFiles([chosen]) : [chosen];
-    await queue.add({ kind: 'document', assetId: asset.id, ...fields, files }, itemId);
+    await queue.add({ kind: 'document', assetId: asset.id, ...fields, odometerKm: typedOdometerKm(odometer, unit), files }, itemId);
     if (!online) showToast(words.queued);
     goBack('/glovebox');
   }
@@ -122,6 +128,7 @@ export function AddDocumentForm({ asset, category, refused }: Props) {
       )}
       <TextField control={control} name="title" label={words.title} />
       <PickerField control={control} name="category" label={words.category} options={CATEGORY_CHOICES} />
+      {chosenCategory === 'service_record' && <ServiceRecordFields control={control} />}
     </FormScreen>
   );
 }

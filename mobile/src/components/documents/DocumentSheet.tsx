@@ -34,10 +34,11 @@ export function DocumentSheet({ document, onClose }: { document: AssetDocument; 
     onSuccess: onClose,
   });
   const { remove } = useDocumentChanges(document);
+  const editLabel = document.category === 'service_record' ? words.editDetails : words.rename;
 
   if (step === 'rename') {
     return (
-      <Sheet visible title={words.rename} onClose={onClose}>
+      <Sheet visible title={editLabel} onClose={onClose}>
         <RenameForm document={document} onDone={onClose} />
       </Sheet>
     );
@@ -62,7 +63,7 @@ export function DocumentSheet({ document, onClose }: { document: AssetDocument; 
       <Text variant="caption">{words.added(formatDay(localDay(new Date(document.uploadedAt))))}</Text>
       {share.error && <Notice tone="bad" message={errorMessage(share.error)} />}
       <Button icon="share" label={words.share} busy={share.isPending} onPress={() => share.mutate()} />
-      <Button variant="secondary" icon="edit" label={words.rename} onPress={() => setStep('rename')} />
+      <Button variant="secondary" icon="edit" label={editLabel} onPress={() => setStep('rename')} />
       <Button variant="plainDanger" icon="delete" label={t.common.delete} onPress={() => setStep('delete')} />
     </Sheet>
   );

@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { AssetDocument } from '@warranty-garage/domain';
-import { documentChangesSchema } from '@warranty-garage/domain/schemas';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 
 import { Button } from '@/components/ui/Button';
 import { PickerField } from '@/components/ui/form/PickerField';
@@ -10,20 +9,28 @@ import { TextField } from '@/components/ui/form/TextField';
 import { Notice } from '@/components/ui/Notice';
 import { showToast } from '@/components/ui/Toast';
 import { useDocumentChanges } from '@/hooks/useDocuments';
+import { useMe } from '@/hooks/useMe';
 import { t } from '@/i18n';
+import { shownOdometer, typedOdometerKm } from '@/lib/odometer-field';
 
 import { asCategory, CATEGORY_CHOICES } from './categories';
+import { documentEditSchema } from './document-form';
+import { ServiceRecordFields } from './ServiceRecordFields';
 
 export function RenameForm({ document, onDone }: { document: AssetDocument; onDone: () => void }) {
   const { update } = useDocumentChanges(document);
+  const unit = useMe().distanceUnit;
+  const { title, serviceDate = null, odometerKm = null } = document;
   const form = useForm({
-    resolver: zodResolver(documentChangesSchema),
-    defaultValues: { title: document.title, category: asCategory(document.category) },
+    resolver: zodResolver(documentEditSchema),
+    defaultValues: { title, category: asCategory(document.category), serviceDate, odometer: shownOdometer(odometerKm, unit) },
   });
   const { errors, isSubmitting } = form.formState;
+  const isServiceRecord = useWatch({ control: form.control, name: 'category' }) === 'service_record';
 
-  const save = submitWith(form, async (changes) => {
-    await update(changes);
+  const save = submitWith(form, async ({ odometer, serviceDate: day, ...changes }) => {
+    const service = { serviceDate: day, odometerKm: typedOdometerKm(odometer, unit, odometerKm) };
+    await update(isServiceRecord ? { ...changes, ...service } : changes);
     showToast(t.documents.renamed);
     onDone();
   });
@@ -45,6 +52,7 @@ export function RenameForm({ document, onDone }: { document: AssetDocument; onDo
           options={CATEGORY_CHOICES}
         />
       )}
+      {isServiceRecord && <ServiceRecordFields control={form.control} />}
       {errors.root && <Notice tone="bad" message={errors.root.message} />}
       <Button label={t.common.save} busy={isSubmitting} onPress={save} />
     </>

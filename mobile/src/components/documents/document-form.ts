@@ -1,8 +1,11 @@
-import type { GloveboxCategory } from '@warranty-garage/domain';
+import { type Day, type GloveboxCategory, localDay } from '@warranty-garage/domain';
 import {
+  daySchema,
   documentErrors,
   documentTitleSchema,
   gloveboxCategorySchema,
+  odometerKmSchema,
+  serviceDateErrors,
   webLinkSchema,
 } from '@warranty-garage/domain/schemas';
 import * as z from 'zod';
@@ -10,7 +13,27 @@ import * as z from 'zod';
 import type { PickedFile } from '@/services/device/picked-file';
 import type { QueuedFile } from '@/services/sync/records';
 
-export interface TypedDocument {
+/** `odometer` is in the owner's unit. */
+export interface TypedService {
+  serviceDate: Day | null;
+  odometer: number | null;
+}
+
+/** The fields that adding and editing share. */
+const documentDetailsSchema = z.object({
+  title: documentTitleSchema,
+  category: gloveboxCategorySchema,
+  serviceDate: daySchema.nullable().superRefine((day, context) => {
+    for (const { message } of serviceDateErrors(day, localDay(new Date()))) context.addIssue(message);
+  }),
+  odometer: odometerKmSchema.nullable(),
+});
+
+/** Hidden fields are neither checked nor sent. */
+const withoutHiddenService = <Typed extends TypedService & { category?: string }>(typed: Typed): Typed =>
+  typed.category === 'service_record' ? typed : { ...typed, serviceDate: null, odometer: null };
+
+export interface TypedDocument extends TypedService {
   /** A refused upload comes back with the file that the queue kept. */
   file: PickedFile | QueuedFile | null;
   source: 'file' | 'link';
@@ -24,14 +47,12 @@ export const isLink = ({ category, source }: Pick<TypedDocument, 'category' | 's
 
 /** Only the chosen source is checked and sent. What was typed for the other stays on the form. */
 export const documentFormSchema = z
-  .transform((typed: TypedDocument): unknown => (isLink(typed) ? { ...typed, file: null } : { ...typed, url: null }))
+  .transform((typed: TypedDocument): unknown => withoutHiddenService(isLink(typed) ? { ...typed, file: null } : { ...typed, url: null }))
   .pipe(
-    z
-      .object({
+    documentDetailsSchema
+      .extend({
         file: z.custom<TypedDocument['file']>(),
         url: webLinkSchema.nullable(),
-        title: documentTitleSchema,
-        category: gloveboxCategorySchema,
       })
       .superRefine(
         (input, context) => {
@@ -41,5 +62,9 @@ export const documentFormSchema = z
         { when: () => true },
       ),
   );
+
+export const documentEditSchema = z
+  .transform((typed: TypedService & { title: string; category?: GloveboxCategory }): unknown => withoutHiddenService(typed))
+  .pipe(documentDetailsSchema);
 
 export type CheckedDocument = z.output<typeof documentFormSchema>;

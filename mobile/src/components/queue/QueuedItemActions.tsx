@@ -11,7 +11,8 @@ import { ALREADY_RECEIVED } from '@/services/sync/records';
 
 import { DiscardButton } from './DiscardButton';
 import { LinkContractButton } from './LinkContractButton';
-import { claimFormOf } from './status-styles';
+import { SendChangesButton } from './SendChangesButton';
+import { formOf } from './status-styles';
 
 interface Props {
   entry: QueueEntry;
@@ -26,21 +27,27 @@ const showFailure = (error: unknown) => showToast(errorMessage(error), 'bad');
 export function QueuedItemActions({ entry, isUnlinked, isOnItsForm }: Props) {
   const queue = useQueue();
   const { id, assetId, state, files, refusal } = entry;
-  const isFinal = refusal?.code === ALREADY_RECEIVED;
+  // A claim's refusal that 0.1.0 stored doesn't name the claim that arrived. Trying again gets its id.
+  const isFinal = refusal?.code === ALREADY_RECEIVED && (entry.kind !== 'claim' || !!refusal.recordId);
   const retry = (withoutFileId?: string) => queue.retry(id, withoutFileId).catch(showFailure);
 
   async function editClaim(claim: EntryOf<'claim'>) {
     await queue.beginEdit(id);
-    if (!isOnItsForm) router.navigate(claimFormOf(claim));
+    if (!isOnItsForm) router.navigate(formOf(claim));
   }
 
   function mainAction() {
-    if (isFinal) return null;
+    if (isFinal) return entry.kind === 'claim' && <SendChangesButton entry={entry} />;
     if (isUnlinked) return <LinkContractButton assetId={assetId} />;
     if (entry.kind === 'claim') {
       const label = state === 'editing' ? words.draft.resume : t.common.edit;
       const variant = state === 'queued' ? 'secondary' : 'primary';
       return <Button compact variant={variant} label={label} onPress={() => editClaim(entry).catch(showFailure)} />;
+    }
+    if (entry.kind === 'claim_message') {
+      if (refusal?.code === 'claim_closed') return null;
+      const edit = () => queue.reopenMessage(id).then(() => router.navigate(formOf(entry)), showFailure);
+      return <Button compact label={t.common.edit} onPress={edit} />;
     }
     if (entry.kind === 'document' && refusal?.code !== 'not_found') {
       const edit = () => router.push(`/asset/${assetId}/add-document?item=${id}`);

@@ -16,8 +16,8 @@ import { t } from '@/i18n';
 import type { QueueEntry } from '@/services/sync/queue';
 
 import { DiscardButton } from './DiscardButton';
+import { QueuedFiles } from './QueuedFiles';
 import { QueuedItemActions } from './QueuedItemActions';
-import { QueuedPhotos } from './QueuedPhotos';
 import { describeEntry, refusalReason, STATE_STYLES } from './status-styles';
 
 interface Props {
@@ -33,7 +33,7 @@ const words = t.queue;
 export function QueuedItemCard({ entry, isOnItsForm, onPress }: Props) {
   const online = useOnline();
   const format = useFormat();
-  const claim = useKnownClaim(entry.kind === 'claim_photos' ? entry.claimId : null);
+  const claim = useKnownClaim('claimId' in entry ? entry.claimId : null);
   const { data: contract } = useContract(entry.kind === 'claim' ? entry.contractId : '');
   const { id, kind, state, files } = entry;
   const summary = describeEntry(entry, format);
@@ -43,6 +43,8 @@ export function QueuedItemCard({ entry, isOnItsForm, onPress }: Props) {
     entry.kind === 'claim'
       ? t.claims.summary(contract?.productName, format.day(entry.report.lossDate))
       : claim && words.forClaim(claim.claimNumber);
+  const message = entry.kind === 'claim_message' ? entry : undefined;
+  const text = entry.kind === 'claim' ? (entry.edit?.typed.description ?? entry.report.description) : message?.text;
   const hasActions = state === 'queued' ? kind === 'claim' : state !== 'sending';
 
   return (
@@ -56,13 +58,13 @@ export function QueuedItemCard({ entry, isOnItsForm, onPress }: Props) {
           onPress={onPress}
         />
       </View>
-      {entry.kind === 'claim' && (
-        // A refused claim may have to be made by phone, so all of it shows.
+      {!!text && (
+        // What was refused may have to be said by phone, so all of it shows.
         <Text selectable={reason !== null} numberOfLines={reason ? undefined : 2}>
-          {entry.edit?.typed.description ?? entry.report.description}
+          {text}
         </Text>
       )}
-      {kind !== 'document' && <QueuedPhotos files={entry.edit?.files ?? files} />}
+      {kind !== 'document' && <QueuedFiles files={entry.edit?.files ?? files} documents={message?.documents} />}
       {state === 'sending' && <ProgressBar value={entry.progress} label={words.progress(summary.title)} />}
       {state === 'editing' && <Text variant="caption">{words.heldForEdit}</Text>}
       {state === 'queued' && (

@@ -1,3 +1,4 @@
+import { isPhoto } from '@warranty-garage/domain';
 import type { Href } from 'expo-router';
 
 import type { IconName } from '@/constants/icons';
@@ -19,16 +20,21 @@ interface EntryWords {
   icon: IconName;
 }
 
-export const claimFormOf = ({ id, contractId }: { id: string; contractId: string }): Href =>
-  `/claim-form/${contractId}?item=${id}`;
+/** The form on which a claim or a message is written. */
+export const formOf = ({ id, contractId, claimId }: { id: string; contractId: string; claimId?: string }): Href =>
+  claimId ? `/claim-message/${claimId}?item=${id}` : `/claim-form/${contractId}?item=${id}`;
 
 export function describeEntry(entry: QueueEntry, format: Format): EntryWords {
   switch (entry.kind) {
     case 'claim':
       return { title: t.queue.claim, icon: 'claim' };
-    case 'claim_photos':
+    case 'claim_photos': {
       if (entry.documentTitle) return { title: entry.documentTitle, icon: 'attach' };
-      return { title: t.queue.additions(entry.files.length, entry.documentIds.length), icon: 'photos' };
+      const photos = entry.files.filter(({ mimeType }) => isPhoto(mimeType)).length;
+      return { title: t.queue.additions(photos, entry.files.length - photos + entry.documentIds.length), icon: 'photos' };
+    }
+    case 'claim_message':
+      return { title: t.queue.message, icon: 'message' };
     case 'document':
       return { title: entry.title, icon: 'document' };
     case 'odometer':
@@ -43,6 +49,8 @@ export function refusalReason({ kind, files, refusal }: QueueItem): string | nul
   if (code === 'not_found' && errors.length === 0) return t.queue.parentGone[kind] ?? t.queue.assetGone;
   if (code === ALREADY_RECEIVED && kind === 'claim') return t.queue.claimAlreadyReceived;
   const reason = t.queue.reasons[code] ?? ([...new Set(errors.map(({ message }) => message))].join(' ') || detail);
-  const place = files.findIndex(({ id }) => id === photoId);
-  return place < 0 ? reason : t.queue.aboutPhoto(place + 1, reason);
+  const file = files.find(({ id }) => id === photoId);
+  if (!file) return reason;
+  const place = files.filter(({ mimeType }) => isPhoto(mimeType)).indexOf(file);
+  return place < 0 ? `${file.name}: ${reason}` : t.queue.aboutPhoto(place + 1, reason);
 }

@@ -17,13 +17,16 @@ export interface SheetProps {
   onClose: () => void;
   /** It can't be dismissed, such as while its action runs. */
   locked?: boolean;
+  /** Stays in view under content that scrolls. */
+  footer?: ReactNode;
   children?: ReactNode;
 }
 
-export function Sheet({ visible, title, onClose, locked, children }: SheetProps) {
+export function Sheet({ visible, title, onClose, locked, footer, children }: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   if (!visible) return null;
+  const lastPart = { paddingBottom: insets.bottom + space.md };
   const dismiss = locked ? () => undefined : onClose;
   return (
     <Overlay label={title} onClose={dismiss}>
@@ -38,10 +41,11 @@ export function Sheet({ visible, title, onClose, locked, children }: SheetProps)
             </Row>
             <ScrollView
               keyboardShouldPersistTaps="handled"
-              contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + space.md }]}
+              contentContainerStyle={[styles.content, !footer && lastPart]}
             >
               {children}
             </ScrollView>
+            {footer ? <View style={[styles.content, styles.footer, lastPart]}>{footer}</View> : null}
           </View>
         </Backdrop>
       </FadeIn>
@@ -64,5 +68,6 @@ const useStyles = themedStyles((colors) => ({
   },
   header: { paddingLeft: space.md, paddingRight: space.sm, paddingTop: space.gap },
   title: { flex: 1 },
+  footer: { paddingTop: space.gap },
   content: { paddingHorizontal: space.md, paddingTop: space.xs, gap: space.gap },
 }));

@@ -37,7 +37,7 @@ export const documents = {
       unreadable: (name: string) => `${name} couldn’t be read.`,
     },
     overLimit: (count: number, limit: number) =>
-      `${plural(count, 'photo wasn’t', 'photos weren’t')} added. There was room for ${limit}.`,
+      `${plural(count, 'file wasn’t', 'files weren’t')} added. There was room for ${limit}.`,
   },
   form: {
     file: 'File',
@@ -51,6 +51,8 @@ export const documents = {
     urlLabel: 'Web address',
     title: 'Title',
     category: 'Category',
+    serviceDate: 'Service date',
+    odometer: 'Odometer',
     submit: 'Save to glovebox',
     queued: 'Queued. It will be sent when you’re online.',
   },
@@ -73,6 +75,7 @@ export const documents = {
   added: (day: string) => `Added ${day}`,
   deleteConfirm: 'Delete document',
   rename: 'Rename',
+  editDetails: 'Rename or edit',
   renamed: 'Document saved',
   deleteTitle: (title: string) => `Delete ${title}?`,
   deleteBody: 'It will be removed from your glovebox on every phone. This can’t be undone.',

@@ -3,6 +3,9 @@ import { plural } from '@/i18n/plural';
 export const queue = {
   states: { queued: 'Queued', sending: 'Sending', editing: 'Editing', needs_attention: 'Needs attention' },
   claim: 'New claim',
+  message: 'Your message',
+  messageUnsent: 'Message waiting to be sent',
+  messageRefused: 'Message not sent',
   draft: {
     chip: 'Draft',
     unfinished: (contract?: string) => `${contract ? `${contract}\n` : ''}Not finished`,
@@ -27,10 +30,13 @@ export const queue = {
   parentGone: {
     claim: 'Its contract is no longer in your garage. Link it again, or call the administrator.',
     claim_photos: 'Its claim is no longer in your garage.',
+    claim_message: 'Its claim is no longer in your garage.',
   } as Partial<Record<string, string>>,
   assetGone: 'Its asset is no longer in your garage.',
   claimAlreadyReceived:
-    'This claim arrived before you changed it. Call the administrator with your changes, then discard them here.',
+    'This claim arrived before you changed it. Send any changes as a message, or discard them.',
+  sendChanges: 'Send as a message',
+  changesQueued: (claimNumber: string) => `Your changes will go as a message on ${claimNumber}.`,
   linkContract: 'Link contract',
   aboutPhoto: (number: number, reason: string) => `Photo ${number}: ${reason}`,
   sendOthers: 'Send the rest',

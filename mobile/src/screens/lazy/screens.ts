@@ -4,6 +4,7 @@ export { AddDocumentScreen } from '@/screens/AddDocumentScreen';
 export { AssetLinkScreen } from '@/screens/AssetLinkScreen';
 export { ClaimDetailScreen } from '@/screens/ClaimDetailScreen';
 export { ClaimFormScreen } from '@/screens/ClaimFormScreen';
+export { ClaimMessageScreen } from '@/screens/ClaimMessageScreen';
 export { ClaimsScreen } from '@/screens/ClaimsScreen';
 export { ConnectScreen } from '@/screens/ConnectScreen';
 export { ContractScreen } from '@/screens/ContractScreen';

@@ -6,6 +6,7 @@ import { t } from '@/i18n';
 export class ApiError extends Error {
   readonly code: string;
   readonly fieldErrors: FieldError[];
+  readonly recordId: string | undefined;
 
   /** `status` is 0 when our server gave no answer: no network, a timeout, or a sign-in portal in the way. */
   constructor(
@@ -17,6 +18,7 @@ export class ApiError extends Error {
     this.name = 'ApiError';
     this.code = problem.code ?? (status === 0 ? 'offline' : 'unexpected');
     this.fieldErrors = problem.errors ?? [];
+    this.recordId = problem.recordId;
   }
 
   get isOffline(): boolean {

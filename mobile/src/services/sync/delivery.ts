@@ -57,16 +57,17 @@ async function uploadPhotos(attempt: Attempt, assetId: string, photos: QueuedFil
 /** Uploads the photos, then sends what names them. Those that the server swept while the item waited go again. */
 async function sendWithPhotos(
   attempt: Attempt,
-  item: RecordOf<'claim' | 'claim_photos'>,
+  item: RecordOf<'claim' | 'claim_photos' | 'claim_message'>,
   path: string,
   fields: object,
+  key = item.id,
 ): Promise<Acknowledgement> {
   let { files } = item;
   for (let round = 1; ; round++) {
     files = await uploadPhotos(attempt, item.assetId, files);
     const body = { ...fields, photoIds: files.map(({ uploadedAs }) => uploadedAs) };
     try {
-      return { kind: 'claim', claim: await post<Claim>(attempt, 'claimNumber', { path, body, key: item.id }), files };
+      return { kind: 'claim', claim: await post<Claim>(attempt, 'claimNumber', { path, body, key }), files };
     } catch (error) {
       if (!(error instanceof Refused && error.refusal.code === PHOTOS_MISSING) || round === PHOTO_ROUNDS) throw error;
       const missing = new Set(error.refusal.errors.map(({ field }) => field));
@@ -82,10 +83,19 @@ export async function deliver(attempt: Attempt, item: QueueItem): Promise<Acknow
   switch (item.kind) {
     case 'claim':
       return sendWithPhotos(attempt, item, `/contracts/${item.contractId}/claims`, item.report);
-    case 'claim_photos':
-      return sendWithPhotos(attempt, item, `/claims/${item.claimId}/photos`, { documentIds: item.documentIds });
+    case 'claim_photos': {
+      const { claimId, documentIds, eventsSeen } = item;
+      return sendWithPhotos(attempt, item, `/claims/${claimId}/photos`, { documentIds, eventsSeen });
+    }
+    case 'claim_message': {
+      const { claimId, text, documents, asksReview, eventsSeen } = item;
+      const fields = { text, documentIds: documents.map(({ id }) => id), asksReview, eventsSeen };
+      // A message that carries a claim's late edit has that claim's id, which is a used key.
+      return sendWithPhotos(attempt, item, `/claims/${claimId}/messages`, fields, `${key}/message`);
+    }
     case 'document': {
-      const fields = { title: item.title, category: item.category, url: item.url };
+      const { title, category, url, serviceDate = null, odometerKm } = item;
+      const fields = { title, category, url, serviceDate, odometerKm: odometerKm?.toString() ?? null };
       const request = { assetId, fields, file: item.files[0], key, onProgress: attempt.onProgress };
       return { kind: 'document', document: await upload(attempt, request), files: item.files };
     }

@@ -12,7 +12,7 @@ function withDraftChange(record: QueueRecord | undefined, change: DraftChange): 
     : { ...record, ...change(draft) };
 }
 
-/** The claim form's changes, saved alike for a new claim and for one that is being edited. */
+/** A form's changes, saved alike for a new claim, one that is being edited, and a message. */
 export function draftOperations(store: QueueStore, timestamp: () => string) {
   async function changeDraft(id: string, change: DraftChange): Promise<void> {
     await store.change(id, (current) => withDraftChange(current, change));
@@ -26,6 +26,15 @@ export function draftOperations(store: QueueStore, timestamp: () => string) {
           ? withDraftChange(current, () => ({ typed: draft.typed }))
           : { ...draft, kind: 'draft', savedAt: timestamp(), files: [] },
       );
+    },
+
+    /** Turns a refused message back into a draft. A refusal doesn't use up its key. */
+    async reopenMessage(id: string): Promise<void> {
+      await store.change(id, (current) => {
+        if (current?.kind !== 'claim_message' || !current.refusal) return current;
+        const { savedAt, assetId, contractId, claimId, files, text, documents } = current;
+        return { kind: 'draft', id, savedAt, assetId, contractId, claimId, files, typed: { text, documents } };
+      });
     },
 
     async addDraftFiles(id: string, picked: FileToKeep[]): Promise<void> {

@@ -2,7 +2,7 @@ import { PHOTOS_MISSING } from '@warranty-garage/domain';
 
 import { draftOperations } from './drafts';
 import type { OnAcknowledged, QueuePorts } from './ports';
-import { draftOf, isItem, isSendable, type NewItem, type QueueItem, type QueueRecord, type RecordOf } from './records';
+import { draftOf, isBlankMessage, isItem, isSendable, type NewItem, type QueueItem, type QueueRecord, type RecordOf } from './records';
 import { createSender } from './sender';
 import { createStore } from './store';
 
@@ -93,7 +93,7 @@ export function createQueue(ports: QueuePorts) {
 
     getSnapshot(): QueueSnapshot {
       if (snapshot) return snapshot;
-      const records = store.all();
+      const records = store.all().filter((record) => !isBlankMessage(record));
       return (snapshot = { loaded, records, entries: records.filter(isItem).map(toEntry) });
     },
 
@@ -132,6 +132,10 @@ export function createQueue(ports: QueuePorts) {
     /** Queues a claim with the photos that its draft has on disk, after any change that is still being written. */
     submitClaim: ({ id, ...claim }: Pick<RecordOf<'claim'>, 'id' | 'assetId' | 'contractId' | 'report'>) =>
       enqueue(id, (current) => ({ ...claim, kind: 'claim', files: (draftOf(current) ?? current)?.files ?? [] })),
+
+    /** The same for a message. */
+    submitMessage: ({ id, ...message }: Omit<RecordOf<'claim_message'>, 'kind' | 'files' | 'savedAt' | 'refusal'>) =>
+      enqueue(id, (current) => ({ ...message, kind: 'claim_message', files: current?.files ?? [] })),
 
     ...draftOperations(store, timestamp),
 

@@ -19,6 +19,8 @@ export interface Refusal {
   errors: FieldError[];
   /** The file at fault, when it is one of a claim's photos. */
   photoId?: string;
+  /** With `ALREADY_RECEIVED`: the record that the earlier version made. */
+  recordId?: string;
 }
 
 interface Report<LossDate = string> {
@@ -26,6 +28,18 @@ interface Report<LossDate = string> {
   odometerKm: number | null;
   description: string;
   facility: string | null;
+}
+
+export interface Message {
+  text: string;
+  /** Glovebox files. */
+  documents: { id: string; title: string }[];
+}
+
+interface ForClaim {
+  claimId: string;
+  /** How many of the claim's events the phone had. A request made after those stays open. */
+  eventsSeen?: number;
 }
 
 /** `id` is also the idempotency key. A claim keeps one id from draft to receipt, so it can only be made once. */
@@ -39,9 +53,9 @@ interface ForAsset {
   files: QueuedFile[];
 }
 
-/** The contents of a claim form that hasn't been submitted. */
+/** The contents of a claim form or a message that hasn't been submitted. */
 export interface ClaimDraft {
-  typed: Partial<Report<string | null>>;
+  typed: Partial<Report<string | null> & Message>;
   files: QueuedFile[];
   /** The photo that was removed last, kept for Undo. */
   removed?: { file: QueuedFile; index: number };
@@ -50,8 +64,9 @@ export interface ClaimDraft {
 export type NewItem = ForAsset &
   (
     | { kind: 'claim'; contractId: string; report: Report }
-    | { kind: 'claim_photos'; claimId: string; documentIds: string[]; documentTitle?: string }
-    | { kind: 'document'; title: string; category: GloveboxCategory; url: string | null }
+    | (ForClaim & { kind: 'claim_photos'; documentIds: string[]; documentTitle?: string })
+    | (ForClaim & Message & { kind: 'claim_message'; contractId: string; asksReview?: boolean })
+    | { kind: 'document'; title: string; category: GloveboxCategory; url: string | null; serviceDate?: string | null; odometerKm?: number | null }
     | { kind: 'odometer'; odometerKm: number }
   );
 
@@ -65,11 +80,12 @@ export type QueueItem = Saved &
 
 export type QueueRecord =
   | QueueItem
-  | (Saved & ForAsset & ClaimDraft & { kind: 'draft'; contractId: string })
+  // With a `claimId`, it is the draft of a message on that claim.
+  | (Saved & ForAsset & ClaimDraft & { kind: 'draft'; contractId: string; claimId?: string })
   | (Saved & ForAsset & { kind: 'receipt'; claimId: string; claimNumber: string });
 
 export type RecordOf<Kind extends QueueRecord['kind']> = Extract<QueueRecord, { kind: Kind }>;
-export type NewDraft = Pick<RecordOf<'draft'>, 'id' | 'assetId' | 'contractId' | 'typed'>;
+export type NewDraft = Pick<RecordOf<'draft'>, 'id' | 'assetId' | 'contractId' | 'claimId' | 'typed'>;
 
 export const isItem = (record: QueueRecord): record is QueueItem => 'refusal' in record;
 
@@ -82,6 +98,10 @@ export function draftOf(record: QueueRecord | undefined): ClaimDraft | undefined
   return record?.kind === 'claim' ? record.edit : undefined;
 }
 
+/** A message that was begun and then emptied. No screen lists it. */
+export const isBlankMessage = (record: QueueRecord): boolean =>
+  record.kind === 'draft' && !!record.claimId && !record.typed.text && !record.typed.documents?.length && record.files.length === 0;
+
 /** Every file that must stay on disk for a record. */
 export function fileIdsOf(record: QueueRecord | undefined): string[] {
   const draft = draftOf(record);
@@ -91,6 +111,7 @@ export function fileIdsOf(record: QueueRecord | undefined): string[] {
 const KNOWN_KINDS: Record<QueueRecord['kind'], true> = {
   claim: true,
   claim_photos: true,
+  claim_message: true,
   document: true,
   odometer: true,
   draft: true,

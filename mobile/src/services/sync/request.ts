@@ -57,7 +57,7 @@ export async function post<Body>(line: Line, proof: keyof Body & string, request
   const reply = await postUnlessStalled(line, request).catch((error: unknown) => {
     // An ended sign-in says nothing against the item, nor does a reply that isn't one of our server's problems.
     if (!isApiError(error) || error.isTemporary || error.status === 401 || error.code === 'unexpected') throw error;
-    throw new Refused({ code: error.code, detail: error.message, errors: error.fieldErrors });
+    throw new Refused({ code: error.code, detail: error.message, errors: error.fieldErrors, recordId: error.recordId });
   });
   if (typeof reply?.[proof] !== 'string') throw new Error('The reply is not from our server.');
   return reply as Body;

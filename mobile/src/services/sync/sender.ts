@@ -38,6 +38,10 @@ function afterAcknowledgement(item: QueueItem, reply: Acknowledgement, savedAt: 
 /** Whether the owner has edited an item, or begun to, since an attempt read it. */
 const wasEdited = (item: QueueItem, current: QueueItem) => !!current.edit || current.savedAt !== item.savedAt;
 
+/** A claim's messages go one at a time, so that they arrive in the order written. */
+const isNextInLine = (item: QueueItem, _at: number, items: QueueItem[]) =>
+  item.kind !== 'claim_message' || item === items.find((each) => each.kind === item.kind && each.claimId === item.claimId);
+
 /** Decides when each item is tried. Nothing that it holds needs to outlive the app. */
 export function createSender(
   ports: QueuePorts,
@@ -126,6 +130,7 @@ export function createSender(
     const waiting = store
       .all()
       .filter(isSendable)
+      .filter(isNextInLine)
       .filter(({ id }) => !progress.has(id))
       .sort((a, b) => failures(a) - failures(b));
     const due = waiting.filter((item) => dueIn(item) === 0);

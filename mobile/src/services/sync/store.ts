@@ -1,7 +1,7 @@
 import { DAY_MS } from '@warranty-garage/domain';
 
 import type { QueuePorts } from './ports';
-import { fileIdsOf, parseRecord, type QueuedFile, type QueueRecord } from './records';
+import { fileIdsOf, isBlankMessage, parseRecord, type QueuedFile, type QueueRecord } from './records';
 
 export type QueueStore = ReturnType<typeof createStore>;
 export type FileToKeep = Omit<QueuedFile, 'id' | 'uploadedAs'> & { uri: string };
@@ -60,10 +60,10 @@ export function createStore({ records, files, now, newId }: QueuePorts, onChange
     }
   }
 
-  /** Removes day-old receipts, and day-old files that no record names. A newer one may be another tab's. */
+  /** Removes day-old receipts, blank messages and files that no record names. A newer one may be another tab's. */
   async function tidy(): Promise<void> {
     const isOld = (time: number) => time < now() - DAY_MS;
-    const stale = [...known.values()].filter(({ kind, savedAt }) => kind === 'receipt' && isOld(Date.parse(savedAt)));
+    const stale = [...known.values()].filter((record) => (record.kind === 'receipt' || isBlankMessage(record)) && isOld(Date.parse(record.savedAt)));
     for (const { id } of stale) await change(id, () => undefined);
     const stored = await files.list();
     const named = new Set([...known.values()].flatMap(fileIdsOf));

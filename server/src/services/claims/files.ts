@@ -104,18 +104,20 @@ export async function withCopies<Result>(
   attach: (trx: Db, copies: Copy[]) => Promise<Result>,
 ): Promise<Result> {
   const copies: Copy[] = [];
+  let isCommitting = false;
   try {
     for (const documentId of documentIds) copies.push(await copyForClaim(ctx, ownerId, claim, documentId));
     const sizeBytes = copies.reduce((sum, { row }) => sum + (row.sizeBytes ?? 0), 0);
     const result = await ctx.db.transaction().execute(async (trx) => {
       await checkStorageQuota(ctx, trx, ownerId, { category: 'claim_photo', sizeBytes });
-      return attach(trx, copies);
+      const attached = await attach(trx, copies);
+      isCommitting = true;
+      return attached;
     });
-    await removeUnattached(ctx, copies);
+    isCommitting = false;
     return result;
-  } catch (error) {
-    // After any other failure the commit may still land, so the copies are left to the sweep for stray files.
-    if (error instanceof Problem) await removeUnattached(ctx, copies);
-    throw error;
+  } finally {
+    // A commit that reports a failure may still land, so its copies are left to the sweep for stray files.
+    if (!isCommitting) await removeUnattached(ctx, copies);
   }
 }

@@ -59,7 +59,8 @@ export async function updateClaimWithin(
 
   // A private note is kept only here, in the audit trail, which no owner's route reads.
   const action = update.status ? 'claim.moved' : 'claim.updated';
-  await recordAudit(trx, now, { actor, action, target: claim.claimNumber, details: { from: claim.status, ...update } });
+  const details = { from: claim.status, ...update, ...(update.lossDate && { formerLossDate: claim.lossDate }) };
+  await recordAudit(trx, now, { actor, action, target: claim.claimNumber, details });
   return plan;
 }
 

@@ -1,3 +1,4 @@
+import { TRACKED_FIELDS } from '@warranty-garage/domain/claims/fields';
 import { instantSchema } from '@warranty-garage/domain/schemas';
 import * as z from 'zod';
 
@@ -28,7 +29,7 @@ export type HistoryEntry = z.infer<typeof historyEntrySchema>;
 
 type Values = Record<string, unknown>;
 
-const CLAIM_FIELDS = ['approvedAmount', 'paidAmount', 'authorizationNumber', 'externalNumber', 'benefits'];
+const CLAIM_FIELDS = [...TRACKED_FIELDS, 'externalNumber', 'benefits', 'overLimit', 'privateNote'];
 
 const changesBetween = (before: Values, after: Values, fields = Object.keys(after)): HistoryEntry['changes'] =>
   fields
@@ -61,10 +62,11 @@ async function unrecordedLink(db: Db, contractId: string, trail: AuditEntry[]): 
 }
 
 function claimEntries(claim: ClaimRow, trails: AuditEntry[]): HistoryEntry[] {
-  const { claimNumber, holderName, lossDate } = claim;
+  const { claimNumber, holderName, followUpOf } = claim;
   const trail = trails.filter(({ target }) => target === claimNumber);
   const entered = trail.find(({ action }) => action === 'claim.entered');
-  const known: Values = { lastName: holderName, lossDate, externalNumber: entered?.details.externalNumber };
+  const lossDate = trail.find(({ details }) => details.formerLossDate)?.details.formerLossDate ?? claim.lossDate;
+  const known: Values = { lastName: holderName, lossDate, followUpOf, externalNumber: entered?.details.externalNumber };
   const submission = { at: claim.submittedAt, actor: entered?.actor ?? OWNER_ACTOR, event: 'claim_submitted' };
   const entries: HistoryEntry[] = [{ ...submission, claimNumber, changes: changesBetween({}, known), note: null }];
   for (const { at, actor, details } of trail.filter((entry) => entry !== entered)) {

@@ -1,64 +1,30 @@
-import type { AssetDocument, Claim } from '@warranty-garage/domain';
+import type { Claim } from '@warranty-garage/domain';
 import { useState } from 'react';
 
-import { CATEGORY_ICONS } from '@/components/documents/categories';
+import { GloveboxPicker } from '@/components/claims/message/GloveboxPicker';
 import { FileSources } from '@/components/documents/FileSources';
-import { RowsCard } from '@/components/ui/Card';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { ListRow } from '@/components/ui/ListCard';
-import { Section } from '@/components/ui/Section';
+import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
-import { useDocuments } from '@/hooks/useDocuments';
 import type { FilePicker } from '@/hooks/useFilePicker';
-import { useQueue } from '@/hooks/useQueue';
 import { t } from '@/i18n';
-
-const words = t.claims.detail;
+import type { Message } from '@/services/sync/records';
 
 interface Props {
   claim: Claim;
   picker: FilePicker;
+  room: number;
+  onAttach: (documents: Message['documents']) => unknown;
   onClose: () => void;
 }
 
-/** New photos, or a file from the glovebox such as a service record. */
-export function AddToClaimSheet({ claim: { id: claimId, assetId }, picker, onClose }: Props) {
-  const queue = useQueue();
-  const documents = useDocuments(assetId).data?.filter(({ storageId }) => storageId !== null) ?? [];
-  const [chosen, setChosen] = useState<AssetDocument | null>(null);
-
-  const attach = ({ id, title }: AssetDocument) =>
-    queue.add({ kind: 'claim_photos', assetId, claimId, files: [], documentIds: [id], documentTitle: title });
-
-  if (chosen) {
-    return (
-      <ConfirmSheet
-        visible
-        title={words.attachTitle(chosen.title)}
-        message={words.attachBody}
-        confirmLabel={words.attach}
-        onConfirm={() => attach(chosen)}
-        onClose={onClose}
-      />
-    );
-  }
+/** New photos or PDFs, or files from the glovebox such as service records. */
+export function AddToClaimSheet({ claim, picker, room, onAttach, onClose }: Props) {
+  const [isChoosing, setChoosing] = useState(false);
+  if (isChoosing) return <GloveboxPicker assetId={claim.assetId} limit={room} onAttach={onAttach} onClose={onClose} />;
   return (
-    <Sheet visible title={words.addTitle} onClose={onClose}>
+    <Sheet visible title={t.claims.detail.addTitle} onClose={onClose}>
       <FileSources picker={picker} />
-      {documents.length > 0 && (
-        <Section title={words.fromGlovebox}>
-          <RowsCard>
-            {documents.map((document) => (
-              <ListRow
-                key={document.id}
-                title={document.title}
-                icon={document.category === 'claim_photo' ? 'photo' : CATEGORY_ICONS[document.category]}
-                onPress={() => setChosen(document)}
-              />
-            ))}
-          </RowsCard>
-        </Section>
-      )}
+      <Button variant="secondary" icon="glovebox" label={t.claims.message.fromGlovebox} onPress={() => setChoosing(true)} />
     </Sheet>
   );
 }

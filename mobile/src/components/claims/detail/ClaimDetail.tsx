@@ -1,43 +1,40 @@
-import { type Claim, denialOf } from '@warranty-garage/domain';
+import type { Claim } from '@warranty-garage/domain';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 
-import { CallButton } from '@/components/ui/CallButton';
-import { Notice } from '@/components/ui/Notice';
+import { ClaimRow } from '@/components/claims/ClaimRow';
 import { Section } from '@/components/ui/Section';
 import { useUnreadEvents } from '@/hooks/useClaims';
-import { useAuthorizationPhone, useContract } from '@/hooks/useContracts';
+import { useDrafts, useQueued } from '@/hooks/useQueue';
 import { t } from '@/i18n';
 
-import { PermissionNotice } from '@/components/claims/PermissionNotice';
+import { ClaimActions } from './ClaimActions';
+import { ClaimBillCard } from './ClaimBillCard';
 import { ClaimFacts } from './ClaimFacts';
 import { ClaimFiles } from './ClaimFiles';
 import { ClaimHero } from './ClaimHero';
 import { ClaimTimeline } from './ClaimTimeline';
+import { LinkedClaims } from './LinkedClaims';
 
-const words = t.claims.detail;
-
-/** Mount it once the seen marks have loaded: what was news on arrival stays marked for this visit. */
+/** Mount it once the read marks have loaded: what was unread on arrival stays marked for this visit. */
 export function ClaimDetail({ claim }: { claim: Claim }) {
-  const { data: contract } = useContract(claim.contractId);
-  const phone = useAuthorizationPhone(contract);
   const { eventsSeen, markSeen } = useUnreadEvents();
   const [newFrom] = useState(eventsSeen(claim));
   useFocusEffect(useCallback(() => markSeen(claim), [markSeen, claim]));
+  const unsent = [...useQueued('claim_message'), ...useDrafts()].filter(({ claimId }) => claimId === claim.id);
 
-  const isUndecided = claim.status === 'submitted' || claim.status === 'in_review';
   return (
     <>
       <ClaimHero claim={claim} />
-      {isUndecided && <PermissionNotice contract={contract} />}
-      {denialOf(claim) && (
-        <Notice title={words.review} message={words.reviewBody(claim.claimNumber)}>
-          <CallButton compact variant="primary" phone={phone} />
-        </Notice>
-      )}
+      {unsent.map((message) => (
+        <ClaimRow key={message.id} row={message} />
+      ))}
+      <LinkedClaims claim={claim} />
+      <ClaimBillCard claim={claim} />
+      <ClaimActions claim={claim} />
       <ClaimTimeline claim={claim} newFrom={newFrom} />
       <ClaimFiles claim={claim} />
-      <Section title={words.details} icon="claim">
+      <Section title={t.claims.detail.details} icon="claim">
         <ClaimFacts claim={claim} />
       </Section>
     </>

@@ -1,12 +1,16 @@
-import { type Claim, denialOf } from '@warranty-garage/domain';
+import { type Claim, refusalOf } from '@warranty-garage/domain';
+import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
+import { Button } from '@/components/ui/Button';
 import { Divider, HeroCard } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
+import { useUnansweredRequest } from '@/hooks/useClaimReplies';
 import { useFormat } from '@/hooks/useFormat';
 import { t } from '@/i18n';
+import { shownStatus } from '@/lib/claim-text';
 
 import { CLAIM_STYLES } from '@/components/claims/status-styles';
 
@@ -23,12 +27,19 @@ function Figure({ label, value }: { label: string; value: string }) {
   );
 }
 
+function nextStepText(claim: Claim): string {
+  const hasBill = (claim.repairTotal ?? claim.deductible ?? null) !== null;
+  return claim.status === 'approved' && hasBill ? t.claims.approvedWithBill : t.claims.next[shownStatus(claim)];
+}
+
 /** Answers "where is my claim?": its status, what happens next, and the money or the reason. */
 export function ClaimHero({ claim }: { claim: Claim }) {
   const format = useFormat();
-  const { tone, icon } = CLAIM_STYLES[claim.status];
-  const denial = denialOf(claim);
-  const money = (amount: number | null) => (amount === null || denial ? null : format.money(amount, claim.currency));
+  const status = shownStatus(claim);
+  const { tone, icon } = CLAIM_STYLES[status];
+  const refusal = refusalOf(claim);
+  const request = useUnansweredRequest(claim);
+  const money = (amount: number | null) => (amount === null ? null : format.money(amount, claim.currency));
   const figures = [
     { label: words.approved, value: money(claim.approvedAmount) },
     { label: words.paid, value: money(claim.paidAmount) },
@@ -36,7 +47,7 @@ export function ClaimHero({ claim }: { claim: Claim }) {
   ].flatMap(({ label, value }) => (value === null ? [] : <Figure key={label} label={label} value={value} />));
 
   return (
-    <HeroCard tone={tone}>
+    <HeroCard tone={request ? 'warning' : tone}>
       <Row gap="gap">
         <IconTile name={icon} tone={tone} size={56} />
         <Column grow gap="none">
@@ -44,19 +55,29 @@ export function ClaimHero({ claim }: { claim: Claim }) {
             {claim.claimNumber}
           </Text>
           <Text variant="display" role="heading" aria-level={2}>
-            {t.claims.statuses[claim.status]}
+            {t.claims.statuses[status]}
           </Text>
         </Column>
       </Row>
-      {denial ? (
+      {refusal && (
         <Column gap="none">
-          <Text variant="caption">{words.reason}</Text>
-          <Text selectable>{denial.note}</Text>
+          <Text variant="caption">{refusal.kind === 'withdrawal' ? words.withdrawalReason : words.reason}</Text>
+          <Text selectable>{refusal.note}</Text>
         </Column>
-      ) : (
-        <Text tone="muted">{t.claims.next[claim.status]}</Text>
       )}
-      {figures.length > 0 && (
+      {request && (
+        <>
+          <Column gap="none">
+            <Text variant="strong" tone="warning">
+              {t.claims.waitingForYou}
+            </Text>
+            {request !== refusal && <Text selectable>{request.note}</Text>}
+          </Column>
+          <Button icon="message" label={t.claims.message.reply} onPress={() => router.push(`/claim-message/${claim.id}`)} />
+        </>
+      )}
+      {!refusal && !request && <Text tone="muted">{nextStepText(claim)}</Text>}
+      {!refusal && figures.length > 0 && (
         <>
           <Divider />
           <Row wrap gap="gap" align="flex-start">

@@ -1,23 +1,24 @@
-import { type Claim, type ClaimStep, claimSteps } from '@warranty-garage/domain';
+import { type Claim, type ClaimStep, claimSteps, withdrawalOf } from '@warranty-garage/domain';
 import { View } from 'react-native';
 
+import { CLAIM_STYLES } from '@/components/claims/status-styles';
 import { Card } from '@/components/ui/Card';
-import { Chip } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { radius, space } from '@/constants/theme';
-import { useFormat } from '@/hooks/useFormat';
 import { themedStyles, useColors } from '@/hooks/useTheme';
 import { t } from '@/i18n';
+import { shownStatus } from '@/lib/claim-text';
 
-import { CLAIM_STYLES } from '@/components/claims/status-styles';
+import { TimelineEvent } from './TimelineEvent';
 
 const words = t.claims.detail;
 const BUBBLE = 40;
 
 interface StepProps {
+  claim: Claim;
   step: ClaimStep;
   isCurrent: boolean;
   isLast: boolean;
@@ -25,39 +26,17 @@ interface StepProps {
   newFrom: number;
 }
 
-function Reached({ step: { status, events }, isCurrent, newFrom }: StepProps) {
-  const styles = useStyles();
-  const format = useFormat();
-  const { fill } = useColors()[CLAIM_STYLES[status].tone];
-  const news = <Chip label={t.claims.news} tone="accent" icon="news" />;
-  return (
-    <Card style={[styles.card, isCurrent && { borderColor: fill, boxShadow: `0 0 0 1px ${fill}` }]}>
-      {events.map(({ position, at, note }, index) => (
-        <Column key={position} gap="xs" style={index > 0 && styles.later}>
-          <Row between wrap gap="xs">
-            <Column gap="none" style={styles.words}>
-              {index === 0 && <Text variant="strong">{t.claims.statuses[status]}</Text>}
-              <Text variant="caption">{format.instant(at)}</Text>
-            </Column>
-            {position >= newFrom && news}
-          </Row>
-          {note !== '' && <Text selectable>{note}</Text>}
-          {note === '' && index > 0 && <Text tone="muted">{words.updated}</Text>}
-        </Column>
-      ))}
-    </Card>
-  );
-}
-
-function Step(props: StepProps) {
+function Step({ claim, step, isCurrent, isLast, newFrom }: StepProps) {
   const styles = useStyles();
   const colors = useColors();
-  const { step, isCurrent, isLast } = props;
-  const { tone, icon } = CLAIM_STYLES[step.status];
+  const status = shownStatus({ ...claim, status: step.status });
+  const { tone, icon } = CLAIM_STYLES[status];
+  // The withdrawal is an event of its own, under the approval.
+  const name = t.claims.statuses[status === 'withdrawn' ? 'approved' : status];
   const isAhead = step.events.length === 0;
   const isPassed = !isAhead && !isCurrent;
   // A step that is behind the claim is done, whatever it meant at the time. A denial stays what it was.
-  const shownTone = isAhead ? 'neutral' : isPassed && tone !== 'bad' ? 'good' : tone;
+  const shownTone = isAhead ? 'neutral' : isPassed && tone !== 'bad' && status !== 'unpaid' ? 'good' : tone;
   const { fill, tint } = colors[shownTone];
   // Approval isn't promised, so the step ahead is only a decision.
   const isDecision = isAhead && step.status === 'approved';
@@ -81,7 +60,11 @@ function Step(props: StepProps) {
             <Text variant="caption">{words.ahead[step.status] ?? words.toCome}</Text>
           </Column>
         ) : (
-          <Reached {...props} />
+          <Card style={[styles.card, isCurrent && { borderColor: fill, boxShadow: `0 0 0 1px ${fill}` }]}>
+            {step.events.map((event, at) => (
+              <TimelineEvent key={event.position} claim={claim} event={event} stepName={at === 0 ? name : undefined} isUnread={event.position >= newFrom} />
+            ))}
+          </Card>
         )}
       </Column>
     </Row>
@@ -89,13 +72,14 @@ function Step(props: StepProps) {
 }
 
 export function ClaimTimeline({ claim, newFrom }: { claim: Claim; newFrom: number }) {
-  const steps = claimSteps(claim);
+  const steps = claimSteps(claim).filter(({ status, events }) => events.length > 0 || status !== 'paid' || !withdrawalOf(claim));
   return (
     <Section title={words.timeline} icon="timeline">
       <View role="list" aria-label={words.timeline}>
         {steps.map((step, at) => (
           <Step
             key={step.status}
+            claim={claim}
             step={step}
             isCurrent={step.status === claim.status}
             isLast={at === steps.length - 1}
@@ -120,7 +104,5 @@ const useStyles = themedStyles((colors) => ({
   line: { flex: 1, width: 2, backgroundColor: colors.track },
   gapBelow: { paddingBottom: space.gap },
   card: { padding: space.gap },
-  later: { paddingTop: space.gap, borderTopWidth: 1, borderColor: colors.hairline },
-  words: { flexShrink: 1 },
   ahead: { minHeight: BUBBLE, justifyContent: 'center', paddingHorizontal: space.gap },
 }));
