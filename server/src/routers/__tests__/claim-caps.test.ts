@@ -109,3 +109,18 @@ test('the commands refuse benefits beyond the amount, take them with a payment, 
     expect(shown.stdout).toMatch(/Tire replacement +8 tires per term +6 tires/);
   }
 });
+
+test('uses as 0.1.0 stored them, naming the whole product or more than was paid, count once', async () => {
+  const { server, update, left } = await desk({
+    benefits: [
+      { name: 'Allowance', limitsAll: true, caps: money(800) },
+      { name: 'Lockout', caps: money(500) },
+    ],
+  });
+  await update(1, { status: 'approved', approvedAmount: 450 });
+  const { id: claimId } = (await update(1, { status: 'paid' })).body;
+  const stored = { Allowance: 45_000, Lockout: 10_000 };
+  const rows = Object.entries(stored).map(([benefit, amountMinor]) => ({ claimId, benefit, amountMinor, days: 0, visits: 1 }));
+  await server.ctx.db.insertInto('benefitUses').values(rows).execute();
+  expect(await left()).toEqual([350, 418.18]);
+});
