@@ -29,8 +29,7 @@ const QUEUE_SCREENS = {
 
 /** Whatever was refused, and any claim or reply that the server doesn't have yet. */
 function queueRows({ id, kind, state }: QueueEntry, online: boolean): RankedRow[] {
-  const refused = { ...t.garage.attention.refused, claim_message: t.queue.messageRefused };
-  const unsent = { ...t.garage.attention.unsent, claim_message: t.queue.messageUnsent };
+  const { refused, unsent } = t.garage.attention;
   const row = { key: id, href: QUEUE_SCREENS[kind] };
   if (state === 'needs_attention') {
     return [{ ...row, title: refused[kind], icon: 'error', tone: 'bad', dueInDays: DUE_IN_DAYS.refused }];
@@ -42,12 +41,12 @@ function queueRows({ id, kind, state }: QueueEntry, online: boolean): RankedRow[
 
 /** A request waits until it is answered, and other news until it is read. */
 function claimRows(claim: Claim, isUnread: boolean, entries: QueueEntry[]): RankedRow[] {
-  const { claimNews } = t.garage.attention;
+  const { claimNews, claimWaiting } = t.garage.attention;
   const { id, claimNumber } = claim;
   const row = { key: id, href: `/claims/${id}`, dueInDays: DUE_IN_DAYS.claimUpdate } as const;
   if (unansweredRequest(claim, entries)) {
     const urgency = { tone: 'warning', dueInDays: DUE_IN_DAYS.unsentClaim } as const;
-    return [{ ...row, ...urgency, title: t.claims.waitingForYou, detail: t.claims.replyTo(claimNumber), icon: 'message' }];
+    return [{ ...row, ...urgency, title: t.claims.waitingForYou, detail: claimWaiting(claimNumber), icon: 'message' }];
   }
   const detail = t.claims.statuses[shownStatus(claim)];
   return isUnread ? [{ ...row, title: claimNews(claimNumber), detail, icon: 'news', tone: 'accent' }] : [];

@@ -12,6 +12,7 @@ import { space } from '@/constants/theme';
 import { useOpenDocument } from '@/hooks/useDocumentFiles';
 import { useFormat } from '@/hooks/useFormat';
 import { t } from '@/i18n';
+import { serviceFacts } from '@/lib/service-record';
 import { errorMessage } from '@/services/api/errors';
 import { documentFile } from '@/services/file-cache/remote-file';
 
@@ -22,6 +23,7 @@ export function DocumentCard({ document, onMore }: { document: AssetDocument; on
   const { open, isSaved } = useOpenDocument(document);
   const file = documentFile(document);
   const category = asCategory(document.category) ?? 'other';
+  const service = serviceFacts(document, format);
   const facts = [t.documents.categories[category], file ? format.fileSize(file.sizeBytes) : t.documents.link];
   if (isSaved) facts.push(t.documents.kept);
 
@@ -36,6 +38,7 @@ export function DocumentCard({ document, onMore }: { document: AssetDocument; on
           <Text variant="strong" numberOfLines={2}>
             {document.title}
           </Text>
+          {service.length > 0 && <Text variant="label">{service.join(' · ')}</Text>}
           <Text variant="caption">{facts.join(' · ')}</Text>
         </Column>
       </Touchable>

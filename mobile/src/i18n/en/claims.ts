@@ -24,7 +24,6 @@ export const claims = {
   },
   approvedWithBill: 'Payment follows once the final paperwork is in.',
   waitingForYou: 'Waiting for you',
-  replyTo: (claimNumber: string) => `Reply on claim ${claimNumber}`,
   news: 'New',
   summary: (contract: string | undefined, day: string) => `${contract ? `${contract}\n` : ''}Loss on ${day}`,
   approvedAmount: (money: string) => `${money} approved`,

@@ -40,10 +40,12 @@ export const garage = {
     probablyEnded: 'Probably past a distance limit',
     ending: (name: string) => `${name} ends soon`,
     claimNews: (claimNumber: string) => `News on claim ${claimNumber}`,
-    unsent: { claim: 'Claim waiting to be sent', claim_photos: 'Claim photos waiting to be sent' },
+    claimWaiting: (claimNumber: string) => `Reply on claim ${claimNumber}`,
+    unsent: { claim: 'Claim waiting to be sent', claim_photos: 'Claim photos waiting to be sent', claim_message: 'Message waiting to be sent' },
     refused: {
       claim: 'Claim not sent',
       claim_photos: 'Claim photos not sent',
+      claim_message: 'Message not sent',
       document: 'Upload not sent',
       odometer: 'Odometer not sent',
     },

@@ -4,8 +4,6 @@ export const queue = {
   states: { queued: 'Queued', sending: 'Sending', editing: 'Editing', needs_attention: 'Needs attention' },
   claim: 'New claim',
   message: 'Your message',
-  messageUnsent: 'Message waiting to be sent',
-  messageRefused: 'Message not sent',
   draft: {
     chip: 'Draft',
     unfinished: (contract?: string) => `${contract ? `${contract}\n` : ''}Not finished`,

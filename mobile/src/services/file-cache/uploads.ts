@@ -37,8 +37,8 @@ async function cacheDocument(account: Account, document: AssetDocument, queued: 
 export async function cacheUploads(account: Account, reply: Acknowledgement): Promise<void> {
   if (reply.kind === 'document') await cacheDocument(account, reply.document, reply.files[0]).catch(() => undefined);
   if (reply.kind !== 'claim') return;
-  for (const photo of reply.claim.photos) {
-    const queued = reply.files.find(({ uploadedAs }) => uploadedAs === photo.id);
-    await copyToCache(account, claimFile(reply.claim.assetId, photo), queued).catch(() => undefined);
+  for (const file of [...reply.claim.photos, ...reply.claim.documents]) {
+    const queued = reply.files.find(({ uploadedAs }) => uploadedAs === file.id);
+    await copyToCache(account, claimFile(reply.claim.assetId, file), queued).catch(() => undefined);
   }
 }
