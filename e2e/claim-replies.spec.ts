@@ -36,7 +36,12 @@ test('a claim goes from a request, through an offline reply, to its bill', async
   await goOffline(page);
   await button(page, 'Reply').click();
   await page.getByLabel('Your message').fill('Here they are.');
-  await pick(page, 'Files', { name: 'Estimate.pdf', buffer: samplePdf() }, { name: 'leak.jpg', buffer: await samplePhoto() });
+  await pick(
+    page,
+    'Files',
+    { name: 'Estimate.pdf', buffer: samplePdf() },
+    { name: 'leak.jpg', buffer: await samplePhoto() },
+  );
   await button(page, 'From the glovebox').click();
   await page.getByRole('checkbox', { name: /Fluid change/ }).click();
   await expectAccessible(page, 'claim-glovebox');
@@ -50,7 +55,9 @@ test('a claim goes from a request, through an offline reply, to its bill', async
   await expect(shown(page, 'Queued')).toBeVisible();
   await expectAccessible(page, 'claim-reply-queued');
   await goOnline(page);
-  await expect(page.locator('[aria-current="step"]')).toContainText(/You.*Here they are.*1 photo.*Estimate.*Fluid change/);
+  await expect(page.locator('[aria-current="step"]')).toContainText(
+    /You.*Here they are.*1 photo.*Estimate.*Fluid change/,
+  );
   const { body: atDesk } = await admin.get(`/admin/claims/${claim.claimNumber}`);
   expect(atDesk).toMatchObject({ waitingOn: 'staff', events: { length: 3 }, files: { length: 3 } });
 

@@ -5,7 +5,12 @@ import { NOW } from './fixtures';
 /** A claim that has passed through these statuses after being submitted. Each may carry a note and other fields. */
 export function aClaim(changes: Partial<Claim> = {}, ...moves: [ClaimStatus, string?, object?][]): Claim {
   const at = NOW.toISOString();
-  const events = [['submitted'] as const, ...moves].map(([status, note = '', details]) => ({ status, at, note, ...details }));
+  const events = [['submitted'] as const, ...moves].map(([status, note = '', details]) => ({
+    status,
+    at,
+    note,
+    ...details,
+  }));
   return {
     id: 'cl1',
     assetId: 'a1',

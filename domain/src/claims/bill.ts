@@ -24,6 +24,10 @@ export function countedAmount({ status, approvedAmount, paidAmount }: Amounts): 
   return (status === 'approved' ? paidAmount || null : paidAmount) ?? approvedAmount;
 }
 
+/** All that the plan pays. Until the claim is paid, a part payment doesn't lower it. */
+export const billedAmount = (claim: Amounts): number | null =>
+  (claim.status === 'approved' ? claim.approvedAmount : null) ?? countedAmount(claim);
+
 /** The event that cut an approval to nothing, whose note is the reason. A new amount reinstates the approval. */
 export const withdrawalOf = (claim: Pick<ClaimRecord, 'events' | 'approvedAmount'>): ClaimEvent | undefined =>
   claim.approvedAmount === 0 ? claim.events.filter(({ kind }) => kind === 'withdrawal').at(-1) : undefined;
@@ -33,8 +37,7 @@ export function claimBill(claim: BilledClaim): ClaimBill | null {
   if (!wasApproved(claim) || withdrawalOf(claim)) return null;
   const { repairTotal = null, deductible = null, payee = null, benefits = [] } = claim;
   const isPaid = claim.status !== 'approved';
-  // Until the claim is paid, a part payment doesn't lower what the plan will pay.
-  const amount = isPaid ? countedAmount(claim) : (claim.approvedAmount ?? countedAmount(claim));
+  const amount = billedAmount(claim);
   const extras = benefits.filter(({ extra }) => extra);
   const planPays = amount === null ? null : addMoney(amount, -sumInUnit(extras, 'money'));
   const ownerPays = repairTotal === null || planPays === null ? null : addMoney(repairTotal, -planPays);

@@ -21,7 +21,11 @@ export const refusalOf = (claim: Pick<Claim, 'events' | 'approvedAmount'>): Clai
 
 /** Whether the owner's next message asks for a review: the claim was refused, and no second look has begun. */
 export const mayAskReview = (claim: Claim): boolean =>
-  isClaimOpen(claim) && !!refusalOf(claim) && !claim.followUp && !openRequestOf(claim) && !claim.events.some(({ kind }) => kind === 'review_request');
+  isClaimOpen(claim) &&
+  !!refusalOf(claim) &&
+  !claim.followUp &&
+  !openRequestOf(claim) &&
+  !claim.events.some(({ kind }) => kind === 'review_request');
 
 /** How many of a claim's events count as read. The owner's own submission does, and so does a long-closed claim. */
 export function readEventCount(

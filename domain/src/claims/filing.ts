@@ -57,7 +57,11 @@ export function overLimitSince(history: OdometerPoint[], limitKm: number): Day |
 export type ClaimTiming = 'in_time' | 'late' | 'too_late' | 'not_in_force';
 
 /** The last day on which a contract that has run out takes a claim, or null while it runs. */
-export function lateClaimDeadline({ endDate }: Pick<Contract, 'endDate'>, passedLimitOn: Day | null, today: Day): Day | null {
+export function lateClaimDeadline(
+  { endDate }: Pick<Contract, 'endDate'>,
+  passedLimitOn: Day | null,
+  today: Day,
+): Day | null {
   const endedOn = today > endDate ? endDate : null;
   const [ranOutOn] = [endedOn, passedLimitOn].filter((day) => day !== null).sort();
   return ranOutOn === undefined ? null : plusDays(ranOutOn, LATE_CLAIM_DAYS);

@@ -13,7 +13,13 @@ import {
 import { characterCount } from '../common/text';
 import { benefitUseSchema, benefitUsesSchema } from '../products/benefit-schemas';
 import { TRACKED_FIELDS } from './fields';
-import { MAX_CLAIM_PHOTOS, MAX_DESCRIPTION_LENGTH, MAX_MESSAGE_LENGTH, MAX_PHOTOS_AT_ONCE, MIN_DESCRIPTION_LENGTH } from './limits';
+import {
+  MAX_CLAIM_PHOTOS,
+  MAX_DESCRIPTION_LENGTH,
+  MAX_MESSAGE_LENGTH,
+  MAX_PHOTOS_AT_ONCE,
+  MIN_DESCRIPTION_LENGTH,
+} from './limits';
 
 export const CLAIM_STATUSES = ['submitted', 'in_review', 'approved', 'denied', 'paid', 'closed'] as const;
 export const PAYEES = ['shop', 'owner', 'lender'] as const;
@@ -89,7 +95,10 @@ export const claimUpdateSchema = z.strictObject({
   status: z.enum(CLAIM_STATUSES).nullish(),
   expectedStatus: z.enum(CLAIM_STATUSES).nullish().describe('Refuses the update unless the claim is still here.'),
   note: messageTextSchema.nullish(),
-  waitingOn: z.enum(CLAIM_PARTIES).nullish().describe('`owner` asks for a reply to the note. `staff` ends the request.'),
+  waitingOn: z
+    .enum(CLAIM_PARTIES)
+    .nullish()
+    .describe('`owner` asks for a reply to the note. `staff` ends the request.'),
   privateNote: messageTextSchema.nullish().describe('Only staff ever see it.'),
   approvedAmount: amountSchema.nullish().describe('All that the plan pays: after the deductible, with any benefits.'),
   paidAmount: amountSchema.nullish(),
@@ -171,7 +180,7 @@ export const claimSchema = z.object({
   repairTotal: z.number().nullish(),
   deductible: z.number().nullish(),
   payee: z.enum(PAYEES).nullish(),
-  benefits: z.array(claimBenefitSchema).optional().describe('What it counts against each benefit.'),
+  benefits: z.array(claimBenefitSchema).optional().describe('The part of its amount that each benefit took.'),
   waitingOn: z.enum(CLAIM_PARTIES).nullish().describe('Null once it is closed.'),
   followUpOf: z.string().nullish().describe('The number of the claim that this one follows.'),
   followUp: z.string().nullish().describe('The number of the claim that follows this one.'),

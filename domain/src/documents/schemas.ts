@@ -71,7 +71,9 @@ export function documentErrors(
 }
 
 export const serviceDateErrors = (serviceDate: Day | null | undefined, today: Day): FieldError[] =>
-  serviceDate && serviceDate > today ? [{ field: 'serviceDate', message: 'The service date can’t be in the future.' }] : [];
+  serviceDate && serviceDate > today
+    ? [{ field: 'serviceDate', message: 'The service date can’t be in the future.' }]
+    : [];
 
 type ServiceFields = Pick<AssetDocument, 'category' | 'serviceDate' | 'odometerKm'>;
 

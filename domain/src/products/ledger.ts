@@ -28,18 +28,16 @@ export interface ExceededCap extends Omit<BenefitCap, 'per'> {
   used: number;
 }
 
-/** A claim's uses, scaled down in proportion if they add up to more than the claim now does. */
+/** A claim's uses, cut to fit its amount. The largest is cut first, since that is usually the repair. */
 export function countedUses({ amount, uses }: Pick<LedgerEntry, 'amount' | 'uses'>): BenefitUse[] {
-  let typed = toMinorUnits(sumInUnit(uses, 'money'));
-  let left = amount === null ? typed : toMinorUnits(amount);
-  if (typed <= left) return uses;
-  return uses.map((use) => {
-    const cents = toMinorUnits(use.amount);
-    const share = cents === 0 ? 0 : Math.round(left * (cents / typed));
-    typed -= cents;
-    left -= share;
-    return { ...use, amount: fromMinorUnits(share) };
-  });
+  if (amount === null || sumInUnit(uses, 'money') <= amount) return uses;
+  const counted = uses.map((use) => ({ ...use }));
+  let left = amount;
+  for (const use of [...counted].sort((a, b) => a.amount - b.amount || (a.benefit < b.benefit ? -1 : 1))) {
+    use.amount = Math.min(use.amount, left);
+    left = addMoney(left, -use.amount);
+  }
+  return counted;
 }
 
 /** What a claim counts against a cap on the whole product. One that pays nothing and used nothing is no visit. */

@@ -153,7 +153,9 @@ test('a file that has gone from the phone needs attention', async () => {
 test('a photo that the server refuses is named, and the others go once it is removed', async () => {
   const { owner, asset, contract, phone, app, claims } = await ownerWithPhone();
   const claimId = (await fileClaim(owner, contract.id)).body.id;
-  const files = await app.keepFiles([await samplePhoto(), Buffer.from('Not a photo')].map((bytes) => phone.pick(bytes)));
+  const files = await app.keepFiles(
+    [await samplePhoto(), Buffer.from('Not a photo')].map((bytes) => phone.pick(bytes)),
+  );
   const id = await app.add({ kind: 'claim_photos', assetId: asset.id, claimId, files, documentIds: [] });
   await phone.settle();
   expect(app.entries()).toMatchObject([{ refusal: { code: 'unsupported_type', photoId: files[1]!.id } }]);

@@ -35,7 +35,10 @@ export function useUnreadEvents() {
       marks === undefined ? claim.events.length : Math.max(marks?.[claim.id] ?? 0, readEventCount(claim, today)),
     [marks, today],
   );
-  const hasUnread = useCallback((claim: Claim) => !claim.events.slice(eventsSeen(claim)).every(isFromOwner), [eventsSeen]);
+  const hasUnread = useCallback(
+    (claim: Claim) => !claim.events.slice(eventsSeen(claim)).every(isFromOwner),
+    [eventsSeen],
+  );
   const markSeen = useCallback(
     (claim: Claim) => void (hasUnread(claim) && save({ ...marks, [claim.id]: claim.events.length })),
     [hasUnread, save, marks],

@@ -53,7 +53,13 @@ export function useMessageForm(claim: Claim, draftId?: string) {
     const [photoIds, documentIds] = [kept, message.documents].map((list) => list.map((file) => file.id));
     const { error } = claimMessageSchema.safeParse({ text: message.text, photoIds, documentIds });
     if (error) form.setError('text', { message: error.issues[0]?.message });
-    else await queue.submitMessage({ ...place, ...message, asksReview: mayAskReview(claim), eventsSeen: claim.events.length });
+    else
+      await queue.submitMessage({
+        ...place,
+        ...message,
+        asksReview: mayAskReview(claim),
+        eventsSeen: claim.events.length,
+      });
     return !error;
   }
 

@@ -1,4 +1,11 @@
-import { type Claim, type ClaimChange, type ClaimReport, type ClaimStatus, countedAmount, withdrawalOf } from '@warranty-garage/domain';
+import {
+  type Claim,
+  type ClaimChange,
+  type ClaimReport,
+  type ClaimStatus,
+  countedAmount,
+  withdrawalOf,
+} from '@warranty-garage/domain';
 
 import { t } from '@/i18n';
 
@@ -17,7 +24,8 @@ export function changeText({ field, benefit, from, to }: ClaimChange, currency: 
   const words = t.claims.changes;
   function shown(value: ClaimChange['to']): string {
     if (value === null) return words.none;
-    if (typeof value === 'number') return field === 'odometerKm' ? format.distance(value) : format.money(value, currency);
+    if (typeof value === 'number')
+      return field === 'odometerKm' ? format.distance(value) : format.money(value, currency);
     return field === 'lossDate' ? format.day(value) : (field === 'payee' && words.payees[value]) || value;
   }
   return words.line(benefit ?? words.fields[field], shown(to), from === null ? null : shown(from));

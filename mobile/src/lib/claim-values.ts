@@ -1,10 +1,4 @@
-import {
-  claimErrors,
-  type ClaimFacts,
-  type ClaimReport,
-  type Day,
-  type DistanceUnit,
-} from '@warranty-garage/domain';
+import { claimErrors, type ClaimFacts, type ClaimReport, type Day, type DistanceUnit } from '@warranty-garage/domain';
 import { claimReportSchema } from '@warranty-garage/domain/schemas';
 
 import { shownOdometer, typedOdometerKm } from './odometer-field';

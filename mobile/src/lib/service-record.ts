@@ -6,4 +6,5 @@ import type { Format } from './format';
 export const serviceFacts = (
   { serviceDate, odometerKm = null }: Pick<AssetDocument, 'serviceDate' | 'odometerKm'>,
   format: Format,
-): string[] => [serviceDate ? format.day(serviceDate) : [], odometerKm === null ? [] : format.distance(odometerKm)].flat();
+): string[] =>
+  [serviceDate ? format.day(serviceDate) : [], odometerKm === null ? [] : format.distance(odometerKm)].flat();

@@ -45,7 +45,11 @@ export interface ClaimTables {
   /** `eventsRead` is how many of the claim's events its owner has read. */
   claims: ClaimRow & { eventsRead: Generated<number> };
   /** `details` holds the event's other fields, as JSON. */
-  claimEvents: Pick<ClaimEvent, 'status' | 'at' | 'note'> & { claimId: string; position: number; details: string | null };
+  claimEvents: Pick<ClaimEvent, 'status' | 'at' | 'note'> & {
+    claimId: string;
+    position: number;
+    details: string | null;
+  };
   benefitUses: {
     claimId: string;
     benefit: string;

@@ -107,15 +107,13 @@ export const claimsDeskRoutes: Router = (api, ctx) => {
     {
       schema: {
         tags,
-        summary:
-          'Move a claim, or add a message, a request, a private note, amounts, benefits or a correction',
+        summary: 'Move a claim, or add a message, a request, a private note, amounts, benefits or a correction',
         params: claimNumberParams,
         body: claimUpdateSchema,
         response: { 200: claimDetailsSchema },
       },
     },
-    async ({ adminName, params, body }) =>
-      claimDetails(ctx, await updateClaim(ctx, adminName, params.number, body)),
+    async ({ adminName, params, body }) => claimDetails(ctx, await updateClaim(ctx, adminName, params.number, body)),
   );
 
   api.post(

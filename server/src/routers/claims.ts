@@ -1,4 +1,10 @@
-import { claimAdditionsSchema, claimInputSchema, claimMessageSchema, claimReadSchema, claimSchema } from '@warranty-garage/domain/schemas';
+import {
+  claimAdditionsSchema,
+  claimInputSchema,
+  claimMessageSchema,
+  claimReadSchema,
+  claimSchema,
+} from '@warranty-garage/domain/schemas';
 import * as z from 'zod';
 
 import type { Router } from '../core/module';

@@ -11,7 +11,12 @@ import { countedUses, exceededCaps, ledgerTotals } from '../ledger';
 
 const cap = (limit: number, per = 'term', unit = 'money') => ({ unit, limit, per });
 const use = (benefit: string, amount: number, days = 0) => ({ benefit, amount, days, visits: 1 });
-const entry = (claimId: string, amount: number | null, uses: any[] = [], lossDate = TODAY) => ({ claimId, lossDate, amount, uses });
+const entry = (claimId: string, amount: number | null, uses: any[] = [], lossDate = TODAY) => ({
+  claimId,
+  lossDate,
+  amount,
+  uses,
+});
 const cents = (amounts: number[]) => amounts.reduce((sum, amount) => sum + Math.round(amount * 100), 0);
 
 describe('the ledger', () => {
@@ -30,7 +35,9 @@ describe('the ledger', () => {
     const caps = [cap(800, 'year'), cap(1500), cap(4, 'term', 'visits')];
     const contract = aContract({}, { benefits: [{ name: 'Allowance', limitsAll: true, caps }] });
     const days = ['2026-03-16', '2026-03-17', TODAY];
-    const changes = fc.array(fc.tuple(fc.nat(6), fc.oneof(fc.constant(0), fc.nat(90_000)), fc.nat(2)), { maxLength: 25 });
+    const changes = fc.array(fc.tuple(fc.nat(6), fc.oneof(fc.constant(0), fc.nat(90_000)), fc.nat(2)), {
+      maxLength: 25,
+    });
     fc.assert(
       fc.property(changes, (steps) => {
         let model = new Map<number, { amount: number; day: number }>();
@@ -41,7 +48,8 @@ describe('the ledger', () => {
 
         for (const [id, amount, day] of steps) {
           const after = new Map(model).set(id, { amount, day });
-          const fits = sum(after, day ? [1, 2] : [0]) <= 80_000 && sum(after, [0, 1, 2]) <= 150_000 && visits(after) <= 4;
+          const fits =
+            sum(after, day ? [1, 2] : [0]) <= 80_000 && sum(after, [0, 1, 2]) <= 150_000 && visits(after) <= 4;
           expect(exceededCaps(contract, ledger(), entry(`${id}`, amount / 100, [], days[day])).length === 0).toBe(fits);
           if (fits) model = after;
         }
@@ -76,7 +84,10 @@ describe('a renamed benefit', () => {
   it('is followed through several revisions, even when the order changes', () => {
     const second = revision({ ...towing, name: 'Tow' }, { ...rental, name: 'Loaner' });
     const third = revision({ ...towing, name: 'Tow' }, { name: 'Transport', caps: [cap(900)] });
-    expect(['Rental', 'towing'].map(benefitRenamer([revision(rental, towing), second, third]))).toEqual(['Transport', 'Tow']);
+    expect(['Rental', 'towing'].map(benefitRenamer([revision(rental, towing), second, third]))).toEqual([
+      'Transport',
+      'Tow',
+    ]);
   });
 
   it.each([
@@ -119,7 +130,12 @@ describe('"Is it covered?"', () => {
 });
 
 describe('the bill', () => {
-  const approved: any = { status: 'approved', events: [{ status: 'approved' }], approvedAmount: 1015, paidAmount: null };
+  const approved: any = {
+    status: 'approved',
+    events: [{ status: 'approved' }],
+    approvedAmount: 1015,
+    paidAmount: null,
+  };
   const benefits = [{ ...use('Rental car', 105), extra: true }, use('Engine', 910)];
 
   it.each([

@@ -42,7 +42,9 @@ function claimsSummary(claims: Claim[]): string {
   if (claims.length === 0) return words.noClaims;
   const open = claims.filter(isClaimOpen);
   const [newest] = open;
-  return newest ? words.openClaims(open.length, t.claims.statuses[shownStatus(newest)]) : words.closedClaims(claims.length);
+  return newest
+    ? words.openClaims(open.length, t.claims.statuses[shownStatus(newest)])
+    : words.closedClaims(claims.length);
 }
 
 /** A summary is left out until its list has loaded, so a row never says "none" of what it hasn't seen. */

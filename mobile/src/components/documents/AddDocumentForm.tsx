@@ -85,7 +85,10 @@ export function AddDocumentForm({ asset, category, refused }: Props) {
 
   async function save({ file: chosen, odometer, ...fields }: CheckedDocument) {
     const files = chosen === null ? [] : 'uri' in chosen ? await queue.keepFiles([chosen]) : [chosen];
-    await queue.add({ kind: 'document', assetId: asset.id, ...fields, odometerKm: typedOdometerKm(odometer, unit), files }, itemId);
+    await queue.add(
+      { kind: 'document', assetId: asset.id, ...fields, odometerKm: typedOdometerKm(odometer, unit), files },
+      itemId,
+    );
     if (!online) showToast(words.queued);
     goBack('/glovebox');
   }

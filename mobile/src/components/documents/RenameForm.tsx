@@ -23,7 +23,12 @@ export function RenameForm({ document, onDone }: { document: AssetDocument; onDo
   const { title, serviceDate = null, odometerKm = null } = document;
   const form = useForm({
     resolver: zodResolver(documentEditSchema),
-    defaultValues: { title, category: asCategory(document.category), serviceDate, odometer: shownOdometer(odometerKm, unit) },
+    defaultValues: {
+      title,
+      category: asCategory(document.category),
+      serviceDate,
+      odometer: shownOdometer(odometerKm, unit),
+    },
   });
   const { errors, isSubmitting } = form.formState;
   const isServiceRecord = useWatch({ control: form.control, name: 'category' }) === 'service_record';

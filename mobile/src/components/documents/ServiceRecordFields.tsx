@@ -10,8 +10,17 @@ import type { TypedService } from './document-form';
 
 const words = t.documents.form;
 
-export function ServiceRecordFields<Values extends TypedService>({ control }: { control: Control<Values, unknown, FieldValues> }) {
-  const field = (name: keyof TypedService) => ({ control, name: name as FieldPath<Values>, label: words[name], optional: true });
+export function ServiceRecordFields<Values extends TypedService>({
+  control,
+}: {
+  control: Control<Values, unknown, FieldValues>;
+}) {
+  const field = (name: keyof TypedService) => ({
+    control,
+    name: name as FieldPath<Values>,
+    label: words[name],
+    optional: true,
+  });
   return (
     <>
       <DateField {...field('serviceDate')} max={useToday()} />

@@ -47,7 +47,9 @@ export const isLink = ({ category, source }: Pick<TypedDocument, 'category' | 's
 
 /** Only the chosen source is checked and sent. What was typed for the other stays on the form. */
 export const documentFormSchema = z
-  .transform((typed: TypedDocument): unknown => withoutHiddenService(isLink(typed) ? { ...typed, file: null } : { ...typed, url: null }))
+  .transform((typed: TypedDocument): unknown =>
+    withoutHiddenService(isLink(typed) ? { ...typed, file: null } : { ...typed, url: null }),
+  )
   .pipe(
     documentDetailsSchema
       .extend({
@@ -64,7 +66,9 @@ export const documentFormSchema = z
   );
 
 export const documentEditSchema = z
-  .transform((typed: TypedService & { title: string; category?: GloveboxCategory }): unknown => withoutHiddenService(typed))
+  .transform((typed: TypedService & { title: string; category?: GloveboxCategory }): unknown =>
+    withoutHiddenService(typed),
+  )
   .pipe(documentDetailsSchema);
 
 export type CheckedDocument = z.output<typeof documentFormSchema>;

@@ -14,7 +14,10 @@ const PhotoGrid = lazy(async () => {
 /** Thumbnails of an unsent item's photos, and the names of its other files. */
 export function QueuedFiles({ files, documents = [] }: { files: QueuedFile[]; documents?: Message['documents'] }) {
   const photos = files.filter(({ mimeType }) => isPhoto(mimeType));
-  const names = [...files.filter((file) => !photos.includes(file)).map(({ name }) => name), ...documents.map(({ title }) => title)];
+  const names = [
+    ...files.filter((file) => !photos.includes(file)).map(({ name }) => name),
+    ...documents.map(({ title }) => title),
+  ];
   return (
     <>
       {photos.length > 0 && (

@@ -27,9 +27,11 @@ export function SendChangesButton({ entry }: { entry: EntryOf<'claim'> }) {
   const { assetId, contractId, id: claimId } = claim;
   const text = lines.length > 0 ? [t.claims.message.corrections, ...lines].join('\n') : '';
   const send = () =>
-    queue.add({ kind: 'claim_message', assetId, contractId, claimId, text, files, documents: [], eventsSeen: 0 }, entry.id).then(
-      () => showToast(t.queue.changesQueued(claim.claimNumber)),
-      (error: unknown) => showToast(errorMessage(error), 'bad'),
-    );
+    queue
+      .add({ kind: 'claim_message', assetId, contractId, claimId, text, files, documents: [], eventsSeen: 0 }, entry.id)
+      .then(
+        () => showToast(t.queue.changesQueued(claim.claimNumber)),
+        (error: unknown) => showToast(errorMessage(error), 'bad'),
+      );
   return <Button compact label={t.queue.sendChanges} onPress={send} />;
 }

@@ -31,7 +31,10 @@ export function describeEntry(entry: QueueEntry, format: Format): EntryWords {
     case 'claim_photos': {
       if (entry.documentTitle) return { title: entry.documentTitle, icon: 'attach' };
       const photos = entry.files.filter(({ mimeType }) => isPhoto(mimeType)).length;
-      return { title: t.queue.additions(photos, entry.files.length - photos + entry.documentIds.length), icon: 'photos' };
+      return {
+        title: t.queue.additions(photos, entry.files.length - photos + entry.documentIds.length),
+        icon: 'photos',
+      };
     }
     case 'claim_message':
       return { title: t.queue.message, icon: 'message' };

@@ -41,7 +41,11 @@ export const garage = {
     ending: (name: string) => `${name} ends soon`,
     claimNews: (claimNumber: string) => `News on claim ${claimNumber}`,
     claimWaiting: (claimNumber: string) => `Reply on claim ${claimNumber}`,
-    unsent: { claim: 'Claim waiting to be sent', claim_photos: 'Claim photos waiting to be sent', claim_message: 'Message waiting to be sent' },
+    unsent: {
+      claim: 'Claim waiting to be sent',
+      claim_photos: 'Claim photos waiting to be sent',
+      claim_message: 'Message waiting to be sent',
+    },
     refused: {
       claim: 'Claim not sent',
       claim_photos: 'Claim photos not sent',

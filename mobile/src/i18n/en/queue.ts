@@ -31,8 +31,7 @@ export const queue = {
     claim_message: 'Its claim is no longer in your garage.',
   } as Partial<Record<string, string>>,
   assetGone: 'Its asset is no longer in your garage.',
-  claimAlreadyReceived:
-    'This claim arrived before you changed it. Send any changes as a message, or discard them.',
+  claimAlreadyReceived: 'This claim arrived before you changed it. Send any changes as a message, or discard them.',
   sendChanges: 'Send as a message',
   changesQueued: (claimNumber: string) => `Your changes will go as a message on ${claimNumber}.`,
   linkContract: 'Link contract',

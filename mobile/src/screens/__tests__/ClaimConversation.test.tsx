@@ -33,13 +33,16 @@ describe('the bill', () => {
   });
 });
 
-test.each([[[]], [[['paid']]]])('a withdrawn approval shows its reason and old amount, and no payment (%j)', async (later) => {
-  const withdrawal = { kind: 'withdrawal', changes: [{ field: 'approvedAmount', from: 1840, to: 0 }] };
-  const moves: any = [['in_review'], ['approved'], ['approved', 'A mistake.', withdrawal], ...later];
-  await open('/claims/cl1', aClaim({ approvedAmount: 0, paidAmount: 0, authorizationNumber: 'A-1' }, ...moves));
-  await expectTexts('Why the approval was withdrawn', 'Approved: was $1,840, now $0');
-  expect(screen.queryByText(/^Paid$|gone out|Payment follows|A-1/)).toBeNull();
-});
+test.each([[[]], [[['paid']]]])(
+  'a withdrawn approval shows its reason and old amount, and no payment (%j)',
+  async (later) => {
+    const withdrawal = { kind: 'withdrawal', changes: [{ field: 'approvedAmount', from: 1840, to: 0 }] };
+    const moves: any = [['in_review'], ['approved'], ['approved', 'A mistake.', withdrawal], ...later];
+    await open('/claims/cl1', aClaim({ approvedAmount: 0, paidAmount: 0, authorizationNumber: 'A-1' }, ...moves));
+    await expectTexts('Why the approval was withdrawn', 'Approved: was $1,840, now $0');
+    expect(screen.queryByText(/^Paid$|gone out|Payment follows|A-1/)).toBeNull();
+  },
+);
 
 test('a request shows in the Garage until a reply is queued, whose draft outlives the app', async () => {
   const claim = aClaim({ waitingOn: 'owner', eventsRead: 2 }, ['in_review', 'Which shop?', { asksOwner: true }]);

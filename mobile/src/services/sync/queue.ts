@@ -2,7 +2,16 @@ import { PHOTOS_MISSING } from '@warranty-garage/domain';
 
 import { draftOperations } from './drafts';
 import type { OnAcknowledged, QueuePorts } from './ports';
-import { draftOf, isBlankMessage, isItem, isSendable, type NewItem, type QueueItem, type QueueRecord, type RecordOf } from './records';
+import {
+  draftOf,
+  isBlankMessage,
+  isItem,
+  isSendable,
+  type NewItem,
+  type QueueItem,
+  type QueueRecord,
+  type RecordOf,
+} from './records';
 import { createSender } from './sender';
 import { createStore } from './store';
 

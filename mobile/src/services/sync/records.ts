@@ -66,7 +66,14 @@ export type NewItem = ForAsset &
     | { kind: 'claim'; contractId: string; report: Report }
     | (ForClaim & { kind: 'claim_photos'; documentIds: string[]; documentTitle?: string })
     | (ForClaim & Message & { kind: 'claim_message'; contractId: string; asksReview?: boolean })
-    | { kind: 'document'; title: string; category: GloveboxCategory; url: string | null; serviceDate?: string | null; odometerKm?: number | null }
+    | {
+        kind: 'document';
+        title: string;
+        category: GloveboxCategory;
+        url: string | null;
+        serviceDate?: string | null;
+        odometerKm?: number | null;
+      }
     | { kind: 'odometer'; odometerKm: number }
   );
 
@@ -100,7 +107,11 @@ export function draftOf(record: QueueRecord | undefined): ClaimDraft | undefined
 
 /** A message that was begun and then emptied. No screen lists it. */
 export const isBlankMessage = (record: QueueRecord): boolean =>
-  record.kind === 'draft' && !!record.claimId && !record.typed.text && !record.typed.documents?.length && record.files.length === 0;
+  record.kind === 'draft' &&
+  !!record.claimId &&
+  !record.typed.text &&
+  !record.typed.documents?.length &&
+  record.files.length === 0;
 
 /** Every file that must stay on disk for a record. */
 export function fileIdsOf(record: QueueRecord | undefined): string[] {

@@ -40,7 +40,8 @@ const wasEdited = (item: QueueItem, current: QueueItem) => !!current.edit || cur
 
 /** A claim's messages go one at a time, so that they arrive in the order written. */
 const isNextInLine = (item: QueueItem, _at: number, items: QueueItem[]) =>
-  item.kind !== 'claim_message' || item === items.find((each) => each.kind === item.kind && each.claimId === item.claimId);
+  item.kind !== 'claim_message' ||
+  item === items.find((each) => each.kind === item.kind && each.claimId === item.claimId);
 
 /** Decides when each item is tried. Nothing that it holds needs to outlive the app. */
 export function createSender(

@@ -63,7 +63,9 @@ export function createStore({ records, files, now, newId }: QueuePorts, onChange
   /** Removes day-old receipts, blank messages and files that no record names. A newer one may be another tab's. */
   async function tidy(): Promise<void> {
     const isOld = (time: number) => time < now() - DAY_MS;
-    const stale = [...known.values()].filter((record) => (record.kind === 'receipt' || isBlankMessage(record)) && isOld(Date.parse(record.savedAt)));
+    const stale = [...known.values()].filter(
+      (record) => (record.kind === 'receipt' || isBlankMessage(record)) && isOld(Date.parse(record.savedAt)),
+    );
     for (const { id } of stale) await change(id, () => undefined);
     const stored = await files.list();
     const named = new Set([...known.values()].flatMap(fileIdsOf));

@@ -11,7 +11,8 @@ export async function up(db: Kysely<unknown>): Promise<void> {
 
   const claims = schema.alterTable('claims');
   for (const name of ['repairTotalMinor', 'deductibleMinor']) await claims.addColumn(name, 'integer').execute();
-  for (const name of ['payee', 'followUpOf', 'followUp', 'firstSubmittedAt']) await claims.addColumn(name, 'text').execute();
+  for (const name of ['payee', 'followUpOf', 'followUp', 'firstSubmittedAt'])
+    await claims.addColumn(name, 'text').execute();
   await claims.addColumn('waitingOnOwner', 'integer', (column) => column.notNull().defaultTo(0)).execute();
   await schema.alterTable('claimEvents').addColumn('details', 'text').execute();
 

@@ -103,7 +103,15 @@ describe('the desk', () => {
     const bill = ['--deductible', '100', '--payee', 'shop', '--benefit', 'Towing=85', '--amount', '995'];
     expect((await desk('approve', ...bill, '--repair-total', '1009')).stderr).toContain('more than the repair’s total');
     await desk('approve', ...bill, '--repair-total', '1460');
-    expect(await seen()).toMatchObject({ repairTotal: 1460, deductible: 100, payee: 'shop', benefits: [{ extra: true }] });
+    expect((await desk('update', '--paid', '50')).stdout).toContain(
+      'the plan pays 910.00 USD and the owner 550.00 USD',
+    );
+    expect(await seen()).toMatchObject({
+      repairTotal: 1460,
+      deductible: 100,
+      payee: 'shop',
+      benefits: [{ extra: true }],
+    });
   });
 
   test('a withdrawn approval frees its benefits, and closes with nothing paid', async () => {
@@ -148,6 +156,10 @@ test('claims phoned in before linking show once linked, but not an earlier holde
   const buyers = await phoneIn();
 
   const buyer = await server.newOwner();
-  await buyer.post('/contracts/link', { assetId: (await addAsset(buyer)).id, contractNumber: 'C-1', lastName: 'Muñoz' });
+  await buyer.post('/contracts/link', {
+    assetId: (await addAsset(buyer)).id,
+    contractNumber: 'C-1',
+    lastName: 'Muñoz',
+  });
   expect((await buyer.get('/claims')).body).toMatchObject([{ claimNumber: buyers }]);
 });

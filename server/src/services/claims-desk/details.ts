@@ -44,7 +44,9 @@ export async function claimDetails(ctx: Context, claimNumber: string): Promise<C
   return {
     ...claim,
     balances: capBalances({ ...terms, ...ledgerTotals(terms.startDate, entries) }, claim.lossDate),
-    privateNotes: trail.flatMap(({ at, actor, details: { privateNote: text } }) => (text ? { at, actor, text: text as string } : [])),
+    privateNotes: trail.flatMap(({ at, actor, details: { privateNote: text } }) =>
+      text ? { at, actor, text: text as string } : [],
+    ),
     files: files.map(({ id, fileName, mimeType, sizeBytes }) => ({ id, fileName, mimeType, sizeBytes })),
   };
 }

@@ -1,5 +1,11 @@
 import { type ClaimRecord, DAY_MS, isFromOwner } from '@warranty-garage/domain';
-import { CLAIM_PARTIES, CLAIM_STATUSES, claimRecordSchema, contractKey, requiredText } from '@warranty-garage/domain/schemas';
+import {
+  CLAIM_PARTIES,
+  CLAIM_STATUSES,
+  claimRecordSchema,
+  contractKey,
+  requiredText,
+} from '@warranty-garage/domain/schemas';
 import { sql } from 'kysely';
 import * as z from 'zod';
 

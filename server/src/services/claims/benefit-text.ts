@@ -22,6 +22,10 @@ export function parseBenefitUse(typed: string, readAmount: (text: string) => num
 }
 
 export function formatBenefitUse({ benefit, amount, days, visits, tires }: BenefitUse): string {
-  const counts = [days ? `${days}days` : [], visits === 1 ? [] : `${visits}visits`, tires === undefined ? [] : `${tires}tires`];
+  const counts = [
+    days ? `${days}days` : [],
+    visits === 1 ? [] : `${visits}visits`,
+    tires === undefined ? [] : `${tires}tires`,
+  ];
   return `${benefit}=${[amount.toFixed(2), ...counts.flat()].join('/')}`;
 }

@@ -1,11 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import {
-  type Claim,
-  type ClaimAdditions,
-  MAX_CLAIM_PHOTOS,
-  PHOTOS_MISSING,
-} from '@warranty-garage/domain';
+import { type Claim, type ClaimAdditions, MAX_CLAIM_PHOTOS, PHOTOS_MISSING } from '@warranty-garage/domain';
 
 import type { Context } from '../../core/context';
 import { conflict, invalid, Problem } from '../../core/problems';
@@ -83,7 +78,10 @@ export async function attachFiles(
   for (const [at, { copiedFrom, row }] of needed.entries()) {
     const position = nextPosition + photoIds.length + at;
     await trx.insertInto('documents').values(row).execute();
-    await trx.insertInto('claimFiles').values({ claimId: claim.id, position, documentId: row.id, copiedFrom }).execute();
+    await trx
+      .insertInto('claimFiles')
+      .values({ claimId: claim.id, position, documentId: row.id, copiedFrom })
+      .execute();
   }
   return [...presentIds, ...photoIds, ...needed.map(({ row }) => row.id)];
 }

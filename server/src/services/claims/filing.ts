@@ -70,7 +70,12 @@ async function admit(ctx: Context, contract: ContractRow, holder: Holder | undef
   };
 }
 
-export async function insertClaim(trx: Db, now: Date, claim: NewClaim, note = ''): Promise<{ id: string; claimNumber: string }> {
+export async function insertClaim(
+  trx: Db,
+  now: Date,
+  claim: NewClaim,
+  note = '',
+): Promise<{ id: string; claimNumber: string }> {
   const { last } = await trx
     .updateTable('claimCounter')
     .set((eb) => ({ last: eb('last', '+', 1) }))
@@ -80,12 +85,17 @@ export async function insertClaim(trx: Db, now: Date, claim: NewClaim, note = ''
   const at = now.toISOString();
   await trx
     .insertInto('claims')
-    .values({ ...claim, ...ids, facility: claim.facility ?? '', status: 'submitted', waitingOnOwner: 0, submittedAt: at, updatedAt: at })
+    .values({
+      ...claim,
+      ...ids,
+      facility: claim.facility ?? '',
+      status: 'submitted',
+      waitingOnOwner: 0,
+      submittedAt: at,
+      updatedAt: at,
+    })
     .execute();
-  await trx
-    .insertInto('claimEvents')
-    .values({ claimId: ids.id, position: 0, status: 'submitted', at, note })
-    .execute();
+  await trx.insertInto('claimEvents').values({ claimId: ids.id, position: 0, status: 'submitted', at, note }).execute();
   return ids;
 }
 

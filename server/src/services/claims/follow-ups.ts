@@ -20,7 +20,10 @@ async function copyClaimFiles(trx: Db, fromClaimId: string, claimId: string): Pr
     .execute();
   for (const { position, copiedFrom, ...document } of files) {
     const documentId = randomUUID();
-    await trx.insertInto('documents').values({ ...document, id: documentId }).execute();
+    await trx
+      .insertInto('documents')
+      .values({ ...document, id: documentId })
+      .execute();
     await trx.insertInto('claimFiles').values({ claimId, position, documentId, copiedFrom }).execute();
   }
 }
@@ -33,7 +36,8 @@ export function openFollowUp(ctx: Context, actor: string, number: string, note: 
   return ctx.db.transaction().execute(async (trx) => {
     const earlier = await lockClaim(trx, number);
     const { id, claimNumber: followUpOf, status, lossDate, odometerKm, description, facility } = earlier;
-    if (earlier.followUp) throw conflict('follow_up_exists', `${followUpOf} already has a follow-up, ${earlier.followUp}.`);
+    if (earlier.followUp)
+      throw conflict('follow_up_exists', `${followUpOf} already has a follow-up, ${earlier.followUp}.`);
     if (!denialOf(earlier) && !wasApproved(earlier)) {
       throw conflict('claim_undecided', `${followUpOf} is ${status}. Only a decided claim can have a follow-up.`);
     }
@@ -43,9 +47,18 @@ export function openFollowUp(ctx: Context, actor: string, number: string, note: 
     const origin = { contractId, userId, assetId, holderName, source, late };
     const link = { followUpOf, firstSubmittedAt: row.firstSubmittedAt ?? row.submittedAt };
     const now = ctx.now();
-    const opened = await insertClaim(trx, now, { ...origin, ...link, lossDate, odometerKm, description, facility }, note);
+    const opened = await insertClaim(
+      trx,
+      now,
+      { ...origin, ...link, lossDate, odometerKm, description, facility },
+      note,
+    );
     await copyClaimFiles(trx, id, opened.id);
-    await trx.updateTable('claims').set({ followUp: opened.claimNumber, waitingOnOwner: 0 }).where('id', '=', id).execute();
+    await trx
+      .updateTable('claims')
+      .set({ followUp: opened.claimNumber, waitingOnOwner: 0 })
+      .where('id', '=', id)
+      .execute();
     await appendEvents(trx, earlier, [{ status, at: now.toISOString(), note: '', kind: 'follow_up' }]);
 
     const details = { contractNumber: earlier.contractNumber, followUpOf };

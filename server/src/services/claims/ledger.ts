@@ -121,7 +121,10 @@ export async function readLedgers(db: Db, contractIds: string[]): Promise<Map<st
   return new Map(
     contracts.map(({ productKind, ...contract }) => {
       const { id } = contract;
-      return [id, { contract, productKind, terms: termsById.get(id) as BenefitTerms, entries: entriesById.get(id) ?? [] }];
+      return [
+        id,
+        { contract, productKind, terms: termsById.get(id) as BenefitTerms, entries: entriesById.get(id) ?? [] },
+      ];
     }),
   );
 }
@@ -130,9 +133,17 @@ export async function readLedgers(db: Db, contractIds: string[]): Promise<Map<st
 export async function lockLedgers(trx: Db, contractIds: string[]): Promise<Map<string, ContractLedger>> {
   if (contractIds.length === 0) return new Map();
   // The order in which publishing locks them, so that two batches can't deadlock on PostgreSQL.
-  const contracts = await trx.selectFrom('contracts').select(['id', 'numberKey']).where('id', 'in', contractIds).execute();
+  const contracts = await trx
+    .selectFrom('contracts')
+    .select(['id', 'numberKey'])
+    .where('id', 'in', contractIds)
+    .execute();
   for (const { id } of contracts.sort((a, b) => (a.numberKey < b.numberKey ? -1 : 1))) {
-    await trx.updateTable('contracts').set((eb) => ({ version: eb.ref('version') })).where('id', '=', id).execute();
+    await trx
+      .updateTable('contracts')
+      .set((eb) => ({ version: eb.ref('version') }))
+      .where('id', '=', id)
+      .execute();
   }
   return readLedgers(trx, contractIds);
 }

@@ -1,4 +1,15 @@
-import { type BenefitUse, type ClaimBenefit, type ClaimEvent, type ClaimRecord, countedAmount, countedUses, fromMinorUnits, isPhoto, type LedgerEntry, type ProductKind } from '@warranty-garage/domain';
+import {
+  type BenefitUse,
+  type ClaimBenefit,
+  type ClaimEvent,
+  type ClaimRecord,
+  billedAmount,
+  countedUses,
+  fromMinorUnits,
+  isPhoto,
+  type LedgerEntry,
+  type ProductKind,
+} from '@warranty-garage/domain';
 import { groupBy } from '@warranty-garage/domain/common/group-by';
 import { isExtraBenefit } from '@warranty-garage/domain/products/extra-benefits';
 import type { ExpressionBuilder, InferResult } from 'kysely';
@@ -93,7 +104,10 @@ export const toBenefitUse = ({ benefit, amountMinor, days, visits, tires }: Tabl
   ...(tires !== null && { tires }),
 });
 
-export const toClaimBenefits = (entry: Pick<LedgerEntry, 'amount' | 'uses'>, kind: ProductKind | null): ClaimBenefit[] =>
+export const toClaimBenefits = (
+  entry: Pick<LedgerEntry, 'amount' | 'uses'>,
+  kind: ProductKind | null,
+): ClaimBenefit[] =>
   countedUses(entry).map((use) => (isExtraBenefit(use.benefit, kind) ? { ...use, extra: true } : use));
 
 interface ClaimParts {
@@ -119,7 +133,7 @@ export function assembleClaims(rows: ClaimWithContract[], { events, files, uses 
     record.photoIds = record.photos.map(({ id }) => id);
     const used = usesByClaim.get(record.id);
     const kind = used?.[0]?.kind ?? null;
-    if (used) record.benefits = toClaimBenefits({ amount: countedAmount(record), uses: used.map(toBenefitUse) }, kind);
+    if (used) record.benefits = toClaimBenefits({ amount: billedAmount(record), uses: used.map(toBenefitUse) }, kind);
   }
   return records;
 }
@@ -145,11 +159,7 @@ export async function claimByNumber(db: Db, claimNumber: string): Promise<ClaimR
 
 /** Holds the claim until the transaction ends, so that whoever changes it next sees this change. */
 export async function lockClaim(trx: Db, claimNumber: string): Promise<ClaimRecord> {
-  await trx
-    .updateTable('claims')
-    .set({ changeSeq: null })
-    .where(hasNumber(claimNumber))
-    .execute();
+  await trx.updateTable('claims').set({ changeSeq: null }).where(hasNumber(claimNumber)).execute();
   return claimByNumber(trx, claimNumber);
 }
 

@@ -1,6 +1,7 @@
 import {
   applyUpdate,
   benefitUseErrors,
+  billedAmount,
   billErrors,
   claimChanges,
   claimErrors,
@@ -58,7 +59,12 @@ function stepsOf(
 }
 
 /** A corrected date or odometer must be within the term, unless the claim is denied, perhaps for that reason. */
-function correctionErrors(next: ClaimRecord, update: ClaimUpdate, { contract }: ContractLedger, now: Date): FieldError[] {
+function correctionErrors(
+  next: ClaimRecord,
+  update: ClaimUpdate,
+  { contract }: ContractLedger,
+  now: Date,
+): FieldError[] {
   const today = latestDayAnywhere(now);
   const term = denialOf(next) ? { startDate: next.lossDate, endDate: today, maxOdometerKm: null } : contract;
   const corrected = (['lossDate', 'odometerKm'] as const).filter((field) => (update[field] ?? null) !== null);
@@ -76,7 +82,7 @@ function ledgerEntry(next: ClaimRecord, update: ClaimUpdate, { terms, entries }:
   const recorded = entries.find(({ claimId }) => claimId === next.id)?.uses ?? [];
   const uses = update.benefits?.map((use) => matchUse(terms, use) ?? use) ?? recorded;
   const entry = { claimId: next.id, lossDate: next.lossDate, amount: countedAmount(next), uses };
-  if (update.benefits) refuseIfAny(benefitUseErrors(terms, entry));
+  if (update.benefits) refuseIfAny(benefitUseErrors(terms, { ...entry, amount: billedAmount(next) }));
   const exceeded = update.overLimit ? [] : exceededCaps(terms, entries, entry);
   if (exceeded.length === 0) return entry;
   const excesses = exceeded.map((cap) => describeExcess(cap, next.currency));
@@ -92,7 +98,7 @@ export function planUpdate(claim: ClaimRecord, given: ClaimUpdate, ledger: Contr
   const next = { ...applyUpdate(claim, update), events: [...claim.events, ...steps] };
   refuseIfAny(correctionErrors(next, update, ledger, now));
   const entry = wasApproved(next) ? ledgerEntry(next, update, ledger) : undefined;
-  if (entry) next.benefits = toClaimBenefits(entry, ledger.productKind);
+  if (entry) next.benefits = toClaimBenefits({ ...entry, amount: billedAmount(next) }, ledger.productKind);
   const withdrawn = isWithdrawal(claim, update);
   if (!withdrawn) refuseIfAny(billErrors(next));
 

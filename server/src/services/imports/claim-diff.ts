@@ -17,7 +17,14 @@ import { formatBenefitUse } from '../claims/benefit-text';
 import { fitsCurrency } from './cells/units';
 import type { ClaimRowChange } from './checking/claim-rows';
 
-const RECORDED_FIELDS = ['approvedAmount', 'paidAmount', 'repairTotal', 'deductible', 'payee', 'authorizationNumber'] as const;
+const RECORDED_FIELDS = [
+  'approvedAmount',
+  'paidAmount',
+  'repairTotal',
+  'deductible',
+  'payee',
+  'authorizationNumber',
+] as const;
 
 const usesKey = (uses: BenefitUse[]) =>
   uses
@@ -25,7 +32,7 @@ const usesKey = (uses: BenefitUse[]) =>
     .sort()
     .join();
 
-/** Whether a row's uses are the claim's, or were before a lower payment scaled them down. */
+/** Whether a row's uses are the claim's, or were before a lower payment cut them. */
 function hasUses(claim: ClaimRecord, { benefits, approvedAmount, paidAmount }: ClaimUpdate): boolean {
   const uses = benefits ?? [];
   const amount = paidAmount || approvedAmount || countedAmount(claim);
@@ -85,7 +92,10 @@ export function undoneFields(
   const stored = { ...claim, benefits: claim.benefits?.map(formatBenefitUse).join('; ') || null };
   const comparable = (value: unknown) => (Array.isArray(value) ? usesKey(value as BenefitUse[]) : value);
   const wasReplaced = (field: keyof ClaimUpdate) =>
-    trail.some(({ target, details }) => target === claim.claimNumber && comparable(details[field]) === comparable(changes[field]));
+    trail.some(
+      ({ target, details }) =>
+        target === claim.claimNumber && comparable(details[field]) === comparable(changes[field]),
+    );
   return ([...RECORDED_FIELDS, 'benefits', 'externalNumber'] as const)
     .filter((field) => field in changes && stored[field] !== null)
     .filter((field) => isOldExport || field === 'externalNumber' || wasReplaced(field))

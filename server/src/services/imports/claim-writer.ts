@@ -33,7 +33,9 @@ interface PendingRow {
 
 function rowErrors({ code, message, extras: { errors } }: Problem): FieldError[] {
   if (code === OVER_LIMIT) return [{ field: 'claimNumber', message }];
-  return errors?.map((error) => ({ ...error, field: error.field.replace(/\..*/, '') })) ?? [{ field: 'status', message }];
+  return (
+    errors?.map((error) => ({ ...error, field: error.field.replace(/\..*/, '') })) ?? [{ field: 'status', message }]
+  );
 }
 
 const withEntries = (entries: LedgerEntry[], changed: LedgerEntry[]): LedgerEntry[] => [
@@ -45,7 +47,11 @@ const numbersOf = ({ claimNumber, externalNumber }: DeskClaim) => [
   externalNumber && claimKey(externalNumber),
 ];
 
-export function claimWriter(ctx: Context, actor: string, { overwrite, overLimit }: ImportOptions): Writer<ClaimRowChange> {
+export function claimWriter(
+  ctx: Context,
+  actor: string,
+  { overwrite, overLimit }: ImportOptions,
+): Writer<ClaimRowChange> {
   /** For each external number, the `claimNumber` of the first row that used it. */
   const firstUses = new Map<string, string>();
 
@@ -66,7 +72,12 @@ export function claimWriter(ctx: Context, actor: string, { overwrite, overLimit 
     return { field: 'claimNumber', message: `The row for ${first} is about ${external} too. Keep one of the two.` };
   }
 
-  async function compare(trx: Db, row: ClaimRowChange, claim: DeskClaim | undefined, trail: AuditEntry[]): Promise<Outcome | PendingRow> {
+  async function compare(
+    trx: Db,
+    row: ClaimRowChange,
+    claim: DeskClaim | undefined,
+    trail: AuditEntry[],
+  ): Promise<Outcome | PendingRow> {
     if (!claim) return refused(row, { field: 'claimNumber', message: 'No claim has this number.' });
     if (row.contractNumber && !isSameContract(claim.contractNumber, row.contractNumber)) {
       return refused(row, { field: 'contractNumber', message: `This claim is on contract ${claim.contractNumber}.` });
@@ -79,7 +90,12 @@ export function claimWriter(ctx: Context, actor: string, { overwrite, overLimit 
     return errors.length > 0 ? refused(row, ...errors) : { row, claim, changes };
   }
 
-  async function apply(trx: Db, { row, claim, changes }: PendingRow, ledger: ContractLedger, dryRun: boolean): Promise<Outcome> {
+  async function apply(
+    trx: Db,
+    { row, claim, changes }: PendingRow,
+    ledger: ContractLedger,
+    dryRun: boolean,
+  ): Promise<Outcome> {
     const update = { ...changes, expectedStatus: claim.status, overLimit: overLimit || undefined };
     const now = ctx.now();
     const earlier = dryRun ? (unwritten.get(claim.contractId) ?? []) : [];
@@ -120,7 +136,9 @@ export function claimWriter(ctx: Context, actor: string, { overwrite, overLimit 
         const outcomes: Outcome[] = [];
         for (const each of compared) {
           const isPending = 'claim' in each;
-          outcomes.push(isPending ? await apply(trx, each, found(ledgers.get(each.claim.contractId), 'contract'), dryRun) : each);
+          outcomes.push(
+            isPending ? await apply(trx, each, found(ledgers.get(each.claim.contractId), 'contract'), dryRun) : each,
+          );
         }
         return outcomes;
       }),

@@ -24,7 +24,12 @@ export function AddToClaimSheet({ claim, picker, room, onAttach, onClose }: Prop
   return (
     <Sheet visible title={t.claims.detail.addTitle} onClose={onClose}>
       <FileSources picker={picker} />
-      <Button variant="secondary" icon="glovebox" label={t.claims.message.fromGlovebox} onPress={() => setChoosing(true)} />
+      <Button
+        variant="secondary"
+        icon="glovebox"
+        label={t.claims.message.fromGlovebox}
+        onPress={() => setChoosing(true)}
+      />
     </Sheet>
   );
 }

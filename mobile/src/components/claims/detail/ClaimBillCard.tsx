@@ -25,7 +25,9 @@ export function ClaimBillCard({ claim }: { claim: Claim }) {
   return (
     <Section title={words.title} icon="receipt">
       <RowsCard>
-        {repairTotal !== null && <KeyValue label={payee === 'lender' ? words.total : words.repair} value={money(repairTotal)} />}
+        {repairTotal !== null && (
+          <KeyValue label={payee === 'lender' ? words.total : words.repair} value={money(repairTotal)} />
+        )}
         <KeyValue label={planPaysLabel} value={planPays === null ? words.notKnown : money(planPays)} />
         {ownerPays === null && deductible !== null && <KeyValue label={words.deductible} value={money(deductible)} />}
         {ownerPays === null ? (

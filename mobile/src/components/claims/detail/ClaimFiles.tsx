@@ -77,7 +77,9 @@ export function ClaimFiles({ claim }: { claim: Claim }) {
         <QueuedItemCard key={entry.id} entry={entry} />
       ))}
       {isClaimOpen(claim) && room <= 0 && <Text variant="caption">{t.claims.detail.full(MAX_CLAIM_PHOTOS)}</Text>}
-      {adding && room > 0 && <AddToClaimSheet claim={claim} picker={picker} room={room} onAttach={attach} onClose={() => setAdding(false)} />}
+      {adding && room > 0 && (
+        <AddToClaimSheet claim={claim} picker={picker} room={room} onAttach={attach} onClose={() => setAdding(false)} />
+      )}
     </Section>
   );
 }

@@ -73,7 +73,11 @@ export function ClaimHero({ claim }: { claim: Claim }) {
             </Text>
             {request !== refusal && <Text selectable>{request.note}</Text>}
           </Column>
-          <Button icon="message" label={t.claims.message.reply} onPress={() => router.push(`/claim-message/${claim.id}`)} />
+          <Button
+            icon="message"
+            label={t.claims.message.reply}
+            onPress={() => router.push(`/claim-message/${claim.id}`)}
+          />
         </>
       )}
       {!refusal && !request && <Text tone="muted">{nextStepText(claim)}</Text>}

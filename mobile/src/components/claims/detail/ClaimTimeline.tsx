@@ -62,7 +62,13 @@ function Step({ claim, step, isCurrent, isLast, newFrom }: StepProps) {
         ) : (
           <Card style={[styles.card, isCurrent && { borderColor: fill, boxShadow: `0 0 0 1px ${fill}` }]}>
             {step.events.map((event, at) => (
-              <TimelineEvent key={event.position} claim={claim} event={event} stepName={at === 0 ? name : undefined} isUnread={event.position >= newFrom} />
+              <TimelineEvent
+                key={event.position}
+                claim={claim}
+                event={event}
+                stepName={at === 0 ? name : undefined}
+                isUnread={event.position >= newFrom}
+              />
             ))}
           </Card>
         )}
@@ -72,7 +78,9 @@ function Step({ claim, step, isCurrent, isLast, newFrom }: StepProps) {
 }
 
 export function ClaimTimeline({ claim, newFrom }: { claim: Claim; newFrom: number }) {
-  const steps = claimSteps(claim).filter(({ status, events }) => events.length > 0 || status !== 'paid' || !withdrawalOf(claim));
+  const steps = claimSteps(claim).filter(
+    ({ status, events }) => events.length > 0 || status !== 'paid' || !withdrawalOf(claim),
+  );
   return (
     <Section title={words.timeline} icon="timeline">
       <View role="list" aria-label={words.timeline}>

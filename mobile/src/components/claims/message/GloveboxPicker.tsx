@@ -33,7 +33,11 @@ export function GloveboxPicker({ assetId, chosen = [], limit, onAttach, onClose 
   const format = useFormat();
   const query = useDocuments(assetId);
   const [picked, setPicked] = useState(chosen);
-  const attach = useMutation({ networkMode: 'always', mutationFn: async () => await onAttach(picked), onSuccess: onClose });
+  const attach = useMutation({
+    networkMode: 'always',
+    mutationFn: async () => await onAttach(picked),
+    onSuccess: onClose,
+  });
   const files = query.data?.filter(({ storageId }) => storageId !== null) ?? [];
 
   function row(document: AssetDocument) {
@@ -49,7 +53,14 @@ export function GloveboxPicker({ assetId, chosen = [], limit, onAttach, onClose 
         onPress={() => setPicked(isPicked ? others : [...picked, { id, title }])}
       >
         <ListRow
-          leading={<Icon name={isPicked ? 'good' : 'unselected'} tone={isPicked ? 'accent' : 'muted'} filled={isPicked} size={26} />}
+          leading={
+            <Icon
+              name={isPicked ? 'good' : 'unselected'}
+              tone={isPicked ? 'accent' : 'muted'}
+              filled={isPicked}
+              size={26}
+            />
+          }
           title={title}
           subtitle={[...serviceFacts(document, format), format.fileSize(sizeBytes ?? 0)].join(' · ')}
         />

@@ -1,4 +1,13 @@
-import { type Claim, isPhoto, MAX_CLAIM_PHOTOS, MAX_DOCUMENT_MB, MAX_MESSAGE_LENGTH, mayAskReview, openRequestOf, refusalOf } from '@warranty-garage/domain';
+import {
+  type Claim,
+  isPhoto,
+  MAX_CLAIM_PHOTOS,
+  MAX_DOCUMENT_MB,
+  MAX_MESSAGE_LENGTH,
+  mayAskReview,
+  openRequestOf,
+  refusalOf,
+} from '@warranty-garage/domain';
 import { useNavigation } from 'expo-router';
 import { useState } from 'react';
 

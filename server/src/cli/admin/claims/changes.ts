@@ -4,7 +4,16 @@ import { Argument } from 'commander';
 
 import { type CommandGroup, type Desk, examples, Failure, route } from '../frame';
 import { money, parseAmount, parseDistance } from '../frame/values';
-import { toUpdate, type UpdateOptions, withAmounts, withBill, withCorrections, withExternalNumber, withNote, withReason } from './update-options';
+import {
+  toUpdate,
+  type UpdateOptions,
+  withAmounts,
+  withBill,
+  withCorrections,
+  withExternalNumber,
+  withNote,
+  withReason,
+} from './update-options';
 import { billLine } from './views';
 
 type AmountOptions = UpdateOptions & { amount?: number };
@@ -30,7 +39,8 @@ async function change({ api, show }: Desk, number: string, options: UpdateOption
     Authorization: claim.authorizationNumber,
     Bill: billLine(claim),
     'Waiting on': claim.waitingOn === 'owner' ? 'the owner' : null,
-    'To finish it': withdrawalOf(claim) && claim.status === 'approved' ? 'run pay, which pays nothing, then close' : null,
+    'To finish it':
+      withdrawalOf(claim) && claim.status === 'approved' ? 'run pay, which pays nothing, then close' : null,
   }).flatMap(([label, value]) => (value === null ? [] : ` ${label}: ${value}.`));
   show(claim, `${claim.claimNumber} is ${status ? 'now' : 'updated, and still'} ${claim.status}.${facts.join('')}`);
 }
@@ -44,7 +54,9 @@ export const claimChangeCommands: CommandGroup = (claims, action) => {
   const changeWith = (fixed: UpdateOptions) =>
     action((desk, number: string, given: UpdateOptions) => change(desk, number, { ...given, ...fixed }));
 
-  withNote(verb('review <claim>', 'Take a claim into review', 'review CL-100001')).action(changeWith({ status: 'in_review' }));
+  withNote(verb('review <claim>', 'Take a claim into review', 'review CL-100001')).action(
+    changeWith({ status: 'in_review' }),
+  );
 
   withBill(
     verb(
@@ -61,10 +73,16 @@ export const claimChangeCommands: CommandGroup = (claims, action) => {
       ),
     );
 
-  withReason(verb('deny <claim>', 'Deny a claim', 'deny CL-100001 --reason "Brake pads are a wear item."')).action(changeWith({ status: 'denied' }));
+  withReason(verb('deny <claim>', 'Deny a claim', 'deny CL-100001 --reason "Brake pads are a wear item."')).action(
+    changeWith({ status: 'denied' }),
+  );
 
   withReason(
-    verb('withdraw <claim>', 'Cut a mistaken approval to nothing', 'withdraw CL-100001 --reason "It was meant for another claim."'),
+    verb(
+      'withdraw <claim>',
+      'Cut a mistaken approval to nothing',
+      'withdraw CL-100001 --reason "It was meant for another claim."',
+    ),
   ).action(changeWith({ approved: 0, benefit: [] }));
 
   withBill(verb('pay <claim>', 'Record that an approved claim was paid', 'pay CL-100001 --amount 450'))
@@ -75,25 +93,42 @@ export const claimChangeCommands: CommandGroup = (claims, action) => {
       ),
     );
 
-  withNote(verb('close <claim>', 'Close a paid or denied claim', 'close CL-100001')).action(changeWith({ status: 'closed' }));
+  withNote(verb('close <claim>', 'Close a paid or denied claim', 'close CL-100001')).action(
+    changeWith({ status: 'closed' }),
+  );
 
   withAmounts(verb('move <claim>', 'Move a claim to a status by name', 'move CL-100001 approved --approved 450'))
     .addArgument(new Argument('<status>').choices(CLAIM_STATUSES))
-    .action(action((desk, number: string, status: ClaimStatus, given: UpdateOptions) => change(desk, number, { ...given, status })));
+    .action(
+      action((desk, number: string, status: ClaimStatus, given: UpdateOptions) =>
+        change(desk, number, { ...given, status }),
+      ),
+    );
 
-  verb('message <claim> <text>', 'Send the owner a message', 'message CL-100001 "The inspector comes on Tuesday."').action(
-    action((desk, number: string, note: string) => change(desk, number, { note })),
+  verb(
+    'message <claim> <text>',
+    'Send the owner a message',
+    'message CL-100001 "The inspector comes on Tuesday."',
+  ).action(action((desk, number: string, note: string) => change(desk, number, { note })));
+
+  verb(
+    'ask <claim> <text>',
+    'Ask the owner for something, and wait for their reply',
+    'ask CL-100001 "Please send the estimate."',
+  ).action(action((desk, number: string, note: string) => change(desk, number, { note, waitingOn: 'owner' })));
+
+  verb(
+    'private-note <claim> <text>',
+    'Add a note that only staff see',
+    'private-note CL-100001 "Second pump from this shop."',
+  ).action(action((desk, number: string, privateNote: string) => change(desk, number, { privateNote })));
+
+  const update = verb(
+    'update <claim>',
+    'Change amounts, benefits, the date or the odometer without a move',
+    'update CL-100001 --approved 610',
+    'update CL-100001 --odometer 48210mi',
   );
-
-  verb('ask <claim> <text>', 'Ask the owner for something, and wait for their reply', 'ask CL-100001 "Please send the estimate."').action(
-    action((desk, number: string, note: string) => change(desk, number, { note, waitingOn: 'owner' })),
-  );
-
-  verb('private-note <claim> <text>', 'Add a note that only staff see', 'private-note CL-100001 "Second pump from this shop."').action(
-    action((desk, number: string, privateNote: string) => change(desk, number, { privateNote })),
-  );
-
-  const update = verb('update <claim>', 'Change amounts, benefits, the date or the odometer without a move', 'update CL-100001 --approved 610', 'update CL-100001 --odometer 48210mi');
   withCorrections(withAmounts(update)).action(changeWith({}));
 
   verb('follow-up <claim>', 'Open a new claim with a decided one’s details and files', 'follow-up CL-100001')

@@ -42,7 +42,10 @@ export const claimLookupCommands: CommandGroup = (claims, action) => {
   withFilters(claims.command('list').description('List claims, oldest first'), 'open')
     .option('--limit <count>', 'how many to show, up to 1000', parseCount, 100)
     .option('--after <claim>', 'continue after this claim')
-    .addHelpText('after', examples('claims list --waiting-on staff', 'claims list --status submitted,in_review --older-than 3'))
+    .addHelpText(
+      'after',
+      examples('claims list --waiting-on staff', 'claims list --status submitted,in_review --older-than 3'),
+    )
     .action(
       action(async ({ api, show, terminal }, options: Filters & { limit: number; after?: string }) => {
         const { limit, after } = options;

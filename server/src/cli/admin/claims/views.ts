@@ -1,4 +1,11 @@
-import { type BenefitUse, claimBill, type ClaimEvent, type ClaimRecord, isFromOwner, movesFrom } from '@warranty-garage/domain';
+import {
+  type BenefitUse,
+  claimBill,
+  type ClaimEvent,
+  type ClaimRecord,
+  isFromOwner,
+  movesFrom,
+} from '@warranty-garage/domain';
 
 import type { ClaimDetails } from '../../../services/claims-desk/details';
 import type { DeskClaim } from '../../../services/claims-desk/search';
@@ -23,7 +30,9 @@ function waitingOn({ waitingOn: party, events }: ClaimRecord) {
 export function billLine(claim: ClaimRecord): string | null {
   const bill = claimBill(claim);
   if (!bill || bill.ownerPays === null) return null;
-  const [total, plan, owner] = [bill.repairTotal, bill.planPays, bill.ownerPays].map((amount) => money(amount, claim.currency));
+  const [total, plan, owner] = [bill.repairTotal, bill.planPays, bill.ownerPays].map((amount) =>
+    money(amount, claim.currency),
+  );
   return `of the repair’s ${total}, the plan pays ${plan} and the owner ${owner}`;
 }
 
@@ -44,7 +53,11 @@ export const claimList = (claims: DeskClaim[]): string =>
   );
 
 function describeUse({ benefit, amount, days, visits, tires }: BenefitUse, currency: string): string {
-  const counts = [days > 0 && `${days} days`, visits !== 1 && `${visits} visits`, tires !== undefined && `${tires} tires`];
+  const counts = [
+    days > 0 && `${days} days`,
+    visits !== 1 && `${visits} visits`,
+    tires !== undefined && `${tires} tires`,
+  ];
   return `${benefit}: ${[money(amount, currency), ...counts].filter(Boolean).join(', ')}`;
 }
 

@@ -48,4 +48,3 @@ export function describeChange({ field, from, to }: { field: string; from: unkno
   }
   return `${label}: ${from === null ? '' : `${shown(from)} → `}${shown(to)}`;
 }
-
