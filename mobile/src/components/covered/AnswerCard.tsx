@@ -23,12 +23,11 @@ import { t } from '@/i18n';
 import { ownDeductibleLine } from '@/lib/benefit-text';
 import { deductibleLine, isWaivedAtSeller, reasonText } from '@/lib/contract-text';
 import { coverageName } from '@/lib/coverage-text';
-import { amountsLeft } from '@/lib/limit-text';
 
 import { AnswerActions } from './AnswerActions';
 import { Quotation } from './Quotation';
 import { VerdictCard } from './VerdictCard';
-import { adviceFor, cautionsFor } from './verdicts';
+import { adviceFor, cautionsFor, factoryLeftText } from './verdicts';
 
 const words = t.products.ask;
 
@@ -43,7 +42,7 @@ interface Props<Of extends Answer> {
 
 function FactoryCard({ answer, question, asset, leads }: Props<FactoryAnswer>) {
   const { coverage, outdated } = answer;
-  const left = words.factory.left(amountsLeft(coverage.limits, useFormat()));
+  const left = factoryLeftText(coverage, outdated, useFormat());
   return (
     <VerdictCard answer={answer} leads={leads} subject={question.name}>
       <Text tone="muted">{words.factory.answer}</Text>

@@ -1,3 +1,4 @@
+import type { OutdatedOdometer, RatedCoverage } from '@warranty-garage/domain';
 import { type Answer, type ContractAnswer, mayPay } from '@warranty-garage/domain/products/covered/answers';
 import { SPECIALTIES } from '@warranty-garage/domain/products/covered/kinds';
 
@@ -6,6 +7,7 @@ import type { Tone } from '@/constants/theme';
 import { t } from '@/i18n';
 import { reasonText } from '@/lib/contract-text';
 import type { Format } from '@/lib/format';
+import { amountsLeft } from '@/lib/limit-text';
 
 const words = t.products.ask;
 
@@ -42,6 +44,12 @@ export function verdictStyle(answer: Answer): { label: string; tone: Tone; icon:
 
 export const payerName = (answer: Answer): string =>
   answer.payer === 'factory' ? words.factory.title : answer.contract.productName;
+
+export const factoryLeftText = (
+  { limits }: RatedCoverage,
+  outdated: OutdatedOdometer | null,
+  format: Format,
+): string => (outdated?.probablyPassed ? t.limits.outdated.headline : words.factory.left(amountsLeft(limits, format)));
 
 /** What a verdict means, where its quote doesn't say. */
 export function adviceFor({ verdict, contract: { product } }: ContractAnswer): string | null | undefined {

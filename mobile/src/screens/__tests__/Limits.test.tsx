@@ -45,6 +45,8 @@ describe('30,000 mi, read 150 days ago', () => {
     ['/', 200, 'Basic active'],
     ['/contracts', 2000, 'Check odometer'],
     ['/contracts', 200, 'Active'],
+    ['/covered', 2000, 'Probably ended'],
+    ['/covered', 200, /6,000 mi/],
   ])('%s at %d mi a month says “%s”, with the age', async (path, pace, status) => {
     await openWithOldReading(path, pace);
     expect(await screen.findByText(status)).toBeOnTheScreen();
