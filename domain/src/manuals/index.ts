@@ -1,2 +1,3 @@
 export type * from './schemas';
 export type * from './text';
+export type * from './page-image';
