@@ -26,3 +26,30 @@ export function makeKey(make: string): string {
   const key = looseKey(make);
   return KEY_BY_OTHER_NAME.get(key) ?? key;
 }
+
+/** Makes that began as another's model or range, and that people still name either way. */
+const SUB_BRANDS = [
+  ['BMW', 'Mini'],
+  ['Chrysler', 'Jeep'],
+  ['Citroen', 'DS'],
+  ['Dodge', 'Ram'],
+  ['Hyundai', 'Genesis'],
+  ['Seat', 'Cupra'],
+  ['Toyota', 'Scion'],
+  ['Volvo', 'Polestar'],
+] as const;
+
+/** The asset itself, then under each other make that names it: a Dodge "Ram 1500" is a Ram "1500". */
+export function withOtherMakes<Named extends { make: string; model: string }>(asset: Named): Named[] {
+  const key = makeKey(asset.make);
+  const others = SUB_BRANDS.flatMap(([parent, brand]) => {
+    const model = asset.model.replace(new RegExp(`^(${parent}\\W+)?${brand}(\\W+|(?=\\d))`, 'i'), '');
+    const isOfBrand = key === makeKey(brand) || (key === makeKey(parent) && model !== asset.model);
+    if (!isOfBrand || !model) return [];
+    return [
+      { ...asset, make: brand, model },
+      { ...asset, make: parent, model: `${brand} ${model}` },
+    ];
+  });
+  return [asset, ...others];
+}

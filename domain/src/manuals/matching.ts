@@ -1,4 +1,4 @@
-import { makeKey } from './makes';
+import { makeKey, withOtherMakes } from './makes';
 import { areRelatedModels, modelKey, modelKeysOf, type NamedAsset } from './models';
 
 /** Makers seldom change a model much within this many years. */
@@ -17,11 +17,9 @@ export interface ManualMatches<Entry> {
   nearMisses: (Entry & { differs: 'year' | 'model' })[];
 }
 
-/** Forgives spelling and a trailing trim, and never crosses models or years. */
-export function matchManuals<Entry extends Listed>(
-  asset: NamedAsset & { year: number },
-  catalog: Entry[],
-): ManualMatches<Entry> {
+type DatedAsset = NamedAsset & { year: number };
+
+function matchOneName<Entry extends Listed>(asset: DatedAsset, catalog: Entry[]) {
   const { make, model, year } = asset;
   const wantedMake = makeKey(make);
   const ofMake = catalog.filter((entry) => makeKey(entry.make) === wantedMake);
@@ -41,11 +39,20 @@ export function matchManuals<Entry extends Listed>(
       keyOf(entry) !== matchedKey && [model, ...keys].some((name) => areRelatedModels(make, name, entry.model)),
   );
 
+  return { matches: ofYear.filter((entry) => keyOf(entry) === matchedKey), otherYears, otherModels };
+}
+
+/** Forgives spelling and a trailing trim, and never crosses models or years. */
+export function matchManuals<Entry extends Listed>(asset: DatedAsset, catalog: Entry[]): ManualMatches<Entry> {
+  const byName = withOtherMakes(asset).map((named) => matchOneName(named, catalog));
+  const seen = new Set<Entry>();
+  const collect = (list: keyof (typeof byName)[number]) =>
+    byName.flatMap((found) => found[list]).filter((entry) => !seen.has(entry) && seen.add(entry));
   return {
-    matches: ofYear.filter((entry) => keyOf(entry) === matchedKey),
+    matches: collect('matches'),
     nearMisses: [
-      ...otherYears.map((entry) => ({ ...entry, differs: 'year' as const })),
-      ...otherModels.map((entry) => ({ ...entry, differs: 'model' as const })),
+      ...collect('otherYears').map((entry) => ({ ...entry, differs: 'year' as const })),
+      ...collect('otherModels').map((entry) => ({ ...entry, differs: 'model' as const })),
     ],
   };
 }

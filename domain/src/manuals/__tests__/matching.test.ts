@@ -35,8 +35,19 @@ describe('matching manuals to an asset', () => {
     ['Lexus', 'RX350 F Sport', 'Lexus', 'RX'],
     ['Polestar', 'PS2', 'Polestar', 'Polestar 2'],
     ['Tesla', 'Y', 'Tesla', 'Model Y'],
+    ['Dodge', 'Ram 1500', 'Ram', '1500'],
+    ['DODGE', 'RAM1500 Big Horn', 'Ram', 'Ram 1500'],
+    ['Dodge Ram', '1500', 'Ram', '1500'],
+    ['Ram', 'Dodge Ram 1500', 'Ram', '1500'],
+    ['Ram', '1500', 'Dodge', 'Ram 1500'],
+    ['Hyundai', 'Genesis G80', 'Genesis', 'G80'],
   ])('takes %s %s for %s %s', (make, model, listedMake, listedModel) => {
     expect(match(make, model, [entry(listedMake, listedModel)]).matches).toHaveLength(1);
+  });
+
+  it('keeps a parent make’s other models apart from its sub-brand’s', () => {
+    expect(match('Dodge', 'Ram 2500', [entry('Ram', '1500')]).matches).toEqual([]);
+    expect(match('Seat', 'Leon', [entry('Cupra', 'Leon')]).matches).toEqual([]);
   });
 
   it.each([
