@@ -54,6 +54,9 @@ async function useSandbox({ url }: ServerProcess) {
   const manual = accepted(await uploadDocument(owner, assetId, { category: 'manual', file: copy }));
   const text = async () => (await owner.get(`/documents/${manual.id}/text`)).bytes;
   await until('the text of a PDF', async () => (await text()).includes(sample.contractNumber));
+  const page = accepted(await owner.get(`/documents/${manual.id}/pages/1`));
+  assert.match(Buffer.from(page.image, 'base64').toString('latin1', 0, 12), /^RIFF.{4}WEBP$/s);
+  assert.ok(page.words.length > 0, 'A page’s image has no words');
 
   const photo = accepted(await uploadDocument(owner, assetId, { category: 'claim_photo', file: await samplePhoto() }));
   const report = { lossDate: contract.startDate, odometerKm: 30_000, description: 'The transmission slips in second.' };

@@ -7,6 +7,7 @@ import { fileClaim, uploadPhoto } from './claims';
 import type { Client } from './client';
 import { accepted, linkedContract } from './contracts';
 import { documentForm, samplePdf, uploadDocument } from './documents';
+import { bookmarkIn } from './manuals';
 import { addAsset } from './owners';
 
 /** A form whose one part is a small PDF. */
@@ -30,6 +31,7 @@ export async function furnish(admin: Client, owner: Client) {
     await owner.post(`${onAsset}/documents`, documentForm({ category: 'manual', url: 'https://example.com/m' })),
   );
   accepted(await owner.post('/file-links', { kind: 'document', id: document.id }));
+  accepted(await owner.patch('/manual-places', { places: [bookmarkIn(document)] }));
 
   const contract = await linkedContract({ admin }, owner, asset, { contractNumber: `VSC-${randomUUID().slice(0, 8)}` });
   accepted(await admin.put(`/admin/contracts/${contract.contractNumber}/copy`, pdfForm()));

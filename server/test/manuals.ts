@@ -65,3 +65,13 @@ export async function publishManual(admin: Client, fields: object = {}, pdf?: Ui
 }
 
 export const linkToken = (url: string) => new URLSearchParams(new URL(url).hash.slice(1)).get('link')!;
+
+export const bookmarkIn = ({ id, storageId }: { id: string; storageId: string }, changes: object = {}) => ({
+  manualId: id,
+  version: storageId,
+  page: 1,
+  section: 'Towing',
+  state: 'bookmarked',
+  changedAt: '2027-01-06T12:00:00.000Z',
+  ...changes,
+});

@@ -63,9 +63,15 @@ export const RECORD_CALLS: Record<string, Calls> = {
   'GET /assets/:id/claims': onAsset('/claims'),
   'GET /assets/:id/manuals': onAsset('/manuals'),
   'GET /assets/:id/manuals/suggestions': onAsset('/manuals/suggestions'),
+  'PUT /assets/:id/manuals/:manualId': onAsset('/manuals/any'),
+  'DELETE /assets/:id/manuals/:manualId': onAsset('/manuals/any'),
   'GET /documents/:id/file': ({ document, claimPhotoId }) =>
     [document.id, claimPhotoId].map((id) => [`/documents/${id}/file`]),
   'GET /documents/:id/text': onDocument('/text'),
+  'GET /documents/:id/pages': onDocument('/pages'),
+  'GET /documents/:id/pages/:page': onDocument('/pages/1'),
+  'GET /contracts/:id/pages': onContract('/pages'),
+  'GET /contracts/:id/pages/:page': onContract('/pages/1'),
   'PATCH /documents/:id': onDocument('', { title: 'Mine', category: 'other' }),
   'DELETE /documents/:id': onDocument(),
   'POST /contracts/link': (theirs, { contract }) => [
@@ -109,6 +115,10 @@ export const ACCOUNT_CALLS: Record<string, Call> = {
   'GET /vin/:vin/decode': [`/vin/${CAMRY.vin}/decode`],
   'GET /manuals/:id/file': ['/manuals/any/file'],
   'GET /manuals/:id/text': ['/manuals/any/text'],
+  'GET /manuals/:id/pages': ['/manuals/any/pages'],
+  'GET /manuals/:id/pages/:page': ['/manuals/any/pages/1'],
+  'GET /manual-places': ['/manual-places'],
+  'PATCH /manual-places': ['/manual-places', { places: [] }],
   'DELETE /auth/session': ['/auth/session'],
   'DELETE /me': ['/me'],
 };

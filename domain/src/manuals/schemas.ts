@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
-import { idSchema, instantSchema } from '../common/fields';
+import { idSchema, instantSchema, storable } from '../common/fields';
+import { type ManualPlace, MAX_PLACE_CHANGES } from './places';
 
 export const MAX_MANUAL_BYTES = 200 * 1024 * 1024;
 
@@ -22,6 +23,8 @@ export const unsearchablePagesShape = {
   damagedPages: z.array(z.object({ from: z.number().int(), to: z.number().int() })).optional(),
 };
 
+const differsSchema = z.enum(['year', 'model']);
+
 export const manualSchema = z.object({
   id: z.string(),
   /** `glovebox` is a document that the owner added, and `id` is then that document's. */
@@ -37,6 +40,8 @@ export const manualSchema = z.object({
   language: z.string().nullable(),
   /** An outside link, or for a stored file the route that sends it to a bearer token. */
   url: z.string(),
+  /** Set on a near match. */
+  differs: differsSchema.optional(),
   /** Null for a link. */
   file: z
     .object({
@@ -54,7 +59,7 @@ export const manualSchema = z.object({
 });
 
 export const manualSuggestionsSchema = z.object({
-  nearMisses: z.array(manualSchema.extend({ differs: z.enum(['year', 'model']) })),
+  nearMisses: z.array(manualSchema.extend({ differs: differsSchema })),
   makerPage: z.object({ make: z.string(), url: z.string() }).nullable(),
 });
 
@@ -63,12 +68,27 @@ export const fileRefSchema = z.object({ kind: z.enum(['manual', 'document', 'con
 
 export const fileLinkSchema = z.object({ url: z.string(), expiresAt: instantSchema });
 
+export const manualPlaceSchema = z.object({
+  manualId: idSchema,
+  version: idSchema.describe('The `storageId` of the manual’s file.'),
+  page: z.number().int().min(1).max(100_000),
+  section: z.string().max(400).check(storable).nullable(),
+  state: z.enum(['bookmarked', 'position', 'unbookmarked']),
+  changedAt: z.iso.datetime({ precision: 3 }),
+}) satisfies z.ZodType<ManualPlace>;
+
+export const placeChangesSchema = z.object({ places: z.array(manualPlaceSchema).max(MAX_PLACE_CHANGES) });
+
 export const linkedFileSchema = z.object({
   title: z.string(),
   mimeType: z.string(),
   sizeBytes: z.number().int(),
   /** Null unless it is a manual. */
   textState: z.enum(TEXT_STATES).nullable(),
+  /** Null unless its text has been read. */
+  outline: z.array(z.object({ title: z.string(), page: z.number().int(), depth: z.number().int() })).nullable(),
+  /** Null unless it is a manual. */
+  manual: z.object({ manualId: z.string(), version: z.string(), places: z.array(manualPlaceSchema) }).nullable(),
 });
 
 export type LinkedFile = z.infer<typeof linkedFileSchema>;

@@ -16,7 +16,7 @@ export function headingsOn(text: ManualText, page: number): ManualHeading[] {
 export const titleOf = (heading: string): string => heading.replace(/\*+[\d, ]*$/, '').trim();
 
 /** The title of the part of the manual that a page begins in, or of the first that begins on it. */
-export function sectionAt({ outline }: ManualText, page: number): string | null {
+export function sectionAt({ outline }: Pick<ManualText, 'outline'>, page: number): string | null {
   const opening = outline.filter((entry) => entry.page === page);
   const deepest = Math.max(...opening.map(({ depth }) => depth));
   const entry = opening.find(({ depth }) => depth === deepest) ?? outline.filter((each) => each.page < page).at(-1);

@@ -7,6 +7,7 @@ import { expect, test } from 'vitest';
 import { createApi } from '../../../mobile/src/services/api/http';
 import type { Client } from '../../../server/test/client';
 import { everyRow, furnish, type Garage } from '../../../server/test/furnished';
+import { bookmarkIn, publishManual } from '../../../server/test/manuals';
 import { ACCOUNT_CALLS, type Call, methodOf, RECORD_CALLS } from '../../../server/test/owner-calls';
 import { addAsset } from '../../../server/test/owners';
 import { serverWithCars } from '../../../server/test/readings';
@@ -23,6 +24,10 @@ const SET_UPS: Record<string, (server: Server, owner: Client, garage: Garage) =>
     await server.appQuery(await server.consent(owner, asset.id)),
   ],
   'DELETE /assets/:id/connect': async (server, owner, { asset }) => void (await server.connect(owner, asset.id)),
+  'PUT /assets/:id/manuals/:manualId': async ({ admin }, _owner, { asset }) => [
+    `/assets/${asset.id}/manuals/${(await publishManual(admin, { yearFrom: 2018, yearTo: 2018 })).id}`,
+  ],
+  'PATCH /manual-places': async (_server, _owner, { document }) => ['/manual-places', { places: [bookmarkIn(document)] }],
   'POST /contracts/link': async (_server, owner, { contract }) =>
     void (await owner.delete(`/contracts/${contract.id}/link`)),
 };

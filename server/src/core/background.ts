@@ -25,7 +25,11 @@ export function createBackground(ctx: Context, jobs: Job[], sweeps: Sweep[]) {
     };
   }
 
-  const jobLanes = jobs.map((job) => lane(job.kind, () => runDueJobs(ctx, job, stop.signal)));
+  const jobLanes = jobs.flatMap((job) => {
+    const busyGroups = new Set<string>();
+    const work = () => runDueJobs(ctx, job, stop.signal, busyGroups);
+    return Array.from({ length: job.concurrency ?? 1 }, () => lane(job.kind, work));
+  });
   const sweepLanes = sweeps.map(({ name, everyMs, run }) => ({ everyMs, run: lane(name, () => run(ctx)) }));
 
   const runJobs = async () => void (await Promise.all(jobLanes.map((run) => run())));

@@ -1,4 +1,4 @@
-import { fork } from 'node:child_process';
+import { type ChildProcess, fork } from 'node:child_process';
 
 import { Piscina } from 'piscina';
 
@@ -28,6 +28,7 @@ export function workerPool<Input, Output>(name: string, options: PoolOptions = {
 }
 
 export interface ProcessLimits {
+  /** For each task. */
   cpuMs: number;
   heapMb: number;
   /** The process's resident memory, which includes buffers outside the heap. */
@@ -48,27 +49,62 @@ export type IsolatedReply<Output> = IsolatedResult<Output> | { error: Error };
 /** The child process timed out or was killed, for instance by a system that ran out of memory. */
 export class WorkerKilled extends Error {}
 
-/** Runs one task of `src/workers/<name>.ts` in a child process, so that the limits count only its own use. */
-export function runIsolated<Input, Output>(
-  name: string,
-  input: Input,
-  limits: ProcessLimits,
-): Promise<IsolatedResult<Output>> {
-  const child = fork(workerUrl('supervisor'), {
-    execArgv: fromSource ? ['--import', 'tsx'] : [],
-    serialization: 'advanced',
-    stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
-    timeout: limits.timeoutMs,
-    killSignal: 'SIGKILL',
-  });
-  return new Promise<IsolatedResult<Output>>((resolve, reject) => {
-    child
-      .on('message', (reply: IsolatedReply<Output>) => ('error' in reply ? reject(reply.error) : resolve(reply)))
-      .on('error', reject)
-      .on('exit', (code, signal) => {
-        const message = `The ${name} process ended early (${signal ?? code}).`;
-        reject(signal ? new WorkerKilled(message) : new Error(message));
-      })
-      .send({ entry: threadEntry(name), input, limits } satisfies IsolatedTask);
-  }).finally(() => child.kill('SIGKILL'));
+/**
+ * A child process that runs tasks of `src/workers/<name>.ts`, one at a time, so that the limits count only its own use.
+ * It starts with the first task, and ends when one fails or passes a limit, or when it has been idle for a while.
+ */
+export function isolatedWorker<Input, Output>(name: string, limits: ProcessLimits, idleMs = IDLE_MS) {
+  let child: ChildProcess | undefined;
+  let timer: NodeJS.Timeout | undefined;
+
+  function close() {
+    clearTimeout(timer);
+    child?.kill('SIGKILL');
+    child = undefined;
+  }
+
+  function send(input: Input): Promise<IsolatedResult<Output>> {
+    if (!child?.connected) {
+      child = fork(workerUrl('supervisor'), {
+        execArgv: fromSource ? ['--import', 'tsx'] : [],
+        serialization: 'advanced',
+        stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
+      });
+    }
+    return new Promise((resolve, reject) => {
+      for (const event of ['message', 'error', 'exit']) child?.removeAllListeners(event);
+      child
+        ?.on('message', (reply: IsolatedReply<Output>) => ('error' in reply ? reject(reply.error) : resolve(reply)))
+        .on('error', reject)
+        .on('exit', (code, signal) => {
+          const message = `The ${name} process ended early (${signal ?? code}).`;
+          reject(signal ? new WorkerKilled(message) : new Error(message));
+        })
+        .send({ entry: threadEntry(name), input, limits } satisfies IsolatedTask);
+    });
+  }
+
+  function closeAfter(ms: number) {
+    clearTimeout(timer);
+    timer = setTimeout(close, ms);
+  }
+
+  async function run(input: Input): Promise<IsolatedResult<Output>> {
+    closeAfter(limits.timeoutMs);
+    const result = await send(input).catch((error: unknown) => {
+      close();
+      throw error;
+    });
+    if ('output' in result) closeAfter(idleMs);
+    else close();
+    return result;
+  }
+
+  return { run, close };
+}
+
+/** Runs one task in a process of its own. */
+export function runIsolated<Input, Output>(name: string, input: Input, limits: ProcessLimits) {
+  const worker = isolatedWorker<Input, Output>(name, limits);
+  return worker.run(input).finally(worker.close);
 }

@@ -1,7 +1,7 @@
 export type DeploymentKey = 'mode' | 'databaseId' | 'fileStoreMarker';
 
 export interface PlatformTables {
-  outbox: { id: string; kind: string; payload: string; runAt: string; attempts: number };
+  outbox: { id: string; kind: string; payload: string; runAt: string; attempts: number; groupId: string };
   throttles: { keyHash: string; tries: number; resetAt: string };
   /** Files written lately, which a crash may have left without a row. */
   newFiles: { id: string; writtenAt: string };

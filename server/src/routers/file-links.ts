@@ -1,8 +1,9 @@
-import { fileLinkSchema, fileRefSchema, linkedFileSchema } from '@warranty-garage/domain/schemas';
+import { fileLinkSchema, fileRefSchema, linkedFileSchema, manualPlaceSchema, placeChangesSchema } from '@warranty-garage/domain/schemas';
+import * as z from 'zod';
 
 import type { Router } from '../core/module';
-import { createFileLink, linkedFile } from '../services/file-links/links';
-import { textStateOf } from '../services/manuals/texts';
+import { changeLinkedPlaces, createFileLink, describeLinkedFile, linkedFile } from '../services/file-links/links';
+import { storedText } from '../services/manuals/texts';
 import { bearerToken } from './guards';
 import { sendStoredFile } from './send-file';
 
@@ -29,10 +30,30 @@ export const linkedFileRoutes: Router = (api, ctx) => {
   api.get(
     '/linked-file',
     { schema: { tags, summary: 'Describe a link’s file', description, response: { 200: linkedFileSchema } } },
-    async (request) => {
-      const { title, mimeType, sizeBytes, storageId } = await linkedFile(ctx, bearerToken(request));
-      return { title, mimeType, sizeBytes, textState: await textStateOf(ctx.db, storageId) };
+    (request) => describeLinkedFile(ctx, bearerToken(request)),
+  );
+
+  api.get(
+    '/linked-file/text',
+    { schema: { tags, summary: 'Get the text of a link’s file, as `/manuals/:id/text` gives it', description } },
+    async (request, reply) => {
+      const { storageId } = await linkedFile(ctx, bearerToken(request));
+      return reply.type('application/json').send(await storedText(ctx.db, storageId));
     },
+  );
+
+  api.patch(
+    '/linked-file/places',
+    {
+      schema: {
+        tags,
+        summary: 'Change the places in a link’s manual, as `PATCH /manual-places` does',
+        description,
+        body: placeChangesSchema,
+        response: { 200: z.array(manualPlaceSchema) },
+      },
+    },
+    (request) => changeLinkedPlaces(ctx, bearerToken(request), request.body.places),
   );
 
   api.get(

@@ -1,16 +1,17 @@
-import { manualSchema, manualSuggestionsSchema } from '@warranty-garage/domain/schemas';
+import { idSchema, manualSchema, manualSuggestionsSchema } from '@warranty-garage/domain/schemas';
 import * as z from 'zod';
 
 import type { Router } from '../core/module';
 import { found } from '../core/problems';
 import { accessibleFile } from '../services/file-links/access';
-import { listManuals, suggestManuals } from '../services/manuals/asset-manuals';
+import { adoptManual, listManuals, suggestManuals, unadoptManual } from '../services/manuals/asset-manuals';
 import { catalogRow } from '../services/manuals/catalog';
 import { storedText } from '../services/manuals/texts';
-import { idParams } from './params';
+import { idParams, noContent } from './params';
 import { sendStoredFile } from './send-file';
 
 const tags = ['Manuals'];
+const adoptionParams = idParams.extend({ manualId: idSchema });
 
 const TEXT_REPLY =
   'Replies `{pages: string[], outline: [{title, page, depth}]}` with `headings`, `printedPages`, `facts` and the ' +
@@ -22,7 +23,7 @@ export const manualRoutes: Router = (api, ctx) => {
     {
       schema: {
         tags,
-        summary: 'List the manuals that match an asset, then those that its owner added',
+        summary: 'List the manuals that match an asset, then those that its owner added or adopted',
         params: idParams,
         response: { 200: z.array(manualSchema) },
       },
@@ -41,6 +42,28 @@ export const manualRoutes: Router = (api, ctx) => {
       },
     },
     ({ ownerId, params }) => suggestManuals(ctx, ownerId, params.id),
+  );
+
+  api.put(
+    '/assets/:id/manuals/:manualId',
+    {
+      schema: {
+        tags,
+        summary: 'Adopt a near match, which then stays in the asset’s list with its `differs`',
+        params: adoptionParams,
+        response: { 200: z.array(manualSchema) },
+      },
+    },
+    ({ ownerId, params }) => adoptManual(ctx, ownerId, params.id, params.manualId),
+  );
+
+  api.delete(
+    '/assets/:id/manuals/:manualId',
+    { schema: { tags, summary: 'Stop using an adopted near match', params: adoptionParams, response: noContent } },
+    async ({ ownerId, params }, reply) => {
+      await unadoptManual(ctx, ownerId, params.id, params.manualId);
+      return reply.status(204).send();
+    },
   );
 
   api.get(

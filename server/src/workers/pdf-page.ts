@@ -20,7 +20,7 @@ export interface PageRendering {
 /** The long side of the small rendering that trimming looks at. */
 const PREVIEW_PIXELS = 700;
 /** A column's width in pixels, which a double tap fits to the phone's. */
-const COLUMN_PIXELS = 640;
+const COLUMN_PIXELS = 600;
 const MIN_WIDTH_PIXELS = 1000;
 /** 180 dpi, which keeps small print on a wide page readable. */
 const MIN_SCALE = 2.5;

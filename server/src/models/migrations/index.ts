@@ -17,6 +17,7 @@ import * as operations from './0014-operations';
 import * as office from './0015-office';
 import * as coverageTables from './0016-coverage-tables';
 import * as textVersions from './0017-text-versions';
+import * as manualPages from './0018-manual-pages';
 import * as claimLedger from './0019-claim-ledger';
 import * as contractHolders from './0020-contract-holders';
 
@@ -39,6 +40,7 @@ export const migrations: Record<string, Migration> = {
   '0015-office': office,
   '0016-coverage-tables': coverageTables,
   '0017-text-versions': textVersions,
+  '0018-manual-pages': manualPages,
   '0019-claim-ledger': claimLedger,
   '0020-contract-holders': contractHolders,
 };

@@ -16,6 +16,8 @@ const UNGUARDED = [
   'POST /webhooks/smartcar',
   'GET /linked-file',
   'GET /linked-file/content',
+  'GET /linked-file/text',
+  'PATCH /linked-file/places',
 ];
 const PAGES = /^\w+ \/(health|auth\/|reader|\*$)/;
 

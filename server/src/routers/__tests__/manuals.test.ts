@@ -5,6 +5,7 @@ import { samplePdf, samplePhoto, storedFileIds, uploadDocument } from '../../../
 import { testServer } from '../../../test/harness';
 import { CAMRY_MANUAL, lockedPdf, MANUAL_LINK, manualForm, pdfOf, publishManual } from '../../../test/manuals';
 import { addAsset } from '../../../test/owners';
+import { createBackground } from '../../core/background';
 import { runDueJobs } from '../../core/outbox';
 import { extractText, rereadOutdatedTexts } from '../../services/manuals/texts';
 
@@ -133,6 +134,39 @@ describe('the catalog', { timeout: 60_000 }, () => {
   });
 });
 
+describe('a near match', () => {
+  it('can be adopted, stays labelled, and can be put back', async () => {
+    const { admin, owner, asset, manuals, suggestions } = await garage();
+    const near = await publishManual(admin, { yearFrom: 2018, yearTo: 2018 });
+    const far = await publishManual(admin, { yearFrom: 2024, yearTo: 2024 });
+    const path = ({ id }) => `/assets/${asset.id}/manuals/${id}`;
+    expect((await owner.put(path(far))).body.code).toBe('not_near_match');
+
+    await owner.put(path(near));
+    expect([await manuals(), (await suggestions()).nearMisses]).toMatchObject([[{ id: near.id, differs: 'year' }], []]);
+    await owner.delete(path(near));
+    expect([await manuals(), (await suggestions()).nearMisses]).toMatchObject([[], [{ id: near.id }]]);
+  });
+
+  it('loses its label, or its place, when the asset is edited, and its row goes with the asset', async () => {
+    const { admin, owner, asset, manuals, ctx } = await garage();
+    await owner.put(`/assets/${asset.id}/manuals/${(await publishManual(admin, { yearFrom: 2018, yearTo: 2018 })).id}`);
+    await owner.patch(`/assets/${asset.id}`, { year: 2018 });
+    expect((await manuals()).map(({ differs }) => differs)).toEqual([undefined]);
+    await owner.patch(`/assets/${asset.id}`, { year: 2012 });
+    expect(await manuals()).toEqual([]);
+    await owner.delete(`/assets/${asset.id}`);
+    expect(await ctx.db.selectFrom('adoptedManuals').selectAll().execute()).toEqual([]);
+  });
+
+  it('is a true match when only its make is named the old way', async () => {
+    const { admin, owner } = await garage();
+    await publishManual(admin, { make: 'Ram', model: '1500' });
+    const { id } = await addAsset(owner, { make: 'Dodge', model: 'Ram 1500', vin: '1C6RR7LT4GS123456' });
+    expect((await owner.get(`/assets/${id}/manuals`)).body).toMatchObject([{ make: 'Ram' }]);
+  });
+});
+
 describe('an owner’s own manuals', { timeout: 60_000 }, () => {
   it('are listed, and a PDF is read once it is filed as a manual, for its owner alone', async () => {
     const { owner, asset, ctx, background, manuals, newOwner } = await garage();
@@ -156,6 +190,26 @@ describe('an owner’s own manuals', { timeout: 60_000 }, () => {
     const read = vi.spyOn(ctx.files, 'read');
     await runDueJobs(ctx, extractText, new AbortController().signal);
     expect(read.mock.calls.map(([storageId]) => storageId === own.storageId)).toEqual([true, false]);
+  });
+
+  it('take turns with other owners’, and never wait for another’s slow one', async () => {
+    const { owner, asset, ctx, background, newOwner } = await garage();
+    await background.stop();
+    const add = async (client, { id }) => (await uploadDocument(client, id, { category: 'manual' })).body.storageId;
+    for (let count = 0; count < 12; count++) await add(owner, asset);
+    const other = await newOwner();
+    const others = await add(other, await addAsset(other));
+
+    const started = [];
+    let finish;
+    const slow = new Promise((resolve) => (finish = resolve));
+    const run = async (_ctx, { storageId }) => void (started.push(storageId) && storageId !== others && (await slow));
+    const done = createBackground(ctx, [{ ...extractText, run }], []).runJobs();
+    await vi.waitFor(() => expect(started).toContain(others));
+    expect(started.length).toBeLessThanOrEqual(2);
+    finish();
+    await done;
+    expect(started).toHaveLength(13);
   });
 
   it('leave no text behind when their asset is deleted while they are read', async () => {

@@ -7,7 +7,7 @@ import { ownedContract } from './records';
 export async function copyText(ctx: Context, ownerId: string, contractId: string): Promise<string> {
   const storageId = found((await ownedContract(ctx.db, ownerId, contractId)).copyStorageId, 'copy');
   if ((await textStateOf(ctx.db, storageId)) === null) {
-    await ctx.db.transaction().execute((trx) => deferTextExtraction(ctx, trx, storageId));
+    await ctx.db.transaction().execute((trx) => deferTextExtraction(ctx, trx, storageId, ownerId));
     ctx.wakeOutbox();
   }
   return storedText(ctx.db, storageId);

@@ -1,11 +1,11 @@
 import { isPhoto, type Manual, type ManualSuggestions } from '@warranty-garage/domain';
 import { MANUAL_KINDS } from '@warranty-garage/domain/schemas';
-import { makeKey } from '@warranty-garage/domain/manuals/makes';
+import { makeKey, withOtherMakes } from '@warranty-garage/domain/manuals/makes';
 import { matchManuals, NEAR_YEARS } from '@warranty-garage/domain/manuals/matching';
 import { modelKeyStarts } from '@warranty-garage/domain/manuals/models';
 
 import type { Context } from '../../core/context';
-import { found } from '../../core/problems';
+import { conflict, found } from '../../core/problems';
 import type { AssetRow } from '../../models/assets';
 import type { Db } from '../../models/tables';
 import { ownedAsset } from '../ownership';
@@ -36,11 +36,13 @@ function fileOf(columns: FileColumns): Manual['file'] {
 }
 
 async function matchCatalog({ db, settings }: Context, asset: AssetRow, yearsAround: number) {
-  const brand = makeKey(asset.make);
+  const names = withOtherMakes(asset).map((named) => ({ brand: makeKey(named.make), starts: modelKeyStarts(named) }));
+  const brands = names.map(({ brand }) => brand);
+  const identities = names.flatMap(({ brand, starts }) => starts.map((start) => `${brand} ${start}%`));
   const entries = await selectEntries(db)
     .select('manuals.storageId')
-    .where('makeKey', '=', brand)
-    .where((eb) => eb.or(modelKeyStarts(asset).map((start) => eb('identity', 'like', `${brand} ${start}%`))))
+    .where('makeKey', 'in', brands)
+    .where((eb) => eb.or(identities.map((pattern) => eb('identity', 'like', pattern))))
     .where('yearFrom', '<=', asset.year + yearsAround)
     .where('yearTo', '>=', asset.year - yearsAround)
     .orderBy('identity')
@@ -56,8 +58,15 @@ async function matchCatalog({ db, settings }: Context, asset: AssetRow, yearsAro
     };
   };
   entries.sort((one, other) => MANUAL_KINDS.indexOf(one.kind) - MANUAL_KINDS.indexOf(other.kind));
-  return { ...matchManuals(asset, entries), toManual };
+  const { matches, nearMisses } = matchManuals(asset, entries);
+  return {
+    matches: matches.map(toManual),
+    nearMisses: nearMisses.map((entry) => ({ ...toManual(entry), differs: entry.differs })),
+  };
 }
+
+const adoptions = (db: Db, assetIds: string[]) =>
+  db.selectFrom('adoptedManuals').select(['assetId', 'manualId']).where('assetId', 'in', assetIds).execute();
 
 const gloveboxManuals = (db: Db, assetIds: string[]) =>
   db
@@ -71,17 +80,14 @@ const gloveboxManuals = (db: Db, assetIds: string[]) =>
     .orderBy('id')
     .execute();
 
-/** The catalog's true matches, then the manuals that the owner added. */
+/** The catalog's true matches, then the manuals that the owner added, then the near matches that they adopted. */
 export async function manualsByAsset(ctx: Context, assets: AssetRow[]): Promise<Map<string, Manual[]>> {
   const byAsset = new Map<string, Manual[]>();
   // A fleet has many of one model.
   const byModel = new Map<string, Manual[]>();
   for (const asset of assets) {
     const key = JSON.stringify([asset.type, asset.make, asset.model, asset.year, asset.fuel]);
-    if (!byModel.has(key)) {
-      const { matches, toManual } = await matchCatalog(ctx, asset, 0);
-      byModel.set(key, matches.map(toManual));
-    }
+    if (!byModel.has(key)) byModel.set(key, (await matchCatalog(ctx, asset, 0)).matches);
     byAsset.set(asset.id, [...(byModel.get(key) ?? [])]);
   }
   for (const document of await gloveboxManuals(ctx.db, [...byAsset.keys()])) {
@@ -98,6 +104,14 @@ export async function manualsByAsset(ctx: Context, assets: AssetRow[]): Promise<
       file: fileOf(document),
     });
   }
+  const adopted = await adoptions(ctx.db, [...byAsset.keys()]);
+  for (const asset of assets) {
+    const ids = adopted.flatMap(({ assetId, manualId }) => (assetId === asset.id ? manualId : []));
+    if (ids.length === 0) continue;
+    // One that an edit of the asset has made no near match is left out.
+    const { nearMisses } = await matchCatalog(ctx, asset, NEAR_YEARS);
+    byAsset.get(asset.id)?.push(...nearMisses.filter(({ id }) => ids.includes(id)));
+  }
   return byAsset;
 }
 
@@ -107,9 +121,28 @@ export async function listManuals(ctx: Context, ownerId: string, assetId: string
 
 export async function suggestManuals(ctx: Context, ownerId: string, assetId: string): Promise<ManualSuggestions> {
   const asset = await ownedAsset(ctx.db, ownerId, assetId);
-  const { nearMisses, toManual } = await matchCatalog(ctx, asset, NEAR_YEARS);
+  const { nearMisses } = await matchCatalog(ctx, asset, NEAR_YEARS);
+  const adopted = (await adoptions(ctx.db, [assetId])).map(({ manualId }) => manualId);
   return {
-    nearMisses: nearMisses.slice(0, MAX_NEAR_MISSES).map((entry) => ({ ...toManual(entry), differs: entry.differs })),
+    nearMisses: nearMisses.filter(({ id }) => !adopted.includes(id)).slice(0, MAX_NEAR_MISSES),
     makerPage: await makerPageOf(ctx.db, asset.make),
   };
+}
+
+export async function adoptManual(ctx: Context, ownerId: string, assetId: string, manualId: string): Promise<Manual[]> {
+  const { nearMisses } = await matchCatalog(ctx, await ownedAsset(ctx.db, ownerId, assetId), NEAR_YEARS);
+  if (!nearMisses.some(({ id }) => id === manualId)) {
+    throw conflict('not_near_match', 'That manual is not a near match for this asset.');
+  }
+  await ctx.db
+    .insertInto('adoptedManuals')
+    .values({ assetId, manualId })
+    .onConflict((clash) => clash.doNothing())
+    .execute();
+  return listManuals(ctx, ownerId, assetId);
+}
+
+export async function unadoptManual({ db }: Context, ownerId: string, assetId: string, manualId: string) {
+  await ownedAsset(db, ownerId, assetId);
+  await db.deleteFrom('adoptedManuals').where('assetId', '=', assetId).where('manualId', '=', manualId).execute();
 }

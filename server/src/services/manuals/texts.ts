@@ -1,6 +1,6 @@
 import { writeFile } from 'node:fs/promises';
 
-import { DAY_MS, MINUTE_MS, type PageRange, type TextState } from '@warranty-garage/domain';
+import { DAY_MS, type ManualText, MINUTE_MS, type PageRange, type TextState } from '@warranty-garage/domain';
 import { TEXT_VERSION } from '@warranty-garage/domain/manuals/text';
 
 import type { Context } from '../../core/context';
@@ -46,6 +46,7 @@ export async function readPdf(file: string, limits: ReadingLimits): Promise<PdfR
 
 export const extractText: Job<{ storageId: string }> = {
   kind: 'extract_pdf_text',
+  concurrency: 2,
   async run({ db, files, settings }, { storageId }, attempt) {
     const before = await db
       .selectFrom('pdfTexts')
@@ -98,21 +99,32 @@ export const rereadOutdatedTexts: Sweep = {
   },
 };
 
+/** How far each of an owner's waiting PDFs puts their next one behind other owners'. */
+const TURN_MS = 5 * MINUTE_MS;
+
+/** An owner is waiting, so their PDF passes a catalog import. Owners take turns. */
+async function ownersTurn(ctx: Context, trx: Db, ownerId: string): Promise<Date> {
+  const jobs = trx.selectFrom('outbox').select('id').where('kind', '=', extractText.kind);
+  const waiting = await jobs.where('groupId', '=', ownerId).execute();
+  return new Date(ctx.now().getTime() - Math.max(0, DAY_MS - waiting.length * TURN_MS));
+}
+
 /** Call it in the transaction that files a PDF as a manual, then `ctx.wakeOutbox()`. Asking twice is harmless. */
-export async function deferTextExtraction(ctx: Context, trx: Db, storageId: string, dueAt = ctx.now()): Promise<void> {
+export async function deferTextExtraction(ctx: Context, trx: Db, storageId: string, ownerId?: string): Promise<void> {
   const added = await trx
     .insertInto('pdfTexts')
     .values({ storageId, state: 'pending', pageCount: null, content: null })
     .onConflict((conflict) => conflict.doNothing())
     .returning('storageId')
     .executeTakeFirst();
-  if (added) await defer(trx, extractText, { storageId }, dueAt);
+  if (!added) return;
+  await defer(trx, extractText, { storageId }, ownerId ? await ownersTurn(ctx, trx, ownerId) : ctx.now(), ownerId);
 }
 
-/** Of an owner's documents, only PDFs filed as manuals are read. The owner waits, so they pass a catalog import. */
-export async function deferDocumentText(ctx: Context, trx: Db, { category, mimeType, storageId }: DocumentRow) {
+/** Of an owner's documents, only PDFs filed as manuals are read. */
+export async function deferDocumentText(ctx: Context, trx: Db, { category, mimeType, storageId, userId }: DocumentRow) {
   if (category === 'manual' && mimeType === 'application/pdf' && storageId)
-    await deferTextExtraction(ctx, trx, storageId, new Date(ctx.now().getTime() - DAY_MS));
+    await deferTextExtraction(ctx, trx, storageId, userId ?? undefined);
 }
 
 /** What a list of manuals selects from a left join of `pdfTexts`. */
@@ -145,6 +157,12 @@ export async function storedText(db: Db, storageId: string): Promise<string> {
   const { state, content } = found(row, 'text');
   if (state !== 'ready') throw conflict(`text_${state}`, WHY_NOT[state]);
   return found(content, 'text');
+}
+
+/** Null unless the text is ready. */
+export async function parsedText(db: Db, storageId: string): Promise<ManualText | null> {
+  const row = await db.selectFrom('pdfTexts').select('content').where('storageId', '=', storageId).executeTakeFirst();
+  return JSON.parse(row?.content ?? 'null') as ManualText | null;
 }
 
 export async function textStateOf(db: Db, storageId: string): Promise<TextState | null> {

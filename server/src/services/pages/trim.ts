@@ -6,7 +6,9 @@ import type { Word } from './words';
 
 type Axis = 'rows' | 'columns';
 
-const PAPER = 245;
+const WHITE_PAPER = 255;
+const DARKEST_PAPER = 200;
+const PAPER_TOLERANCE = 10;
 
 // Shares of the page's width or height.
 const MAX_STRIP_WIDTH = 0.075;
@@ -21,18 +23,24 @@ const MIN_CONTENT_SIZE = 0.45;
 // Shares of the content's width or height.
 const MIN_COLUMN_WIDTH = 0.22;
 const MIN_GUTTER = 0.007;
-/** A heading or a rule may cross a gutter. */
-const MAX_GUTTER_INK = 0.02;
+/** A rule may cross a gutter, and a title may span the columns. */
+const MAX_GUTTER_INK = 0.025;
+const TITLE_HEIGHT = 0.1;
+
+/** Of the pixel's darkest channel, so that a pale color counts as ink. */
+function lightness({ data, width }: Bitmap, x: number, y: number): number {
+  const at = (y * width + x) * 4;
+  return Math.min(data[at] ?? 0, data[at + 1] ?? 0, data[at + 2] ?? 0);
+}
 
 /** The parts of `box` that runs of inked rows or columns take up. A line with up to `noise` of ink counts as blank. */
-function bands({ data, width }: Bitmap, box: Box, axis: Axis, noise = 0): Box[] {
+function bands(page: Bitmap, box: Box, axis: Axis, { noise = 0, paper = WHITE_PAPER } = {}): Box[] {
   const [from, to] = axis === 'rows' ? (['top', 'bottom'] as const) : (['left', 'right'] as const);
   const ink = new Uint16Array(box[to] + 1);
   for (let y = box.top; y < box.bottom; y++) {
     for (let x = box.left; x < box.right; x++) {
-      const [pixel, line] = [(y * width + x) * 4, axis === 'rows' ? y : x];
-      const darkest = Math.min(data[pixel] ?? 0, data[pixel + 1] ?? 0, data[pixel + 2] ?? 0);
-      if (darkest < PAPER) ink[line] = (ink[line] ?? 0) + 1;
+      const line = axis === 'rows' ? y : x;
+      if (lightness(page, x, y) < paper - PAPER_TOLERANCE) ink[line] = (ink[line] ?? 0) + 1;
     }
   }
   const found: Box[] = [];
@@ -110,7 +118,11 @@ export function contentBox(page: Bitmap, words: Word[], bodyText: string | null)
   const whole = { left: 0, top: 0, right: page.width, bottom: page.height };
   const inner = (bodyText ? withoutHeadsAndTabs(page, words, bodyText) : undefined) ?? whole;
   const inked = span(bands(page, span(bands(page, inner, 'rows')) ?? inner, 'columns')) ?? whole;
-  const padding = Math.round(page.width * PADDING);
+  const gaps = bands(page, { ...inked, left: 0, right: page.width }, 'columns')
+    .map((band) => Math.max(inked.left - band.right, band.left - inked.right) - 1)
+    .filter((gap) => gap >= 0);
+  // It stops short of a trimmed strip.
+  const padding = Math.min(Math.round(page.width * PADDING), ...gaps);
   const [left, right] = padded(inked.left, inked.right, page.width, padding);
   const [top, bottom] = padded(inked.top, inked.bottom, page.height, padding);
   return { left, top, right, bottom };
@@ -121,7 +133,10 @@ export function findColumns(page: Bitmap, content: Box): Box[] {
   const width = content.right - content.left;
   const isNarrow = ({ left, right }: Box) => right - left < width * MIN_COLUMN_WIDTH;
   const columns: Box[] = [];
-  for (const band of bands(page, content, 'columns', (content.bottom - content.top) * MAX_GUTTER_INK)) {
+  const height = content.bottom - content.top;
+  const belowTitle = { ...content, top: content.top + Math.round(height * TITLE_HEIGHT) };
+  const paper = Math.max(DARKEST_PAPER, lightness(page, content.left + 1, content.bottom - 2));
+  for (const band of bands(page, belowTitle, 'columns', { noise: height * MAX_GUTTER_INK, paper })) {
     const last = columns.at(-1);
     const isApart = last && !isNarrow(last) && band.left - last.right >= width * MIN_GUTTER;
     if (!last || (isApart && !isNarrow({ ...band, right: content.right }))) columns.push(band);

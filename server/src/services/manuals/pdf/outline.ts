@@ -1,7 +1,8 @@
 import type { OutlineEntry } from '@warranty-garage/domain';
+import type { PDFDocumentProxy } from 'pdfjs-dist';
 
-import type { Pdf } from './page-content';
-
+/** The reader runs this too, on its own build of pdf.js. */
+type Pdf = Pick<PDFDocumentProxy, 'getOutline' | 'getDestination' | 'getPageIndex' | 'numPages'>;
 type OutlineItem = Awaited<ReturnType<Pdf['getOutline']>>[number];
 
 const MAX_ENTRIES = 5000;
