@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { buffer } from 'node:stream/consumers';
 
 import type { Page } from '@playwright/test';
+import type { ManualPlace } from '@warranty-garage/domain';
 import PdfDocument from 'pdfkit';
 
 import { sampleManualPdf } from '../server/sandbox/manuals/manual-pdf';
@@ -26,7 +27,7 @@ test('the reader has contents, go to page and zoom', async ({ page, owner }) => 
   await button(page, 'Contents').click();
   await button(page, 'Sections of At the roadside').click();
   await expectAccessible(page, 'reader-contents');
-  await button(page, 'Towing').click();
+  await button(page, 'Towing 10').click();
   await expect(pageField(page)).toHaveValue('10');
 
   await pageField(page).fill('5');
@@ -41,12 +42,58 @@ test('the reader has contents, go to page and zoom', async ({ page, owner }) => 
   await expect(pageField(page)).toHaveValue('5');
 });
 
+test('a manual is searched, and keeps its place and bookmarks with the account', async ({ page, owner }) => {
+  const { id } = await addAsset(owner);
+  const { body: manual } = await uploadDocument(owner, id, { category: 'manual', file: await sampleManualPdf() });
+  await expect.poll(async () => (await owner.get(`/documents/${manual.id}/text`)).status, { timeout: 60_000 }).toBe(200);
+  const open = async () => page.goto((await owner.post('/file-links', { kind: 'document', id: manual.id })).body.url);
+  await open();
+  await button(page, 'Search').click();
+  await page.getByRole('searchbox').fill('jump start');
+  const hit = page.getByRole('button', { name: /^Jump starting 8/ });
+  await expect(hit).toBeVisible();
+  await expectAccessible(page, 'reader-search');
+  await hit.click();
+  await expect(page.locator('.page[data-page-number="8"] mark').first()).toHaveText('Jump');
+  await button(page, 'Bookmark this page').click();
+  const places = async () => (await owner.get('/manual-places')).body.map((place: ManualPlace) => `${place.state} ${place.page}`).sort();
+  await expect.poll(places).toEqual(['bookmarked 8', 'position 8']);
+
+  await page.goto('/manuals');
+  await expect(button(page, 'Remove the bookmark on page 8')).toBeVisible();
+  await open();
+  await expect(pageField(page)).toHaveValue('8');
+  await expect(button(page, 'Bookmark this page')).toHaveAttribute('aria-pressed', 'true');
+  await button(page, 'Contents').click();
+  await expect(button(page, 'Jump starting You’re here 8')).toBeInViewport();
+  await expectAccessible(page, 'reader-bookmarks');
+});
+
+test('a cross-reference has a way back, and the printed part fits the width', async ({ page, owner }) => {
+  const pdf = new PdfDocument({ autoFirstPage: false, margin: 150 });
+  for (let number = 1; number <= 8; number++) {
+    pdf.addPage().text(number === 6 ? 'Towing' : `Step ${number}`, number === 6 ? { destination: 'towing' } : {});
+    if (number === 2) pdf.text('See towing for how to move it on a flatbed truck.', { goTo: 'towing' });
+  }
+  pdf.end();
+  await page.goto(`${await linkTo(owner, await buffer(pdf))}&page=2`);
+  await page.locator('.page[data-page-number="2"] .linkAnnotation a').click();
+  await expect(pageField(page)).toHaveValue('6');
+  await button(page, 'Back to page 2').click();
+  await expect(pageField(page)).toHaveValue('2');
+
+  await button(page, 'Fit to width').click();
+  const line = shown(page, /^See towing/);
+  await expect.poll(async () => (await line.boundingBox())?.width).toBeGreaterThan(page.viewportSize()!.width * 0.8);
+  await expect(line).toBeInViewport({ ratio: 1 });
+});
+
 test('a chapter that is drawn late doesn’t interrupt typing a page number', async ({ page, owner }) => {
   await page.goto(await linkTo(owner, await sampleManualPdf()));
   await button(page, 'Contents').click();
   await button(page, 'Sections of At the roadside').click();
   // In one step, so that the chapter can't be drawn in between.
-  await button(page, 'Towing').evaluate((entry: HTMLElement) => {
+  await button(page, 'Towing 10').evaluate((entry: HTMLElement) => {
     entry.click();
     document.getElementById('page')!.focus();
   });

@@ -1,6 +1,7 @@
 import { TouchManager } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import type { EventBus, PDFViewer } from 'pdfjs-dist/legacy/web/pdf_viewer.mjs';
 
+import { fitToWidth } from './fit-width';
 import { byId } from './page';
 
 const ZOOM_FACTOR = 1.4;
@@ -32,6 +33,7 @@ export function addZoom(viewer: PDFViewer): void {
   const topLeft = () => [container.offsetLeft, container.offsetTop];
   byId('zoom-in').onclick = () => zoom(ZOOM_FACTOR, topLeft());
   byId('zoom-out').onclick = () => zoom(1 / ZOOM_FACTOR, topLeft());
+  byId('fit-width').onclick = () => fitToWidth(viewer);
 
   // The viewer rounds its scale to hundredths, so a slow pinch adds up here until it amounts to one.
   let unapplied = 1;

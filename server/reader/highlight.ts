@@ -22,15 +22,19 @@ function markIn(runs: Text[], wanted: Set<string>): void {
   }
 }
 
-/** Marks words as each page is drawn. The viewer's own search would first download every page before this one. */
-export function highlightWords(eventBus: EventBus, words: string[]): void {
-  const wanted = new Set(words.map(plainWord));
-  if (wanted.size === 0) return;
-  eventBus.on('textlayerrendered', ({ source }: { source: PDFPageView }) => {
-    const spans = [...source.div.querySelectorAll('.textLayer span[role="presentation"]')];
-    const unmarked = spans.flatMap(({ childNodes: [first, second] }) =>
-      first instanceof Text && !second ? first : [],
-    );
-    markIn(unmarked, wanted);
-  });
+function markPage(page: Element, wanted: Set<string>): void {
+  const spans = [...page.querySelectorAll('.textLayer span[role="presentation"]')];
+  for (const span of spans.filter((each) => each.querySelector('mark'))) span.replaceChildren(span.textContent);
+  const runs = spans.flatMap(({ firstChild }) => (firstChild instanceof Text ? firstChild : []));
+  if (wanted.size > 0) markIn(runs, wanted);
+}
+
+/** Marks words as each page is drawn. Returns a function that replaces them with others. */
+export function highlightWords(eventBus: EventBus, words: string[]): (words: string[]) => void {
+  let wanted = new Set(words.map(plainWord));
+  eventBus.on('textlayerrendered', ({ source }: { source: PDFPageView }) => markPage(source.div, wanted));
+  return (others) => {
+    wanted = new Set(others.map(plainWord));
+    for (const page of document.querySelectorAll('.page[data-loaded]')) markPage(page, wanted);
+  };
 }

@@ -16,3 +16,27 @@ export function show(state: State): void {
 const STATE_BY_STATUS: Record<number, State> = { 401: 'ended', 404: 'gone' };
 
 export const showRefusal = (status: number): void => show(STATE_BY_STATUS[status] ?? 'offline');
+
+/** Shows the button that opens a sheet. */
+export function addSheet(id: string, onOpen: () => void): HTMLDialogElement {
+  const sheet = byId<HTMLDialogElement>(id);
+  sheet.onclick = ({ target }) => void (target === sheet && sheet.close());
+  byId(`close-${id}`).onclick = () => sheet.close();
+  const button = byId(`open-${id}`);
+  button.hidden = false;
+  button.onclick = () => {
+    sheet.showModal();
+    onOpen();
+  };
+  return sheet;
+}
+
+/** A row of a sheet: a title, and the page that it leads to. */
+export function pageButton(title: string, page: number, onclick: () => void): HTMLButtonElement {
+  const button = create('button', { className: 'entry', onclick });
+  button.append(
+    create('span', { className: 'entry-title', textContent: title }),
+    create('span', { className: 'entry-page', textContent: String(page) }),
+  );
+  return button;
+}

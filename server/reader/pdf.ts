@@ -1,4 +1,6 @@
-// The viewer finds pdf.js in a global that this first import sets.
+import type { LinkedFile } from '@warranty-garage/domain';
+import { positionIn } from '@warranty-garage/domain/manuals/places';
+// The viewer finds pdf.js in a global that this import sets.
 import {
   AnnotationMode,
   getDocument,
@@ -9,18 +11,15 @@ import {
 } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { EventBus, LinkTarget, PDFLinkService, PDFViewer } from 'pdfjs-dist/legacy/web/pdf_viewer.mjs';
 
+import { readOutline } from '../src/services/manuals/pdf/outline';
 import { addContents } from './contents';
 import { addPageControls, addZoom } from './controls';
+import { addWayBack } from './cross-references';
 import { highlightWords } from './highlight';
+import { CONTENT_URL, hashParams, headers } from './link';
 import { byId, show, showRefusal } from './page';
-
-interface PdfSource {
-  url: string;
-  headers: Record<string, string>;
-  /** From 1. Anything else opens the first page. */
-  page: number;
-  words: string[];
-}
+import { addPlaces } from './places';
+import { addSearch } from './search';
 
 /** Small, since a PDF that lists its pages flatly costs one range a page before any can be shown. */
 const RANGE_BYTES = 32 * 1024;
@@ -40,9 +39,9 @@ function askForPassword(submit: (password: string) => void, reason: number): voi
   show('locked');
 }
 
-function load({ url, headers }: PdfSource): Promise<PDFDocumentProxy> {
+function load(): Promise<PDFDocumentProxy> {
   const loading = getDocument({
-    url,
+    url: CONTENT_URL,
     httpHeaders: headers,
     // Fetch only the ranges that the pages in view need.
     disableStream: true,
@@ -62,9 +61,8 @@ function offerRetry(pdf: PDFDocumentProxy, viewer: PDFViewer, eventBus: EventBus
   eventBus.on('pagechanging', ({ pageNumber }: { pageNumber: number }) => void pdf.getPage(pageNumber).catch(offer));
   eventBus.on('pagerendered', ({ error }: { error: Error | null }) => error && offer());
   byId('retry-page').onclick = () => {
-    const place = new URLSearchParams(location.hash.slice(1));
-    place.set('page', String(viewer.currentPageNumber));
-    history.replaceState(null, '', `#${place}`);
+    hashParams.set('page', String(viewer.currentPageNumber));
+    history.replaceState(null, '', `#${hashParams}`);
     location.reload();
   };
 }
@@ -77,10 +75,11 @@ function relayDrawnPages(viewer: PDFViewer, eventBus: EventBus, linkEvents: Even
   });
 }
 
-function display(pdf: PDFDocumentProxy, { page, words }: PdfSource): void {
+function display(pdf: PDFDocumentProxy, { manual, outline, textState }: LinkedFile): void {
+  const page = Number(hashParams.get('page') ?? (manual && positionIn(manual.places, manual.version)));
   const eventBus = new EventBus();
   const linkEvents = new EventBus();
-  const links = new PDFLinkService({ eventBus: linkEvents, externalLinkTarget: LinkTarget.BLANK });
+  const links = new PDFLinkService({ eventBus: linkEvents, externalLinkTarget: LinkTarget.BLANK, ignoreDestinationZoom: true });
   const viewer = new PDFViewer({
     container: byId<HTMLDivElement>('scroller'),
     eventBus,
@@ -98,19 +97,30 @@ function display(pdf: PDFDocumentProxy, { page, words }: PdfSource): void {
   });
   offerRetry(pdf, viewer, eventBus);
   relayDrawnPages(viewer, eventBus, linkEvents);
-  highlightWords(eventBus, words);
+  const highlight = highlightWords(eventBus, hashParams.getAll('find'));
+  if (textState === 'ready') {
+    addSearch((hit) => {
+      highlight(hit.words);
+      viewer.currentPageNumber = hit.page;
+    });
+  }
+  const bookmarks = manual ? addPlaces(viewer, manual, outline ?? []) : undefined;
+  addWayBack(viewer);
   addPageControls(viewer, eventBus, pdf.numPages);
   addZoom(viewer);
   show('open');
   byId('toolbar').hidden = false;
   viewer.setDocument(pdf);
   links.setDocument(pdf);
-  addContents(pdf, links).catch(() => undefined);
+  // The server's outline saves fetching the parts of the file that the PDF's own points to.
+  Promise.resolve(outline ?? readOutline(pdf))
+    .then((entries) => addContents(viewer, entries, bookmarks))
+    .catch(() => undefined);
 }
 
-export async function openPdf(source: PdfSource): Promise<void> {
+export async function openPdf(file: LinkedFile): Promise<void> {
   try {
-    display(await load(source), source);
+    display(await load(), file);
   } catch (error) {
     if (error instanceof ResponseException) return showRefusal((error as { status: number }).status);
     const isNetwork = /fetch|network|load failed/i.test((error as Error).message);

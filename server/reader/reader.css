@@ -98,6 +98,15 @@ main {
 .state form {
   text-align: start;
 }
+/* It needs no script, since that may be what hangs. */
+#slow {
+  animation: appear 0s 6s both;
+}
+@keyframes appear {
+  from {
+    visibility: hidden;
+  }
+}
 .tile {
   display: grid;
   place-items: center;
@@ -149,6 +158,26 @@ main {
   width: 44px;
   padding: 0;
 }
+@media (max-width: 359px) {
+  #go-to-page label {
+    position: absolute;
+    clip-path: inset(50%);
+  }
+}
+#bookmark[aria-pressed='true'] svg {
+  color: var(--accent-text);
+  fill: currentcolor;
+}
+#way-back {
+  position: absolute;
+  bottom: 12px;
+  left: 50%;
+  width: max-content;
+  max-width: 90%;
+  padding: 0 20px;
+  border-radius: 99px;
+  translate: -50%;
+}
 button {
   cursor: pointer;
 }
@@ -156,7 +185,7 @@ button:active {
   opacity: 0.65;
 }
 
-#contents {
+.sheet {
   width: 100%;
   max-width: 40rem;
   height: 80%;
@@ -167,35 +196,38 @@ button:active {
   background: var(--page);
   color: inherit;
 }
-#contents[open] {
+.sheet[open] {
   display: flex;
   flex-direction: column;
 }
-#contents::backdrop {
+.sheet::backdrop {
   background: #0f172a99;
 }
-#contents header {
+.sheet header {
   min-height: 64px;
 }
-#entries {
+.entries {
   flex: 1;
   overflow: auto;
   padding: 0 16px 24px;
 }
-#entries ul {
+.entries ul {
   margin: 0;
   padding: 0;
   list-style: none;
 }
-#entries li {
+.entries li {
   display: grid;
-  grid-template-columns: minmax(0, 1fr) auto;
+  grid-template-columns: minmax(0, 1fr) 44px;
 }
-#entries > ul > li {
+#hits li {
+  grid-template-columns: minmax(0, 1fr);
+}
+.entries > ul > li {
   border-bottom: 1px solid var(--hairline);
   font-weight: 700;
 }
-#entries li ul {
+.entries li ul {
   grid-column: 1 / -1;
   padding-left: 16px;
   font-weight: 400;
@@ -210,6 +242,72 @@ button:active {
   color: inherit;
   font: inherit;
   text-align: start;
+}
+.entry {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 2px 8px;
+}
+.entry-title {
+  flex: 1 1 7rem;
+}
+.entry[aria-current] {
+  color: var(--accent-text);
+}
+.entry-page,
+.snippet {
+  color: var(--muted);
+  font-size: 0.875rem;
+  font-weight: 400;
+}
+.snippet {
+  flex-basis: 100%;
+}
+.snippet b {
+  background: #f59e0b47;
+  color: var(--text);
+}
+.chip {
+  padding: 2px 10px;
+  border-radius: 99px;
+  background: #6366f126;
+  font-size: 0.75rem;
+  font-weight: 700;
+}
+#bookmarks {
+  flex: none;
+  max-height: 35%;
+  overflow: auto;
+  background: var(--card);
+}
+#bookmarks h3 {
+  margin: 0;
+  padding: 12px 16px 0;
+  color: var(--muted);
+  font-size: 0.875rem;
+}
+#bookmark-list {
+  padding-bottom: 0;
+}
+#search-form,
+#no-contents {
+  display: grid;
+  gap: 8px;
+  padding: 12px 16px 0;
+}
+#query {
+  width: 100%;
+  min-height: 48px;
+  padding: 0 12px;
+  border: 1px solid var(--outline);
+  border-radius: 12px;
+  background: var(--card);
+  color: inherit;
+  font: inherit;
+}
+#search-status {
+  font-size: 0.875rem;
 }
 .fold::after {
   display: block;

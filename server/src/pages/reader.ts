@@ -6,6 +6,9 @@ const ICONS = {
   close: 'm6 6 12 12M18 6 6 18',
   plus: 'M5 12h14M12 5v14',
   minus: 'M5 12h14',
+  fit: 'M3 5v14M21 5v14M7 12h10M10 9l-3 3 3 3M14 9l3 3-3 3',
+  search: 'M11 4a7 7 0 1 0 0 14 7 7 0 0 0 0-14M16 16l5 5',
+  bookmark: 'M6 3h12v18l-6-5-6 5z',
   file: 'M14 3H6v18h12V7zM14 3v4h4M9 13h6M9 17h4',
   lock: 'M5 11h14v10H5zM8 11V7a4 4 0 0 1 8 0v4',
   warning: 'M12 4 3 20h18zM12 10v4M12 17v.3',
@@ -29,6 +32,28 @@ const state = (name: string, picture: Icon, title: string, message: string, acti
     <p class="muted">${message}</p>
     ${action}
   </section>`;
+
+const sheet = (id: string, title: string, content: Html) =>
+  html`<dialog id="${id}" class="sheet" aria-labelledby="${id}-title">
+    <header>
+      <h2 id="${id}-title">${title}</h2>
+      ${iconButton(`close-${id}`, 'close', 'Close')}
+    </header>
+    ${content}
+  </dialog>`;
+
+const CONTENTS = html`<section id="bookmarks" aria-labelledby="bookmarks-title">
+    <h3 id="bookmarks-title">Bookmarks</h3>
+    <div id="bookmark-list" class="entries"></div>
+  </section>
+  <p id="no-contents" class="muted">This PDF has no contents. Pages that you bookmark will show here.</p>
+  <nav id="entries" class="entries" aria-label="Contents"></nav>`;
+
+const SEARCH = html`<form id="search-form" role="search">
+    <input id="query" type="search" aria-label="Search this file" placeholder="Search this file" maxlength="200" autocomplete="off" />
+    <p id="search-status" class="muted" role="status"></p>
+  </form>
+  <div class="entries"><ul id="hits"></ul></div>`;
 
 const UNLOCK = html`<form id="unlock">
   <div class="field">
@@ -54,10 +79,13 @@ const STATES = [
 const BODY = html`<link rel="stylesheet" href="/reader/reader.css" />
   <header>
     <h1 id="title">Warranty Garage</h1>
+    ${iconButton('open-search', 'search', 'Search', true)}
+    ${iconButton('bookmark', 'bookmark', 'Bookmark this page', true)}
     ${iconButton('open-contents', 'contents', 'Contents', true)}
   </header>
   <div role="status">
     <p id="scanned" class="banner" hidden>This is a scan, so it can’t be searched.</p>
+    <p id="bookmark-failed" class="banner" hidden>Your bookmark isn’t saved yet. Keep this page open until you have a signal.</p>
     <p id="page-failed" class="banner" hidden>
       A page couldn’t be loaded. Check your connection. <button id="retry-page">Retry</button>
     </p>
@@ -67,9 +95,11 @@ const BODY = html`<link rel="stylesheet" href="/reader/reader.css" />
       <div class="pdfViewer"></div>
       <img id="photo" alt="" hidden />
     </div>
+    <button id="way-back" class="button" hidden></button>
     <section class="state" data-state="loading" role="status">
       <span class="tile">${icon('file')}</span>
       <p class="muted">Opening…</p>
+      <p id="slow">The signal is weak. Close this page to read what the app has saved on your phone.</p>
     </section>
     ${STATES}
   </main>
@@ -80,14 +110,9 @@ const BODY = html`<link rel="stylesheet" href="/reader/reader.css" />
       <span>of <span id="page-count"></span></span>
     </form>
     ${iconButton('zoom-out', 'minus', 'Zoom out')} ${iconButton('zoom-in', 'plus', 'Zoom in')}
+    ${iconButton('fit-width', 'fit', 'Fit to width')}
   </footer>
-  <dialog id="contents" aria-labelledby="contents-title">
-    <header>
-      <h2 id="contents-title">Contents</h2>
-      ${iconButton('close-contents', 'close', 'Close')}
-    </header>
-    <nav id="entries" aria-label="Contents"></nav>
-  </dialog>
+  ${sheet('contents', 'Contents', CONTENTS)} ${sheet('search', 'Search', SEARCH)}
   <script type="module" src="/reader/main.js"></script>`;
 
 /** The same for every file: its script, in `server/reader/`, reads the link from the address. */
