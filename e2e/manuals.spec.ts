@@ -14,6 +14,7 @@ const READING = { timeout: 60_000 };
 
 const searchBox = (page: Page) => page.getByRole('searchbox', { name: 'Search your manuals' });
 const bestHit = (page: Page) => page.getByTestId('manual-hit').first().getByRole('button').first();
+const picture = (page: Page, number: number) => page.getByRole('img', { name: `Page ${number} as printed` });
 
 async function openManuals(page: Page) {
   await page.goto('/manuals');
@@ -31,7 +32,7 @@ test.describe('with a manual in the catalog', () => {
     await addAsset(owner, { nickname: 'Commuter', make: 'Chevy', model: 'Malibu LT' });
   });
 
-  test('a search forgives a typo, and its hit opens the reader at that page', async ({ page }) => {
+  test('a search forgives a typo, and its hit opens the page with the words marked', async ({ page }) => {
     await openManuals(page);
     await expect(shown(page, 'Link. Opens online only, and isn’t searched.')).toBeVisible();
     await expectAccessible(page, 'manuals');
@@ -44,16 +45,24 @@ test.describe('with a manual in the catalog', () => {
     await expect(bestHit(page)).toContainText('Tire pressure');
     await expectAccessible(page, 'manuals-results');
 
-    const reader = await tabOpenedBy(page, bestHit(page).click());
+    await bestHit(page).click();
+    await expect(page.getByTestId('page-mark').first()).toBeVisible(READING);
+    const width = async () => (await picture(page, 11).boundingBox())!.width;
+    const whole = await width();
+    await picture(page, 11).dblclick();
+    await expect.poll(width).toBeGreaterThan(whole * 1.5);
+    await button(page, 'Whole page').click();
+    await expect.poll(width).toBe(whole);
+
+    const reader = await tabOpenedBy(page, button(page, 'Open the whole PDF').click());
     await expect(reader.getByRole('textbox', { name: 'Page' })).toHaveValue('11');
-    await expect(reader.locator('.page[data-page-number="11"] mark').first()).toHaveText('Tire');
     await expectAccessible(reader, 'reader');
   });
 
-  test('search, page text and bookmarks work after an offline relaunch', async ({ page }) => {
+  test('search, the topics’ pages and bookmarks work after an offline relaunch', async ({ page }) => {
     await page.goto('/');
-    // The text is kept without a visit to the Manuals tab.
-    await page.waitForResponse(/\/manuals\/.+\/text/, READING);
+    // The text and the topics' pages are kept without a visit to the Manuals tab.
+    await page.waitForResponse(/\/manuals\/.+\/pages\/14\?/, READING);
     await openTab(page, 'Manuals');
     await expect(shown(page, 'Search works without a signal')).toBeVisible();
     await goOffline(page);
@@ -61,8 +70,11 @@ test.describe('with a manual in the catalog', () => {
 
     await searchBox(page).fill('jump start');
     await bestHit(page).click();
-    await expect(shown(page, /Clamp one red end/)).toBeVisible();
+    await expect(picture(page, 8)).not.toHaveJSProperty('naturalWidth', 0);
     await expectAccessible(page, 'manual-page');
+    await button(page, 'Read page 8 as text').click();
+    await expect(shown(page, /Clamp one red end/)).toBeVisible();
+    await expectAccessible(page, 'manual-page-text');
     await button(page, 'Bookmark page 8').click();
     await button(page, 'Next page').click();
     await expect(shown(page, 'If the engine overheats')).toBeVisible();
@@ -76,7 +88,7 @@ test.describe('with a manual in the catalog', () => {
     await page.getByRole('button', { name: /^Jump starting Page 8/ }).scrollIntoViewIfNeeded();
     await expectAccessible(page, 'manuals-places');
     await page.getByRole('button', { name: /^Jump starting Page 8/ }).click();
-    await expect(shown(page, /Clamp one red end/)).toBeVisible();
+    await expect(picture(page, 8)).toBeVisible();
   });
 
   test('quick facts quote the manual, offline too', async ({ page }) => {
@@ -92,16 +104,22 @@ test.describe('with a manual in the catalog', () => {
 
   test('a failed save is retried, lasts through a relaunch, and can be removed', async ({ page }) => {
     await openManuals(page);
-    await page.route('**/api/manuals/*/file', (route) => route.abort(), { times: 1 });
+    await page.route(/\/pages\/2\?/, (route) => route.abort(), { times: 1 });
     await button(page, `Save for offline: ${TITLE}`).click();
+    await expect(shown(page, /^About [\d.]+ .B$/)).toBeVisible(READING);
+    await expectAccessible(page, 'manuals-save');
+    await button(page, 'Save 16 pages').click();
     await expect(shown(page, /Couldn’t save/)).toBeVisible();
     await expectAccessible(page, 'manuals-save-failed');
     await button(page, `Retry: ${TITLE}`).click();
-    await expect(shown(page, /Saved on this phone/)).toBeVisible();
+    await expect(shown(page, /Saved on this phone/)).toBeVisible(READING);
 
     await goOffline(page);
     await relaunch(page, '/manuals');
     await expect(shown(page, /Saved on this phone/)).toBeVisible();
+    await button(page, `Read: ${TITLE}`).click();
+    await expect(picture(page, 1)).toBeVisible();
+    await button(page, 'Back').click();
     await button(page, `Remove: ${TITLE}`).click();
     await expect(button(page, `Save for offline: ${TITLE}`)).toBeDisabled();
   });

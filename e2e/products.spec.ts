@@ -120,10 +120,9 @@ test('where the terms are silent, the signed copy is searched, offline too', asy
 
   await page.goto('/covered');
   await ask(page, 'am I covered in Canada');
-  const reader = page.context().waitForEvent('page');
   await hit.click();
-  await expect(await reader).toHaveURL(/page=2/);
-  await page.bringToFront();
+  await expect(page.getByRole('img', { name: 'Page 2 as printed' })).toBeVisible();
+  await expect(page.getByTestId('page-mark').first()).toBeVisible();
 
   await goOffline(page);
   await relaunch(page, '/covered');

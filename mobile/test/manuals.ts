@@ -1,4 +1,4 @@
-import type { Manual, ManualText } from '@warranty-garage/domain';
+import type { Manual, ManualText, RenderedPage } from '@warranty-garage/domain';
 
 export const PDF_BYTES = '%PDF-1.4 a manual';
 
@@ -31,3 +31,20 @@ export const MANUAL_TEXT: ManualText = {
   pages: ['Tire pressure\nInflate to 35 psi.', 'Jump starting\nConnect the red cable first.', 'Towing\nUse a flatbed.'],
   outline: ['Tire pressure', 'Jump starting', 'Towing'].map((title, at) => ({ title, page: at + 1, depth: 0 })),
 };
+
+export const aPage = (changes: Partial<RenderedPage> = {}): RenderedPage => ({
+  image: 'UklGRg==',
+  sizeBytes: 100_000,
+  width: 1000,
+  height: 600,
+  columns: [
+    { x: 0, width: 500 },
+    { x: 500, width: 500 },
+  ],
+  words: [
+    ['Jump', 520, 30, 80, 30],
+    ['starting', 610, 30, 110, 30],
+    ['Connect', 520, 80, 90, 20],
+  ],
+  ...changes,
+});

@@ -45,6 +45,8 @@ export function useFileSearch(files: SearchableFile[]) {
   return {
     index: index.data,
     loaded,
+    /** Whether the index covers every file. */
+    isComplete: files.length > 0 && loaded.length === files.length && index.isSuccess && !index.isPlaceholderData,
     /** Why there is no text at all. */
     error: texts.every(({ isError }) => isError) ? texts[0]?.error : undefined,
     retry: () => Promise.all(texts.map((text) => text.refetch())),

@@ -1,48 +1,72 @@
-import type { JsonStorage } from '@/services/storage/json-storage';
+import { queryOptions, useQuery } from '@tanstack/react-query';
+import type { ManualPage, ManualPlace } from '@warranty-garage/domain';
+import { isBookmarked, MAX_PLACE_CHANGES, mergePlaces, placeChange } from '@warranty-garage/domain/manuals/places';
+import { useEffect, useMemo } from 'react';
+import { useStore } from 'zustand';
 
-import { useStored } from './useStored';
+import { useAccount } from '@/context/AccountProvider';
+import { fetchPlaces, sendPlaces } from '@/services/api/manuals';
+import type { Account } from '@/services/session/account';
+import { currentAccount } from '@/services/session/session';
+import { unsentPlacesOf } from '@/services/unsent-places';
 
-export interface Place {
-  manualId: string;
-  /** The file that the page was in. A new edition may have moved it. */
-  version: string;
-  page: number;
-  section: string | null;
+import { useOnline } from './useOnline';
+
+/** Turning several pages sends only the last. */
+const SEND_AFTER_MS = 1000;
+const RETRY_MS = 30_000;
+
+export const placesQuery = queryOptions({
+  queryKey: ['manual-places'],
+  queryFn: ({ signal }) => fetchPlaces(signal),
+  // The reader changes them while the app is out of view.
+  refetchOnWindowFocus: 'always',
+});
+
+export function changePlace(account: Account, page: ManualPage, state: ManualPlace['state']): void {
+  const unsent = unsentPlacesOf(account);
+  const known = mergePlaces(account.queryClient.getQueryData(placesQuery.queryKey) ?? [], unsent.store.getState());
+  unsent.add(placeChange(known, page, state, Date.now()));
 }
 
-const MAX_RECENT = 5;
-const BOOKMARKS_PREFIX = 'manual-bookmarks/';
-
-/** Across all assets. */
-export async function countBookmarks(storage: JsonStorage): Promise<number> {
-  const keys = (await storage.keys()).filter((key) => key.startsWith(BOOKMARKS_PREFIX));
-  return (await Promise.all(keys.map((key) => storage.read<Place[]>(key)))).flatMap((places) => places ?? []).length;
-}
-
-const isSamePlace = (one: Place, other: Place): boolean => one.version === other.version && one.page === other.page;
-
-/** An asset's bookmarks and recently opened pages, which stay on this phone. */
-export function useManualPlaces(assetId: string) {
-  const [storedBookmarks, saveBookmarks] = useStored<Place[]>(BOOKMARKS_PREFIX + assetId);
-  const [storedRecent, saveRecent] = useStored<Place[]>(`manual-recent/${assetId}`);
-  const [bookmarks, recent] = [storedBookmarks ?? [], storedRecent ?? []];
-  const bare = ({ manualId, version, page, section }: Place) => ({ manualId, version, page, section });
-  const isBookmarked = (place: Place) => bookmarks.some((each) => isSamePlace(each, place));
-
+/** The account's bookmarks and its position in each manual, with this phone's unsent changes. */
+export function useManualPlaces() {
+  const account = useAccount();
+  const { data } = useQuery({ ...placesQuery, refetchOnMount: false });
+  const unsent = useStore(unsentPlacesOf(account).store);
+  const all = useMemo(() => mergePlaces(data ?? [], unsent), [data, unsent]);
   return {
-    bookmarks,
-    recent,
-    isBookmarked,
-    toggleBookmark(place: Place) {
-      const others = bookmarks.filter((each) => !isSamePlace(each, place));
-      saveBookmarks(isBookmarked(place) ? others : [bare(place), ...others]);
-    },
-    /** Turning a page passes the one left behind, so that reading on doesn't crowd out other visits. */
-    visit(place: Place, left = place) {
-      const others = recent.filter((each) => !isSamePlace(each, place) && !isSamePlace(each, left));
-      saveRecent([bare(place), ...others].slice(0, MAX_RECENT));
-    },
+    all,
+    unsent,
+    isBookmarked: (page: ManualPage) => isBookmarked(all, page),
+    toggleBookmark: (page: ManualPage) => changePlace(account, page, isBookmarked(all, page) ? 'unbookmarked' : 'bookmarked'),
   };
 }
 
 export type Places = ReturnType<typeof useManualPlaces>;
+
+async function send(account: Account, changes: ManualPlace[]): Promise<void> {
+  const places = await sendPlaces(changes);
+  if (currentAccount() !== account) return;
+  // A fetch that began earlier would write over the reply.
+  await account.queryClient.cancelQueries(placesQuery);
+  account.queryClient.setQueryData(placesQuery.queryKey, (before = []) => mergePlaces(before, places));
+  unsentPlacesOf(account).acknowledge(changes);
+}
+
+export function useSyncManualPlaces(): void {
+  const account = useAccount();
+  const online = useOnline();
+  const unsent = useStore(unsentPlacesOf(account).store);
+  useQuery(placesQuery);
+
+  useEffect(() => {
+    if (!online || unsent.length === 0) return;
+    const attempt = () => void send(account, unsent.slice(0, MAX_PLACE_CHANGES)).catch(() => undefined);
+    const [first, retries] = [setTimeout(attempt, SEND_AFTER_MS), setInterval(attempt, RETRY_MS)];
+    return () => {
+      clearTimeout(first);
+      clearInterval(retries);
+    };
+  }, [account, online, unsent]);
+}

@@ -16,8 +16,10 @@ export const manualsQuery = (assetId: string) =>
 
 export const useManuals = (assetId: string) => useQuery(manualsQuery(assetId));
 
-export const useManualSuggestions = (assetId: string) =>
-  useQuery({ queryKey: ['manual-suggestions', assetId], queryFn: () => fetchManualSuggestions(assetId) });
+export const manualSuggestionsQuery = (assetId: string) =>
+  queryOptions({ queryKey: ['manual-suggestions', assetId], queryFn: () => fetchManualSuggestions(assetId) });
+
+export const useManualSuggestions = (assetId: string) => useQuery(manualSuggestionsQuery(assetId));
 
 /** For megabytes that never change: held in memory briefly, and never in the saved cache. */
 export const BULKY = {

@@ -11,29 +11,19 @@ import type { RemoteFile } from '@/services/file-cache/remote-file';
 import { useFileCache } from './useFileCache';
 
 /** A signal that can't fetch a link in this time won't fetch the reader and a page either. */
-export const WEAK_SIGNAL_MS = 2500;
+export const WEAK_SIGNAL_MS = 1000;
 
-/** Where the reader opens. A phone's own viewer takes neither. */
-export interface ReaderPlace {
-  page?: number;
-  highlight?: string[];
-}
-
-export async function readerLink(
-  file: RemoteFile,
-  { page, highlight = [] }: ReaderPlace,
-  timeoutMs?: number,
-): Promise<Viewable> {
+/** Without a `page`, a manual opens where its owner left off. */
+export async function readerLink(file: RemoteFile, page?: number, timeoutMs?: number): Promise<Viewable> {
   if (!onlineManager.isOnline()) throw new ApiError(0);
   const { url } = await createFileLink(file, timeoutMs);
-  const words = highlight.map((word) => `&find=${encodeURIComponent(word)}`).join('');
-  return { url: `${url}${page ? `&page=${page}` : ''}${words}` };
+  return { url: page ? `${url}&page=${page}` : url };
 }
 
-async function locate(fileCache: FileCache, file: RemoteFile, place: ReaderPlace): Promise<Viewable> {
+async function locate(fileCache: FileCache, file: RemoteFile, page?: number): Promise<Viewable> {
   const isCached = await fileCache.has(file);
   try {
-    return await readerLink(file, place, isCached ? WEAK_SIGNAL_MS : undefined);
+    return await readerLink(file, page, isCached ? WEAK_SIGNAL_MS : undefined);
   } catch (error) {
     if (!isApiError(error) || !error.isTemporary) throw error;
     if (isCached) return fileCache.local(file);
@@ -45,9 +35,9 @@ async function locate(fileCache: FileCache, file: RemoteFile, place: ReaderPlace
  * Opens a file in the hosted reader or, without the server, its kept copy in the phone's own viewer.
  * Call it straight from a tap. It rejects with an error for `errorMessage`.
  */
-export function useOpenFile(): (file: RemoteFile, place?: ReaderPlace) => Promise<void> {
+export function useOpenFile(): (file: RemoteFile, page?: number) => Promise<void> {
   const fileCache = useFileCache();
-  return useCallback((file, place = {}) => view(locate(fileCache, file, place)), [fileCache]);
+  return useCallback((file, page) => view(locate(fileCache, file, page)), [fileCache]);
 }
 
 /** For a manual that is only a link. */

@@ -15,7 +15,9 @@ import { useAssets } from './useAssets';
 import { useCopyTexts } from './useCopyTexts';
 import { documentsQuery } from './useDocuments';
 import { useFileCache } from './useFileCache';
+import { useRememberEditions } from './useManualEditions';
 import { BULKY, manualsQuery, manualTextQuery } from './useManuals';
+import { usePageCache, useTopicPages } from './usePageImages';
 
 /** The list depends on what the asset is, and on the manuals in its glovebox. */
 function useCurrentManuals(asset: Asset | undefined) {
@@ -31,7 +33,7 @@ function useCurrentManuals(asset: Asset | undefined) {
   return manuals;
 }
 
-async function prefetchText(client: QueryClient, fileCache: FileCache, file: SearchableFile): Promise<void> {
+async function prefetchText(client: QueryClient, fileCache: FileCache, file: SearchableFile, onUpdate: () => void): Promise<void> {
   const query = manualTextQuery(fileCache, file);
   const state = await cachedTextState(fileCache, file);
   if (state === 'absent') await client.prefetchQuery(query);
@@ -39,7 +41,13 @@ async function prefetchText(client: QueryClient, fileCache: FileCache, file: Sea
   // The old text stays in use until the new one has arrived.
   await client.prefetchQuery({
     queryKey: ['manual-text-update', file.assetId, file.version, file.textVersion],
-    queryFn: async () => client.setQueryData(query.queryKey, await downloadManualText(fileCache, file)),
+    async queryFn() {
+      const text = await downloadManualText(fileCache, file);
+      // Only if it is in memory: a query made here would lack its options, and be persisted.
+      client.setQueryData(query.queryKey, (old) => old && text);
+      onUpdate();
+      return true;
+    },
     ...BULKY,
   });
 }
@@ -47,25 +55,36 @@ async function prefetchText(client: QueryClient, fileCache: FileCache, file: Sea
 /** Keeps the text of the active asset's manuals on the phone, and clears out files that have lost their use. */
 export function usePrefetchManuals(): void {
   const fileCache = useFileCache();
+  const pageCache = usePageCache();
   const client = useQueryClient();
   const asset = useActiveAsset();
   const assetId = asset?.id;
   const { data: manuals, dataUpdatedAt } = useCurrentManuals(asset);
+  const earlier = useRememberEditions(assetId ?? '', manuals);
+  const [, setTopicPages] = useTopicPages(assetId ?? '');
   const copies = useCopyTexts(assetId);
   const assetIds = useAssets()
     .data?.map(({ id }) => id)
     .join();
 
   useEffect(() => {
-    if (assetIds !== undefined) void fileCache.retainAssets(assetIds.split(','));
-  }, [fileCache, assetIds]);
+    if (assetIds === undefined) return;
+    for (const cache of [fileCache, pageCache]) void cache.retainAssets(assetIds.split(','));
+  }, [fileCache, pageCache, assetIds]);
+
+  useEffect(() => {
+    if (!assetId || !manuals || !earlier) return;
+    const versions = [...manuals, ...earlier].flatMap(({ file }) => file?.storageId ?? []);
+    void fileCache.retain(assetId, 'manual', versions);
+    if (!copies) return;
+    const withCopies = [...versions, ...copies.map(({ version }) => version)];
+    void fileCache.retain(assetId, 'text', withCopies);
+    void pageCache.retain(assetId, withCopies);
+  }, [fileCache, pageCache, assetId, manuals, earlier, copies]);
 
   // Each refresh of the list also retries a text that failed to arrive.
   useEffect(() => {
     if (!assetId || !manuals) return;
-    const versions = manuals.flatMap(({ file }) => file?.storageId ?? []);
-    void fileCache.retain(assetId, 'manual', versions);
-    if (copies) void fileCache.retain(assetId, 'text', [...versions, ...copies.map(({ version }) => version)]);
-    for (const file of searchableFiles(assetId, manuals)) void prefetchText(client, fileCache, file);
-  }, [fileCache, client, assetId, manuals, copies, dataUpdatedAt]);
+    for (const file of searchableFiles(assetId, manuals)) void prefetchText(client, fileCache, file, () => setTopicPages(null));
+  }, [fileCache, client, assetId, manuals, setTopicPages, dataUpdatedAt]);
 }

@@ -1,7 +1,8 @@
 import { useAccount } from '@/context/AccountProvider';
+import { unsentPlacesOf } from '@/services/unsent-places';
 
 import { useFileCache } from './useFileCache';
-import { countBookmarks } from './useManualPlaces';
+import { savedManualCount } from './useManualEditions';
 
 interface SavedOnPhone {
   manuals: number;
@@ -11,11 +12,15 @@ interface SavedOnPhone {
 
 /** Counts what the owner saved on this phone. Signing out removes it, and signing in doesn't bring it back. */
 export function useCountSavedOnPhone(): () => Promise<SavedOnPhone> {
-  const { storage } = useAccount();
+  const account = useAccount();
   const fileCache = useFileCache();
-  return async () => ({
-    manuals: await fileCache.count('manual'),
-    documents: await fileCache.count('document'),
-    bookmarks: await countBookmarks(storage).catch(() => 0),
-  });
+  return async () => {
+    const unsent = unsentPlacesOf(account);
+    await unsent.loaded;
+    return {
+      manuals: (await fileCache.count('manual')) + (await savedManualCount(account).catch(() => 0)),
+      documents: await fileCache.count('document'),
+      bookmarks: unsent.store.getState().filter(({ state }) => state === 'bookmarked').length,
+    };
+  };
 }

@@ -3,13 +3,16 @@ import { useAfterFirstFrame } from '@/hooks/useAfterFirstFrame';
 import { useSyncReadMarks } from '@/hooks/useClaims';
 import { useContractCopies } from '@/hooks/useContractCopies';
 import { useResumeInterruptedPick } from '@/hooks/useInterruptedPick';
+import { useSyncManualPlaces } from '@/hooks/useManualPlaces';
 import { useDeployment } from '@/hooks/useMe';
 import { usePrefetchFileLists } from '@/hooks/usePrefetchFileLists';
 import { usePrefetchManuals } from '@/hooks/usePrefetchManuals';
 import { useQueueSending } from '@/hooks/useQueueSending';
 import { t } from '@/i18n';
 
-import { usePrefetchScreens } from './lazy';
+import { lazyBackgroundWork, usePrefetchScreens } from './lazy';
+
+const TopicPagesPrefetch = lazyBackgroundWork('TopicPagesPrefetch');
 
 function Work() {
   usePrefetchScreens();
@@ -19,8 +22,9 @@ function Work() {
   useContractCopies();
   usePrefetchFileLists();
   usePrefetchManuals();
+  useSyncManualPlaces();
   useResumeInterruptedPick(() => showToast(t.common.pickInterrupted, 'bad'));
-  return null;
+  return <TopicPagesPrefetch />;
 }
 
 /** What runs for as long as an account is signed in, whichever screen is open. */

@@ -1,3 +1,4 @@
+import { useQuery } from '@tanstack/react-query';
 import type { Asset, Manual } from '@warranty-garage/domain';
 import { unsearchablePageCount } from '@warranty-garage/domain/manuals/page-ranges';
 import { hasSubject } from '@warranty-garage/domain/manuals/search/query';
@@ -16,7 +17,9 @@ import { ScrollBody } from '@/components/ui/ScrollBody';
 import { SearchBox } from '@/components/ui/SearchBox';
 import { QueryState } from '@/components/ui/States';
 import { space } from '@/constants/theme';
+import { useSearchedEditions } from '@/hooks/useManualEditions';
 import { type ManualSearch, useManualIndex } from '@/hooks/useManualIndex';
+import { placesQuery } from '@/hooks/useManualPlaces';
 import { useManuals, useManualSuggestions } from '@/hooks/useManuals';
 import { useRefresh } from '@/hooks/useRefresh';
 import { t } from '@/i18n';
@@ -79,9 +82,11 @@ function Manuals({ asset }: { asset: Asset }) {
   const list = useManuals(asset.id);
   const suggestions = useManualSuggestions(asset.id);
   const manuals = list.data ?? NOT_LOADED;
-  const search = useManualIndex(asset.id, manuals);
+  const places = useQuery({ ...placesQuery, refetchOnMount: false });
+  const searched = useSearchedEditions(asset.id, manuals);
+  const search = useManualIndex(asset.id, searched);
   return (
-    <Searchable asset={asset} manuals={manuals} search={search} onRefresh={useRefresh(list, suggestions)}>
+    <Searchable asset={asset} manuals={searched} search={search} onRefresh={useRefresh(list, suggestions, places)}>
       <QueryState query={list}>
         {() => <Library asset={asset} manuals={manuals} suggestions={suggestions.data} />}
       </QueryState>

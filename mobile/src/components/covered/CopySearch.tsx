@@ -4,16 +4,14 @@ import { TOPICS } from '@warranty-garage/domain/products/topics';
 
 import { CopyRow } from '@/components/contracts/CopyRow';
 import { MarkedText } from '@/components/manuals/MarkedText';
+import { showPage } from '@/components/manuals/show-page';
 import { RowsCard } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { ListCard } from '@/components/ui/ListCard';
 import { Section } from '@/components/ui/Section';
-import { showToast } from '@/components/ui/Toast';
 import { copyOf } from '@/hooks/useContractCopies';
 import { useFileSearch } from '@/hooks/useManualIndex';
-import { useOpenFile } from '@/hooks/useOpenFile';
 import { t } from '@/i18n';
-import { errorMessage } from '@/services/api/errors';
 
 const MAX_HITS = 3;
 
@@ -26,10 +24,9 @@ interface Props {
 
 /** The pages of the signed copies that mention the question or, failing that, the first contract's whole copy. */
 export function CopySearch({ contracts, phrase, question }: Props) {
-  const open = useOpenFile();
   const { index } = useFileSearch(contracts.flatMap((contract) => copyOf(contract) ?? []));
   const queries = question.topic ? TOPICS[question.topic].keywords.split(', ') : [question.name];
-  const results = [phrase, ...queries].map((query) => index?.search(query, MAX_HITS)).find((each) => each?.isGoodMatch);
+  const results = [phrase, ...queries].map((query) => index && { query, ...index.search(query, MAX_HITS) }).find((each) => each?.isGoodMatch);
   const hits = (results?.hits ?? []).flatMap((hit) => {
     const contract = contracts.find(({ id }) => id === hit.manualId);
     const copy = contract && copyOf(contract);
@@ -47,13 +44,13 @@ export function CopySearch({ contracts, phrase, question }: Props) {
   }
   return (
     <Section title={t.products.ask.inCopy} icon="contract">
-      {hits.map(({ copy, name, page, section, snippet, words }) => (
+      {hits.map(({ copy, name, page, section, snippet }) => (
         <ListCard
           key={`${copy.id} ${page}`}
           title={section ?? name}
           subtitle={section ? name : undefined}
           trailing={<Chip label={t.manuals.page.number(page)} tone="accent" />}
-          onPress={() => open(copy, { page, highlight: words }).catch((error) => showToast(errorMessage(error)))}
+          onPress={() => showPage(copy, page, { q: results?.query })}
         >
           <MarkedText pieces={snippet} tone="muted" />
         </ListCard>

@@ -15,7 +15,8 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 
 interface Props {
-  text: ManualText;
+  outline: ManualText['outline'];
+  pageCount: number;
   /** The page that is open. */
   current: number;
   onChoose: (page: number) => void;
@@ -63,14 +64,14 @@ function GoToPage({ pageCount, onChoose }: { pageCount: number } & Pick<Props, '
   );
 }
 
-export function ContentsSheet({ text: { pages, outline }, current, onChoose, onClose }: Props) {
+export function ContentsSheet({ outline, pageCount, current, onChoose, onClose }: Props) {
   const styles = useStyles();
   const entries = shortened(outline);
   const here = entries.filter(({ page }) => page <= current).length - 1;
 
   return (
     <Sheet visible title={words.contents} onClose={onClose}>
-      <GoToPage pageCount={pages.length} onChoose={onChoose} />
+      <GoToPage pageCount={pageCount} onChoose={onChoose} />
       <Column gap="none">
         {entries.map(({ title, page, depth }, at) => (
           <Touchable

@@ -1,8 +1,9 @@
+import type { Manual, ManualPage } from '@warranty-garage/domain';
 import type { PageHit } from '@warranty-garage/domain/manuals/search/manual-index';
 import { StyleSheet } from 'react-native';
 
 import { space } from '@/constants/theme';
-import type { Place, Places } from '@/hooks/useManualPlaces';
+import type { Places } from '@/hooks/useManualPlaces';
 import { t } from '@/i18n';
 
 import { Button } from '@/components/ui/Button';
@@ -12,21 +13,22 @@ import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { BookmarkButton } from './BookmarkButton';
+import { coveredModels } from './manual-title';
 import { MarkedText } from './MarkedText';
+import { Remark } from './Remark';
 
 interface Props {
-  hit: PageHit & Place;
-  manualTitle: string;
+  hit: PageHit & ManualPage;
+  manual: Manual;
   isBest: boolean;
   places: Places;
   onOpen: () => void;
-  /** Absent offline, when the text is what opens anyway. */
-  onReadText?: () => void;
+  onReadText: () => void;
 }
 
 const words = t.manuals.page;
 
-export function HitCard({ hit, manualTitle, isBest, places, onOpen, onReadText }: Props) {
+export function HitCard({ hit, manual, isBest, places, onOpen, onReadText }: Props) {
   const Frame = isBest ? HeroCard : Card;
   const printed = hit.printedPage && hit.printedPage !== String(hit.page) && words.printed(hit.printedPage);
   return (
@@ -35,7 +37,7 @@ export function HitCard({ hit, manualTitle, isBest, places, onOpen, onReadText }
         <Row align="flex-start">
           <Column grow gap="none">
             <Text variant={isBest ? 'heading' : 'strong'} numberOfLines={3}>
-              {hit.section ?? manualTitle}
+              {hit.section ?? manual.title}
             </Text>
             {hit.parentSection ? (
               <Text variant="caption" numberOfLines={1}>
@@ -46,12 +48,13 @@ export function HitCard({ hit, manualTitle, isBest, places, onOpen, onReadText }
           <Chip label={words.number(hit.page)} tone="accent" />
         </Row>
         <MarkedText pieces={hit.snippet} variant="label" tone="muted" numberOfLines={4} style={styles.snippet} />
+        {manual.differs && <Remark icon="warning" tone="warning">{t.manuals.near.label(manual.differs, coveredModels(manual))}</Remark>}
       </Touchable>
       <Row gap="none" style={styles.footer}>
         <Text variant="caption" numberOfLines={1} style={styles.grow}>
-          {[printed, hit.section !== null && manualTitle].filter(Boolean).join(' · ')}
+          {[printed, hit.section !== null && manual.title].filter(Boolean).join(' · ')}
         </Text>
-        {onReadText && (
+        
           <Button
             compact
             variant="plain"
@@ -60,7 +63,6 @@ export function HitCard({ hit, manualTitle, isBest, places, onOpen, onReadText }
             aria-label={words.asTextLabel(hit.page)}
             onPress={onReadText}
           />
-        )}
         <BookmarkButton place={hit} places={places} />
       </Row>
     </Frame>

@@ -1,6 +1,7 @@
 import type { Asset, Manual, ManualSuggestions } from '@warranty-garage/domain';
 import { router } from 'expo-router';
 
+import { useEarlierEditions } from '@/hooks/useManualEditions';
 import { useQueued } from '@/hooks/useQueue';
 import { t } from '@/i18n';
 
@@ -11,7 +12,6 @@ import { EmptyState } from '@/components/ui/States';
 import { ManualCard } from './ManualCard';
 import { SavedPlaces } from './SavedPlaces';
 import { MakerCard, NearMisses } from './Suggestions';
-import { useOpenManual } from './useOpenManual';
 
 interface Props {
   asset: Asset;
@@ -25,9 +25,9 @@ const { list, none } = t.manuals;
 export function Library({ asset, manuals, suggestions }: Props) {
   const { id, year, make, model, vin } = asset;
   const queued = useQueued('document', id).filter(({ category }) => category === 'manual');
-  const { openManual } = useOpenManual(id);
+  const earlier = useEarlierEditions(id, manuals) ?? [];
   const add = () => router.push({ pathname: '/asset/[id]/add-document', params: { id, category: 'manual' } });
-  const elsewhere = manuals.some(({ kind }) => kind === 'owners_manual') ? undefined : suggestions;
+  const elsewhere = manuals.some(({ kind, differs }) => kind === 'owners_manual' && !differs) ? undefined : suggestions;
 
   return (
     <>
@@ -45,7 +45,7 @@ export function Library({ asset, manuals, suggestions }: Props) {
         >
           <Column gap="gap">
             {manuals.map((manual) => (
-              <ManualCard key={manual.id} assetId={id} manual={manual} onOpen={() => openManual(manual)} />
+              <ManualCard key={manual.id} assetId={id} manual={manual} earlier={earlier.find((edition) => edition.id === manual.id)} />
             ))}
             {queued.map((entry) => (
               <QueuedDocumentCard key={entry.id} entry={entry} />
@@ -53,7 +53,7 @@ export function Library({ asset, manuals, suggestions }: Props) {
           </Column>
         </Section>
       )}
-      <SavedPlaces assetId={id} manuals={manuals} />
+      <SavedPlaces assetId={id} manuals={manuals} earlier={earlier} />
       {elsewhere?.makerPage && <MakerCard vin={vin} page={elsewhere.makerPage} />}
       {!!elsewhere?.nearMisses.length && <NearMisses assetId={id} manuals={elsewhere.nearMisses} />}
     </>

@@ -1,6 +1,6 @@
 import { type Paragraph, toParagraphs } from '@warranty-garage/domain/manuals/paragraphs';
 import type { Piece } from '@warranty-garage/domain/manuals/search/marks';
-import { type ReactNode, useRef } from 'react';
+import { useRef } from 'react';
 import { type LayoutChangeEvent, type ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { space } from '@/constants/theme';
@@ -14,7 +14,7 @@ const distinctMarks = ({ pieces }: Paragraph) =>
   new Set(pieces.flatMap(({ text, marked }) => (marked ? text.toLowerCase().split(' ') : []))).size;
 
 /** A page's text, scrolled to the paragraph that has most of what was searched for if that is out of sight. */
-export function PageText({ pieces, children }: { pieces: Piece[]; children: ReactNode }) {
+export function PageText({ pieces }: { pieces: Piece[] }) {
   const scroller = useRef<ScrollView>(null);
   const { height } = useWindowDimensions();
   const paragraphs = toParagraphs(pieces);
@@ -34,7 +34,6 @@ export function PageText({ pieces, children }: { pieces: Piece[]; children: Reac
           <ParagraphText paragraph={paragraph} />
         </View>
       ))}
-      {children}
     </ScrollBody>
   );
 }

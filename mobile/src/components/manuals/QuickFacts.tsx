@@ -16,6 +16,7 @@ import { ListCard } from '@/components/ui/ListCard';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { FactLines } from './FactLines';
+import { manualTitle } from './manual-title';
 import { useOpenManual } from './useOpenManual';
 
 interface FactGroup {
@@ -65,8 +66,6 @@ export function FactSection({ assetId, kind, manual, facts }: FactGroup & { asse
   const { openPage } = useOpenManual(assetId);
   const shown = showsAll ? facts : facts.slice(0, FIRST_EXCERPTS);
   const title = words.kinds[kind];
-  const open = (page: number) =>
-    openPage(manual, { manualId: manual.id, version: manual.file?.storageId ?? '', page, section: title });
 
   return (
     <Section title={title} icon={ICONS[kind]}>
@@ -77,14 +76,14 @@ export function FactSection({ assetId, kind, manual, facts }: FactGroup & { asse
             <FactLines lines={lines} />
             <Row>
               <Text variant="caption" numberOfLines={1} style={styles.grow}>
-                {manual.title}
+                {manualTitle(manual)}
               </Text>
               <Button
                 compact
                 variant="plain"
                 label={t.manuals.page.number(page)}
                 aria-label={words.open(title, page)}
-                onPress={() => open(page)}
+                onPress={() => openPage(manual, page)}
                 style={styles.link}
               />
             </Row>

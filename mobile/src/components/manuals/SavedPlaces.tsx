@@ -1,41 +1,61 @@
-import type { Manual } from '@warranty-garage/domain';
+import type { Manual, ManualPlace } from '@warranty-garage/domain';
 import { router } from 'expo-router';
 
 import { space } from '@/constants/theme';
-import { type Place, useManualPlaces } from '@/hooks/useManualPlaces';
+import { useManualPlaces } from '@/hooks/useManualPlaces';
+import { useOpenFile } from '@/hooks/useOpenFile';
+import { imageCountOf } from '@/hooks/usePageImages';
 import { t } from '@/i18n';
+import { manualFile } from '@/services/file-cache/remote-file';
 
 import { RowsCard } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListCard';
 import { Section } from '@/components/ui/Section';
 import { BookmarkButton } from './BookmarkButton';
-import { useOpenManual } from './useOpenManual';
+import { manualTitle } from './manual-title';
+import { showPage } from './show-page';
+import { showFailure } from './useOpenManual';
+
+interface Props {
+  assetId: string;
+  manuals: Manual[];
+  /** Saved editions that the server has replaced. */
+  earlier: Manual[];
+}
 
 const words = t.manuals.page;
 
-/** Bookmarks, then the recent pages that aren't among them. */
-export function SavedPlaces({ assetId, manuals }: { assetId: string; manuals: Manual[] }) {
-  const places = useManualPlaces(assetId);
-  const { openPage } = useOpenManual(assetId);
+/** Where the owner left off in each manual, then their bookmarks. */
+export function SavedPlaces({ assetId, manuals, earlier }: Props) {
+  const places = useManualPlaces();
+  const openFile = useOpenFile();
 
-  function section(title: string, listed: Place[]) {
-    const rows = listed.flatMap((place) => {
+  function open(manual: Manual, { version, page, section }: ManualPlace) {
+    const edition = [manual, ...earlier].find(({ file }) => file?.storageId === version);
+    const file = manualFile(assetId, edition ?? manual);
+    if (!edition && section) router.setParams({ q: section });
+    else if (file && imageCountOf(edition ?? manual) > 0) showPage(file, page);
+    else if (file) openFile(file, page).catch(showFailure);
+  }
+
+  function section(title: string, state: ManualPlace['state']) {
+    const rows = places.all.flatMap((place) => {
       const manual = manuals.find(({ id }) => id === place.manualId);
-      if (!manual) return [];
+      if (!manual || place.state !== state) return [];
       const isOutdated = place.version !== manual.file?.storageId;
       const where = isOutdated ? words.inEarlierEdition(place.page) : words.number(place.page);
-      const open = () =>
-        isOutdated && place.section ? router.setParams({ q: place.section }) : openPage(manual, place);
+      const key = `${place.version} ${place.page}`;
+      const row = {
+        title: place.section ?? manualTitle(manual),
+        subtitle: [where, place.section && manualTitle(manual)].filter(Boolean).join(' · '),
+        onPress: () => open(manual, place),
+      };
+      if (state === 'position') return <ListRow key={key} {...row} />;
       return (
-        <Row key={`${place.version} ${place.page}`} gap="none" style={{ marginRight: -space.gap }}>
+        <Row key={key} gap="none" style={{ marginRight: -space.gap }}>
           <Column grow>
-            <ListRow
-              title={place.section ?? manual.title}
-              subtitle={[where, place.section && manual.title].filter(Boolean).join(' · ')}
-              trailing={<></>}
-              onPress={open}
-            />
+            <ListRow {...row} trailing={<></>} />
           </Column>
           <BookmarkButton place={place} places={places} />
         </Row>
@@ -52,11 +72,8 @@ export function SavedPlaces({ assetId, manuals }: { assetId: string; manuals: Ma
 
   return (
     <>
-      {section(words.bookmarks, places.bookmarks)}
-      {section(
-        words.recent,
-        places.recent.filter((place) => !places.isBookmarked(place)),
-      )}
+      {section(words.resume, 'position')}
+      {section(words.bookmarks, 'bookmarked')}
     </>
   );
 }

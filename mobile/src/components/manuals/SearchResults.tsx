@@ -5,7 +5,6 @@ import { useMemo, useState } from 'react';
 
 import type { ManualSearch } from '@/hooks/useManualIndex';
 import { useManualPlaces } from '@/hooks/useManualPlaces';
-import { useOnline } from '@/hooks/useOnline';
 import { t } from '@/i18n';
 import { isApiError } from '@/services/api/errors';
 
@@ -31,9 +30,8 @@ const MORE_HITS = 12;
 const words = t.manuals.search;
 
 function Hits({ asset, manuals, query, results }: Props & { results: ManualResults }) {
-  const online = useOnline();
-  const places = useManualPlaces(asset.id);
-  const { openPage, openText } = useOpenManual(asset.id);
+  const places = useManualPlaces();
+  const { openPage } = useOpenManual(asset.id);
   const { hits, total, isGoodMatch } = results;
   const summary = isGoodMatch ? words.found(total) : words.partial;
 
@@ -52,11 +50,11 @@ function Hits({ asset, manuals, query, results }: Props & { results: ManualResul
             // By rank, so that each keystroke updates the cards instead of making new ones.
             key={rank}
             hit={hit}
-            manualTitle={manual.title}
+            manual={manual}
             isBest={rank === 0 && isGoodMatch}
             places={places}
-            onOpen={() => openPage(manual, hit, { query, words: hit.words })}
-            onReadText={online ? () => openText(hit, query) : undefined}
+            onOpen={() => openPage(manual, hit.page, { q: query })}
+            onReadText={() => openPage(manual, hit.page, { q: query, view: 'text' })}
           />
         );
       })}

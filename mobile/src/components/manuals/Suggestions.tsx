@@ -15,6 +15,8 @@ import { ListRow } from '@/components/ui/ListCard';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/Toast';
+import { coveredModels } from './manual-title';
+import { useAdoption } from './useAdoption';
 import { showFailure, useOpenManual } from './useOpenManual';
 
 const { maker, near } = t.manuals;
@@ -56,27 +58,46 @@ export function MakerCard({ vin, page }: Pick<Asset, 'vin'> & { page: NonNullabl
   );
 }
 
-export function NearMisses({ assetId, manuals }: { assetId: string; manuals: ManualSuggestions['nearMisses'] }) {
+type NearMiss = ManualSuggestions['nearMisses'][number];
+
+function NearMissCard({ assetId, manual }: { assetId: string; manual: NearMiss }) {
   const { openManual } = useOpenManual(assetId);
+  const { mutate, isPending } = useAdoption(assetId, manual.id);
+  return (
+    <RowsCard>
+      <ListRow
+        title={manual.title}
+        subtitle={coveredModels(manual)}
+        trailing={<Chip tone="warning" label={near.differs[manual.differs]} />}
+        onPress={() => openManual(manual)}
+      />
+      <Button
+        compact
+        variant="plain"
+        icon="add"
+        label={near.adopt}
+        aria-label={t.manuals.files.about(near.adopt, `${manual.title}, ${coveredModels(manual)}`)}
+        busy={isPending}
+        onPress={() => mutate(true)}
+        style={styles.adopt}
+      />
+    </RowsCard>
+  );
+}
+
+export function NearMisses({ assetId, manuals }: { assetId: string; manuals: NearMiss[] }) {
   return (
     <Section title={near.title}>
       <Text variant="caption">{near.warning}</Text>
-      <RowsCard>
-        {manuals.map((manual) => (
-          <ListRow
-            key={manual.id}
-            title={manual.title}
-            subtitle={`${[...new Set([manual.yearFrom, manual.yearTo])].join('–')} ${manual.make} ${manual.model}`}
-            trailing={<Chip tone="warning" label={near.differs[manual.differs]} />}
-            onPress={() => openManual(manual)}
-          />
-        ))}
-      </RowsCard>
+      {manuals.map((manual) => (
+        <NearMissCard key={manual.id} assetId={assetId} manual={manual} />
+      ))}
     </Section>
   );
 }
 
 const styles = StyleSheet.create({
+  adopt: { paddingHorizontal: 0 },
   vin: { paddingVertical: space.gap },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 155 },
 });

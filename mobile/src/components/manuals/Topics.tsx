@@ -1,7 +1,7 @@
 import type { Asset } from '@warranty-garage/domain';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import type { IconName } from '@/constants/icons';
+import { MANUAL_TOPICS, TOPIC_ICONS } from '@/constants/manual-topics';
 import { space } from '@/constants/theme';
 import { t } from '@/i18n';
 
@@ -9,31 +9,6 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
-
-const ICONS = {
-  flatTire: 'tire',
-  jumpStart: 'charging',
-  warningLights: 'warning',
-  fuses: 'fuse',
-  towing: 'roadside',
-  tirePressure: 'odometer',
-  battery: 'battery',
-  storage: 'garage',
-  maintenance: 'repair',
-  troubleshooting: 'unknown',
-} satisfies Record<string, IconName>;
-
-type Topic = keyof typeof ICONS;
-
-const ON_THE_ROAD: Topic[] = ['flatTire', 'jumpStart', 'warningLights', 'fuses', 'towing', 'tirePressure'];
-
-const TOPICS: Record<Asset['type'], Topic[]> = {
-  vehicle: ON_THE_ROAD,
-  motorcycle: ON_THE_ROAD,
-  rv: ON_THE_ROAD,
-  boat: ['battery', 'warningLights', 'fuses', 'towing', 'storage', 'maintenance'],
-  other: ['troubleshooting', 'maintenance', 'battery', 'storage'],
-};
 
 /** Two to a row, or one when the text is large. */
 const TILE_WIDTH = 132;
@@ -43,9 +18,9 @@ export function Topics({ type, onChoose }: { type: Asset['type']; onChoose: (que
   const minWidth = TILE_WIDTH * Math.min(useWindowDimensions().fontScale, 2);
   return (
     <Row wrap align="stretch" role="group" aria-label={t.manuals.topics.label}>
-      {TOPICS[type].map((topic) => (
+      {MANUAL_TOPICS[type].map((topic) => (
         <Card key={topic} onPress={() => onChoose(t.manuals.topics[topic])} style={[styles.tile, { minWidth }]}>
-          <Icon name={ICONS[topic]} tone="accent" />
+          <Icon name={TOPIC_ICONS[topic]} tone="accent" />
           <Text variant="label" style={styles.label}>
             {t.manuals.topics[topic]}
           </Text>

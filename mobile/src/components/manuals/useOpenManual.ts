@@ -1,49 +1,64 @@
+import { useQueryClient } from '@tanstack/react-query';
 import type { Manual } from '@warranty-garage/domain';
-import { router } from 'expo-router';
+import { positionIn } from '@warranty-garage/domain/manuals/places';
 
 import { useFileCache } from '@/hooks/useFileCache';
-import { type Place, useManualPlaces } from '@/hooks/useManualPlaces';
+import { placesQuery, useManualPlaces } from '@/hooks/useManualPlaces';
 import { useOnline } from '@/hooks/useOnline';
 import { openLink, readerLink, useOpenFile, WEAK_SIGNAL_MS } from '@/hooks/useOpenFile';
+import { imageCountOf, usePageCache } from '@/hooks/usePageImages';
 import { errorMessage, isApiError } from '@/services/api/errors';
 import { view } from '@/services/device/viewer';
-import { manualFile } from '@/services/file-cache/remote-file';
+import { cacheKey, manualFile, textCacheKey } from '@/services/file-cache/remote-file';
 
 import { showToast } from '@/components/ui/Toast';
+import { type PageOptions, showPage } from './show-page';
 
 export const showFailure = (error: unknown): void => showToast(errorMessage(error), 'bad');
 
-/** The ways into an asset's manuals. Each takes the best that the signal allows. */
 export function useOpenManual(assetId: string) {
   const online = useOnline();
-  const fileCache = useFileCache();
+  const [fileCache, pageCache] = [useFileCache(), usePageCache()];
+  const client = useQueryClient();
   const openFile = useOpenFile();
-  const { visit } = useManualPlaces(assetId);
+  const places = useManualPlaces();
 
-  const showText = (id: string, page: number, q?: string) =>
-    router.push({ pathname: '/manuals/[id]', params: { id, asset: assetId, page, ...(q && { q }) } });
-
-  function openManual(manual: Manual): void {
+  function openPage(manual: Manual, page: number, options?: PageOptions): void {
     const file = manualFile(assetId, manual);
-    if (!file) openLink(manual.url).catch(showFailure);
-    else if (!online && fileCache.hasOnlyText(file)) showText(manual.id, 1);
-    else openFile(file).catch(showFailure);
+    if (file) showPage(file, page, options);
   }
 
-  function openText(place: Place, query?: string): void {
-    visit(place);
-    showText(place.manualId, place.page, query);
+  /** Opens the most that the phone has of an edition: all its pages, its PDF, or its text and some pages. */
+  function localOpener(edition: Manual): (() => Promise<void>) | undefined {
+    const file = manualFile(assetId, edition);
+    if (!file) return undefined;
+    const hasAllPages = pageCache.hasAll(file, imageCountOf(edition));
+    if (!hasAllPages && fileCache.isCached(cacheKey(file))) return () => view(fileCache.local(file));
+    if (!hasAllPages && !fileCache.isCached(textCacheKey(file))) return undefined;
+    return async () => showPage(file, positionIn(places.all, file.version) ?? 1);
   }
 
-  /** Without the reader, the text stands in even for a saved PDF: a phone's viewer can't open at a page. */
-  function openPage(manual: Manual, place: Place, found?: { query: string; words: string[] }): void {
+  async function open(manual: Manual, earlier?: Manual): Promise<unknown> {
     const file = manualFile(assetId, manual);
-    if (!online || !file) return openText(place, found?.query);
-    visit(place);
-    view(readerLink(file, { page: place.page, highlight: found?.words }, WEAK_SIGNAL_MS)).catch((error: unknown) =>
-      isApiError(error) && error.isTemporary ? showText(manual.id, place.page, found?.query) : showFailure(error),
-    );
+    const openLocal = localOpener(earlier ?? manual);
+    if (openLocal && !online) return openLocal();
+    if (!file) return openLink(manual.url);
+    // The reader asks the server for the position, so it needs only one that the server lacks.
+    const page = positionIn(places.unsent, file.version);
+    if (!openLocal) return openFile(file, page);
+    return view(readerLink(file, page, WEAK_SIGNAL_MS)).catch((error: unknown) => {
+      if (isApiError(error) && error.isTemporary) return openLocal();
+      throw error;
+    });
   }
 
-  return { openManual, openPage, openText };
+  /** In the in-app browser or, when the server doesn't answer at once, from the phone. `earlier` is a saved edition. */
+  function openManual(manual: Manual, earlier?: Manual): void {
+    // On iOS this resolves when the browser closes, which the app doesn't see as a return to the foreground.
+    open(manual, earlier).then(() => client.invalidateQueries(placesQuery), showFailure);
+  }
+
+  const openSaved = (edition: Manual): void => void localOpener(edition)?.().catch(showFailure);
+
+  return { openManual, openPage, openSaved };
 }

@@ -66,11 +66,11 @@ export const documents = {
       [
         manuals && plural(manuals, 'manual'),
         documents && plural(documents, 'document'),
-        bookmarks && plural(bookmarks, 'bookmark'),
+        bookmarks && plural(bookmarks, 'unsent bookmark'),
       ]
         .filter(Boolean)
         .join(', '),
-    body: 'Signing out removes saved files and bookmarks from this phone. The files stay in your account.',
+    body: 'Signing out removes saved files and unsent bookmarks from this phone. The files stay in your account.',
   },
   added: (day: string) => `Added ${day}`,
   deleteConfirm: 'Delete document',

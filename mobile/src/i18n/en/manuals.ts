@@ -2,6 +2,8 @@ import type { FactKind, ManualKind, TextState } from '@warranty-garage/domain';
 
 import { plural } from '@/i18n/plural';
 
+const DIFFERS = { year: 'Different year', model: 'Different model' };
+
 export const manuals = {
   search: {
     label: 'Search your manuals',
@@ -94,7 +96,11 @@ export const manuals = {
   near: {
     title: 'Near matches',
     warning: 'These are for another year or model. Steps and figures may differ from yours.',
-    differs: { year: 'Different year', model: 'Different model' },
+    differs: DIFFERS,
+    label: (differs: keyof typeof DIFFERS, models: string) => `${DIFFERS[differs]}: for the ${models}`,
+    adopt: 'Use this manual',
+    caution: 'Steps and figures may differ from yours.',
+    stop: 'Stop using',
   },
   maker: {
     title: (make: string) => `Manuals from ${make}`,
@@ -114,7 +120,7 @@ export const manuals = {
     bookmark: (page: number) => `Bookmark page ${page}`,
     unbookmark: (page: number) => `Remove the bookmark on page ${page}`,
     bookmarks: 'Bookmarks',
-    recent: 'Recently opened',
+    resume: 'Continue reading',
     previous: 'Previous page',
     next: 'Next page',
     contents: 'Contents',
@@ -122,18 +128,32 @@ export const manuals = {
     goTo: 'Go to page',
     go: 'Go',
     range: (count: number) => `Enter a page from 1 to ${count}.`,
-    original: 'See this page with pictures',
-    savedOriginal: 'Open the saved PDF',
-    textOnly: 'Pictures aren’t shown here. Save the manual for offline to have them next time.',
+    earlierEdition: (title: string) => `Earlier edition · ${title}`,
+    asPage: 'Show the page',
+    picture: (page: number) => `Page ${page} as printed`,
+    zoomIn: 'Zoom in',
+    zoomToMatch: 'Zoom to match',
+    zoomOut: 'Whole page',
+    pdf: 'PDF',
+    pdfLabel: 'Open the whole PDF',
+    loading: 'Getting the page’s pictures',
+    notSaved: 'This page’s pictures aren’t on this phone. With a signal, Save for offline keeps them all.',
     blank: 'This page has no text. It may be a picture.',
     gone: { title: 'This manual isn’t here', body: 'It may have been removed.' },
   },
   files: {
     notCached: 'This file isn’t saved on this phone. It will open when you’re back online.',
     save: 'Save for offline',
+    estimate: (size: string) => `About ${size}`,
+    saveBody: (title: string) => `Every page of “${title}” will open with its pictures, even without a signal.`,
+    savePages: (count: number) => `Save ${plural(count, 'page')}`,
     saving: 'Saving',
+    pageProgress: (done: number, total: number) => `${done} of ${plural(total, 'page')}`,
     progress: (done: string, total: string) => `${done} of ${total}`,
     saved: 'Saved on this phone',
+    savedFile: 'File saved on this phone',
+    earlier: 'An earlier edition is saved. It stays until you save this one.',
+    read: 'Read',
     remove: 'Remove',
     failed: 'Couldn’t save. Check your connection and free space.',
     about: (action: string, title: string) => `${action}: ${title}`,

@@ -47,7 +47,7 @@ test.each([
   ['/claims/cl1', '/claims'],
   ['/contracts/c1', '/contracts'],
   ['/timeline', '/warranty'],
-  ['/manuals/m1', '/manuals'],
+  ['/manuals/facts', '/manuals'],
 ])('Back from %s leads to %s, after a launch there or a link', async (detail, list) => {
   const app = await open(detail);
   await press('Back');
@@ -89,7 +89,8 @@ test('after its asset is deleted, a contract gives way to the next asset’s con
 
 test.each([
   ['/contracts/other', 'This contract isn’t in your garage'],
-  ['/manuals/m1?asset=other', 'This asset isn’t in your garage'],
+  ['/asset/other/page?file=m1', 'This asset isn’t in your garage'],
+  ['/asset/a1/page?file=other', 'This manual isn’t here'],
   ['/asset/other/edit', 'This asset isn’t in your garage'],
 ])('a link to %s says why it is empty, and leads to the Garage', async (url, reason) => {
   const app = await open(url);

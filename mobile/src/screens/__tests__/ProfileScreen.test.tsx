@@ -62,16 +62,18 @@ test('signing out asks about saved files, then clears the token, the saved data 
   const files = [
     leaveFile(Paths.document, 'kept', 'u1', 'a1.document.s1.pdf'),
     leaveFile(Paths.document, 'kept', 'u1', 'a1.manual.s2.pdf'),
+    leaveFile(Paths.document, 'kept', 'u1-pages', 'a1.manual.s2.1.900.json'),
     leaveFile(Paths.cache, 'shared', 'Registration.pdf'),
     leaveFile(Paths.cache, 'ImagePicker', 'photo.jpg'),
   ];
-  await AsyncStorage.setItem('account/u1/manual-bookmarks/a1', '[{}, {}]');
+  const bookmarks = [1, 2].map((page) => ({ manualId: 'm1', version: 's2', page, section: null }));
+  await AsyncStorage.setItem('account/u1/manual-bookmarks/a1', JSON.stringify(bookmarks));
   const manual = aManual();
   server.on('GET /assets/a1/manuals', [{ ...manual, file: { ...manual.file, storageId: 's2', textState: 'scanned' } }]);
   const app = await renderApp('/profile', { api });
   await advance(1000);
   await press('Sign out');
-  expect(screen.getByText('1 manual, 1 document, 2 bookmarks')).toBeOnTheScreen();
+  expect(screen.getByText('1 manual, 1 document, 2 unsent bookmarks')).toBeOnTheScreen();
   await press('Sign out anyway');
   await advance(1000);
 

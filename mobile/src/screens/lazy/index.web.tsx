@@ -23,6 +23,14 @@ export function lazyScreen(name: keyof typeof import('./screens')): ComponentTyp
   };
 }
 
+/** It starts once the screens have arrived. */
+export function lazyBackgroundWork(name: keyof typeof import('./screens')): ComponentType {
+  return function LazyBackgroundWork() {
+    const { data: screens } = useQuery({ ...screensQuery, enabled: false });
+    return screens && createElement(screens[name]);
+  };
+}
+
 export function usePrefetchScreens(): void {
   const client = useQueryClient();
   const isGarageComing = useAssets().isLoading;

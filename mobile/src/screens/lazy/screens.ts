@@ -1,4 +1,5 @@
-// Every screen that comes after the Garage.
+// Every screen that comes after the Garage, and the background work that needs their code.
+export { TopicPagesPrefetch } from '@/components/manuals/TopicPagesPrefetch';
 export { AddAssetScreen } from '@/screens/AddAssetScreen';
 export { AddDocumentScreen } from '@/screens/AddDocumentScreen';
 export { AssetLinkScreen } from '@/screens/AssetLinkScreen';
@@ -15,9 +16,9 @@ export { DashboardScreen } from '@/screens/DashboardScreen';
 export { EditAssetScreen } from '@/screens/EditAssetScreen';
 export { GloveboxScreen } from '@/screens/GloveboxScreen';
 export { LinkContractScreen } from '@/screens/LinkContractScreen';
-export { ManualPageScreen } from '@/screens/ManualPageScreen';
 export { ManualsScreen } from '@/screens/ManualsScreen';
 export { OdometerScreen } from '@/screens/OdometerScreen';
+export { PageScreen } from '@/screens/PageScreen';
 export { ProfileScreen } from '@/screens/ProfileScreen';
 export { QuickFactsScreen } from '@/screens/QuickFactsScreen';
 export { TimelineScreen } from '@/screens/TimelineScreen';

@@ -20,6 +20,7 @@ export interface FileCacheStorage {
   download(name: string, download: Download): Promise<void>;
   copyFrom(name: string, uri: string): Promise<void>;
   writeText(name: string, text: string): Promise<void>;
+  writeBase64(name: string, base64: string, mimeType: string): Promise<void>;
   readText(name: string): Promise<string>;
   uri(name: string): Promise<string>;
   remove(name: string): Promise<void>;
@@ -61,6 +62,7 @@ export function fileCacheStorage(accountId: string): FileCacheStorage {
       }),
     copyFrom: (name, uri) => put(name, (draft) => new File(uri).copy(draft, { overwrite: true })),
     writeText: (name, text) => put(name, (draft) => draft.write(text)),
+    writeBase64: (name, base64) => put(name, (draft) => draft.write(base64, { encoding: 'base64' })),
     readText: (name) => new File(folder, name).text(),
     uri: async (name) => new File(folder, name).uri,
     async remove(name) {

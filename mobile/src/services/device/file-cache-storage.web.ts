@@ -27,6 +27,8 @@ export function fileCacheStorage(accountId: string): FileCacheStorage {
     },
     copyFrom: async (name, uri) => set(name, await (await fetch(uri)).blob(), store),
     writeText: (name, text) => set(name, new Blob([text]), store),
+    writeBase64: (name, base64, type) =>
+      set(name, new Blob([Uint8Array.from(atob(base64), (byte) => byte.charCodeAt(0))], { type }), store),
     readText: async (name) => (await read(name)).text(),
     async uri(name) {
       const url = blobUrls.get(name) ?? URL.createObjectURL(await read(name));

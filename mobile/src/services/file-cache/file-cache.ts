@@ -3,7 +3,7 @@ import { createStore } from 'zustand';
 
 import { type FileCacheStorage, fileCacheStorage } from '@/services/device/file-cache-storage';
 import type { SharedFile } from '@/services/device/share';
-import type { Account } from '@/services/session/account';
+import { perAccount } from '@/services/session/per-account';
 import { type CacheKind, cacheKey, textCacheKey, parseCacheKey, type RemoteFile, routeOf } from './remote-file';
 
 export type CacheState = { status: 'absent' | 'cached' | 'failed' } | { status: 'downloading'; progress: number };
@@ -74,6 +74,7 @@ function createFileCache(storage: FileCacheStorage) {
 
   return {
     states,
+    listed,
     save,
     /** Saves a file from a copy that is already on the phone. */
     async saveCopy(file: RemoteFile, uri: string): Promise<void> {
@@ -98,8 +99,7 @@ function createFileCache(storage: FileCacheStorage) {
     },
     hasText: (file: RemoteFile) => has(textCacheKey(file)),
     /** Answers at once, for a tap that must open a browser tab. */
-    hasOnlyText: (file: RemoteFile) =>
-      states.getState()[textCacheKey(file)] === CACHED && states.getState()[cacheKey(file)] !== CACHED,
+    isCached: (name: string) => states.getState()[name] === CACHED,
     readText: (file: RemoteFile) => storage.readText(textCacheKey(file)),
     async writeText(file: RemoteFile, text: string) {
       if (closed) return;
@@ -120,11 +120,5 @@ function createFileCache(storage: FileCacheStorage) {
 
 export type FileCache = ReturnType<typeof createFileCache>;
 
-const byAccount = new WeakMap<Account, FileCache>();
-
 /** The files that an account keeps on this phone for use without a signal. */
-export function fileCacheOf(account: Account): FileCache {
-  const cached = byAccount.get(account) ?? createFileCache(fileCacheStorage(account.id));
-  byAccount.set(account, cached);
-  return cached;
-}
+export const fileCacheOf = perAccount(({ id }) => createFileCache(fileCacheStorage(id)));

@@ -1,5 +1,6 @@
 import { dropAllCopies } from '@/services/device/local-file';
 import { fileCacheOf } from '@/services/file-cache/file-cache';
+import { pageCacheOf } from '@/services/file-cache/page-cache';
 import { queueOf } from '@/services/sync/device/account-queue';
 
 import type { Account } from './account';
@@ -17,6 +18,7 @@ export async function wipeAccount(account: Account, reason: 'expired' | 'signedO
     account.queryCache.forget(),
     dropAllCopies(),
     fileCacheOf(account).erase(reason === 'expired' ? 'manual' : undefined),
+    pageCacheOf(account).erase(reason === 'expired' ? 'manual' : undefined),
     reason !== 'expired' && account.storage.clear(),
     reason === 'deleted' && queueOf(account).discardAll(),
   ]);

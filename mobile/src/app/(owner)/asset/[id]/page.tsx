@@ -1,3 +1,3 @@
 import { lazyScreen } from '@/screens/lazy';
 
-export default lazyScreen('ManualPageScreen');
+export default lazyScreen('PageScreen');
