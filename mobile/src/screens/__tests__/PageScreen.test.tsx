@@ -28,7 +28,7 @@ const open = (url = '/manuals', api = {}) =>
       [PAGE]: aPage(),
       'GET /manuals/m1/text': MANUAL_TEXT,
       'GET /manuals/m1/pages': { pageCount: 3, sizeBytes: 3 * 1024 * 1024 },
-      'POST /file-links': { url: READER },
+      'POST /file-links': { url: READER, expiresAt: '2027-01-07T00:00:00.000Z' },
       'GET /manual-places': () => places,
       'PATCH /manual-places': ({ body }) => (places = mergePlaces(places, body.places)),
       ...api,
@@ -175,7 +175,7 @@ test('an adopted near match is searched, and stays labelled', async () => {
   });
   await press(/^Use this manual/);
   await press('Jump start');
-  await press(/Jump starting.*Different year: for the 2022 Honda Accord/);
+  await press(/Different year: for the 2022 Honda Accord/);
   expect(screen.getByText('Different year · Accord guide')).toBeOnTheScreen();
   await relaunch('/manuals');
   await press('Stop using: Accord guide');
