@@ -45,7 +45,9 @@ test('the reader has contents, go to page and zoom', async ({ page, owner }) => 
 test('a manual is searched, and keeps its place and bookmarks with the account', async ({ page, owner }) => {
   const { id } = await addAsset(owner);
   const { body: manual } = await uploadDocument(owner, id, { category: 'manual', file: await sampleManualPdf() });
-  await expect.poll(async () => (await owner.get(`/documents/${manual.id}/text`)).status, { timeout: 60_000 }).toBe(200);
+  await expect
+    .poll(async () => (await owner.get(`/documents/${manual.id}/text`)).status, { timeout: 60_000 })
+    .toBe(200);
   const open = async () => page.goto((await owner.post('/file-links', { kind: 'document', id: manual.id })).body.url);
   await open();
   await button(page, 'Search').click();
@@ -56,7 +58,8 @@ test('a manual is searched, and keeps its place and bookmarks with the account',
   await hit.click();
   await expect(page.locator('.page[data-page-number="8"] mark').first()).toHaveText('Jump');
   await button(page, 'Bookmark this page').click();
-  const places = async () => (await owner.get('/manual-places')).body.map((place: ManualPlace) => `${place.state} ${place.page}`).sort();
+  const places = async () =>
+    (await owner.get('/manual-places')).body.map((place: ManualPlace) => `${place.state} ${place.page}`).sort();
   await expect.poll(places).toEqual(['bookmarked 8', 'position 8']);
 
   await page.goto('/manuals');

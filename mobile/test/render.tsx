@@ -51,7 +51,14 @@ export async function renderApp(url = '/', options: Options = {}) {
   server.byDefault('GET /me', user ?? aUser());
   server.byDefault('GET /deployment', deployment);
   server.byDefault('GET /assets', assets);
-  for (const list of ['/contracts', '/claims', '/file-lists', '/manual-places', '/assets/:id/documents', '/assets/:id/manuals']) {
+  for (const list of [
+    '/contracts',
+    '/claims',
+    '/file-lists',
+    '/manual-places',
+    '/assets/:id/documents',
+    '/assets/:id/manuals',
+  ]) {
     server.byDefault(`GET ${list}`, []);
   }
   if (user) {

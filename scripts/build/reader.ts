@@ -11,7 +11,14 @@ const PDF_JS = 'node_modules/pdfjs-dist';
 /** The hosted PDF reader: our script around pdf.js, and the data that pdf.js loads as a file needs it. */
 export const reader: Part = {
   name: 'reader',
-  inputs: ['server/reader', 'server/src/services/manuals/pdf/outline.ts', 'domain/src/manuals', 'domain/src/search', 'domain/src/common', 'domain/src/parts'],
+  inputs: [
+    'server/reader',
+    'server/src/services/manuals/pdf/outline.ts',
+    'domain/src/manuals',
+    'domain/src/search',
+    'domain/src/common',
+    'domain/src/parts',
+  ],
   output: `${OUTPUT}/main.js`,
   async build() {
     await rm(inRoot(OUTPUT), { recursive: true, force: true });

@@ -79,7 +79,11 @@ function display(pdf: PDFDocumentProxy, { manual, outline, textState }: LinkedFi
   const page = Number(hashParams.get('page') ?? (manual && positionIn(manual.places, manual.version)));
   const eventBus = new EventBus();
   const linkEvents = new EventBus();
-  const links = new PDFLinkService({ eventBus: linkEvents, externalLinkTarget: LinkTarget.BLANK, ignoreDestinationZoom: true });
+  const links = new PDFLinkService({
+    eventBus: linkEvents,
+    externalLinkTarget: LinkTarget.BLANK,
+    ignoreDestinationZoom: true,
+  });
   const viewer = new PDFViewer({
     container: byId<HTMLDivElement>('scroller'),
     eventBus,

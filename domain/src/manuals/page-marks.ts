@@ -45,7 +45,9 @@ export function pageMarks({ words }: PageLayout, pieces: Piece[]): PageMark[] {
 export function bestMark(marks: PageMark[], { columns }: PageLayout): PageMark | undefined {
   const columnOf = (mark: PageMark) => columns.filter(({ x }) => x <= mark.x).length;
   const scores = marks.map((mark) => {
-    const near = marks.filter((other) => other.y >= mark.y && other.y < mark.y + 4 * mark.height && columnOf(other) === columnOf(mark));
+    const near = marks.filter(
+      (other) => other.y >= mark.y && other.y < mark.y + 4 * mark.height && columnOf(other) === columnOf(mark),
+    );
     return (mark.words.length + new Set(near.flatMap(({ words }) => words)).size) * mark.height;
   });
   // Rounding makes marks of one type size differ by a pixel.

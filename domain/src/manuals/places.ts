@@ -39,7 +39,12 @@ export function mergePlaces(...lists: ManualPlace[][]): ManualPlace[] {
 }
 
 /** It is dated after the change that it replaces, so a device whose clock is behind can still undo another's. */
-export function placeChange(known: ManualPlace[], at: ManualPage, state: ManualPlace['state'], now: number): ManualPlace {
+export function placeChange(
+  known: ManualPlace[],
+  at: ManualPage,
+  state: ManualPlace['state'],
+  now: number,
+): ManualPlace {
   const section = at.section && [...at.section.replaceAll('\0', '')].slice(0, MAX_SECTION_CHARACTERS).join('');
   const change = { manualId: at.manualId, version: at.version, page: at.page, section, state };
   const replaced = known.find((place) => placeKey(place) === placeKey(change));

@@ -27,7 +27,10 @@ const SET_UPS: Record<string, (server: Server, owner: Client, garage: Garage) =>
   'PUT /assets/:id/manuals/:manualId': async ({ admin }, _owner, { asset }) => [
     `/assets/${asset.id}/manuals/${(await publishManual(admin, { yearFrom: 2018, yearTo: 2018 })).id}`,
   ],
-  'PATCH /manual-places': async (_server, _owner, { document }) => ['/manual-places', { places: [bookmarkIn(document)] }],
+  'PATCH /manual-places': async (_server, _owner, { document }) => [
+    '/manual-places',
+    { places: [bookmarkIn(document)] },
+  ],
   'POST /contracts/link': async (_server, owner, { contract }) =>
     void (await owner.delete(`/contracts/${contract.id}/link`)),
 };

@@ -44,7 +44,10 @@ export function useEarlierEditions(assetId: string, manuals: Manual[] | undefine
   useStore(fileCache.states, selectVersions);
   const versions = useStore(pageCache.sizes, selectVersions);
 
-  const earlier = useMemo(() => known?.filter(({ file }) => file && versions.includes(file.storageId)) ?? [], [known, versions]);
+  const earlier = useMemo(
+    () => known?.filter(({ file }) => file && versions.includes(file.storageId)) ?? [],
+    [known, versions],
+  );
   return isListed && manuals && known !== undefined ? earlier : undefined;
 }
 

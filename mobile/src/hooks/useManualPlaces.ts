@@ -39,7 +39,8 @@ export function useManualPlaces() {
     all,
     unsent,
     isBookmarked: (page: ManualPage) => isBookmarked(all, page),
-    toggleBookmark: (page: ManualPage) => changePlace(account, page, isBookmarked(all, page) ? 'unbookmarked' : 'bookmarked'),
+    toggleBookmark: (page: ManualPage) =>
+      changePlace(account, page, isBookmarked(all, page) ? 'unbookmarked' : 'bookmarked'),
   };
 }
 

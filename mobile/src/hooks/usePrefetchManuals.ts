@@ -33,7 +33,12 @@ function useCurrentManuals(asset: Asset | undefined) {
   return manuals;
 }
 
-async function prefetchText(client: QueryClient, fileCache: FileCache, file: SearchableFile, onUpdate: () => void): Promise<void> {
+async function prefetchText(
+  client: QueryClient,
+  fileCache: FileCache,
+  file: SearchableFile,
+  onUpdate: () => void,
+): Promise<void> {
   const query = manualTextQuery(fileCache, file);
   const state = await cachedTextState(fileCache, file);
   if (state === 'absent') await client.prefetchQuery(query);
@@ -85,6 +90,7 @@ export function usePrefetchManuals(): void {
   // Each refresh of the list also retries a text that failed to arrive.
   useEffect(() => {
     if (!assetId || !manuals) return;
-    for (const file of searchableFiles(assetId, manuals)) void prefetchText(client, fileCache, file, () => setTopicPages(null));
+    for (const file of searchableFiles(assetId, manuals))
+      void prefetchText(client, fileCache, file, () => setTopicPages(null));
   }, [fileCache, client, assetId, manuals, setTopicPages, dataUpdatedAt]);
 }

@@ -29,7 +29,13 @@ const FIRST_RETRY_MS = 5000;
 const LONGEST_RETRY_MS = HOUR_MS;
 
 /** Write it in the transaction that makes the work necessary, then call `ctx.wakeOutbox()`. */
-export async function defer<Payload>(trx: Db, job: Job<Payload>, payload: Payload, runAt: Date, groupId = ''): Promise<void> {
+export async function defer<Payload>(
+  trx: Db,
+  job: Job<Payload>,
+  payload: Payload,
+  runAt: Date,
+  groupId = '',
+): Promise<void> {
   await trx
     .insertInto('outbox')
     .values({

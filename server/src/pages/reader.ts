@@ -50,7 +50,14 @@ const CONTENTS = html`<section id="bookmarks" aria-labelledby="bookmarks-title">
   <nav id="entries" class="entries" aria-label="Contents"></nav>`;
 
 const SEARCH = html`<form id="search-form" role="search">
-    <input id="query" type="search" aria-label="Search this file" placeholder="Search this file" maxlength="200" autocomplete="off" />
+    <input
+      id="query"
+      type="search"
+      aria-label="Search this file"
+      placeholder="Search this file"
+      maxlength="200"
+      autocomplete="off"
+    />
     <p id="search-status" class="muted" role="status"></p>
   </form>
   <div class="entries"><ul id="hits"></ul></div>`;
@@ -85,7 +92,9 @@ const BODY = html`<link rel="stylesheet" href="/reader/reader.css" />
   </header>
   <div role="status">
     <p id="scanned" class="banner" hidden>This is a scan, so it can’t be searched.</p>
-    <p id="bookmark-failed" class="banner" hidden>Your bookmark isn’t saved yet. Keep this page open until you have a signal.</p>
+    <p id="bookmark-failed" class="banner" hidden>
+      Your bookmark isn’t saved yet. Keep this page open until you have a signal.
+    </p>
     <p id="page-failed" class="banner" hidden>
       A page couldn’t be loaded. Check your connection. <button id="retry-page">Retry</button>
     </p>

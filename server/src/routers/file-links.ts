@@ -1,4 +1,10 @@
-import { fileLinkSchema, fileRefSchema, linkedFileSchema, manualPlaceSchema, placeChangesSchema } from '@warranty-garage/domain/schemas';
+import {
+  fileLinkSchema,
+  fileRefSchema,
+  linkedFileSchema,
+  manualPlaceSchema,
+  placeChangesSchema,
+} from '@warranty-garage/domain/schemas';
 import * as z from 'zod';
 
 import type { Router } from '../core/module';

@@ -26,7 +26,9 @@ interface Props {
 export function CopySearch({ contracts, phrase, question }: Props) {
   const { index } = useFileSearch(contracts.flatMap((contract) => copyOf(contract) ?? []));
   const queries = question.topic ? TOPICS[question.topic].keywords.split(', ') : [question.name];
-  const results = [phrase, ...queries].map((query) => index && { query, ...index.search(query, MAX_HITS) }).find((each) => each?.isGoodMatch);
+  const results = [phrase, ...queries]
+    .map((query) => index && { query, ...index.search(query, MAX_HITS) })
+    .find((each) => each?.isGoodMatch);
   const hits = (results?.hits ?? []).flatMap((hit) => {
     const contract = contracts.find(({ id }) => id === hit.manualId);
     const copy = contract && copyOf(contract);

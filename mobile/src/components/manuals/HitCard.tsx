@@ -48,21 +48,25 @@ export function HitCard({ hit, manual, isBest, places, onOpen, onReadText }: Pro
           <Chip label={words.number(hit.page)} tone="accent" />
         </Row>
         <MarkedText pieces={hit.snippet} variant="label" tone="muted" numberOfLines={4} style={styles.snippet} />
-        {manual.differs && <Remark icon="warning" tone="warning">{t.manuals.near.label(manual.differs, coveredModels(manual))}</Remark>}
+        {manual.differs && (
+          <Remark icon="warning" tone="warning">
+            {t.manuals.near.label(manual.differs, coveredModels(manual))}
+          </Remark>
+        )}
       </Touchable>
       <Row gap="none" style={styles.footer}>
         <Text variant="caption" numberOfLines={1} style={styles.grow}>
           {[printed, hit.section !== null && manual.title].filter(Boolean).join(' · ')}
         </Text>
-        
-          <Button
-            compact
-            variant="plain"
-            icon="plainText"
-            label={words.asText}
-            aria-label={words.asTextLabel(hit.page)}
-            onPress={onReadText}
-          />
+
+        <Button
+          compact
+          variant="plain"
+          icon="plainText"
+          label={words.asText}
+          aria-label={words.asTextLabel(hit.page)}
+          onPress={onReadText}
+        />
         <BookmarkButton place={hit} places={places} />
       </Row>
     </Frame>

@@ -45,7 +45,12 @@ export function Library({ asset, manuals, suggestions }: Props) {
         >
           <Column gap="gap">
             {manuals.map((manual) => (
-              <ManualCard key={manual.id} assetId={id} manual={manual} earlier={earlier.find((edition) => edition.id === manual.id)} />
+              <ManualCard
+                key={manual.id}
+                assetId={id}
+                manual={manual}
+                earlier={earlier.find((edition) => edition.id === manual.id)}
+              />
             ))}
             {queued.map((entry) => (
               <QueuedDocumentCard key={entry.id} entry={entry} />

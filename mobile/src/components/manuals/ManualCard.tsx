@@ -62,7 +62,15 @@ function NearMatchNote({ assetId, manual }: Props) {
       <Remark icon="warning" tone="warning">
         {words.near.caution}
       </Remark>
-      <Button compact variant="plain" label={words.near.stop} aria-label={words.files.about(words.near.stop, manual.title)} busy={isPending} onPress={() => mutate(false)} style={{ paddingHorizontal: space.xs, alignSelf: 'center' }} />
+      <Button
+        compact
+        variant="plain"
+        label={words.near.stop}
+        aria-label={words.files.about(words.near.stop, manual.title)}
+        busy={isPending}
+        onPress={() => mutate(false)}
+        style={{ paddingHorizontal: space.xs, alignSelf: 'center' }}
+      />
     </Row>
   );
 }
@@ -76,7 +84,13 @@ export function ManualCard({ assetId, manual, earlier }: Props) {
   return (
     <RowsCard>
       <Column gap="none">
-        <ListRow icon={file ? 'manual' : 'link'} title={manual.title} subtitle={describe(manual)} trailing={manual.differs && <Chip tone="warning" label={words.near.differs[manual.differs]} />} onPress={() => openManual(manual, earlier)} />
+        <ListRow
+          icon={file ? 'manual' : 'link'}
+          title={manual.title}
+          subtitle={describe(manual)}
+          trailing={manual.differs && <Chip tone="warning" label={words.near.differs[manual.differs]} />}
+          onPress={() => openManual(manual, earlier)}
+        />
         {limitations.length > 0 && (
           <Column style={{ paddingBottom: space.gap }}>
             {limitations.map((limitation) => (

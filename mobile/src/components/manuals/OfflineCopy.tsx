@@ -32,7 +32,14 @@ function Status({ file, actions, children }: { file: RemoteFile; actions: Button
     <Row wrap gap="xs">
       <Column style={styles.status}>{children}</Column>
       {actions.map((action) => (
-        <Button key={action.label} compact variant="plain" style={styles.end} aria-label={words.about(action.label, file.title)} {...action} />
+        <Button
+          key={action.label}
+          compact
+          variant="plain"
+          style={styles.end}
+          aria-label={words.about(action.label, file.title)}
+          {...action}
+        />
       ))}
     </Row>
   );
@@ -56,7 +63,17 @@ function SaveButton({ file, size, onPress }: { file: RemoteFile; size?: string; 
   );
 }
 
-function Saving({ file, value, figure, onCancel }: { file: RemoteFile; value: number; figure: string; onCancel: () => void }) {
+function Saving({
+  file,
+  value,
+  figure,
+  onCancel,
+}: {
+  file: RemoteFile;
+  value: number;
+  figure: string;
+  onCancel: () => void;
+}) {
   return (
     <Status file={file} actions={[{ label: t.common.cancel, onPress: onCancel }]}>
       <ProgressBar value={value} label={words.about(words.saving, file.title)} start={words.saving} end={figure} />
@@ -74,7 +91,12 @@ function Failed({ file, onRetry }: { file: RemoteFile; onRetry: () => void }) {
   );
 }
 
-function Saved({ file, onRead, onRemove, children }: Omit<Props, 'manual'> & { onRemove?: () => void; children: string }) {
+function Saved({
+  file,
+  onRead,
+  onRemove,
+  children,
+}: Omit<Props, 'manual'> & { onRemove?: () => void; children: string }) {
   const actions = [{ label: words.read, onPress: onRead }];
   if (onRemove) actions.push({ label: words.remove, onPress: onRemove });
   return (
@@ -127,15 +149,23 @@ function PagesCopy(props: Props) {
     if (hasPdf && pageCache.hasAll(file, total)) await fileCache.remove(file).catch(() => undefined);
   }
   function remove() {
-    void pageCache.remove(file, topics?.pages.flatMap(({ manualId, page }) => (manualId === file.id ? page : [])) ?? []);
+    void pageCache.remove(
+      file,
+      topics?.pages.flatMap(({ manualId, page }) => (manualId === file.id ? page : [])) ?? [],
+    );
   }
 
-  if (isSaving) return <Saving file={file} value={count / total} figure={words.pageProgress(count, total)} onCancel={remove} />;
+  if (isSaving)
+    return <Saving file={file} value={count / total} figure={words.pageProgress(count, total)} onCancel={remove} />;
   if (count >= total) {
     const status = `${words.saved} · ${fileSize(bytes)}`;
     // All of a short manual may be its topics' pages, which stay.
     const isAllTopics = topics?.pages.filter(({ manualId }) => manualId === file.id).length === total;
-    return <Saved file={file} onRead={onRead} onRemove={isAllTopics ? undefined : remove}>{status}</Saved>;
+    return (
+      <Saved file={file} onRead={onRead} onRemove={isAllTopics ? undefined : remove}>
+        {status}
+      </Saved>
+    );
   }
   if (hasFailed) return <Failed file={file} onRetry={() => void save()} />;
   return (
@@ -148,7 +178,8 @@ function PagesCopy(props: Props) {
 }
 
 /** Saves a manual for use without a signal: its size, the progress, a retry, and removal. */
-export const OfflineCopy = (props: Props) => (imageCountOf(props.manual) > 0 ? <PagesCopy {...props} /> : <FileCopy {...props} />);
+export const OfflineCopy = (props: Props) =>
+  imageCountOf(props.manual) > 0 ? <PagesCopy {...props} /> : <FileCopy {...props} />;
 
 /** A saved edition whose file the server has replaced. */
 export function EarlierCopy({ file, onRead }: Omit<Props, 'manual'>) {

@@ -87,7 +87,15 @@ export function PagePicture({ image, label, pieces, tools, onSwipe }: Props) {
           ))}
         </Zoomable>
       </View>
-      {tools(<Button compact variant="secondary" icon={isZoomed ? 'remove' : 'search'} label={zoomLabel} onPress={toggleZoom} />)}
+      {tools(
+        <Button
+          compact
+          variant="secondary"
+          icon={isZoomed ? 'remove' : 'search'}
+          label={zoomLabel}
+          onPress={toggleZoom}
+        />,
+      )}
     </>
   );
 }

@@ -81,11 +81,27 @@ export function PageViewer({ file, page, pageCount, outline, pieces, asText, onT
     <Row wrap gap="xs" style={styles.tools}>
       {asText && <Button compact variant="plain" icon="photo" label={words.asPage} onPress={() => onAsText(false)} />}
       {!!zoomButton && pieces && (
-        <Button compact variant="plain" icon="plainText" label={words.asText} aria-label={words.asTextLabel(page)} style={styles.tool} onPress={() => onAsText(true)} />
+        <Button
+          compact
+          variant="plain"
+          icon="plainText"
+          label={words.asText}
+          aria-label={words.asTextLabel(page)}
+          style={styles.tool}
+          onPress={() => onAsText(true)}
+        />
       )}
       {zoomButton}
       {(online || hasPdf) && (
-        <Button compact variant="plain" icon="external" label={words.pdf} aria-label={words.pdfLabel} style={styles.tool} onPress={() => openFile(file, page).catch(showFailure)} />
+        <Button
+          compact
+          variant="plain"
+          icon="external"
+          label={words.pdf}
+          aria-label={words.pdfLabel}
+          style={styles.tool}
+          onPress={() => openFile(file, page).catch(showFailure)}
+        />
       )}
     </Row>
   );
@@ -100,7 +116,14 @@ export function PageViewer({ file, page, pageCount, outline, pieces, asText, onT
   return (
     <>
       {image.data && !asText ? (
-        <PagePicture key={page} image={image.data} label={words.picture(page)} pieces={pieces ?? NO_PIECES} tools={tools} onSwipe={(step) => turnTo(page + step)} />
+        <PagePicture
+          key={page}
+          image={image.data}
+          label={words.picture(page)}
+          pieces={pieces ?? NO_PIECES}
+          tools={tools}
+          onSwipe={(step) => turnTo(page + step)}
+        />
       ) : (
         <>
           <Column grow gap="none">
@@ -124,7 +147,13 @@ export function PageViewer({ file, page, pageCount, outline, pieces, asText, onT
       </Row>
       <Announcement message={words.number(page)} />
       {showsContents && (
-        <ContentsSheet outline={outline} pageCount={pageCount} current={page} onChoose={turnTo} onClose={() => setShowsContents(false)} />
+        <ContentsSheet
+          outline={outline}
+          pageCount={pageCount}
+          current={page}
+          onChoose={turnTo}
+          onClose={() => setShowsContents(false)}
+        />
       )}
     </>
   );

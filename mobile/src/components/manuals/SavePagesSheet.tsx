@@ -14,7 +14,15 @@ import { Text } from '@/components/ui/Text';
 const words = t.manuals.files;
 
 /** Says how much room a manual's pages take before any is downloaded. */
-export function SavePagesSheet({ file, onSave, onClose }: { file: RemoteFile; onSave: () => void; onClose: () => void }) {
+export function SavePagesSheet({
+  file,
+  onSave,
+  onClose,
+}: {
+  file: RemoteFile;
+  onSave: () => void;
+  onClose: () => void;
+}) {
   const { fileSize } = useFormat();
   const estimate = useQuery({
     queryKey: ['pages-estimate', file.version],

@@ -27,7 +27,10 @@ function useChosenPages({ id, type }: Asset, files: SearchableFile[]) {
   useEffect(() => {
     if (!isOutdated || !index || !isComplete) return;
     const hits = MANUAL_TOPICS[type].map((topic) => index.search(t.manuals.topics[topic], HITS_PER_TOPIC).hits);
-    setChosen({ basis, pages: topicPages(hits, new Map(loaded.map(({ file, text }) => [file.id, text.pages.length]))) });
+    setChosen({
+      basis,
+      pages: topicPages(hits, new Map(loaded.map(({ file, text }) => [file.id, text.pages.length]))),
+    });
   }, [isOutdated, index, isComplete, loaded, type, basis, setChosen]);
 
   return [isOutdated ? null : chosen, setChosen] as const;

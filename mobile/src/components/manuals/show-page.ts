@@ -9,7 +9,11 @@ export interface PageOptions {
 }
 
 /** Opens the page viewer on a manual or a contract's signed copy. */
-export function showPage(file: Pick<RemoteFile, 'assetId' | 'id' | 'version'>, page: number, options?: PageOptions): void {
+export function showPage(
+  file: Pick<RemoteFile, 'assetId' | 'id' | 'version'>,
+  page: number,
+  options?: PageOptions,
+): void {
   const params = { id: file.assetId, file: file.id, version: file.version, page, ...options };
   router.push({ pathname: '/asset/[id]/page', params });
 }

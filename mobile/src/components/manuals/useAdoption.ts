@@ -13,6 +13,9 @@ export function useAdoption(assetId: string, manualId: string) {
     networkMode: 'always',
     onError: showFailure,
     onSuccess: () =>
-      Promise.all([client.invalidateQueries(manualsQuery(assetId)), client.invalidateQueries(manualSuggestionsQuery(assetId))]),
+      Promise.all([
+        client.invalidateQueries(manualsQuery(assetId)),
+        client.invalidateQueries(manualSuggestionsQuery(assetId)),
+      ]),
   });
 }

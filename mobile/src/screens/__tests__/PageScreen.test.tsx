@@ -15,7 +15,10 @@ const DOWN = problem(503, 'unavailable', 'Down.');
 
 const hangs = () => new Promise(() => {});
 const kept = (...path) => new Directory(Paths.document, 'kept', ...path);
-const savedImages = () => (kept('u1-pages').exists ? kept('u1-pages').list() : []).flatMap(({ name }) => /(s\d\.\d+)\.webp/.exec(name)?.[1] ?? []);
+const savedImages = () =>
+  (kept('u1-pages').exists ? kept('u1-pages').list() : []).flatMap(
+    ({ name }) => /(s\d\.\d+)\.webp/.exec(name)?.[1] ?? [],
+  );
 const pageOf = (page, section = null) => ({ manualId: 'm1', version: 's1', page, section });
 
 let places;

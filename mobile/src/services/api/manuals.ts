@@ -1,4 +1,13 @@
-import type { FileLink, FileRef, Manual, ManualPlace, ManualSuggestions, ManualText, PagesEstimate, RenderedPage } from '@warranty-garage/domain';
+import type {
+  FileLink,
+  FileRef,
+  Manual,
+  ManualPlace,
+  ManualSuggestions,
+  ManualText,
+  PagesEstimate,
+  RenderedPage,
+} from '@warranty-garage/domain';
 
 import { api } from './client';
 
@@ -22,7 +31,8 @@ export const createFileLink = ({ kind, id }: FileRef, timeout = LINK_TIMEOUT_MS)
 
 export const adoptManual = (assetId: string, manualId: string) => api.put(`/assets/${assetId}/manuals/${manualId}`, {});
 
-export const unadoptManual = (assetId: string, manualId: string) => api.delete(`/assets/${assetId}/manuals/${manualId}`);
+export const unadoptManual = (assetId: string, manualId: string) =>
+  api.delete(`/assets/${assetId}/manuals/${manualId}`);
 
 export type PagePriority = 'view' | 'prefetch';
 

@@ -132,7 +132,8 @@ function createPageCache(storage: FileCacheStorage) {
     prefetch,
     saveAll,
     sizesOf: (file: RemoteFile) => sizesOf(editionKey(file)),
-    hasAll: (file: RemoteFile, pageCount: number) => pageCount > 0 && Object.keys(sizesOf(editionKey(file))).length >= pageCount,
+    hasAll: (file: RemoteFile, pageCount: number) =>
+      pageCount > 0 && Object.keys(sizesOf(editionKey(file))).length >= pageCount,
     /** From the phone, or else from the server. It then stays, if there is room. */
     async load(file: RemoteFile, page: number): Promise<PageImage> {
       const cached = await read(editionKey(file), page).catch(() => null);

@@ -5,7 +5,9 @@ import { fairQueue } from '../fair-queue';
 async function orderOf(tasks: [client: string, priority: number][]) {
   const queue = fairQueue([{}]);
   const order = [];
-  await Promise.all(tasks.map(([client, priority]) => queue.run(client, priority, async () => order.push(client + priority))));
+  await Promise.all(
+    tasks.map(([client, priority]) => queue.run(client, priority, async () => order.push(client + priority))),
+  );
   return order.join(' ');
 }
 

@@ -34,7 +34,11 @@ it('keeps the latest change of each bookmark and of the position, in any order o
   for (const order of fc.sample(fc.shuffledSubarray(changes, { minLength: changes.length }), 5)) {
     const { manual, send, places } = await ownerWithManual(server);
     await Promise.all(order.map((change) => send(bookmarkIn(manual, change))));
-    expect((await places()).map(({ state, page }) => `${state} ${page}`)).toEqual(['position 7', 'bookmarked 5', 'unbookmarked 3']);
+    expect((await places()).map(({ state, page }) => `${state} ${page}`)).toEqual([
+      'position 7',
+      'bookmarked 5',
+      'unbookmarked 3',
+    ]);
   }
 });
 

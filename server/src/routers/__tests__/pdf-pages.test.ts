@@ -24,7 +24,9 @@ describe('page images', { timeout: 90_000 }, () => {
     const { admin, owner, newOwner, ctx, background, advance, rows } = await garage();
     const { id } = await publishManual(admin, {}, await manualOf(10));
     await background.runJobs();
-    const [{ body }, again] = await Promise.all([owner, await newOwner()].map((each) => each.get(`/manuals/${id}/pages/2`)));
+    const [{ body }, again] = await Promise.all(
+      [owner, await newOwner()].map((each) => each.get(`/manuals/${id}/pages/2`)),
+    );
     expect(again.body).toEqual(body);
     expect(body.words.map(([text]) => text)).toContain('flatbed');
     const { width, height } = body;
@@ -57,7 +59,10 @@ describe('page images', { timeout: 90_000 }, () => {
 
   it('of an owner’s PDF are rendered only when asked, within a limit, and go with the account', async () => {
     const { owner, asset, ctx, background, rows } = await garage();
-    const { body: manual } = await uploadDocument(owner, asset.id, { category: 'manual', file: await partlyDamagedPdf() });
+    const { body: manual } = await uploadDocument(owner, asset.id, {
+      category: 'manual',
+      file: await partlyDamagedPdf(),
+    });
     const page = async (number) => (await owner.get(`/documents/${manual.id}/pages/${number}`)).body;
     await background.runJobs();
     expect((await page(20)).words.map(([text]) => text)).toContain('20');

@@ -1,6 +1,12 @@
 import { buffer } from 'node:stream/consumers';
 
-import { type FileRef, type PageLayout, type PageRange, type PagesEstimate, type RenderedPage } from '@warranty-garage/domain';
+import {
+  type FileRef,
+  type PageLayout,
+  type PageRange,
+  type PagesEstimate,
+  type RenderedPage,
+} from '@warranty-garage/domain';
 
 import type { Context } from '../../core/context';
 import { conflict, notFound } from '../../core/problems';
@@ -19,7 +25,11 @@ const SAMPLE_PAGES = 10;
 async function renderablePdf(db: Db, ownerId: string, ref: FileRef) {
   const { storageId } = await accessibleFile(db, ownerId, ref);
   const texts = db.selectFrom('pdfTexts').select(['state', 'pageCount', 'damagedPages']);
-  const { state, pageCount, damagedPages = '[]' } = (await texts.where('storageId', '=', storageId).executeTakeFirst()) ?? {};
+  const {
+    state,
+    pageCount,
+    damagedPages = '[]',
+  } = (await texts.where('storageId', '=', storageId).executeTakeFirst()) ?? {};
   if (state === 'pending') throw conflict('text_pending', 'This PDF is still being read.');
   if (!pageCount || (state !== 'ready' && state !== 'scanned')) {
     throw conflict('no_page_images', 'This file’s pages can’t be shown in the app.');
@@ -47,7 +57,8 @@ export async function pageImage(ctx: Context, ownerId: string, asked: Asked): Pr
   const { page, priority, version = pdf.pdfId } = asked;
   if (version !== pdf.pdfId) throw conflict('file_replaced', 'This file has been replaced by a new edition.');
   if (page > pdf.pageCount) throw notFound('page');
-  if (pdf.damaged.some(({ from, to }) => page >= from && page <= to)) throw conflict('page_unavailable', 'This page is damaged.');
+  if (pdf.damaged.some(({ from, to }) => page >= from && page <= to))
+    throw conflict('page_unavailable', 'This page is damaged.');
 
   async function read(): Promise<RenderedPage> {
     const { imageStorageId, layout, sizeBytes } = await storedOrRendered(ctx, { ...pdf, page, priority });

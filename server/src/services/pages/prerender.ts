@@ -21,7 +21,10 @@ async function queueNextManual(ctx: Context, ownJobs: number): Promise<void> {
     .where('state', 'in', ['ready', 'scanned'])
     .where('pdfTexts.storageId', 'not in', queued.select('groupId'))
     // Those that owners have opened come first.
-    .orderBy((eb) => eb.exists(eb.selectFrom('pdfPages').select('page').whereRef('pdfId', '=', 'pdfTexts.storageId')), 'desc')
+    .orderBy(
+      (eb) => eb.exists(eb.selectFrom('pdfPages').select('page').whereRef('pdfId', '=', 'pdfTexts.storageId')),
+      'desc',
+    )
     .limit(1)
     .executeTakeFirst();
   if (!next) return;

@@ -1,5 +1,5 @@
 // Finds a page's content and its columns from the white space between runs of ink.
-import { looseKey } from '@warranty-garage/domain';
+import { looseKey } from '@warranty-garage/domain/common/text';
 
 import type { Bitmap, Box } from './pdfium';
 import type { Word } from './words';

@@ -35,7 +35,10 @@ it('trims a running head, a foot and a thumb tab', async () => {
 });
 
 it('trims only white space without the page’s own text', async () => {
-  expect(await render(withFurniture)).toMatchObject({ hasRed: true, texts: expect.arrayContaining(['Roadside', 'OM48']) });
+  expect(await render(withFurniture)).toMatchObject({
+    hasRed: true,
+    texts: expect.arrayContaining(['Roadside', 'OM48']),
+  });
 });
 
 it.each([
@@ -43,13 +46,17 @@ it.each([
   ['a signature under it', (pdf) => pdf.moveTo(150, 740).lineTo(260, 720).lineWidth(3).stroke('red')],
   ['a footnote', (pdf) => pdf.fontSize(16).fillColor('red').text('If equipped', 150, 750)],
 ])('keeps %s', async (_what, draw) => {
-  expect((await render((pdf) => draw(pdf.text(PROSE, 150, 150, { width: 300 })), `${PROSE} If equipped`)).hasRed).toBe(true);
+  expect((await render((pdf) => draw(pdf.text(PROSE, 150, 150, { width: 300 })), `${PROSE} If equipped`)).hasRed).toBe(
+    true,
+  );
 });
 
 it('finds three columns, each with its own words', async () => {
   const draw = (pdf) => [20, 210, 400].forEach((x) => pdf.fontSize(9).text(PROSE, x, 30, { width: 175 }));
   const { columns, words } = await render(draw, null, { size: [594, 360] });
-  const counts = columns.map(({ x, width }) => words.filter((word) => word[1] >= x && word[1] + word[3] <= x + width).length);
+  const counts = columns.map(
+    ({ x, width }) => words.filter((word) => word[1] >= x && word[1] + word[3] <= x + width).length,
+  );
   expect(counts).toEqual([132, 132, 132]);
 });
 
@@ -64,16 +71,26 @@ it.each([0, 90])('puts a word’s box on its ink, on a page turned by %d°', asy
 });
 
 it('joins a word that is split across lines, with a box for each half', async () => {
-  expect((await render((pdf) => pdf.text('Use a flat-\nbed truck.', 100, 100))).texts).toEqual(['Use', 'a', 'flatbed', '', 'truck']);
+  expect((await render((pdf) => pdf.text('Use a flat-\nbed truck.', 100, 100))).texts).toEqual([
+    'Use',
+    'a',
+    'flatbed',
+    '',
+    'truck',
+  ]);
 });
 
 it('draws a form’s filled-in field', async () => {
-  const { image } = await render((pdf) => pdf.font('Helvetica').initForm().formText('name', 100, 100, 200, 20, { value: 'Ada Muñoz' }));
+  const { image } = await render((pdf) =>
+    pdf.font('Helvetica').initForm().formText('name', 100, 100, 200, 20, { value: 'Ada Muñoz' }),
+  );
   expect((await sharp(image).stats()).channels[0].min).toBeLessThan(100);
 });
 
 it('bounds the image of a huge page, and gives nothing for a damaged file', async () => {
-  const { width, height } = await render((pdf) => pdf.rect(0, 0, 14_000, 9000).fill('red'), null, { size: [14_400, 14_400] });
+  const { width, height } = await render((pdf) => pdf.rect(0, 0, 14_000, 9000).fill('red'), null, {
+    size: [14_400, 14_400],
+  });
   expect(Math.max(width, height)).toBeLessThanOrEqual(2200);
   expect(await renderPage({ file: await saved(damagedPdf()), page: 1, bodyText: null })).toBeNull();
 });
