@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import type { Manual, ManualPage } from '@warranty-garage/domain';
-import { sectionAt } from '@warranty-garage/domain/manuals/sections';
+import { sectionAt, titleOf } from '@warranty-garage/domain/manuals/sections';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useMemo } from 'react';
 
@@ -27,7 +27,7 @@ import { clamp } from '@/lib/zoom';
 import type { SearchableFile } from '@/services/file-cache/manual-text';
 import { manualFile } from '@/services/file-cache/remote-file';
 
-type Params = { file?: string; version?: string; page?: string; q?: string; view?: PageOptions['view'] };
+type Params = Partial<Record<'file' | 'version' | 'page' | keyof PageOptions, string>>;
 
 /** The bookmark button. It also makes the page the manual's position. */
 function Place({ manualId, version, page, section }: ManualPage) {
@@ -39,7 +39,7 @@ function Place({ manualId, version, page, section }: ManualPage) {
 
 /** Without `manual`, the file is a contract's signed copy. */
 function FilePage({ file, manual }: { file: SearchableFile; manual?: Manual }) {
-  const { page: asked, q, view } = useLocalSearchParams<Params>();
+  const { page: asked, q, view, section: hitSection } = useLocalSearchParams<Params>();
   const hasText = manual?.file?.textState !== 'scanned';
   const { data: text, error, refetch } = useQuery({ ...manualTextQuery(useFileCache(), file), enabled: hasText });
   const { index } = useFileSearch(q && hasText ? [file] : []);
@@ -50,9 +50,9 @@ function FilePage({ file, manual }: { file: SearchableFile; manual?: Manual }) {
     () => text && (index?.markPage(file.id, page, String(q)) ?? [{ text: text.pages[page - 1] ?? '', marked: false }]),
     [text, index, file.id, page, q],
   );
-  const section = text ? sectionAt(text, page) : null;
+  const section = titleOf(String(hitSection ?? (text && sectionAt(text, page)) ?? '')) || null;
   const printed = text?.printedPages?.[page - 1];
-  const details = [section && file.title, printed && printed !== String(page) && t.manuals.page.printed(printed)];
+  const details = [section && file.title, printed && printed !== String(page) && t.manuals.page.printedShort(printed)];
 
   return (
     <Screen
@@ -66,7 +66,7 @@ function FilePage({ file, manual }: { file: SearchableFile; manual?: Manual }) {
           {...{ file, page, pageCount, pieces }}
           outline={text?.outline ?? []}
           asText={view === 'text' && hasText}
-          onTurn={(next) => router.setParams({ page: next })}
+          onTurn={(next) => router.setParams({ page: next, section: undefined })}
           onAsText={(asText) => router.setParams({ view: asText ? 'text' : 'page' })}
         />
       ) : (

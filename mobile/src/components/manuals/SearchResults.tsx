@@ -45,6 +45,7 @@ function Hits({ asset, manuals, query, results }: Props & { results: ManualResul
         const manual = manuals.find(({ id }) => id === found.manualId);
         if (!manual?.file) return null;
         const hit = { ...found, version: manual.file.storageId };
+        const options = { q: query, ...(hit.section && { section: hit.section }) };
         return (
           <HitCard
             // By rank, so that each keystroke updates the cards instead of making new ones.
@@ -53,8 +54,8 @@ function Hits({ asset, manuals, query, results }: Props & { results: ManualResul
             manual={manual}
             isBest={rank === 0 && isGoodMatch}
             places={places}
-            onOpen={() => openPage(manual, hit.page, { q: query })}
-            onReadText={() => openPage(manual, hit.page, { q: query, view: 'text' })}
+            onOpen={() => openPage(manual, hit.page, options)}
+            onReadText={() => openPage(manual, hit.page, { ...options, view: 'text' })}
           />
         );
       })}

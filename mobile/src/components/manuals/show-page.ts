@@ -5,6 +5,8 @@ import type { RemoteFile } from '@/services/file-cache/remote-file';
 export interface PageOptions {
   /** The search whose words to mark. */
   q?: string;
+  /** The hit's own section, since a page may have several. */
+  section?: string;
   view?: 'page' | 'text';
 }
 

@@ -15,7 +15,13 @@ const SCROLLER = {
   overscrollBehavior: 'contain',
   touchAction: 'pan-x pan-y',
 } as const;
-const CONTENT = { display: 'flex', flexDirection: 'column', flex: 'none', margin: 'auto' } as const;
+const CONTENT = {
+  position: 'relative',
+  display: 'flex',
+  flexDirection: 'column',
+  flex: 'none',
+  margin: 'auto',
+} as const;
 
 type Gesture = { kind: 'drag'; from: Point } | { kind: 'pinch'; anchor: Point; scalePerPixel: number };
 
