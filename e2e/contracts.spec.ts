@@ -58,11 +58,11 @@ test('every status gives its reason, offline too', async ({ page, server, owner,
       canClaim: true,
       fields: { productCode: 'WAITS', startDate: plusDays(today, -18) },
     },
-    { name: 'Future', reason: /^Starts \w+ \d/, fields: { startDate: plusDays(today, 9) } },
+    { name: 'Future', reason: /^Starts on \w+ \d/, fields: { startDate: plusDays(today, 9) } },
     { name: 'Unconfirmed', reason: /^Pending: /, fields: { status: 'pending' } },
     { name: 'Driven', reason: 'Expired: passed 100,000 mi', fields: { maxOdometerKm: toKm(100_000, 'mi') } },
     { name: 'Old', reason: /^Expired: ended \w+ \d/, fields: { endDate: plusDays(today, -1) } },
-    { name: 'Refunded', reason: 'Cancelled by the administrator', fields: { status: 'cancelled' } },
+    { name: 'Refunded', reason: /^Cancelled on \w+ \d/, fields: { status: 'cancelled', cancelDate: today } },
   ];
   for (const { name, fields } of cases) {
     await linkedContract(server, owner, asset, {
@@ -105,7 +105,12 @@ test('a link opens the contract’s own asset, and staff’s changes arrive on a
 
   await admin.put(`/admin/contracts/${contractNumber}`, { lastName: 'Buyer' });
   await pullToRefresh(page);
-  await expect(shown(page, 'This contract isn’t in your garage')).toBeVisible();
+  await expect(shown(page, /^On hold since/)).toBeVisible();
+  await button(page, 'Back').click();
+  await expectAccessible(page, 'contracts-on-hold');
+
+  await admin.post(`/admin/contracts/${contractNumber}/transfer`, { lastName: 'Buyer' });
   await openTab(page, 'Garage');
-  await expect(shown(page, productName)).toBeHidden();
+  await pullToRefresh(page);
+  await expect(shown(page, /Transferred on/)).toBeVisible();
 });

@@ -49,6 +49,13 @@ test('the samples answer at a service desk with no signal', async ({ page, owner
     await expect(shown(page, 'Spark plugs')).toBeVisible();
   });
 
+  await test.step('see what cancelling would refund', async () => {
+    await page.getByRole('button', { name: /^Cancel or sell/ }).click();
+    await expect(shown(page, /goes to Sample Credit Union/)).toBeVisible();
+    await expectAccessible(page, 'cancel-or-sell');
+    await button(page, 'Back').click();
+  });
+
   await test.step('open the copy', async () => {
     const opened = context.waitForEvent('request', (request) => request.url().startsWith('blob:'));
     await page.getByRole('button', { name: /^View contract copy/ }).click();

@@ -1,6 +1,6 @@
 import { DAY_MS, plusDays, plusMonths, utcDay } from '@warranty-garage/domain';
 
-import { linkedContract } from '../server/test/contracts';
+import { linkedContract, publishProduct } from '../server/test/contracts';
 import { addAsset } from '../server/test/owners';
 import { expectAccessible } from './support/accessibility';
 import { goOffline, relaunch } from './support/phone';
@@ -70,7 +70,8 @@ test('the forecast and the timeline show when cover really ends', async ({ page,
     await owner.post(`/assets/${id}/odometer`, { odometerKm: 40_000 - 85 * daysAgo, typedAt });
   }
   const term = { startDate: plusMonths(today, 30), endDate: plusDays(plusMonths(today, 66), -1), maxOdometerKm: null };
-  await linkedContract({ admin }, owner, { id }, term);
+  await publishProduct(admin, 'LISTED', { covered: ['Engine'] });
+  await linkedContract({ admin }, owner, { id }, { ...term, productCode: 'LISTED' });
 
   await page.goto('/warranty');
   await expect(page.getByText('from your recent readings')).toBeVisible();
@@ -85,6 +86,6 @@ test('the forecast and the timeline show when cover really ends', async ({ page,
   await expect(page.getByText(/Then a gap of [78] months/)).toBeVisible();
   await expectAccessible(page, 'warranty-timeline');
   await page.getByText('don’t count as repair coverage').scrollIntoViewIfNeeded();
-  await expect(page.getByText('No repair coverage', { exact: true })).toHaveCount(2);
+  await expect(page.getByText('Nothing on file for repairs')).toHaveCount(2);
   await expectAccessible(page, 'warranty-timeline-words');
 });

@@ -53,6 +53,7 @@ export async function renderApp(url = '/', options: Options = {}) {
   server.byDefault('GET /assets', assets);
   for (const list of [
     '/contracts',
+    '/contract-notices',
     '/claims',
     '/file-lists',
     '/manual-places',

@@ -1,5 +1,5 @@
-import type { Day } from '../common';
-import type { Contract } from '../contracts/schemas';
+import { type Day, daysBetween, localDay } from '../common';
+import type { Contract, ContractNotice } from '../contracts/schemas';
 import { contractStanding, type ContractStanding } from '../contracts/standing';
 import { estimatedDaysLeft, type Limit, outdatedOdometer, type OutdatedOdometer } from '../limits';
 import type { TirePosition } from '../readings/schemas';
@@ -14,6 +14,7 @@ export const DUE_IN_DAYS = {
   unsentClaim: 1,
   lowTire: 3,
   claimUpdate: 5,
+  contractChange: 6,
   outdatedOdometer: 7,
   reconnect: 14,
 };
@@ -24,15 +25,22 @@ type Ending =
   | { kind: 'coverage_ending'; coverage: RatedCoverage }
   | { kind: 'contract_ending'; contract: Contract; standing: ContractStanding };
 
+/** How long a cancellation, transfer or release needs attention. A hold does for as long as it lasts. */
+const CHANGE_SHOWN_DAYS = 30;
+
+const isRecent = (instant: string, today: Day) => daysBetween(localDay(new Date(instant)), today) <= CHANGE_SHOWN_DAYS;
+
 export type Concern = { dueInDays: number } & (
   | { kind: 'low_tire'; tires: TirePosition[] }
   | { kind: 'reconnect' }
   | { kind: 'outdated_odometer'; outdated: OutdatedOdometer }
   | (Ending & { outdated: OutdatedOdometer | null })
+  | { kind: 'contract_cancelled'; contract: Contract; standing: ContractStanding }
+  | { kind: 'contract_notice'; notice: ContractNotice }
 );
 
 /** What an asset's readings, warranty and contracts ask of its owner today. */
-export function concernsOf(asset: Asset, contracts: Contract[], today: Day): Concern[] {
+export function concernsOf(asset: Asset, contracts: Contract[], today: Day, notices: ContractNotice[] = []): Concern[] {
   const { reading } = asset;
   const concerns: Concern[] = [];
 
@@ -58,8 +66,15 @@ export function concernsOf(asset: Asset, contracts: Contract[], today: Day): Con
   }
   for (const contract of contracts) {
     const standing = contractStanding(contract, reading?.odometerKm ?? null, today);
+    // Not by its `cancelDate`, since offices post a cancellation weeks after that.
+    if (standing.status === 'cancelled' && isRecent(contract.syncedAt, today)) {
+      concerns.push({ kind: 'contract_cancelled', contract, standing, dueInDays: DUE_IN_DAYS.contractChange });
+    }
     if (standing.status !== 'active') continue;
     checkLimits({ kind: 'contract_ending', contract, standing }, standing.limits, standing.endingSoon);
+  }
+  for (const notice of notices.filter(({ reason, at }) => reason === 'on_hold' || isRecent(at, today))) {
+    concerns.push({ kind: 'contract_notice', notice, dueInDays: DUE_IN_DAYS.contractChange });
   }
 
   // One new odometer answers them all.

@@ -16,6 +16,8 @@ import { productCodeSchema, productSchema } from '../products/schemas';
 
 export const CONTRACT_STATUSES = ['pending', 'active', 'expired', 'cancelled'] as const;
 
+const MAX_ADD_ONS = 20;
+
 const hasLetterOrDigit = (text: string) => looseKey(text) !== '';
 
 export const contractNumberSchema = requiredText(64, 'Enter the contract number.').refine(
@@ -35,6 +37,13 @@ const identifierSchema = z
 
 /** Staff name a contract by its number in any case. Punctuation counts: 12-345 and 123-45 are two contracts. */
 export const contractKey = (contractNumber: string): string => contractNumber.trim().toUpperCase();
+
+const refundBasisSchema = z.object({
+  price: z.number(),
+  lienholder: z.string().nullable(),
+  claimsPaid: z.number(),
+  hasClaims: z.boolean().describe('A claim has been made, and not denied.'),
+});
 
 /** A contract without its product's terms, which many contracts share. */
 export const contractSummarySchema = z.object({
@@ -58,13 +67,15 @@ export const contractSummarySchema = z.object({
   copy: z.object({ id: z.string(), sizeBytes: z.int() }).nullable(),
   productId: z.string().nullable(),
   productEdition: z.int().optional().describe('The product’s `edition`. Fetch the product again when it changes.'),
+  addOnEditions: z.array(z.object({ id: z.string(), edition: z.int() })).optional().describe('The same for each add-on.'),
+  refundBasis: refundBasisSchema.nullish().describe('Null without a price, and for a holder after the purchaser.'),
   benefitTotals: z.array(benefitTotalSchema),
   claimTotals: z.array(claimTotalSchema).optional(),
   sample: z.boolean(),
   syncedAt: instantSchema,
 });
 
-export const contractSchema = contractSummarySchema.extend({ product: productSchema.nullable() });
+export const contractSchema = contractSummarySchema.extend({ product: productSchema.nullable(), addOns: z.array(productSchema).optional() });
 
 /** What the administrator publishes. An omitted field stays as it is, and null clears one. */
 export const contractInputSchema = z
@@ -74,6 +85,7 @@ export const contractInputSchema = z
     vin: identifierSchema.nullable(),
     productName: requiredText(120, 'Name the product.'),
     productCode: productCodeSchema.nullable(),
+    addOnCodes: z.array(productCodeSchema).max(MAX_ADD_ONS).overwrite((codes) => [...new Set(codes)].sort()).describe('Further products that were sold with it.'),
     status: z.enum(CONTRACT_STATUSES),
     cancelDate: daySchema.nullable().describe('Without it, a cancellation is dated today.'),
     startDate: daySchema,
@@ -93,11 +105,12 @@ export const contractInputSchema = z
   })
   .partial();
 
-export const adminContractSchema = contractSchema.omit({ assetId: true, sample: true }).extend({
+export const adminContractSchema = contractSchema.omit({ assetId: true, sample: true, addOnEditions: true, refundBasis: true }).extend({
   lastName: z.string(),
   coBuyerLastName: z.string().nullable(),
   vin: z.string().nullable(),
   productCode: z.string().nullable(),
+  addOnCodes: z.array(z.string()),
   sellingDealer: z.string().nullable(),
   retailPrice: z.number().nullable(),
   lienholder: z.string().nullable(),

@@ -27,7 +27,7 @@ export interface ContractStanding {
   endingSoon: boolean;
 }
 
-function waitingLeft(contract: Contract, odometerKm: number | null, today: Day): Waiting | null {
+export function waitingLeft(contract: Contract, odometerKm: number | null, today: Day): Waiting | null {
   const period = contract.product?.waitingPeriod;
   if (!period) return null;
   const days = daysBetween(today, plusDays(contract.startDate, period.days));

@@ -4,7 +4,11 @@ import type { Balance, Benefit, BenefitCap, BenefitTotal, ClaimTotal } from './b
 export type CapBalance = Omit<Balance, 'benefit'>;
 
 /** A benefit, or a system that has caps of its own. */
-export type ContractBenefit = Benefit & { isSystem?: true };
+export type ContractBenefit = Benefit & {
+  isSystem?: true;
+  /** For the cap on a whole add-on: the add-on's other benefits, which count against it too. */
+  includes?: string[];
+};
 
 export interface BenefitBalance extends Omit<ContractBenefit, 'caps'> {
   caps: CapBalance[];
@@ -23,6 +27,7 @@ export interface BenefitTerms {
   endDate: Day;
   benefits: string[];
   product: ProductBenefits | null;
+  addOns?: (ProductBenefits & { name: string })[];
 }
 
 export interface LedgerTotals {
@@ -48,26 +53,52 @@ export function contractYear(startDate: Day, day: Day): number {
   return Math.max(0, anniversary(startDate, years) > day ? years - 1 : years);
 }
 
-/** Everything that a claim can name: the product's benefits, its capped systems, then the contract's plain benefits. */
-export function contractBenefits({ product, benefits }: Pick<BenefitTerms, 'product' | 'benefits'>): ContractBenefit[] {
-  const plain = (name: string): Benefit => ({ name, description: null, caps: [], limitsAll: false });
+const plain = (name: string): Benefit => ({ name, description: null, caps: [], limitsAll: false });
+
+function productBenefits(product: ProductBenefits | null): ContractBenefit[] {
   const systems = (product?.systems ?? []).flatMap(({ name, caps }): ContractBenefit[] =>
     caps?.length ? [{ ...plain(name), caps, isSystem: true }] : [],
   );
-  const byName = new Map<string, ContractBenefit>();
-  for (const benefit of [...(product?.benefits ?? []), ...systems, ...benefits.map(plain)]) {
-    const first = byName.get(looseKey(benefit.name));
-    byName.set(looseKey(benefit.name), first ? { ...first, caps: [...first.caps, ...benefit.caps] } : benefit);
+  return [...(product?.benefits ?? []), ...systems];
+}
+
+function byName(benefits: ContractBenefit[]): Map<string, ContractBenefit> {
+  const merged = new Map<string, ContractBenefit>();
+  for (const benefit of benefits) {
+    const first = merged.get(looseKey(benefit.name));
+    merged.set(looseKey(benefit.name), first ? { ...first, caps: [...first.caps, ...benefit.caps] } : benefit);
   }
-  return [...byName.values()];
+  return merged;
+}
+
+/**
+ * Everything that a claim can name: the product's benefits and capped systems, the contract's plain benefits, then its
+ * add-ons'. An add-on's replaces one of the same name. A cap on a whole add-on goes by the add-on's name.
+ */
+export function contractBenefits(terms: Pick<BenefitTerms, 'product' | 'addOns' | 'benefits'>): ContractBenefit[] {
+  const all = byName([...productBenefits(terms.product), ...terms.benefits.map(plain)]);
+  for (const addOn of terms.addOns ?? []) {
+    const own = productBenefits(addOn);
+    const includes = own.flatMap(({ name, limitsAll }) => (limitsAll ? [] : name));
+    const scoped = own.map((benefit) =>
+      benefit.limitsAll && !all.get(looseKey(benefit.name))?.limitsAll
+        ? { ...benefit, name: addOn.name, limitsAll: false, includes }
+        : benefit,
+    );
+    for (const [key, benefit] of byName(scoped)) {
+      const replaced = all.get(key);
+      all.set(key, { ...replaced, ...benefit, limitsAll: replaced?.limitsAll ?? false });
+    }
+  }
+  return [...all.values()];
 }
 
 /** What a yearly or term cap has counted, as of a contract year. */
-export function capUsed(totals: LedgerTotals, benefit: Benefit, { unit, per }: BenefitCap, year: number): number {
-  const key = looseKey(benefit.name);
+export function capUsed(totals: LedgerTotals, benefit: ContractBenefit, { unit, per }: BenefitCap, year: number): number {
+  const keys = [benefit.name, ...(benefit.includes ?? [])].map(looseKey);
   const rows = benefit.limitsAll
     ? (totals.claimTotals ?? totals.benefitTotals)
-    : totals.benefitTotals.filter((total) => looseKey(total.benefit) === key);
+    : totals.benefitTotals.filter((total) => keys.includes(looseKey(total.benefit)));
   const inPeriod = rows.filter((row) => per === 'term' || (per === 'year' && row.year === year));
   return sumInUnit(inPeriod, unit);
 }

@@ -14,6 +14,7 @@ export const clausesAt = (path: string, texts: string[]): Clause[] =>
 export function clausesOf(product: ProductInput): Clause[] {
   const optional = (path: string, text: string | null) => (text === null ? [] : [{ path, text }]);
   return [
+    ...clausesAt('duties', product.duties ?? []),
     ...clausesAt('claimSteps', product.claimSteps),
     ...clausesAt('covered', product.covered),
     ...product.systems.flatMap(({ name, parts }, at) => [

@@ -1,7 +1,7 @@
 import type { Asset } from '../assets/schemas';
 import { type Day, plusDays } from '../common';
 import type { Contract } from '../contracts/schemas';
-import { contractStanding } from '../contracts/standing';
+import { contractStanding, waitingLeft } from '../contracts/standing';
 import { type Limit, type LimitKind, limitOfKind } from '../limits';
 import type { OdometerPoint } from '../readings/schemas';
 import { rateCoverages } from './badge';
@@ -15,23 +15,30 @@ interface SpanEnd {
   endsBy: LimitKind | 'forecast' | 'early';
 }
 
-export type CoverSpan = SpanEnd & {
-  id: string;
-  /** A contract's cover starts once the days of its waiting period are over. */
+interface SpanStart {
+  /** A contract's cover starts once its waiting period is over. */
   start: Day;
+  /** The odometer that its waiting period still has to reach. `start` is then an estimate, and after today. */
+  waitsUntilKm?: number;
+}
+
+/** Cover for breakdowns: of nearly any part, or of listed ones. Only what is known to pay for them closes a gap. */
+export type RepairCover = 'full' | 'partial' | 'none';
+
+export type CoverSpan = SpanStart & SpanEnd & {
+  id: string;
   /** The first day past its time limit. */
   timeLimit: Day;
   limits: Limit[];
-  /** Rust cover or a key plan doesn't close a gap in cover for breakdowns. */
-  paysForRepairs: boolean;
+  repairs: RepairCover;
 } & ({ coverage: Coverage; contract?: undefined } | { contract: Contract; coverage?: undefined });
 
 /** A stretch with the same repair cover throughout. The last one is the gap that never ends. */
 export interface CoverPeriod {
   start: Day;
   end: Day | null;
-  /** `overlap`: a contract runs while something else already covers repairs. */
-  kind: 'covered' | 'overlap' | 'gap';
+  /** `overlap`: full cover, with a contract running beside other repair cover. */
+  kind: 'covered' | 'partial' | 'overlap' | 'gap';
   spans: CoverSpan[];
 }
 
@@ -42,6 +49,7 @@ interface Driving {
 }
 
 const earliest = (a: Day, b: Day) => (a < b ? a : b);
+const latest = (a: Day, b: Day) => (a > b ? a : b);
 
 /** The first day on which a limit was seen to be reached. It may have been reached sooner. */
 const REACHED_ON: { [Kind in LimitKind]: (limit: Limit<Kind>, history: OdometerPoint[]) => Day | undefined } = {
@@ -67,15 +75,31 @@ function spanEnd(limits: Limit[], timeLimit: Day, driving: Driving): SpanEnd {
   return { end: forecast.endDate > today ? forecast.endDate : plusDays(today, 1), endsBy: 'forecast' };
 }
 
+const FACTORY_REPAIRS: Partial<Record<Coverage['kind'], RepairCover>> = { basic: 'full', powertrain: 'partial' };
+
 function factorySpans(asset: Asset, driving: Driving): CoverSpan[] {
   return rateCoverages(asset, driving.today).flatMap((coverage) => {
     const { id, kind, limits } = coverage;
     const time = limitOfKind(limits, 'time');
     if (!time) return [];
-    const paysForRepairs = kind !== 'corrosion' && kind !== 'ev_battery';
+    const repairs = FACTORY_REPAIRS[kind] ?? 'none';
     const end = spanEnd(limits, time.end, driving);
-    return { id, coverage, start: time.start, timeLimit: time.end, limits, ...end, paysForRepairs };
+    return { id, coverage, start: time.start, timeLimit: time.end, limits, ...end, repairs };
   });
+}
+
+function contractRepairs({ product }: Contract): RepairCover {
+  if (product?.kind !== 'service_contract') return 'none';
+  return product.scope === 'all_but_excluded' ? 'full' : 'partial';
+}
+
+function contractStart(contract: Contract, odometerKm: number | null, timeLimit: Day, driving: Driving): SpanStart {
+  const afterDays = plusDays(contract.startDate, contract.product?.waitingPeriod?.days ?? 0);
+  const distanceKm = waitingLeft(contract, odometerKm, driving.today)?.untilKm ?? null;
+  if (distanceKm === null) return { start: earliest(afterDays, timeLimit) };
+  const atPace = forecastCoverage({ status: 'active', endDate: timeLimit, distanceKm }, driving.pace)?.endDate;
+  const start = [afterDays, plusDays(driving.today, 1), atPace ?? afterDays].reduce(latest);
+  return { start: earliest(start, timeLimit), waitsUntilKm: distanceKm };
 }
 
 function contractSpan(contract: Contract, odometerKm: number | null, driving: Driving): CoverSpan[] {
@@ -84,22 +108,21 @@ function contractSpan(contract: Contract, odometerKm: number | null, driving: Dr
   const timeLimit = plusDays(contract.endDate, 1);
   const end: SpanEnd =
     reason.kind === 'ended_early' ? { end: driving.today, endsBy: 'early' } : spanEnd(limits, timeLimit, driving);
-  // A contract with no product terms on file is most often a service contract.
-  const paysForRepairs = (contract.product?.kind ?? 'service_contract') === 'service_contract';
-  const start = earliest(plusDays(contract.startDate, contract.product?.waitingPeriod?.days ?? 0), timeLimit);
-  return [{ id: contract.id, contract, start, timeLimit, limits, ...end, paysForRepairs }];
+  const start = contractStart(contract, odometerKm, timeLimit, driving);
+  return [{ id: contract.id, contract, timeLimit, limits, ...start, ...end, repairs: contractRepairs(contract) }];
 }
 
 function periodKind(spans: CoverSpan[]): CoverPeriod['kind'] {
   if (spans.length === 0) return 'gap';
+  if (spans.every(({ repairs }) => repairs === 'partial')) return 'partial';
   return spans.length > 1 && spans.some(({ contract }) => contract) ? 'overlap' : 'covered';
 }
 
 export function repairPeriods(spans: CoverSpan[]): CoverPeriod[] {
-  const repairs = spans.filter(({ paysForRepairs, start, end }) => paysForRepairs && start < end);
-  const changes = [...new Set(repairs.flatMap(({ start, end }) => [start, end]))].sort();
+  const covers = spans.filter(({ repairs, start, end }) => repairs !== 'none' && start < end);
+  const changes = [...new Set(covers.flatMap(({ start, end }) => [start, end]))].sort();
   return changes.map((start, at) => {
-    const running = repairs.filter((span) => span.start <= start && start < span.end);
+    const running = covers.filter((span) => span.start <= start && start < span.end);
     return { start, end: changes[at + 1] ?? null, kind: periodKind(running), spans: running };
   });
 }

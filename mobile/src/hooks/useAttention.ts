@@ -10,7 +10,7 @@ import type { QueueEntry } from '@/services/sync/queue';
 import { unansweredRequest } from './useClaimReplies';
 import { useAllClaims, useUnreadEvents } from './useClaims';
 import { useToday } from './useClock';
-import { useAllContracts } from './useContracts';
+import { useAllContracts, useContractNotices } from './useContracts';
 import { useFormat } from './useFormat';
 import { useOnline } from './useOnline';
 import { useQueueEntries } from './useQueue';
@@ -60,6 +60,7 @@ function byAsset<Each extends { assetId: string }>(records: Each[] = []): (asset
 /** What needs the owner across the whole garage, most urgent first. It is worked out from the cache, so offline too. */
 export function useAttention(assets: Asset[]): AttentionItem[] {
   const { data: contracts } = useAllContracts();
+  const notices = useContractNotices();
   const { data: claims } = useAllClaims();
   const { hasUnread } = useUnreadEvents();
   const entries = useQueueEntries();
@@ -68,6 +69,7 @@ export function useAttention(assets: Asset[]): AttentionItem[] {
   const today = useToday();
 
   return useMemo(() => {
+    const noticesOf = byAsset(notices);
     const contractsOf = byAsset(contracts);
     const claimsOf = byAsset(claims);
     const entriesOf = byAsset(entries);
@@ -75,12 +77,12 @@ export function useAttention(assets: Asset[]): AttentionItem[] {
       [
         ...entriesOf(asset.id).flatMap((entry) => queueRows(entry, online)),
         ...claimsOf(asset.id).flatMap((claim) => claimRows(claim, hasUnread(claim), entries)),
-        ...concernsOf(asset, contractsOf(asset.id), today).map((concern) => ({
+        ...concernsOf(asset, contractsOf(asset.id), today, noticesOf(asset.id)).map((concern) => ({
           ...concernRow(concern, format),
           dueInDays: concern.dueInDays,
         })),
       ].map((row) => ({ ...row, key: `${asset.id}/${row.key}`, asset })),
     );
     return items.sort((a, b) => a.dueInDays - b.dueInDays);
-  }, [assets, contracts, claims, hasUnread, entries, online, format, today]);
+  }, [assets, contracts, notices, claims, hasUnread, entries, online, format, today]);
 }

@@ -5,11 +5,13 @@ import {
   type Contract,
   contractStanding,
   type ContractStanding,
+  phoneLineFor,
 } from '@warranty-garage/domain';
 import { useCallback } from 'react';
 
 import {
   type ContractsResponse,
+  dismissNotice,
   fetchContracts,
   fetchSampleContracts,
   linkContract,
@@ -24,7 +26,7 @@ const contractKeys = { all: ['contracts'], samples: ['sample-contracts'] };
 
 function withProducts({ contracts, products }: ContractsResponse): Contract[] {
   const byId = new Map(products.map((product) => [product.id, product]));
-  return contracts.map((contract) => ({ ...contract, product: byId.get(contract.productId ?? '') ?? null }));
+  return contracts.map((contract) => ({ ...contract, product: byId.get(contract.productId ?? '') ?? null, addOns: contract.addOnEditions?.flatMap(({ id }) => byId.get(id) ?? []) }));
 }
 
 /** One query serves every screen, so a switch of asset waits for nothing. Screens refresh it with `useRefresh`. */
@@ -51,6 +53,11 @@ export const useContract = (contractId: string) =>
     useCallback((response) => withProducts(response).find(({ id }) => id === contractId) ?? null, [contractId]),
   );
 
+const noticesOf = ({ contracts, notices = [] }: ContractsResponse) =>
+  notices.filter(({ contractId }) => !contracts.some(({ id }) => id === contractId));
+
+export const useContractNotices = () => useContractsResponse(noticesOf).data;
+
 export function useContractStanding(contract: Contract, asset: Asset): ContractStanding {
   return contractStanding(contract, asset.reading?.odometerKm ?? null, useToday());
 }
@@ -58,6 +65,12 @@ export function useContractStanding(contract: Contract, asset: Asset): ContractS
 /** Without a contract, as for a claim that outlived its link, it is the administrator's. */
 export function useAuthorizationPhone(contract: Contract | null | undefined, atRoadside = false): string | null {
   return authorizationPhone(contract ?? { product: null }, useDeployment()?.administratorPhone ?? null, atRoadside);
+}
+
+/** The number for booking, cancelling or transferring. */
+export function useServicePhone(contract: Contract): string | null {
+  const administratorPhone = useDeployment()?.administratorPhone ?? null;
+  return phoneLineFor(contract, 'service')?.number ?? administratorPhone;
 }
 
 /** Empty outside the sandbox. */
@@ -83,10 +96,11 @@ export function useLinkContract() {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: linkContract,
-    onSuccess: ({ product, ...contract }) =>
-      patchCachedContracts(queryClient, ({ contracts, products }) => ({
+    onSuccess: ({ product, addOns = [], ...contract }) =>
+      patchCachedContracts(queryClient, ({ contracts, products, notices }) => ({
+        notices,
         contracts: [...without(contracts, contract.id), contract],
-        products: product ? [...without(products, product.id), product] : products,
+        products: addOns.concat(product ?? []).reduce((all, each) => [...without(all, each.id), each], products),
       })),
   });
 }
@@ -99,6 +113,18 @@ export function useUnlinkContract() {
       patchCachedContracts(queryClient, (response) => ({
         ...response,
         contracts: without(response.contracts, contractId),
+      })),
+  });
+}
+
+export function useDismissNotice() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: dismissNotice,
+    onSuccess: (_, dismissed) =>
+      patchCachedContracts(queryClient, (response) => ({
+        ...response,
+        notices: response.notices?.filter(({ contractId }) => contractId !== dismissed),
       })),
   });
 }

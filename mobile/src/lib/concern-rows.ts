@@ -5,7 +5,7 @@ import type { IconName } from '@/constants/icons';
 import type { Tone } from '@/constants/theme';
 import { t } from '@/i18n';
 
-import { leftText } from './contract-text';
+import { leftText, noticeText, reasonText } from './contract-text';
 import { coverageTitle } from './coverage-text';
 import type { Format } from './format';
 import { amountsLeft, lastReadingText } from './limit-text';
@@ -24,6 +24,10 @@ const words = t.garage.attention;
 
 const withAge = (left: string, outdated: OutdatedOdometer | null) =>
   outdated ? `${left} · ${t.limits.outdated.age(outdated.ageDays)}` : left;
+
+function contractRow(id: string, title: string, detail: string): AttentionRow {
+  return { key: id, title, detail, icon: 'contract', tone: 'warning', href: `/contracts/${id}` };
+}
 
 export function concernRow(concern: Concern, format: Format): AttentionRow {
   const key = concern.kind;
@@ -63,16 +67,15 @@ export function concernRow(concern: Concern, format: Format): AttentionRow {
       };
     }
     case 'contract_ending': {
-      const { id, productName } = concern.contract;
-      const detail = withAge(leftText(concern.contract, concern.standing, format), concern.outdated);
-      return {
-        key: id,
-        title: words.ending(productName),
-        detail,
-        icon: 'contract',
-        tone: 'warning',
-        href: `/contracts/${id}`,
-      };
+      const { contract, standing, outdated } = concern;
+      const detail = withAge(leftText(contract, standing, format), outdated);
+      return contractRow(contract.id, words.ending(contract.productName), detail);
     }
+    case 'contract_cancelled': {
+      const { contract, standing } = concern;
+      return contractRow(contract.id, contract.productName, reasonText(contract, standing, format));
+    }
+    case 'contract_notice':
+      return contractRow(concern.notice.contractId, concern.notice.productName, noticeText(concern.notice, format));
   }
 }

@@ -1,9 +1,11 @@
 import {
   type Contract,
+  type ContractNotice,
   type ContractStanding,
   isRepairClaim,
   type Limit,
   limitOfKind,
+  localDay,
   type Waiting,
 } from '@warranty-garage/domain';
 
@@ -38,10 +40,15 @@ export function reasonText(contract: Contract, { reason }: ContractStanding, for
       return words.pastLimit(limitText(reason.limit, format).end);
     case 'ended_early':
       return words.endedEarly;
-    default:
-      return words[reason.kind];
+    case 'cancelled':
+      return contract.cancelDate ? words.cancelledOn(format.day(contract.cancelDate)) : words.cancelled;
+    case 'pending':
+      return words.pending;
   }
 }
+
+export const noticeText = ({ reason, at }: ContractNotice, format: Format): string =>
+  t.contracts.notices[reason].title(format.day(localDay(new Date(at))));
 
 /** A product that doesn't go by mileage shows a distance limit only once it is close or passed. */
 export const shownLimits = (contract: Contract, limits: Limit[]): Limit[] =>

@@ -33,7 +33,9 @@ function Timeline({ asset, contracts, history }: { asset: Asset; contracts: Cont
   const outdatedNotice = outdated && (
     <OutdatedOdometerNotice outdated={outdated} name={spanName(outdated.cover)} assetId={asset.id} />
   );
-  const { needsDate, empty } = t.timeline;
+  const { needsDate, needsTerms, empty } = t.timeline;
+  const lacksTerms = asset.coverages.length === 0;
+  const uncounted = spans.filter(({ contract, end }) => contract?.product === null && end > today).map(spanName);
 
   // With the factory's cover missing, any word on gaps could be wrong.
   if (asset.inServiceDate === null && asset.coverages.length > 0) {
@@ -57,7 +59,9 @@ function Timeline({ asset, contracts, history }: { asset: Asset; contracts: Cont
   }
   return (
     <>
-      <TimelineHero spans={spans} ahead={ahead} />
+      {lacksTerms && <Notice message={needsTerms.message} action={{ label: needsTerms.action, onPress: toWarranty }} />}
+      {!(lacksTerms && ahead[0]?.kind === 'gap') && <TimelineHero spans={spans} ahead={ahead} />}
+      {uncounted.length > 0 && <Notice tone="neutral" message={t.timeline.uncounted(uncounted)} />}
       {outdatedNotice}
       <TimelineChart spans={spans} periods={periods} today={today} />
       <PeriodList spans={spans} ahead={ahead} />

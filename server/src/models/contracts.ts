@@ -55,6 +55,9 @@ export interface ProductRow {
   kind: ProductKind;
   /** The whole `ProductInput`, as JSON. */
   terms: string;
+  /** For a tier: its base's code, and the `ProductInput` as published, without the base's terms. */
+  basedOn: string | null;
+  ownTerms: string | null;
   /** A `CoverageTable`, as JSON. Null until a revision from 0.1.0 is resolved. */
   coverageTable: string | null;
   resolverVersion: number;

@@ -7,7 +7,8 @@ import {
 import * as z from 'zod';
 
 import type { Router } from '../core/module';
-import { getProduct, listProducts, publishProduct } from '../services/products/catalog';
+import { moveToNewestRevision, revisionMoveResultSchema, revisionMoveSchema } from '../services/contracts/revision-moves';
+import { getProduct, getProductFile, listProducts, publishProduct } from '../services/products/catalog';
 
 const tags = ['Admin: products'];
 const params = z.object({ code: productCodeSchema });
@@ -23,6 +24,28 @@ export const adminProductRoutes: Router = (api, ctx) => {
     '/products/:code',
     { schema: { tags, summary: 'Get a product’s newest terms', params, response: { 200: productSchema } } },
     ({ params }) => getProduct(ctx, params.code),
+  );
+
+  api.get(
+    '/products/:code/file',
+    {
+      schema: { tags, summary: 'Get a product as it was published: a tier without its base’s terms', params, response: { 200: productInputSchema } },
+    },
+    ({ params }) => getProductFile(ctx, params.code),
+  );
+
+  api.post(
+    '/products/:code/move-contracts',
+    {
+      schema: {
+        tags,
+        summary: 'Move contracts to a product’s newest revision',
+        params,
+        body: revisionMoveSchema,
+        response: { 200: revisionMoveResultSchema },
+      },
+    },
+    ({ adminName, params, body }) => moveToNewestRevision(ctx, adminName, params.code, body),
   );
 
   api.put(

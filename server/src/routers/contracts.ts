@@ -86,7 +86,7 @@ export const contractRoutes: Router = (api, ctx) => {
     {
       schema: {
         tags,
-        summary: 'List the terms that the owner’s contracts name in `productId`',
+        summary: 'List the terms that the owner’s contracts name in `productId` and `addOnEditions`',
         response: { 200: z.array(productSchema) },
       },
     },

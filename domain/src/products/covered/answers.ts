@@ -9,7 +9,9 @@ import { tokenize } from '../../parts/tokens';
 import { type RatedCoverage, rateCoverages } from '../../warranty/badge';
 import { type BenefitBalance, benefitBalances } from '../benefits';
 import { quotedBenefit, quotedSystem } from '../clauses';
+import type { Product } from '../schemas';
 import type { Quote } from '../table';
+import { answeringAddOn, underAddOn } from './add-ons';
 import { factoryUsuallyCovers } from './factory';
 import { SPECIALTIES } from './kinds';
 import { indexOf, lookUp, type Outcome, type ResolvedProduct, type TermsVerdict } from './look-up';
@@ -21,6 +23,7 @@ export type Verdict = TermsVerdict | 'not_in_force' | 'waiting' | 'used_up' | 'c
 export interface ContractAnswer extends Omit<Outcome, 'verdict'> {
   payer: 'contract';
   verdict: Verdict;
+  /** Where an add-on answers, that is its `product`. */
   contract: Contract;
   standing: ContractStanding;
   outdated: OutdatedOdometer | null;
@@ -65,7 +68,7 @@ const ORDER = [
 export const mayPay = (verdict: Answer['verdict']): boolean =>
   verdict !== 'rule' && [...PAYS, ...MAY_PAY, 'usually_covered', 'unclear'].includes(verdict);
 
-const resolved = ({ product }: Contract) => (product?.table ? (product as ResolvedProduct) : null);
+const resolved = (product: Product | null) => (product?.table ? (product as ResolvedProduct) : null);
 
 function isAbout(benefit: string, { parts }: Question): boolean {
   const named = findMentions(tokenize(benefit)).flatMap(({ entry }) => entry.parts);
@@ -73,7 +76,7 @@ function isAbout(benefit: string, { parts }: Question): boolean {
 }
 
 function termsOutcome(contract: Contract, question: Question): Omit<Outcome, 'verdict'> & { verdict: Verdict } {
-  const product = resolved(contract);
+  const product = resolved(contract.product);
   const outcome = product ? lookUp(product, question) : { verdict: 'no_terms' as const };
   // The contract's own fields answer these, whatever its product says.
   const isOnContract = question.topic === 'term' || (question.topic === 'deductible' && contract.deductible !== null);
@@ -91,14 +94,14 @@ function stateVerdict({ verdict, standing, outdated, benefits }: ContractAnswer)
   return outdated && (outdated.probablyPassed || outdated.estimatedKm === null) ? 'check_odometer' : verdict;
 }
 
-function benefitsFor(question: Question, contract: Contract, quote: Quote | undefined, today: Day): BenefitBalance[] {
-  const { product } = contract;
+function benefitsFor(question: Question, contract: Contract, { quote, addOn }: { quote?: Quote; addOn?: Product }, today: Day): BenefitBalance[] {
+  const product = addOn ?? contract.product;
   const system = product && quote && quotedSystem(product, quote);
   const quoted = looseKey((system ?? (product && quote && quotedBenefit(product, quote)))?.name ?? '');
   // A part that one system lists is under that system's cap, and no other's.
   return benefitBalances(contract, today).filter(
     ({ name, limitsAll, isSystem }) =>
-      limitsAll || looseKey(name) === quoted || (!(isSystem && system) && isAbout(name, question)),
+      limitsAll || name === addOn?.name || looseKey(name) === quoted || (!(isSystem && system) && isAbout(name, question)),
   );
 }
 
@@ -107,10 +110,12 @@ export const benefitDeductible = ({ benefits }: ContractAnswer): number | undefi
   benefits.find(({ deductible, limitsAll }) => deductible !== undefined && !limitsAll)?.deductible ??
   benefits.find(({ deductible }) => deductible !== undefined)?.deductible;
 
-function contractAnswer(question: Question, contract: Contract, asset: Covered, today: Day): ContractAnswer {
+function contractAnswer(question: Question, sold: Contract, asset: Covered, today: Day): ContractAnswer {
+  const addOn = answeringAddOn(sold, question);
+  const contract = addOn ? underAddOn(sold, addOn) : sold;
   const outcome = termsOutcome(contract, question);
   const standing = contractStanding(contract, asset.reading?.odometerKm ?? null, today);
-  const benefits = mayPay(outcome.verdict) ? benefitsFor(question, contract, outcome.quote, today) : [];
+  const benefits = mayPay(outcome.verdict) ? benefitsFor(question, sold, { ...outcome, addOn }, today) : [];
   const outdated = outdatedContractOdometer(asset, standing, today);
   const answer: ContractAnswer = { payer: 'contract', ...outcome, contract, standing, outdated, benefits };
   return { ...answer, verdict: stateVerdict(answer) };
@@ -182,5 +187,6 @@ export function isItCovered(typed: string, contracts: Contract[], asset: Covered
 /** Builds the indexes ahead of the first keystroke. */
 export function prepareAnswers(contracts: Contract[]): void {
   readQuestion('warm up the spelling');
-  contracts.flatMap((contract) => resolved(contract) ?? []).forEach(indexOf);
+  const products = contracts.flatMap(({ product, addOns = [] }) => [product, ...addOns]);
+  products.flatMap((product) => resolved(product) ?? []).forEach(indexOf);
 }

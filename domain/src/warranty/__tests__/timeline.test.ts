@@ -16,13 +16,15 @@ const car = (odometerKm: number | null = null): any => ({
   ],
 });
 
+const FULL = { kind: 'service_contract', scope: 'all_but_excluded' };
+
 const contract = (startDate: string, endDate: string, fields = {}): any => ({
   id: 'contract',
   status: 'active',
   startDate,
   endDate,
   maxOdometerKm: null,
-  product: null,
+  product: FULL,
   ...fields,
 });
 
@@ -39,11 +41,35 @@ test('a contract that starts late leaves a gap, which rust cover does not close'
 });
 
 test('a waiting period is a gap', () => {
-  const product = { kind: 'service_contract', waitingPeriod: { days: 30 } };
+  const product = { ...FULL, waitingPeriod: { days: 30 } };
   expect(periods(car(), [contract('2028-01-01', '2028-12-31', { product })]).slice(1, 3)).toEqual([
     ['2028-01-01', 'gap'],
     ['2028-01-31', 'covered'],
   ]);
+});
+
+test('a waiting distance is a gap until it is driven, at the pace if one is known', () => {
+  const product = { ...FULL, waitingPeriod: { days: 30, distanceKm: 1600 } };
+  const waiting = [contract('2026-10-01', '2028-12-31', { product, startOdometerKm: 47_700 })];
+  const starts = (odometerKm: number, history: any[] = []) => periods({ ...car(odometerKm), coverages: [] }, waiting, history)[0];
+  const history = [
+    { day: '2026-09-28', odometerKm: 38_000 },
+    { day: today, odometerKm: 48_000 },
+  ];
+  expect(starts(48_000)).toEqual(['2027-01-07', 'covered']);
+  expect(starts(48_000, history)).toEqual(['2027-01-19', 'covered']);
+  expect(starts(49_300)).toEqual(['2026-10-31', 'covered']);
+});
+
+test('an owner’s own coverage closes no gap', () => {
+  const coverages = [{ id: 'own', kind: 'other', label: 'Roadside assistance', months: 60, distanceKm: null }];
+  expect(periods({ ...car(), coverages }, [])).toEqual([]);
+});
+
+test('powertrain cover and a contract for listed parts are partial', () => {
+  const coverages = [...car().coverages, { id: 'engine', kind: 'powertrain', months: 60, distanceKm: null }];
+  const listed = contract('2030-01-01', '2030-12-31', { product: { ...FULL, scope: 'listed' } });
+  expect(periods({ ...car(), coverages }, [listed]).map(([, kind]) => kind)).toEqual(['covered', 'partial', 'partial', 'gap']);
 });
 
 test('a contract that runs beside the factory’s cover overlaps it', () => {
@@ -54,8 +80,8 @@ test('a contract that runs beside the factory’s cover overlaps it', () => {
   ]);
 });
 
-test('cancelled, pending and key contracts cover no repairs', () => {
-  const others = [{ status: 'cancelled' }, { status: 'pending' }, { product: { kind: 'key' } }];
+test('cancelled, pending, key and unknown contracts cover no repairs', () => {
+  const others = [{ status: 'cancelled' }, { status: 'pending' }, { product: { kind: 'key' } }, { product: null }];
   expect(
     periods(
       car(),

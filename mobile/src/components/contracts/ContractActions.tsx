@@ -4,13 +4,16 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useToday } from '@/hooks/useClock';
-import { useAuthorizationPhone } from '@/hooks/useContracts';
+import { useAuthorizationPhone, useServicePhone } from '@/hooks/useContracts';
+import { openLink } from '@/hooks/useOpenFile';
 import { t } from '@/i18n';
 import { showsMileage } from '@/lib/contract-text';
+import { errorMessage } from '@/services/api/errors';
 
 import { Button } from '@/components/ui/Button';
 import { CallButton } from '@/components/ui/CallButton';
 import { Column, Row } from '@/components/ui/Layout';
+import { showToast } from '@/components/ui/Toast';
 import { ShopCard } from './ShopCard';
 
 interface Props {
@@ -37,17 +40,35 @@ export function DeskActions({ contract, asset, atRoadside }: Props & { atRoadsid
   );
 }
 
+function RoadsideButton({ contract }: Pick<Props, 'contract'>) {
+  return <CallButton variant="primary" phone={useAuthorizationPhone(contract)} label={t.contracts.callRoadside} />;
+}
+
+function BookingButton({ contract }: Pick<Props, 'contract'>) {
+  const phone = useServicePhone(contract);
+  const url = contract.product?.bookingUrl;
+  if (!url) return <CallButton variant="primary" phone={phone} label={t.contracts.callToBook} />;
+  const open = () => openLink(url).catch((error) => showToast(errorMessage(error), 'bad'));
+  return <Button icon="date" label={t.contracts.book} onPress={open} />;
+}
+
+/** Roadside leads with the call, maintenance with booking, and every other kind with a claim. */
 export function ContractActions({ contract, asset }: Props) {
   const canClaim = canStartClaim(contract, asset.reading?.odometerKm ?? null, useToday());
+  const isRoadside = canClaim && contract.product?.kind === 'roadside';
+  const isBooked = canClaim && contract.product?.kind === 'prepaid_maintenance';
   return (
     <Column>
+      {isRoadside && <RoadsideButton contract={contract} />}
+      {isBooked && <BookingButton contract={contract} />}
       <Button
         icon="claim"
+        variant={isRoadside || isBooked ? 'secondary' : 'primary'}
         label={t.contracts.startClaim}
         disabled={!canClaim}
         onPress={() => router.push(`/claim-form/${contract.id}`)}
       />
-      <DeskActions contract={contract} asset={asset} />
+      {!isRoadside && <DeskActions contract={contract} asset={asset} />}
     </Column>
   );
 }

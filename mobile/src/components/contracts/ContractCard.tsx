@@ -27,7 +27,7 @@ export function ContractCard({ contract, asset }: { contract: Contract; asset: A
   const standing = useContractStanding(contract, asset);
   const outdated = outdatedContractOdometer(asset, standing, useToday());
   const tone = standingTone(standing);
-  const reasonHasEnd = ['running', 'past_end_date'].includes(standing.reason.kind);
+  const omitsEndDate = ['running', 'past_end_date', 'cancelled', 'ended_early'].includes(standing.reason.kind);
   return (
     <ListCard
       icon={contractIcon(contract)}
@@ -44,7 +44,7 @@ export function ContractCard({ contract, asset }: { contract: Contract; asset: A
         {standing.endingSoon && !outdated?.probablyPassed && (
           <Chip tone="warning" icon="time" label={leftText(contract, standing, format)} />
         )}
-        {!reasonHasEnd && <Text variant="caption">{t.contracts.endDate(format.day(contract.endDate))}</Text>}
+        {!omitsEndDate && <Text variant="caption">{t.contracts.endDate(format.day(contract.endDate))}</Text>}
       </Row>
       {outdated && <OutdatedOdometerLine outdated={outdated} />}
     </ListCard>

@@ -15,7 +15,8 @@ export function ContractChip({
 }) {
   if (outdated?.probablyPassed) return <CheckOdometerChip />;
   const tone = standingTone(standing);
+  const label = t.contracts.status[standing.reason.kind === 'not_started' ? 'notStarted' : standing.status];
   return (
-    <Chip label={t.contracts.status[standing.status]} tone={tone} icon={tone === 'warning' ? 'waiting' : undefined} />
+    <Chip label={label} tone={tone} icon={tone === 'warning' ? 'waiting' : undefined} />
   );
 }

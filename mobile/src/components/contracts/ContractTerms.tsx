@@ -6,7 +6,6 @@ import { showsMileage } from '@/lib/contract-text';
 import type { Format } from '@/lib/format';
 
 import { RowsCard } from '@/components/ui/Card';
-import { Disclosure } from '@/components/ui/Disclosure';
 import { KeyValue } from '@/components/ui/KeyValue';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
@@ -27,24 +26,16 @@ export function ContractTerms({ contract, hasOdometer }: { contract: Contract; h
     [words.product]: contract.productName,
     [words.kind]: !looseKey(contract.productName).includes(looseKey(kind)) && kind,
     [words.starts]: format.day(contract.startDate),
-    [words.ends]: format.day(contract.endDate),
+    [words.ends]: contract.status !== 'cancelled' && format.day(contract.endDate),
     [words.startOdometer]: mileage && startOdometerKm !== null && format.distance(startOdometerKm),
     [words.limit]: mileage && (maxOdometerKm === null ? words.noLimit : format.distance(maxOdometerKm)),
     [words.waiting]: waitingText(product?.waitingPeriod, format),
   };
-  const clauses = { [words.transfer]: product?.transfer, [words.cancellation]: product?.cancellation };
   return (
     <Section title={words.title} icon="contents">
       <RowsCard>
         {Object.entries(facts).map(([label, value]) =>
           value ? <KeyValue key={label} label={label} value={value} /> : null,
-        )}
-        {Object.entries(clauses).map(([title, text]) =>
-          text ? (
-            <Disclosure key={title} title={title}>
-              <Text tone="muted">{text}</Text>
-            </Disclosure>
-          ) : null,
         )}
       </RowsCard>
       <Text variant="caption">{words.updated(format.instant(contract.syncedAt))}</Text>

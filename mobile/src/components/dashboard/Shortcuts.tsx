@@ -32,7 +32,7 @@ function contractsSummary(contracts: Contract[], asset: Asset, today: Day): stri
   if (contracts.length === 0) return words.noContracts;
   const active = contracts
     .map((contract) => contractStanding(contract, asset.reading?.odometerKm ?? null, today))
-    .filter(({ status }) => status === 'active');
+    .filter(({ status, reason }) => status === 'active' && reason.kind !== 'not_started');
   const probablyEnded = active.filter(({ limits }) => outdatedOdometer(asset, limits, today)?.probablyPassed).length;
   const summary = words.activeContracts(active.length, contracts.length);
   return probablyEnded > 0 ? words.probablyEnded(summary, probablyEnded) : summary;

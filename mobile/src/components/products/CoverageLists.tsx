@@ -5,6 +5,7 @@ import { t } from '@/i18n';
 
 import { Card, RowsCard } from '@/components/ui/Card';
 import { Disclosure } from '@/components/ui/Disclosure';
+import { Column } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -62,6 +63,33 @@ export function CoverageLists({ product, ended }: { product: Product | null; end
       ) : (
         <Notice tone="neutral" message={words.noTerms} />
       )}
+    </Section>
+  );
+}
+
+function AddOn({ name, summary, scope, covered, systems, benefits, excluded }: Product) {
+  const listed = systems.map((system) => (system.parts.length > 0 ? `${system.name}: ${system.parts.join(', ')}` : system.name));
+  return (
+    <Disclosure title={name}>
+      <Column>
+        {summary ? <Text tone="muted">{summary}</Text> : null}
+        <TermList terms={[...(scope === 'all_but_excluded' ? [words.allBut] : []), ...covered, ...listed, ...benefits.flatMap((benefit) => (benefit.limitsAll ? [] : benefit.name))]} />
+        {excluded.length > 0 && <Text variant="label">{words.excluded}</Text>}
+        <TermList excluded terms={excluded} />
+      </Column>
+    </Disclosure>
+  );
+}
+
+export function AddOns({ addOns }: { addOns: Product[] }) {
+  if (addOns.length === 0) return null;
+  return (
+    <Section title={t.contracts.addOns} icon="product">
+      <RowsCard>
+        {addOns.map((addOn) => (
+          <AddOn key={addOn.id} {...addOn} />
+        ))}
+      </RowsCard>
     </Section>
   );
 }

@@ -1,4 +1,4 @@
-import type { Product } from '@warranty-garage/domain';
+import { type Contract, phoneLines } from '@warranty-garage/domain';
 import { View } from 'react-native';
 
 import { radius, space } from '@/constants/theme';
@@ -13,11 +13,9 @@ import { ListRow } from '@/components/ui/ListCard';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 
-export function ClaimSteps({ steps }: { steps: string[] }) {
+export function Steps({ steps }: { steps: string[] }) {
   const styles = useStyles();
-  if (steps.length === 0) return null;
   return (
-    <Section title={t.products.steps} icon="repair">
       <Card>
         {steps.map((step, at) => (
           <Row key={at} gap="gap" align="flex-start">
@@ -30,15 +28,33 @@ export function ClaimSteps({ steps }: { steps: string[] }) {
           </Row>
         ))}
       </Card>
+  );
+}
+
+export function ClaimSteps({ steps }: { steps: string[] }) {
+  if (steps.length === 0) return null;
+  return (
+    <Section title={t.products.steps} icon="repair">
+      <Steps steps={steps} />
     </Section>
   );
 }
 
-/** The product's lines or, when it has none, the administrator's own. */
-export function Phones({ product }: { product: Product | null }) {
+export function Duties({ contract: { product, addOns = [] } }: { contract: Contract }) {
+  const duties = [...new Set([product, ...addOns].flatMap((each) => each?.duties ?? []))];
+  if (duties.length === 0) return null;
+  return (
+    <Section title={t.contracts.duties} icon="receipt">
+      <Steps steps={duties} />
+    </Section>
+  );
+}
+
+/** The contract's lines or, when it has none, the administrator's own. */
+export function Phones({ contract }: { contract: Contract }) {
   const words = t.products.phones;
   const { administratorName, administratorPhone } = useDeployment() ?? {};
-  const lines = product?.phones.map((phone) => ({ ...phone, name: words[phone.purpose] })) ?? [];
+  const lines = phoneLines(contract).map((phone) => ({ ...phone, name: words[phone.purpose] }));
   const fallback = { name: administratorName ?? words.administrator, number: administratorPhone, hours: null };
   const shown = lines.length > 0 ? lines : [fallback];
   if (!shown[0]?.number) return null;

@@ -49,11 +49,11 @@ function Track({ today, children }: { today: Percent; children: ReactNode }) {
   );
 }
 
-function Key({ label, color }: { label: string; color: string }) {
+function Key({ label, color, partial }: { label: string; color: string; partial?: boolean }) {
   const styles = useStyles();
   return (
     <Row gap="xs">
-      <View style={[styles.swatch, { backgroundColor: color }]} />
+      <View style={[styles.swatch, partial && styles.partialKey, { backgroundColor: color }]} />
       <Text variant="caption">{label}</Text>
     </Row>
   );
@@ -71,7 +71,7 @@ export function TimelineChart({ spans, periods, today }: Props) {
   const colors = useColors();
   const format = useFormat();
   const axis = axisOf(spans, today);
-  const colorOf = ({ kind }: Pick<CoverPeriod, 'kind'>) => colors[PERIOD_TONES[kind]].fill;
+  const colorOf = ({ kind }: Pick<CoverPeriod, 'kind'>) => colors[PERIOD_TONES[kind === 'partial' ? 'covered' : kind]].fill;
 
   return (
     <Card>
@@ -87,15 +87,15 @@ export function TimelineChart({ spans, periods, today }: Props) {
           {periods.map((period) => (
             <View
               key={period.start}
-              style={[styles.bar, axis.place(period.start, period.end), { backgroundColor: colorOf(period) }]}
+              style={[styles.bar, period.kind === 'partial' && styles.partial, axis.place(period.start, period.end), { backgroundColor: colorOf(period) }]}
             />
           ))}
         </Track>
         <Row wrap gap="gap">
           {[...new Set(periods.map(({ kind }) => kind))].map((kind) => (
-            <Key key={kind} label={t.timeline.periods[kind]} color={colorOf({ kind })} />
+            <Key key={kind} label={t.timeline.periods[kind]} color={colorOf({ kind })} partial={kind === 'partial'} />
           ))}
-          {spans.some(({ paysForRepairs }) => !paysForRepairs) && (
+          {spans.some(({ repairs }) => repairs === 'none') && (
             <Key label={t.timeline.notRepairs} color={colors.neutral.fill} />
           )}
           <Row gap="xs">
@@ -106,8 +106,10 @@ export function TimelineChart({ spans, periods, today }: Props) {
       </Column>
       <Divider />
       {spans.map((span) => {
-        const { id, start, end, endsBy, timeLimit, paysForRepairs } = span;
-        const backgroundColor = paysForRepairs ? colors.good.fill : colors.neutral.fill;
+        const { id, start, end, endsBy, timeLimit, repairs, waitsUntilKm } = span;
+        const backgroundColor = repairs === 'none' ? colors.neutral.fill : colors.good.fill;
+        const bar = [styles.bar, repairs === 'partial' && styles.partial, { backgroundColor }];
+        const starts = waitsUntilKm === undefined ? format.month(start) : format.distance(waitsUntilKm);
         return (
           <Column key={id} gap="xs">
             <Row between wrap gap="none" style={styles.heading}>
@@ -115,13 +117,13 @@ export function TimelineChart({ spans, periods, today }: Props) {
                 {spanName(span)}
               </Text>
               <Text variant="caption" style={styles.words}>
-                {t.timeline.ends[endsBy](format.month(start), format.month(shownEnd(span)))}
+                {t.timeline.ends[endsBy](starts, format.month(shownEnd(span)))}
               </Text>
             </Row>
             <Track today={axis.today}>
-              <View style={[styles.bar, axis.place(start, end), { backgroundColor }]} />
+              <View style={[bar, axis.place(start, end)]} />
               {endsBy === 'forecast' && (
-                <View style={[styles.bar, styles.faded, axis.place(end, timeLimit), { backgroundColor }]} />
+                <View style={[bar, styles.faded, axis.place(end, timeLimit)]} />
               )}
             </Track>
           </Column>
@@ -137,6 +139,8 @@ const useStyles = themedStyles((colors) => ({
   words: { flexShrink: 1 },
   track: { height: 12, borderRadius: radius.pill, backgroundColor: colors.track, overflow: 'hidden' },
   bar: { position: 'absolute', height: '100%' },
+  partial: { top: 4, height: 4 },
+  partialKey: { width: 14, height: 4 },
   faded: { opacity: 0.3 },
   today: { position: 'absolute', top: -3, bottom: -3, width: 2, marginLeft: -1, backgroundColor: colors.text },
   todayKey: { width: 2, height: 14, backgroundColor: colors.text },

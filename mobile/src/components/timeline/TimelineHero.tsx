@@ -1,4 +1,4 @@
-import { daysBetween } from '@warranty-garage/domain';
+import { type Day, daysBetween } from '@warranty-garage/domain';
 import type { CoverPeriod, CoverSpan } from '@warranty-garage/domain/warranty/timeline';
 
 import { HeroCard } from '@/components/ui/Card';
@@ -8,7 +8,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { t } from '@/i18n';
 import { spanOfDays } from '@/lib/coverage-text';
 
-import { isEstimate, shownEnd, spanName } from './words';
+import { awaitedKm, isEstimate, shownEnd, spanName } from './words';
 
 /** `ahead` starts with today's period, and always ends in a gap. */
 export function TimelineHero({ spans, ahead }: { spans: CoverSpan[]; ahead: CoverPeriod[] }) {
@@ -17,12 +17,16 @@ export function TimelineHero({ spans, ahead }: { spans: CoverSpan[]; ahead: Cove
   const gap = ahead[gapAt];
   const lastToEnd = ahead[gapAt - 1]?.spans.find(({ end }) => end === gap?.start);
 
+  const partial = ahead.slice(0, gapAt).find(({ kind }) => kind === 'partial');
+
   if (!gap || !lastToEnd) {
+    const km = awaitedKm(spans, gap?.end ?? null);
+    const resumes = (day: Day) => (km === undefined ? t.timeline.resumes(format.day(day)) : t.timeline.resumesAt(format.distance(km)));
     return (
       <HeroCard tone="warning">
         <Column gap="xs">
           <Text variant="title">{t.timeline.uncovered}</Text>
-          <Text tone="muted">{gap?.end ? t.timeline.resumes(format.day(gap.end)) : t.timeline.nothingAhead}</Text>
+          <Text tone="muted">{gap?.end ? resumes(gap.end) : t.timeline.nothingAhead}</Text>
         </Column>
       </HeroCard>
     );
@@ -40,6 +44,11 @@ export function TimelineHero({ spans, ahead }: { spans: CoverSpan[]; ahead: Cove
           {gap.end ? t.timeline.thenGap(spanOfDays(daysBetween(gap.start, gap.end))) : t.timeline.thenNothing}
         </Text>
       </Column>
+      {partial && (
+        <Text variant="label" tone="warning">
+          {partial === ahead[0] ? t.timeline.partialNow : t.timeline.partialFrom(format.month(partial.start))}
+        </Text>
+      )}
     </HeroCard>
   );
 }

@@ -7,6 +7,11 @@ export const timeline = {
   thenNothing: 'Nothing on file follows it.',
   uncovered: 'No repair coverage today',
   resumes: (day: string) => `Coverage starts on ${day}.`,
+  resumesAt: (odometer: string) => `Coverage starts after a waiting period, and not before ${odometer}.`,
+  partialNow: 'Today only some parts are covered.',
+  partialFrom: (month: string) => `From ${month}, only some parts are covered.`,
+  needsTerms: { message: 'No factory warranty is on file, so it may cover a gap shown here.', action: 'Add factory terms' },
+  uncounted: (names: string[]) => `Not counted, since the terms aren’t on file: ${names.join(', ')}.`,
   nothingAhead: 'Nothing on file covers repairs from here on.',
   needsDate: { message: 'Factory coverages aren’t shown without the in-service date.', action: 'Add the date' },
   empty: {
@@ -16,7 +21,7 @@ export const timeline = {
   },
   today: 'Today',
   notRepairs: 'Other coverage',
-  periods: { covered: 'Covered', overlap: 'Overlap', gap: 'Gap' },
+  periods: { covered: 'Covered', partial: 'Partial', overlap: 'Overlap', gap: 'Gap' },
   ends: {
     time: (start: string, end: string) => `${start} to ${end}`,
     forecast: (start: string, end: string) => `${start} to about ${end}, at your pace`,
@@ -27,7 +32,8 @@ export const timeline = {
   now: 'Now',
   about: (day: string) => `about ${day}`,
   from: (start: string) => `From ${start}`,
-  none: 'No repair coverage',
-  afterWaiting: 'A contract counts once the days of its waiting period are over.',
-  footnote: 'Rust and battery coverage, and plans such as GAP or key, don’t count as repair coverage.',
+  afterWaitingUntil: (odometer: string) => `After the waiting period (${odometer})`,
+  none: 'Nothing on file for repairs',
+  afterWaiting: 'A contract counts once its waiting period is over.',
+  footnote: 'Rust, battery and your own coverages, and plans such as GAP or key, don’t count as repair coverage.',
 };

@@ -3,6 +3,7 @@ export { TopicPagesPrefetch } from '@/components/manuals/TopicPagesPrefetch';
 export { AddAssetScreen } from '@/screens/AddAssetScreen';
 export { AddDocumentScreen } from '@/screens/AddDocumentScreen';
 export { AssetLinkScreen } from '@/screens/AssetLinkScreen';
+export { CancelOrSellScreen } from '@/screens/CancelOrSellScreen';
 export { ClaimDetailScreen } from '@/screens/ClaimDetailScreen';
 export { ClaimFormScreen } from '@/screens/ClaimFormScreen';
 export { ClaimMessageScreen } from '@/screens/ClaimMessageScreen';

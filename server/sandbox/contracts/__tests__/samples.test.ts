@@ -24,7 +24,7 @@ it('offers samples of at least six kinds, each with a filled-in copy marked as a
 
   expect(new Set(linked.map(({ product }) => product.kind)).size).toBeGreaterThanOrEqual(6);
   const reasons = linked.map((contract) => contractStanding(contract, 48_210, TEST_START.slice(0, 10)).reason.kind);
-  expect(new Set(reasons)).toEqual(new Set(['running', 'waiting', 'past_end_date']));
+  expect(new Set(reasons)).toEqual(new Set(['running', 'waiting', 'not_started', 'past_end_date']));
   const oilChanges = linked
     .flatMap(({ benefitTotals }) => benefitTotals)
     .filter(({ benefit }) => benefit === 'Oil change');

@@ -1,14 +1,23 @@
-import type { Product, ProductHeading } from '@warranty-garage/domain';
+import type { Product, ProductHeading, ProductInput } from '@warranty-garage/domain';
 import type { ResolvedProduct } from '@warranty-garage/domain/products/covered/look-up';
 
+import type { RevisionMove, RevisionMoveResult } from '../../services/contracts/revision-moves';
 import { type CommandGroup, examples, readJsonFile, record, route, table } from './frame';
+import { count, parseCount } from './frame/values';
 
 const pathOf = (code: string) => route`/products/${code}`;
 
-const SET_BY_SERVER = ['id', 'code', 'revision', 'edition', 'table'];
-
-const termsOf = (product: Product) =>
-  Object.fromEntries(Object.entries(product).filter(([field]) => !SET_BY_SERVER.includes(field)));
+/** What to say after publishing. */
+function publishedText({ code, name, revision, table }: Product, catalog: ProductHeading[]): string {
+  const unplaced = table?.unplaced.length;
+  const revisedAt = catalog.find((product) => product.code === code)?.publishedAt ?? '';
+  const tiers = catalog.flatMap((tier) => (tier.basedOn === code && tier.publishedAt < revisedAt ? tier.code : []));
+  return [
+    `${code} (${name}) is at revision ${revision}.`,
+    unplaced ? `Unplaced phrases: ${unplaced}. See them with \`products check ${code}\`.` : [],
+    tiers.length > 0 ? `To give its tiers this wording, publish them again: ${tiers.join(', ')}.` : [],
+  ].flat().join('\n');
+}
 
 export const productCommands: CommandGroup = (admin, action) => {
   const products = admin
@@ -29,6 +38,7 @@ export const productCommands: CommandGroup = (admin, action) => {
             name: ({ name }) => name,
             kind: ({ kind }) => kind,
             revision: ({ revision }) => revision,
+            'based on': ({ basedOn }) => basedOn,
             published: ({ publishedAt }) => publishedAt,
           }),
         );
@@ -41,7 +51,7 @@ export const productCommands: CommandGroup = (admin, action) => {
     .addHelpText('after', examples('products show GOLD > gold.json'))
     .action(
       action(async ({ api, show }, code: string) => {
-        const terms = termsOf(await api.get<Product>(pathOf(code)));
+        const terms = await api.get<ProductInput>(route`/products/${code}/file`);
         show(terms, JSON.stringify(terms, null, 2));
       }),
     );
@@ -53,11 +63,23 @@ export const productCommands: CommandGroup = (admin, action) => {
     .action(
       action(async ({ api, show }, code: string, file: string) => {
         const product = await api.put<Product>(pathOf(code), await readJsonFile(file));
-        const unplaced = product.table?.unplaced.length;
-        const hint = unplaced
-          ? `\nUnplaced phrases: ${unplaced}. See them with \`products check ${product.code}\`.`
-          : '';
-        show(product, `${product.code} (${product.name}) is at revision ${product.revision}.${hint}`);
+        show(product, publishedText(product, await api.get<ProductHeading[]>('/products')));
+      }),
+    );
+
+  products
+    .command('move-contracts <code> [numbers...]')
+    .description('Give contracts a product’s newest terms, in place of those that they were sold under')
+    .option('--all', 'every contract with this product or add-on, but for cancelled ones')
+    .option('--from-revision <number>', 'only those that have this revision', parseCount)
+    .option('--dry-run', 'count them, and change nothing')
+    .addHelpText('after', examples('products move-contracts GOLD VSC-1042', 'products move-contracts GOLD --all'))
+    .action(
+      action(async ({ api, show }, code: string, contractNumbers: string[], options: Partial<RevisionMove>) => {
+        const body = { ...options, contractNumbers };
+        const result = await api.post<RevisionMoveResult>(route`/products/${code}/move-contracts`, body);
+        const verb = result.dryRun ? 'that would move' : 'moved';
+        show(result, `Contracts ${verb} to revision ${result.revision}: ${count(result.moved)}.`);
       }),
     );
 

@@ -44,7 +44,9 @@ async function fillHolders(db: Kysely<unknown>): Promise<void> {
 
 export async function up(db: Kysely<unknown>): Promise<void> {
   const { schema } = db;
-  await schema.alterTable('products').addColumn('ownTerms', 'text').execute();
+  const products = schema.alterTable('products');
+  await products.addColumn('basedOn', 'text').execute();
+  await products.addColumn('ownTerms', 'text').execute();
 
   const contracts = schema.alterTable('contracts');
   await contracts.addColumn('addOns', 'text', orElse('{}')).execute();

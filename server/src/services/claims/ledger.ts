@@ -10,28 +10,22 @@ import {
 
 import type { ContractRow } from '../../models/contracts';
 import type { Db, Tables } from '../../models/tables';
+import { pickProducts, productIdsOf } from '../contracts/add-ons';
 import { productsById } from '../products/revisions';
 import { toAmount, toBenefitUse } from './records';
 
 /** Each contract's benefits and caps, by its id. */
 export async function benefitTermsOf(db: Db, contracts: ContractRow[]): Promise<Map<string, BenefitTerms>> {
-  const products = await productsById(
-    db,
-    contracts.map(({ productId }) => productId),
-  );
+  const products = await productsById(db, productIdsOf(contracts));
   return new Map(
-    contracts.map(({ id, startDate, endDate, benefits, productId }) => [
-      id,
-      {
-        startDate,
-        endDate,
-        benefits: JSON.parse(benefits) as string[],
-        product: products.get(productId ?? '') ?? null,
-      },
-    ]),
+    contracts.map((contract) => {
+      const { id, startDate, endDate, benefits } = contract;
+      return [id, { startDate, endDate, benefits: JSON.parse(benefits) as string[], ...pickProducts(contract, products) }];
+    }),
   );
 }
 
+/** Returns a function that gives what a benefit of an earlier revision may be called in this one. */
 async function renamerFor(db: Db, productId: string | null) {
   const rows = await db
     .selectFrom('products')
@@ -44,15 +38,20 @@ async function renamerFor(db: Db, productId: string | null) {
     db,
     rows.map(({ id }) => id),
   );
-  return benefitRenamer([...revisions.values()].sort((a, b) => a.revision - b.revision));
+  const inOrder = [...revisions.values()].sort((a, b) => a.revision - b.revision);
+  const rename = benefitRenamer(inOrder);
+  // A cap on a whole add-on goes by the add-on's name.
+  const productNames = inOrder.map(({ name }) => name);
+  return (name: string) => [rename(name), ...(productNames.includes(name) ? productNames.slice(-1) : [])];
 }
 
 /** Restates uses that were recorded under an earlier revision in today's names and units. */
 async function restate(db: Db, contract: ContractRow, terms: BenefitTerms, uses: BenefitUse[]): Promise<void> {
-  let rename: ((name: string) => string) | undefined;
+  const isOutdated = uses.some((use) => !matchUse(terms, use));
+  const renamers = isOutdated ? await Promise.all(productIdsOf([contract]).map((id) => renamerFor(db, id))) : [];
   for (const use of uses) {
-    if (!matchUse(terms, use)) use.benefit = (rename ??= await renamerFor(db, contract.productId))(use.benefit);
-    Object.assign(use, matchUse(terms, use));
+    const names = [use.benefit, ...renamers.flatMap((rename) => rename(use.benefit))];
+    Object.assign(use, names.map((benefit) => matchUse(terms, { ...use, benefit })).find(Boolean));
   }
 }
 

@@ -22,6 +22,7 @@ const columnsIn = (unit: DistanceUnit): CsvColumns<ContractListing> => ({
   vin: (contract) => contract.vin,
   product_name: (contract) => contract.productName,
   product_code: (contract) => contract.productCode,
+  add_ons: (contract) => contract.addOnCodes.join('; '),
   status: (contract) => contract.status,
   cancel_date: (contract) => contract.cancelDate,
   start_date: (contract) => contract.startDate,

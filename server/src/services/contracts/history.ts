@@ -17,7 +17,7 @@ export const historyEntrySchema = z.object({
   event: z
     .string()
     .describe(
-      '`sold`, `changed`, `cancelled`, `transferred`, `linked`, `unlinked`, `released`, `confirmed`, ' +
+      '`sold`, `changed`, `revised`, `cancelled`, `transferred`, `linked`, `unlinked`, `released`, `confirmed`, ' +
         '`copy_attached`, `claim_updated`, or `claim_` and the status that a claim reached.',
     ),
   claimNumber: z.string().nullable(),

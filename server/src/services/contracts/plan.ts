@@ -12,6 +12,7 @@ import { contractKey } from '@warranty-garage/domain/schemas';
 import { v7 as uuidv7 } from 'uuid';
 
 import type { ContractRow, ProductRow } from '../../models/contracts';
+import { addOnsOf } from './add-ons';
 
 /** Fields that `contractInputSchema` has passed. */
 export type ContractChange = ContractInput & { contractNumber: string };
@@ -37,6 +38,7 @@ const NEW_CONTRACT = {
   coBuyerLastName: null,
   vin: null,
   productCode: null,
+  addOnCodes: [],
   status: 'active',
   cancelDate: null,
   startOdometerKm: null,
@@ -59,6 +61,7 @@ export function publishedFields(row: ContractRow): Fields {
     vin: row.vin,
     productName: row.productName,
     productCode: row.productCode,
+    addOnCodes: Object.keys(addOnsOf(row)).sort(),
     status: row.status,
     cancelDate: row.cancelDate,
     startDate: row.startDate,
@@ -74,7 +77,7 @@ export function publishedFields(row: ContractRow): Fields {
   };
 }
 
-export const splitBenefits = (cell: string): string[] =>
+export const splitList = (cell: string): string[] =>
   cell
     .split(/[;|\n]/)
     .map((item) => item.trim())
@@ -98,6 +101,9 @@ function termErrors(fields: ContractInput, now: string): FieldError[] {
   if (typeof maxOdometerKm === 'number' && maxOdometerKm < (startOdometerKm ?? 0)) {
     errors.push({ field: 'maxOdometerKm', message: 'The limit is below the starting odometer.' });
   }
+  if (fields.productCode && fields.addOnCodes?.includes(fields.productCode)) {
+    errors.push({ field: 'addOnCodes', message: `${fields.productCode} is the contract’s own product.` });
+  }
   if (cancelDate && status !== 'cancelled') {
     errors.push({ field: 'cancelDate', message: 'Only a cancelled contract has one.' });
   } else if (cancelDate && cancelDate > latestDayAnywhere(new Date(now))) {
@@ -109,7 +115,19 @@ function termErrors(fields: ContractInput, now: string): FieldError[] {
 const isRenamed = (was: string | null, name: string | null | undefined) =>
   was !== null && name !== undefined && looseKey(was) !== looseKey(name ?? '');
 
-const refused = (field: string, message: string): ContractPlan => ({ result: 'refused', errors: [{ field, message }] });
+function unknownProducts({ productCode, addOnCodes = [] }: ContractInput, { products }: PlanFacts): FieldError[] {
+  return Object.entries({ productCode: productCode ? [productCode] : [], addOnCodes }).flatMap(([field, codes]) =>
+    codes
+      .filter((code) => !products.has(code))
+      .map((code) => ({ field, message: `No product has the code ${code}. Publish the product first.` })),
+  );
+}
+
+/** An add-on that the contract already has keeps its revision. */
+function addOnsColumn(codes: string[], { stored, products }: PlanFacts): string {
+  const sold = stored ? addOnsOf(stored) : {};
+  return JSON.stringify(Object.fromEntries(codes.map((code) => [code, sold[code] ?? products.get(code)?.id])));
+}
 
 /** What publishing one change would do. A contract takes a product's newest terms only when its code changes. */
 export function planContract({ contractNumber, ...given }: ContractChange, facts: PlanFacts): ContractPlan {
@@ -117,14 +135,13 @@ export function planContract({ contractNumber, ...given }: ContractChange, facts
   const before: ContractInput = stored ? publishedFields(stored) : NEW_CONTRACT;
   const changed = differences(before, given);
   // A benefit with a semicolon in it comes back from an export in pieces.
-  const asExported = () => splitBenefits(before.benefits?.join(';') ?? '').join(';');
+  const asExported = () => splitList(before.benefits?.join(';') ?? '').join(';');
   if (facts.fromFile && changed.benefits && changed.benefits.join(';') === asExported()) delete changed.benefits;
   if (stored && Object.keys(changed).length === 0) return { result: 'unchanged' };
 
+  const unknown = unknownProducts(changed, facts);
+  if (unknown.length > 0) return { result: 'refused', errors: unknown };
   const product = changed.productCode ? products.get(changed.productCode) : undefined;
-  if (changed.productCode && !product) {
-    return refused('productCode', `No product has the code ${changed.productCode}. Publish the product first.`);
-  }
   if (product && given.productName === undefined) changed.productName = product.name;
   // Otherwise a seller's co-buyer could link the buyer's contract.
   if (stored?.coBuyerLastName && given.coBuyerLastName === undefined && isRenamed(stored.lastName, given.lastName)) {
@@ -136,7 +153,7 @@ export function planContract({ contractNumber, ...given }: ContractChange, facts
   const errors = termErrors(merged, now);
   if (errors.length > 0) return { result: 'refused', errors };
 
-  const { deductible, retailPrice, benefits, ...fields } = merged as Fields;
+  const { deductible, retailPrice, benefits, addOnCodes, ...fields } = merged as Fields;
   const row: ContractRow = {
     ...fields,
     id: stored?.id ?? uuidv7(),
@@ -147,7 +164,7 @@ export function planContract({ contractNumber, ...given }: ContractChange, facts
     heldSince: stored && isRenamed(stored.lastName, fields.lastName) ? now : (stored?.heldSince ?? null),
     // The day of a cancellation that gives none is no part of `changed`, so a later file may correct it.
     cancelDate: fields.cancelDate ?? (stored && changed.status === 'cancelled' ? localDay(new Date(now)) : null),
-    addOns: '{}',
+    addOns: addOnsColumn(addOnCodes, facts),
     productId: fields.productCode === null ? null : (product?.id ?? stored?.productId ?? null),
     deductibleMinor: deductible === null ? null : toMinorUnits(deductible),
     retailPriceMinor: retailPrice === null ? null : toMinorUnits(retailPrice),

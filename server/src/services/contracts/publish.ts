@@ -58,7 +58,8 @@ async function planBatch(db: Db, changes: ContractChange[], now: string, fromFil
   const keys = changes.map(({ contractNumber }) => contractKey(contractNumber));
   const rows = await db.selectFrom('contracts').selectAll().where('numberKey', 'in', keys).execute();
   const stored = new Map(rows.map((row) => [row.numberKey, row]));
-  const products = await newestProducts(db, [...new Set(changes.flatMap(({ productCode }) => productCode ?? []))]);
+  const codes = changes.flatMap(({ productCode, addOnCodes = [] }) => addOnCodes.concat(productCode ?? []));
+  const products = await newestProducts(db, [...new Set(codes)]);
   return changes.map((change) =>
     planContract(change, { stored: stored.get(contractKey(change.contractNumber)), products, now, fromFile }),
   );

@@ -15,6 +15,7 @@ import type { Db } from '../../models/tables';
 import { ledgersOf } from '../claims/ledger';
 import { ownedAsset } from '../ownership';
 import { editionsById, productsById } from '../products/revisions';
+import { pickProducts, productIdsOf } from './add-ons';
 import { publishedFields } from './plan';
 import {
   asOwnerSeesIt,
@@ -24,13 +25,14 @@ import {
   ownedContract,
   selectLinked,
 } from './records';
+import { refundBases } from './refund-basis';
 
 function splitFields(row: ContractRow, ledgers: Map<string, LedgerEntry[]>, pdfUrl: string) {
-  const { lastName, coBuyerLastName, vin, productCode, sellingDealer, retailPrice, lienholder, ...terms } =
+  const { lastName, coBuyerLastName, vin, productCode, addOnCodes, sellingDealer, retailPrice, lienholder, ...terms } =
     publishedFields(row);
   const copy = row.copyStorageId === null ? null : { id: row.copyStorageId, sizeBytes: row.copySizeBytes ?? 0 };
   return {
-    forStaff: { lastName, coBuyerLastName, vin, productCode, sellingDealer, retailPrice, lienholder },
+    forStaff: { lastName, coBuyerLastName, vin, productCode, addOnCodes, sellingDealer, retailPrice, lienholder },
     forAll: {
       id: row.id,
       contractNumber: row.contractNumber,
@@ -46,24 +48,25 @@ function splitFields(row: ContractRow, ledgers: Map<string, LedgerEntry[]>, pdfU
 
 async function toSummaries({ db, settings }: Context, rows: LinkedContract[]): Promise<ContractSummary[]> {
   const ledgers = await ledgersOf(db, rows);
-  const editions = await editionsById(
-    db,
-    rows.map(({ productId }) => productId),
-  );
-  return rows.map((row) => ({
-    ...splitFields(asOwnerSeesIt(row), ledgers, `${settings.publicUrl}/api/contracts/${row.id}/copy`).forAll,
-    assetId: row.assetId,
-    productEdition: editions.get(row.productId),
-    sample: settings.mode === 'sandbox',
-  }));
+  const bases = await refundBases(db, rows, ledgers);
+  const editions = await editionsById(db, productIdsOf(rows));
+  return rows.map((row) => {
+    const { product, addOns } = pickProducts(row, editions);
+    return {
+      ...splitFields(asOwnerSeesIt(row), ledgers, `${settings.publicUrl}/api/contracts/${row.id}/copy`).forAll,
+      assetId: row.assetId,
+      productEdition: product?.edition,
+      addOnEditions: addOns,
+      refundBasis: bases.get(row.id) ?? null,
+      sample: settings.mode === 'sandbox',
+    };
+  });
 }
 
-async function withProducts<Sold extends { productId: string | null }>(db: Db, contracts: Sold[]) {
-  const products = await productsById(
-    db,
-    contracts.map(({ productId }) => productId),
-  );
-  return contracts.map((contract) => ({ ...contract, product: products.get(contract.productId ?? '') ?? null }));
+async function toContracts(ctx: Context, rows: LinkedContract[]): Promise<Contract[]> {
+  const summaries = await toSummaries(ctx, rows);
+  const products = await productsById(ctx.db, productIdsOf(rows));
+  return rows.map((row, at) => ({ ...(summaries[at] as ContractSummary), ...pickProducts(row, products) }));
 }
 
 const selectOwned = (db: Db, ownerId: string) =>
@@ -79,20 +82,19 @@ export async function listAllContracts(ctx: Context, ownerId: string): Promise<C
 
 /** The terms of an owner's contracts, each revision once. */
 export async function listOwnedProducts({ db }: Context, ownerId: string): Promise<Product[]> {
-  const rows = await selectLinked(db, ownerId).select('productId').distinct().execute();
-  const ids = rows.map(({ productId }) => productId);
-  return [...(await productsById(db, ids)).values()];
+  const rows = await selectLinked(db, ownerId).select(['productId', 'addOns']).distinct().execute();
+  return [...(await productsById(db, productIdsOf(rows))).values()];
 }
 
 export async function listAssetContracts(ctx: Context, ownerId: string, assetId: string): Promise<Contract[]> {
   await ownedAsset(ctx.db, ownerId, assetId);
   const rows = await selectOwned(ctx.db, ownerId).where('contractLinks.assetId', '=', assetId).execute();
-  return withProducts(ctx.db, await toSummaries(ctx, rows));
+  return toContracts(ctx, rows);
 }
 
 export async function getContract(ctx: Context, ownerId: string, contractId: string): Promise<Contract> {
   const row = await ownedContract(ctx.db, ownerId, contractId);
-  const [contract] = await withProducts(ctx.db, await toSummaries(ctx, [row]));
+  const [contract] = await toContracts(ctx, [row]);
   return contract as Contract;
 }
 
@@ -106,12 +108,12 @@ export async function getAdminContract({ db, now, settings }: Context, contractN
     .executeTakeFirst();
   const pdfUrl = `${settings.publicUrl}/api/admin/contracts/${encodeURIComponent(row.contractNumber)}/copy`;
   const { forAll, forStaff } = splitFields(row, await ledgersOf(db, [row]), pdfUrl);
-  const [product = null] = (await productsById(db, [row.productId])).values();
+  const products = pickProducts(row, await productsById(db, productIdsOf([row])));
   return {
     ...forAll,
     ...forStaff,
-    product,
-    balances: capBalances({ ...forAll, product }, utcDay(now())),
+    ...products,
+    balances: capBalances({ ...forAll, ...products }, utcDay(now())),
     copyWithheld: isCopyWithheld(row),
     link: link
       ? { status: link.suspendedAt ? 'suspended' : 'active', linkedAt: link.linkedAt, email: link.email }

@@ -15,6 +15,8 @@ async function resolve(terms: ProductInput): Promise<CoverageTable> {
   return pool.run(terms).finally(() => pool.destroy());
 }
 
+export const withTable = async (terms: ProductInput) => ({ ...terms, table: await resolve(terms) });
+
 export const tableColumns = async (terms: ProductInput) => ({
   coverageTable: JSON.stringify(await resolve(terms)),
   resolverVersion: RESOLVER_VERSION,

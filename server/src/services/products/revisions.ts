@@ -21,6 +21,8 @@ export function selectNewest(db: Db) {
   );
 }
 
+export const newestRow = (db: Db, code: string) => selectNewest(db).selectAll().where('code', '=', code).executeTakeFirst();
+
 export async function newestProducts(db: Db, codes: string[]): Promise<Map<string, Pick<ProductRow, 'id' | 'name'>>> {
   if (codes.length === 0) return new Map();
   const rows = await selectNewest(db).select(['id', 'code', 'name']).where('code', 'in', codes).execute();
@@ -37,7 +39,7 @@ export async function productsById(db: Db, ids: (string | null)[]): Promise<Map<
   return new Map(rows?.map((row) => [row.id, toProduct(row)]));
 }
 
-export async function editionsById(db: Db, ids: (string | null)[]): Promise<Map<string | null, number>> {
+export async function editionsById(db: Db, ids: (string | null)[]) {
   const rows = await selectByIds(db, ids)?.select(['id', 'edition']).execute();
-  return new Map(rows?.map(({ id, edition }) => [id, edition]));
+  return new Map(rows?.map((row) => [row.id, row]));
 }

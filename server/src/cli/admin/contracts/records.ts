@@ -15,6 +15,7 @@ interface Terms {
   vin?: string;
   product?: string;
   productCode?: string;
+  addOn?: string[];
   status?: string;
   cancelDate?: string;
   start?: string;
@@ -39,6 +40,7 @@ const bodyOf = (terms: Terms) => ({
   vin: cleared(terms.vin),
   productName: terms.product,
   productCode: cleared(terms.productCode),
+  addOnCodes: terms.addOn?.filter((code) => code !== NONE),
   status: terms.status,
   cancelDate: terms.cancelDate,
   startDate: terms.start,
@@ -79,6 +81,7 @@ export const recordCommands: CommandGroup = (contracts, action) => {
     .option('--vin <vin>', 'a VIN or hull number, or "none"')
     .option('--product <name>', 'the product’s name')
     .option('--product-code <code>', 'a published product, whose terms the contract takes, or "none"')
+    .option('--add-on <code>', 'a further product; repeat for each, or "none"; replaces the list', each(String))
     .addOption(new Option('--status <status>', 'active, for a new contract').choices(CONTRACT_STATUSES))
     .option('--cancel-date <YYYY-MM-DD>', 'the day of a cancellation, if not today')
     .option('--start <YYYY-MM-DD>', 'the first day')

@@ -20,6 +20,8 @@ const contractFacts = (contract: AdminContract) =>
     'Co-buyer': contract.coBuyerLastName,
     VIN: contract.vin,
     Product: contract.productName + (contract.productCode ? ` (${contract.productCode})` : ''),
+    Revision: contract.product?.revision,
+    'Add-ons': contract.addOns?.map(({ name, code, revision }) => `${name} (${code}, revision ${revision})`).join('\n'),
     Term: `${contract.startDate} to ${contract.endDate}`,
     'Starts at': distance(contract.startOdometerKm),
     'Ends at': distance(contract.maxOdometerKm) ?? 'no distance limit',

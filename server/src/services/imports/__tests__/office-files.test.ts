@@ -13,6 +13,7 @@ const terms = {
   productCode: null,
   status: 'active',
   cancelDate: null,
+  addOnCodes: [],
   maxOdometerKm: null,
   currency: 'USD',
   benefits: [],

@@ -41,6 +41,7 @@ const columns = {
   vin: ['vin', 'vin number', 'vehicle vin', 'vehicle identification number', 'hin', 'hull number', 'vin/hin'],
   productName: ['product_name', 'product', 'plan', 'plan name'],
   productCode: ['product_code', 'plan code'],
+  addOnCodes: ['add_ons', 'addons', 'add-on codes', 'add-on products'],
   status: ['status', 'contract status'],
   startDate: [
     'start_date',

@@ -7,7 +7,7 @@ import {
   vinSchema,
 } from '@warranty-garage/domain/schemas';
 
-import { type ContractChange, planContract, splitBenefits } from '../../contracts/plan';
+import { type ContractChange, planContract, splitList } from '../../contracts/plan';
 import type { Cell } from '../../tables/source';
 import { readIdentifier, readLastName, readName, readText, wordReader } from '../cells/text';
 import { fitsCurrency } from '../cells/units';
@@ -101,7 +101,7 @@ function readTerm(row: ContractRow) {
 }
 
 /** As a co-buyer, "None" would let anyone link the contract. */
-const unlessNobody = (parse: (cell: Cell) => string) => (cell: Cell) =>
+const unlessNone = <Value>(parse: (cell: Cell) => Value) => (cell: Cell) =>
   /^(?:none|no|unknown|not applicable|0)$/i.test(String(cell)) ? null : parse(cell);
 
 function readAmounts(row: ContractRow, isCancelled: boolean) {
@@ -124,7 +124,7 @@ function readAmounts(row: ContractRow, isCancelled: boolean) {
 
 /** A bad row never meets the stored contract, so what it contradicts in itself is found here. */
 function addContradictions(row: ContractRow, fields: Partial<ContractChange>): void {
-  const change = { ...fields, contractNumber: '', productCode: undefined, cancelDate: undefined };
+  const change = { ...fields, contractNumber: '', productCode: undefined, addOnCodes: undefined, cancelDate: undefined };
   const plan = planContract(change, {
     stored: undefined,
     products: new Map(),
@@ -139,22 +139,24 @@ function addContradictions(row: ContractRow, fields: Partial<ContractChange>): v
 function read(row: ContractRow, options: ImportOptions, today: Day): Partial<ContractChange> {
   const contractNumber = readNumber(row);
   const startOdometerKm = row.value('startOdometerKm', row.parsers.km);
-  const benefits = row.value('benefits', (cell) => splitBenefits(readText(cell)));
+  const benefits = row.value('benefits', (cell) => splitList(readText(cell)));
+  const addOnCodes = row.value('addOnCodes', unlessNone((cell) => splitList(readText(cell).replaceAll(',', ';'))));
   const state = readState(row, today);
   const change = row.checked(changeSchema, {
     contractNumber,
     lastName: row.literal('lastName', readLastName) ?? undefined,
-    coBuyerLastName: row.value('coBuyerLastName', unlessNobody(readLastName)),
+    coBuyerLastName: row.value('coBuyerLastName', unlessNone(readLastName)),
     vin: row.value('vin', readVin),
     productName: row.value('productName', readName) ?? undefined,
     productCode: row.value('productCode', readIdentifier) ?? undefined,
+    addOnCodes: addOnCodes === null ? [] : addOnCodes,
     ...state,
     ...readTerm(row),
     startOdometerKm,
     maxOdometerKm: readMaxOdometer(row, startOdometerKm, options),
     benefits: benefits === null ? [] : benefits,
     sellingDealer: row.value('sellingDealer', readName),
-    lienholder: row.value('lienholder', unlessNobody(readName)),
+    lienholder: row.value('lienholder', unlessNone(readName)),
     ...readAmounts(row, state?.status === 'cancelled'),
   });
   if (row.errors.length > 0) addContradictions(row, change);

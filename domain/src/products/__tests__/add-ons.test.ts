@@ -1,0 +1,61 @@
+import { expect, test } from 'vitest';
+
+import { aContract, TODAY } from '../../../test/contracts';
+import { capBalances } from '../benefits';
+import { isItCovered } from '../covered/answers';
+
+const car: any = { type: 'vehicle', coverages: [], inServiceDate: null, reading: null };
+const money = (limit: number) => [{ unit: 'money', limit, per: 'term' }];
+
+const GOLD = {
+  systems: [{ name: 'Engine', parts: ['Oil pump', 'Timing chain'], caps: money(3500) }],
+  excluded: ['Navigation system', 'Shock absorbers', 'Damage from a flood'],
+  benefits: [{ name: 'Total limit', limitsAll: true, caps: money(10_000) }],
+};
+const ROADSIDE = {
+  name: 'Roadside',
+  kind: 'roadside',
+  covered: ['Jump start'],
+  benefits: [
+    { name: 'Service calls', limitsAll: true, caps: [{ unit: 'visits', limit: 2, per: 'term' }] },
+    { name: 'Lockout service' },
+  ],
+};
+
+const withAddOn = (terms: object, fields = {}) =>
+  aContract({ addOns: [aContract({}, { name: 'Extra', ...terms }).product!], ...fields }, GOLD);
+const ask = (contract: any, typed: string): any => isItCovered(typed, [contract], car, TODAY).answers[0];
+const visit = (benefit: string) => ({ benefit, year: 0, amount: 50, days: 0, visits: 1 });
+
+test('an add-on covers what it names, under the contract’s other exclusions', () => {
+  const contract = withAddOn({ covered: ['Navigation system'], systems: [{ name: 'Suspension' }] });
+  expect(ask(aContract({}, GOLD), 'navigation').verdict).toBe('excluded');
+  expect(ask(contract, 'navigation')).toMatchObject({ verdict: 'covered', contract: { productName: 'Gold + Extra' } });
+  expect(ask(contract, 'timing chain')).toMatchObject({ verdict: 'covered', contract: { productName: 'Gold' } });
+  expect(ask(contract, 'control arm').verdict).toBe('covered');
+  expect(ask(contract, 'shock absorber').verdict).toBe('excluded');
+  expect(ask(contract, 'control arm damaged by a flood').verdict).toBe('excluded');
+});
+
+test('an add-on keeps its own waiting period', () => {
+  const contract = withAddOn({ covered: ['Alternator'], waitingPeriod: { days: 30 } }, { startDate: '2027-01-01' });
+  expect([ask(contract, 'alternator').verdict, ask(contract, 'timing chain').verdict]).toEqual(['waiting', 'covered']);
+});
+
+test('a cap on a whole add-on counts its own benefits, and limits nothing else', () => {
+  const contract = withAddOn(ROADSIDE, { benefitTotals: ['Roadside', 'Lockout service', 'Engine'].map(visit) });
+  expect(capBalances(contract, TODAY)).toContainEqual(expect.objectContaining({ benefit: 'Roadside', used: 2 }));
+  expect([ask(contract, 'jump start').verdict, ask(contract, 'timing chain').verdict]).toEqual(['used_up', 'covered']);
+});
+
+test('an add-on replaces a cap of the same name', () => {
+  const benefits = [
+    { name: 'Engine', caps: money(5000) },
+    { name: 'Total limit', limitsAll: true, caps: money(12_000) },
+  ];
+  const limits = ask(withAddOn({ benefits }), 'timing chain').benefits.map(({ name, caps }: any) => [name, ...caps]);
+  expect(limits).toMatchObject([
+    ['Total limit', { limit: 12_000 }],
+    ['Engine', { limit: 5000 }],
+  ]);
+});

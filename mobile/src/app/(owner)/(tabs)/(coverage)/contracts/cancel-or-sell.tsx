@@ -1,0 +1,3 @@
+import { lazyScreen } from '@/screens/lazy';
+
+export default lazyScreen('CancelOrSellScreen');
