@@ -127,7 +127,7 @@ describe('an add-on', () => {
     await publishProduct(admin, 'ROAD', ROADSIDE);
     for (const contractNumber of ['A', 'B']) await publishContract(admin, { contractNumber });
     expect((await run('contracts', 'publish', 'A', '--add-on', 'road')).stdout).toMatch(/Add-ons.*Roadside \(ROAD/);
-    await importFile(admin, 'contracts', csv('Contract,Add-Ons', 'A,None', 'B,"silver, road"'));
+    await importFile(admin, 'contracts', csv('Contract,Add-Ons', 'A,None', 'B,"silver, road"'), { overwrite: true });
     expect((await contract('A')).addOnCodes).toEqual([]);
     expect((await run('contracts', 'export')).stdout).toMatch(/^B,.*"ROAD; SILVER"/m);
   });
