@@ -8,6 +8,9 @@ export const aContract = (changes: Partial<Contract> = {}, terms?: object) =>
 
 /** The server's answers for these contracts, as `renderApp` takes them. */
 export const contractRoutes = (...contracts: Contract[]) => ({
-  'GET /contracts': contracts.map(({ product: _, addOns, ...summary }) => ({ ...summary, addOnEditions: addOns?.map(({ id, edition = 1 }) => ({ id, edition })) })),
+  'GET /contracts': contracts.map(({ product: _, addOns, ...summary }) => ({
+    ...summary,
+    addOnEditions: addOns?.map(({ id, edition = 1 }) => ({ id, edition })),
+  })),
   'GET /products': contracts.flatMap(({ product, addOns = [] }) => addOns.concat(product ?? [])),
 });

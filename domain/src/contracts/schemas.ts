@@ -67,7 +67,10 @@ export const contractSummarySchema = z.object({
   copy: z.object({ id: z.string(), sizeBytes: z.int() }).nullable(),
   productId: z.string().nullable(),
   productEdition: z.int().optional().describe('The product’s `edition`. Fetch the product again when it changes.'),
-  addOnEditions: z.array(z.object({ id: z.string(), edition: z.int() })).optional().describe('The same for each add-on.'),
+  addOnEditions: z
+    .array(z.object({ id: z.string(), edition: z.int() }))
+    .optional()
+    .describe('The same for each add-on.'),
   refundBasis: refundBasisSchema.nullish().describe('Null without a price, and for a holder after the purchaser.'),
   benefitTotals: z.array(benefitTotalSchema),
   claimTotals: z.array(claimTotalSchema).optional(),
@@ -75,7 +78,10 @@ export const contractSummarySchema = z.object({
   syncedAt: instantSchema,
 });
 
-export const contractSchema = contractSummarySchema.extend({ product: productSchema.nullable(), addOns: z.array(productSchema).optional() });
+export const contractSchema = contractSummarySchema.extend({
+  product: productSchema.nullable(),
+  addOns: z.array(productSchema).optional(),
+});
 
 /** What the administrator publishes. An omitted field stays as it is, and null clears one. */
 export const contractInputSchema = z
@@ -85,7 +91,11 @@ export const contractInputSchema = z
     vin: identifierSchema.nullable(),
     productName: requiredText(120, 'Name the product.'),
     productCode: productCodeSchema.nullable(),
-    addOnCodes: z.array(productCodeSchema).max(MAX_ADD_ONS).overwrite((codes) => [...new Set(codes)].sort()).describe('Further products that were sold with it.'),
+    addOnCodes: z
+      .array(productCodeSchema)
+      .max(MAX_ADD_ONS)
+      .overwrite((codes) => [...new Set(codes)].sort())
+      .describe('Further products that were sold with it.'),
     status: z.enum(CONTRACT_STATUSES),
     cancelDate: daySchema.nullable().describe('Without it, a cancellation is dated today.'),
     startDate: daySchema,
@@ -105,19 +115,21 @@ export const contractInputSchema = z
   })
   .partial();
 
-export const adminContractSchema = contractSchema.omit({ assetId: true, sample: true, addOnEditions: true, refundBasis: true }).extend({
-  lastName: z.string(),
-  coBuyerLastName: z.string().nullable(),
-  vin: z.string().nullable(),
-  productCode: z.string().nullable(),
-  addOnCodes: z.array(z.string()),
-  sellingDealer: z.string().nullable(),
-  retailPrice: z.number().nullable(),
-  lienholder: z.string().nullable(),
-  balances: z.array(balanceSchema),
-  copyWithheld: z.boolean().describe('The copy is an earlier holder’s, so only staff get it.'),
-  link: z.object({ status: z.enum(['active', 'suspended']), linkedAt: instantSchema, email: z.string() }).nullable(),
-});
+export const adminContractSchema = contractSchema
+  .omit({ assetId: true, sample: true, addOnEditions: true, refundBasis: true })
+  .extend({
+    lastName: z.string(),
+    coBuyerLastName: z.string().nullable(),
+    vin: z.string().nullable(),
+    productCode: z.string().nullable(),
+    addOnCodes: z.array(z.string()),
+    sellingDealer: z.string().nullable(),
+    retailPrice: z.number().nullable(),
+    lienholder: z.string().nullable(),
+    balances: z.array(balanceSchema),
+    copyWithheld: z.boolean().describe('The copy is an earlier holder’s, so only staff get it.'),
+    link: z.object({ status: z.enum(['active', 'suspended']), linkedAt: instantSchema, email: z.string() }).nullable(),
+  });
 
 /** A contract as staff list it: the published fields, without its product's terms, copy or link. */
 export const contractListingSchema = adminContractSchema.pick({

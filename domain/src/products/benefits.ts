@@ -94,7 +94,12 @@ export function contractBenefits(terms: Pick<BenefitTerms, 'product' | 'addOns' 
 }
 
 /** What a yearly or term cap has counted, as of a contract year. */
-export function capUsed(totals: LedgerTotals, benefit: ContractBenefit, { unit, per }: BenefitCap, year: number): number {
+export function capUsed(
+  totals: LedgerTotals,
+  benefit: ContractBenefit,
+  { unit, per }: BenefitCap,
+  year: number,
+): number {
   const keys = [benefit.name, ...(benefit.includes ?? [])].map(looseKey);
   const rows = benefit.limitsAll
     ? (totals.claimTotals ?? totals.benefitTotals)

@@ -31,7 +31,10 @@ const termsSchema = z.array(clauseSchema, 'Give a list of terms.').max(MAX_PRODU
 
 const phoneSchema = z.strictObject({
   purpose: z.enum(['authorization', 'claims', 'roadside', 'service']),
-  number: requiredText(40).regex(/^\+?[ ().-]*\d[\dA-Za-z ().,-]*$/, 'Give a phone number, such as (800) 555-0142 or 1-800-555-PLAN.'),
+  number: requiredText(40).regex(
+    /^\+?[ ().-]*\d[\dA-Za-z ().,-]*$/,
+    'Give a phone number, such as (800) 555-0142 or 1-800-555-PLAN.',
+  ),
   hours: orNull(requiredText(120)),
 });
 
@@ -45,7 +48,9 @@ const transferRuleSchema = z.strictObject({
 
 /** price × (1 − the larger used share of days or distance) − claims paid − fee */
 const refundRuleSchema = z.strictObject({
-  fullRefundDays: countSchema.default(0).describe('Days from the start in which, with no claims, the price comes back.'),
+  fullRefundDays: countSchema
+    .default(0)
+    .describe('Days from the start in which, with no claims, the price comes back.'),
   byDistance: z.boolean().default(true),
   lessClaims: z.boolean().default(true),
   fee: amountSchema.default(0),

@@ -79,7 +79,11 @@ export function contradictedCover(tier: ResolvedProduct, whole: ResolvedProduct)
   const ownExclusions = new Set(tier.excluded);
   const inherited = whole.table.rulings.filter(
     ({ verdict, causes, position, quote }) =>
-      verdict === 'excluded' && !causes && !position && quote[0].startsWith('excluded.') && !ownExclusions.has(clauseText(whole, quote)),
+      verdict === 'excluded' &&
+      !causes &&
+      !position &&
+      quote[0].startsWith('excluded.') &&
+      !ownExclusions.has(clauseText(whole, quote)),
   );
   const exclusionOf = new Map(inherited.flatMap(({ parts, quote }) => parts.map((id) => [id, quote])));
   return tier.table.rulings.flatMap(({ verdict, parts, quote }) => {

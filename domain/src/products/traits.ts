@@ -10,7 +10,10 @@ const PHONE_ORDER: ProductPhone['purpose'][] = ['authorization', 'claims', 'serv
 /** The product's lines, and its add-ons' for any other purpose. */
 export function phoneLines({ product, addOns = [] }: Sold): ProductPhone[] {
   return addOns.reduce(
-    (lines, { phones }) => [...lines, ...phones.filter(({ purpose }) => !lines.some((line) => line.purpose === purpose))],
+    (lines, { phones }) => [
+      ...lines,
+      ...phones.filter(({ purpose }) => !lines.some((line) => line.purpose === purpose)),
+    ],
     product?.phones ?? [],
   );
 }

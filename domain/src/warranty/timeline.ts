@@ -25,13 +25,14 @@ interface SpanStart {
 /** Cover for breakdowns: of nearly any part, or of listed ones. Only what is known to pay for them closes a gap. */
 export type RepairCover = 'full' | 'partial' | 'none';
 
-export type CoverSpan = SpanStart & SpanEnd & {
-  id: string;
-  /** The first day past its time limit. */
-  timeLimit: Day;
-  limits: Limit[];
-  repairs: RepairCover;
-} & ({ coverage: Coverage; contract?: undefined } | { contract: Contract; coverage?: undefined });
+export type CoverSpan = SpanStart &
+  SpanEnd & {
+    id: string;
+    /** The first day past its time limit. */
+    timeLimit: Day;
+    limits: Limit[];
+    repairs: RepairCover;
+  } & ({ coverage: Coverage; contract?: undefined } | { contract: Contract; coverage?: undefined });
 
 /** A stretch with the same repair cover throughout. The last one is the gap that never ends. */
 export interface CoverPeriod {

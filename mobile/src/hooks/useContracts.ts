@@ -26,7 +26,11 @@ const contractKeys = { all: ['contracts'], samples: ['sample-contracts'] };
 
 function withProducts({ contracts, products }: ContractsResponse): Contract[] {
   const byId = new Map(products.map((product) => [product.id, product]));
-  return contracts.map((contract) => ({ ...contract, product: byId.get(contract.productId ?? '') ?? null, addOns: contract.addOnEditions?.flatMap(({ id }) => byId.get(id) ?? []) }));
+  return contracts.map((contract) => ({
+    ...contract,
+    product: byId.get(contract.productId ?? '') ?? null,
+    addOns: contract.addOnEditions?.flatMap(({ id }) => byId.get(id) ?? []),
+  }));
 }
 
 /** One query serves every screen, so a switch of asset waits for nothing. Screens refresh it with `useRefresh`. */

@@ -27,7 +27,9 @@ function Transfer({ product, currency }: Contract) {
       {(fee ?? withinDays) !== undefined && (
         <RowsCard>
           {fee !== undefined && <KeyValue label={words.fee} value={format.money(fee, currency)} />}
-          {withinDays !== undefined && <KeyValue label={words.deadline} value={words.afterSale(t.contracts.days(withinDays))} />}
+          {withinDays !== undefined && (
+            <KeyValue label={words.deadline} value={words.afterSale(t.contracts.days(withinDays))} />
+          )}
         </RowsCard>
       )}
       {steps.length > 0 && <Steps steps={steps} />}
@@ -40,7 +42,8 @@ function Options({ contract, asset }: { contract: Contract; asset: Asset }) {
   const format = useFormat();
   const standing = useContractStanding(contract, asset);
   const phone = useServicePhone(contract);
-  if (hasEnded(standing)) return <Notice tone="neutral" title={contract.productName} message={reasonText(contract, standing, format)} />;
+  if (hasEnded(standing))
+    return <Notice tone="neutral" title={contract.productName} message={reasonText(contract, standing, format)} />;
   return (
     <>
       <Text variant="strong">{contract.productName}</Text>

@@ -35,7 +35,12 @@ function Details({ contract, asset }: { contract: Contract; asset: Asset }) {
         {standing.status !== 'cancelled' && <DeductibleRow contract={contract} />}
         <CopyRow contract={contract} />
         {!ended && (
-          <ListRow icon="switch" title={cancelOrSell.title} subtitle={cancelOrSell.hint} onPress={() => router.push(`/contracts/cancel-or-sell?id=${id}`)} />
+          <ListRow
+            icon="switch"
+            title={cancelOrSell.title}
+            subtitle={cancelOrSell.hint}
+            onPress={() => router.push(`/contracts/cancel-or-sell?id=${id}`)}
+          />
         )}
       </RowsCard>
       <Section title={t.contracts.claims} icon="claim">
@@ -54,5 +59,7 @@ function Details({ contract, asset }: { contract: Contract; asset: Asset }) {
 }
 
 export const ContractScreen = () => (
-  <ContractPage title={t.contracts.detailTitle}>{(contract, asset) => <Details contract={contract} asset={asset} />}</ContractPage>
+  <ContractPage title={t.contracts.detailTitle}>
+    {(contract, asset) => <Details contract={contract} asset={asset} />}
+  </ContractPage>
 );

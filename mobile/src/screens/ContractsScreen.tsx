@@ -30,7 +30,9 @@ function Contracts({ asset }: { asset: Asset }) {
     <ListBody
       data={cards}
       keyExtractor={(item) => ('reason' in item ? item.contractId : item.id)}
-      renderItem={({ item }) => ('reason' in item ? <ContractNoticeCard notice={item} /> : <ContractCard contract={item} asset={asset} />)}
+      renderItem={({ item }) =>
+        'reason' in item ? <ContractNoticeCard notice={item} /> : <ContractCard contract={item} asset={asset} />
+      }
       header={<CoverageSections current="contracts" />}
       ListEmptyComponent={<QueryState query={query}>{() => <NoContracts asset={asset} />}</QueryState>}
       footer={

@@ -7,7 +7,11 @@ import {
 import * as z from 'zod';
 
 import type { Router } from '../core/module';
-import { moveToNewestRevision, revisionMoveResultSchema, revisionMoveSchema } from '../services/contracts/revision-moves';
+import {
+  moveToNewestRevision,
+  revisionMoveResultSchema,
+  revisionMoveSchema,
+} from '../services/contracts/revision-moves';
 import { getProduct, getProductFile, listProducts, publishProduct } from '../services/products/catalog';
 
 const tags = ['Admin: products'];
@@ -29,7 +33,12 @@ export const adminProductRoutes: Router = (api, ctx) => {
   api.get(
     '/products/:code/file',
     {
-      schema: { tags, summary: 'Get a product as it was published: a tier without its base’s terms', params, response: { 200: productInputSchema } },
+      schema: {
+        tags,
+        summary: 'Get a product as it was published: a tier without its base’s terms',
+        params,
+        response: { 200: productInputSchema },
+      },
     },
     ({ params }) => getProductFile(ctx, params.code),
   );

@@ -94,14 +94,22 @@ function stateVerdict({ verdict, standing, outdated, benefits }: ContractAnswer)
   return outdated && (outdated.probablyPassed || outdated.estimatedKm === null) ? 'check_odometer' : verdict;
 }
 
-function benefitsFor(question: Question, contract: Contract, { quote, addOn }: { quote?: Quote; addOn?: Product }, today: Day): BenefitBalance[] {
+function benefitsFor(
+  question: Question,
+  contract: Contract,
+  { quote, addOn }: { quote?: Quote; addOn?: Product },
+  today: Day,
+): BenefitBalance[] {
   const product = addOn ?? contract.product;
   const system = product && quote && quotedSystem(product, quote);
   const quoted = looseKey((system ?? (product && quote && quotedBenefit(product, quote)))?.name ?? '');
   // A part that one system lists is under that system's cap, and no other's.
   return benefitBalances(contract, today).filter(
     ({ name, limitsAll, isSystem }) =>
-      limitsAll || name === addOn?.name || looseKey(name) === quoted || (!(isSystem && system) && isAbout(name, question)),
+      limitsAll ||
+      name === addOn?.name ||
+      looseKey(name) === quoted ||
+      (!(isSystem && system) && isAbout(name, question)),
   );
 }
 

@@ -51,7 +51,8 @@ test('a waiting period is a gap', () => {
 test('a waiting distance is a gap until it is driven, at the pace if one is known', () => {
   const product = { ...FULL, waitingPeriod: { days: 30, distanceKm: 1600 } };
   const waiting = [contract('2026-10-01', '2028-12-31', { product, startOdometerKm: 47_700 })];
-  const starts = (odometerKm: number, history: any[] = []) => periods({ ...car(odometerKm), coverages: [] }, waiting, history)[0];
+  const starts = (odometerKm: number, history: any[] = []) =>
+    periods({ ...car(odometerKm), coverages: [] }, waiting, history)[0];
   const history = [
     { day: '2026-09-28', odometerKm: 38_000 },
     { day: today, odometerKm: 48_000 },
@@ -69,7 +70,12 @@ test('an owner’s own coverage closes no gap', () => {
 test('powertrain cover and a contract for listed parts are partial', () => {
   const coverages = [...car().coverages, { id: 'engine', kind: 'powertrain', months: 60, distanceKm: null }];
   const listed = contract('2030-01-01', '2030-12-31', { product: { ...FULL, scope: 'listed' } });
-  expect(periods({ ...car(), coverages }, [listed]).map(([, kind]) => kind)).toEqual(['covered', 'partial', 'partial', 'gap']);
+  expect(periods({ ...car(), coverages }, [listed]).map(([, kind]) => kind)).toEqual([
+    'covered',
+    'partial',
+    'partial',
+    'gap',
+  ]);
 });
 
 test('a contract that runs beside the factory’s cover overlaps it', () => {

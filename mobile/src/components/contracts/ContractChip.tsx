@@ -16,7 +16,5 @@ export function ContractChip({
   if (outdated?.probablyPassed) return <CheckOdometerChip />;
   const tone = standingTone(standing);
   const label = t.contracts.status[standing.reason.kind === 'not_started' ? 'notStarted' : standing.status];
-  return (
-    <Chip label={label} tone={tone} icon={tone === 'warning' ? 'waiting' : undefined} />
-  );
+  return <Chip label={label} tone={tone} icon={tone === 'warning' ? 'waiting' : undefined} />;
 }

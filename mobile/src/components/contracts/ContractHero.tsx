@@ -81,7 +81,9 @@ export function ContractHero({ contract, asset, standing }: Props) {
             limits={limits}
             tone={glow}
             captions={({ name, left, ends, progress }) => [
-              standing.status === 'expired' || today < contract.startDate || outdated?.probablyPassed || left === answer ? name : left,
+              standing.status === 'expired' || today < contract.startDate || outdated?.probablyPassed || left === answer
+                ? name
+                : left,
               outdated ? ends : progress,
             ]}
           />

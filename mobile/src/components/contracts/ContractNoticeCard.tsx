@@ -26,7 +26,12 @@ export function ContractNoticeCard({ notice }: { notice: ContractNotice }) {
       (error) => showToast(errorMessage(error), 'bad'),
     );
   return (
-    <ListCard icon={isHeld ? 'locked' : 'switch'} tone={isHeld ? 'warning' : 'neutral'} title={notice.productName} subtitle={notice.contractNumber}>
+    <ListCard
+      icon={isHeld ? 'locked' : 'switch'}
+      tone={isHeld ? 'warning' : 'neutral'}
+      title={notice.productName}
+      subtitle={notice.contractNumber}
+    >
       <Column gap="none">
         <Text variant="label" tone={isHeld ? 'warning' : 'text'}>
           {noticeText(notice, useFormat())}

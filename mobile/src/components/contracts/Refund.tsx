@@ -1,5 +1,11 @@
 import { type Asset, type Contract, outdatedContractOdometer } from '@warranty-garage/domain';
-import { estimateRefund, type ProRata, type RefundEstimate, type TermUsed, usedShare } from '@warranty-garage/domain/contracts/refund';
+import {
+  estimateRefund,
+  type ProRata,
+  type RefundEstimate,
+  type TermUsed,
+  usedShare,
+} from '@warranty-garage/domain/contracts/refund';
 
 import { MissingReadings } from '@/components/limits/MissingReadings';
 import { OutdatedOdometerNotice } from '@/components/limits/OutdatedOdometer';
@@ -15,15 +21,26 @@ import { t } from '@/i18n';
 
 const words = t.contracts.refund;
 
-const percent = (term: TermUsed) => usedShare(term).toLocaleString(undefined, { style: 'percent', maximumFractionDigits: 1 });
+const percent = (term: TermUsed) =>
+  usedShare(term).toLocaleString(undefined, { style: 'percent', maximumFractionDigits: 1 });
 
-function Arithmetic({ amount, price, days, distance, earned, claims, fee, currency }: RefundEstimate & ProRata & { currency: string }) {
+function Arithmetic({
+  amount,
+  price,
+  days,
+  distance,
+  earned,
+  claims,
+  fee,
+  currency,
+}: RefundEstimate & ProRata & { currency: string }) {
   const format = useFormat();
   const money = (value: number) => format.money(value, currency);
   const larger = distance && usedShare(distance) > usedShare(days) ? distance : days;
   const deductions = { [words.used(percent(larger))]: earned, [words.claims]: claims, [words.fee]: fee };
   const ofDays = words.share(format.number(days.used), t.contracts.days(days.total), percent(days));
-  const ofDistance = distance && words.share(format.distanceFigure(distance.used), format.distance(distance.total), percent(distance));
+  const ofDistance =
+    distance && words.share(format.distanceFigure(distance.used), format.distance(distance.total), percent(distance));
   return (
     <>
       <RowsCard>
@@ -57,7 +74,9 @@ export function Refund({ contract, asset }: { contract: Contract; asset: Asset }
             {isUpperBound || outdated ? words.atMost : words.estimate}
           </Text>
           <Text variant="display">{format.money(amount, currency)}</Text>
-          {amount > 0 && <Text tone="muted">{refundBasis?.lienholder ? words.toLender(refundBasis.lienholder) : words.toYou}</Text>}
+          {amount > 0 && (
+            <Text tone="muted">{refundBasis?.lienholder ? words.toLender(refundBasis.lienholder) : words.toYou}</Text>
+          )}
         </Column>
         {outdated && <OutdatedOdometerNotice outdated={outdated} assetId={asset.id} />}
         {isUpperBound && <Text variant="caption">{words.distanceUnknown}</Text>}

@@ -68,12 +68,21 @@ export function CoverageLists({ product, ended }: { product: Product | null; end
 }
 
 function AddOn({ name, summary, scope, covered, systems, benefits, excluded }: Product) {
-  const listed = systems.map((system) => (system.parts.length > 0 ? `${system.name}: ${system.parts.join(', ')}` : system.name));
+  const listed = systems.map((system) =>
+    system.parts.length > 0 ? `${system.name}: ${system.parts.join(', ')}` : system.name,
+  );
   return (
     <Disclosure title={name}>
       <Column>
         {summary ? <Text tone="muted">{summary}</Text> : null}
-        <TermList terms={[...(scope === 'all_but_excluded' ? [words.allBut] : []), ...covered, ...listed, ...benefits.flatMap((benefit) => (benefit.limitsAll ? [] : benefit.name))]} />
+        <TermList
+          terms={[
+            ...(scope === 'all_but_excluded' ? [words.allBut] : []),
+            ...covered,
+            ...listed,
+            ...benefits.flatMap((benefit) => (benefit.limitsAll ? [] : benefit.name)),
+          ]}
+        />
         {excluded.length > 0 && <Text variant="label">{words.excluded}</Text>}
         <TermList excluded terms={excluded} />
       </Column>

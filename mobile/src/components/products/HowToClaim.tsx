@@ -16,18 +16,18 @@ import { Text } from '@/components/ui/Text';
 export function Steps({ steps }: { steps: string[] }) {
   const styles = useStyles();
   return (
-      <Card>
-        {steps.map((step, at) => (
-          <Row key={at} gap="gap" align="flex-start">
-            <View style={styles.bubble}>
-              <Text variant="chip" tone="accent">
-                {at + 1}
-              </Text>
-            </View>
-            <Text style={styles.step}>{step}</Text>
-          </Row>
-        ))}
-      </Card>
+    <Card>
+      {steps.map((step, at) => (
+        <Row key={at} gap="gap" align="flex-start">
+          <View style={styles.bubble}>
+            <Text variant="chip" tone="accent">
+              {at + 1}
+            </Text>
+          </View>
+          <Text style={styles.step}>{step}</Text>
+        </Row>
+      ))}
+    </Card>
   );
 }
 

@@ -71,7 +71,8 @@ export function TimelineChart({ spans, periods, today }: Props) {
   const colors = useColors();
   const format = useFormat();
   const axis = axisOf(spans, today);
-  const colorOf = ({ kind }: Pick<CoverPeriod, 'kind'>) => colors[PERIOD_TONES[kind === 'partial' ? 'covered' : kind]].fill;
+  const colorOf = ({ kind }: Pick<CoverPeriod, 'kind'>) =>
+    colors[PERIOD_TONES[kind === 'partial' ? 'covered' : kind]].fill;
 
   return (
     <Card>
@@ -87,7 +88,12 @@ export function TimelineChart({ spans, periods, today }: Props) {
           {periods.map((period) => (
             <View
               key={period.start}
-              style={[styles.bar, period.kind === 'partial' && styles.partial, axis.place(period.start, period.end), { backgroundColor: colorOf(period) }]}
+              style={[
+                styles.bar,
+                period.kind === 'partial' && styles.partial,
+                axis.place(period.start, period.end),
+                { backgroundColor: colorOf(period) },
+              ]}
             />
           ))}
         </Track>
@@ -122,9 +128,7 @@ export function TimelineChart({ spans, periods, today }: Props) {
             </Row>
             <Track today={axis.today}>
               <View style={[bar, axis.place(start, end)]} />
-              {endsBy === 'forecast' && (
-                <View style={[bar, styles.faded, axis.place(end, timeLimit)]} />
-              )}
+              {endsBy === 'forecast' && <View style={[bar, styles.faded, axis.place(end, timeLimit)]} />}
             </Track>
           </Column>
         );

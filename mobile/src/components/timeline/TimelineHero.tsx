@@ -21,7 +21,8 @@ export function TimelineHero({ spans, ahead }: { spans: CoverSpan[]; ahead: Cove
 
   if (!gap || !lastToEnd) {
     const km = awaitedKm(spans, gap?.end ?? null);
-    const resumes = (day: Day) => (km === undefined ? t.timeline.resumes(format.day(day)) : t.timeline.resumesAt(format.distance(km)));
+    const resumes = (day: Day) =>
+      km === undefined ? t.timeline.resumes(format.day(day)) : t.timeline.resumesAt(format.distance(km));
     return (
       <HeroCard tone="warning">
         <Column gap="xs">

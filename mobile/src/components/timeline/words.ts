@@ -4,7 +4,12 @@ import type { CoverPeriod, CoverSpan } from '@warranty-garage/domain/warranty/ti
 import type { Tone } from '@/constants/theme';
 import { coverageTitle } from '@/lib/coverage-text';
 
-export const PERIOD_TONES: Record<CoverPeriod['kind'], Tone> = { covered: 'good', partial: 'neutral', overlap: 'accent', gap: 'warning' };
+export const PERIOD_TONES: Record<CoverPeriod['kind'], Tone> = {
+  covered: 'good',
+  partial: 'neutral',
+  overlap: 'accent',
+  gap: 'warning',
+};
 
 export const spanName = ({ coverage, contract }: CoverSpan): string =>
   coverage ? coverageTitle(coverage) : contract.productName;

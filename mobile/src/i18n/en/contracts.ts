@@ -5,7 +5,13 @@ export const contracts = {
   title: 'Contracts',
   detailTitle: 'Contract',
   sample: 'Sample',
-  status: { pending: 'Pending', active: 'Active', expired: 'Expired', cancelled: 'Cancelled', notStarted: 'Not started' },
+  status: {
+    pending: 'Pending',
+    active: 'Active',
+    expired: 'Expired',
+    cancelled: 'Cancelled',
+    notStarted: 'Not started',
+  },
   reason: {
     running: (end: string) => `Through ${end}`,
     runningWithLimit: (end: string, limit: string) => `Through ${end} or ${limit}`,

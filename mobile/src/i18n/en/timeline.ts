@@ -10,7 +10,10 @@ export const timeline = {
   resumesAt: (odometer: string) => `Coverage starts after a waiting period, and not before ${odometer}.`,
   partialNow: 'Today only some parts are covered.',
   partialFrom: (month: string) => `From ${month}, only some parts are covered.`,
-  needsTerms: { message: 'No factory warranty is on file, so it may cover a gap shown here.', action: 'Add factory terms' },
+  needsTerms: {
+    message: 'No factory warranty is on file, so it may cover a gap shown here.',
+    action: 'Add factory terms',
+  },
   uncounted: (names: string[]) => `Not counted, since the terms aren’t on file: ${names.join(', ')}.`,
   nothingAhead: 'Nothing on file covers repairs from here on.',
   needsDate: { message: 'Factory coverages aren’t shown without the in-service date.', action: 'Add the date' },

@@ -4,7 +4,10 @@ import { renderApp } from '@test/render';
 import { screen } from '@testing-library/react-native';
 
 const openTimeline = (changes: object, ...contracts: any[]) =>
-  renderApp('/timeline', { assets: [anAsset(changes)], api: { ...contractRoutes(...contracts), 'GET /assets/a1/odometer-history': [] } });
+  renderApp('/timeline', {
+    assets: [anAsset(changes)],
+    api: { ...contractRoutes(...contracts), 'GET /assets/a1/odometer-history': [] },
+  });
 
 test('says until when repairs are covered, which rust cover does not extend', async () => {
   await openTimeline({ coverages: [aCoverage(), aCoverage({ id: 'w2', kind: 'corrosion', months: 120 })] });

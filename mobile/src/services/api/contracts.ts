@@ -1,4 +1,11 @@
-import type { Contract, ContractNotice, ContractSummary, LinkInput, Product, SampleContract } from '@warranty-garage/domain';
+import type {
+  Contract,
+  ContractNotice,
+  ContractSummary,
+  LinkInput,
+  Product,
+  SampleContract,
+} from '@warranty-garage/domain';
 
 import { api } from './client';
 

@@ -16,7 +16,9 @@ function publishedText({ code, name, revision, table }: Product, catalog: Produc
     `${code} (${name}) is at revision ${revision}.`,
     unplaced ? `Unplaced phrases: ${unplaced}. See them with \`products check ${code}\`.` : [],
     tiers.length > 0 ? `To give its tiers this wording, publish them again: ${tiers.join(', ')}.` : [],
-  ].flat().join('\n');
+  ]
+    .flat()
+    .join('\n');
 }
 
 export const productCommands: CommandGroup = (admin, action) => {

@@ -20,7 +20,10 @@ const claim = (month: number) => ({
   ...{ late: 0, lossDate: '2026-01-04', description: '', facility: '', submittedAt: at(month), updatedAt: at(month) },
 });
 
-it('makes 0.1.0’s contracts searchable, names its claims’ holders, and keeps its audit trail in order', async () => {
+const RENAME = { lastName: 'de la Peña', was: { lastName: 'Seller' } };
+
+/** A server on 0.1.0's data: one contract with this audit trail. */
+async function upgraded(trail: object[], fields = {}) {
   const env = await emptyStores();
   const db = await openDatabase(readSettings(env, 'production'), pino({ level: 'silent' }));
   await migrate(db, '0010-manuals');
@@ -29,15 +32,17 @@ it('makes 0.1.0’s contracts searchable, names its claims’ holders, and keeps
     {
       ...{ id: 'c1', contractNumber: 'A1', numberKey: 'A1', matchKey: 'a1', lastName: 'de la Peña', version: 2 },
       ...{ productName: 'Gold', status: 'active', startDate: '2026-01-01', endDate: '2030-01-01' },
-      ...{ currency: 'USD', benefits: '[]', updatedAt: at(3) },
+      ...{ currency: 'USD', benefits: '[]', updatedAt: at(3), ...fields },
     },
   ]);
   await insert('claims', [claim(2), claim(4)]);
-  const transfer = { lastName: 'de la Peña', was: { lastName: 'Seller' } };
-  await insert('auditEvents', [entry(1, 'contract.created', {}), entry(3, 'contract.changed', transfer)]);
+  await insert('auditEvents', [entry(1, 'contract.created', {}), ...trail]);
   await db.destroy();
+  return testServer({ env });
+}
 
-  const { admin } = await testServer({ env });
+it('makes 0.1.0’s contracts searchable, names its claims’ holders, and keeps its audit trail in order', async () => {
+  const { admin } = await upgraded([entry(3, 'contract.changed', RENAME)]);
   expect((await admin.get('/admin/contracts?q=pena')).body).toMatchObject([{ contractNumber: 'A1' }]);
   expect((await admin.get('/admin/changes/claims')).body).toMatchObject([
     { lastName: 'Seller' },
@@ -46,4 +51,17 @@ it('makes 0.1.0’s contracts searchable, names its claims’ holders, and keeps
   await admin.post('/admin/contracts/A1/cancel');
   const trail = (await admin.get('/admin/audit?target=A1')).body;
   expect(trail.map((each: any) => each.at.slice(0, 7))).toEqual(['2027-01', '2026-03', '2026-01']);
+});
+
+it('dates 0.1.0’s transfers and cancellations, and takes a confirmed correction for no new holder', async () => {
+  const trail = [
+    entry(2, 'contract.copy_attached', {}),
+    entry(3, 'contract.transferred', {}),
+    entry(4, 'contract.changed', { ...RENAME, linkSuspended: true }),
+    entry(5, 'contract.confirmed', {}),
+    entry(6, 'contract.changed', { status: 'cancelled', was: { status: 'active' } }),
+  ];
+  const { admin, ctx } = await upgraded(trail, { status: 'cancelled', copyLastName: 'de la Peña' });
+  expect((await admin.get('/admin/contracts/A1')).body).toMatchObject({ cancelDate: '2026-06-01', copyWithheld: true });
+  expect(await ctx.db.selectFrom('contracts').select('heldSince').execute()).toEqual([{ heldSince: at(3) }]);
 });

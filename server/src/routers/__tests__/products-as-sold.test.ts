@@ -46,7 +46,11 @@ describe('a tier', () => {
     });
     const run = await adminCommandFor(server);
     const answers = await run('products', 'ask', 'GOLD', 'alternator', 'oil pump', 'do I need receipts', '--json');
-    expect(answers.json()).toMatchObject([{ verdict: 'covered' }, { verdict: 'covered' }, { clause: SILVER.duties[0] }]);
+    expect(answers.json()).toMatchObject([
+      { verdict: 'covered' },
+      { verdict: 'covered' },
+      { clause: SILVER.duties[0] },
+    ]);
 
     const file = (await run('products', 'show', 'GOLD', '--json')).json();
     expect(file).toMatchObject({ excluded: ['Starter'], phones: [] });
@@ -116,9 +120,15 @@ describe('an add-on', () => {
 
     for (const benefits of [undefined, [{ benefit: 'Roadside', amount: 80 }]]) {
       const { claimNumber } = accepted(await fileClaim(owner, id));
-      accepted(await admin.post(`/admin/claims/${claimNumber}/events`, { status: 'approved', approvedAmount: 80, benefits }));
+      accepted(
+        await admin.post(`/admin/claims/${claimNumber}/events`, { status: 'approved', approvedAmount: 80, benefits }),
+      );
     }
     expect((await contract('A')).balances.at(-1)).toMatchObject({ benefit: 'Roadside', used: 1, left: 0 });
+
+    await publishProduct(admin, 'ROAD', { ...ROADSIDE, name: 'Road Rescue' });
+    await admin.post('/admin/products/ROAD/move-contracts', { all: true });
+    expect((await contract('A')).balances.at(-1)).toMatchObject({ benefit: 'Road Rescue', used: 1 });
   });
 
   it('is set by a command or an import, and exported', async () => {
@@ -145,7 +155,12 @@ it('one command moves contracts to the newest revision, as a product or an add-o
 
   for (const args of [[], ['A', '--all'], ['A', 'NONE']]) expect((await move(...args)).exitCode).not.toBe(0);
   expect((await move('--all', '--dry-run')).json()).toEqual({ revision: 2, moved: 3, dryRun: true });
-  for (const [args, moved] of [['a', 1], ['--all', 2], ['--all', 0]] as const) expect((await move(args)).json().moved).toBe(moved);
+  for (const [args, moved] of [
+    ['a', 1],
+    ['--all', 2],
+    ['--all', 0],
+  ] as const)
+    expect((await move(args)).json().moved).toBe(moved);
   expect(await Promise.all(['A', 'B', 'C', 'D'].map(contract))).toMatchObject([
     { productName: 'Silver II', product: { revision: 2 } },
     { productName: 'Own name', product: { revision: 2 } },

@@ -20,7 +20,10 @@ export async function benefitTermsOf(db: Db, contracts: ContractRow[]): Promise<
   return new Map(
     contracts.map((contract) => {
       const { id, startDate, endDate, benefits } = contract;
-      return [id, { startDate, endDate, benefits: JSON.parse(benefits) as string[], ...pickProducts(contract, products) }];
+      return [
+        id,
+        { startDate, endDate, benefits: JSON.parse(benefits) as string[], ...pickProducts(contract, products) },
+      ];
     }),
   );
 }

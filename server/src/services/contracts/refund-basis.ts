@@ -15,7 +15,11 @@ export async function refundBases(
   );
   if (priced.length === 0) return new Map();
   const ids = priced.map(({ id }) => id);
-  const rows = await db.selectFrom('claims').select(['contractId', 'status', 'paidMinor']).where('contractId', 'in', ids).execute();
+  const rows = await db
+    .selectFrom('claims')
+    .select(['contractId', 'status', 'paidMinor'])
+    .where('contractId', 'in', ids)
+    .execute();
   const claimsOf = groupBy(rows, ({ contractId }) => contractId);
   return new Map(
     priced.map(({ id, ...sale }) => {

@@ -33,7 +33,11 @@ type Revision = Pick<ProductRow, 'id' | 'code' | 'revision' | 'name'>;
 const hasRevision = ({ id }: Revision) => sql<boolean>`("productId" = ${id} or "addOns" like ${`%"${id}"%`})`;
 
 async function refuseOtherContracts(db: Db, code: string, numbers: string[]): Promise<void> {
-  const rows = await db.selectFrom('contracts').selectAll().where('numberKey', 'in', numbers.map(contractKey)).execute();
+  const rows = await db
+    .selectFrom('contracts')
+    .selectAll()
+    .where('numberKey', 'in', numbers.map(contractKey))
+    .execute();
   const sold = new Set(rows.flatMap((row) => (row.productCode === code || addOnsOf(row)[code] ? row.numberKey : [])));
   refuseIfAny(
     numbers

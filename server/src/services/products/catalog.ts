@@ -19,7 +19,8 @@ export function listProducts({ db }: Context): Promise<ProductHeading[]> {
   return selectNewest(db).select(columns).orderBy('code').execute();
 }
 
-export const getProduct = async ({ db }: Context, code: string) => toProduct(found(await newestRow(db, code), 'product'));
+export const getProduct = async ({ db }: Context, code: string) =>
+  toProduct(found(await newestRow(db, code), 'product'));
 
 /** The newest terms as they were published: a tier's without its base's. */
 export async function getProductFile({ db }: Context, code: string): Promise<ProductInput> {

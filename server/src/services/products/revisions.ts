@@ -21,7 +21,8 @@ export function selectNewest(db: Db) {
   );
 }
 
-export const newestRow = (db: Db, code: string) => selectNewest(db).selectAll().where('code', '=', code).executeTakeFirst();
+export const newestRow = (db: Db, code: string) =>
+  selectNewest(db).selectAll().where('code', '=', code).executeTakeFirst();
 
 export async function newestProducts(db: Db, codes: string[]): Promise<Map<string, Pick<ProductRow, 'id' | 'name'>>> {
   if (codes.length === 0) return new Map();

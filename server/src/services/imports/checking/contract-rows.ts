@@ -101,8 +101,10 @@ function readTerm(row: ContractRow) {
 }
 
 /** As a co-buyer, "None" would let anyone link the contract. */
-const unlessNone = <Value>(parse: (cell: Cell) => Value) => (cell: Cell) =>
-  /^(?:none|no|unknown|not applicable|0)$/i.test(String(cell)) ? null : parse(cell);
+const unlessNone =
+  <Value>(parse: (cell: Cell) => Value) =>
+  (cell: Cell) =>
+    /^(?:none|no|unknown|not applicable|0)$/i.test(String(cell)) ? null : parse(cell);
 
 function readAmounts(row: ContractRow, isCancelled: boolean) {
   const deductible = row.value('deductible', row.parsers.money);
@@ -124,7 +126,13 @@ function readAmounts(row: ContractRow, isCancelled: boolean) {
 
 /** A bad row never meets the stored contract, so what it contradicts in itself is found here. */
 function addContradictions(row: ContractRow, fields: Partial<ContractChange>): void {
-  const change = { ...fields, contractNumber: '', productCode: undefined, addOnCodes: undefined, cancelDate: undefined };
+  const change = {
+    ...fields,
+    contractNumber: '',
+    productCode: undefined,
+    addOnCodes: undefined,
+    cancelDate: undefined,
+  };
   const plan = planContract(change, {
     stored: undefined,
     products: new Map(),
@@ -140,7 +148,10 @@ function read(row: ContractRow, options: ImportOptions, today: Day): Partial<Con
   const contractNumber = readNumber(row);
   const startOdometerKm = row.value('startOdometerKm', row.parsers.km);
   const benefits = row.value('benefits', (cell) => splitList(readText(cell)));
-  const addOnCodes = row.value('addOnCodes', unlessNone((cell) => splitList(readText(cell).replaceAll(',', ';'))));
+  const addOnCodes = row.value(
+    'addOnCodes',
+    unlessNone((cell) => splitList(readText(cell).replaceAll(',', ';'))),
+  );
   const state = readState(row, today);
   const change = row.checked(changeSchema, {
     contractNumber,
