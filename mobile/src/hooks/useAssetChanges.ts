@@ -2,6 +2,7 @@ import { type QueryClient, useQueryClient } from '@tanstack/react-query';
 import type { Asset, AssetInput } from '@warranty-garage/domain';
 import { useState } from 'react';
 
+import { useAccount } from '@/context/AccountProvider';
 import { type AssetChanges, createAssetOnce, deleteAsset, updateAsset } from '@/services/api/assets';
 
 import { assetsQuery } from './useAssets';
@@ -28,6 +29,7 @@ export function useAddAsset(): (input: AssetInput) => Promise<Asset> {
 export function useAssetChanges() {
   const queryClient = useQueryClient();
   const queue = useQueue();
+  const { queryCache } = useAccount();
   return {
     async change(assetId: string, changes: AssetChanges): Promise<Asset> {
       const changed = await updateAsset(assetId, changes);
@@ -39,6 +41,7 @@ export function useAssetChanges() {
       await deleteAsset(assetId);
       await queue.discardAll(assetId);
       queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey.includes(assetId) });
+      queryCache.forget([assetId]).catch(() => undefined);
       await changeGarage(queryClient, (assets) => assets.filter(({ id }) => id !== assetId));
     },
   };

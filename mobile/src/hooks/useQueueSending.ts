@@ -1,8 +1,9 @@
-import { focusManager, onlineManager, type QueryClient, useQueryClient } from '@tanstack/react-query';
+import { focusManager, onlineManager, type QueryKey } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { useAccount } from '@/context/AccountProvider';
 import { cacheUploads } from '@/services/file-cache/uploads';
+import type { QueryCache } from '@/services/storage/query-cache';
 import type { Acknowledgement } from '@/services/sync/ports';
 
 import { assetsQuery, patchCachedAsset } from './useAssets';
@@ -11,23 +12,21 @@ import { documentsQuery } from './useDocuments';
 import { useFollowContracts } from './useFollowContracts';
 import { useQueue } from './useQueue';
 
-const putFirst =
-  <Item extends { id: string }>(item: Item) =>
-  (list: Item[] | undefined) => [item, ...(list ?? []).filter(({ id }) => id !== item.id)];
+async function putFirst({ client, preload }: QueryCache, queryKey: QueryKey, item: { id: string }): Promise<QueryKey> {
+  await preload(queryKey);
+  client.setQueryData<(typeof item)[]>(queryKey, (list = []) => [item, ...list.filter(({ id }) => id !== item.id)]);
+  return queryKey;
+}
 
-/** Returns the key of the list that it changed. */
-function writeToCache(client: QueryClient, reply: Acknowledgement): readonly unknown[] {
+/** Resolves to the key of the list that it changed. */
+async function writeToCache(cache: QueryCache, reply: Acknowledgement): Promise<QueryKey> {
   switch (reply.kind) {
     case 'claim':
-      client.setQueryData(claimsQuery.queryKey, putFirst(reply.claim));
-      return claimsQuery.queryKey;
-    case 'document': {
-      const { queryKey } = documentsQuery(reply.document.assetId);
-      client.setQueryData(queryKey, putFirst(reply.document));
-      return queryKey;
-    }
+      return putFirst(cache, claimsQuery.queryKey, reply.claim);
+    case 'document':
+      return putFirst(cache, documentsQuery(reply.document.assetId).queryKey, reply.document);
     case 'odometer':
-      patchCachedAsset(client, reply.reading.assetId, () => ({ reading: reply.reading }));
+      patchCachedAsset(cache.client, reply.reading.assetId, () => ({ reading: reply.reading }));
       return assetsQuery.queryKey;
   }
 }
@@ -36,19 +35,21 @@ function writeToCache(client: QueryClient, reply: Acknowledgement): readonly unk
 export function useQueueSending(): void {
   const queue = useQueue();
   const account = useAccount();
-  const client = useQueryClient();
   useFollowContracts();
 
   useEffect(() => {
     const stops = [
       queue.open(async (reply) => {
         await cacheUploads(account, reply);
+        const queryKey = await writeToCache(account.queryCache, reply);
         // The reply may be a replay of an older one, and a fetch that began before it would write over it.
-        void client.invalidateQueries({ queryKey: writeToCache(client, reply) });
+        void account.queryClient.invalidateQueries({ queryKey });
+        // At once, since the item now leaves the queue.
+        void account.queryCache.flush();
       }),
       onlineManager.subscribe(() => void queue.wake()),
       focusManager.subscribe((focused) => void (focused && queue.wake())),
     ];
     return () => stops.forEach((stop) => stop());
-  }, [queue, account, client]);
+  }, [queue, account]);
 }

@@ -6,7 +6,8 @@ import { ApiError, isApiError } from '@/services/api/errors';
 import { queryStorage } from './query-storage';
 import { writeBehind } from './write-behind';
 
-const RETRY_MS = 1000;
+const FIRST_RETRY_MS = 1000;
+const LONGEST_RETRY_MS = 30_000;
 
 const isPersisted = ({ meta }: Query) => meta?.persist !== false;
 
@@ -36,7 +37,8 @@ export function openQueryCache(accountId: string) {
           return persister.persisterFn(canFetch ? fetch : failOffline, context, query);
         },
         retry: (failures, error) => failures < 1 && isApiError(error) && error.isTemporary,
-        retryDelay: () => (onlineManager.isOnline() ? RETRY_MS : 0),
+        retryDelay: (failures) =>
+          onlineManager.isOnline() ? Math.min(FIRST_RETRY_MS * 2 ** failures, LONGEST_RETRY_MS) : 0,
       },
       // Offline, a change fails at once and its form keeps the input. What must wait goes through the queue.
       mutations: { networkMode: 'always', gcTime: 0 },
@@ -49,9 +51,14 @@ export function openQueryCache(accountId: string) {
     if (isManual && isPersisted(event.query)) void persister.persistQuery(event.query);
   });
 
-  /** Reads a saved query ahead of its first use. It is then fetched again as usual. */
+  /**
+   * Reads a saved query ahead of its first use. It is then fetched again as usual.
+   * Call it before adding to a query that no screen may have read, or the addition replaces what was saved.
+   */
   async function preload(queryKey: QueryKey): Promise<void> {
-    client.setQueryData(queryKey, await persister.retrieveQuery(hashKey(queryKey)));
+    if (client.getQueryData(queryKey) !== undefined) return;
+    const saved = await persister.retrieveQuery(hashKey(queryKey));
+    client.setQueryData(queryKey, (loadedMeanwhile: unknown) => loadedMeanwhile ?? saved);
     await client.invalidateQueries({ queryKey, refetchType: 'none' });
   }
 
