@@ -12,17 +12,24 @@ export interface TextFiles {
 export function textFiles(...path: string[]): TextFiles {
   const folder = new Directory(Paths.document, ...path);
   const fileOf = (name: string) => new File(folder, name);
+  function remove(name: string) {
+    if (fileOf(name).exists) fileOf(name).delete();
+  }
   return {
     names: async () => (folder.exists ? folder.list().map(({ name }) => name) : []),
     read: async (name) => (fileOf(name).exists ? fileOf(name).text() : null),
     async write(name, text) {
       folder.create({ intermediates: true, idempotent: true });
-      const partial = fileOf(`${name}.partial`);
-      partial.write(text);
-      await partial.move(fileOf(name), { overwrite: true });
+      const partial = `${name}.partial`;
+      try {
+        fileOf(partial).write(text);
+        await fileOf(partial).move(fileOf(name), { overwrite: true });
+      } catch (error) {
+        // It would hold the last of a full disk's room, which the queue needs.
+        remove(partial);
+        throw error;
+      }
     },
-    async remove(name) {
-      if (fileOf(name).exists) fileOf(name).delete();
-    },
+    remove: async (name) => remove(name),
   };
 }

@@ -26,6 +26,9 @@ export async function migrateLegacyCache(cache: QueryCache, { prefix }: JsonStor
   const text = pieces.map(([, piece]) => piece ?? '').join('');
   if (!text) return;
   for (const { queryKey, state } of parse(text)) {
+    // After a migration that failed, newer replies may have been saved.
+    await cache.preload(queryKey);
+    if (cache.client.getQueryData(queryKey) !== undefined) continue;
     const upgrade = UPGRADES[String(queryKey[0])] ?? ((data) => data);
     cache.client.setQueryData(queryKey, upgrade(state.data as never), { updatedAt: state.dataUpdatedAt });
   }

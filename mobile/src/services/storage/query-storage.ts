@@ -18,42 +18,54 @@ export function queryStorage(accountId: string) {
   const inline = jsonStorage(`queries/${accountId}/`);
   const files = textFiles('queries', accountId);
 
+  async function writeFile(name: string, text: string): Promise<void> {
+    await files.write(name, text);
+    await inline.remove(name);
+  }
+
+  /** In one call, since iOS rewrites all small entries each time. If AsyncStorage is full, they go to files. */
+  async function writeInline(entries: [name: string, text: string][]): Promise<void> {
+    if (entries.length === 0) return;
+    try {
+      await AsyncStorage.multiSet(entries.map(([name, text]) => [inline.prefix + name, text]));
+    } catch {
+      for (const [name, text] of entries) await writeFile(name, text);
+      return;
+    }
+    await Promise.all(entries.map(([name]) => files.remove(name)));
+  }
+
   return {
     async read(key: string): Promise<PersistedQuery | null> {
       const name = nameOf(key);
       return (await inline.read<PersistedQuery>(name)) ?? JSON.parse((await files.read(name)) ?? 'null');
     },
 
-    /** In order, stopping at the first that fails. Small ones are batched, since iOS rewrites them all each time. */
+    /** In order, stopping at the first that fails. */
     async write(queries: [key: string, query: PersistedQuery][]): Promise<void> {
-      const inFiles = new Set(await files.names());
-      const batch: [string, string][] = [];
-      async function writeBatch() {
-        if (batch.length === 0) return;
-        await AsyncStorage.multiSet(batch.map(([name, text]) => [inline.prefix + name, text]));
-        for (const [name] of batch.splice(0)) if (inFiles.has(name)) await files.remove(name);
-      }
-
+      const small: [string, string][] = [];
       for (const [key, query] of queries) {
         const { data, dataUpdatedAt } = query.state;
         const text = JSON.stringify({ ...query, state: { data, dataUpdatedAt } });
         if (text.length <= inlineLimit(query)) {
-          batch.push([nameOf(key), text]);
+          small.push([nameOf(key), text]);
         } else {
-          await writeBatch();
-          await files.write(nameOf(key), text);
-          await inline.remove(nameOf(key));
+          await writeInline(small.splice(0));
+          await writeFile(nameOf(key), text);
         }
       }
-      await writeBatch();
+      await writeInline(small);
     },
 
     /** Removes the queries whose keys contain any of these texts. */
     async remove(parts: string[]): Promise<void> {
       const wanted = parts.map(nameOf);
       const matches = (name: string) => wanted.some((part) => name.includes(part));
-      await inline.clear(matches);
-      await Promise.all((await files.names()).filter(matches).map(files.remove));
+      // Files first: on a full disk, Android's AsyncStorage needs room even to delete.
+      await files
+        .names()
+        .then((names) => Promise.all(names.filter(matches).map(files.remove)))
+        .finally(() => inline.clear(matches));
     },
   };
 }

@@ -46,7 +46,9 @@ export function writeBehind(storage: ReturnType<typeof queryStorage>) {
 
   return {
     async getItem(key: string) {
-      const query = unsaved.get(key) ?? (await storage.read(key));
+      const saved = unsaved.get(key) ?? (await storage.read(key));
+      // A change made during the read is newer.
+      const query = unsaved.get(key) ?? saved;
       if (query && !latestData.has(key)) latestData.set(key, query.state.data);
       return query;
     },

@@ -1,6 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
+import { File } from 'expo-file-system';
 
+import { ApiError } from '@/services/api/errors';
+import { textFiles } from '@/services/device/text-files';
 import { accountStorage, isDiskFull } from '@/services/storage/json-storage';
 import { migrateLegacyCache } from '@/services/storage/legacy-cache';
 import { openQueryCache } from '@/services/storage/query-cache';
@@ -19,6 +22,21 @@ async function readOffline(...queryKey: string[]) {
   close();
   expect(queryFn).not.toHaveBeenCalled();
   return client.getQueryState(queryKey)!;
+}
+
+/** The next write to AsyncStorage fails, and so does the next to a file, partway. */
+function fillDisk() {
+  jest.mocked(AsyncStorage.multiSet).mockRejectedValueOnce(new Error('SQLITE_FULL'));
+  jest.spyOn(File.prototype, 'write').mockImplementationOnce(function (this: File) {
+    this.write('{"bus');
+    throw new Error('ENOSPC');
+  });
+}
+
+async function saveLegacyCache(queryKey: string[], data: unknown) {
+  const text = JSON.stringify([{ queryKey, state: { data, dataUpdatedAt: 1 } }]);
+  await AsyncStorage.setItem('account/u1/cache/1/0', text.slice(0, 20));
+  await AsyncStorage.setItem('account/u1/cache/1/1', text.slice(20));
 }
 
 beforeEach(() => {
@@ -61,10 +79,11 @@ test('an unchanged reply is not written again', async () => {
 
 test('a full disk is reported, and what it refused is saved once there is room', async () => {
   const cache = openQueryCache('u1');
-  jest.mocked(AsyncStorage.multiSet).mockRejectedValueOnce(new Error('SQLITE_FULL'));
+  fillDisk();
   cache.client.setQueryData(['claims'], ['refused']);
   await jest.advanceTimersByTimeAsync(1000);
   expect(isDiskFull.getState()).toBe(true);
+  expect(await textFiles('queries', 'u1').names()).toEqual([]);
 
   cache.client.setQueryData(['assets'], []);
   await jest.advanceTimersByTimeAsync(1000);
@@ -74,15 +93,59 @@ test('a full disk is reported, and what it refused is saved once there is room',
 
 test('0.1.0’s cache is moved over, and stays until that has worked', async () => {
   const storage = accountStorage('u1');
-  const text = JSON.stringify([{ queryKey: ['documents', 'a1'], state: { data: ['old'], dataUpdatedAt: 1 } }]);
-  await AsyncStorage.setItem('account/u1/cache/1/0', text.slice(0, 20));
-  await AsyncStorage.setItem('account/u1/cache/1/1', text.slice(20));
+  await saveLegacyCache(['documents', 'a1'], ['old']);
 
-  jest.mocked(AsyncStorage.multiSet).mockRejectedValueOnce(new Error('SQLITE_FULL'));
+  fillDisk();
   await migrateLegacyCache(openQueryCache('u1'), storage);
   expect(await storage.keys()).toHaveLength(2);
 
   await migrateLegacyCache(openQueryCache('u1'), storage);
   expect(await storage.keys()).toEqual([]);
   expect((await readOffline('documents', 'a1')).data).toEqual(['old']);
+});
+
+test('a repeated migration keeps what was saved since the first', async () => {
+  await saveLegacyCache(['assets'], ['old']);
+  fillDisk();
+  const cache = openQueryCache('u1');
+  await migrateLegacyCache(cache, accountStorage('u1'));
+  cache.client.setQueryData(['assets'], ['new']);
+  await cache.flush();
+
+  await migrateLegacyCache(openQueryCache('u1'), accountStorage('u1'));
+  expect(await accountStorage('u1').keys()).toEqual([]);
+  expect((await readOffline('assets')).data).toEqual(['new']);
+});
+
+test('what a full AsyncStorage refuses goes to a file', async () => {
+  const cache = openQueryCache('u1');
+  cache.client.setQueryData(['assets'], ['old']);
+  await cache.flush();
+
+  jest.mocked(AsyncStorage.multiSet).mockRejectedValueOnce(new Error('QuotaExceededError'));
+  cache.client.setQueryData(['assets'], ['new']);
+  expect(await cache.flush()).toBe(true);
+  expect((await readOffline('assets')).data).toEqual(['new']);
+});
+
+test('a change made while a query is being read back is not overwritten', async () => {
+  const before = openQueryCache('u1');
+  before.client.setQueryData(['claims'], ['old']);
+  await before.flush();
+
+  onlineManager.setOnline(false);
+  const { client } = openQueryCache('u1');
+  void client.prefetchQuery({ queryKey: ['claims'], queryFn: jest.fn() });
+  client.setQueryData(['claims'], ['new']);
+  await jest.advanceTimersByTimeAsync(1000);
+  expect(client.getQueryData(['claims'])).toEqual(['new']);
+});
+
+test('retries back off, so that ten of them last three minutes', async () => {
+  const queryFn = jest.fn().mockRejectedValue(new ApiError(503));
+  void openQueryCache('u1').client.prefetchQuery({ queryKey: ['copy-text'], queryFn, retry: 10 });
+  await jest.advanceTimersByTimeAsync(170_000);
+  expect(queryFn).toHaveBeenCalledTimes(10);
+  await jest.advanceTimersByTimeAsync(20_000);
+  expect(queryFn).toHaveBeenCalledTimes(11);
 });
