@@ -12,7 +12,7 @@ export interface InServiceFacts {
 const YEARS_EARLY = 1;
 const YEARS_LATE = 2;
 
-/** Why an in-service date is probably wrong. Such a date is questioned, never refused. */
+/** Why an in-service date is probably wrong. It is a warning, never an error. */
 export function inServiceWarning({ year, inServiceDate, purchaseDate }: InServiceFacts): InServiceWarning | null {
   if (!inServiceDate) return null;
   const yearsAfter = year ? Number(inServiceDate.slice(0, 4)) - year : 0;

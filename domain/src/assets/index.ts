@@ -1,5 +1,5 @@
 export * from './concerns';
-export * from './finding';
+export * from './search';
 export * from './names';
 export type * from './schemas';
 export * from './traits';

@@ -4,7 +4,7 @@ import type { Asset } from './schemas';
 
 type Named = Pick<Asset, 'id' | 'nickname' | 'year' | 'make' | 'model' | 'vin' | 'hullNumber'>;
 
-/** A blank nickname is stored as the model, and follows it. This is null for such a one. */
+/** Null if the nickname was left blank, in which case the model is stored in its place. */
 export const typedNickname = ({ nickname, model }: Pick<Asset, 'nickname' | 'model'>): string | null =>
   nickname === model ? null : nickname;
 
@@ -32,7 +32,7 @@ export interface TwinSuffixes {
   description: Map<string, string>;
 }
 
-/** What tells like assets apart: the year, else the end of the VIN, else a number in the order they are given. */
+/** Suffixes for assets with the same name: the year, else the end of the VIN, else a number in the given order. */
 export function twinSuffixes(assets: Named[]): TwinSuffixes {
   const suffixes: TwinSuffixes = { name: new Map(), description: new Map() };
 

@@ -17,7 +17,7 @@ export const assetInputSchema = z.object({
   type: z.enum(ASSET_TYPES, 'Choose a type.'),
   vin: optional(vinSchema),
   hullNumber: optional(hullNumberSchema),
-  /** Left blank, the model stands in. */
+  /** Defaults to the model. */
   nickname: optional(requiredText(60)),
   year: z.number(YEAR_MESSAGE).int(YEAR_MESSAGE).min(1885, YEAR_MESSAGE),
   make: requiredText(60, 'Enter the make.'),

@@ -13,7 +13,7 @@ export const DAY_MS = 24 * HOUR_MS;
 /** The Line Islands, at UTC+14, are the first to begin each day. */
 const EARLIEST_ZONE_OFFSET_MS = 14 * HOUR_MS;
 
-/** The day that a wall calendar on this device shows at an instant. */
+/** An instant's calendar day in this device's time zone. */
 export const localDay = (instant: Date): Day => formatISO(instant, { representation: 'date' });
 
 /** The start of a day on this device, for date pickers and `Intl`. */

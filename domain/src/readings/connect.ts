@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-/** Why a trip to the consent page ended without a link. It comes back to the app as `?error=`. */
+/** Why a connect attempt failed. It comes back to the app as `?error=`. */
 export const CONNECT_ERRORS = [
   'declined',
   'cancelled',

@@ -18,7 +18,7 @@ export const isLowLevel = (percent: number | null): boolean => percent !== null 
 export const levelOf = (reading: Reading, energy: Energy): number | null =>
   energy === 'fuel' ? reading.fuelPct : reading.batteryPct;
 
-/** The gauges worth drawing: what the car reports, was asked not to, or is known to run on. Never none. */
+/** The gauges to draw, at least one: those reported, those not shared, and those that the fuel type implies. */
 export function gaugesFor(reading: Reading, fuel: Fuel | null): Energy[] {
   const expected = fuel === null ? [] : RUNS_ON[fuel];
   const shown = RUNS_ON.phev.filter((energy) => {

@@ -21,8 +21,8 @@ export interface LinkStanding {
   statusAt: string;
 }
 
-/** These pass by themselves. The others last until the owner acts. */
-const isPassing = (trouble: Trouble | null) => trouble === 'asleep' || trouble === 'provider';
+/** These are transient. The others last until the owner acts. */
+const isTransient = (trouble: Trouble | null) => trouble === 'asleep' || trouble === 'provider';
 
 export const emptyTelemetry = (condition: Condition | undefined, sentAt: string): Telemetry => ({
   report: { sentAt, values: {}, missing: {} },
@@ -50,6 +50,6 @@ export function linkAfter(link: LinkStanding, vin: string, telemetry: Telemetry)
   if (!condition) return hasRecovered(link, telemetry) ? { status: 'active', trouble: null, statusAt } : unchanged;
   if (status === 'revoked') return unchanged;
   if (condition === 'revoked') return { status: 'revoked', trouble: null, statusAt };
-  if (!isPassing(condition)) return { status: 'error', trouble: condition, statusAt };
+  if (!isTransient(condition)) return { status: 'error', trouble: condition, statusAt };
   return status === 'active' ? { status, trouble: condition, statusAt } : unchanged;
 }

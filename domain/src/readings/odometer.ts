@@ -7,7 +7,7 @@ export interface Timed<Value> {
   at: string;
 }
 
-/** What the car itself has said. Typed values stay out of it, so a typo never makes the car look wrong. */
+/** The odometer that the car reported. Typed values are kept apart, so a typo never invalidates a report. */
 export interface CarOdometer {
   accepted?: Timed<number>;
   /** The first of a run of doubtful reports. */

@@ -2,9 +2,9 @@ import { type Day, daysBetween } from '../common';
 import type { OdometerPoint } from './schemas';
 
 const RECENT_DAYS = 180;
-/** Shorter stretches say more about one trip than about a habit. */
+/** A shorter span reflects one trip rather than the usual pace. */
 const SHORTEST_STRETCH_DAYS = 28;
-/** Only a mistyped odometer keeps this up for weeks. */
+/** A higher sustained pace can only come from a mistyped odometer. */
 export const IMPLAUSIBLE_KM_PER_DAY = 1000;
 
 const isPlausible = (kmPerDay: number) => kmPerDay >= 0 && kmPerDay < IMPLAUSIBLE_KM_PER_DAY;

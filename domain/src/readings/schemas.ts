@@ -13,7 +13,7 @@ const TROUBLES = ['asleep', 'provider', 'maker_account', 'remote_access_off', 'u
 const measure = z.number().nullable();
 const bySignal = <Value extends z.ZodType>(value: Value) => z.partialRecord(z.enum(SIGNALS), value);
 
-/** Every asset in the Garage carries one, so the optional fields are left out when they have nothing to say. */
+/** Every asset in the Garage carries one, so empty optional fields are omitted. */
 export const readingSchema = z.object({
   assetId: z.string(),
   status: z.enum(CONNECTION_STATUSES).nullable().describe('The car link’s status; null when the asset has no link.'),

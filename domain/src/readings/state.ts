@@ -10,7 +10,7 @@ type Gauge = 'fuel' | 'battery' | TirePosition;
 type CarValues = Partial<Record<Gauge, Timed<number>> & { charging: Timed<ReportedCharging> }>;
 type Missing = Partial<Record<Signal, MissingReason>>;
 
-/** One message from a provider, in km, percent and kPa, before anything in it is believed. */
+/** One message from a provider, in km, percent and kPa, before its plausibility is checked. */
 export interface CarReport {
   /** When the provider sent it. Each value has the time that the car reported it. */
   sentAt: string;
@@ -21,12 +21,12 @@ export interface CarReport {
 
 /** Everything known of one asset's readings. It is stored as JSON. */
 export interface ReadingState {
-  /** The one that counts. */
+  /** The current odometer, typed or reported. */
   odometer?: Timed<number> & { source: OdometerSource };
   kmPerDay?: number;
   carOdometer?: CarOdometer;
   values?: CarValues;
-  /** Dated by `sentAt`, since a value can be older than the news that it is available again. */
+  /** Dated by `sentAt`, since a value can be older than the message that makes it available again. */
   missing?: Partial<Record<Signal, Timed<MissingReason | null>>>;
 }
 
@@ -45,7 +45,7 @@ const keepValues = <Values extends Partial<Record<keyof Values, Timed<unknown>>>
 const later = <Entry extends { at: string }>(known: Entry | undefined, next: Entry): Entry =>
   known && known.at > next.at ? known : next;
 
-/** Makers send zero for "no data". Four flat tires give that away, as does a zero odometer with no tire above zero. */
+/** Makers send zero for "no data". The signs are four zero tires, or a zero odometer with no tire above zero. */
 function withoutPlaceholders({ odometer, values }: CarReport): CarValues {
   const tires = TIRE_POSITIONS.map((position) => values[position]?.value);
   const zeroIsNoData = tires.every((kPa) => kPa === 0) || (odometer?.value === 0 && !tires.some(Boolean));

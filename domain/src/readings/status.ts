@@ -42,7 +42,7 @@ export const newest = (times: (string | null | undefined)[]): string | null =>
   times.reduce<string | null>((latest, at) => (at && (latest === null || at > latest) ? at : latest), null);
 
 /** A typed odometer says nothing of whether the car is reporting. */
-export const lastHeardFromCar = (reading: Reading): string | null =>
+export const lastReportedAt = (reading: Reading): string | null =>
   newest(
     SIGNALS.filter((signal) => signal !== 'odometer' || reading.odometerSource !== 'typed').map((signal) =>
       timeOf(reading, signal),

@@ -11,7 +11,7 @@ import type { Coverage } from './schemas';
 interface SpanEnd {
   /** The first day without this cover. */
   end: Day;
-  /** `forecast` is a distance limit that the pace will reach; `early` is the administrator's doing. */
+  /** `forecast` is a distance limit that the pace will reach; `early` means that the administrator ended it. */
   endsBy: LimitKind | 'forecast' | 'early';
 }
 

@@ -6,7 +6,7 @@ import { gaugesFor } from '../gauges';
 import { type Telemetry, linkAfter, type LinkStanding, emptyTelemetry } from '../link';
 import { readingSchema } from '../schemas';
 import { type CarReport, type ReadingState, applyReport, toReading, withoutFutureValues } from '../state';
-import { emptyReading, isLowTire, isStale, lastHeardFromCar, timeOf, withTypedOdometer } from '../status';
+import { emptyReading, isLowTire, isStale, lastReportedAt, timeOf, withTypedOdometer } from '../status';
 
 const at = (minute: number) => new Date(Date.parse('2027-01-06T00:00:00Z') + minute * MINUTE_MS).toISOString();
 
@@ -87,7 +87,7 @@ describe('a reading', () => {
 
   test('typing the odometer does not make a parked car look fresh', () => {
     const state = typing(after(report(0, { fuel: 32 })), { value: 100, at: at(60) });
-    expect(lastHeardFromCar(shown(state))).toBe(at(0));
+    expect(lastReportedAt(shown(state))).toBe(at(0));
   });
 
   const reports = fc

@@ -4,7 +4,7 @@ import {
   gaugesFor,
   isLowLevel,
   isStale,
-  lastHeardFromCar,
+  lastReportedAt,
   levelOf,
   type Reading,
   timeOf,
@@ -43,7 +43,7 @@ function ChargingState({ reading }: { reading: Reading }) {
   const label = charging === null ? t.readings.notCharging : t.readings.charging[charging];
   if (charging !== 'charging') return <Chip label={label} />;
   // The car has reported since, without saying that it is still charging.
-  const lags = isStale(at, new Date(lastHeardFromCar(reading) ?? at));
+  const lags = isStale(at, new Date(lastReportedAt(reading) ?? at));
   if (lags) return <Chip label={t.readings.chargingAsOf(label, format.age(at, now))} />;
   return <Chip label={label} tone="good" icon="charging" />;
 }

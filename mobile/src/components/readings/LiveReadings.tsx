@@ -1,4 +1,4 @@
-import { type Fuel, isStale, lastHeardFromCar, type Reading } from '@warranty-garage/domain';
+import { type Fuel, isStale, lastReportedAt, type Reading } from '@warranty-garage/domain';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
@@ -28,7 +28,7 @@ interface Props {
 function useFreshness({ reading, live }: Props): { stale: boolean; why?: string } {
   const now = useNow();
   const online = useOnline();
-  const heardAt = lastHeardFromCar(reading);
+  const heardAt = lastReportedAt(reading);
   if (!online) return { stale: true, why: words.offline };
   if (reading.status !== 'active') return { stale: true };
   if (live.failed || reading.trouble === 'provider') return { stale: true, why: words.unreachable };
@@ -51,7 +51,7 @@ function Heading(props: Props) {
   const format = useFormat();
   const simulated = useDeployment()?.sandbox;
   const { stale, why } = useFreshness(props);
-  const heardAt = lastHeardFromCar(props.reading);
+  const heardAt = lastReportedAt(props.reading);
   const when = heardAt === null ? words.nothingYet : words.updated(format.age(heardAt, now));
   return (
     <Row>

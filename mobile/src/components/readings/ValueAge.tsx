@@ -1,4 +1,4 @@
-import { isStale, lastHeardFromCar, type Reading, type Signal, timeOf } from '@warranty-garage/domain';
+import { isStale, lastReportedAt, type Reading, type Signal, timeOf } from '@warranty-garage/domain';
 
 import { Text } from '@/components/ui/Text';
 import { useNow } from '@/hooks/useClock';
@@ -15,7 +15,7 @@ export function ValueAge({ reading, signal }: { reading: Reading; signal: Signal
   const at = timeOf(reading, signal);
   if (at === null) return <Text variant="caption">{missingLabel(reading, signal)}</Text>;
   const age = format.age(at, now);
-  const heardAt = lastHeardFromCar(reading) ?? at;
+  const heardAt = lastReportedAt(reading) ?? at;
   if (age === format.age(heardAt, now)) return null;
   const lags = isStale(at, now) && !isStale(heardAt, now);
   return (

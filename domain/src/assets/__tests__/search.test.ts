@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { recentFirst, searchAssets } from '../finding';
+import { recentFirst, searchAssets } from '../search';
 import { twinSuffixes } from '../names';
 
 const truck = {
