@@ -82,7 +82,7 @@ export async function buildApp(ctx: Context, modules: Module[]) {
 
   const routes: RouteEntry[] = [];
   for (const { audience, prefix, checks } of mounts) {
-    for (const router of modules.flatMap((subject) => subject[audience] ?? [])) {
+    for (const router of modules.flatMap((module) => module[audience] ?? [])) {
       await app.register(
         async (scope) => {
           for (const check of checks) scope.addHook('onRequest', check);

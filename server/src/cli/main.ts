@@ -11,7 +11,7 @@ const program = new Command('warranty-garage')
   .version(version)
   .showHelpAfterError()
   .hook('preSubcommand', (_program, command) => {
-    // Owners' papers and password hashes stay private, even in a folder that others may read.
+    // Keeps documents and password hashes private, even in a folder that others may read.
     if (command.name() !== 'admin') process.umask(0o077);
   });
 

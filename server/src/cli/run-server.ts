@@ -19,7 +19,7 @@ export interface Extras {
   prepare: (ctx: Context) => Promise<string[]>;
 }
 
-/** Finishes the requests and jobs in hand. Nothing acknowledged depends on it. */
+/** Graceful shutdown: finishes the running requests and jobs. No acknowledged write depends on it. */
 function stopOnSignal({ ctx, close }: Server): void {
   let stopping = false;
   const stop = () => {

@@ -12,7 +12,7 @@ import type { Settings } from './settings';
 
 export const SQLITE_FILE = 'warranty-garage.db';
 
-/** The cache is 4 MB of our own; the system's holds the rest of the file. */
+/** A 4 MB page cache. The operating system caches the rest of the file. */
 const PRAGMAS = ['journal_mode = WAL', 'synchronous = FULL', 'foreign_keys = ON', 'cache_size = -4000'];
 const CACHED_STATEMENTS = 300;
 const LOCK_POLL_MS = 100;

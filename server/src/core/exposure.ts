@@ -14,7 +14,7 @@ function isOnLocalNetwork(url: string): boolean {
 
 const listensOnLoopback = ({ host }: Settings) => ['127.0.0.1', 'localhost', '::1'].includes(host);
 
-/** Passwords and tokens cross the wire. Only a sandbox may send them in the clear, and only on a local network. */
+/** Requests carry passwords and tokens, so only a sandbox on a local network may use plain HTTP. */
 export function refusePlainHttpInPublic(settings: Settings): void {
   const { mode, publicUrl, host } = settings;
   if (publicUrl.startsWith('https:')) return;

@@ -2,7 +2,7 @@ import { destination, type Logger, pino, stdSerializers } from 'pino';
 
 import type { Settings } from './settings';
 
-/** Libraries hang requests, rows and addresses on their errors, so only these fields are logged. */
+/** Libraries attach requests, rows and URLs to their errors, so only these fields are logged. */
 function describeError(error: Error) {
   const { type, message, code, stack } = stdSerializers.err(error) as ReturnType<typeof stdSerializers.err> & {
     code?: string;

@@ -16,7 +16,7 @@ export async function schemaVersion(db: Db): Promise<string | undefined> {
   return applied.at(-1);
 }
 
-/** All or nothing, in one transaction. On PostgreSQL, servers that start together take turns. */
+/** In one transaction. On PostgreSQL, a lock serializes servers that start together. */
 export async function migrate(db: Db, upTo?: string): Promise<void> {
   await schemaVersion(db);
   const migrator = new Migrator({ db, provider: { getMigrations: () => Promise.resolve(migrations) } });

@@ -9,7 +9,7 @@ const SESSION_TIMEOUTS = "set statement_timeout = '15s'; set idle_in_transaction
 
 const READ_ONLY = '25006';
 
-/** After a failover, a connection may lead nowhere, or to a server that is now a replica. */
+/** After a failover, a connection may be dead, or lead to a server that is now a replica. */
 const isStale = ({ code, message }: Error & { code?: string }) =>
   message === 'Query read timeout' || code === READ_ONLY;
 

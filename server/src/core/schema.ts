@@ -44,7 +44,7 @@ export async function describeSchema(create: (db: Db) => Promise<unknown>): Prom
 
 let latestSchema: Promise<TableSchema[]> | undefined;
 
-/** Its rows describe a file without keeping it. */
+/** Its rows name a file but don't count as references to it. */
 const DERIVED_FROM_FILES = 'pdfTexts';
 
 /** The files named in a `storageId` or `…StorageId` column: all of them, or those among `candidates`. */

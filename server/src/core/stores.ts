@@ -11,7 +11,7 @@ import { type DatabaseOptions, openDatabase } from './database';
 import type { Settings } from './settings';
 import { incomingFolder } from './upload';
 
-/** All that a deployment keeps, and all that its servers share. */
+/** A deployment's persistent state, which all its servers share. */
 export interface Stores {
   db: Db;
   files: FileStore;

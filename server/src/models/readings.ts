@@ -11,7 +11,7 @@ export interface ConnectionRow extends LinkStanding {
   /** The asset's VIN, which can't change while it is linked. */
   vin: string;
   linkedAt: string;
-  /** When the provider last told us of this car, or we last asked. */
+  /** The time of the last webhook or direct read for this car. */
   checkedAt: string;
   /** Set by the provider's `Retry-After` for this car, and to space out direct reads. */
   readAfter: string;
@@ -19,7 +19,7 @@ export interface ConnectionRow extends LinkStanding {
   wanted: 0 | 1;
 }
 
-/** One trip to the provider's consent page. */
+/** One OAuth attempt at the provider's consent page. */
 export interface ConnectAttemptRow {
   stateHash: string;
   assetId: string;
@@ -53,6 +53,6 @@ export interface ReadingTables {
   readings: { assetId: string; connectionId: string | null; json: string; state: string };
   odometerPoints: OdometerPointRow;
   webhookEvents: { id: string; receivedAt: string };
-  /** The provider's allowance, as the time in epoch milliseconds at which it will be whole again. One row. */
+  /** The provider's rate limit as a token bucket: the epoch milliseconds at which it is full again. One row. */
   providerRation: { id: string; fullAt: number };
 }

@@ -3,11 +3,11 @@ import { deploymentRoutes, healthRoutes } from '../routers/status';
 import { webApp } from '../routers/web-app';
 import { removeFiles } from '../services/stored-files';
 import { removeOrphanFiles } from '../services/orphan-files';
-import { forgetOldTries } from '../services/throttle';
+import { deleteExpiredThrottles } from '../services/throttle';
 
 export const platform: Module = {
   open: [healthRoutes, deploymentRoutes],
   pages: [healthRoutes, webApp],
   jobs: [removeFiles],
-  sweeps: [forgetOldTries, removeOrphanFiles],
+  sweeps: [deleteExpiredThrottles, removeOrphanFiles],
 };

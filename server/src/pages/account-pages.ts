@@ -6,7 +6,7 @@ import { type Field, field, notice } from './fields';
 import { type Html, html } from './html';
 import type { Page } from './layout';
 
-/** A form that came back refused. It is drawn again with what was typed, passwords aside. */
+/** A form that failed validation. It is rendered again with what was typed, except passwords. */
 export interface Refusal {
   typed: Record<string, unknown>;
   problem: Problem;

@@ -43,7 +43,7 @@ function lastEvent(error: Error, { log }: FastifyRequest, signal: AbortSignal): 
 
 type Run = (signal?: AbortSignal) => Promise<ImportReport>;
 
-/** A client that watches can also stop the import, by hanging up. */
+/** A client that streams the progress cancels the import by disconnecting. */
 async function sendProgress(reply: FastifyReply, gauge: ImportRequest['gauge'], run: Run): Promise<FastifyReply> {
   const lines = new PassThrough();
   const send = (event: ImportEvent) => lines.write(`${JSON.stringify(event)}\n`);

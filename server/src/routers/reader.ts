@@ -5,7 +5,7 @@ import type { Router } from '../core/module';
 import { sendPage } from '../pages/layout';
 import { readerPage } from '../pages/reader';
 
-/** The worker takes its policy from its own reply, and compiles the image decoders. */
+/** A web worker takes its Content-Security-Policy from its own reply. This one compiles the image decoders. */
 const WORKER_POLICY = "default-src 'self'; script-src 'self' 'wasm-unsafe-eval'";
 
 export const readerRoutes: Router = async (api) => {

@@ -9,7 +9,7 @@ import type { FastifyReply } from 'fastify';
 import * as z from 'zod';
 
 import type { Router } from '../core/module';
-import { odometerEntries, odometerHistory, removeOdometerEntry, typeOdometer } from '../services/readings/odometer';
+import { odometerEntries, odometerHistory, removeOdometerEntry, saveTypedOdometer } from '../services/readings/odometer';
 import { readingJson, refreshedReadingJson } from '../services/readings/reading';
 import { idParams } from './params';
 
@@ -35,7 +35,7 @@ export const readingRoutes: Router = (api, ctx) => {
   api.post(
     '/assets/:id/odometer',
     { schema: { ...ofAsset, summary: 'Type the odometer, or correct it', body: typedOdometerSchema } },
-    ({ ownerId, params, body }) => typeOdometer(ctx, ownerId, params.id, body),
+    ({ ownerId, params, body }) => saveTypedOdometer(ctx, ownerId, params.id, body),
   );
 
   api.get(

@@ -6,7 +6,7 @@ import staticFiles from '@fastify/static';
 
 import type { Router } from '../core/module';
 
-/** The export names these by their content. */
+/** The export puts a content hash in these files' names. */
 const FINGERPRINTED = /[.-][0-9a-f]{32}(@\dx)?\./;
 /** A missing file or API route is a 404. Any other path is a screen of the app. */
 const NOT_A_SCREEN = /^(api|assets|_expo)(\/|$)|\.\w+$/;

@@ -16,7 +16,7 @@ export async function setDeploymentValue(db: Db, name: DeploymentKey, value: str
     .execute();
 }
 
-/** Keeps sample contracts out of real data, and real owners out of a sandbox. The first server to start settles it. */
+/** Keeps sandbox and production data apart. The first server to start records the mode. */
 export async function refuseOtherModesData({ db, settings }: Context): Promise<void> {
   await db
     .insertInto('deployment')

@@ -7,7 +7,7 @@ import { diskPath } from '../providers/files/disk-store';
 import { type FileStore, MissingFile } from '../providers/files/file-store';
 import { getDeploymentValue, setDeploymentValue } from './deployment';
 
-/** Starts the id of the empty file that marks a store as one database's. */
+/** The id prefix of the empty marker file that ties a store to one database. */
 export const MARKER_PREFIX = 'marker-';
 
 const SAMPLED_FILES = 10;

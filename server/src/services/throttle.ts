@@ -53,7 +53,7 @@ function tooManyTries(waitMs: number): Problem {
 }
 
 /** Counts one try against every limit, or throws a 429 and counts none. Call it outside a transaction. */
-export async function spendTry(ctx: Context, limits: Limit[]): Promise<void> {
+export async function countAttempt(ctx: Context, limits: Limit[]): Promise<void> {
   for (const [index, limit] of limits.entries()) {
     const { tries, resetAt } = await count(ctx, limit);
     if (tries <= limit.max) continue;
@@ -68,13 +68,13 @@ export async function throttleMisses<Result>(
   limits: Limit[],
   guess: () => Promise<Result>,
 ): Promise<Result> {
-  await spendTry(ctx, limits);
+  await countAttempt(ctx, limits);
   const result = await guess();
   if (result) await refund(ctx, limits);
   return result;
 }
 
-export const forgetOldTries: Sweep = {
+export const deleteExpiredThrottles: Sweep = {
   name: 'forget_old_tries',
   everyMs: HOUR_MS,
   async run({ db, now }) {

@@ -3,7 +3,7 @@ import { claimRows } from '../services/imports/checking/claim-rows';
 import { contractRows } from '../services/imports/checking/contract-rows';
 import { TableError } from '../services/tables/source';
 
-/** An error loses its class on the way out of a thread, so an unreadable file is a result. */
+/** Structured cloning drops an error's class, so an unreadable file is returned as a result. */
 export type CheckResult = CheckedFile | { unreadable: string; tooLarge: boolean };
 
 export default async function check(request: CheckRequest): Promise<CheckResult> {

@@ -23,7 +23,7 @@ export type Failure =
   | 'refused'
   | 'throttled'
   | 'car_throttled'
-  /** Wrong keys, or the plan's limits: only the operator can mend it. */
+  /** Wrong credentials, or the plan's limits: only the operator can fix it. */
   | 'operator';
 
 export class ProviderError extends Error {
@@ -49,10 +49,10 @@ export interface ConsentRequest {
   redirectUri: string;
 }
 
-/** What the browser brings back. Anyone can edit it, so it proves nothing until the provider confirms it. */
+/** The OAuth callback's parameters. They are untrusted until the provider confirms them. */
 export type ConsentResult = { state: string } & ({ providerUserId: string } | { error: ConnectError });
 
-/** The calls that count against the provider's allowance. Each throws `ProviderError`. */
+/** The calls that count against the provider's rate limit. Each throws `ProviderError`. */
 export interface ProviderCalls {
   grants(filter: { providerUserId: string; externalId?: string; providerVehicleId?: string }): Promise<Grant[]>;
   read(car: CarAddress): Promise<Telemetry>;
@@ -67,6 +67,6 @@ export interface CarProvider {
   consentUrl(request: ConsentRequest): string;
   readCallback(query: unknown): ConsentResult;
   readWebhook(rawBody: Buffer, headers: Record<string, string | string[] | undefined>): Delivery;
-  /** `pay` is awaited before every request, and stops it by throwing. */
-  calls(pay: () => Promise<void>): ProviderCalls;
+  /** `acquireToken` is awaited before every request, and stops it by throwing. */
+  calls(acquireToken: () => Promise<void>): ProviderCalls;
 }

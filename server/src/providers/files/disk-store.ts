@@ -4,7 +4,7 @@ import path from 'node:path';
 
 import { type FileStore, MissingFile } from './file-store';
 
-/** Ends the name of a file that is still being written, at the top of the store. */
+/** The suffix of a file that is still being written, in the store's root folder. */
 export const PARTIAL = '.partial';
 
 export const diskPath = (root: string, storageId: string) => path.join(root, storageId.slice(0, 2), storageId);

@@ -1,6 +1,6 @@
 import type { Readable } from 'node:stream';
 
-/** Both ends count, as in an HTTP range. */
+/** Inclusive, as in an HTTP range. */
 export interface ByteRange {
   start: number;
   end: number;

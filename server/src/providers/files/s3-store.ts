@@ -21,7 +21,7 @@ import { type FileStore, MissingFile } from './file-store';
 
 const CONNECT_TIMEOUT_MS = 3000;
 const REPLY_TIMEOUT_MS = 8000;
-/** An upload is given time to go at this speed. */
+/** An upload's timeout assumes this speed. */
 const SLOWEST_BYTES_PER_MS = 500;
 /** A download holds its socket for as long as the phone takes. */
 const MAX_SOCKETS = 1000;
@@ -51,7 +51,7 @@ function connect({ endpoint, region, credentials }: NonNullable<Settings['s3']>)
   });
 }
 
-/** A refusal means a wrong setting. A store that is only away must not keep the server from starting. */
+/** A refusal means a wrong setting. A store that is only unreachable must not keep the server from starting. */
 async function checkBucket(client: S3Client, Bucket: string): Promise<void> {
   await client.send(new HeadBucketCommand({ Bucket })).catch((error: unknown) => {
     const status = error instanceof S3ServiceException ? error.$metadata.httpStatusCode : undefined;
@@ -62,7 +62,7 @@ async function checkBucket(client: S3Client, Bucket: string): Promise<void> {
   });
 }
 
-/** Any S3-compatible store. It wants each file's length first, so a stream rests in `spoolFolder` on its way. */
+/** Any S3-compatible store. It needs each file's length first, so a stream is buffered in `spoolFolder`. */
 export async function s3Store(settings: NonNullable<Settings['s3']>, spoolFolder: string): Promise<FileStore> {
   await mkdir(spoolFolder, { recursive: true });
   const client = connect(settings);

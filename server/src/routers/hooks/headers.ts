@@ -16,7 +16,7 @@ function securityHeaders({ publicUrl }: Settings) {
       directives: { defaultSrc: ["'self'"], scriptSrc: ["'none'"], frameAncestors: ["'self'"] },
     },
     strictTransportSecurity: publicUrl.startsWith('https:') && { includeSubDomains: false },
-    // For browsers that are long gone.
+    // Only obsolete browsers read these.
     xDownloadOptions: false,
     xPermittedCrossDomainPolicies: false,
     xXssProtection: false,

@@ -1,6 +1,6 @@
 import type { onResponseHookHandler } from 'fastify';
 
-/** Names the route's pattern, never the address itself: paths and queries carry VINs, codes and signed links. */
+/** Logs the route's pattern, never the URL: paths and queries carry VINs, codes and signed links. */
 export const logRequest: onResponseHookHandler = (request, reply, done) => {
   request.log.info(
     {

@@ -19,7 +19,7 @@ export const newPasswordSchema = passwordSchema.min(
   `Use at least ${MIN_PASSWORD_LENGTH} characters.`,
 );
 
-/** Keyboards differ in how they encode the same accented letter. */
+/** Unicode normalization, since keyboards differ in how they encode the same accented letter. */
 const canonical = (password: string) => password.normalize('NFKC');
 
 /** The library's defaults are Argon2id at OWASP's recommended cost. */

@@ -4,7 +4,7 @@ import type { Db } from '../../models/tables';
 import { removeAssets } from '../asset-lifecycle/removal';
 import { ownedAssets, ownedBy } from '../ownership';
 
-/** Files and car links go afterwards, through the outbox, which retries until the store and the provider agree. */
+/** Files and car connections are removed afterwards through the outbox, which retries until that succeeds. */
 export async function deleteAccount(
   ctx: Context,
   userId: string,

@@ -8,7 +8,7 @@ import { hashToken, newToken } from '../../core/tokens';
 import type { Db } from '../../models/tables';
 import { sendMail } from '../../providers/mail/smtp';
 import { recordAudit } from '../admin/audit';
-import { spendTry } from '../throttle';
+import { countAttempt } from '../throttle';
 import { emailSchema, hashPassword, newPasswordSchema, passwordMatches } from './credentials';
 import { revokeCredentials } from './sessions';
 import { findByEmail } from './users';
@@ -44,10 +44,10 @@ export const mailResetLink: Job<{ email: string; giveUpAt: string }> = {
   },
 };
 
-/** Does the same work for any email, and leaves the look-up to the job, so the reply tells nothing. */
+/** Leaves the look-up to the job, so that neither the reply nor its timing tells which emails have accounts. */
 export async function requestResetMail(ctx: Context, form: unknown, address: string): Promise<void> {
   const { email } = emailFormSchema.parse(form);
-  await spendTry(ctx, [
+  await countAttempt(ctx, [
     { key: `reset:address:${address}`, max: 30, windowMs: HOUR_MS },
     { key: `reset:email:${email}`, max: 5, windowMs: HOUR_MS },
   ]);
@@ -104,6 +104,6 @@ export async function resetPassword(ctx: Context, token: string, form: unknown):
   if (!usedAt && (await setPassword(ctx, tokenHash, await hashPassword(password)))) return;
 
   // Limited, so that a used link can't be used to guess the new password.
-  await spendTry(ctx, [{ key: `reset:repeat:${tokenHash}`, max: 5, windowMs: REPEAT_MS }]);
+  await countAttempt(ctx, [{ key: `reset:repeat:${tokenHash}`, max: 5, windowMs: REPEAT_MS }]);
   if (!(await passwordMatches(password, (await findLink(ctx, tokenHash)).passwordHash))) throw linkExpired();
 }

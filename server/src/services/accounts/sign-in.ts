@@ -4,7 +4,7 @@ import * as z from 'zod';
 
 import type { Context } from '../../core/context';
 import { Problem } from '../../core/problems';
-import { spendTry, throttleMisses } from '../throttle';
+import { countAttempt, throttleMisses } from '../throttle';
 import type { Authorization } from './codes';
 import { emailSchema, hashPassword, newPasswordSchema, passwordMatches, passwordSchema } from './credentials';
 import { accountSuspended, createUser, findByEmail } from './users';
@@ -17,7 +17,7 @@ const newAccountSchema = z.object({
   password: newPasswordSchema,
 });
 
-/** The tightest limit is on the pair, so a stranger at one address can't lock an owner out. */
+/** The tightest limit is on the email and IP address together, so a stranger can't lock an owner out. */
 const guessLimits = (account: string, address: string) => [
   { key: `sign-in:pair:${address} ${account}`, max: 10, windowMs: 15 * MINUTE_MS },
   { key: `sign-in:address:${address}`, max: 100, windowMs: 15 * MINUTE_MS },
@@ -28,7 +28,7 @@ const guessLimits = (account: string, address: string) => [
 export async function checkPassword(ctx: Context, form: unknown, address: string): Promise<string> {
   const { email, password } = signInSchema.parse(form);
   const user = await findByEmail(ctx, email);
-  // Misses count against one password, so an owner who gave up and chose a new one can sign in at once.
+  // Failures are counted for each password, so an owner who has reset theirs can sign in at once.
   const limits = guessLimits(`${email} ${user?.passwordHash ?? ''}`, address);
   const matches = await throttleMisses(ctx, limits, () => passwordMatches(password, user?.passwordHash));
   if (!user || !matches) throw new Problem(400, 'wrong_credentials', 'That email and password don’t match. Try again.');
@@ -44,7 +44,7 @@ export async function createAccount(
   asked: Authorization,
 ): Promise<string> {
   const { password, ...account } = newAccountSchema.parse(form);
-  await spendTry(ctx, [{ key: `create-account:${address}`, max: 200, windowMs: HOUR_MS }]);
+  await countAttempt(ctx, [{ key: `create-account:${address}`, max: 200, windowMs: HOUR_MS }]);
   const signUpChallenge = asked.code_challenge;
   try {
     return await createUser(ctx, { ...account, passwordHash: await hashPassword(password), signUpChallenge }, asked);

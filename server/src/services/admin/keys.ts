@@ -25,7 +25,7 @@ export const newAdminKeySchema = z.object({ name: z.string(), key: z.string() })
 export type AdminKey = z.infer<typeof adminKeySchema>;
 export type NewAdminKey = z.infer<typeof newAdminKeySchema>;
 
-/** Stands in the audit trail for keys that the server made itself. */
+/** The audit trail's actor for keys that the server made itself. */
 const SERVER = '(server)';
 
 /** The prefix keeps a key from starting with a dash, and makes a leaked one easy to search for. */
@@ -99,12 +99,12 @@ export async function findAdminKey(ctx: Context, key: string): Promise<AdminKey 
   throw new Problem(401, 'unauthenticated', detail);
 }
 
-/** Returns a working key for a data folder: `kept` if it still works, else a new one. Revokes the folder's others. */
-export async function ensureLocalKey(ctx: Context, folderId: string, kept = ''): Promise<string> {
-  const stored = await findUnrevoked(ctx, kept);
+/** Returns a working key for a data folder: `existing` if it still works, else a new one. Revokes the folder's others. */
+export async function ensureLocalKey(ctx: Context, folderId: string, existing = ''): Promise<string> {
+  const stored = await findUnrevoked(ctx, existing);
   const works = stored?.disabledAt === null;
   const name = works ? stored.name : `local-${randomBytes(3).toString('hex')}`;
-  const key = works ? kept : await createAdminKey(ctx, name);
+  const key = works ? existing : await createAdminKey(ctx, name);
   await ctx.db.updateTable('adminKeys').set({ folderId }).where('name', '=', name).execute();
 
   const others = keysIn(ctx.db)

@@ -12,7 +12,7 @@ const ROWS_PER_PAGE = 200;
 /** A semicolon is quoted too, since some spreadsheets split at it and would find a formula after it. */
 const CSV = { escape_formulas: true, quoted_match: /[;\t\r\n]/, record_delimiter: 'windows' } as const;
 
-/** A whole list as CSV, with other requests let in between pages. The byte-order mark makes Excel read UTF-8. */
+/** A whole list as CSV, yielding to the event loop between pages. The byte-order mark makes Excel read UTF-8. */
 export async function* pagesAsCsv<Item>(
   columns: CsvColumns<Item>,
   pageAfter: (last: Item | undefined, limit: number) => Promise<Item[]>,

@@ -6,7 +6,7 @@ import type { Db } from '../../models/tables';
 import { dropTiedLinks, linksTiedToIdentifier } from '../contracts/links';
 import { disconnectAsset, dropConnections } from '../readings/connections';
 import { lockReading, saveReading } from '../readings/store';
-import { lockChoices, ownKinds } from '../warranty/choices';
+import { lockChoices, markKindsEdited } from '../warranty/choices';
 
 interface Change {
   ctx: Context;
@@ -73,7 +73,7 @@ const typicalCoverages: SideEffect = async (change) => {
   await lockChoices(trx, before.id);
   if (after.type === 'rv' && !isAnotherAsset(change)) {
     await trx.updateTable('coverages').set({ source: 'manual' }).where('assetId', '=', before.id).execute();
-    await ownKinds(trx, before.id, kinds);
+    await markKindsEdited(trx, before.id, kinds);
     return [];
   }
   await trx.deleteFrom('coverages').where('assetId', '=', before.id).where('source', '=', 'decoded').execute();

@@ -4,7 +4,7 @@ import { MINUTE_MS } from '@warranty-garage/domain';
 
 import type { Db } from '../../models/tables';
 
-/** A backup that is killed holds files for this long. */
+/** A killed backup's lease expires after this long. */
 const LEASE_MS = 10 * MINUTE_MS;
 
 export async function backupIsRunning(db: Db, now: Date): Promise<boolean> {
@@ -21,7 +21,7 @@ export async function withBackupLease<Result>(db: Db, work: () => Promise<Result
     .insertInto('backupHolds')
     .values({ id, ...expiry() })
     .execute();
-  // If the hold lapses and a file goes, the backup reports it as missing.
+  // If the lease expires and a file is removed, the backup reports it as missing.
   const renewal = setInterval(() => void renew().catch(() => undefined), MINUTE_MS);
   try {
     return await work();

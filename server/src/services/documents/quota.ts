@@ -13,7 +13,7 @@ const FULL: Record<Quota, string> = {
 export const quotaOf = (category: DocumentCategory): Quota =>
   category === 'claim_photo' ? 'waiting_photos' : 'glovebox';
 
-/** One conditional write, so uploads that race for the last place can't both get it. */
+/** One conditional write, so concurrent uploads can't exceed the quota. */
 export async function reserveQuota(trx: Db, assetId: string, allowance: Quota): Promise<void> {
   const taken = await trx
     .insertInto('documentCounts')

@@ -12,7 +12,7 @@ type Described = { title: string; storageId: string | null; mimeType: string | n
 const mimeType = 'application/pdf';
 
 const FINDERS: Record<FileRef['kind'], (db: Db, ownerId: string, id: string) => Promise<Described>> = {
-  // The catalog is open to every owner, who may want a near miss.
+  // Every owner may read the catalog, since a manual for a similar model may serve.
   manual: async (db, _ownerId, id) => ({ ...(await catalogRow(db, id)), mimeType }),
   document: ownedDocument,
   async contract(db, ownerId, id) {

@@ -18,7 +18,7 @@ export interface Pass {
 
 const inWords = (field: string) => field.replace(/[A-Z]/g, (capital) => `_${capital.toLowerCase()}`);
 
-/** Takes every good row to the writer, a batch at a time, and lets waiting requests in between batches. */
+/** Passes the valid rows to the writer in batches, yielding to the event loop between them. */
 export async function applySpool<Change>(writer: Writer<Change>, pass: Pass): Promise<Tally> {
   const { skipped, errors, headings } = pass.checked;
   const tally: Tally = { created: 0, changed: 0, unchanged: 0, linksSuspended: 0, skipped, errors: [] };

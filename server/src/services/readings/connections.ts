@@ -11,7 +11,7 @@ import type { Db } from '../../models/tables';
 import type { Grant } from '../../providers/connected-car/provider';
 import { ownedAsset } from '../ownership';
 import { ingestTelemetry } from './telemetry';
-import { forgetCar } from './odometer';
+import { removeCarReadings } from './odometer';
 import { withProvider } from './rate-limit';
 import { findConnection, lockReading, saveReading } from './store';
 
@@ -48,7 +48,7 @@ async function removeLink(ctx: Context, trx: Db, assetId: string): Promise<void>
   if (removed) await defer(trx, unlinkCar, removed, ctx.now());
 }
 
-/** Links the asset to a car, in place of any earlier link, and takes in the car's first news. */
+/** Links the asset to a car, in place of any earlier link, and ingests the car's first telemetry. */
 export async function addLink(
   ctx: Context,
   trx: Db,
@@ -97,6 +97,6 @@ export async function dropConnections(ctx: Context, trx: Db, assetIds: string[])
   for (const { assetId } of withReadings) {
     await lockReading(trx, assetId);
     await removeLink(ctx, trx, assetId);
-    await saveReading(trx, assetId, await forgetCar(trx, assetId));
+    await saveReading(trx, assetId, await removeCarReadings(trx, assetId));
   }
 }

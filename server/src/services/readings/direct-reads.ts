@@ -10,9 +10,9 @@ import { carProvider } from './provider';
 import { isWithinRateLimit, type Priority, RateLimitExceeded, withProvider } from './rate-limit';
 
 const SWEEP_MS = 5000;
-/** Ends a sweep in good time for a shutdown, however large the rate limit. */
+/** Keeps a sweep short enough for a graceful shutdown, however large the rate limit. */
 const READS_PER_SWEEP = 20;
-/** One car's pulls can take at most half of the refill. */
+/** Pull to refresh on one car can use at most half of the token bucket's refill rate. */
 const REFILLS_BETWEEN_READS = 2;
 
 const NOT_THE_CARS: Failure[] = ['refused', 'throttled', 'car_throttled', 'operator'];
@@ -20,7 +20,7 @@ const NOT_THE_CARS: Failure[] = ['refused', 'throttled', 'car_throttled', 'opera
 export const conditionOfFailure = (failure: Failure) =>
   (NOT_THE_CARS.includes(failure) ? 'provider' : failure) as Condition;
 
-/** A refusal alone proves nothing. The link is revoked only if the provider no longer lists it. */
+/** An error alone is not proof. The link is revoked only if the provider no longer lists it. */
 async function ask(calls: ProviderCalls, connection: ConnectionRow, askedAt: string): Promise<Telemetry> {
   try {
     return await calls.read(connection);
@@ -34,8 +34,8 @@ async function ask(calls: ProviderCalls, connection: ConnectionRow, askedAt: str
   }
 }
 
-/** Only one server wins a car's turn. */
-async function claimTurn(ctx: Context, { id }: ConnectionRow): Promise<boolean> {
+/** A conditional update, so that only one server reads a car in each interval. */
+async function reserveRead(ctx: Context, { id }: ConnectionRow): Promise<boolean> {
   const gapMs = (carProvider(ctx)?.rateLimit?.refillMs ?? 0) * REFILLS_BETWEEN_READS;
   const claim = await ctx.db
     .updateTable('connections')
@@ -55,9 +55,9 @@ async function telemetryOfFailure(ctx: Context, { id }: ConnectionRow, error: Pr
   return emptyTelemetry(conditionOfFailure(error.failure), askedAt);
 }
 
-/** Asks the provider for one car, if the rate limit and the car's turn allow. */
+/** Asks the provider for one car, if the rate limit and the car's minimum interval allow. */
 export async function readCar(ctx: Context, connection: ConnectionRow, priority: Priority): Promise<void> {
-  if (!(await isWithinRateLimit(ctx, priority)) || !(await claimTurn(ctx, connection))) return;
+  if (!(await isWithinRateLimit(ctx, priority)) || !(await reserveRead(ctx, connection))) return;
   const askedAt = ctx.now().toISOString();
   const telemetry = await withProvider(ctx, priority, (calls) => ask(calls, connection, askedAt)).catch(
     (error: unknown) => {
@@ -69,8 +69,8 @@ export async function readCar(ctx: Context, connection: ConnectionRow, priority:
   if (telemetry) await ctx.db.transaction().execute((trx) => ingestTelemetry(ctx, trx, connection, telemetry));
 }
 
-/** Spends what pulls leave of the rate limit on watched cars that have gone quiet, the longest unheard first. */
-export const readWantedCars: Sweep = {
+/** Reads stale cars whose Dashboard is open, stalest first, at a lower priority than pull to refresh. */
+export const readStaleCars: Sweep = {
   name: 'read_wanted_cars',
   everyMs: SWEEP_MS,
   async run(ctx) {

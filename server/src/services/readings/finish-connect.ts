@@ -9,7 +9,7 @@ import type { Db } from '../../models/tables';
 import { type Grant, type ProviderCalls, ProviderError } from '../../providers/connected-car/provider';
 import { getAsset } from '../assets/garage';
 import { type KeepReply, oncePerKey } from '../idempotency';
-import { spendTry } from '../throttle';
+import { countAttempt } from '../throttle';
 import { connectableAsset } from './connect';
 import { addLink, unlinkCar } from './connections';
 import { findCar } from './find-car';
@@ -42,11 +42,11 @@ function explainUnavailable(error: unknown): never {
   throw new Problem(503, 'provider_unavailable', detail, { retryAfterSeconds: 60, cause: error });
 }
 
-/** Only the provider can say that this trip, with its unguessable reference, was the one that shared a car. */
+/** Confirms with the provider that a car was shared under this attempt's random reference. */
 const grantsOf = async (calls: ProviderCalls, { providerUserId, externalId }: ConnectAttemptRow) =>
   providerUserId === null ? [] : calls.grants({ providerUserId, externalId });
 
-/** Ends an attempt, and gives back to the provider any of its cars that no asset uses. */
+/** Ends an attempt, and disconnects at the provider any of its cars that no asset uses. */
 async function closeAttempt(ctx: Context, trx: Db, { stateHash }: ConnectAttemptRow, grants: Grant[]) {
   const closed = await trx.deleteFrom('connectAttempts').where('stateHash', '=', stateHash).executeTakeFirst();
   for (const { providerConnectionId } of grants) await defer(trx, unlinkCar, { providerConnectionId }, ctx.now());
@@ -70,7 +70,7 @@ async function redeemCode(
     .where('expiresAt', '>', ctx.now().toISOString())
     .executeTakeFirst();
   if (!attempt) throw expired();
-  await spendTry(ctx, [{ key: `connect:owner:${ownerId}`, max: TRIES_AN_HOUR, windowMs: HOUR_MS }]);
+  await countAttempt(ctx, [{ key: `connect:owner:${ownerId}`, max: TRIES_AN_HOUR, windowMs: HOUR_MS }]);
 
   const { grants, car } = await withProvider(ctx, 'connect', async (calls) => {
     const listed = await grantsOf(calls, attempt);

@@ -22,13 +22,13 @@ export async function currentOdometerKm(db: Db, assetId: string): Promise<number
   return row ? (JSON.parse(row.json) as Reading).odometerKm : null;
 }
 
-/** For a car that turns out not to be this asset: what is left is what the owner typed. */
-export async function forgetCar(trx: Db, assetId: string): Promise<ReadingState> {
+/** For a car that turns out not to be this asset. Only the owner's typed odometers remain. */
+export async function removeCarReadings(trx: Db, assetId: string): Promise<ReadingState> {
   await trx.deleteFrom('odometerPoints').where('assetId', '=', assetId).where('source', '=', 'car').execute();
   return odometerState(await currentEntries(trx, assetId));
 }
 
-export function typeOdometer(ctx: Context, ownerId: string, assetId: string, input: TypedOdometer): Promise<Reading> {
+export function saveTypedOdometer(ctx: Context, ownerId: string, assetId: string, input: TypedOdometer): Promise<Reading> {
   return ctx.db.transaction().execute(async (trx) => {
     const { type } = await ownedAsset(trx, ownerId, assetId);
     if (!ASSET_TRAITS[type].hasOdometer) throw conflict('no_odometer', 'This kind of asset has no odometer.');

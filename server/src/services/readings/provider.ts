@@ -24,7 +24,7 @@ export function requiredProvider(ctx: Context): CarProvider {
   return provider;
 }
 
-/** How the simulator takes the real provider's place. */
+/** The sandbox uses this to install the simulator. */
 export function replaceProvider(ctx: Context, settings: SmartcarSettings): void {
   slot(ctx).provider = slot(ctx).open(settings);
 }

@@ -5,7 +5,7 @@ import { type ProviderCalls, ProviderError } from '../../providers/connected-car
 import { requiredProvider } from './provider';
 
 /**
- * The share of the allowance that each kind of call must leave for those above it.
+ * The share of the token bucket that each priority must leave for those above it.
  * Even the first leaves some, for servers whose clocks differ.
  */
 const KEEP_BACK = { connect: 0.025, upkeep: 0.1, pull: 0.2, poll: 0.5 };
@@ -14,7 +14,7 @@ export type Priority = keyof typeof KEEP_BACK;
 
 const ROW = 'application';
 
-/** Our own refusal to call the provider. */
+/** Our own rate limiter refused the call, so the provider was not asked. */
 export class RateLimitExceeded extends Error {}
 
 /** The latest `fullAt` at which a call of this priority may still go. */

@@ -23,7 +23,7 @@ const selectReading = prepared(['ownerId', 'assetId'], (db, { ownerId, assetId }
 
 /**
  * The `Reading` as JSON text, from our own database. It never calls the provider:
- * a car that has gone quiet only joins the line for a direct read.
+ * a car with a stale reading is only queued for a direct read.
  */
 export async function readingJson(ctx: Context, ownerId: string, assetId: string): Promise<string> {
   const [row] = await selectReading(ctx, { ownerId, assetId });

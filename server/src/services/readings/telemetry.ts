@@ -12,7 +12,7 @@ import {
 import type { Context } from '../../core/context';
 import type { ConnectionRow } from '../../models/readings';
 import type { Db } from '../../models/tables';
-import { forgetCar } from './odometer';
+import { removeCarReadings } from './odometer';
 import { changeLog, currentEntries, recordCarOdometer } from './odometer-log';
 import { findConnection, lockReading, saveReading } from './store';
 
@@ -55,7 +55,7 @@ export async function ingestTelemetry(
     .set({ ...link, checkedAt: ctx.now().toISOString(), wanted: 0 })
     .where('id', '=', id)
     .execute();
-  if (link.trouble === 'different_car') return saveReading(trx, assetId, await forgetCar(trx, assetId));
+  if (link.trouble === 'different_car') return saveReading(trx, assetId, await removeCarReadings(trx, assetId));
 
   const before = await correctFutureTimes(trx, assetId, stored, report, ctx.now());
   return saveReading(trx, assetId, await storeReport(trx, assetId, before, report));

@@ -7,7 +7,7 @@ import type { CarProvider, Delivery } from '../../providers/connected-car/provid
 import { ingestTelemetry } from './telemetry';
 import { requiredProvider } from './provider';
 
-/** The provider gives up on an event within minutes. */
+/** The provider stops retrying an event within minutes. */
 const REMEMBER_EVENTS_MS = HOUR_MS;
 const FRONT_OF_THE_LINE = new Date(0).toISOString();
 
@@ -51,7 +51,7 @@ export async function receiveWebhook(ctx: Context, ...request: Parameters<CarPro
   return delivery.kind === 'challenge' ? delivery.answer : {};
 }
 
-export const forgetOldEvents: Sweep = {
+export const deleteOldWebhookEvents: Sweep = {
   name: 'forget_webhook_events',
   everyMs: REMEMBER_EVENTS_MS,
   async run(ctx) {

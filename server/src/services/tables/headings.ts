@@ -93,7 +93,7 @@ export function headingMatcher<Field extends string>(layout: Layout<Field>, opti
 }
 
 /** One column for each field. Of two that could be meant, only the standard name is taken without asking. */
-export function settleColumns<Field extends string>(layout: Layout<Field>, matches: Matches<Field>) {
+export function resolveColumns<Field extends string>(layout: Layout<Field>, matches: Matches<Field>) {
   const columns: Partial<Record<Field, Column>> = {};
   for (const [field, found] of matches) {
     const [name] = layout.columns[field];

@@ -1,7 +1,7 @@
 import { fileTypeFromFile } from 'file-type';
 
 import { findHeaderRow, type HeaderRow } from './header-row';
-import { type Column, type Layout, settleColumns } from './headings';
+import { type Column, type Layout, resolveColumns } from './headings';
 import { type Cell, type ReadOptions, type Source, TableError } from './source';
 import { textSource } from './text-source';
 import { workbookSources } from './workbook-sources';
@@ -115,7 +115,7 @@ export async function readTable<Field extends string>(
   options: ReadOptions = {},
 ): Promise<Table<Field>> {
   const header = await findHeaderRow(await sourcesOf(file, layout, options), layout, options);
-  const columns = settleColumns(layout, header.matches);
+  const columns = resolveColumns(layout, header.matches);
   const used = new Set(Object.values<Column | undefined>(columns).map((column) => column?.index));
   const unread = header.cells.flatMap((cell, index) =>
     isFilled(cell) && !used.has(index) ? { index, heading: String(tidy(cell)) } : [],

@@ -13,11 +13,11 @@ import { type RawRow, type ReadOptions, type Source, TableError } from './source
 
 const SAMPLE_BYTES = 1024 * 1024;
 const MAX_ROW_CHARACTERS = 128_000;
-/** Any other must be named: a few accented names are too little to tell it from these. */
+/** Any other encoding must be given as an option: a few accented names are too little to detect it. */
 const USUAL_ENCODINGS = /^(?:ASCII|UTF-.+|ISO-8859-1|windows-1252)$/;
 
 async function* rowsOf(file: string, encoding: string, separator: string): AsyncGenerator<RawRow> {
-  // A parser that throws discards the rows it has read, so its first complaint waits its turn among them.
+  // A parser that throws discards its buffered rows, so its first error is passed on in order with them.
   const parser = parse({
     delimiter: separator,
     record_delimiter: ['\r\n', '\n', '\r'],

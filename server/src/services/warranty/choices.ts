@@ -40,8 +40,8 @@ export async function lockChoices(
   return toChoices(row);
 }
 
-/** From now on the typical terms leave these kinds to the owner. */
-export async function ownKinds(trx: Db, assetId: string, kinds: CoverageKind[]): Promise<void> {
+/** Marks these kinds as edited by the owner, so that the typical terms no longer overwrite them. */
+export async function markKindsEdited(trx: Db, assetId: string, kinds: CoverageKind[]): Promise<void> {
   const { ownedKinds } = await lockChoices(trx, assetId);
   await lockChoices(trx, assetId, { ownedKinds: JSON.stringify([...new Set([...ownedKinds, ...kinds])]) });
 }

@@ -10,7 +10,7 @@ import type { Db } from '../../models/tables';
 import { COVERAGE_COLUMNS } from '../../models/warranty';
 import { oncePerKey } from '../idempotency';
 import { ownedAsset } from '../ownership';
-import { lockChoices, ownKinds } from './choices';
+import { lockChoices, markKindsEdited } from './choices';
 
 export const coveragesOf = (db: Db, assetId: string): Promise<Coverage[]> =>
   db.selectFrom('coverages').select(COVERAGE_COLUMNS).where('assetId', '=', assetId).execute();
@@ -44,14 +44,14 @@ const findTypical = (coverages: Coverage[], kind: Coverage['kind']) =>
 
 async function remove(trx: Db, { id, assetId, kind, source }: Coverage): Promise<void> {
   await trx.deleteFrom('coverages').where('id', '=', id).execute();
-  if (source === 'decoded') await ownKinds(trx, assetId, [kind]);
+  if (source === 'decoded') await markKindsEdited(trx, assetId, [kind]);
 }
 
 /** A coverage with no label stands for its kind, so the typical terms add no second one later. */
 async function insertOwn(trx: Db, asset: AssetRow, id: string, input: CoverageInput): Promise<Coverage> {
   refuseIfAny(coverageErrors(input, ASSET_TRAITS[asset.type].hasOdometer));
   if (input.label === null && !findTypical(await coveragesOf(trx, asset.id), input.kind)) {
-    await ownKinds(trx, asset.id, [input.kind]);
+    await markKindsEdited(trx, asset.id, [input.kind]);
   }
   const coverage: Coverage = { id, assetId: asset.id, ...input, source: 'manual' };
   await trx.insertInto('coverages').values(coverage).execute();

@@ -21,7 +21,7 @@ const decoder = perContext(async (ctx) => {
 export async function readVin(ctx: Context, db: Db, vin: string): Promise<DecodedVin> {
   const decoded = (await decoder(ctx))(vin, ctx.now().getUTCFullYear() + MODEL_YEARS_AHEAD);
   if (decoded.fuel !== 'hybrid' || decoded.make === null) return decoded;
-  // It may plug in. Where the make's terms hang on that, the fuel is left blank, and the owner is asked.
+  // It may be a plug-in hybrid. Where the make's terms depend on that, the fuel is left for the owner to give.
   const { terms } = await termsOfMake(db, decoded.make);
   const matters = terms.some(({ fuels }) => fuels?.includes('phev') !== fuels?.includes('hybrid'));
   return matters ? { ...decoded, fuel: null } : decoded;

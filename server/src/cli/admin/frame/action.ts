@@ -5,7 +5,7 @@ import { type ConnectionOptions, findAccess } from './connection';
 import { EXIT_CODES, type FailureKind, toFailure } from './failure';
 import { printable, type Terminal } from './terminal';
 
-/** What a command works with. */
+/** The context of an admin command. */
 export interface Desk {
   api: AdminClient;
   terminal: Terminal;
@@ -15,12 +15,12 @@ export interface Desk {
   exitAs: (kind: FailureKind) => void;
 }
 
-/** Wraps a handler for `.action()`. It gets the desk, then commander's arguments and options. */
+/** Wraps a handler for `.action()`. It gets the command's context, then commander's arguments and options. */
 export type Action = <Inputs extends unknown[]>(
   handler: (desk: Desk, ...inputs: Inputs) => Promise<void>,
 ) => (this: Command, ...inputs: Inputs) => Promise<void>;
 
-/** Adds one subject's commands to `admin`. */
+/** Adds one group of subcommands to `admin`. */
 export type CommandGroup = (admin: Command, action: Action) => void;
 
 export const actionOn =

@@ -17,7 +17,7 @@ export const printable = (text: string): string =>
     .replace(/\r\n/g, '\n')
     .replace(UNSAFE, (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`);
 
-/** A cell of several lines makes its row as many. */
+/** A row is as tall as its cell with the most lines. */
 function linesOf(row: Cell[]): string[][] {
   const cells = row.map((cell) => printable(String(cell ?? '')).split('\n'));
   const length = Math.max(...cells.map((lines) => lines.length));

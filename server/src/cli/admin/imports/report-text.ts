@@ -14,7 +14,7 @@ function verdict({ outcome, rows, created, changed, unchanged, skipped }: Import
   return outcome === 'dry_run' ? `Dry run, so nothing was written. It would give: ${counts}.` : `Imported: ${counts}.`;
 }
 
-/** The verdict comes last, where the clerk's eye is when the command ends. */
+/** The summary comes last, so that it is still on screen when the command ends. */
 export function reportText(report: ImportReport): string {
   const { errors, columns, ignoredColumns, ignoredRows, repeated, linksSuspended } = report;
   const renamed = Object.entries(columns).filter(([name, heading]) => !looseKey(heading).startsWith(looseKey(name)));

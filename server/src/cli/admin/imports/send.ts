@@ -14,7 +14,7 @@ import { reportText } from './report-text';
 
 type ShowProgress = (step: string, done: number, total: number, unit: string) => void;
 
-/** Drawn only on a screen, so that scripts get no noise. */
+/** Drawn only on a TTY, so that scripts get no noise. */
 function progressBar({ terminal }: Desk) {
   const bar = new SingleBar({
     stream: terminal.stderr,

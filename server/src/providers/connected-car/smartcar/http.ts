@@ -22,13 +22,13 @@ export interface Call {
   method?: 'POST' | 'DELETE';
   headers?: Record<string, string>;
   body?: string | URLSearchParams;
-  /** A refusal that means the work is already done. */
+  /** An error status that means the work is already done. */
   doneStatus?: number;
 }
 
-export interface Surroundings {
+export interface SmartcarDependencies {
   now: () => Date;
-  /** Aborts the requests in hand when the server closes. */
+  /** Aborts requests in flight when the server closes. */
   closing: AbortSignal;
 }
 
@@ -45,7 +45,7 @@ function refusal({ status, body, retryAfterMs }: Reply): ProviderError {
 }
 
 /** Sends calls with the application's token, which it keeps until shortly before it expires. */
-export function smartcarHttp(settings: SmartcarSettings, { now, closing }: Surroundings) {
+export function smartcarHttp(settings: SmartcarSettings, { now, closing }: SmartcarDependencies) {
   async function exchange({ url, method, headers, body }: Call): Promise<Reply> {
     // Node 20 can collect an `AbortSignal.timeout` that only `AbortSignal.any` holds, and it then never fires.
     const late = new AbortController();
@@ -83,9 +83,9 @@ export function smartcarHttp(settings: SmartcarSettings, { now, closing }: Surro
     return `Bearer ${token.value}`;
   }
 
-  return async function send(call: Call, pay: () => Promise<void>): Promise<unknown> {
+  return async function send(call: Call, acquireToken: () => Promise<void>): Promise<unknown> {
     const attempt = async () => {
-      await pay();
+      await acquireToken();
       return exchange({ ...call, headers: { ...call.headers, authorization: await bearer() } });
     };
     let reply = await attempt();

@@ -5,7 +5,7 @@ import { type CarProvider, type Grant, type ProviderCalls, ProviderError } from 
 import type { SmartcarSettings } from '../settings';
 import { consentUrl, readCallback } from './consent';
 import { connectionsPageSchema, toGrant } from './grants';
-import { type Call, parseReply, smartcarHttp, type Surroundings } from './http';
+import { type Call, parseReply, smartcarHttp, type SmartcarDependencies } from './http';
 import { readSignals } from './signals';
 import { readWebhook } from './webhook';
 
@@ -69,15 +69,15 @@ function calls(settings: SmartcarSettings, send: (call: Call) => Promise<unknown
 }
 
 /** Smartcar's API, version 3, over plain HTTP: its SDK lacks the current token grant. */
-export function smartcar(settings: SmartcarSettings, surroundings: Surroundings): CarProvider {
+export function smartcar(settings: SmartcarSettings, dependencies: SmartcarDependencies): CarProvider {
   const { requestsPerMinute, managementToken } = settings;
-  const { now } = surroundings;
-  const send = smartcarHttp(settings, surroundings);
+  const { now } = dependencies;
+  const send = smartcarHttp(settings, dependencies);
   return {
     rateLimit: requestsPerMinute === null ? null : { burst: BURST, refillMs: MINUTE_MS / requestsPerMinute },
     consentUrl: (request) => consentUrl(settings, request),
     readCallback,
     readWebhook: (rawBody, headers) => readWebhook(managementToken, rawBody, headers['sc-signature'], now()),
-    calls: (pay) => calls(settings, (call) => send(call, pay), now),
+    calls: (acquireToken) => calls(settings, (call) => send(call, acquireToken), now),
   };
 }

@@ -13,7 +13,7 @@ const tiresSchema = z.object({
 });
 
 const KPA_PER_BAR = 100;
-/** No car's tire holds more bar than this, and no set of four that is driven on holds so few kPa. */
+/** A pressure up to this is in bar, and a higher one is in kPa. */
 const HIGHEST_BAR = 7;
 
 export function odometerKm(body: unknown): number | undefined {

@@ -7,7 +7,7 @@ import type { Delivery } from '../provider';
 import { conditionOf, faultSchema, missingReasonOf } from './errors';
 import { readSignals, signalOfCode, timeSchema } from './signals';
 
-/** The answer is made with the key that signs events, so it is given only for text that could never be an event. */
+/** A challenge is signed with the key that signs events, so one that could pass for an event is refused. */
 const challengeSchema = z.object({
   eventType: z.literal('VERIFY'),
   data: z.object({ challenge: z.string().regex(/^[\w.+/=-]{1,200}$/) }),

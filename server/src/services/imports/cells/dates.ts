@@ -12,7 +12,7 @@ const NUMERIC = /(?<=^\D*)(?:\d{8}|(\d{4}|\d\d?)([-/. ]) ?(\d\d?)\2 ?(\d{4}|\d\d
 const MONTH_NAME = /jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec/i;
 const SERIAL = /^[2-7]\d{4}(?:[.,]\d+)?$/;
 const NO_DATE = /^0+(?:[-/.]0+[-/.]0+)?(?: 00:00:00)?$/;
-/** What databases write for an empty date: the day that they count from. */
+/** What databases write for an empty date: their epoch. */
 const ZERO_DAYS = ['1900-01-01', '1969-12-31', '1970-01-01'];
 
 /** 69 is 2069, and 70 is 1970. */
@@ -59,7 +59,7 @@ function numericReadings(text: string): Readings | undefined {
   return { pattern, days: { mdy: dayOf(c, a, b), dmy: dayOf(c, b, a), ymd } };
 }
 
-/** 31/04/30 is a real date only with the year first, but is far likelier a slip. */
+/** 31/04/30 is a real date only with the year first, but is far likelier a typo. */
 const isOnlyYearFirst = (readings: Readings): boolean =>
   'days' in readings && readings.pattern !== '' && !!readings.days.ymd && !readings.days.mdy && !readings.days.dmy;
 
@@ -89,7 +89,7 @@ export function dateReader(given: DateOrder | undefined) {
     return [...new Set(orders.flatMap((order) => readings.days[order] ?? []))];
   }
 
-  /** Null for `00/00/0000` and its kin. */
+  /** Null for placeholders such as `00/00/0000`. */
   function read(cell: Cell): Day | null {
     if (String(cell).length > MAX_DATE_CHARACTERS) throw new Unreadable('This is not a date.');
     if (NO_DATE.test(String(cell))) return null;

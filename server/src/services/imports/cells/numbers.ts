@@ -30,7 +30,7 @@ function split(cell: string) {
   const text = cell.replace(/\s+/g, ' ').replace(/[−–]/g, '-').replace(DASH_ZERO, '$1$20');
   const [, sign = '', before, innerSign, digits, trailingSign, after] = PARTS.exec(text) ?? [];
   if (digits === undefined) return null;
-  // ".50" loses its point to the abbreviation's, as in "Fr.50", unless nothing stands before it.
+  // In "Fr.50" the point ends the abbreviation. It is a decimal point only in a bare ".50".
   const lostPoint = /^[-(+]? ?\p{Sc}?\.\d/u.test(text) ? '.' : '';
   const isNegative = /[-(]/.test(`${sign}${innerSign}${trailingSign}`) && !/[.,]-/.test(text);
   const units = [before, after].filter((unit): unit is string => !!unit);
@@ -74,7 +74,7 @@ export function numberReader(given: ImportOptions['decimal'], separator: string 
   }
 
   function read(column: string, cell: Cell): Quantity {
-    // A workbook's arithmetic leaves dust, as in 100.10000000000001.
+    // A workbook's formulas leave floating-point error, as in 100.10000000000001.
     if (typeof cell === 'number') return { value: Number(cell.toPrecision(14)), units: [] };
     if (EXPONENT.test(cell)) return { value: Number(cell.replace(',', '.')), units: [] };
     const parts = split(cell);

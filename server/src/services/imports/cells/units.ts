@@ -45,8 +45,8 @@ function known<Unit>(written: string[], unitOf: (word: string) => Unit | undefin
   });
 }
 
-/** The unit that the heading and the cell agree on. The option counts only where both are silent. */
-export function settleDistanceUnit(heading: HeadingUnits, written: string[], given?: DistanceUnit): DistanceUnit {
+/** The unit that the heading and the cell agree on. The option applies only where neither names one. */
+export function resolveDistanceUnit(heading: HeadingUnits, written: string[], given?: DistanceUnit): DistanceUnit {
   const [unit = given, other] = new Set([...heading.distance, ...known(written, distanceUnit, 'a unit of distance')]);
   if (other) throw new Unreadable('This is marked both as miles and as kilometers.');
   if (unit) return unit;
@@ -57,7 +57,7 @@ export function settleDistanceUnit(heading: HeadingUnits, written: string[], giv
 }
 
 /** The currency that the heading and the cell name, if any. */
-export function settleCurrency(heading: HeadingUnits, written: string[]): string | undefined {
+export function resolveCurrency(heading: HeadingUnits, written: string[]): string | undefined {
   const named = [...heading.currency, ...known(written, currency, 'a currency')];
   const code = named.find((each) => each !== '$') ?? named[0];
   if (code && !named.every((each) => fitsCurrency(each, code)))

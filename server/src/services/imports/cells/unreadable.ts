@@ -2,7 +2,7 @@
 export class Unreadable {
   constructor(
     readonly message: string,
-    /** The doubt is about the file and not the row, so skipping the row won't do: an option must settle it. */
+    /** The ambiguity is in the whole file, so skipping the row doesn't help: an option must resolve it. */
     readonly needsOption = false,
   ) {}
 }

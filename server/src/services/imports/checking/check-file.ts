@@ -27,7 +27,7 @@ export interface CheckedFile extends Omit<
 > {
   /** The heading of each field of a change. */
   headings: Record<string, string>;
-  /** An option must settle something before any row can be trusted. */
+  /** The file is ambiguous, and no row can be trusted until an option resolves that. */
   needsOption: boolean;
 }
 
@@ -48,7 +48,7 @@ function emptyResult<Field extends string>(table: Table<Field>, layout: Layout<F
 
 type Complaint = RowError & { needsOption?: boolean };
 
-/** Returns a function that counts a bad row. A doubt about the whole file is told once a column, with one example. */
+/** Returns a function that counts a bad row. A file-wide ambiguity is reported once a column, with an example. */
 function rejecter(result: CheckedFile): (complaints: Complaint[]) => void {
   const doubtedColumns = new Set<string>();
   return (complaints) => {

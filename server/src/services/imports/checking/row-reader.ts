@@ -6,7 +6,7 @@ import type { Table, TableRow } from '../../tables/read-table';
 import type { Cell } from '../../tables/source';
 import { dateReader } from '../cells/dates';
 import { numberReader } from '../cells/numbers';
-import { headingUnits, settleCurrency, settleDistanceUnit } from '../cells/units';
+import { headingUnits, resolveCurrency, resolveDistanceUnit } from '../cells/units';
 import { Unreadable } from '../cells/unreadable';
 import type { ImportOptions } from '../options';
 import { type RowError, shortened } from '../report';
@@ -30,7 +30,7 @@ export interface RowKind<Field extends string, Change> {
 /** How databases and clerks write an empty cell. Names are exempt: Na and Null are real ones. */
 const NOTHING = /^(?:n\/?a|n\.a\.|null|nil|nan|\\n|[-–—]+)$/i;
 
-/** A spreadsheet's serial for a day, and as likely a plan's mileage. */
+/** It could be a spreadsheet's date serial, or just as well a plan's mileage. */
 const ROUND_THOUSANDS = /^[2-7]\d000$/;
 
 const MAX_TERM_MONTHS = 360;
@@ -64,12 +64,12 @@ export function rowReader<Field extends string>(table: Table<Field>, options: Im
     },
     km(cell: Cell, field: Field): number {
       const { value, units } = numbers.read(field, cell);
-      return toKm(value, settleDistanceUnit(unitsOf(field), units, options.distanceUnit));
+      return toKm(value, resolveDistanceUnit(unitsOf(field), units, options.distanceUnit));
     },
     money(cell: Cell, field: Field): { amount: number; currency: string | undefined } {
       const { value, units } = numbers.read(field, cell);
       const heading = unitsOf(field);
-      return { amount: heading.inCents ? fromMinorUnits(value) : value, currency: settleCurrency(heading, units) };
+      return { amount: heading.inCents ? fromMinorUnits(value) : value, currency: resolveCurrency(heading, units) };
     },
   };
 

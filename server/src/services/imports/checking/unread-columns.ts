@@ -3,7 +3,7 @@ import type { Table, TableRow } from '../../tables/read-table';
 import { TableError } from '../../tables/source';
 import type { ImportOptions } from '../options';
 
-/** Something that must not be lost to a heading which was not recognized. */
+/** A contract term that must not be dropped just because its column's heading was not recognized. */
 export interface EssentialTerm<Field extends string> {
   name: string;
   /** The fields that give it. The first is the one to suggest. */
