@@ -3,7 +3,7 @@ import { Appearance, useColorScheme } from 'react-native';
 
 const SchemeContext = createContext(Appearance.getColorScheme());
 
-/** Follows the system's light or dark setting once, for every piece of text on the screen. */
+/** One subscription to the system's color scheme, shared by every component. */
 export function SchemeProvider({ children }: { children: ReactNode }) {
   return <SchemeContext value={useColorScheme()}>{children}</SchemeContext>;
 }

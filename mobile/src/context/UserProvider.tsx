@@ -10,7 +10,7 @@ export const meQuery = queryOptions({ queryKey: ['me'], queryFn: fetchMe, staleT
 
 const UserContext = createContext<User | undefined>(undefined);
 
-/** Follows the owner's details once, for every figure that is shown in their units. */
+/** One subscription to the user's profile, shared by every component that formats units. */
 export function UserProvider({ children }: { children: ReactNode }) {
   return <UserContext value={useQuery(meQuery).data}>{children}</UserContext>;
 }

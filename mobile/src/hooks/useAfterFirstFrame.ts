@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-/** False until what was first drawn is on the display. Work that can wait starts then. */
+/** False until the first frame is painted. Deferred work starts then. */
 export function useAfterFirstFrame(): boolean {
   const [isAfter, setIsAfter] = useState(false);
   useEffect(() => {

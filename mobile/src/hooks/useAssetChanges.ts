@@ -8,7 +8,7 @@ import { type AssetChanges, createAssetOnce, deleteAsset, updateAsset } from '@/
 import { assetsQuery } from './useAssets';
 import { useQueue } from './useQueue';
 
-/** Shows a change at once, then checks all that hangs on it. A reply that left the server before the change is dropped. */
+/** Cancels any fetch in flight, writes the change to the cached garage, and invalidates every query. */
 async function changeGarage(queryClient: QueryClient, change: (assets: Asset[]) => Asset[]) {
   await queryClient.cancelQueries({ queryKey: assetsQuery.queryKey });
   queryClient.setQueryData(assetsQuery.queryKey, (assets = []) => change(assets));

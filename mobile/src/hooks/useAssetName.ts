@@ -4,7 +4,7 @@ import { uniqueName } from '@/lib/asset-text';
 
 import { useAssets } from './useAssets';
 
-/** Gives an asset's name for where it stands alone, which is never the same as another's. */
+/** Returns a function that gives an asset a name that is unique in the garage. */
 export function useAssetName(): (asset: Asset) => string {
   const { data: assets = [] } = useAssets();
   return (asset) => uniqueName(asset, assets);

@@ -48,7 +48,7 @@ export function useLiveReading({ id, reading }: Asset) {
     meta: { persist: false },
   });
 
-  /** Has the server ask the car first. */
+  /** Asks the server to read the car first. */
   async function refresh() {
     setAsking(true);
     if (await checkConnection()) {

@@ -1,6 +1,6 @@
 import { type Asset, twinSuffixes, type TwinSuffixes } from '@warranty-garage/domain';
 
-/** "2021 Ford F-150", then what tells it from a twin. */
+/** "2021 Ford F-150", plus a suffix if another asset has the same description. */
 export const describeAsset = ({ year, make, model }: Pick<Asset, 'year' | 'make' | 'model'>, suffix?: string): string =>
   `${year} ${make} ${model}${suffix ? ` · ${suffix}` : ''}`;
 
@@ -13,6 +13,6 @@ export function suffixesOf(garage: Asset[]): TwinSuffixes {
   return suffixes;
 }
 
-/** The nickname, then what tells it from another asset with the same one. */
+/** The nickname, plus a suffix if another asset has the same one. */
 export const uniqueName = ({ id, nickname }: Asset, garage: Asset[]): string =>
   [nickname, suffixesOf(garage).name.get(id)].filter(Boolean).join(' ');

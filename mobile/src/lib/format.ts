@@ -22,7 +22,7 @@ function lazy<Value>(build: () => Value): () => Value {
   return () => (value ??= build());
 }
 
-/** A formatter keeps the zone that it was built in, and a phone travels. So a day is read and shown in UTC. */
+/** A cached formatter keeps its time zone when the phone's changes, so a day is parsed and formatted in UTC. */
 const dates = (options: Intl.DateTimeFormatOptions) =>
   lazy(() => new Intl.DateTimeFormat(undefined, { ...options, timeZone: 'UTC' }));
 const decimals = (digits: number) =>

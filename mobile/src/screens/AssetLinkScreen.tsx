@@ -9,7 +9,7 @@ function Open({ assetId }: { assetId: string }) {
   return null;
 }
 
-/** A link to an asset: makes it active, and hands over to its Dashboard. */
+/** A deep link to an asset: makes it active, and redirects to its Dashboard. */
 export function AssetLinkScreen() {
   return <RouteAsset>{({ id }) => <Open assetId={id} />}</RouteAsset>;
 }

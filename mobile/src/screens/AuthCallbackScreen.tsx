@@ -5,7 +5,7 @@ import { LoadingState } from '@/components/ui/States';
 import { t } from '@/i18n';
 import { finishSignIn } from '@/services/session/sign-in';
 
-/** Where the sign-in page hands back. Welcome then shows what went wrong, or leads on. */
+/** The sign-in redirect URI. Welcome then shows any error, or redirects. */
 export function AuthCallbackScreen() {
   const { code, state } = useLocalSearchParams();
   useEffect(() => {

@@ -17,7 +17,7 @@ export function CrashedScreen({ error, retry }: ErrorBoundaryProps) {
   }, [error]);
 
   function startAfresh() {
-    // If a saved reply caused the crash, the screen would fall again before it could fetch a new one.
+    // If a cached reply caused the crash, the screen would crash again before it could refetch.
     if (onlineManager.isOnline()) currentAccount()?.queryClient.clear();
     return retry();
   }

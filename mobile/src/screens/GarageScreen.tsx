@@ -3,7 +3,7 @@ import { useDeferredValue } from 'react';
 
 import { AssetSwitcher } from '@/components/garage/AssetSwitcher';
 import { GarageList } from '@/components/garage/GarageList';
-import { StrandedItems } from '@/components/garage/StrandedItems';
+import { OrphanedQueueItems } from '@/components/garage/OrphanedQueueItems';
 import { ProfileButton } from '@/components/shell/ProfileButton';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
@@ -35,7 +35,7 @@ export function GarageScreen() {
           <QueryState query={assets}>
             {(none) => (
               <>
-                <StrandedItems assets={none} />
+                <OrphanedQueueItems assets={none} />
                 <EmptyState icon="vehicle" title={t.garage.empty.title} message={t.garage.empty.body} action={add} />
               </>
             )}

@@ -5,7 +5,7 @@ import { apiUrl } from './api/address';
 import { createApi } from './api/http';
 import { onNetworkChange } from './device/network';
 
-/** A sign-in portal has a page to show, so it never answers 204. */
+/** A captive portal serves a page, so it never answers 204. */
 const PROBE = { timeout: 8000, validateStatus: (status: number) => status === 204 };
 const FIRST_WAIT_MS = 1000;
 const LONGEST_WAIT_MS = 15_000;
@@ -36,8 +36,8 @@ export async function checkConnection(wait = FIRST_WAIT_MS): Promise<boolean> {
   return reached;
 }
 
-/** Many requests go unanswered together, and one check serves them all. */
-export function doubtConnection(): void {
+/** Many requests time out together, and share one check. */
+export function recheckConnection(): void {
   if (!isChecking && onlineManager.isOnline()) void checkConnection();
 }
 

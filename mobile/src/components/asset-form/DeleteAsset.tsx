@@ -21,7 +21,7 @@ export function DeleteAsset({ asset, form }: { asset: Asset; form: AssetFormStat
 
   async function confirm() {
     await remove(asset.id);
-    // Unsaved edits go with the asset, so leaving asks no second question.
+    // Skips the prompt about unsaved changes, since the asset is deleted.
     form.reset();
     showToast(words.done(nameOf(asset)));
     router.dismissTo('/');

@@ -58,7 +58,7 @@ export function useVinDecode(form: AssetFormState, savedVin: string | null) {
       const source = applied.current?.vin ?? savedVin;
       if (source && source !== final) return mutateAsync(final);
       if (applied.current) return applied.current;
-      // The owner didn't ask for this one, so only a sure answer questions them, and a failure doesn't stop the save.
+      // This decode is automatic, so only a certain mismatch prompts the owner, and a failure doesn't stop the save.
       const decoded = await decodeVin(final).catch(() => null);
       return decoded?.usMarket ? decoded : null;
     },

@@ -66,7 +66,7 @@ function NoFigure({ reading, onEnter }: { reading: Reading | null; onEnter: () =
   );
 }
 
-/** Online, a typed figure is sent too quickly to be worth a word. */
+/** Online, a typed odometer is sent at once, so it isn't shown as queued. */
 function Unsent({ assetId }: { assetId: string }) {
   const online = useOnline();
   const queued = useQueued('odometer', assetId);

@@ -17,7 +17,7 @@ const SIZE = 56;
 
 export function ChosenFile({ file, onRemove }: { file: PickedFile | QueuedFile; onRemove: () => void }) {
   const format = useFormat();
-  // HEIC is still HEIC only where it could not be drawn.
+  // A photo stays HEIC only if this platform couldn't decode it, so it has no preview.
   const canPreview = 'uri' in file && isPhoto(file.mimeType) && file.mimeType !== 'image/heic';
   return (
     <Card>

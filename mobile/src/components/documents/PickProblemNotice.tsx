@@ -18,7 +18,7 @@ interface Props {
 const words = t.documents.sources;
 const SETTINGS: ButtonProps = { label: words.openSettings, icon: 'settings', onPress: () => Linking.openSettings() };
 
-/** An oversized file isn't read, so its name has to do. */
+/** An oversized file isn't read, so its type is taken from its name. */
 const isOversizedPdf = ({ reason, name }: RefusedFile) => reason === 'too_large' && /\.pdf$/i.test(name);
 
 export function PickProblemNotice({ problem, onUseLink }: Props) {

@@ -11,7 +11,7 @@ import { AssetCard } from './AssetCard';
 import { AttentionList } from './AttentionList';
 import { GarageControls } from './GarageControls';
 import { NoMatch } from './NoMatch';
-import { StrandedItems } from './StrandedItems';
+import { OrphanedQueueItems } from './OrphanedQueueItems';
 
 interface Props {
   assets: Asset[];
@@ -33,7 +33,7 @@ export const GarageList = memo(function GarageList({ assets, recentIds, onRefres
       onRefresh={onRefresh}
       header={
         <>
-          <StrandedItems assets={assets} />
+          <OrphanedQueueItems assets={assets} />
           <AttentionList items={attention} assets={assets} />
           <GarageControls view={view} total={assets.length} />
         </>

@@ -16,7 +16,7 @@ function StrandedItem({ item }: { item: QueueEntry | RecordOf<'draft'> }) {
 }
 
 /** Unsent work for an asset that was deleted on another phone. No other screen would show it. */
-export function StrandedItems({ assets }: { assets: Asset[] }) {
+export function OrphanedQueueItems({ assets }: { assets: Asset[] }) {
   const stranded = [...useDrafts(), ...useQueueEntries()].filter(
     ({ assetId }) => !assets.some(({ id }) => id === assetId),
   );

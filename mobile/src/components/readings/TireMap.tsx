@@ -16,7 +16,7 @@ import { CAR_ASPECT, CarOutline } from './CarOutline';
 import { ValueAge } from './ValueAge';
 
 const CAR_HEIGHT = 136;
-/** Under this width, in units of the text size, the car gives way to its figures. */
+/** Under this width, in units of the text size, the car's outline is hidden. */
 const ROOMY_WIDTH = 350;
 const SMALL_CAR_HEIGHT = 116;
 

@@ -44,7 +44,7 @@ function useSeenWith(assetId: string | undefined): boolean {
   return seenId === assetId;
 }
 
-/** A tab's page about the active asset. Its content starts afresh on a switch, so nothing of the last one lingers. */
+/** A tab's page about the active asset. Its content remounts on a switch, so no state carries over. */
 export function AssetScreen({ title, back, actions, recordOf, children }: Props) {
   const asset = useActiveAsset();
   const isSeen = useSeenWith(asset?.id);

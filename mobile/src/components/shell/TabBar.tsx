@@ -29,7 +29,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           const tone = active ? 'accent' : 'muted';
 
           function open() {
-            // A stack hears this event, and returns to its first screen when its tab is pressed again.
+            // A stack listens for this event, and pops to its first screen when its tab is pressed again.
             navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
             if (!active) navigation.navigate(route.name);
           }

@@ -16,7 +16,7 @@ export function Card({ onPress, style, ...props }: Props) {
   return <View role={props['aria-label'] ? 'group' : undefined} style={[styles.card, style]} {...props} />;
 }
 
-/** The card that answers a screen's question, lifted by a soft glow. */
+/** A screen's main card, with a shadow. */
 export function HeroCard({ tone = 'accent', style, ...props }: Props & { tone?: Tone }) {
   const styles = useStyles();
   const { fill } = useColors()[tone];

@@ -7,7 +7,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** A row of a `RowsCard` that unfolds. */
+/** An expandable row of a `RowsCard`. */
 export function Disclosure({ title, note, children }: { title: string; note?: string; children: ReactNode }) {
   const [open, setOpen] = useState(false);
   return (

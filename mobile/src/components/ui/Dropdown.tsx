@@ -14,7 +14,7 @@ import type { SheetProps } from './Sheet';
 const BELOW_HEADER = 64;
 const OFFLINE_BANNER = 28;
 
-/** A menu that hangs from the header for as long as it is mounted. Its content scrolls itself. */
+/** A menu anchored under the header, shown while mounted. Its content scrolls itself. */
 export function Dropdown({ title, onClose, children }: Omit<SheetProps, 'visible'>) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();

@@ -19,7 +19,7 @@ export function Row({ between, wrap, style, ...props }: Props & { between?: bool
   );
 }
 
-// In a browser a style sheet's entry is a ready class, while an inline style is worked out at each drawing.
+// In a browser a StyleSheet entry is a precompiled class, while an inline style is resolved at each render.
 const gaps = StyleSheet.create(Object.fromEntries(Object.entries(space).map(([name, gap]) => [name, { gap }])));
 
 const alignments = StyleSheet.create({

@@ -8,7 +8,7 @@ export type AssetChanges = Partial<AssetInput> & { dropLinks?: boolean };
 
 export const updateAsset = (assetId: string, changes: AssetChanges) => api.patch<Asset>(`/assets/${assetId}`, changes);
 
-/** An asset that its form has only just made holds nothing that needs asking about. */
+/** An asset that this form just created has no links to lose, so no confirmation is needed. */
 export const createAssetOnce = () =>
   createOnce<AssetInput, Asset>('/assets', ({ id }, input) => updateAsset(id, { ...input, dropLinks: true }));
 

@@ -1,7 +1,7 @@
 import { getAdapter } from 'axios';
 import { createStore } from 'zustand';
 
-import { doubtConnection } from '@/services/connection';
+import { recheckConnection } from '@/services/connection';
 import { currentToken, expireSession } from '@/services/session/session';
 import { apiUrl } from './address';
 import { createApi } from './http';
@@ -19,5 +19,5 @@ export const api = createApi({
   },
   token: currentToken,
   onUnauthorized: (token, code) => void expireSession(token, code),
-  onSilence: doubtConnection,
+  onSilence: recheckConnection,
 });

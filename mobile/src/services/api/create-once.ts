@@ -12,7 +12,7 @@ export function createOnce<Input, Saved>(url: string, update: (saved: Saved, inp
   const tries: Input[] = [];
   let saved: Saved | undefined;
 
-  /** A used key answers only to the request that used it, so this looks for that one among the earlier tries. */
+  /** A used idempotency key replays only for the same body, so this tries the earlier bodies. */
   async function post(index: number): Promise<{ record: Saved; isOutdated: boolean }> {
     try {
       return { record: await api.post<Saved>(url, tries[index], { headers }), isOutdated: index < tries.length - 1 };

@@ -5,8 +5,8 @@ import { t } from '@/i18n';
 import { ApiError, isApiError } from './errors';
 
 const TIMEOUT_MS = 20_000;
-/** Wi-Fi with no internet refuses nothing: its requests just hang. */
-const SUSPICIOUSLY_LONG_MS = 3000;
+/** On Wi-Fi with no internet, requests hang instead of failing. */
+const SLOW_REQUEST_MS = 3000;
 
 export interface ApiOptions {
   baseURL: string;
@@ -20,7 +20,7 @@ export interface ApiOptions {
 
 const isJson = (response: AxiosResponse) => /json/.test(String(response.headers['content-type']));
 
-/** A Wi-Fi sign-in portal answers any address with its own page, and often with a 200. */
+/** A captive portal answers any URL with its own page, and often with a 200. */
 function isFromOurServer(response: AxiosResponse): boolean {
   if (response.status === 204 || isJson(response)) return true;
   const wantsFile = response.config.responseType !== undefined && response.config.responseType !== 'json';
@@ -41,7 +41,7 @@ export function createApi({ baseURL, adapter, token, onUnauthorized, onSilence }
   async function request<Body>(config: AxiosRequestConfig): Promise<Body> {
     const bearer = token();
     const headers = { ...(bearer && { Authorization: `Bearer ${bearer}` }), ...config.headers };
-    const waiting = onSilence && setTimeout(onSilence, SUSPICIOUSLY_LONG_MS);
+    const waiting = onSilence && setTimeout(onSilence, SLOW_REQUEST_MS);
     const response = await http
       .request({ ...config, headers })
       .catch((error: unknown) => {

@@ -21,7 +21,7 @@ export function startCrashReports(): void {
     .catch(() => undefined);
 }
 
-/** For an error that took a screen down, which React keeps from the global handlers. */
+/** For an error caught by an error boundary, which the global handlers never see. */
 export function reportCrash(error: Error): void {
   void sentry?.then((loaded) => loaded?.captureCrash(error));
 }

@@ -1,4 +1,4 @@
-/** Leaves the network to the first screen before the rest of the app is fetched. */
+/** Delays precaching, so that it doesn't compete with the first screen's requests. */
 const INSTALL_DELAY_MS = 1000;
 
 /**

@@ -1,7 +1,7 @@
 import * as Linking from 'expo-linking';
 import * as WebBrowser from 'expo-web-browser';
 
-/** The address at which a hosted page hands back to one of the app's routes. */
+/** The redirect URI by which a hosted page returns to one of the app's routes. */
 export const returnUrl = (route: string): string => Linking.createURL(route);
 
 /** Opens a sign-in or consent page. Gives the query that it came back with, or null if the owner closed it. */

@@ -1,7 +1,7 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 
-/** Where copies of an owner's files pass through the cache: our own two folders, then the libraries'. */
+/** The cache folders that hold temporary copies of an owner's files: our own two, then the libraries'. */
 const COPY_FOLDERS = ['shared', 'downloading', 'DocumentPicker', 'ImagePicker', 'ImageManipulator'];
 
 /** A local file's size and first bytes, without reading the rest. */

@@ -17,7 +17,7 @@ export interface PickedFile {
   name: string;
   mimeType: DocumentType;
   sizeBytes: number;
-  /** A photo that was encoded anew, which leaves out its location. */
+  /** The photo was re-encoded, which drops its EXIF location. */
   reencoded?: boolean;
 }
 
@@ -27,7 +27,7 @@ export interface RefusedFile {
   sizeBytes: number;
 }
 
-/** A file as a picker hands it over. Its name and stated type prove nothing. */
+/** A file as a picker returns it. Its name and MIME type are untrusted. */
 export interface ChosenFile {
   uri: string;
   name: string;
