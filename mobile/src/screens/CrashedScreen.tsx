@@ -16,9 +16,13 @@ export function CrashedScreen({ error, retry }: ErrorBoundaryProps) {
     void SplashScreen.hideAsync();
   }, [error]);
 
-  function startAfresh() {
+  async function resetAndRetry() {
+    const account = currentAccount();
     // If a cached reply caused the crash, the screen would crash again before it could refetch.
-    if (onlineManager.isOnline()) currentAccount()?.queryClient.clear();
+    if (account && onlineManager.isOnline()) {
+      account.queryClient.clear();
+      await account.queryCache.forget().catch(() => undefined);
+    }
     return retry();
   }
 
@@ -30,7 +34,7 @@ export function CrashedScreen({ error, retry }: ErrorBoundaryProps) {
         tone="warning"
         title={title}
         message={body}
-        action={{ label: t.common.retry, onPress: startAfresh }}
+        action={{ label: t.common.retry, onPress: resetAndRetry }}
       />
     </ScrollView>
   );

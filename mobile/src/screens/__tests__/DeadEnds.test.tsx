@@ -15,7 +15,8 @@ test('a screen that a bad reply crashed is reported, and Retry draws it from a n
   logged.mockRestore();
   server.faults.clear();
 
-  server.on('GET /assets', [anAsset()]);
+  // Slowly, so that a saved copy of the bad reply would be drawn first.
+  server.on('GET /assets', () => new Promise((resolve) => setTimeout(resolve, 500, [anAsset()])));
   await press('Retry');
   expect(await screen.findByText(/2024 Honda Accord/)).toBeOnTheScreen();
 });
