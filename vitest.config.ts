@@ -11,7 +11,7 @@ const server = { ...seeded, alias, include: ['{server,faults}/**/__tests__/**/*.
 
 export default defineConfig({
   test: {
-    globalSetup: 'server/test/vin-setup.ts',
+    globalSetup: ['server/test/vin-setup.ts', 'server/test/workers-setup.ts'],
     projects: [
       { test: { ...seeded, name: 'domain', include: ['domain/**/__tests__/**/*.test.ts'], testTimeout: 30_000 } },
       { test: { ...server, name: 'sqlite' } },

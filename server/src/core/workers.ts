@@ -8,9 +8,11 @@ type PoolOptions = Omit<NonNullable<ConstructorParameters<typeof Piscina>[0]>, '
 
 const IDLE_MS = 5000;
 
-/** The build puts each worker in `workers/` beside the bundle. From source, a loader compiles it. */
+/** The folder of bundled workers: the build's, or a test run's. Without one, a loader compiles each from source. */
+const BUNDLES = fromSource ? process.env.WORKER_BUNDLES : new URL('workers/', import.meta.url);
+
 const workerUrl = (name: string, source = `${name}.ts`) =>
-  new URL(fromSource ? `../workers/${source}` : `./workers/${name}.js`, import.meta.url);
+  BUNDLES ? new URL(`${name}.js`, BUNDLES) : new URL(`../workers/${source}`, import.meta.url);
 
 const threadEntry = (name: string) => ({ filename: workerUrl(name, 'from-source.mjs').href, workerData: { name } });
 
@@ -66,7 +68,7 @@ export function isolatedWorker<Input, Output>(name: string, limits: ProcessLimit
   function send(input: Input): Promise<IsolatedResult<Output>> {
     if (!child?.connected) {
       child = fork(workerUrl('supervisor'), {
-        execArgv: fromSource ? ['--import', 'tsx'] : [],
+        execArgv: BUNDLES ? [] : ['--import', 'tsx'],
         serialization: 'advanced',
         stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
       });
