@@ -1,6 +1,6 @@
 import { fileURLToPath } from 'node:url';
 
-import { defineConfig } from 'vitest/config';
+import { defaultExclude, defineConfig } from 'vitest/config';
 
 /** The fault runs drive the app's own queue. */
 export const alias = { '@': fileURLToPath(new URL('mobile/src', import.meta.url)) };
@@ -9,13 +9,16 @@ export const alias = { '@': fileURLToPath(new URL('mobile/src', import.meta.url)
 const seeded = { setupFiles: 'domain/test/seed.ts', isolate: false, restoreMocks: true, unstubEnvs: true };
 const server = { ...seeded, alias, include: ['{server,faults}/**/__tests__/**/*.test.ts'], testTimeout: 60_000 };
 
+/** These open no database, so they run only once. */
+const NO_DATABASE = ['server/src/{providers,services/{photos,tables}}/**', '**/pdf-structure.test.ts'];
+
 export default defineConfig({
   test: {
     globalSetup: ['server/test/vin-setup.ts', 'server/test/workers-setup.ts'],
     projects: [
       { test: { ...seeded, name: 'domain', include: ['domain/**/__tests__/**/*.test.ts'], testTimeout: 30_000 } },
       { test: { ...server, name: 'sqlite' } },
-      { test: { ...server, name: 'postgres', globalSetup: 'server/test/postgres-setup.ts' } },
+      { test: { ...server, name: 'postgres', exclude: [...defaultExclude, ...NO_DATABASE], globalSetup: 'server/test/postgres-setup.ts' } },
     ],
   },
 });

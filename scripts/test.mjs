@@ -23,7 +23,8 @@ function allLanes() {
   return [
     { Browser: 'e2e' },
     { 'Rules and server': `test:unit${hasPostgres ? '' : ' -- --project domain --project sqlite'}` },
-    { Screens: 'test:screens' },
+    // One worker for each platform. Any more would compile the same files again.
+    { Screens: 'test:screens -- --maxWorkers=2' },
     { Types: 'typecheck', Lint: 'lint', 'iOS and Android bundles': 'export:native --workspace mobile' },
   ];
 }

@@ -9,7 +9,8 @@ if (process.platform === 'linux' && process.arch !== 'x64') {
   console.warn(
     `There is no Hermes compiler for Linux on ${process.arch}, so the bundles are not compiled to bytecode.`,
   );
-  options.push('--no-bytecode');
+  // Metro doesn't minify for bytecode either.
+  options.push('--no-bytecode', '--no-minify');
 }
 
 execSync(`npx expo export ${options.join(' ')} --output-dir dist-native`, { stdio: 'inherit' });
