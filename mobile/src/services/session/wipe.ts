@@ -1,6 +1,7 @@
 import { dropAllCopies } from '@/services/device/local-file';
 import { fileCacheOf } from '@/services/file-cache/file-cache';
 import { pageCacheOf } from '@/services/file-cache/page-cache';
+import { removeLegacyCache } from '@/services/storage/legacy-cache';
 import { queueOf } from '@/services/sync/device/account-queue';
 
 import type { Account } from './account';
@@ -19,7 +20,7 @@ export async function wipeAccount(account: Account, reason: 'expired' | 'signedO
     dropAllCopies(),
     fileCacheOf(account).erase(reason === 'expired' ? 'manual' : undefined),
     pageCacheOf(account).erase(reason === 'expired' ? 'manual' : undefined),
-    reason !== 'expired' && account.storage.clear(),
+    reason === 'expired' ? removeLegacyCache(account.storage) : account.storage.clear(),
     reason === 'deleted' && queueOf(account).discardAll(),
   ]);
 }

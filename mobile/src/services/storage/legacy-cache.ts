@@ -20,9 +20,12 @@ function parse(text: string): DehydratedState['queries'] {
   }
 }
 
+export const removeLegacyCache = ({ prefix }: JsonStorage): Promise<void> =>
+  AsyncStorage.multiRemove(ENTRIES.map((key) => prefix + key));
+
 /** Moves 0.1.0's cache into today's. The old entries go only once the new ones are saved. */
-export async function migrateLegacyCache(cache: QueryCache, { prefix }: JsonStorage): Promise<void> {
-  const pieces = await AsyncStorage.multiGet(PIECES.map((key) => prefix + key));
+export async function migrateLegacyCache(cache: QueryCache, storage: JsonStorage): Promise<void> {
+  const pieces = await AsyncStorage.multiGet(PIECES.map((key) => storage.prefix + key));
   const text = pieces.map(([, piece]) => piece ?? '').join('');
   if (!text) return;
   for (const { queryKey, state } of parse(text)) {
@@ -33,5 +36,5 @@ export async function migrateLegacyCache(cache: QueryCache, { prefix }: JsonStor
     cache.client.setQueryData(queryKey, upgrade(state.data as never), { updatedAt: state.dataUpdatedAt });
   }
   await cache.client.invalidateQueries({ refetchType: 'none' });
-  if (await cache.flush()) await AsyncStorage.multiRemove(ENTRIES.map((key) => prefix + key));
+  if (await cache.flush()) await removeLegacyCache(storage);
 }
