@@ -100,7 +100,8 @@ export default defineConfig(
       'no-restricted-syntax': [
         'error',
         {
-          selector: 'CallExpression[callee.property.name="where"][arguments.1.value!="is"] > Literal[value=/(^|\\.)userId$/]',
+          selector:
+            'CallExpression[callee.property.name="where"][arguments.1.value!="is"] > Literal[value=/(^|\\.)userId$/]',
           message: 'Filter by owner with `ownedBy`, from services/ownership.',
         },
       ],

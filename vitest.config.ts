@@ -18,7 +18,14 @@ export default defineConfig({
     projects: [
       { test: { ...seeded, name: 'domain', include: ['domain/**/__tests__/**/*.test.ts'], testTimeout: 30_000 } },
       { test: { ...server, name: 'sqlite' } },
-      { test: { ...server, name: 'postgres', exclude: [...defaultExclude, ...NO_DATABASE], globalSetup: 'server/test/postgres-setup.ts' } },
+      {
+        test: {
+          ...server,
+          name: 'postgres',
+          exclude: [...defaultExclude, ...NO_DATABASE],
+          globalSetup: 'server/test/postgres-setup.ts',
+        },
+      },
     ],
   },
 });

@@ -9,7 +9,12 @@ import type { FastifyReply } from 'fastify';
 import * as z from 'zod';
 
 import type { Router } from '../core/module';
-import { odometerEntries, odometerHistory, removeOdometerEntry, saveTypedOdometer } from '../services/readings/odometer';
+import {
+  odometerEntries,
+  odometerHistory,
+  removeOdometerEntry,
+  saveTypedOdometer,
+} from '../services/readings/odometer';
 import { readingJson, refreshedReadingJson } from '../services/readings/reading';
 import { idParams } from './params';
 

@@ -28,7 +28,12 @@ export async function removeCarReadings(trx: Db, assetId: string): Promise<Readi
   return odometerState(await currentEntries(trx, assetId));
 }
 
-export function saveTypedOdometer(ctx: Context, ownerId: string, assetId: string, input: TypedOdometer): Promise<Reading> {
+export function saveTypedOdometer(
+  ctx: Context,
+  ownerId: string,
+  assetId: string,
+  input: TypedOdometer,
+): Promise<Reading> {
   return ctx.db.transaction().execute(async (trx) => {
     const { type } = await ownedAsset(trx, ownerId, assetId);
     if (!ASSET_TRAITS[type].hasOdometer) throw conflict('no_odometer', 'This kind of asset has no odometer.');
