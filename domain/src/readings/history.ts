@@ -37,7 +37,7 @@ function withoutDoubtfulFirst<Point extends Timed<number>>(points: Point[]): Poi
  * The readings, given oldest first, without the likely mistakes: the longest sequence that a vehicle could have driven
  * and that ends at the latest. Of two as long, the one nearer the usual pace wins, then the one with later readings.
  */
-export function believableHistory<Point extends Timed<number>>(points: Point[]): Point[] {
+export function plausibleHistory<Point extends Timed<number>>(points: Point[]): Point[] {
   const latestKm = points.at(-1)?.value ?? 0;
   const runs = points
     .filter(({ value }) => value <= latestKm)
@@ -66,7 +66,7 @@ export function believableHistory<Point extends Timed<number>>(points: Point[]):
 
 /** The last believable reading of each UTC day. */
 export function dailyHistory(points: Timed<number>[]): OdometerPoint[] {
-  const byDay = new Map(believableHistory(points).map(({ at, value }) => [at.slice(0, 'YYYY-MM-DD'.length), value]));
+  const byDay = new Map(plausibleHistory(points).map(({ at, value }) => [at.slice(0, 'YYYY-MM-DD'.length), value]));
   return Array.from(byDay, ([day, odometerKm]) => ({ day, odometerKm }));
 }
 

@@ -34,7 +34,7 @@ export function couldFollow(before: Timed<number>, after: Timed<number>, kmPerDa
  * Accepts a report that could follow the last accepted one. Any other is held back until a report on a later day
  * agrees with it. Makers send zero for "no data", so zero never counts. A repeat or a late report changes nothing.
  */
-export function judgeOdometer(car: CarOdometer, report: Timed<number>): CarOdometer {
+export function applyOdometerReport(car: CarOdometer, report: Timed<number>): CarOdometer {
   const { accepted, held } = car;
   if (!(report.value > 0 && report.value <= MAX_ODOMETER_KM)) return car;
   if (!accepted) return { accepted: report };

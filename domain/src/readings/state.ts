@@ -1,4 +1,4 @@
-import { type CarOdometer, judgeOdometer, type Timed } from './odometer';
+import { type CarOdometer, applyOdometerReport, type Timed } from './odometer';
 import type { ChargingState, MissingReason, OdometerSource, Reading, Signal, TirePosition } from './schemas';
 import { SIGNALS, TIRE_POSITIONS } from './signals';
 import { isInFuture, withTimes } from './status';
@@ -77,7 +77,7 @@ function mergeMissing(known: ReadingState['missing'], report: CarReport): Readin
 /** An implausible value never replaces a good one, nor an old value a newer one. */
 export function applyReport(state: ReadingState, report: CarReport): ReadingState {
   const before = state.carOdometer ?? {};
-  const carOdometer = report.odometer ? judgeOdometer(before, report.odometer) : before;
+  const carOdometer = report.odometer ? applyOdometerReport(before, report.odometer) : before;
   const accepted = carOdometer.accepted === before.accepted ? undefined : carOdometer.accepted;
   return {
     odometer: accepted ? later(state.odometer, { ...accepted, source: 'car' as const }) : state.odometer,

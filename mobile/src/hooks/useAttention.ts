@@ -41,7 +41,7 @@ function queueRows({ id, kind, state }: QueueEntry, online: boolean): RankedRow[
 
 /** A request waits until it is answered, and other news until it is read. */
 function claimRows(claim: Claim, isUnread: boolean, entries: QueueEntry[]): RankedRow[] {
-  const { claimNews, claimWaiting } = t.garage.attention;
+  const { claimUpdated, claimWaiting } = t.garage.attention;
   const { id, claimNumber } = claim;
   const row = { key: id, href: `/claims/${id}`, dueInDays: DUE_IN_DAYS.claimUpdate } as const;
   if (unansweredRequest(claim, entries)) {
@@ -49,7 +49,7 @@ function claimRows(claim: Claim, isUnread: boolean, entries: QueueEntry[]): Rank
     return [{ ...row, ...urgency, title: t.claims.waitingForYou, detail: claimWaiting(claimNumber), icon: 'message' }];
   }
   const detail = t.claims.statuses[shownStatus(claim)];
-  return isUnread ? [{ ...row, title: claimNews(claimNumber), detail, icon: 'news', tone: 'accent' }] : [];
+  return isUnread ? [{ ...row, title: claimUpdated(claimNumber), detail, icon: 'news', tone: 'accent' }] : [];
 }
 
 function byAsset<Each extends { assetId: string }>(records: Each[] = []): (assetId: string) => Each[] {

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { createStore, useStore } from 'zustand';
 
-import { dropCopy } from '@/services/device/local-file';
+import { deleteTempFile } from '@/services/device/local-file';
 import { type ChosenFile, type PickedFile, prepareFiles, type RefusedFile } from '@/services/device/picked-file';
 import { chooseFiles, type FileSource, type PickOptions } from '@/services/device/pickers';
 
@@ -57,7 +57,7 @@ export function useFilePicker(key: string, { photosOnly = false, limit = 1, onCh
     if (chosen.length === 0) return setState(key, IDLE);
     const [fitting, extra] = [chosen.slice(0, limit), chosen.slice(limit)];
     setState(key, { preparing: fitting.length });
-    extra.forEach(({ uri }) => dropCopy(uri));
+    extra.forEach(({ uri }) => deleteTempFile(uri));
     await onChosen?.();
     const { files, refused } = await prepareFiles(fitting, photosOnly);
     if (files.length > 0) await onPicked(files);

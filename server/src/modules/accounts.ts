@@ -3,7 +3,7 @@ import { accountPages } from '../routers/account-pages';
 import { accountRoutes, sessionRoutes } from '../routers/accounts';
 import { adminAccountRoutes } from '../routers/admin-accounts';
 import { mailResetLink } from '../services/accounts/password-reset';
-import { forgetExpiredCredentials } from '../services/accounts/sessions';
+import { deleteExpiredCredentials } from '../services/accounts/sessions';
 
 export const accounts: Module = {
   owner: [accountRoutes],
@@ -11,5 +11,5 @@ export const accounts: Module = {
   open: [sessionRoutes],
   pages: [accountPages],
   jobs: [mailResetLink],
-  sweeps: [forgetExpiredCredentials],
+  sweeps: [deleteExpiredCredentials],
 };

@@ -2,13 +2,13 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
 import { fromKm, HOUR_MS, toKm } from '../../common';
-import { believableHistory, isDoubtfulOdometer, usualKmPerDay } from '../history';
-import { type CarOdometer, judgeOdometer } from '../odometer';
+import { plausibleHistory, isDoubtfulOdometer, usualKmPerDay } from '../history';
+import { type CarOdometer, applyOdometerReport } from '../odometer';
 
 const START = Date.parse('2027-01-06T00:00:00Z');
 const point = (hour: number, value: number) => ({ value, at: new Date(START + hour * HOUR_MS).toISOString() });
 const judged = (...reports: [number, number][]) =>
-  reports.reduce<CarOdometer>((car, [hour, km]) => judgeOdometer(car, point(hour, km)), {});
+  reports.reduce<CarOdometer>((car, [hour, km]) => applyOdometerReport(car, point(hour, km)), {});
 
 /** Reports of a car that is driven at up to 100 km/h. */
 const drives = fc
@@ -72,7 +72,7 @@ describe('a car’s odometer report', () => {
 
 describe('the odometer’s history', () => {
   const daily = (...kms: number[]) =>
-    believableHistory(kms.map((km, day) => point(day * 24, km))).map(({ value }) => value);
+    plausibleHistory(kms.map((km, day) => point(day * 24, km))).map(({ value }) => value);
 
   test.each([
     [[], []],
@@ -107,7 +107,7 @@ describe('the odometer’s history', () => {
     const points = Object.entries(readings).map(([day, miles]) => point(Number(day) * 24, toKm(miles, 'mi')));
     const [lastDay, lastMiles] = Object.entries(readings).at(-1)!;
     const trueOnes = Object.entries(readings).filter(([day, miles]) => lastMiles - miles === 50 * (+lastDay - +day));
-    expect(believableHistory(points).map(({ value }) => value)).toEqual(trueOnes.map(([, mi]) => toKm(mi, 'mi')));
+    expect(plausibleHistory(points).map(({ value }) => value)).toEqual(trueOnes.map(([, mi]) => toKm(mi, 'mi')));
     expect(fromKm(usualKmPerDay(points)!, 'mi') * 30.4).toBeCloseTo(1520, 0);
   });
 
@@ -147,7 +147,7 @@ describe('the odometer’s history', () => {
     fc.assert(
       fc.property(drives, (reports) => {
         const points = reports.map((report) => point(...report));
-        expect(believableHistory(points)).toEqual(points);
+        expect(plausibleHistory(points)).toEqual(points);
       }),
     );
   });

@@ -39,7 +39,7 @@ export const garage = {
     reconnect: 'Reconnect to see readings',
     probablyEnded: 'Probably past a distance limit',
     ending: (name: string) => `${name} ends soon`,
-    claimNews: (claimNumber: string) => `News on claim ${claimNumber}`,
+    claimUpdated: (claimNumber: string) => `News on claim ${claimNumber}`,
     claimWaiting: (claimNumber: string) => `Reply on claim ${claimNumber}`,
     unsent: {
       claim: 'Claim waiting to be sent',

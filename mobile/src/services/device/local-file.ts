@@ -16,12 +16,12 @@ export function peekFile(uri: string, length: number): Promise<{ sizeBytes: numb
 }
 
 /** Removes a copy that a picker made. An owner's original is never in the cache, and is left alone. */
-export function dropCopy(uri: string): void {
+export function deleteTempFile(uri: string): void {
   const file = new File(uri);
   if (file.uri.startsWith(Paths.cache.uri) && file.exists) file.delete();
 }
 
-export async function dropAllCopies(): Promise<void> {
+export async function deleteTempFiles(): Promise<void> {
   for (const name of COPY_FOLDERS) {
     const folder = new Directory(Paths.cache, name);
     if (folder.exists) folder.delete();

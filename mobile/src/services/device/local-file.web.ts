@@ -3,7 +3,7 @@ export async function peekFile(uri: string, length: number): Promise<{ sizeBytes
   return { sizeBytes: blob.size, head: new Uint8Array(await blob.slice(0, length).arrayBuffer()) };
 }
 
-export const dropCopy = (uri: string): void => URL.revokeObjectURL(uri);
+export const deleteTempFile = (uri: string): void => URL.revokeObjectURL(uri);
 
 /** A browser's copies are in memory, and go with the page. */
-export const dropAllCopies = async (): Promise<void> => undefined;
+export const deleteTempFiles = async (): Promise<void> => undefined;

@@ -9,7 +9,7 @@ import {
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { filetypemime, register } from 'magic-bytes.js';
 
-import { dropCopy, peekFile } from './local-file';
+import { deleteTempFile, peekFile } from './local-file';
 
 /** Checked and compressed. `uri` is temporary: a cache file on phones, a blob on the web. */
 export interface PickedFile {
@@ -68,7 +68,7 @@ async function shrink(photo: PickedFile): Promise<PickedFile> {
   const uri = await saveSmaller(photo.uri, mimeType === 'image/png' ? SaveFormat.PNG : SaveFormat.JPEG);
   const { sizeBytes } = await peekFile(uri, 0);
   const isWorthIt = sizeBytes < photo.sizeBytes || photo.mimeType === 'image/heic';
-  dropCopy(isWorthIt ? photo.uri : uri);
+  deleteTempFile(isWorthIt ? photo.uri : uri);
   return isWorthIt
     ? { uri, name: documentFileName(photo.name, mimeType), mimeType, sizeBytes, reencoded: true }
     : photo;
@@ -101,7 +101,7 @@ export async function prepareFiles(chosen: ChosenFile[], photosOnly: boolean) {
     const prepared = await prepareFile(file, photosOnly).catch(() => unreadable);
     if ('reason' in prepared) {
       refused.push(prepared);
-      dropCopy(file.uri);
+      deleteTempFile(file.uri);
     } else files.push(prepared);
   }
   return { files, refused };

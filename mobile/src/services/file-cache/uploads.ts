@@ -1,6 +1,6 @@
 import { type AssetDocument, isPhoto } from '@warranty-garage/domain';
 
-import { dropCopy } from '@/services/device/local-file';
+import { deleteTempFile } from '@/services/device/local-file';
 import type { Account } from '@/services/session/account';
 import { queuedFileUri } from '@/services/sync/device/disk';
 import type { Acknowledgement } from '@/services/sync/ports';
@@ -13,7 +13,7 @@ async function copyToCache(account: Account, file: RemoteFile, queued: QueuedFil
   if (!uri) return;
   await fileCacheOf(account)
     .saveCopy(file, uri)
-    .finally(() => dropCopy(uri));
+    .finally(() => deleteTempFile(uri));
 }
 
 /** Saves the server's copy of a file, in place of any original. If the download fails, the original stays. */

@@ -1,4 +1,4 @@
-import { dropAllCopies } from '@/services/device/local-file';
+import { deleteTempFiles } from '@/services/device/local-file';
 import { fileCacheOf } from '@/services/file-cache/file-cache';
 import { pageCacheOf } from '@/services/file-cache/page-cache';
 import { removeLegacyCache } from '@/services/storage/legacy-cache';
@@ -17,7 +17,7 @@ export async function wipeAccount(account: Account, reason: 'expired' | 'signedO
   account.close();
   await Promise.allSettled([
     account.queryCache.forget(),
-    dropAllCopies(),
+    deleteTempFiles(),
     fileCacheOf(account).erase(reason === 'expired' ? 'manual' : undefined),
     pageCacheOf(account).erase(reason === 'expired' ? 'manual' : undefined),
     reason === 'expired' ? removeLegacyCache(account.storage) : account.storage.clear(),

@@ -70,7 +70,7 @@ export async function revokeRestoredCredentials(trx: Db): Promise<void> {
   for (const table of CREDENTIAL_TABLES) await trx.deleteFrom(table).execute();
 }
 
-export const forgetExpiredCredentials: Sweep = {
+export const deleteExpiredCredentials: Sweep = {
   name: 'forget_expired_credentials',
   everyMs: 6 * HOUR_MS,
   async run({ db, now }) {

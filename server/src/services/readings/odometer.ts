@@ -5,7 +5,7 @@ import {
   type Reading,
   type TypedOdometer,
 } from '@warranty-garage/domain';
-import { believableHistory, dailyHistory } from '@warranty-garage/domain/readings/history';
+import { plausibleHistory, dailyHistory } from '@warranty-garage/domain/readings/history';
 import { addTypedEntry } from '@warranty-garage/domain/readings/odometer-log';
 import type { ReadingState } from '@warranty-garage/domain/readings/state';
 
@@ -63,7 +63,7 @@ export function removeOdometerEntry(ctx: Context, ownerId: string, assetId: stri
 export async function odometerEntries(ctx: Context, ownerId: string, assetId: string): Promise<OdometerEntry[]> {
   await ownedAsset(ctx.db, ownerId, assetId);
   const entries = await currentEntries(ctx.db, assetId);
-  const believable = new Set(believableHistory(entries).map(({ id }) => id));
+  const believable = new Set(plausibleHistory(entries).map(({ id }) => id));
   return entries
     .map(({ id, value, at, source }) => ({
       id,
