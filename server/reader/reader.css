@@ -272,6 +272,7 @@ button:active {
   padding: 2px 10px;
   border-radius: 99px;
   background: #6366f126;
+  color: var(--accent-text);
   font-size: 0.75rem;
   font-weight: 700;
 }
