@@ -169,9 +169,9 @@ test('a pull on any tab notices an asset that another phone deleted', async ({ p
     await page.goto(`/asset/${car.id}`);
     await expect(switcher(page)).toContainText('Sold');
     await openTab(page, tab);
-    await page.waitForLoadState('networkidle');
-    await owner.delete(`/assets/${car.id}`);
-    await pullToRefresh(page);
+    await expect(page).toHaveURL(`/${tab.toLowerCase()}`);
+    // Deleted in mid-pull, since any earlier request for it would notice too.
+    await pullToRefresh(page, () => owner.delete(`/assets/${car.id}`));
     await expect(switcher(page)).toContainText('Reel Time');
   }
 });

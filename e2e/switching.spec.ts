@@ -92,8 +92,10 @@ const watchForBleed = (page: Page) =>
     const watch = { marksSeen: 0, wrong: [] as string[] };
     const root = document.getElementById('root')!;
     new MutationObserver(() => {
-      const named = /Van (\d+)/.exec(root.innerText)?.[1];
-      for (const [mark, inText, onOdometer] of root.innerText.matchAll(/Mark(\d+)x|(\d+),777/g)) {
+      // The open switcher lists every asset.
+      const text = root.innerText.replace(root.querySelector<HTMLElement>('[role="dialog"]')?.innerText ?? '', '');
+      const named = /Van (\d+)/.exec(text)?.[1];
+      for (const [mark, inText, onOdometer] of text.matchAll(/Mark(\d+)x|(\d+),777/g)) {
         watch.marksSeen += 1;
         if ((inText ?? onOdometer) !== named) watch.wrong.push(`${mark} under Van ${named} at ${location.pathname}`);
       }

@@ -30,13 +30,14 @@ export async function relaunch(page: Page, path = '/') {
 export const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
 
 /** Drags a finger down from near the top of the screen's content. */
-export async function pullToRefresh(page: Page) {
+export async function pullToRefresh(page: Page, beforeRelease?: () => Promise<unknown>) {
   const input = await page.context().newCDPSession(page);
   const touch = (type: 'touchStart' | 'touchMove', y: number) =>
     input.send('Input.dispatchTouchEvent', { type, touchPoints: [{ x: 8, y }] });
   await touch('touchStart', 260);
   for (const y of [300, 360, 420, 480]) await touch('touchMove', y);
   await expect(page.getByRole('progressbar', { name: 'Refreshing' })).toHaveCSS('opacity', '1');
+  await beforeRelease?.();
   await input.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await input.detach();
 }
