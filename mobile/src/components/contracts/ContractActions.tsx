@@ -1,6 +1,6 @@
-import { type Asset, canStartClaim, type Contract } from '@warranty-garage/domain';
+import { type Asset, canStartClaim, type Contract, type ProductKind } from '@warranty-garage/domain';
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useToday } from '@/hooks/useClock';
@@ -21,15 +21,12 @@ interface Props {
   asset: Asset;
 }
 
-/** What an owner needs at a service desk: whom to call, and the card to show. */
-export function DeskActions({ contract, asset, atRoadside }: Props & { atRoadside?: boolean }) {
-  const phone = useAuthorizationPhone(contract, atRoadside);
+/** One button, with the shop card's beside it where a shop would ask for that. */
+function BesideShopCard({ contract, asset, children }: Props & { children: ReactNode }) {
   const [showingCard, showCard] = useState(false);
   return (
     <Row wrap align="stretch">
-      <View style={styles.half}>
-        <CallButton phone={phone} label={t.contracts.call} />
-      </View>
+      <View style={styles.half}>{children}</View>
       {showsMileage(contract) && (
         <View style={styles.half}>
           <Button variant="secondary" icon="shop" label={t.contracts.shopCard.title} onPress={() => showCard(true)} />
@@ -37,6 +34,16 @@ export function DeskActions({ contract, asset, atRoadside }: Props & { atRoadsid
       )}
       {showingCard && <ShopCard contract={contract} asset={asset} onClose={() => showCard(false)} />}
     </Row>
+  );
+}
+
+/** What an owner needs at a service desk: whom to call, and the card to show. */
+export function DeskActions({ contract, asset, atRoadside }: Props & { atRoadside?: boolean }) {
+  const phone = useAuthorizationPhone(contract, atRoadside);
+  return (
+    <BesideShopCard contract={contract} asset={asset}>
+      <CallButton phone={phone} label={t.contracts.call} />
+    </BesideShopCard>
   );
 }
 
@@ -52,23 +59,35 @@ function BookingButton({ contract }: Pick<Props, 'contract'>) {
   return <Button icon="date" label={t.contracts.book} onPress={open} />;
 }
 
-/** Roadside leads with the call, maintenance with booking, and every other kind with a claim. */
+/** Every other kind leads with Start claim. */
+const LEADING_ACTIONS: Partial<Record<ProductKind, typeof BookingButton>> = {
+  roadside: RoadsideButton,
+  prepaid_maintenance: BookingButton,
+};
+
 export function ContractActions({ contract, asset }: Props) {
   const canClaim = canStartClaim(contract, asset.reading?.odometerKm ?? null, useToday());
-  const isRoadside = canClaim && contract.product?.kind === 'roadside';
-  const isBooked = canClaim && contract.product?.kind === 'prepaid_maintenance';
-  return (
+  const Leading = canClaim && LEADING_ACTIONS[contract.product?.kind ?? 'other'];
+  const startClaim = (
+    <Button
+      icon="claim"
+      variant={Leading ? 'secondary' : 'primary'}
+      label={t.contracts.startClaim}
+      disabled={!canClaim}
+      onPress={() => router.push(`/claim-form/${contract.id}`)}
+    />
+  );
+  return Leading ? (
     <Column>
-      {isRoadside && <RoadsideButton contract={contract} />}
-      {isBooked && <BookingButton contract={contract} />}
-      <Button
-        icon="claim"
-        variant={isRoadside || isBooked ? 'secondary' : 'primary'}
-        label={t.contracts.startClaim}
-        disabled={!canClaim}
-        onPress={() => router.push(`/claim-form/${contract.id}`)}
-      />
-      {!isRoadside && <DeskActions contract={contract} asset={asset} />}
+      <Leading contract={contract} />
+      <BesideShopCard contract={contract} asset={asset}>
+        {startClaim}
+      </BesideShopCard>
+    </Column>
+  ) : (
+    <Column>
+      {startClaim}
+      <DeskActions contract={contract} asset={asset} />
     </Column>
   );
 }

@@ -12,7 +12,14 @@ import { tiersOf } from './tiers';
 export type Amendment = Pick<ProductRow, 'id' | 'edition' | 'terms'> & Partial<ProductRow>;
 
 /** What gives these details to every revision of a product, and of the tiers that inherit them. */
-export async function contactAmendments(db: Db, code: string, details: ContactDetails): Promise<Amendment[]> {
+export async function contactAmendments(
+  db: Db,
+  code: string,
+  details: ContactDetails,
+  bases: string[] = [],
+): Promise<Amendment[]> {
+  // Two products that were published at once can each build on the other.
+  if (bases.includes(code)) return [];
   const amendments: Amendment[] = [];
   const revisions = db.selectFrom('products').select(['id', 'edition', 'terms']).where('code', '=', code);
   for (const row of await revisions.orderBy('revision').execute()) {
@@ -24,7 +31,8 @@ export async function contactAmendments(db: Db, code: string, details: ContactDe
     amendments.push({ ...row, terms: JSON.stringify(terms), ...(await tableColumns(terms)) });
   }
   for (const tier of await tiersOf(db, code)) {
-    amendments.push(...(await contactAmendments(db, tier.code, { ...details, ...contactDetails(tier.own) })));
+    const ofTier = { ...details, ...contactDetails(tier.own) };
+    amendments.push(...(await contactAmendments(db, tier.code, ofTier, [...bases, code])));
   }
   return amendments;
 }
