@@ -49,7 +49,7 @@ async function passedLimitOn(ctx: Context, limitKm: number | null, { userId, ass
 }
 
 /** Applies every rule of filing. The owner's time zone is unknown, so each limit of time is read in their favor. */
-async function admit(ctx: Context, contract: ContractRow, holder: Holder | undefined, report: ClaimReport) {
+async function admit(ctx: Context, contract: ContractRow, holder: Holder | undefined, report: ClaimReport & Pick<ClaimRow, 'source'>) {
   const overSince = holder ? await passedLimitOn(ctx, contract.maxOdometerKm, holder) : null;
   const timing = claimTiming(contract, overSince, earliestDayAnywhere(ctx.now()));
   const refusal = REFUSALS[timing];
@@ -59,7 +59,10 @@ async function admit(ctx: Context, contract: ContractRow, holder: Holder | undef
   const [product] = (await productsById(ctx.db, [contract.productId])).values();
   const hasOdometer = asset ? ASSET_TRAITS[asset.type].hasOdometer : false;
   const today = latestDayAnywhere(ctx.now());
-  refuseIfAny(claimErrors(report, { ...contract, kind: product?.kind ?? null, hasOdometer, today }));
+  const errors = claimErrors(report, { ...contract, kind: product?.kind ?? null, hasOdometer, today });
+  // Without a product it isn't known whether the loss needs a shop or an odometer, so staff may leave both out.
+  const mayOmit = report.source === 'phone' && !product;
+  refuseIfAny(errors.filter(({ field }) => !mayOmit || report[field as keyof ClaimReport] !== null));
   return {
     ...report,
     contractId: contract.id,
@@ -110,9 +113,9 @@ export function submitClaim(
     const { photoIds, ...report } = input;
     const contract = await ownedContract(ctx.db, ownerId, contractId);
     const { assetId } = contract;
-    const claim = await admit(ctx, contract, { userId: ownerId, assetId }, report);
+    const claim = await admit(ctx, contract, { userId: ownerId, assetId }, { ...report, source: 'app' });
     return ctx.db.transaction().execute(async (trx) => {
-      const { id } = await insertClaim(trx, ctx.now(), { ...claim, source: 'app' });
+      const { id } = await insertClaim(trx, ctx.now(), claim);
       await putPhotosOnClaim(trx, { id, assetId }, photoIds, 0);
       return keepReply(trx, await ownedClaim(trx, ownerId, id));
     });
@@ -127,9 +130,9 @@ export async function enterPhonedClaim(
   { externalNumber, ...report }: PhonedClaim,
 ): Promise<ClaimRecord> {
   const contract = await contractByNumber(ctx.db, contractNumber);
-  const claim = await admit(ctx, contract, await currentHolder(ctx.db, contract.id), report);
+  const claim = await admit(ctx, contract, await currentHolder(ctx.db, contract.id), { ...report, source: 'phone' });
   const entered = ctx.db.transaction().execute(async (trx) => {
-    const { claimNumber } = await insertClaim(trx, ctx.now(), { ...claim, source: 'phone' });
+    const { claimNumber } = await insertClaim(trx, ctx.now(), claim);
     if (externalNumber) await setExternalNumber(trx, claimNumber, externalNumber);
     const details = { contractNumber: contract.contractNumber, externalNumber };
     await recordAudit(trx, ctx.now(), { actor, action: 'claim.entered', target: claimNumber, details });

@@ -125,13 +125,15 @@ describe('admin claims', () => {
     expect((await owner.get('/claims')).body).toMatchObject([{ source: 'phone', odometerKm: 48_280.32 }]);
   });
 
-  it('asks for a repair shop only where there is a repair', async () => {
+  it('asks for a repair shop only where the product is known to pay for repairs', async () => {
     const { server, run } = await desk();
     await publishProduct(server.admin, 'GAP', { kind: 'gap' });
     await publishContract(server.admin, { contractNumber: 'GAP-1', productCode: 'GAP' });
     const loss = ['--loss-date', REPORT.lossDate, '--description', 'The car was stolen and not found.'];
-    expect((await run('claims', 'enter', 'GAP-1', ...loss)).exitCode).toBe(0);
-    expect((await run('claims', 'enter', 'VSC-1', ...loss)).stderr).toContain('facility');
+    for (const number of ['GAP-1', 'VSC-1']) expect((await run('claims', 'enter', number, ...loss)).exitCode).toBe(0);
+    await publishProduct(server.admin, 'GOLD');
+    await publishContract(server.admin, { contractNumber: 'VSC-2', productCode: 'GOLD' });
+    expect((await run('claims', 'enter', 'VSC-2', ...loss)).stderr).toContain('facility');
   });
 
   it('pays the approved amount unless told another, and asks if there is none', async () => {
