@@ -10,6 +10,9 @@ type OwnedTable = { [Name in keyof Tables]: 'userId' extends keyof Tables[Name] 
 /** The access rule: an owner reaches only rows that carry their user id. Lint refuses any other filter on `userId`. */
 export const ownedBy = (table: OwnedTable, ownerId: string) => sql<SqlBool>`${sql.ref(`${table}.userId`)} = ${ownerId}`;
 
+/** Rows that belong to no account. */
+export const unowned = (table: OwnedTable) => sql<SqlBool>`${sql.ref(`${table}.userId`)} is null`;
+
 export const ownedAssets = (db: Db, ownerId: string) => db.selectFrom('assets').where(ownedBy('assets', ownerId));
 
 /** The first step of every service that acts on an asset. Another owner's asset is a 404. */

@@ -1,4 +1,5 @@
 import type { Db } from '../../models/tables';
+import { unowned } from '../ownership';
 
 /**
  * Gives a new or confirmed link the claims that staff entered while no account held the contract.
@@ -14,7 +15,7 @@ export async function adoptPhonedClaims(
     .set({ userId, assetId })
     .where('contractId', '=', contractId)
     .where('source', '=', 'phone')
-    .where('userId', 'is', null)
+    .where(unowned('claims'))
     .where((eb) => eb(eb.fn.coalesce('firstSubmittedAt', 'submittedAt'), '>', heldSince ?? ''))
     .execute();
 }
