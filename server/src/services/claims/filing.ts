@@ -49,7 +49,12 @@ async function passedLimitOn(ctx: Context, limitKm: number | null, { userId, ass
 }
 
 /** Applies every rule of filing. The owner's time zone is unknown, so each limit of time is read in their favor. */
-async function admit(ctx: Context, contract: ContractRow, holder: Holder | undefined, report: ClaimReport & Pick<ClaimRow, 'source'>) {
+async function admit(
+  ctx: Context,
+  contract: ContractRow,
+  holder: Holder | undefined,
+  report: ClaimReport & Pick<ClaimRow, 'source'>,
+) {
   const overSince = holder ? await passedLimitOn(ctx, contract.maxOdometerKm, holder) : null;
   const timing = claimTiming(contract, overSince, earliestDayAnywhere(ctx.now()));
   const refusal = REFUSALS[timing];
