@@ -1,7 +1,7 @@
-import { readFile } from 'node:fs/promises';
-import { finished } from 'node:stream/promises';
+import { buffer } from 'node:stream/consumers';
 
 import { utcDay } from '@warranty-garage/domain';
+import { zipSync } from 'fflate';
 import { type Cell as SheetCell, readXlsx, type Sheet } from 'hucre/xlsx';
 import yauzl from 'yauzl';
 
@@ -14,17 +14,23 @@ const MAX_PARTS = 10_000;
 /** Stands for a formula whose result was not saved, so that it can't pass for an empty cell. */
 const NOT_CALCULATED = '#NOT CALCULATED!';
 
+/** A cell's plain text before its first formatted run. hucre drops it, so it is made a run of its own. */
+const TEXT_BEFORE_RUN = /(<(\w+:)?(?:si|is)>\s*)(<\2t\b[^<>]*>[^<]*<\/\2t>)(?=\s*<\2r>)/g;
+
 /** A workbook is read whole, so its size is checked first. yauzl fails a part that is larger than it claims. */
-async function checkUnpackedSize(file: string): Promise<void> {
+async function unpacked(file: string): Promise<Uint8Array> {
   const zip = await yauzl.openPromise(file);
+  const parts: Record<string, Uint8Array> = {};
   let bytes = 0;
   for await (const part of zip.eachEntry()) {
     bytes += part.uncompressedSize;
     if (bytes > MAX_WORKBOOK_MB * 1024 * 1024 || zip.entryCount > MAX_PARTS) {
       throw new TableError(`The workbook unpacks to over ${MAX_WORKBOOK_MB} MB. Save it as CSV, or split it.`, true);
     }
-    await finished((await zip.openReadStreamPromise(part)).resume());
+    const content = (await buffer(await zip.openReadStreamPromise(part))).toString('latin1');
+    parts[part.fileName] = Buffer.from(content.replace(TEXT_BEFORE_RUN, '$1<$2r>$3</$2r>'), 'latin1');
   }
+  return zipSync(parts, { level: 0 });
 }
 
 function cellOf({ value, formula, formulaResult, style }: SheetCell): Cell {
@@ -53,8 +59,7 @@ type SheetFilter = (sheet: Pick<Sheet, 'name' | 'hidden' | 'veryHidden'>) => boo
 
 async function sheetsOf(file: string, isWanted: SheetFilter): Promise<Sheet[]> {
   try {
-    await checkUnpackedSize(file);
-    return (await readXlsx(await readFile(file), { readStyles: true, sparse: true, sheets: isWanted })).sheets;
+    return (await readXlsx(await unpacked(file), { readStyles: true, sparse: true, sheets: isWanted })).sheets;
   } catch (error) {
     if (error instanceof TableError) throw error;
     throw new TableError('The workbook is damaged. Save it again as XLSX or CSV.');

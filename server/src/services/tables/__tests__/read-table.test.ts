@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { writeXlsx } from 'hucre/xlsx';
 import iconv from 'iconv-lite';
 import { describe, expect, it } from 'vitest';
@@ -58,6 +59,9 @@ describe('readTable', () => {
 
   it.for([
     [41207, '"VSC-"0000000', 'VSC-0041207'],
+    [41207, '"VSC_"0000000', 'VSC_0041207'],
+    [41207, '"E1-2005-"#', 'E1-2005-41207'],
+    [100, '_("$"* #,##0.00_);_("$"* \\(#,##0.00\\);_("$"* "-"??_);_(@_)', '$100'],
     [41207, '000\\-0000', '004-1207'],
     [24310, 'General" km"', '24310 km'],
     [1500, '[$€-407]\\ #,##0.00', '€ 1500'],
@@ -79,6 +83,14 @@ describe('readTable', () => {
   it('reads a workbook that has a chart sheet, and a formatted empty cell in its last column', async () => {
     const file = await readFile(new URL('../../../../test/files/far-cell-and-chart.xlsx', import.meta.url));
     expect(await rowsOf(file)).toHaveLength(2000);
+  });
+
+  it.for(['shared', 'inline'] as const)('reads a %s text whose end alone is formatted', async (stringMode) => {
+    const parts = unzipSync(await writeXlsx({ sheets: [sheet('A', [1, 'MIXED'])], stringMode }));
+    const mixed = '<t xml:space="preserve">Muñoz </t><r><rPr><b/></rPr><t>Ruiz</t></r>';
+    for (const [name, part] of Object.entries(parts))
+      parts[name] = strToU8(strFromU8(part).replace('<t>MIXED</t>', mixed));
+    expect(await rowsOf(zipSync(parts))).toMatchObject([{ name: 'Muñoz Ruiz' }]);
   });
 
   it('finds the separator below long titles, and beside values full of commas', async () => {
