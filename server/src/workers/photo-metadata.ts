@@ -1,4 +1,4 @@
-import { readFile, writeFile } from 'node:fs/promises';
+import { readFile, truncate, writeFile } from 'node:fs/promises';
 
 import type { DocumentType } from '@warranty-garage/domain';
 
@@ -35,6 +35,9 @@ export function withoutMetadata(photo: Buffer, type: PhotoFile['type']): Buffer 
 /** Rewrites the file. Returns its new size, or null if it is damaged. */
 export default async function stripMetadata({ path, type }: PhotoFile): Promise<number | null> {
   const stripped = withoutMetadata(await readFile(path), type);
-  if (stripped) await writeFile(path, stripped);
-  return stripped?.length ?? null;
+  if (!stripped) return null;
+  // Emptying the file first would make ext4 flush it, and the database's commits wait behind each flush.
+  await writeFile(path, stripped, { flag: 'r+' });
+  await truncate(path, stripped.length);
+  return stripped.length;
 }
