@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import { createWriteStream } from 'node:fs';
 import { mkdir, rm } from 'node:fs/promises';
 import path from 'node:path';
@@ -23,6 +23,8 @@ export interface UploadedFile {
   /** As the sender named it. */
   name: string;
   sizeBytes: number;
+  /** Of the bytes as they arrived, in hex. */
+  sha256: string;
 }
 
 export interface Upload {
@@ -47,11 +49,18 @@ export async function withTempFile<Result>(
 
 async function save(part: MultipartFile, target: string, maxBytes: number): Promise<UploadedFile> {
   const output = createWriteStream(target, { mode: 0o600 });
-  await pipeline(part.file, paced, output);
+  const hash = createHash('sha256');
+  async function* hashed(chunks: AsyncIterable<Buffer>) {
+    for await (const chunk of chunks) {
+      hash.update(chunk);
+      yield chunk;
+    }
+  }
+  await pipeline(part.file, paced, hashed, output);
   if (part.file.truncated) {
     throw new Problem(413, 'too_large', `That file is too large. The limit is ${maxBytes / BYTES_PER_MB} MB.`);
   }
-  return { path: target, name: part.filename, sizeBytes: output.bytesWritten };
+  return { path: target, name: part.filename, sizeBytes: output.bytesWritten, sha256: hash.digest('hex') };
 }
 
 async function receive(request: FastifyRequest, target: string, maxBytes: number): Promise<Upload> {

@@ -1,8 +1,4 @@
-import { createHash } from 'node:crypto';
-import { createReadStream } from 'node:fs';
-
 import type { Job } from '../core/outbox';
-import { paced } from '../core/paced';
 import { backupIsRunning } from './backup/lease';
 
 export interface StoredFile {
@@ -11,12 +7,6 @@ export interface StoredFile {
   sizeBytes: number;
   /** With its extension. */
   fileName: string;
-}
-
-export async function contentHash(path: string): Promise<string> {
-  const hash = createHash('sha256');
-  for await (const chunk of paced(createReadStream(path))) hash.update(chunk);
-  return hash.digest('hex');
 }
 
 /** Defer it in the transaction that deletes the files' rows. A PDF's text and page images go with it. */

@@ -15,7 +15,6 @@ import { ownedAsset } from '../ownership';
 import { oncePerKey } from '../idempotency';
 import { deferDocumentText } from '../manuals/texts';
 import { removeLocation } from '../photos/location';
-import { contentHash } from '../stored-files';
 import { quotaOf, reserveQuota } from './quota';
 import { toDocument } from './glovebox';
 
@@ -48,7 +47,7 @@ export async function addDocument(
   assetId: string,
   { file, idempotencyKey: key, ...input }: DocumentUpload,
 ): Promise<AssetDocument> {
-  const identity = ['document', assetId, input, file && (await contentHash(file.path))];
+  const identity = ['document', assetId, input, file && file.sha256];
   return oncePerKey<AssetDocument>(ctx.db, { ownerId, key, identity }, async (keepReply) => {
     await ownedAsset(ctx.db, ownerId, assetId);
     refuseIfAny(documentErrors(input, file !== null));

@@ -16,7 +16,7 @@ import type { ManualRow } from '../../models/manuals';
 import type { Db } from '../../models/tables';
 import { recordAudit } from '../admin/audit';
 import { documentTypeOf } from '../document-type';
-import { contentHash, removeFiles } from '../stored-files';
+import { removeFiles } from '../stored-files';
 import { catalogEntry, catalogRow } from './catalog';
 import { deferTextExtraction } from './texts';
 
@@ -38,7 +38,7 @@ async function storePdf({ files }: Context, file: UploadedFile, before: ManualRo
   if ((await documentTypeOf(file.path)) !== 'application/pdf') {
     throw new Problem(415, 'unsupported_type', 'That file is not a PDF.');
   }
-  const sha256 = await contentHash(file.path);
+  const { sha256 } = file;
   if (before?.sha256 === sha256) return pdfOf(before);
   const storageId = randomUUID();
   await files.put(storageId, createReadStream(file.path));
