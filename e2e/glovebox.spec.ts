@@ -49,7 +49,7 @@ test('acceptance check 11: a 3 MB PDF is uploaded, renamed, shared and deleted',
 
   await button(page, 'More for TÜV Prüfung').click();
   await expectAccessible(page, 'glovebox-menu');
-  await button(page, 'Rename').click();
+  await button(page, 'Rename or edit').click();
   await page.getByRole('textbox', { name: 'Title' }).fill('TÜV Prüfung 2027');
   await expectAccessible(page, 'glovebox-rename');
   await button(page, 'Save').click();
