@@ -56,7 +56,7 @@ const noApp = {
 };
 
 export default defineConfig(
-  globalIgnores(['dist', 'mobile/dist*', 'mobile/.expo', '.cache', 'data', 'data-sandbox', 'test-results']),
+  globalIgnores(['dist', 'mobile/dist*', 'mobile/.expo', '.cache', '.wireit', 'data', 'data-sandbox', 'test-results']),
   { files: ['mobile/**'], extends: [expo], rules: { 'import/no-unresolved': 'off', 'import/namespace': 'off' } },
   {
     files: ['**/*.{ts,tsx,js,mjs,cjs}'],

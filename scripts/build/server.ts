@@ -1,10 +1,7 @@
-import { readdir, rm } from 'node:fs/promises';
-
 import { build, type BuildOptions } from 'esbuild';
 
 import { dependencies } from '../../package.json';
-import { buildVinData } from '../../server/src/providers/vin/data';
-import { inRoot, type Part } from './part';
+import { inRoot } from '../run.mjs';
 
 /** Hundreds of small modules, of which we use a part: bundled, they load sooner and hold less memory. */
 const INLINED = ['kysely', 'zod', 'fastify-type-provider-zod'];
@@ -24,28 +21,6 @@ const BUNDLE: BuildOptions = {
   logLevel: 'warning',
 };
 
-async function filesEndingIn(folder: string, ending: string): Promise<string[]> {
-  const names = await readdir(inRoot(folder)).catch(() => []);
-  return names.filter((name) => name.endsWith(ending)).map((name) => inRoot(folder, name));
-}
-
-export const server: Part = {
-  name: 'server',
-  inputs: ['domain/src', 'server/src', 'server/sandbox', 'package.json'],
-  output: 'dist/cli.js',
-  async build() {
-    for (const oldChunk of await filesEndingIn('dist', '.js')) await rm(oldChunk);
-    // Splitting leaves whatever is behind `import()`, the sandbox above all, in chunks of its own.
-    await build({ ...BUNDLE, entryPoints: { cli: 'server/src/cli/main.ts' }, outdir: 'dist', splitting: true });
-    await build({ ...BUNDLE, entryPoints: await filesEndingIn('server/src/workers', '.ts'), outdir: 'dist/workers' });
-  },
-};
-
-const VIN_DATA = 'dist/workers/vin.db';
-
-export const vinData: Part = {
-  name: 'vin',
-  inputs: ['server/src/providers/vin/data.ts'],
-  output: VIN_DATA,
-  build: () => buildVinData(inRoot(VIN_DATA)),
-};
+// Splitting leaves whatever is behind `import()`, the sandbox above all, in chunks of its own.
+await build({ ...BUNDLE, entryPoints: { cli: 'server/src/cli/main.ts' }, outdir: 'dist', splitting: true });
+await build({ ...BUNDLE, entryPoints: ['server/src/workers/*.ts'], outdir: 'dist/workers' });
