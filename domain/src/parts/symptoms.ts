@@ -29,11 +29,16 @@ export const symptomCues = lazy(() =>
   ),
 );
 
-/** The symptom with the longest cue. A cue can't take half of a name, as "oil leak" would of "oil pump leak". */
+/**
+ * The symptom whose cue takes in the most names, and then the longest.
+ * A cue can't take half of a name, as "oil leak" would of "oil pump leak".
+ */
 export function findSymptom(tokens: Token[], mentions: Mention[]): Symptom | undefined {
   const typed = wordsOf(tokens).map((word) => ({ word, stem: stemOf(word) }));
   const splitsName = (words: string[]) =>
     mentions.some((mention) => new Set(coreWords(mention.words).map((word) => words.includes(word))).size > 1);
+  const namesTaken = ({ words }: Symptom) =>
+    mentions.filter((mention) => mention.words.some((word) => words.includes(word))).length;
   return symptomCues()
     .filter(({ stems }) => stems.every((slot) => typed.some(({ stem }) => slot.includes(stem))))
     .sort((a, b) => b.stems.length - a.stems.length)
@@ -41,5 +46,6 @@ export function findSymptom(tokens: Token[], mentions: Mention[]): Symptom | und
       const words = typed.filter(({ stem }) => stems.flat().includes(stem)).map(({ word }) => word);
       return { name, parts, words };
     })
-    .find(({ words }) => !splitsName(words));
+    .filter(({ words }) => !splitsName(words))
+    .sort((a, b) => namesTaken(b) - namesTaken(a))[0];
 }

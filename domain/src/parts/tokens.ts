@@ -15,7 +15,7 @@ const WRITTEN =
 const LONGEST_SYNONYM = 5;
 const SHORTEST_COMPOUND = 6;
 
-const wordSet = (list: string) => new Set(list.split(' '));
+export const wordSet = (list: string) => new Set(list.split(' '));
 
 /** Words that change the meaning of no name: "assembly", "left", "repair". */
 export const GENERIC_WORDS = wordSet(wordData.generic);
@@ -55,12 +55,12 @@ function split(text: string, offset = 0): Token[] {
   return tokens;
 }
 
-/** "Crank-shaft" and "air bag" become the one word that the catalog has. */
+/** "Crank-shaft" and "air bag" become the one word that the catalog has. "I drive" is no iDrive. */
 function joinCompounds(tokens: Token[], compounds: Set<string>): Token[] {
   const joined: Token[] = [];
   for (const token of tokens) {
     const last = joined.at(-1);
-    if (last && !last.plural && compounds.has(last.word + token.word)) {
+    if (last && !last.plural && last.word !== 'i' && compounds.has(last.word + token.word)) {
       joined[joined.length - 1] = { ...token, word: last.word + token.word, start: last.start };
     } else joined.push(token);
   }

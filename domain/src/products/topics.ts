@@ -13,6 +13,12 @@ interface TopicPatterns {
 const SHOP =
   '(mechanic|shop|garage|dealer|dealership|repairer|workshop|technician|facilit(y|ies)|service cent(er|re))s?';
 
+const FAULT_FINDING = [
+  /\bdiagnos|tear.?down|dismantl|disassembl|strip(ping)?.?down|exploratory|investigat/i,
+  /responsib|your (own )?(cost|expense|risk)|not (be )?(covered|paid|pay)|will (pay|be paid)|reimburs|only/i,
+  /charge|cost|fee|time|labou?r|expense/i,
+];
+
 /** A question takes the first topic that it matches. */
 export const TOPICS = {
   cancellation: {
@@ -42,15 +48,16 @@ export const TOPICS = {
       /\bcall|contact/i,
     ],
   },
+  teardown: {
+    keywords: 'teardown, tear down, dismantling, diagnosis',
+    asked: /tear(ing)?.?(it )?down|strip(ping)?.?(it )?down|dismantl|disassembl|tak(e|ing) .{0,20}apart/,
+    worded: [...FAULT_FINDING, /tear.?down|dismantl|disassembl|strip(ping)?.?down/i],
+  },
   diagnosis: {
-    keywords: 'teardown, tear down, diagnosis, diagnostic',
+    keywords: 'diagnosis, diagnostic, teardown',
     asked:
-      /diagnos(is|tic|e\b|ing)|\bdiag\b|tear(ing)?.?(it )?down|strip(ping)?.?(it )?down|dismantl|disassembl|tak(e|ing) .{0,20}apart|(find|figur)\w* (out )?(what|the (fault|problem))|fault.finding|scan fee|inspection (fee|charge)/,
-    worded: [
-      /\bdiagnos|tear.?down|dismantl|disassembl|strip(ping)?.?down|exploratory|investigat/i,
-      /responsib|your (own )?(cost|expense|risk)|not (be )?(covered|paid|pay)|will (pay|be paid)|reimburs|only/i,
-      /charge|cost|fee|time|labou?r|expense/i,
-    ],
+      /diagnos(is|tic|e\b|ing)|\bdiag\b|(find|figur)\w* (out )?(what|the (fault|problem))|fault.finding|scan fee|inspection (fee|charge)/,
+    worded: FAULT_FINDING,
   },
   authorization: {
     keywords: 'prior authorization, authorization',

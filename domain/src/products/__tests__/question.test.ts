@@ -5,6 +5,7 @@ import { readQuestion } from '../covered/question';
 it.each([
   ['p/s pump', 'parts', 'Power steering pump'],
   ['ign coil #3', 'parts', 'Ignition coil'],
+  ['injector cyl 4', 'parts', 'Fuel injector'],
   ['t-case', 'parts', 'Transfer case'],
   ['LF lwr ball jt', 'parts', 'Ball joint'],
   ['NSF wishbone bush', 'parts', 'Control arm bushing'],
@@ -17,6 +18,7 @@ it.each([
   ['front pads and rotors', 'parts', 'Brake pad, Brake rotor'],
   ['need a new battery, mine is dead', 'parts', '12-volt battery'],
   ['it started leaking', 'symptom', 'Fluid leak'],
+  ['battery light came on', 'symptom', 'Battery light'],
   ['no heat', 'symptom', 'No heat'],
   ['won’t go into reverse', 'symptom', 'Shifting trouble'],
   ['rear window won’t go down', 'symptom', 'Window stuck'],

@@ -89,6 +89,39 @@ it.each<[string, object, Record<string, string>]>([
     { covered: 'radiator, starter', depends: 'new tires' },
   ],
   [
+    'a label covers only the pieces that it lists',
+    covers(
+      'Power windows: switches; power seats: motors',
+      'Sunroof (motor)',
+      'Switches for the mirrors and door locks',
+    ),
+    {
+      covered: 'window switch, seat motor, sunroof motor, door lock switch',
+      not_listed: 'window motor, seat switch, door lock actuator',
+      depends: 'sunroof track',
+    },
+  ],
+  [
+    'one type of transmission is not another',
+    { ...under('Automatic transmission', 'All internal parts'), excluded: ['CVT transmissions'] },
+    { covered: 'valve body', not_listed: 'manual transmission, synchro', excluded: 'cvt' },
+  ],
+  [
+    'an exception for a cause is on the whole list',
+    covers('Toilet and holding tanks, not including damage from freezing'),
+    { covered: 'holding tank', excluded: 'frozen holding tank, frozen toilet' },
+  ],
+  [
+    'a term that is only a heading reaches the next heading',
+    covers('Alternator', 'The following are not covered:', 'Turbo', 'Cooling: radiator'),
+    { covered: 'alternator, radiator', excluded: 'turbo' },
+  ],
+  [
+    'another name in brackets is no condition',
+    covers('Coolant reservoir (puke tank), along with the crankshaft seals'),
+    { covered: 'overflow tank, rear main seal' },
+  ],
+  [
     'a position limits a part',
     under('Front suspension', 'Struts, lower ball joints'),
     { covered: 'LF strut, ball joint', depends: 'strut', not_listed: 'RR strut' },

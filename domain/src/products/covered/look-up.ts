@@ -31,6 +31,17 @@ export type ResolvedProduct = ProductInput & { table: CoverageTable };
 
 const ONLY_FACTORY_FITTED = /^((only|if|when) )*(factory|manufacturer|oem)[ -]?(installed|fitted|equipped)?( only)?$/i;
 
+const VARIANTS = [
+  [
+    ['metal', 'steel'],
+    ['plastic', 'rubber'],
+  ],
+  [['hydraulic'], ['electric', 'electronic']],
+  [['gas'], ['diesel']],
+  [['solid'], ['dual', 'dmf']],
+  [['driver'], ['passenger']],
+];
+
 const indexes = new WeakMap<CoverageTable, ReturnType<typeof buildIndex>>();
 
 function buildIndex(product: ResolvedProduct) {
@@ -68,12 +79,18 @@ function whenSilent({ scope, kind, table }: ResolvedProduct, part: Part): TermsV
   return isMechanical(part) ? 'not_excluded' : 'unclear';
 }
 
+/** A leak or a crack is how most parts fail, and only an internal part bends without being hit. */
+function bearsOn(cause: Part, part: Part): boolean {
+  if (hasClass(cause, 'force')) return !hasClass(part, 'internal');
+  return !hasClass(cause, 'state') || hasClass(part, 'seal', 'gasket', 'housing', 'wear');
+}
+
 /** A covered part is still not paid for if the question gives a cause that the product excludes. */
 function withCauses(product: ResolvedProduct, outcome: Outcome, part: Part, question: Question): Outcome {
-  const causes = question.causes.filter((cause) => cause !== part && !hasClass(cause, 'state'));
+  const causes = question.causes.filter((cause) => cause !== part && bearsOn(cause, part));
   const rulings = causes.map((cause) => ({ cause, ruling: rulingFor(product, cause, question) }));
   // Whether a "worn" or "overheated" part also broke down is for an adjuster to say, unless it is made to wear.
-  const isArguable = (cause: Part) => hasClass(cause, 'arguable') && !hasClass(part, 'wear');
+  const isArguable = (cause: Part) => hasClass(cause, 'arguable', 'state') && !hasClass(part, 'wear');
   const refusal = rulings.find(({ cause, ruling }) => ruling?.verdict === 'excluded' && !isArguable(cause));
   if (outcome.verdict === 'excluded') return outcome;
   // A road-hazard benefit stands beside an exclusion of road hazards.
@@ -83,12 +100,21 @@ function withCauses(product: ResolvedProduct, outcome: Outcome, part: Part, ques
 
   const doubt = rulings.find(({ ruling }) => ruling && ruling.verdict !== 'covered')?.ruling;
   if (doubt) return { verdict: 'conditional', quote: outcome.quote ?? doubt.quote, condition: doubt.quote };
-  const isNoBreakdown = rulings.some(({ cause, ruling }) => !ruling && !hasClass(cause, 'arguable'));
-  return isNoBreakdown && product.kind === 'service_contract' ? { verdict: 'unknown' } : outcome;
+  const isFailure = (cause: Part) => hasClass(cause, 'state') && !hasClass(cause, 'force') && isArguable(cause);
+  const isNoBreakdown = rulings.some(({ cause, ruling }) => !ruling && !isFailure(cause));
+  if (!isNoBreakdown || product.kind !== 'service_contract') return outcome;
+  return { ...outcome, verdict: outcome.quote ? 'unclear' : 'unknown' };
+}
+
+/** The wording lists one kind of a part, such as "metal fuel lines", and the question names another. */
+function asksOtherVariant(product: ResolvedProduct, quote: Quote, { words }: Question): boolean {
+  const listed = wordsOf(tokenize(quotedWords(product, quote)));
+  const has = (among: string[]) => (variant: string[]) => variant.some((word) => among.includes(word));
+  return VARIANTS.some((kinds) => kinds.some(has(listed)) && !kinds.filter(has(words)).every(has(listed)));
 }
 
 /** What a product's table says of one part. */
-export function lookUpPart(product: ResolvedProduct, part: Part, question: Question): Outcome {
+function lookUpPart(product: ResolvedProduct, part: Part, question: Question): Outcome {
   const ruled = rulingFor(product, part, question) ?? { verdict: whenSilent(product, part) };
   const saysFactory = question.words.some((word) => ['factory', 'original', 'stock'].includes(word));
   const isMet = saysFactory && ruled.condition && ONLY_FACTORY_FITTED.test(quotedWords(product, ruled.condition));
@@ -100,8 +126,10 @@ export function lookUpPart(product: ResolvedProduct, part: Part, question: Quest
   const specialty = SPECIALTIES[product.kind];
   if (specialty?.isAbout(part)) return as(specialty.event ? 'event' : verdict);
   if (part.system === 'roadside' && quote && quotedBenefit(product, quote)) return as('benefit');
+  if (hasClass(part, 'service', 'maintenance')) return as(verdict);
   // A maintenance or appearance plan that names a part doesn't pay for its breakdown.
-  return as(specialty && !hasClass(part, 'service', 'maintenance') ? 'conditional' : verdict);
+  if (specialty || verdict === 'conditional') return as('conditional');
+  return as(question.hasUnreadWords || (quote && asksOtherVariant(product, quote, question)) ? 'unclear' : verdict);
 }
 
 /** A phrase of the wording that the catalog lacks, and that the question repeats. */

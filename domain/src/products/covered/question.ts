@@ -5,6 +5,7 @@ import { correctSpelling } from '../../parts/spelling';
 import { findSymptom } from '../../parts/symptoms';
 import { positionsIn, type Token, tokenize, wordsOf } from '../../parts/tokens';
 import { type Topic, TOPIC_PATTERNS } from '../topics';
+import { hasUnreadWords } from './unread-words';
 
 interface Subject {
   /** `guess` has the nearest parts to a name that the catalog lacks. */
@@ -19,9 +20,13 @@ export interface Question extends Subject {
   causes: Part[];
   positions: string[];
   words: string[];
+  /** It may be about more than its parts' breakdown, as "turbo timer" and "timing belt is due" are. */
+  hasUnreadWords: boolean;
 }
 
 export const MAX_QUESTION_LENGTH = 300;
+
+const CYLINDER_NUMBER = /(?<!(master|slave|wheel|lock) )\bcyl(inder)? ?#?\d\d?\b/gi;
 
 const RV_SYSTEMS =
   'water heater, plumbing, propane, furnace, roof ac, appliance, generator, slide-out, leveling, coach';
@@ -56,28 +61,41 @@ function findTopic(text: string, mentions: Mention[]): Topic | undefined {
 
 function subjectOf(entries: Entry[], kind: Subject['kind'] = 'parts'): Subject {
   const name = [...new Set(entries.map((entry) => entry.name))].join(', ');
-  return { kind, name, parts: [...new Set(entries.flatMap(({ main }) => main))].slice(0, MAX_MAIN_PARTS) };
+  return { kind, name, parts: [...new Set(entries.flatMap(({ main }) => main))] };
 }
 
 const isPartNoun = (word: string) => word !== 'cover' && familyOf(word).length > 1;
 
-/** "Alternator bracket" is no alternator, and "generator water pump" is not the engine's. */
+/** "Alternator bracket" and "wiring to the alternator" are no alternator, and a generator's pump is not the engine's. */
 function unknownCompound(mention: Mention, tokens: Token[], mentions: Mention[]): Subject | undefined {
   const [first, last] = [mention.tokens[0], mention.tokens.at(-1)];
   if (!first || !last) return undefined;
-  const next = tokens[tokens.indexOf(last) + 1];
-  const after = mentions.find((other) => other.tokens[0] === next);
-  const isNoun = (word: string) =>
-    isPartNoun(word) || (after?.entry.kind === 'part' && after.entry.parts.some((part) => !hasClass(part, 'service')));
-  if (next && !last.plural && (after?.words.length ?? 1) === 1 && isNoun(next.word)) {
-    const kinds = after?.entry.parts ?? familyOf(next.word);
+  const at = tokens.indexOf(first);
+  const isObject = mention.entry.kind === 'part' && ['to', 'for', 'on'].includes(tokens[at - 1]?.word ?? '');
+  for (const head of [!last.plural && tokens[tokens.indexOf(last) + 1], isObject && tokens[at - 2]]) {
+    const named = mentions.find((other) => head && other.tokens.includes(head));
+    const isThing =
+      ['part', 'class'].includes(named?.entry.kind ?? '') &&
+      named?.entry.parts.some((one) => !hasClass(one, 'service'));
+    if (!head || coreWords(named?.words ?? [head.word]).length !== 1 || !(isThing || isPartNoun(head.word))) continue;
+    const kinds = named?.entry.parts ?? familyOf(head.word);
     const related = kinds.filter(({ system }) => mention.entry.parts.some((part) => part.system === system));
-    const parts = related.length > 0 ? related : (after?.entry.main ?? kinds);
+    const parts = related.length > 0 ? related : (named?.entry.main ?? kinds);
     return { kind: 'guess', name: '', parts: parts.slice(0, MAX_MAIN_PARTS) };
   }
-  const before = mentions.find((other) => other.tokens.at(-1) === tokens[tokens.indexOf(first) - 1])?.entry;
-  const isForeign = before?.separate && !mention.entry.parts.some((part) => before.parts.includes(part));
-  return isForeign ? subjectOf([before], 'guess') : undefined;
+  const owner = mentions.find(({ entry }) => entry.separate)?.entry;
+  const isForeign = owner && !mention.entry.separate && !mention.entry.parts.some((part) => owner.parts.includes(part));
+  return isForeign ? subjectOf([owner], 'guess') : undefined;
+}
+
+/** The names that "and" or "or" joins to another name or to a part's noun. */
+function listedIn(tokens: Token[], mentions: Mention[]): Mention[] {
+  const mentionOf = (token?: Token) => mentions.find((mention) => token && mention.tokens.includes(token));
+  return tokens.flatMap(({ word }, at) => {
+    const sides = [tokens[at - 1], tokens[at + 1]];
+    const joinsNames = word === 'and' && sides.every((side) => side && (mentionOf(side) ?? isPartNoun(side.word)));
+    return joinsNames ? sides.flatMap((side) => mentionOf(side) ?? []) : [];
+  });
 }
 
 function findSubject(tokens: Token[], all: Mention[], type: AssetType): Subject {
@@ -106,13 +124,17 @@ function findSubject(tokens: Token[], all: Mention[], type: AssetType): Subject 
     .map((extra) => (extra ? nameOfWords([...pieces, ...extra])?.entry : undefined))
     .find((entry) => pieces.length > 0 && entry && isSpecific(entry));
   const specific = named.filter(({ entry }) => isSpecific(entry));
-  if (whole)
-    return subjectOf(type === 'rv' && specific.length === 1 ? [whole, ...specific.map(({ entry }) => entry)] : [whole]);
+  const entries = specific.map(({ entry }) => entry);
+  const listed = listedIn(tokens, named).map(({ entry }) => entry);
+  if (whole && listed.length === 0)
+    return subjectOf(type === 'rv' && entries.length === 1 ? [whole, ...entries] : [whole]);
+  // "Water pump and gasket"
+  if (whole && entries.length > 0 && !entries.includes(whole)) return subjectOf([...entries, whole]);
 
   const candidates = specific.length > 0 || symptom ? specific : named;
   const compound = candidates.flatMap((mention) => unknownCompound(mention, tokens, named) ?? [])[0];
   if (compound) return compound;
-  if (specific.length > 0) return subjectOf(specific.map(({ entry }) => entry));
+  if (entries.length > 0 || (listed.length > 0 && !symptom)) return subjectOf([...entries, ...listed]);
 
   const groups = named.map(({ entry }) => entry).filter(({ kind }) => kind !== 'part');
   // One word such as "noise" says less than the name beside it.
@@ -129,16 +151,16 @@ function findSubject(tokens: Token[], all: Mention[], type: AssetType): Subject 
 
 function scan(text: string) {
   const tokens = tokenize(text);
-  return { tokens, mentions: findMentions(tokens) };
+  return { text, tokens, mentions: findMentions(tokens) };
 }
 
 /** Finds the parts, symptom or rule in what an owner or a shop typed. */
 export function readQuestion(typed: string, type: AssetType = 'vehicle'): Question {
-  const written = typed.slice(0, MAX_QUESTION_LENGTH).trim();
+  const written = typed.slice(0, MAX_QUESTION_LENGTH).replace(CYLINDER_NUMBER, '').trim();
   const [asWritten, corrected] = [scan(written), scan(correctSpelling(written))];
   // Beside a part that is spelled right, an unknown word is more likely plain English than a second part.
   const addsName = corrected.mentions.length > asWritten.mentions.length;
-  const { tokens, mentions } =
+  const { text, tokens, mentions } =
     addsName && asWritten.mentions.some(({ entry }) => entry.kind === 'part') ? asWritten : corrected;
   const topic = findTopic(written, asWritten.mentions);
   const subject: Subject = topic ? { kind: 'rule', name: '', parts: [], topic } : findSubject(tokens, mentions, type);
@@ -146,5 +168,11 @@ export function readQuestion(typed: string, type: AssetType = 'vehicle'): Questi
   // "Overheating" is the symptom itself, and not the cause of its likely parts' failure. A frozen screen isn't cold.
   const isFault = subject.kind === 'symptom' || subject.parts.some(({ system }) => ['audio', 'brake'].includes(system));
   const causes = causesIn(mentions).filter((cause) => !isFault || !hasClass(cause, 'arguable'));
-  return { ...subject, causes, positions: positionsIn(words), words };
+  return {
+    ...subject,
+    causes,
+    positions: positionsIn(words),
+    words,
+    hasUnreadWords: hasUnreadWords(text, tokens, mentions),
+  };
 }

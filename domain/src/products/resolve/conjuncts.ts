@@ -1,8 +1,8 @@
-import { hasClass, isMechanical } from '../../parts/catalog';
+import { hasClass, isMechanical, type Part, systemsOf } from '../../parts/catalog';
 import { coreWords, familyOf, headOf } from '../../parts/names';
 import { AMBIGUOUS_WORDS, GENERIC_WORDS, type Token, tokenize, wordsOf } from '../../parts/tokens';
 import { type Context, contextOfSystems } from './context';
-import { type Meaning, meaningOf, namedMeaning, type Side } from './meaning';
+import { isSpread, type Meaning, meaningOf, namedMeaning, type Side } from './meaning';
 import type { Span } from './sentences';
 
 /** The words between two of ",", "and", "or" and "/". */
@@ -12,12 +12,14 @@ export interface Conjunct extends Span {
   joined: boolean;
 }
 
+/** The meaning of the conjunct before, and the words that it can lend. */
+type Lender = Meaning & { lends: string[] };
+
 /** Where a conjunct stands. */
 export interface Surroundings {
   context: Context;
   side: Side;
-  /** The meaning of the one before, and the words that it can lend. */
-  previous?: Meaning & { lends: string[] };
+  previous?: Lender;
   later: Conjunct[];
 }
 
@@ -40,7 +42,9 @@ function splitRunOn(conjunct: Conjunct, context: Context, side: Side): Conjunct[
   for (const [at, token] of tokens.entries()) {
     const [left, right] = [tokens.slice(0, at), tokens.slice(at)];
     const last = left.at(-1);
-    if (!last || !(last.plural || Math.min(at, right.length) > 1) || !isNamed(left) || !isNamed(right)) continue;
+    // "Rear window washer pump" covers no window, so cover needs a plural to mark the lost comma.
+    const mayEnd = last?.plural || (side === 'excluded' && Math.min(at, right.length) > 1);
+    if (!last || !mayEnd || !isNamed(left) || !isNamed(right)) continue;
     return [
       { ...conjunct, tokens: left, end: last.end },
       { ...conjunct, tokens: right, start: token.start, joined: false },
@@ -68,8 +72,15 @@ export function conjunctsOf(text: string, { start, end }: Span, context: Context
   return conjuncts.flatMap((conjunct) => splitRunOn(conjunct, context, side));
 }
 
+/** Borrowed words cover nothing outside the heading and the lender: a gearbox's "brake bands, servos" are no brakes. */
+function isInPlace({ parts }: Meaning, lender: Meaning | null, { context, side }: Surroundings): boolean {
+  const systems = [...context.systems, ...systemsOf(lender?.parts ?? [])];
+  return side === 'excluded' || context.systems.length === 0 || parts.every(({ system }) => systems.includes(system));
+}
+
 /** "Intake" in "intake and exhaust manifolds" takes its last word from a later conjunct. */
-function withSharedHead(own: Meaning | null, { tokens }: Conjunct, { context, side, later }: Surroundings) {
+function withSharedHead(own: Meaning | null, { tokens }: Conjunct, surroundings: Surroundings) {
+  const { context, side, later } = surroundings;
   const words = wordsOf(tokens);
   const at = later.findIndex((other) => other.tokens.filter(({ word }) => !GENERIC_WORDS.has(word)).length > 1);
   const next = later[at];
@@ -82,29 +93,43 @@ function withSharedHead(own: Meaning | null, { tokens }: Conjunct, { context, si
 
   const between = later.slice(0, at + 1);
   const isPlural = next.tokens.at(-1)?.plural;
-  if (!own) return shared;
+  if (!own)
+    return at === 0 || isPlural || isInPlace(shared, meaningOf(nextWords, context, side), surroundings) ? shared : null;
   if (own.precision === 'system') return isPlural || between.some(({ joined }) => joined) ? shared : null;
   const isJoined = between.every(({ joined }) => joined);
   const isPieceOfOwn =
     own.precision === 'named' && own.parts.length > 1 && shared.parts.every((part) => own.parts.includes(part));
-  const isBodywork = own.parts.every((part) => hasClass(part, 'nonmechanical'));
+  const isBodywork = own.parts.every((part) => hasClass(part, 'nonmechanical') || part.system === 'lighting');
   // "Window, seat and mirror motors". An exclusion's commas more often end an item: "trim, door panels".
   if ((isPieceOfOwn || isBodywork) && (isJoined || (isPlural && side === 'covered'))) return shared;
   // "Radiator and heater hoses" are two hoses, but "crankshaft and main bearings" are a shaft and its bearings.
-  return at === 0 && isJoined && isPlural && meaningOf(nextWords, context, side)?.parts[0] !== shared.parts[0]
-    ? shared
-    : null;
+  const isPair = at === 0 && isJoined && isPlural && meaningOf(nextWords, context, side)?.parts[0] !== shared.parts[0];
+  if (!isPair) return null;
+  const areInternal = [...own.parts, ...shared.parts].every((part) => hasClass(part, 'internal'));
+  return areInternal ? { ...shared, near: [...shared.near, ...own.parts] } : shared;
 }
 
 /** "Drums" in "brake rotors and drums" takes its first words from the conjunct before. */
-function withSharedModifier(words: string[], lends: string[], { context, side }: Surroundings) {
-  const prefixes = [lends, lends.slice(0, -1), ...lends.map((word) => [word])];
-  return prefixes
-    .map((prefix) => namedMeaning([...prefix, ...words], context, side))
+function withSharedModifier(words: string[], previous: Lender, surroundings: Surroundings) {
+  const { lends } = previous;
+  return [lends, lends.slice(0, -1), ...lends.map((word) => [word])]
+    .flatMap((prefix) => namedMeaning([...prefix, ...words], surroundings.context, surroundings.side) ?? [])
     .find((meaning) => {
-      const borrows = meaning?.words.some((word) => lends.includes(word) && !words.includes(word));
-      return borrows && meaning?.precision === 'named';
+      const borrows = meaning.words.some((word) => lends.includes(word) && !words.includes(word));
+      return borrows && meaning.precision === 'named' && isInPlace(meaning, previous, surroundings);
     });
+}
+
+/** "Gaskets" in "transmission seals and gaskets" promise only the transmission's. */
+function withinPrevious(own: Meaning | null, { joined }: Conjunct, { previous, side }: Surroundings) {
+  const systems = systemsOf(previous?.parts ?? []);
+  if (!own || !previous || !joined || side === 'excluded' || !isSpread(own) || isSpread(previous)) return own;
+  if (systems.length === 0) return own;
+  return {
+    ...own,
+    parts: own.parts.filter(({ system }) => systems.includes(system)),
+    near: [...own.near, ...own.parts],
+  };
 }
 
 /** A conjunct's meaning, with any words that it shares with its neighbors. */
@@ -115,7 +140,8 @@ export function meaningInList(conjunct: Conjunct, surroundings: Surroundings): M
   // "Transfer case and all internal parts"
   const owner =
     conjunct.joined && (previous?.precision === 'system' || context.systems.length === 0) && previous?.parts[0];
-  if (core.length === 0 && owner) return meaningOf(words, contextOfSystems([owner.system]), side);
+  if (core.length === 0 && owner)
+    return meaningOf(words, { ...contextOfSystems([owner.system]), gearbox: context.gearbox }, side);
   const own = meaningOf(words, context, side);
   if (core.length === 0 || core.length > LONGEST_NAME) return own;
 
@@ -132,7 +158,7 @@ export function meaningInList(conjunct: Conjunct, surroundings: Surroundings): M
     previous &&
     context.nouns.length === 0 &&
     (conjunct.joined || ((isVague || isBare) && previous.precision !== 'system'));
-  const inherited = mayInherit ? withSharedModifier(words, previous.lends, surroundings) : null;
+  const inherited = mayInherit ? withSharedModifier(words, previous, surroundings) : null;
   // After a comma, "linkage" in "sway bar, linkage" may be the bar's or the system's.
   if (inherited && named && !isVague && !conjunct.joined) {
     return named.precision === 'named'
@@ -140,10 +166,12 @@ export function meaningInList(conjunct: Conjunct, surroundings: Surroundings): M
       : named;
   }
   const meaning = withSharedHead(inherited ?? own, conjunct, surroundings) ?? inherited;
-  if (meaning || named || !isBare || context.nouns.length > 0) return meaning ?? own;
+  if (meaning || named || !isBare || context.nouns.length > 0) {
+    return meaning ?? withinPrevious(own, conjunct, surroundings);
+  }
 
   // "Spindles and supports" are the spindles' own supports, and not every support in the system.
-  const followsPart = conjunct.joined && previous?.precision === 'named' && previous.parts.length > 0;
+  const followsPart = conjunct.joined && previous?.precision === 'named' && previous.words.length > 0;
   const isBounded = side === 'excluded' || context.systems.length > 0;
   if (followsPart && isBounded && familyOf(headOf(core)).length > 0) {
     return { precision: 'class', parts: [], near: side === 'covered' ? (own?.parts ?? []) : [], words };

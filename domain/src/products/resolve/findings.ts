@@ -21,6 +21,10 @@ export const quoteOf = ({ path, start, end }: Finding): Quote => [path, start, e
 export const OPTION =
   /\b(optional|options?\b(?! of)|surcharge|add-?on (cover|pack|plan)|upgrade|(additional|extra) (cost|charge|premium|fee)|(if|when|where) (purchased|selected|chosen|checked|paid))/i;
 
+/** A limit of age or distance: "under 100,000 miles", "the first 3 months". */
+export const AGE_LIMIT =
+  /\b(under|over|than|up to|first|until|after|within|at|exceed\w*) (\w+ ){0,2}\(?\d[\d,k]*\)? ?(year|month|day|mile|km|kilomet)/i;
+
 const MONEY_LIMIT = /^(up to|limited to|max\w*)\D{0,25}[$£€][\d,.]+( (per|a|each|in) [\w ]{1,25})?$/i;
 const LISTED_ELSEWHERE =
   /^(unless|except|not|other than|if not)\b.{0,50}\b(listed|stated|specified|described|mentioned|named|noted|outlined|provided|covered (above|under|in|by))/i;
@@ -37,7 +41,7 @@ const BOILERPLATE = new Set(
 
 /** "When they fail" and "subject to the terms" are true of all cover, and so are no condition. */
 export const isBoilerplate = (condition: string): boolean =>
-  !/covered|above|factory|manufacturer|only/i.test(condition) &&
+  !/covered|above|factory|manufacturer|only|during (an? )?re/i.test(condition) &&
   !INTERNAL_DAMAGE.test(condition) &&
   coreWords(wordsOf(tokenize(condition))).every((word) => BOILERPLATE.has(word));
 
@@ -67,7 +71,7 @@ export function demote(finding: Finding, kept: Part[] = []): void {
   Object.assign(finding, { parts: kept, near: [...finding.parts, ...finding.near] });
 }
 
-const areAll = (finding: Finding, ...classes: string[]) =>
+export const areAll = (finding: Finding, ...classes: string[]) =>
   hasParts(finding) && finding.parts.every((part) => hasClass(part, ...classes));
 
 interface Reach {
@@ -97,6 +101,9 @@ export function reachOf(condition: string, { list, sentence, placement }: Reach)
 /** Attaches a condition, whose words are `text`, to a finding on either side. */
 export function attachCondition(finding: Finding, text: string, condition: Quote): void {
   if (!finding.conditional) finding.condition = condition;
+  // Such a condition is about the very parts that are listed by name elsewhere.
+  const reachesNames = areAll(finding, 'housing') ? INTERNAL_DAMAGE : finding.side === 'excluded' && AGE_LIMIT;
+  if (finding.precision === 'class' && reachesNames && reachesNames.test(text)) finding.precision = 'named';
   if (finding.side === 'covered') {
     finding.conditional ||= !MONEY_LIMIT.test(text);
     // "The transfer case, if damaged by an internal part" is its housing.

@@ -1,14 +1,19 @@
 import { hasClass, isMechanical } from '../../parts/catalog';
-import { coreWords, headOf } from '../../parts/names';
+import { coreWords, familyOf, headOf } from '../../parts/names';
 import { tokenize, wordsOf } from '../../parts/tokens';
-import { contextOf } from './context';
-import { demote, type Finding, hasParts, isCauseOnly, lastItem, OPTION, partsOf } from './findings';
+import { contextOf, SMALLEST_FAMILY } from './context';
+import { bearsOn, demote, type Finding, hasParts, isCauseOnly, lastItem, OPTION, partsOf } from './findings';
 import type { Run } from './runs';
 import type { SentenceReader } from './sentence-reader';
 
 const LONGEST_HEADING = 4;
 const LONGEST_EXCEPTION = 6;
 const CLOSED_LIST = /following|listed|compris|consist|limited to/i;
+
+function isBareNoun(text: string): boolean {
+  const [noun, ...more] = coreWords(wordsOf(tokenize(text)));
+  return !!noun && more.length === 0 && familyOf(noun).length >= SMALLEST_FAMILY;
+}
 
 /** What follows a heading's colon, "including" or "such as". */
 export function readExamples(reader: SentenceReader, run: Run): void {
@@ -42,7 +47,11 @@ export function readExamples(reader: SentenceReader, run: Run): void {
   const isGroup = ({ precision }: Finding) => precision === 'system' || (precision === 'class' && !isExclusion);
   const isLabel = (head: Finding) => head.state === 'unplaced' && head.causes.length === 0;
   const isExample = /such as|example|e\.g/i.test(reader.words({ ...run, end: run.textStart }));
-  const isDropped = (head: Finding) => isClosed && isGroup(head) && !(isExample && head.precision === 'class');
+  // "Power windows: switches" covers no other part of the windows.
+  const [first] = examples;
+  const listsPieces = run.link === 'colon' && !isExclusion && !!first && isBareNoun(reader.words(first));
+  const isDropped = (head: Finding) =>
+    listsPieces || (isClosed && isGroup(head) && !(isExample && head.precision === 'class'));
   // "Aftermarket parts, such as radios". Wear items are excluded however they failed.
   const causes = heads
     .filter(isCauseOnly)
@@ -50,6 +59,14 @@ export function readExamples(reader: SentenceReader, run: Run): void {
   reader.remove(heads.filter((head) => isLabel(head) || isDropped(head)));
   if (isExclusion && causes.length > 0 && !heads.some(hasParts)) reader.narrowByCause(examples, causes, span);
   reader.add(examples, run);
+  // "Parts that are damaged from within, including the block"
+  const condition = isExclusion ? undefined : heads.find(({ conditional }) => conditional)?.condition;
+  if (condition?.[0] !== reader.clause.path) return;
+  const terms = { start: condition[1], end: condition[2] };
+  reader.condition(
+    examples.filter((example) => bearsOn(reader.words(terms), example)),
+    terms,
+  );
 }
 
 /** "Except…", "excluding…". From cover it excludes parts; from an exclusion it only takes them out. */
@@ -86,6 +103,8 @@ export function readExceptions(reader: SentenceReader, run: Run): void {
     const isUnknown = found.length > 0 && found.every(({ state }) => state !== 'placed') && item.some(hasParts);
     if (isUnknown && !/exclu(sion|ded)|listed|below|those|failure|damage|breakdown/i.test(reader.words(own)))
       reader.condition(item, own);
+    // The card shows an exception that the table can't hold.
+    if (found.some(({ state }) => state === 'unplaced')) item.forEach((host) => (host.condition ??= reader.quote(own)));
     reader.list = [];
     reader.add(isUnknown ? [] : found, own);
   }

@@ -1,7 +1,7 @@
 import { hasClass, isMechanical, type Part, systemsOf } from '../../parts/catalog';
-import { coreWords, familyOf, matchName, type Name } from '../../parts/names';
+import { coreWords, familyOf, headOf, matchName, type Name, nameOfWords } from '../../parts/names';
 import { AMBIGUOUS_WORDS, GENERIC_WORDS } from '../../parts/tokens';
-import { type Context, contextOfSystems, isSeparate } from './context';
+import { type Context, contextOfSystems, fitsGearbox, gearboxIn, isSeparate } from './context';
 
 export type Side = 'covered' | 'excluded';
 
@@ -32,6 +32,16 @@ const EXCLUDED_AS_A_KIND = [
   'pulley',
 ];
 
+/** "Alternator brush" finds the alternator for an owner, but a contract that lists it promises no alternator. */
+const PIECES = ['switch', 'relay', 'button', 'bolt', 'brush', 'diode', 'bearing', 'bushing', 'piston'];
+
+/** Systems with a thermostat, radiator or water pump of their own. */
+const SELF_COOLED = ['transmission', 'turbo', 'hybrid'];
+
+/** A class across many systems, as "seals" are under no heading. */
+export const isSpread = ({ precision, parts }: Meaning): boolean =>
+  precision === 'class' && systemsOf(parts).length > 3;
+
 /** An engine, transmission or axle. Exclusions speak of these often, and hardly ever exclude one whole. */
 export const isMajorUnit = (parts: Part[]): boolean => parts.filter((part) => hasClass(part, 'internal')).length > 4;
 
@@ -42,8 +52,9 @@ export function wholeSystem(parts: Part[], near: Part[], words: string[], side: 
   return { precision: 'system', parts: parts.filter(isCore), near: [...others, ...near], words };
 }
 
-function withinContext(parts: Part[], near: Part[], words: string[], { systems }: Context): Meaning {
-  const isWithin = ({ system }: Part) => systems.length === 0 || systems.includes(system);
+function withinContext(parts: Part[], near: Part[], words: string[], { systems, gearbox }: Context): Meaning {
+  const isWithin = (part: Part) =>
+    (systems.length === 0 || systems.includes(part.system)) && fitsGearbox(part, gearbox);
   return { precision: 'class', parts: parts.filter(isWithin), near: near.filter(isWithin), words };
 }
 
@@ -60,6 +71,7 @@ function choose(names: Name[], context: Context, side: Side): Name | undefined {
 function belongsElsewhere({ entry, words }: Name, context: Context): boolean {
   const { systems } = context;
   if (systems.length === 0 || entry.parts.some(({ system }) => systems.includes(system))) return false;
+  if (entry.systems.includes('cooling') && systems.every((system) => SELF_COOLED.includes(system))) return true;
   return isSeparate(context) || (words.length === 1 && words.some((word) => AMBIGUOUS_WORDS.has(word)));
 }
 
@@ -71,13 +83,32 @@ function namesOf(words: string[], { systems, words: borrowable }: Context): Name
   return plain.some(isWithin) ? plain : matchName(words, borrowable);
 }
 
+/** The parts that a name promises as cover. A sunroof's glass and a headlight's bulb don't come with it. */
+function promisedBy({ entry, words }: Name, { owners }: Context): Part[] {
+  const head = headOf(words);
+  const isPiece = PIECES.includes(head) && nameOfWords(words.filter((word) => word !== head))?.entry === entry;
+  if (isPiece && !owners) {
+    return entry.parts.filter((part) => hasClass(part, 'internal') || familyOf(head).includes(part));
+  }
+  const lasting = entry.parts.filter((part) => !hasClass(part, 'glass', 'bulb'));
+  return lasting.length > 0 ? lasting : entry.parts;
+}
+
 /** The meaning of words that are a name in the catalog. */
 export function namedMeaning(words: string[], context: Context, side: Side): Meaning | null {
   const names = namesOf(words, context);
   const name = choose(names, context, side);
   if (!name) return null;
   const { kind, parts, near } = name.entry;
-  if (kind === 'system') return wholeSystem(parts, near, name.words, side);
+  if (kind === 'system') {
+    const gearbox = gearboxIn(words) ?? context.gearbox;
+    return wholeSystem(
+      parts.filter((part) => fitsGearbox(part, gearbox)),
+      near,
+      name.words,
+      side,
+    );
+  }
   if (words.includes('internal') && parts.every((part) => hasClass(part, 'seal', 'gasket'))) return null;
   if (context.owners && name.words.includes('internal'))
     return { precision: 'named', parts: context.owners, near: [], words };
@@ -88,7 +119,14 @@ export function namedMeaning(words: string[], context: Context, side: Side): Mea
   const twins = names.flatMap(({ entry }) =>
     kind === 'part' && entry.kind === kind ? entry.parts.filter(isInOtherSystem) : [],
   );
-  return { precision: 'named', parts: [...new Set([...parts, ...twins])], near, words: name.words };
+  const meant = side === 'covered' ? promisedBy(name, context) : parts;
+  const others = parts.filter((part) => !meant.includes(part));
+  return {
+    precision: 'named',
+    parts: [...new Set([...meant, ...twins])],
+    near: [...near, ...others],
+    words: name.words,
+  };
 }
 
 /** "Bearings" or "internal parts", which mean something only within a system. */
@@ -127,11 +165,12 @@ export function meaningOf(words: string[], context: Context, side: Side): Meanin
   const { nouns } = context;
   const isOfKind = (part: Part) => nouns.some((noun) => familyOf(noun).includes(part) || hasClass(part, noun));
   if (nouns.length === 0 || coreWords(words).length === 0) return plain;
-  if (plain && plain.precision !== 'system' && plain.parts.some((part) => isOfKind(part) || hasClass(part, 'rubber'))) {
-    return plain;
-  }
+  // Under "Switches", "power windows" are the windows' switches.
+  const ofKind = plain?.parts.filter((part) => isOfKind(part) || hasClass(part, 'rubber')) ?? [];
+  if (plain && plain.precision !== 'system' && ofKind.length > 0) return { ...plain, parts: ofKind };
   const [first, ...others] = nouns.flatMap((noun) => plainMeaning([...words, noun], context, side) ?? []);
   if (first) return { ...first, parts: [first, ...others].flatMap(({ parts }) => parts) };
-  // Any part may have a seal that the catalog lacks.
-  return plain?.precision === 'system' || nouns.some((noun) => PERIPHERAL.includes(noun)) ? null : plain;
+  // Any part may have a seal or a sensor that the catalog lacks.
+  const mayBeLacking = side === 'covered' || nouns.some((noun) => PERIPHERAL.includes(noun));
+  return plain?.precision === 'system' || mayBeLacking ? null : plain;
 }

@@ -3,7 +3,7 @@ import { causesIn, coreWords, findMentions, headOf, type Mention, nameIndex, nam
 import { correctSpelling } from '../../parts/spelling';
 import { AMBIGUOUS_WORDS, oppositeOf, positionsIn, type Token, tokenize, wordsOf } from '../../parts/tokens';
 import { type Conjunct, conjunctsOf, LONGEST_NAME, meaningInList, type Surroundings } from './conjuncts';
-import type { Context } from './context';
+import { type Context, fitsGearbox } from './context';
 import { isMajorUnit, type Meaning, type Side, wholeSystem } from './meaning';
 import type { Span } from './sentences';
 
@@ -108,8 +108,9 @@ function readPhrase(text: string, conjunct: Conjunct, surroundings: Surroundings
       : { ...nothing, ...unplaced(tokens, mentions, context, side), words, state: 'unplaced' };
   }
   if (causes.length > 0) return { ...nothing, words: coreWords(words), state: 'placed' };
+  const isWithin = (part: Part) => context.systems.includes(part.system) && fitsGearbox(part, context.gearbox);
   const isEverything = side === 'covered' && /^all\b(?!.*(covered|above|following|related))/i.test(written);
-  const parts = isEverything ? (context.owners ?? PARTS.filter(({ system }) => context.systems.includes(system))) : [];
+  const parts = isEverything ? (context.owners ?? PARTS.filter(isWithin)) : [];
   return parts.length > 0 ? placed(wholeSystem(parts, [], [], side)) : { ...nothing, state: 'blank' };
 }
 

@@ -13,7 +13,8 @@ function readInternal(reader: SentenceReader, head: Finding, objects: Finding[])
     precision !== 'named' || parts.every((part) => hasClass(part, 'housing'));
   const containers = objects.filter(isContainer);
   const systems = systemsOf(partsOf(containers));
-  const context = systems.length > 0 ? contextOfSystems(systems) : reader.context;
+  const { gearbox } = reader.context;
+  const context = systems.length > 0 ? { ...contextOfSystems(systems), gearbox } : reader.context;
   if (containers.length === 0 && objects.length > 0) reader.remove([head]);
   else Object.assign(head, meaningOf(['internal'], context, head.side), { state: 'placed' });
   head.end = containers.at(-1)?.end ?? head.end;

@@ -1,6 +1,7 @@
 import { causesIn, findMentions } from '../../parts/names';
 import { tokenize } from '../../parts/tokens';
-import { type Finding, hasParts, isBoilerplate, lastItem, reachOf } from './findings';
+import { type Finding, hasParts, isBoilerplate, lastItem, partsOf, reachOf } from './findings';
+import type { Side } from './meaning';
 import { NO_MEANING } from './phrases';
 import type { SentenceReader } from './sentence-reader';
 import type { Span } from './sentences';
@@ -20,7 +21,7 @@ function addCauses(reader: SentenceReader, { start, end }: Span): void {
 /** "If…", "caused by…", "which…". */
 export function qualify(
   reader: SentenceReader,
-  span: Span,
+  span: Span & { side?: Side },
   afterVerb: boolean,
   placement: 'aside' | 'bare' = 'bare',
 ): void {
@@ -31,7 +32,12 @@ export function qualify(
   const last = list.at(-1);
   const isWhole = placement === 'bare' && (afterVerb || reader.followsComma(span));
 
-  if ((last?.side ?? reader.scope.side) === 'covered') {
+  if (!last && span.side === 'excluded' && reader.scope.side === 'covered') {
+    // "Pumps and tanks, except damage from freezing"
+    const covered = partsOf(reader.findings.filter(({ side }) => side === 'covered'));
+    addCauses(reader, span);
+    reader.list.forEach((finding) => (finding.parts = covered));
+  } else if ((last?.side ?? reader.scope.side) === 'covered') {
     if (isBoilerplate(words)) return;
     const isAboutParts = list.some((finding) => hasParts(finding) || finding.near.length > 0);
     if (!isAboutParts && !/^(that|which|is|are|will|shall|may|has|have|by|from)\b/i.test(words)) {

@@ -2,7 +2,7 @@ import { hasClass, isMechanical, type Part } from '../../parts/catalog';
 import { addTo } from '../../parts/names';
 import type { Quote, Ruling } from '../table';
 import { type Finding, hasParts, quoteOf } from './findings';
-import { isMajorUnit } from './meaning';
+import { isMajorUnit, isSpread } from './meaning';
 
 /** What one finding says of one part. */
 interface Vote {
@@ -31,8 +31,10 @@ function votesOf(finding: Finding): [Part[], Omit<Vote, 'finding'>][] {
   const ownCauses = hasParts(finding) || (side === 'covered' && state !== 'placed') ? [] : causes;
   const isByOwnName = causes.some(({ name }) => name.toLowerCase().startsWith(finding.words[0] ?? ' '));
   const causeRank = state !== 'placed' ? RANK.system : isByOwnName ? RANK.mentioned : RANK.class;
+  // "Gaskets" of no one system don't outrank an exclusion of the exhaust.
+  const rank = side === 'covered' && !conditional && isSpread(finding) ? RANK.system : RANK[precision];
   return [
-    [parts, { verdict, rank: yields ? RANK.yielding : RANK[precision], condition }],
+    [parts, { verdict, rank: yields ? RANK.yielding : rank, condition }],
     [ownCauses, { verdict: side === 'excluded' ? side : verdict, rank: causeRank, condition }],
     [finding.mentioned, { verdict: 'unclear', rank: side === 'excluded' ? RANK.named : RANK.mentioned }],
     [finding.near, { verdict: 'unclear', rank: RANK.guess }],

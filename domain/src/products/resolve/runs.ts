@@ -8,16 +8,16 @@ const PREPOSITION = 'with|for|on|in|as|if|when|where|after|to|by|during';
 
 /** The words that give a sentence its structure. Where two start at one place, the first here counts. */
 const MARKERS = {
-  refuse: String.raw`(?:do|does|will|shall|wo)(?: not|n['’]t) (?:cover|pay(?: for)?|provide (?:coverage|benefits) for)|no (?:coverage|cover|benefits?) (?:${BE})?(?:provided |given )?for|excludes|exclusions?(?=\s*:)`,
-  deny: String.raw`(?:(?:is|are|will|shall)\s+)?(?:also |specifically )?(?:not|never)\s+(?:be\s+)?(?:covered|included|eligible|payable)|(?:is|are)n['’]t(?: covered| included)?|(?:is|are) not(?=\s*(?:$|[,;]))|(?:${BE})?excluded|${BE}(?:your|the \w+['’]s) responsibility|non-?covered(?=[\w ]{0,12}:)`,
+  refuse: String.raw`(?:do|does|will|shall|wo)(?: not|n['’]t) (?:cover|pay(?: for)?|(?:apply|extend) to|provide (?:coverage|benefits) for)|no (?:coverage|cover|benefits?) (?:${BE})?(?:provided |given )?for|excludes|(?:exclusion|exception)s?(?=\s*:)`,
+  deny: String.raw`(?:(?:is|are|will|shall)\s+)?(?:also |specifically )?(?:not|never)\s+(?:be\s+)?(?:covered|included|eligible|payable)|(?:is|are)n['’]t(?: covered| included)?|(?:is|are) not(?=\s*(?:$|[,;]))|(?:is|are) not (?:considered |deemed )?(?:to be )?(?:an? )?(?:mechanical )?(?:breakdown|failure)s?|(?:is|are|falls?) outside(?= th\w+ (?:cover|warranty|contract|plan))|(?:${BE})?excluded|${BE}(?:your|the \w+['’]s) responsibility|non-?covered(?=[\w ]{0,12}:)`,
   affirm: String.raw`(?:${BE}(?:covered|included)(?!\s+(?:elsewhere|separately|(?:by|under) (?!this|us\b)))|covered(?=\s+(?:only|if|when|are|is)\b|\s*:))(?:\s+(?:are|is)\b)?`,
   including: String.raw`(?:which )?includ(?:ing|es?)|incl\b\.?|inclusive of|such as|for example|examples? of|e\.g\b\.?|i\.e\b\.?|compris(?:ing|es)(?: of)?|consist(?:ing|s) of|(?:${BE})?limited to(?!\s+(?:[$£€\d]|one|two|a max))|covers(?=\s+(?:the|all)\b)|(?:we |will )+(?:cover|pay for)|pays for|(?:is|are)(?: as follows)?(?=\s*:)`,
-  condition: String.raw`(?:but )?only (?:${PREPOSITION})|except (?:as|if|when|where|in|on|during)|if|when(?:ever)?|where|unless|provid(?:ed|ing)|[as][so] long as|subject to|in (?:conjunction|connection) with|as part of|as (?:required|needed|necessary)|(?:required|needed|necessary) (?:to|for|in|with|as)|during|while|until|after(?![ -]?market)|up to|limited to|max(?:imum)?|(?:no )?(?:larger|longer|more|less|older|greater) than|in the event|with (?:an?|the) covered|for (?:an? )?covered (?:repair|breakdown)s?|without|not (?:specifically |otherwise )?(?:listed|named|mentioned|specified)`,
-  except: String.raw`except(?:ing| for)?|excluding|excl\b\.?|but (?:not|no|excluding)|other than|with the exception of|apart from|not including|do(?:es)? not include|(?<=(?:^|[,;])\s*)not?(?= )`,
+  condition: String.raw`(?:but )?only (?:${PREPOSITION})|except (?:as|if|when|where|in|on|during)|if|when(?:ever)?|where|unless|provid(?:ed|ing)|[as][so] long as|subject to|in (?:conjunction|connection) with|as part of|as (?:required|needed|necessary)|(?:required|needed|necessary) (?:to|for|in|with|as)|during|while|until|after(?![ -]?market)|up to|limited to|max(?:imum)?|(?:no )?(?:larger|longer|more|less|older|greater) than|in the event|(?:on|for) (?:vehicles|cars|models)(?= (?:over|under|above|below|exceeding))|with (?:an?|the) covered|for (?:an? )?covered (?:repair|breakdown)s?|without|not (?:specifically |otherwise )?(?:listed|named|mentioned|specified)`,
+  except: String.raw`except(?:ing| for)?|excluding|excl\b\.?|but (?:not|no|excluding)|other than|with the exception of|apart from|save for|not including|do(?:es)? not include|(?<=(?:^|[,;])\s*)not?(?= )`,
   cause: String.raw`caused|due to|result(?:s|ing)? (?:of|from)|as a result|arising|because of|attributable to|damaged (?:by|due|from|with|in|as|through)|failure to|from|by|against`,
-  remark: String.raw`that|which|is|are|was|were|will|shall|must|may|has|have`,
+  remark: String.raw`that|which|is|are|was|were|will|shall|must|may|can(?:not)?|has|have|do|does|requires?|see`,
   within: String.raw`(?:(?:contained|located|housed|included|found) )?(?:within|inside(?: of)?(?= the))|(?:contained|located|housed) in|internal to`,
-  preposition: String.raw`(?<!-)(?:in|of|for|on|to|with|at|under)(?!-)`,
+  preposition: String.raw`(?<!-|along |together )(?:in|of|for|on|to|with|at|under)(?!-)`,
 };
 
 const PUNCTUATION = { semicolon: String.raw`;|\b(?:and|plus)\s*:`, colon: String.raw`:(?!\d)|\s[-–]\s|—`, comma: ',' };
@@ -32,6 +32,9 @@ const MARKER = new RegExp(
   ].join('|'),
   'gi',
 );
+
+/** How many characters after its marker a qualifier's "not" may stand. */
+const NEGATION_REACH = 20;
 
 /** A marker and the text up to the next one. */
 export interface Run extends Span {
@@ -70,7 +73,9 @@ function splitRuns(text: string, sentence: Span, side: Side) {
     const continuesList = parts.some((name) => endsAt(comma.start, name) && !name.words.includes('internal'));
     const item = text.slice(comma.textStart, next);
     const isName = parts.some(({ start }) => start > comma.start && start < next) && !/^\s*or\b/i.test(item);
-    const opensList = side === 'covered' || /^(unless|except)/i.test(text.slice(qualifier.start, qualifier.textStart));
+    const words = text.slice(qualifier.start, Math.min(comma.start, qualifier.textStart + NEGATION_REACH));
+    // "We are not liable for the turbo, water pump or injectors" lists no cover.
+    const opensList = /^(unless|except)/i.test(words) || (side === 'covered' && !/(not|\bno|never)\b/i.test(words));
     return isName && (hasPartBefore(qualifier.start) ? !continuesList : opensList);
   }
 
@@ -98,6 +103,7 @@ function splitRuns(text: string, sentence: Span, side: Side) {
 /** Splits a sentence at its markers, and works out which side each run is on. */
 export function readRuns(text: string, sentence: Span, clauseSide: Side): Run[] {
   const { runs, hasPartBefore } = splitRuns(text, sentence, clauseSide);
+  const hasNegativeSubject = /^\W*(neither|none|no)\b/i.test(text.slice(sentence.start, sentence.end));
   /** The side that a semicolon returns to. */
   let base = clauseSide;
   let side = clauseSide;
@@ -111,10 +117,11 @@ export function readRuns(text: string, sentence: Span, clauseSide: Side): Run[] 
       if (!hasPartBefore(run.start) || text.charAt(run.textStart - 1) === ':') base = side;
     }
     if (run.link === 'deny' || run.link === 'affirm') {
-      const said = run.link === 'deny' ? 'excluded' : 'covered';
-      const leads = text.charAt(run.textStart - 1) === ':' || (said === 'excluded' && !hasPartBefore(run.start));
-      if (leads) base = said;
-      else subject.filter(({ link }) => link !== 'except').forEach((earlier) => (earlier.side = said));
+      const said = run.link === 'deny' || hasNegativeSubject ? 'excluded' : 'covered';
+      const endsInColon = text.charAt(run.textStart - 1) === ':';
+      if (endsInColon || (said === 'excluded' && !hasPartBefore(run.start))) base = said;
+      // "Wear is not covered" has no part before its verb, and still has a subject.
+      if (!endsInColon) subject.filter(({ link }) => link !== 'except').forEach((earlier) => (earlier.side = said));
       [side, subject] = [base, []];
     }
     // A heading is not the subject of what follows it.

@@ -6,8 +6,8 @@ import { type Clause, clausesAt, quotedWords } from '../clauses';
 import type { ProductInput } from '../schemas';
 import type { Quote } from '../table';
 import { contextOf, NO_CONTEXT } from './context';
-import { demote, type Finding, hasParts, OPTION, partsOf } from './findings';
-import { isMajorUnit, type Side } from './meaning';
+import { AGE_LIMIT, areAll, demote, type Finding, hasParts, OPTION, partsOf } from './findings';
+import { isMajorUnit, isSpread, type Side } from './meaning';
 import { NO_MEANING } from './phrases';
 import type { Scope } from './sentence-reader';
 import { splitSentences, trimmed, withoutNoise } from './sentences';
@@ -15,6 +15,14 @@ import { readStatement } from './statement';
 
 /** A sentence that names no part, and puts a condition on the others. */
 const REFERS_BACK = /^\W*(the above|these|they|all of the above|covered only|only (if|when)|applies only)\b/i;
+
+/** One that puts a condition on the sentence before it. */
+const PROVISO =
+  /\b(proof|provid(ed|ing) (that|there|you|it|the)|[as][so] long as)\b|(?<!(parts|labou?r|listed|components|items|breakdown|failure)) only\W*$/i;
+
+/** A heading such as "Not covered:", with no part in it. */
+const EXCLUDING_HEADING =
+  /^\W*((the following|these|items|parts|components|what|what['’]s|is|are) )*(not covered|excluded|exclusions)( items| parts| components)?\W*$/i;
 
 /** A sum for a whole system, in a sentence or in brackets of its own. */
 const SYSTEM_LIMIT = /(?<=^|\. |\(|[-–] )(max|limit|up to)[^.$£€]{0,40}[$£€]\d[\d,]*( (per|a|each) \w+)?/i;
@@ -57,6 +65,7 @@ function readClause({ path, text: written }: Clause, outer: Scope) {
   const scope = { ...outer, section: outer.context };
   const all: Finding[] = [];
   let general: Quote | undefined;
+  let lastNamed: Finding[] = [];
   for (const sentence of sentences) {
     const words = written.slice(sentence.start, sentence.end);
     const { findings, opening } = readStatement(clause, text, sentence, scope);
@@ -72,7 +81,11 @@ function readClause({ path, text: written }: Clause, outer: Scope) {
     ) {
       if (all.some(hasParts)) makeConditional(all, [path, start, end]);
       else general = [path, start, end];
+    } else if (named.every(({ causes }) => causes.length > 0) && (PROVISO.test(words) || AGE_LIMIT.test(words))) {
+      if (lastNamed.length > 0) makeConditional(lastNamed, [path, start, end]);
+      else if (!findings.some(({ near }) => near.length > 0)) general = [path, start, end];
     }
+    if (named.length > 0) lastNamed = named;
     // A system's name alone on a line is the heading of the next.
     if (written.charAt(sentence.end) === '\n' && named.length > 0 && named.every((one) => one.precision === 'system')) {
       scope.context = contextOf(words, outer.context);
@@ -84,10 +97,22 @@ function readClause({ path, text: written }: Clause, outer: Scope) {
   return { findings: all, general };
 }
 
-function readSection(clauses: Clause[], scope: Scope): Finding[] {
-  const read = clauses.map((clause) => readClause(clause, scope));
+/** Each clause with its scope. One that is only "Not covered:" or "Options:" heads those up to the next heading. */
+function withScopes(clauses: Clause[], outer: Scope): [Clause, Scope][] {
+  let scope = outer;
+  return clauses.flatMap(({ path, text }): [Clause, Scope][] => {
+    if (EXCLUDING_HEADING.test(text)) scope = { ...outer, side: 'excluded' };
+    else if (text.endsWith(':') && OPTION.test(text)) scope = { ...outer, condition: [path, 0, text.length - 1] };
+    else return [[{ path, text }, (scope = text.includes(':') && scope.side !== outer.side ? outer : scope)]];
+    return [];
+  });
+}
+
+/** `headed` are the parts that the section's heading names, which its conditions are also on. */
+function readSection(clauses: [Clause, Scope][], headed: Finding[] = []): Finding[] {
+  const read = clauses.map(([clause, scope]) => readClause(clause, scope));
   const findings = read.flatMap((clause) => clause.findings);
-  for (const { general } of read) if (general) makeConditional(findings, general);
+  for (const { general } of read) if (general) makeConditional([...headed, ...findings], general);
 
   const covers = findings.filter(({ side }) => side === 'covered');
   const listed = new Set(covers.flatMap(({ precision, parts }) => (precision === 'system' ? [] : parts)));
@@ -101,25 +126,29 @@ function readSection(clauses: Clause[], scope: Scope): Finding[] {
   return findings;
 }
 
-const readAlone = (clause: Clause, side: Side) => readSection([clause], { side, context: NO_CONTEXT });
+const readAlone = (clause: Clause, side: Side) => readSection([[clause, { side, context: NO_CONTEXT }]]);
 
 function readSystem({ name, parts }: ProductInput['systems'][number], at: number): Finding[] {
   const path = `systems.${at}.name`;
   const own = readAlone({ path, text: name }, 'covered');
-  const isLimited = OPTION.test(name) || /\b(if|when|only)\b/i.test(withoutNoise(name).replace(/parts only/i, ''));
+  const isLimited =
+    OPTION.test(name) ||
+    AGE_LIMIT.test(name) ||
+    /\b(if|when|only)\b/i.test(withoutNoise(name).replace(/parts only/i, ''));
   const condition: Quote | undefined = isLimited ? [path, 0, name.length] : undefined;
   if (condition) makeConditional(own, condition);
   if (parts.length === 0) return own;
 
   const clauses = clausesAt(`systems.${at}.parts`, parts);
-  const findings = readSection(clauses, { side: 'covered', context: contextOf(name), condition });
+  // A heading such as "Timing belt" is itself what is covered, on the terms below it.
+  const headed = own.filter(({ precision, parts: named }) => precision === 'named' && named.length === 1);
+  const side = EXCLUDING_HEADING.test(name) ? 'excluded' : 'covered';
+  const findings = readSection(withScopes(clauses, { side, context: contextOf(name), condition }), headed);
   const limit = [{ path, text: name }, ...clauses].flatMap((clause) => {
     const match = SYSTEM_LIMIT.exec(clause.text);
     return match ? [[clause.path, match.index, match.index + match[0].length] satisfies Quote] : [];
   })[0];
   for (const finding of findings) if (finding.side === 'covered') finding.condition ??= limit;
-  // A heading such as "Timing belt" is itself what is covered, on the terms below it.
-  const headed = own.filter(({ precision, parts: named }) => precision === 'named' && named.length === 1);
   const [first] = clauses;
   if (first && /^\W*(if|when|provid|only|covered (only|if|when))/i.test(first.text))
     makeConditional(headed, [first.path, 0, first.text.length]);
@@ -163,9 +192,15 @@ const isRoadside = ({ system }: Part) => system === 'roadside';
 /** Everything that a product's wording says of parts and causes. */
 export function readFindings(product: ProductInput): Finding[] {
   const listings = [
-    ...clausesAt('covered', product.covered).flatMap((clause) => readAlone(clause, 'covered')),
+    ...withScopes(clausesAt('covered', product.covered), { side: 'covered', context: NO_CONTEXT }).flatMap((clause) =>
+      readSection([clause]),
+    ),
     ...product.systems.flatMap(readSystem),
   ];
+  // A service contract pays for fluids and filters only as part of a repair.
+  for (const finding of product.kind === 'service_contract' ? listings : []) {
+    finding.conditional ||= finding.side === 'covered' && areAll(finding, 'fluid', 'filter');
+  }
   const listed = new Set(partsOf(listings));
   const findings = [
     ...listings,
@@ -185,8 +220,6 @@ export function readFindings(product: ProductInput): Finding[] {
 
   // "Seals and gaskets" under no system are those of the systems that the product covers.
   const covers = findings.filter(({ side }) => side === 'covered');
-  const isSpread = ({ precision, parts }: Finding) =>
-    precision === 'class' && systemsOf(parts).length > SPELLED_OUT + 1;
   const systems = systemsOf(covers.flatMap((finding) => (isSpread(finding) ? [] : finding.parts)));
   for (const finding of covers.filter((each) => isSpread(each) && product.kind === 'service_contract')) {
     if (finding.words.includes('internal') && systemsOf(finding.parts).includes('generator')) demote(finding);

@@ -1,7 +1,9 @@
 import { systemsOf } from '../../parts/catalog';
+import { headOf } from '../../parts/names';
+import { positionsIn } from '../../parts/tokens';
 import type { Clause } from '../clauses';
 import { contextOf, contextOfSystems } from './context';
-import { type Finding, hasParts, isCauseOnly, lastItem, OPTION, partsOf } from './findings';
+import { demote, type Finding, hasParts, isCauseOnly, lastItem, OPTION, partsOf } from './findings';
 import { readExamples, readExceptions } from './lists';
 import { readPrepositional } from './prepositions';
 import { qualify } from './qualifiers';
@@ -16,6 +18,8 @@ function readAside(reader: SentenceReader, aside: Span): void {
   const hosts = lastItem(reader.list);
   const side = hosts[0]?.side ?? reader.scope.side;
   if (ABBREVIATION.test(words)) return;
+  const [position] = /^\w+$/.test(words) ? positionsIn([words.toLowerCase()]) : [];
+  if (position) return hosts.forEach((host) => (host.position = position));
   const isCondition = /^(if|when|unless|provided|only)\b|\bonly\W*$|^n\/a$/i.test(words) || OPTION.test(words);
   if (isCondition) return qualify(reader, aside, false, 'aside');
 
@@ -40,7 +44,15 @@ function readAside(reader: SentenceReader, aside: Span): void {
   }
   for (const finding of found.filter((each) => each.side !== side && isCauseOnly(each))) finding.parts = partsOf(hosts);
   const isUnknown = found.some(({ state }) => state === 'unplaced') && !found.some(hasParts);
-  if (isUnknown && side === 'covered' && hosts.some(hasParts)) return reader.condition(hosts, aside);
+  // "Coolant reservoir (catch tank)" gives another name, and no condition.
+  const isOtherName = hosts.some((host) => headOf(host.words) === headOf(found.at(-1)?.words ?? []));
+  if (isUnknown && !isOtherName && side === 'covered' && hosts.some(hasParts)) return reader.condition(hosts, aside);
+  // "Sunroof (motor and switch)"
+  const isPieceOf = (host: Finding) => (each: Finding) =>
+    each.side === 'covered' && hasParts(each) && each.parts.every((part) => host.parts.includes(part));
+  for (const host of named.filter(({ precision, parts }) => precision === 'named' && parts.length > 1)) {
+    if (side === 'covered' && found.length > 0 && found.every(isPieceOf(host)) && !/^incl/i.test(words)) demote(host);
+  }
   // "Manifolds (intake, exhaust)" covers no exhaust system, but "Brakes (ABS, calipers, cylinders)" covers the ABS.
   const listsSystems = found.length > 2 && hosts.some(({ precision }) => precision === 'system');
   reader.findings.push(...found.filter((each) => each.precision !== 'system' || each.side !== side || listsSystems));
