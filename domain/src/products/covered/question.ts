@@ -129,7 +129,7 @@ function findSubject(tokens: Token[], all: Mention[], type: AssetType): Subject 
   if (whole && listed.length === 0)
     return subjectOf(type === 'rv' && entries.length === 1 ? [whole, ...entries] : [whole]);
   // "Water pump and gasket"
-  if (whole && entries.length > 0 && !entries.includes(whole)) return subjectOf([...entries, whole]);
+  if (whole && entries.length > 0 && !entries.includes(whole)) return subjectOf([...entries.slice(0, 1), whole]);
 
   const candidates = specific.length > 0 || symptom ? specific : named;
   const compound = candidates.flatMap((mention) => unknownCompound(mention, tokens, named) ?? [])[0];
@@ -173,6 +173,6 @@ export function readQuestion(typed: string, type: AssetType = 'vehicle'): Questi
     causes,
     positions: positionsIn(words),
     words,
-    hasUnreadWords: hasUnreadWords(text, tokens, mentions),
+    hasUnreadWords: hasUnreadWords(text, tokens, mentions, subject.name),
   };
 }

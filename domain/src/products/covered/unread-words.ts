@@ -21,7 +21,7 @@ function isFollower({ word, end }: Token, text: string): boolean {
 }
 
 /** Whether a question has words that may make it about something other than the named parts' breakdown. */
-export function hasUnreadWords(text: string, tokens: Token[], mentions: Mention[]): boolean {
+export function hasUnreadWords(text: string, tokens: Token[], mentions: Mention[], understood: string): boolean {
   const kindOf = (token: Token) => mentions.find((mention) => mention.tokens.includes(token))?.entry.kind;
   const isInName = (token: Token) => (kindOf(token) ?? 'cause') !== 'cause';
   const adjoin = (left: Token, right: Token) => text.slice(left.end, right.start).trim() === '';
@@ -37,7 +37,8 @@ export function hasUnreadWords(text: string, tokens: Token[], mentions: Mention[
     if (after.word !== 'and') return !isFollower(after, text) && !PARTICLE.test(text.slice(after.end));
     // "Water pump and gizmo"
     const [other, ...rest] = tokens.slice(tokens.indexOf(after) + 1);
-    return other && rest.length === 0 && !kindOf(other) && !isFollower(other, text);
+    if (!other || rest.length > 0 || understood.toLowerCase().includes(other.word)) return false;
+    return !kindOf(other) && !isFollower(other, text);
   };
   const tellsOfOtherWork = (token: Token, at: number) =>
     !isInName(token) && NOT_BREAKDOWN.has(token.word) && !(token.word === 'due' && tokens[at + 1]?.word === 'to');

@@ -4,21 +4,37 @@ import { type CoverageTable, HOUR_MS, type ProductInput } from '@warranty-garage
 import { resolveProduct, RESOLVER_VERSION } from '@warranty-garage/domain/products/resolve/resolve-product';
 
 import type { Sweep } from '../../core/outbox';
+import { Problem } from '../../core/problems';
 import { workerPool } from '../../core/workers';
 
-/** About twice a real contract. Longer wording is worth starting a thread for. */
-const LONG_WORDING = 30_000;
+/** Longer wording would hold up other requests, and is resolved in a thread. */
+const LONG_WORDING = 8000;
 
-async function resolve(terms: ProductInput): Promise<CoverageTable> {
+/** A real contract takes under a second. */
+const TIME_LIMIT_MS = 20_000;
+
+async function resolve(terms: ProductInput, limitMs = TIME_LIMIT_MS): Promise<CoverageTable> {
   if (JSON.stringify(terms).length < LONG_WORDING) return resolveProduct(terms);
   const pool = workerPool<ProductInput, CoverageTable>('resolve-product');
-  return pool.run(terms).finally(() => pool.destroy());
+  const signal = AbortSignal.timeout(limitMs);
+  try {
+    return await pool.run(terms, { signal });
+  } catch (error) {
+    if (!signal.aborted) throw error;
+    throw new Problem(
+      413,
+      'wording_too_long',
+      'This wording takes too long to read. Split or shorten its longest terms.',
+    );
+  } finally {
+    await pool.destroy();
+  }
 }
 
 export const withTable = async (terms: ProductInput) => ({ ...terms, table: await resolve(terms) });
 
-export const tableColumns = async (terms: ProductInput) => ({
-  coverageTable: JSON.stringify(await resolve(terms)),
+export const tableColumns = async (terms: ProductInput, limitMs?: number) => ({
+  coverageTable: JSON.stringify(await resolve(terms, limitMs)),
   resolverVersion: RESOLVER_VERSION,
 });
 
@@ -31,7 +47,8 @@ export const resolveOutdatedProducts: Sweep = {
     for (const { id } of await outdated.select('id').execute()) {
       const row = await outdated.select(['terms', 'edition']).where('id', '=', id).executeTakeFirst();
       if (!row) continue;
-      const columns = await tableColumns(JSON.parse(row.terms) as ProductInput);
+      // Wording that is already published can't be refused.
+      const columns = await tableColumns(JSON.parse(row.terms) as ProductInput, HOUR_MS);
       await db
         .updateTable('products')
         .set({ ...columns, edition: row.edition + 1 })

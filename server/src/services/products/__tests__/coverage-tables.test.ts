@@ -1,8 +1,10 @@
+import { productInputSchema } from '@warranty-garage/domain/products/schemas';
 import { expect, it } from 'vitest';
 
 import { linkedContract, publishProduct } from '../../../../test/contracts';
 import { testServer } from '../../../../test/harness';
 import { addAsset } from '../../../../test/owners';
+import { tableColumns } from '../coverage-tables';
 
 it('resolves a revision from 0.1.0 without changing its wording, and tells phones to fetch it again', async () => {
   const server = await testServer();
@@ -31,4 +33,9 @@ it('resolves long wording, in a thread, to a table no larger for its repeats', a
   const excluded = ['Batteries, glass and shock absorbers'];
   const long = await publishProduct(admin, 'LONG', { excluded: Array(900).fill(excluded[0]) });
   expect(long.table).toEqual((await publishProduct(admin, 'SHORT', { excluded })).table);
+});
+
+it('refuses wording that takes longer than the limit to resolve', async () => {
+  const terms = productInputSchema.parse({ name: 'Gold', kind: 'other', covered: Array(900).fill('Water pump') });
+  await expect(tableColumns(terms, 1)).rejects.toMatchObject({ status: 413, code: 'wording_too_long' });
 });
