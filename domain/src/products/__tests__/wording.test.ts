@@ -102,6 +102,11 @@ it.each<[string, object, Record<string, string>]>([
     },
   ],
   [
+    'a colon narrows neither "all" nor the parts before its label',
+    { ...under('Gearbox', 'All internal parts: gears, shafts'), covered: ['Alternator, power windows: switches'] },
+    { covered: 'valve body, alternator' },
+  ],
+  [
     'one type of transmission is not another',
     { ...under('Automatic transmission', 'All internal parts'), excluded: ['CVT transmissions'] },
     { covered: 'valve body', not_listed: 'manual transmission, synchro', excluded: 'cvt' },

@@ -45,18 +45,19 @@ export function readExamples(reader: SentenceReader, run: Run): void {
   const isOpen = /\ball\b/i.test(heading) || /^(which )?incl/i.test(reader.words(run));
   const isClosed = !isOpen || (!isExclusion && CLOSED_LIST.test(reader.words({ ...span, end: run.textStart })));
   const isGroup = ({ precision }: Finding) => precision === 'system' || (precision === 'class' && !isExclusion);
-  const isLabel = (head: Finding) => head.state === 'unplaced' && head.causes.length === 0;
+  const isUnknownLabel = (head: Finding) => head.state === 'unplaced' && head.causes.length === 0;
   const isExample = /such as|example|e\.g/i.test(reader.words({ ...run, end: run.textStart }));
   // "Power windows: switches" covers no other part of the windows.
   const [first] = examples;
   const listsPieces = run.link === 'colon' && !isExclusion && !!first && isBareNoun(reader.words(first));
+  const labels = listsPieces ? lastItem(heads).filter(({ precision }) => precision === 'named') : [];
   const isDropped = (head: Finding) =>
-    listsPieces || (isClosed && isGroup(head) && !(isExample && head.precision === 'class'));
+    labels.includes(head) || (isClosed && isGroup(head) && !(isExample && head.precision === 'class'));
   // "Aftermarket parts, such as radios". Wear items are excluded however they failed.
   const causes = heads
     .filter(isCauseOnly)
     .flatMap((head) => head.causes.filter((cause) => !hasClass(cause, 'arguable')));
-  reader.remove(heads.filter((head) => isLabel(head) || isDropped(head)));
+  reader.remove(heads.filter((head) => isUnknownLabel(head) || isDropped(head)));
   if (isExclusion && causes.length > 0 && !heads.some(hasParts)) reader.narrowByCause(examples, causes, span);
   reader.add(examples, run);
   // "Parts that are damaged from within, including the block"

@@ -15,7 +15,7 @@ const MARKERS = {
   condition: String.raw`(?:but )?only (?:${PREPOSITION})|except (?:as|if|when|where|in|on|during)|if|when(?:ever)?|where|unless|provid(?:ed|ing)|[as][so] long as|subject to|in (?:conjunction|connection) with|as part of|as (?:required|needed|necessary)|(?:required|needed|necessary) (?:to|for|in|with|as)|during|while|until|after(?![ -]?market)|up to|limited to|max(?:imum)?|(?:no )?(?:larger|longer|more|less|older|greater) than|in the event|(?:on|for) (?:vehicles|cars|models)(?= (?:over|under|above|below|exceeding))|with (?:an?|the) covered|for (?:an? )?covered (?:repair|breakdown)s?|without|not (?:specifically |otherwise )?(?:listed|named|mentioned|specified)`,
   except: String.raw`except(?:ing| for)?|excluding|excl\b\.?|but (?:not|no|excluding)|other than|with the exception of|apart from|save for|not including|do(?:es)? not include|(?<=(?:^|[,;])\s*)not?(?= )`,
   cause: String.raw`caused|due to|result(?:s|ing)? (?:of|from)|as a result|arising|because of|attributable to|damaged (?:by|due|from|with|in|as|through)|failure to|from|by|against`,
-  remark: String.raw`that|which|is|are|was|were|will|shall|must|may|can(?:not)?|has|have|do|does|requires?|see`,
+  remark: String.raw`that|which|is|are|was|were|will|shall|must|may|cannot|has|have|do|does|requires?|see`,
   within: String.raw`(?:(?:contained|located|housed|included|found) )?(?:within|inside(?: of)?(?= the))|(?:contained|located|housed) in|internal to`,
   preposition: String.raw`(?<!-|along |together )(?:in|of|for|on|to|with|at|under)(?!-)`,
 };

@@ -100,12 +100,16 @@ function readClause({ path, text: written }: Clause, outer: Scope) {
 /** Each clause with its scope. One that is only "Not covered:" or "Options:" heads those up to the next heading. */
 function withScopes(clauses: Clause[], outer: Scope): [Clause, Scope][] {
   let scope = outer;
-  return clauses.flatMap(({ path, text }): [Clause, Scope][] => {
+  const scoped: [Clause, Scope][] = [];
+  for (const { path, text } of clauses) {
     if (EXCLUDING_HEADING.test(text)) scope = { ...outer, side: 'excluded' };
     else if (text.endsWith(':') && OPTION.test(text)) scope = { ...outer, condition: [path, 0, text.length - 1] };
-    else return [[{ path, text }, (scope = text.includes(':') && scope.side !== outer.side ? outer : scope)]];
-    return [];
-  });
+    else {
+      if (text.includes(':') && scope.side !== outer.side) scope = outer;
+      scoped.push([{ path, text }, scope]);
+    }
+  }
+  return scoped;
 }
 
 /** `headed` are the parts that the section's heading names, which its conditions are also on. */
