@@ -102,8 +102,7 @@ function withCauses(product: ResolvedProduct, outcome: Outcome, part: Part, ques
   if (doubt) return { verdict: 'conditional', quote: outcome.quote ?? doubt.quote, condition: doubt.quote };
   const isFailure = (cause: Part) => hasClass(cause, 'state') && !hasClass(cause, 'force') && isArguable(cause);
   const isNoBreakdown = rulings.some(({ cause, ruling }) => !ruling && !isFailure(cause));
-  if (!isNoBreakdown || product.kind !== 'service_contract') return outcome;
-  return { ...outcome, verdict: outcome.quote ? 'unclear' : 'unknown' };
+  return isNoBreakdown && product.kind === 'service_contract' ? { verdict: 'unknown' } : outcome;
 }
 
 /** The wording lists one kind of a part, such as "metal fuel lines", and the question names another. */

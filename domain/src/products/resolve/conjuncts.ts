@@ -1,4 +1,4 @@
-import { hasClass, isMechanical, type Part, systemsOf } from '../../parts/catalog';
+import { hasClass, isMechanical, systemsOf } from '../../parts/catalog';
 import { coreWords, familyOf, headOf } from '../../parts/names';
 import { AMBIGUOUS_WORDS, GENERIC_WORDS, type Token, tokenize, wordsOf } from '../../parts/tokens';
 import { type Context, contextOfSystems } from './context';
