@@ -10,7 +10,7 @@ export const FIGURES = {
   speed: /\d ?(?:mph|km\/h|kmph|knots)\b/i,
   length: /\d ?(?:mm|cm|inch(?:es)?|feet|met(?:er|re)s)\b|\d in[.)]|\d in \(|\((?:mm|in)\)/i,
   electrical: /\d ?(?:[VWA]|Ah|kWh?|[Vv]olts?|[Ww]atts?|[Aa]mps?)\b(?!-\d)/,
-  viscosity: /\b\d{1,2} ?W[ /-]?[1-6]\d\b/,
+  viscosity: /\b\d{1,2} ?W ?[/–-]? ?[1-6]\d\b/,
   octane: /\b(?:8[579]|9[0-8])\b.{0,12}\b(?:[Oo]ctane|RON|AKI)|(?:[Oo]ctane|\bRON|\bAKI)\b.{0,40}\b(?:8[579]|9[0-8])\b/,
   brakeFluid: /\bDOT[ -]?[345]\b/,
   coinCell: /\bCR ?\d{4}/,
@@ -22,14 +22,13 @@ export type FigureKind = keyof typeof FIGURES;
 const LIQUID =
   /\b(?:oil|coolant|anti-?freeze|fluid|fuel|gas|gasoline|petrol|diesel|def|adblue|water|tank|trunk|boot)\b/;
 const WHICH = /\b(?:what|which|type|kind|grade|size|spec\w*|recommended)\b/;
+export const HOW_OFTEN =
+  /\bhow (?:often|many (?:miles|km))\b|\binterval|\bwhen (?:to|do|should|is|does)\b.*\b(?:change|replace|service|rotate|due)/;
 const HOW_MUCH = /\b(?:how (?:much|many|big|large|heavy)|capacit\w+|size|amount|quantity|volume|limit|max\w*|rating)\b/;
 
 /** A question asks for a kind of figure if it has every pattern of a row. The first such row counts. */
 const QUESTIONS: [FigureKind, ...RegExp[]][] = [
-  [
-    'interval',
-    /\bhow (?:often|many (?:miles|km))\b|\binterval|\bwhen (?:to|do|should|is|does)\b.*\b(?:change|replace|service|rotate|due)/,
-  ],
+  ['interval', HOW_OFTEN],
   ['torque', /\btorque|\bhow tight|\b(?:ft|foot)[ -]?(?:lbs?|pounds)\b/],
   ['pressure', /\b(?:psi|kpa)\b|\bhow much air\b/],
   ['pressure', /\bpressures?\b/, /^(?!.*\b(?:light|lamp|warning|reset|sensors?|monitor\w*|wash\w*|oil|low|check)\b)/],

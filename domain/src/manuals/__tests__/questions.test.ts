@@ -53,6 +53,35 @@ describe('an owner’s question', () => {
   });
 });
 
+describe('a subject that several parts of a manual name', async () => {
+  const manual = manualOf(
+    '# Warning lamps\n## Traction control\nShows while traction control is switched off.\n## Coolant\nStop at once.',
+    '# Driving\n## Traction control\nHold the button to switch off traction control.',
+    '# Checks\n## Coolant\nLook at the tank in good light.',
+    '# Rear wiper\nTurn the ring to start the wiper.',
+    '# Windshield wiper\nPush the stalk to start the wiper.',
+    '# Sunroof\nSlide the switch to open or close the sunroof.',
+    '# Emergency operation\n## Sunroof\nClose the sunroof with the crank.',
+    '# Tires\nUnbalanced wheels cause vibration.',
+    '# Lights\nThe beam lengthens on the highway.',
+  );
+  const index = await indexManuals(new Map([['m', manual]]));
+
+  it.each([
+    ['traction control light', 1],
+    ['turn off traction control', 2],
+    ['red coolant light', 1],
+    ['check the coolant', 3],
+    ['back wiper', 4],
+    ['wipers', 5],
+    ['open the sunroof', 6],
+    ['sunroof won’t close', 7],
+    ['shakes on the highway', 8],
+  ])('"%s" opens page %i', (question, page) => {
+    expect(index.search(question, 1).hits[0].page).toBe(page);
+  });
+});
+
 describe('an index page', () => {
   const subjects = ['Horn', 'Jack', 'Keys', 'Locks', 'Mirrors'];
   const listingsOf = (last) =>

@@ -62,14 +62,20 @@ export async function buildIndex(text: ManualText, pause?: () => Promise<void>):
   const writer = createWriter();
   const passages: StoredIndex['passages'] = { start: [], headingLength: [], parent: [], page: [], paragraph: [] };
   const open: { depth: number; passage: number }[] = [];
+  function closeSections(depth: number): void {
+    while ((open.at(-1)?.depth ?? -1) >= depth) open.pop();
+  }
 
   for (let page = 1; page <= text.pages.length; page++) {
-    if (listings.pages.has(page)) continue;
     const depths = new Map(headingsOn(text, page).map(({ paragraph, depth }) => [paragraph, depth]));
+    if (listings.pages.has(page)) {
+      depths.forEach(closeSections);
+      continue;
+    }
     paragraphsOf(text, page).forEach((paragraph, at) => {
       const depth = depths.has(at - 1) && INTRODUCTION.test(paragraph) ? undefined : depths.get(at);
       if (at === 0 || depth !== undefined) {
-        while (depth !== undefined && (open.at(-1)?.depth ?? -1) >= depth) open.pop();
+        if (depth !== undefined) closeSections(depth);
         passages.headingLength.push(
           depth === undefined ? 0 : writer.countWords(titleOf(paragraph).replace(APPLICABILITY, '')),
         );

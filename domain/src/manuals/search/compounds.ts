@@ -1,4 +1,4 @@
-import { termOf } from './terms';
+import { termsOf } from './terms';
 
 /** Each names something other than either of its words: run-flat tires are no answer to "flat tire". */
 const COMPOUNDS =
@@ -6,9 +6,11 @@ const COMPOUNDS =
   hazard warning, parking brake, trailer brake, brake assist, seat belt, child seat, booster seat, steering wheel, wheel drive,
   air bag, air conditioning, air suspension, garage door, filler door, fuel door, jump start, remote start, hill start,
   safety chains, tire chains, shift lock, differential lock, anti lock, glove box, moon roof, exhaust gas, cross traffic,
-  automatic high`
+  automatic high, traction battery, hybrid battery, fob battery, key battery, lane width, lane change, top up, back up,
+  cruise control, remote control, vanity mirror, sun visor, floor jack, wheel lock, steering lock, cabin air, block heater,
+  parking heater, seat heater, box light, black box`
     .split(/,\s+/)
-    .map((compound) => compound.split(' ').map(termOf));
+    .map(termsOf);
 
 /** The words that, just before or after a phrase, would make it part of a compound that was not asked for. */
 export function unwantedNeighbors(terms: string[], asked: Set<string>) {

@@ -1,5 +1,6 @@
 import { type FigureKind, figureAskedFor } from '../amounts';
 import { unwantedNeighbors } from './compounds';
+import { SECTION_KINDS, type SectionKind } from './section-kinds';
 import { findPartNames, findSynonyms, isInThesaurus, type Synonyms } from './synonyms';
 import { createTokenizer, emphasisOf, MODIFIER_EMPHASIS, termOf } from './terms';
 import type { Vocabulary } from './vocabulary';
@@ -19,6 +20,8 @@ export interface Query {
   emphasis: number[];
   wordings: Wording[];
   figure: FigureKind | null;
+  /** The parts of a manual that answer this sort of question. */
+  kinds: SectionKind[];
   /** Shared by the texts that are marked for this query. */
   tokenize: ReturnType<typeof createTokenizer>;
 }
@@ -37,6 +40,9 @@ const LONGEST_WORD = 40;
 const SHORTEST_HALF = 3;
 /** From this many words on, the question may be a message copied from the dashboard. */
 const SHORTEST_QUOTE = 4;
+/** What follows one of these words says when it happens, and counts less than what happens. */
+const CIRCUMSTANCE = / (?:when|while|after|before|at|if|so|because|since|until) /i;
+const CIRCUMSTANCE_SHARE = 0.7;
 const WEIGHTS = {
   verbatim: 1.6,
   pair: 1.15,
@@ -137,7 +143,7 @@ function emphasisOfEach(terms: string[], synonyms: Synonyms[]): number[] {
 }
 
 export function parseQuery(question: string, vocabulary: Vocabulary): Query {
-  const text = question.slice(0, MAX_LENGTH).replace(/^where(?:['’]?s)?\b/i, 'location');
+  const text = question.slice(0, MAX_LENGTH).replace(/^where(?:['’]?s| is| are)\b/i, 'location');
   const words = typedWords(text, vocabulary);
   const terms = words.map(({ term }) => term);
   const synonyms = synonymsOf(text, terms);
@@ -157,13 +163,16 @@ export function parseQuery(question: string, vocabulary: Vocabulary): Query {
     isPartOfPhrase(wording) ? { ...wording, weight: wording.weight * WEIGHTS.partOfPhrase } : wording,
   );
   const asked = new Set([...terms, ...wordings.flatMap((wording) => wording.terms)]);
+  const [mainClause = ''] = text.split(CIRCUMSTANCE);
+  const mainLength = createTokenizer()(mainClause).length;
   return {
-    emphasis,
+    emphasis: emphasis.map((weight, word) => weight * (word < mainLength ? 1 : CIRCUMSTANCE_SHARE)),
     wordings: withoutRepeats(wordings).map((wording) => ({
       ...wording,
       unwanted: unwantedNeighbors(wording.terms, asked),
     })),
     figure: figureAskedFor(text),
+    kinds: SECTION_KINDS.filter(({ question }) => question.test(text.toLowerCase())),
     tokenize: createTokenizer(),
   };
 }

@@ -18,7 +18,9 @@ const SIGNAL_WEIGHTS: Signals = {
   pointer: 0.7,
   figure: 0.7,
   steps: 0.2,
-  sideTopic: -0.3,
+  wantedKind: 0.4,
+  unwantedKind: -0.4,
+  qualified: -0.3,
 };
 
 /** A further page of a section that is already listed keeps this share of its score. */

@@ -3,7 +3,7 @@ import { pointerLength, STEP_TERM } from './build-index';
 import { type Match, type Matches, type OpenIndex, positionWithin } from './matches';
 import { lowerBound } from './postings';
 import type { Query } from './query';
-import { termOf } from './terms';
+import { SECTION_KINDS, unaskedQualifiers } from './section-kinds';
 
 /** BM25's usual saturation, and a mild weight for length. */
 const [K, B] = [1.2, 0.5];
@@ -17,12 +17,6 @@ const TOPIC_LENGTH = 500;
 const NEAR = 8;
 const NEAR_FIGURE = 20;
 const MAX_WINDOWS = 200;
-
-/** A heading with one of these is about that, and only in passing about the part that it names. */
-const SIDE_TOPICS =
-  'indicator monitoring message bulb fuse limitations precautions trailer cleaning certification malfunction fault videos glossary definitions grading'
-    .split(' ')
-    .map(termOf);
 
 const cube = (number: number) => number * number * number;
 const highest = (numbers: number[]) => numbers.reduce((most, number) => Math.max(most, number), 0);
@@ -103,12 +97,20 @@ export function createSignals(index: OpenIndex, found: Matches, query: Query, sh
   });
 
   const figures = query.figure ? index.positionsOf(figureTerm(query.figure)) : [];
-  const sideTopics = SIDE_TOPICS.filter((term) => !query.wordings.some(({ terms }) => terms.includes(term))).map(
-    index.positionsOf,
-  );
-  const isSideTopic = (passage: number) =>
-    passage >= 0 &&
-    sideTopics.some((positions) => positionWithin(positions, startOf(passage), bodyOf(passage) - 1) !== undefined);
+  const isAsked = (term: string) => query.wordings.some(({ terms }) => terms.includes(term));
+  const wantedHeadings = query.kinds.flatMap(({ headings }) => headings);
+  const unwantedHeadings = SECTION_KINDS.filter((kind) => !query.kinds.includes(kind))
+    .flatMap(({ headings }) => headings)
+    .filter((phrase) => !phrase.every(isAsked));
+  const qualifiers = unaskedQualifiers(isAsked).map((term) => [term]);
+  const headingHas = (passage: number, phrases: string[][]) =>
+    phrases.some((phrase) =>
+      phrase.every(
+        (term) => positionWithin(index.positionsOf(term), startOf(passage), bodyOf(passage) - 1) !== undefined,
+      ),
+    );
+  const pathHas = (passage: number, phrases: string[][]): boolean =>
+    passage >= 0 && (headingHas(passage, phrases) || pathHas(parentOf(passage), phrases));
   const matchesFrom = (first: number, end: number) =>
     ([] as Match[]).concat(...pageOf.slice(first, end).map((_, at) => matchesIn(first + at)));
 
@@ -157,7 +159,10 @@ export function createSignals(index: OpenIndex, found: Matches, query: Query, sh
         ownFigures.slice(0, MAX_WINDOWS).map((at) => weigh(bestOf(between(at - NEAR_FIGURE, at + NEAR), path))),
       ),
       steps: hasSteps && !query.figure ? weigh(path) : 0,
-      sideTopic: isSideTopic(passage) || isSideTopic(parentOf(passage)) ? coverage : 0,
+      /** It is in a part of the manual that answers this sort of question, or another sort. */
+      wantedKind: pathHas(passage, wantedHeadings) ? coverage : 0,
+      unwantedKind: pathHas(passage, unwantedHeadings) ? coverage : 0,
+      qualified: headingHas(passage, qualifiers) || headingHas(parentOf(passage), qualifiers) ? coverage : 0,
     };
   }
 

@@ -19,7 +19,9 @@ const IRREGULAR = new Map(
     blow: 'blew blown',
     wear: 'worn',
     lose: 'lost loss',
-    stuck: 'stick sticks sticking',
+    stuck: 'sticks sticking',
+    units: 'units',
+    damping: 'damping',
     broken: 'broke',
     drive: 'driven drove',
     foot: 'feet',
@@ -49,6 +51,8 @@ export function termOf(word: string): string {
   if (STOP_WORDS.has(word)) return '';
   return IRREGULAR.get(word) ?? stemOf(word.replace(/(...[lmnrt])is(e[drs]?|ing|ation)$/, '$1iz$2'));
 }
+
+export const termsOf = (phrase: string): string[] => phrase.split(' ').map(termOf);
 
 export interface Token {
   /** Without case or accents, in US spelling. */
@@ -85,14 +89,18 @@ const FILLERS = termSet(`
   something anything someone anymore actually supposed ok okay mean means need get got getting gets go goes going
   went gone feel seem like always sometimes now come comes came coming put putting take takes took make makes made making let want know tell say says said
   try trying find found give happen happens keep keeps kept car vehicle truck bike suv right wrong kind sort best good bad
-  possible able help yourself myself while during after before every often weird strange random suddenly`);
+  possible able help yourself myself while during after before every often weird strange random suddenly
+  enough few little bit lot lots quite almost already properly correctly exactly constantly randomly funny odd annoying
+  anyone everything somewhere because since until whether else away mine us he she him`);
 
 /** They narrow a subject, and are no subject themselves. */
 const MODIFIERS = termSet(`
   not no use work turn switch set check look see show read start stop open close run drive move add new old long far
   big small high low fast slow type size number time first left stay hold without under inside outside behind around
   between safe allowed problem issue correct proper recommended normal location locate fix system motorcycle boat
-  automatic automatically itself change replace adjust remove install button only`);
+  automatic automatically itself change replace adjust remove install button only red green blue amber yellow orange
+  highway town city morning overnight today quick quickly easy easily near closer further farther better worse less leave
+  press push pressed pass feature function option control mode enable activate deactivate disable prevent avoid`);
 
 export const MODIFIER_EMPHASIS = 0.65;
 

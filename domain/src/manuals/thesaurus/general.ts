@@ -8,12 +8,12 @@ move, reposition, tweak => adjust
 raise, lift, higher => raise, height
 set up, setup, configure, program
 customize, personalize, customizable features, programmable features, vehicle settings, personalization
-turn off, switch off, deactivate, disable, shut off
+turn off, switch off, deactivate, disable, shut off, disengage
 turn off, switch off, disable => off
-get rid, kill, silence, shut up => turn off, cancel, mute
+get rid, kill, silence, shut up, make stop, stop beeping => turn off, cancel, mute
 turn on, switch on, activate, enable
 engage => activate, select, shift
-reset, reinitialize, initialize, recalibrate, relearn
+reset, reinitialize, initialize, recalibrate, relearn, reinitialization, zeroing
 calibrate => reset, calibration
 clear => reset, erase
 erase, delete
@@ -28,7 +28,7 @@ pop, unlatch => open, release
 shut => close
 check, inspect
 test, measure => check
-top up, top off, refill, replenish, add
+top up, top off, refill, replenish, add, topup
 fill, fill up => add, refill
 fix, mend => repair
 clean, wash
@@ -36,7 +36,7 @@ wipe down, scrub, detail, rinse => clean
 lube, lubricate, grease
 tighten, torque
 loosen, slacken, undo
-fold, fold down, fold flat, collapse, lay flat, put down => fold, lower
+fold, fold down, fold flat, collapse, lay flat, put down, drop down, lay down, flip down, tumble => fold, lower
 stow, put away
 use, work => operate
 dim, dimmer, brighten, brighter, darker, bright => brightness, dimmer, illumination
@@ -44,20 +44,26 @@ louder, quieter, loud, turn up, turn down => volume
 save, memorize => store, memorize, preset
 see, show, view => display
 locate, location
+put up, pull up, unfold => raise, unfold, install, upright
+prevent, avoid, protect
+set => adjust, setting
+hold => capacity, hold
+lower => lower, height
+closer, further, farther => adjust, reach, forward
 
 # States and symptoms
-broken, not working, stopped working, quit working, acting up, faulty, failed => malfunction, fault, failure, not operate, not work, inoperative, troubleshooting
-malfunction, fault, failure
+broken, not working, stopped working, quit working, acting up, faulty, failed => malfunction, fault, failure, not operate, not work, inoperative, troubleshooting, not function, inefficient
+malfunction, fault, failure, anomaly, defect
 error, problem, trouble, issue => malfunction, troubleshooting
 troubleshooting, trouble shooting, fault finding, problem solving
-stuck, jammed, seized, blocked
+stuck, jammed, seized, blocked, obstructed
 dead, died, dies, drained, run down => discharged, depleted, dead, flat, weak
 flashing, blinking
 flickering => flashing
-beep, chime, buzzer, audible signal, acoustic signal, audible warning, warning tone, audible alert
-ding, bong, buzz, chirp => beep
+beep, chime, buzzer, audible signal, acoustic signal, audible warning, warning tone, audible alert, acoustic warning, audio warning, sound signal, beeper, warning sound, audio alarm
+ding, bong, buzz, chirp, dinging, ringing => beep
 noise, sound
-squeak, squeal, screech, grind, rattle, clunk, whine, hum => noise, squeal
+squeak, squeal, screech, grind, rattle, clunk, whine, hum, squeaky, clicking, ticking, creak, groan, noisy => noise, squeal
 shake, wobble, shimmy, shudder, judder, vibrate => vibration, shimmy
 smell, odor, odour
 stink, musty, stinky, smelly => odor
@@ -72,7 +78,7 @@ min, minimum
 limit => maximum
 temp, temperature
 info, information
-spec, specs, specification, technical data, technical specifications, vehicle data
+spec, specs, specification, technical data, technical specifications, vehicle data, technical information
 size, big => capacity, dimensions, size
 capacity, quantity, volume
 quart, qt
@@ -98,16 +104,21 @@ night, dark, darkness
 highway, motorway, freeway, interstate
 hill, slope, incline, gradient
 steep, uphill, mountain => hill, grade, steep
-dealer, dealership, workshop, repairer, service center
+dealer, dealership, workshop, repairer, service center, service outlet, service network, retailer
 mechanic, shop => dealer
+stiff, hard => effort, stiff, hard
+soaked, wet => wet, water
+snow, ice => snow, ice, slippery
+dusty, dirt road, gravel => dusty, unpaved, rough road
+sensitivity, sensitive
 
 # Papers
-vin, vehicle identification number, chassis number, frame number, vehicle identification
+vin, vehicle identification number, chassis number, frame number, vehicle identification, chassis marking, chassis no
 serial number => vin, identification number, serial number, identification plate
-engine number, engine serial number, engine code
-door sticker, door jamb sticker, placard, certification label, manufacturer plate, data plate, type plate, identification plate
+engine number, engine serial number, engine code, engine marking, engine no
+door sticker, door jamb sticker, placard, certification label, manufacturer plate, data plate, type plate, identification plate, vin plate, summary plate
 sticker, decal => label, placard
-paint code, color code => paint code, paint number, identification plate, data sticker
+paint code, color code => paint code, paint number, identification plate, data sticker, paint identification, paint color
 warranty, guarantee
 recall => safety defects, recall, campaign
 complaint, complain, lemon => customer assistance, arbitration, safety defects, lemon law
@@ -120,4 +131,7 @@ sell, selling, new owner => ownership, personal data, factory reset
 scrap, recycle, dispose, disposal, throw away
 aftermarket, mods, modify, modification, retrofit => modification, accessories, aftermarket
 abroad, foreign country, overseas, another country
+void warranty, not covered => warranty not apply, warranty void, invalidate warranty, not covered
+warranty cover, long warranty, warranty last => warranty period, warranty terms, warranty coverage
+helpline, hotline, phone number, contact number, toll free => customer service, toll free
 `;

@@ -45,6 +45,7 @@ pre ride, before riding, pre operation, pre operational, daily checks, before ri
 road trip, long trip, touring, long journey, long ride
 sight glass, inspection window, oil window, level window
 inner tube, tube
+gear to wear, wear riding, clothes => riding gear
 
 # Boats
 boat, vessel, watercraft, craft
@@ -60,7 +61,7 @@ muffs, ear muffs, flush engine, flushing attachment, flushing cooling system, fl
 salt water, saltwater, seawater, sea water
 anode, zinc, sacrificial anode
 kill cord, lanyard, safety lanyard, engine shut off cord, stop switch lanyard, man overboard switch
-trim, tilt, power trim, trim tilt
+power trim, trim tilt, power tilt, trim angle
 trim tab, trim plane
 porpoising, bow bouncing, not plane, get on plane => trim angle, planing, porpoising
 primer bulb, priming bulb, primer pump, squeeze bulb
