@@ -11,6 +11,8 @@ export interface FactRule {
   other: RegExp;
   /** For a manual that gives no figure: a sentence that says where on the vehicle to read it. */
   referral?: RegExp[];
+  /** The fact must name each of these that the manual is about. */
+  variants?: RegExp[];
 }
 
 const OTHER_PARTS =
@@ -30,7 +32,7 @@ export const FACT_RULES: Record<FactKind, FactRule> = {
   },
   oil_grade: {
     figure: FIGURES.viscosity,
-    label: /\b(?:engine|motor) oil|\boil (?:grade|viscosity|type)|recommended viscosity/i,
+    label: /\b(?:engine|motor) oil|\boil (?:grade|viscosity|type)|recommended viscosity|viscosity (?:class|grade)/i,
     sentence: /^(?=.*\b(?:engine|motor) oil)(?=.*\b(?:use|recommend\w*)\b)/i,
     other: new RegExp(
       `${OTHER_PARTS}|alternative|extremely cold|example|symbol|not available|capacit|filter|\\bfuel (?:sel|type|tank)`,
@@ -44,11 +46,12 @@ export const FACT_RULES: Record<FactKind, FactRule> = {
     other: new RegExp(`${OTHER_PARTS}|\\bfuel\\b|\\btank|consumption|\\badd|top(?:ping)?.up|between|\\blevel`, 'i'),
   },
   fuel: {
-    figure: new RegExp(`${FIGURES.octane.source}|\\bEN ?590|[Uu]ltra.[Ll]ow.[Ss]ul|quality diesel fuel`),
+    figure: new RegExp(`${FIGURES.octane.source}|\\bEN ?(?:590|228)|[Uu]ltra.[Ll]ow.[Ss]ul|quality diesel fuel`),
     label: /\bfuel\b|\boctane|\bgasoline|\bpetrol/i,
-    sentence: /\b(?:use|using|select|operates on|designed|recommend\w*|requires?)\b/i,
+    sentence: /\b(?:use|using|select|operates on|designed|recommend\w*|requires?|conform\w*)\b/i,
     other:
       /\bbelow|\blower|less than|not available|emergency|gasohol|additive|\bknock|\btank|filter|\boil\b|bio.?diesel|cold|winter|exhaust fluid/i,
+    variants: [/diesel/i, /petrol\b|gasoline|unleaded|octane|\bRON\b/i],
   },
   wheel_nut_torque: {
     figure: FIGURES.torque,
@@ -60,7 +63,8 @@ export const FACT_RULES: Record<FactKind, FactRule> = {
     figure: FIGURES.weight,
     label:
       /\btrailer weight rating|\bmax\w*\.? (?:gross |loaded |braked )?(?:trailer|tow\w*) (?:weight|load|mass)|\btowing capacit|\b(?:un)?braked trailer/i,
-    other: /hitch|tongue|nose|drawbar|\bball|example|\baxle (?:weight|load)|\broof|curb|kerb/i,
+    other:
+      /hitch|tongue|nose|drawbar|\bball|example|\baxle (?:weight|load)|\broof|curb|kerb|^max\w* (?:car|vehicle) and trailer|^gross (?:comb|train)/i,
   },
   key_battery: {
     figure: FIGURES.coinCell,

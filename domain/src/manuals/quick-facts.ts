@@ -1,16 +1,18 @@
+import { columnTitles, type PlacedRow } from './column-titles';
 import { FACT_RULES, type FactRule } from './fact-rules';
 import { CELL_BREAK } from './paragraphs';
 import { headingsOn, paragraphsOf, titleOf } from './sections';
 import { FACT_KINDS, type ManualText, type QuickFact } from './text';
 
-interface Line {
-  text: string;
+interface Line extends PlacedRow {
   page: number;
+  /** Whether the page's layout leaves it unsure which row or label it belongs to. */
   isDoubtful: boolean;
+  /** The line above it on its page, headings aside. */
+  previous: Line | undefined;
 }
 
-/** Whether the page's layout leaves it unsure which row or label a paragraph belongs to. */
-type LayoutDoubt = (page: number, paragraph: number) => boolean;
+export type LayoutOf = (page: number, paragraph: number) => Pick<Line, 'cells' | 'isDoubtful'>;
 
 interface Section {
   /** Its heading, after those that it comes under. */
@@ -32,11 +34,14 @@ const MAX_SENTENCES = 4;
 const MAX_LINES = 30;
 /** Tables this close together are taken for one list of variants. */
 const PAGES_BETWEEN_VARIANTS = 3;
+/** A variant that fewer pages name is mentioned only in passing. */
+const PAGES_FOR_VARIANT = 6;
 const VARIANT = /\d|\b(?:diesel|petrol|gasoline|hybrid|models?|vehicles with\w*|type [A-Z])\b| [-–—] /i;
+const SUBJECT = /specif|data|capacit|fluid|lubric|\boil|fuel|weight|\btow|t[iy]re|wheel|torque|batter|\bkey|remote/i;
 const SENTENCE = /[a-z]{4}[.!]$|\b(?:if|is|are|than|when|will|must|should|may|can|until|do not)\b/i;
 /** A figure that is a difference or a rate, and not the amount itself. */
 const RELATIVE = /\b(?:between|difference|increased?|top(?:ping)?.up|per \d)/i;
-const FOOTNOTE_MARK = /^(?:\*+\d?|[a-e1-9]\)|\(\d\))/;
+const FOOTNOTE_MARK = /^(?:\*+\d?|[a-e1-9]\)|\(\d\)|[A-Z]{2,4}(?= = ))/;
 
 const cellsOf = (text: string) => text.split(CELL_BREAK);
 const isRow = (text: string) => text.includes(CELL_BREAK);
@@ -47,25 +52,28 @@ const figuresIn = (row: string) =>
 const isTabular = (text: string) =>
   isRow(text) || (text.length <= LONGEST_LABEL && !SENTENCE.test(text) && !FOOTNOTE_MARK.test(text));
 
-function toSections(text: ManualText, isDoubtful: LayoutDoubt): Section[] {
+function toSections(text: ManualText, layoutOf: LayoutOf): Section[] {
   const sections: Section[] = [{ path: [], lines: [] }];
   for (let page = 1; page <= text.pages.length; page++) {
     const depths = new Map(headingsOn(text, page).map(({ paragraph, depth }) => [paragraph, depth]));
+    let previous: Line | undefined;
     paragraphsOf(text, page).forEach((paragraph, at) => {
       const [depth, last] = [depths.get(at), sections.at(-1)];
-      if (depth === undefined) last?.lines.push({ text: paragraph, page, isDoubtful: isDoubtful(page, at) });
-      else sections.push({ path: [...(last?.path.slice(0, depth) ?? []), titleOf(paragraph)], lines: [] });
+      if (depth === undefined) {
+        previous = { text: paragraph, page, previous, ...layoutOf(page, at) };
+        last?.lines.push(previous);
+      } else sections.push({ path: [...(last?.path.slice(0, depth) ?? []), titleOf(paragraph)], lines: [] });
     });
   }
   return sections;
 }
 
-/** Those of a section's headings that name the fact, an engine or a model. */
+/** Those of a section's headings that name the fact, an engine or a model, or else the nearest on its subject. */
 function titleFor({ path }: Section, { label }: FactRule): string | null {
   const titles = path
     .slice(-4)
     .filter((title) => VARIANT.test(title.replace(/^[\d.-]+ /, '')) || (title === path.at(-1) && label.test(title)));
-  return titles.join(': ') || null;
+  return titles.join(': ') || (path.filter((title) => SUBJECT.test(title)).at(-1) ?? null);
 }
 
 /** Where the figures that follow a label end: at another subject, or at a row without one. */
@@ -102,22 +110,40 @@ function headerOf(texts: string[], start: number, width: number): string[] {
   return [...caption, ...(width > 2 ? rows.slice(0, firstFigure < 0 ? undefined : firstFigure) : [])];
 }
 
-function isAmbiguous(rows: string[], header: string[], before: string, { figure, label, other }: FactRule): boolean {
-  if (rows.some((row) => RELATIVE.test(row))) return true;
+function isAmbiguous(rows: string[], before: string, { figure, label, other }: FactRule): boolean {
+  if (rows.length > MAX_LINES || rows.some((row) => RELATIVE.test(row))) return true;
   // A label that spans several rows is centered on them, so its first figures come before it.
   const [firstCell = ''] = cellsOf(before);
   const isOrphan =
     !label.test(before) &&
     !other.test(firstCell) &&
     (figure.test(firstCell) || /^(?:front|rear|with|after)/i.test(firstCell));
-  if (isTabular(before) && figure.test(before) && isOrphan) return true;
-  // Figures in one unit are told apart only by their columns, so every column needs its title and every row its cells.
+  return isTabular(before) && figure.test(before) && isOrphan;
+}
+
+/** A table's figures under titles found by their place, for a header that spans columns or stands far above. */
+function withColumnTitles(lines: Line[]): string[] | null {
+  const [first] = lines;
+  const isWhole = ({ text, cells }: Line) => cells.length === first?.cells.length || /^spare[^·]*·[^·]*$/i.test(text);
+  if (!first || !lines.every(isWhole)) return null;
+  const above: Line[] = [];
+  for (let line = first.previous; line && isTabular(line.text); line = line.previous) above.unshift(line);
+  const titles = columnTitles(first, above);
+  return titles ? [titles, ...lines.map(({ text }) => text)] : null;
+}
+
+/** Figures in one unit are told apart only by their columns, so without a title for each this gives null. */
+function withHeader(lines: Line[], header: string[], firstFigure: number): string[] | null {
+  const quoted = [...header, ...lines.map(({ text }) => text)];
   const unitsOf = (row: string) => figuresIn(row).map((cell) => cell.replace(/\P{L}/gu, ''));
-  const needsTitles = rows.some((row) => new Set(unitsOf(row)).size < unitsOf(row).length);
-  const table = [...header, ...rows].filter(isRow);
-  const width = Math.max(...table.map((row) => cellsOf(row).length));
-  const isRegular = table.every((row) => cellsOf(row).length >= (figuresIn(row).length > 0 ? width : width - 1));
-  return rows.length > MAX_LINES || (needsTitles && (figuresIn(table[0] ?? '').length > 0 || !isRegular));
+  const needsTitles = (row: string) =>
+    new Set(unitsOf(row)).size < unitsOf(row).length || cellsOf(row).some((cell) => /^[-–—]$/.test(cell));
+  if (!lines.some(({ text }) => needsTitles(text))) return quoted;
+  const [titles = '', ...body] = quoted.filter(isRow);
+  const isUnderTitles = (row: string) => cellsOf(row).length === cellsOf(titles).length && figuresIn(row).length > 0;
+  if (figuresIn(titles).length === 0 && body.every(isUnderTitles)) return quoted;
+  const titled = withColumnTitles(lines.slice(firstFigure));
+  return titled && [...quoted.filter((text) => !isRow(text)), ...titled];
 }
 
 const isQuotable = (text: string, patterns: (RegExp | undefined)[], { other }: FactRule) =>
@@ -149,19 +175,20 @@ function tablesIn(section: Section, rule: FactRule): TableExcerpt[] {
 
     const rows = texts.slice(start, end);
     const header = headerOf(texts, start, Math.max(...rows.map((row) => cellsOf(row).length)));
-    const quoted = [...header, ...rows];
+    const quoted = withHeader(section.lines.slice(start, end), header, rows.findIndex(hasFigure));
     const footnotes = texts.slice(end, end + MAX_LINES).filter((note) => {
       const mark = FOOTNOTE_MARK.exec(note)?.[0];
-      return mark && quoted.some((row) => row.includes(mark));
+      return mark && quoted?.some((row) => row.includes(mark));
     });
     excerpts.push({
       page: section.lines[start]?.page ?? 1,
       section: titleFor(section, rule),
-      lines: [...quoted, ...new Set(footnotes)],
+      lines: [...(quoted ?? []), ...new Set(footnotes)],
       figures: rows.filter(hasFigure).length,
       isDoubtful:
+        !quoted ||
         section.lines.slice(start, end).some((line) => line.isDoubtful) ||
-        isAmbiguous(rows, header, texts[start - 1] ?? '', rule),
+        isAmbiguous(rows, texts[start - 1] ?? '', rule),
     });
     start = end - 1;
   }
@@ -215,8 +242,19 @@ function excerptsFor(rule: FactRule, all: Section[]): Excerpt[] {
   return rule.referral ? sentencesWith(rule.referral, onSubject, rule).slice(0, 1) : [];
 }
 
+/** A manual for gasoline and diesel engines must not show only the one's fuel. */
+function hasEveryVariant(excerpts: Excerpt[], { pages }: ManualText, { variants = [] }: FactRule): boolean {
+  const quoted = excerpts.flatMap(({ section, lines }) => [section, ...lines]).join('\n');
+  return variants.every(
+    (variant) => variant.test(quoted) || pages.filter((page) => variant.test(page)).length < PAGES_FOR_VARIANT,
+  );
+}
+
 /** Quotes the manual's lines on each everyday figure. It never picks or computes a value, and in doubt gives none. */
-export function findQuickFacts(text: ManualText, isDoubtful: LayoutDoubt = () => false): QuickFact[] {
-  const sections = toSections(text, isDoubtful);
-  return FACT_KINDS.flatMap((kind) => excerptsFor(FACT_RULES[kind], sections).map((excerpt) => ({ kind, ...excerpt })));
+export function findQuickFacts(text: ManualText, layoutOf: LayoutOf): QuickFact[] {
+  const sections = toSections(text, layoutOf);
+  return FACT_KINDS.flatMap((kind) => {
+    const excerpts = excerptsFor(FACT_RULES[kind], sections);
+    return hasEveryVariant(excerpts, text, FACT_RULES[kind]) ? excerpts.map((excerpt) => ({ kind, ...excerpt })) : [];
+  });
 }

@@ -13,7 +13,7 @@ export function headingsOn(text: ManualText, page: number): ManualHeading[] {
 }
 
 /** A heading without its footnote marks. */
-export const titleOf = (heading: string): string => heading.replace(/\*+[\d, ]*$/, '').trim();
+export const titleOf = (heading: string): string => heading.replace(/\*+[\d, ]*$|^([^(]*) [\da-e]\)$/, '$1').trim();
 
 /** The title of the part of the manual that a page begins in, or of the first that begins on it. */
 export function sectionAt({ outline }: Pick<ManualText, 'outline'>, page: number): string | null {

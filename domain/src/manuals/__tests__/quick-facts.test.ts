@@ -3,13 +3,13 @@ import { describe, expect, it } from 'vitest';
 import { findQuickFacts } from '../quick-facts';
 import { manualOf } from './fixtures';
 
-const factsOf = (...pages) => findQuickFacts(manualOf(...pages));
+const factsOf = (...pages) => findQuickFacts(manualOf(...pages), () => ({ cells: [], isDoubtful: false }));
 
 describe('quick facts', () => {
   it('quote a table with every engine, and stop at the next subject', () => {
     const oil = ['Engine Oil With Filter', '3.6L Engine · 5 Quarts', '5.7L Engine · 7 Quarts'];
     const page = ['# Capacities', 'Fuel · 23 Gallons', ...oil, 'Cooling System', '3.6L Engine · 13 Quarts'].join('\n');
-    expect(factsOf('Cover', page)).toEqual([{ kind: 'oil_capacity', page: 2, section: null, lines: oil }]);
+    expect(factsOf('Cover', page)).toEqual([{ kind: 'oil_capacity', page: 2, section: 'Capacities', lines: oil }]);
   });
 
   it('keep the heading that names a variant, and a figure’s footnote', () => {
@@ -37,6 +37,7 @@ describe('quick facts', () => {
     ['a spare wheel carrier', 'Tighten the wheel nuts on the spare wheel carrier to 55 Nm.'],
     ['a top-up', '# Dipstick\nEngine oil · 1 quart between the marks'],
     ['columns without their titles', '# Weights\nBraked trailer (kg) · 1200 · 1400'],
+    ['an untitled column that may not tow', '# Weights\nBraked trailer (kg) · 1200 · –'],
     ['rows that lack a cell', '# Towing capacity\nEngine · GCWR · Trailer\nV6 · 6000 lb · 2000 lb\n9000 lb · 5000 lb'],
     ['a label in the middle of its rows', 'Front · 29 psi\nTire pressure\nRear · 33 psi'],
   ])('leave out %s', (_, page) => {
@@ -45,6 +46,15 @@ describe('quick facts', () => {
 
   it('leave out every variant if the layout of one is in doubt', () => {
     const text = manualOf('Wheel nut torque · 100 Nm', 'Wheel nut torque · 140 Nm');
-    expect(findQuickFacts(text, (page) => page === 2)).toEqual([]);
+    expect(findQuickFacts(text, (page) => ({ cells: [], isDoubtful: page === 2 }))).toEqual([]);
+  });
+
+  it('leave out the fuel if only one kind of engine has its own', () => {
+    const pages = [
+      ...Array(6).fill('Petrol and diesel engines differ here.'),
+      'Use diesel fuel to the EN 590 standard.',
+    ];
+    expect(factsOf(...pages)).toEqual([]);
+    expect(factsOf(...pages, 'Use petrol to the EN 228 standard.')).toHaveLength(2);
   });
 });

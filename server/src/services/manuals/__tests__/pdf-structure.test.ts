@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { toLines } from '../pdf/lines';
+import { damagedRanges } from '../pdf/page-content';
 import { readStructure } from '../pdf/structure';
 
 /** A run of text whose baseline is `top` points down the page. */
@@ -94,6 +95,13 @@ describe('a page’s text', () => {
     expect(textOf(run('f', 0, 100, { font: 'dingbats' }), run('Stop the engine.', 14, 100))).toBe('• Stop the engine.');
   });
 
+  it.each([
+    ['1)', 'Limit 1200 1)'],
+    ['1', 'Limit 1200*1'],
+  ])('keeps the raised footnote mark "%s" out of the figure before it', (mark, text) => {
+    expect(textOf(run('Limit 1200', 0, 100), run(mark, 50, 97, { size: 6 }))).toBe(text);
+  });
+
   it('takes any runs without failing', () => {
     const anyRun = fc
       .tuple(fc.string({ maxLength: 12 }), fc.nat(400), fc.nat(100), fc.nat(20))
@@ -132,6 +140,42 @@ describe('a manual’s structure', () => {
     expect(text.outline[0]).toEqual({ title: 'Engine oil', page: 1, depth: 0 });
   });
 
+  it('takes no line for a heading because it is in a second copy of the text’s font', () => {
+    const wrapped = (first, second, top) => [
+      run(first, 0, top, { font: 'copy', width: 180 }),
+      ...paragraph([second, 'and on it goes and', 'on to its end.'], 0, top + 12),
+    ];
+    const runs = [100, 200, 300].flatMap((top) => wrapped('Fit the first clip and', 'then the second one', top));
+    expect(read([...runs, ...wrapped('Fit the filter within', '5 minutes or so', 400)]).headings).toEqual([]);
+  });
+
+  it('starts a chapter at the title of its contents page', () => {
+    const subjects = ['Horn', 'Jack', 'Keys', 'Locks', 'Mirrors'];
+    const section = (title, top, size = 14) => [
+      run(title, 0, top, { size, font: 'bold' }),
+      ...paragraph(PROSE, 0, top + 20),
+    ];
+    const contents = subjects.map((subject, at) => run(`${subject} . . . . . . 3`, 0, 200 + 14 * at));
+    const text = read(
+      section('Driving', 60, 20),
+      [run('Equipment', 0, 150, { size: 20, font: 'bold' }), ...contents],
+      subjects.flatMap((subject, at) => section(subject, 100 + 80 * at)),
+    );
+    expect(titlesOf(text).slice(0, 3)).toEqual([
+      ['Driving', 0],
+      ['Equipment', 0],
+      ['Horn', 1],
+    ]);
+  });
+
+  it('removes a chapter’s name from the side margin', () => {
+    const pages = ['Jacks', 'Fuses', 'Bulbs', 'Cables'].map((subject) => [
+      ...[100, 200, 300, 400, 500, 600].map((top) => run(`${subject} need to be handled with great care.`, 60, top)),
+      run('Safety', 0, 350),
+    ]);
+    expect(read(...pages).pages.join()).not.toContain('Safety');
+  });
+
   it.each([[['21', '22', '23', '24']], [['7-1', '7-2', '7-3', '7-4']]])(
     'removes running heads and reads the page numbers %j',
     (numbers) => {
@@ -149,4 +193,34 @@ describe('a manual’s structure', () => {
       expect(text.pages[2]).toBe('Fuses need to be handled with care, so read about Fuses before you start.');
     },
   );
+});
+
+describe('a quick fact from a table whose titles span columns', () => {
+  const row = (top, ...cells) => cells.map(([text, center]) => run(text, center - text.length * 2.5, top));
+  const factsUnder = (...engines) =>
+    read([
+      ...row(100, ['Engine', 40], ...engines),
+      ...row(118, ['Gearbox', 40], ['Manual', 200], ['Auto', 300], ['Auto', 400]),
+      ...row(136, ['Roof load (kg)', 40], ['75', 200], ['75', 300], ['75', 400]),
+      ...row(154, ['Braked trailer (kg)', 50], ['900', 200], ['1100', 300], ['1500', 400]),
+    ]).facts.map(({ lines }) => lines);
+  const FIGURES = 'Braked trailer (kg) · 900 · 1100 · 1500';
+
+  it('gives each figure the titles that stand over it', () => {
+    expect(factsUnder(['Petrol', 250], ['Diesel', 400])).toEqual([
+      ['Petrol, Manual · Petrol, Auto · Diesel, Auto', FIGURES],
+    ]);
+  });
+
+  it('is left out if two columns get the same titles, or a title stands over none', () => {
+    expect(factsUnder(['Petrol', 200], ['Diesel', 350])).toEqual([]);
+    expect(factsUnder(['Petrol', 225], ['Diesel', 380])).toEqual([]);
+  });
+});
+
+it('takes blank pages for damage, unless they only pad the book before its back cover', () => {
+  const pagesOf = (...runs) => runs.flatMap(([kind, count]) => Array(count).fill({ kind, lines: [] }));
+  expect(damagedRanges(pagesOf(['text', 200], ['empty', 6], ['text', 1]))).toEqual([]);
+  expect(damagedRanges(pagesOf(['text', 200], ['empty', 6], ['text', 50]))).toEqual([{ from: 201, to: 206 }]);
+  expect(damagedRanges(pagesOf(['text', 200], ['empty', 60]))).toEqual([{ from: 201, to: 260 }]);
 });

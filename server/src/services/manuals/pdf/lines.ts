@@ -38,6 +38,9 @@ const MARKER_GAP = 2.6;
 const BULLET = /^[•●■▪◆►▶▷➤➢❖❚□○✓\p{Co}]\s*/u;
 const LONE_MARKER = /^(?:[•–-]|\(?\d{1,2}[.)])\s*$/;
 const LONE_NUMBER = /^\d{1,2}$/;
+/** One letter over and over, or several that don't letter a list. */
+const DINGBATS = /^(?:(\p{L})(?: \1)*|[f-z](?: [f-z])*)$/u;
+const NOTE_MARK = /^\(?(?:[1-9]\d?|[a-e](?=\)))\)?\s*$/;
 
 const shareBaseline = (one: Span, other: Span) =>
   Math.abs(one.baseline - other.baseline) < 0.55 * Math.max(one.size, other.size);
@@ -65,10 +68,10 @@ function toRows(spans: Span[]): Span[][] {
   return rows;
 }
 
-/** A dingbat font reports its arrow or square as a letter. Such a font shows no other character on the page. */
+/** A dingbat font reports its arrow or square as a letter. Such a font shows only lone letters on the page. */
 function withBullets(rows: Span[][]): Span[][] {
   const fonts = [...groupBy(rows.flat(), ({ font }) => font)];
-  const dingbats = fonts.filter(([, spans]) => /^(\p{L})\1*$/u.test(spans.map(({ text }) => text.trim()).join('')));
+  const dingbats = fonts.filter(([, spans]) => DINGBATS.test(spans.map(({ text }) => text.trim()).join(' ')));
   return rows.map((row) =>
     row.map((span, at) => {
       const next = row[1];
@@ -111,9 +114,18 @@ function toCells(row: Span[], neighbors: Span[][]): Span[][] {
   return cells;
 }
 
+/** A raised footnote mark is set apart, or 1200 with note 1 would read as 12001. */
+function withSpaceBefore({ text, left, size, baseline }: Span, before: Span | undefined): string {
+  if (!before) return text;
+  const isMark = size < 0.85 * before.size && baseline < before.baseline - 0.15 * before.size && NOTE_MARK.test(text);
+  if (isMark && text.includes(')')) return ` ${text}`;
+  if (isMark && /\d$/.test(before.text)) return text.replace(/\d+/, '*$&');
+  return left - before.right > WORD_GAP * size ? ` ${text}` : text;
+}
+
 function toLine(spans: Span[], isRotated: boolean): Line[] {
   const text = spans
-    .map((span, at) => (span.left - (spans[at - 1]?.right ?? Infinity) > WORD_GAP * span.size ? ' ' : '') + span.text)
+    .map((span, at) => withSpaceBefore(span, spans[at - 1]))
     .join('')
     .replace(BULLET, '• ')
     .replace(/[\s\p{Co}]+/gu, ' ')

@@ -18,6 +18,7 @@ const LONGEST_STAMP = 160;
 /** A blank or picture page or two may stand between chapters. More in a row are damaged or scanned. */
 const MOST_IN_A_ROW = 3;
 const USUAL_PICTURE_SHARE = 0.1;
+const PAGES_PER_SHEET = 16;
 
 async function kindOf(page: Page, lines: Line[]): Promise<PageContent['kind']> {
   if (characterCount(lines) > LONGEST_STAMP) return 'text';
@@ -58,10 +59,15 @@ function rangesOf(pages: PageContent[], kinds: PageContent['kind'][]): PageRange
 
 const isLong = ({ from, to }: PageRange) => to - from >= MOST_IN_A_ROW;
 
-export const damagedRanges = (pages: PageContent[]): PageRange[] =>
-  rangesOf(pages, ['empty', 'unreadable']).filter(
-    (range) => isLong(range) || pages.slice(range.from - 1, range.to).some(({ kind }) => kind === 'unreadable'),
+export function damagedRanges(pages: PageContent[]): PageRange[] {
+  const isUnreadable = ({ from, to }: PageRange) => pages.slice(from - 1, to).some(({ kind }) => kind === 'unreadable');
+  // A printer fills up the last sheet with blank pages, before the back cover.
+  const isPadding = ({ from, to }: PageRange) =>
+    to >= pages.length - 2 && to - from < Math.min(PAGES_PER_SHEET, from / 10);
+  return rangesOf(pages, ['empty', 'unreadable']).filter(
+    (range) => isUnreadable(range) || (isLong(range) && !isPadding(range)),
   );
+}
 
 /** None if the only pictures are a cover and the odd full-page drawing. */
 export function countScannedPages(pages: PageContent[]): number {

@@ -17,6 +17,8 @@ export interface Paragraph extends Box {
   font: string;
   isUniform: boolean;
   lineCount: number;
+  /** Of a table's row. */
+  cells?: Box[];
 }
 
 // In ems.

@@ -1,5 +1,6 @@
 import type { Line } from './lines';
 import { characterCount, dominant, groupBy, sumOf } from './statistics';
+import { findThumbTabs } from './thumb-tabs';
 
 /** How many baselines at the top of a page, and at its bottom, may be a running head or foot. */
 const EDGE_BASELINES = 3;
@@ -61,7 +62,8 @@ export function splitRunningHeads(pages: Line[][]): { content: Line[]; margins: 
 
   const opensChapter = (head: Candidate) =>
     !head.line.isRotated && isTitle(head) && /\p{L}{3}/u.test(head.wording) && !repeats(head, [-2, -1]);
-  const margins = new Set(found.filter((head) => !opensChapter(head)).map(({ line }) => line));
+  const heads = found.filter((head) => !opensChapter(head)).map(({ line }) => line);
+  const margins = new Set([...heads, ...findThumbTabs(pages)]);
   // Pages that are mostly alike are forms, and what they repeat is their content.
   if (characterCount([...margins]) > characterCount(all) / 2) margins.clear();
   return pages.map((lines) => ({

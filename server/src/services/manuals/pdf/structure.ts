@@ -1,7 +1,8 @@
 import { looseKey, type ManualHeading, type ManualText, type OutlineEntry } from '@warranty-garage/domain';
-import { findQuickFacts } from '@warranty-garage/domain/manuals/quick-facts';
+import { findQuickFacts, type LayoutOf } from '@warranty-garage/domain/manuals/quick-facts';
 import { findListings } from '@warranty-garage/domain/manuals/search/listings';
 
+import { mergeFontSubsets } from './font-subsets';
 import { findHeadings, withoutBullet } from './headings';
 import { dehyphenate } from './hyphens';
 import { closeLetterGaps } from './letter-gaps';
@@ -9,6 +10,7 @@ import type { Line } from './lines';
 import { joinAcrossColumns, type Paragraph, toParagraphs } from './paragraphs';
 import { inReadingOrder } from './reading-order';
 import { printedPageNumbers, splitRunningHeads } from './running-heads';
+import { dominant } from './statistics';
 import { isInBrokenTable, toBlocks } from './tables';
 
 /** A callout or stock number in a drawing, or a stray mark. It means nothing without the picture. */
@@ -16,6 +18,7 @@ const CALLOUT = /^(?:\d{1,2}(?: · \d{1,2})*|[A-Z]{1,4}\d{5,}\w*|[^\p{L}\p{N}]*)
 const OUTLINE_DEPTH = 2;
 /** A PDF's own outline with fewer true entries than one for this many pages is no use as its contents. */
 const PAGES_PER_ENTRY = 40;
+const CHAPTER_TITLE_SCALE = 1.3;
 
 function layOut(lines: Line[]): Paragraph[] {
   const upright = toBlocks(toParagraphs(lines.filter(({ isRotated }) => !isRotated)));
@@ -24,6 +27,12 @@ function layOut(lines: Line[]): Paragraph[] {
     ...joinAcrossColumns(inReadingOrder(blocks).flatMap(({ paragraphs }) => paragraphs)),
     ...toParagraphs(lines.filter(({ isRotated }) => isRotated)),
   ];
+}
+
+/** The entries of a contents page are often set like headings. Only a title above them is one. */
+function chapterTitleOnly(page: Paragraph[]): Paragraph[] {
+  const entrySize = dominant(page, ({ size }) => size) ?? 0;
+  return page.slice(0, 1).filter(({ size }) => size >= CHAPTER_TITLE_SCALE * entrySize);
 }
 
 function bestOutline(own: OutlineEntry[], pages: string[], headings: ManualHeading[]): OutlineEntry[] {
@@ -37,15 +46,14 @@ function bestOutline(own: OutlineEntry[], pages: string[], headings: ManualHeadi
 
 /** Turns the lines of every page into paragraphs in reading order, with headings, page numbers and quick facts. */
 export function readStructure(linesByPage: Line[][], outline: OutlineEntry[]): ManualText {
-  const split = splitRunningHeads(linesByPage);
+  const split = splitRunningHeads(mergeFontSubsets(linesByPage));
   const printedPages = printedPageNumbers(split.map(({ margins }) => margins));
   const laidOut = split.map(({ content }) => layOut(content));
   const textOfPages = () => laidOut.map((page) => page.map(({ text }) => text).join('\n'));
 
-  // The entries of a contents page are often set like headings.
   const listings = findListings({ pages: textOfPages(), printedPages });
   const headings = findHeadings(
-    laidOut.map((page, at) => (listings.pages.has(at + 1) ? [] : page)),
+    laidOut.map((page, at) => (listings.pages.has(at + 1) ? chapterTitleOnly(page) : page)),
     outline,
   );
   for (const { page, paragraph } of headings) {
@@ -54,6 +62,9 @@ export function readStructure(linesByPage: Line[][], outline: OutlineEntry[]): M
   }
   const pages = closeLetterGaps(dehyphenate(textOfPages()));
   const text = { pages, outline: bestOutline(outline, pages, headings), headings, printedPages };
-  const isDoubtful = (page: number, paragraph: number) => isInBrokenTable(laidOut[page - 1] ?? [], paragraph);
-  return { ...text, facts: findQuickFacts(text, isDoubtful) };
+  const layoutOf: LayoutOf = (page, paragraph) => ({
+    cells: laidOut[page - 1]?.[paragraph]?.cells ?? [],
+    isDoubtful: isInBrokenTable(laidOut[page - 1] ?? [], paragraph),
+  });
+  return { ...text, facts: findQuickFacts(text, layoutOf) };
 }

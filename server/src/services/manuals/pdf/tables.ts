@@ -17,6 +17,7 @@ const ROW_GAP = 4;
 const HIGHEST_RISE = 7;
 /** A longer row with several paragraphs in a cell is running text in a frame. */
 const LONGEST_ROW = 280;
+const LONGEST_LABEL = 70;
 const NEARBY_PARAGRAPHS = 6;
 
 const isClearOf = (one: Box, other: Box) => one.left >= other.right || one.right <= other.left;
@@ -87,18 +88,21 @@ export function toBlocks(paragraphs: Paragraph[]): Block[] {
       .map((cell) => cell.map((paragraph) => paragraph.text).join(CELL_LINE_BREAK))
       .join(CELL_BREAK)
       .replace(/^…( ·)? | (?:…|\.\.+)(?= · )/g, '');
-    return blockOf([{ ...first, ...boxAround(all), text, isUniform: false }]);
+    return blockOf([{ ...first, ...boxAround(all), text, isUniform: false, cells: row.map(boxAround) }]);
   });
 }
+
+const isProse = ({ text }: Paragraph) =>
+  !text.includes(CELL_BREAK) &&
+  (/(?:\p{Ll}|page \d+)[.:]$/u.test(text) || (text.length > LONGEST_LABEL && !/\d/.test(text)));
 
 /** Whether a paragraph stands beside a row that it isn't part of, or the reverse, as where cells span several rows. */
 export function isInBrokenTable(page: Paragraph[], at: number): boolean {
   const own = page[at];
   return page.slice(Math.max(0, at - NEARBY_PARAGRAPHS), at + NEARBY_PARAGRAPHS + 1).some((other) => {
     if (!own || other === own || !(own.text + other.text).includes(CELL_BREAK)) return false;
-    const isSentence = [own, other].some(({ text }) => !text.includes(CELL_BREAK) && /\p{Ll}[.:]$/u.test(text));
     return (
-      !isSentence &&
+      ![own, other].some(isProse) &&
       isClearOf(own, other) &&
       other.top < own.bottom + own.size / 2 &&
       other.bottom > own.top - own.size / 2
