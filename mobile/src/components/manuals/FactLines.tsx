@@ -5,22 +5,36 @@ import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 
 const MAX_COLUMNS = 3;
-const LONGEST_CELL = 60;
+/** With a longer label or value, a two-column table puts each value under its label. */
+const [LONGEST_LABEL, LONGEST_VALUE] = [28, 60];
 
-/** A table too wide for a phone is turned on its side, with each cell beside its column's title. */
-function fitted(rows: string[][]): string[][] {
-  const [titles = [], ...body] = rows.filter(({ length }) => length > 1);
-  const isWide = titles.length > MAX_COLUMNS && body.length > 0 && body.every(({ length }) => length === titles.length);
-  if (!isWide || titles.some((title) => /^\d/.test(title))) return rows;
-  return rows
-    .filter((cells) => cells !== titles)
-    .flatMap((cells) => (cells.length > 1 ? cells.map((cell, column) => [titles[column] ?? '', cell]) : [cells]));
+/** Rows that fit a phone, under the title of the column that they were taken from. */
+interface Part {
+  title?: string;
+  rows: string[][];
+}
+
+/** A table too wide for a phone is split: by column if each is a variant, and otherwise by row. */
+function fitted(rows: string[][]): Part[] {
+  const width = Math.max(...rows.map(({ length }) => length));
+  const first = rows.findIndex(({ length }) => length > 1);
+  const titles = rows[first] ?? [];
+  const count = [...rows.slice(first + 1), []].findIndex(({ length }) => length < width);
+  if (width <= MAX_COLUMNS || count === 0 || titles.length < width - 1) return [{ rows }];
+
+  const body = rows.slice(first + 1, first + 1 + count);
+  if (titles.length === width && titles.some((title) => /^\d/.test(title))) return [{ rows }];
+  const parts =
+    titles.length < width
+      ? titles.map((title, column) => ({ title, rows: body.map((cells) => [cells[0] ?? '', cells[column + 1] ?? '']) }))
+      : body.map((cells) => ({ rows: cells.map((cell, column) => [titles[column] ?? '', cell]) }));
+  return [{ rows: rows.slice(0, first) }, ...parts, { rows: rows.slice(first + 1 + count) }];
 }
 
 /** A row with fewer cells than its table lacks the first ones, as a row of column titles does. */
-function TableRow({ cells, width }: { cells: string[]; width: number }) {
+function TableRow({ cells, width, isStacked }: { cells: string[]; width: number; isStacked: boolean }) {
   const [label, ...values] = [...Array<string>(width - cells.length).fill(''), ...cells];
-  if (width === 2 && cells.some(({ length }) => length > LONGEST_CELL)) {
+  if (isStacked) {
     return (
       <Column gap="xs">
         <Text variant="label" tone="muted">
@@ -44,17 +58,35 @@ function TableRow({ cells, width }: { cells: string[]; width: number }) {
   );
 }
 
-export function FactLines({ lines }: { lines: string[] }) {
-  const rows = fitted(lines.map((line) => line.replaceAll(CELL_LINE_BREAK, '\n').split(CELL_BREAK)));
+function Rows({ rows }: Part) {
   const width = Math.max(...rows.map(({ length }) => length));
+  const isLong = ([label = '', value]: string[]) =>
+    value !== undefined && (label.length > LONGEST_LABEL || value.length > LONGEST_VALUE);
+  const isStacked = width === 2 && rows.some(isLong);
   return rows.map((cells, at) =>
     cells.length > 1 ? (
-      <TableRow key={at} cells={cells} width={width} />
+      <TableRow key={at} cells={cells} width={width} isStacked={isStacked} />
     ) : (
       <Text key={at} selectable>
         {cells[0]?.replace(/^• /, '')}
       </Text>
     ),
+  );
+}
+
+export function FactLines({ lines }: { lines: string[] }) {
+  const parts = fitted(lines.map((line) => line.replaceAll(CELL_LINE_BREAK, '\n').split(CELL_BREAK)));
+  return (
+    <Column gap="lg">
+      {parts
+        .filter(({ rows }) => rows.length > 0)
+        .map(({ title, rows }, at) => (
+          <Column key={at}>
+            {title ? <Text variant="strong">{title}</Text> : null}
+            <Rows rows={rows} />
+          </Column>
+        ))}
+    </Column>
   );
 }
 
