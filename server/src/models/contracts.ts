@@ -82,13 +82,13 @@ export interface ContractTables {
     linkedAt: string;
     suspendedAt: string | null;
   };
-  /** A link that staff took away. After a transfer, it keeps that account from linking the contract again. */
+  /** A link that has ended. After a transfer, it keeps that account from linking the contract again. */
   endedLinks: {
     contractId: string;
     userId: string;
-    /** Where its notice shows. Null once that is dismissed, or the asset deleted. */
+    /** Where its notice shows. Null if the owner unlinked it, dismissed the notice or deleted the asset. */
     assetId: string | null;
-    reason: 'transferred' | 'released';
+    reason: 'transferred' | 'released' | 'unlinked';
     holderName: string;
     linkedProductName: string;
     endedAt: string;

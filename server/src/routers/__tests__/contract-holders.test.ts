@@ -88,6 +88,17 @@ describe('a transfer', () => {
     expect((await buyer.owner.get(`/contracts/${id}/copy`)).status).toBe(200);
   });
 
+  it.each(['unlinked it', 'deleted the asset', 'was released'])('keeps out a seller who %s first', async (how) => {
+    const { admin, owner, asset, id, link, notices, notice } = await sold();
+    const wasReleased = how === 'was released';
+    if (wasReleased) await admin.post(`${PATH}/release`);
+    else await owner.delete(how === 'unlinked it' ? `/contracts/${id}/link` : `/assets/${asset.id}`);
+    await admin.post(`${PATH}/transfer`, { lastName: 'Muñoz' });
+    expect(await notices()).toEqual(wasReleased ? [notice('transferred')] : []);
+    const assetId = how === 'deleted the asset' ? (await addAsset(owner)).id : asset.id;
+    expect((await link('Muñoz', assetId)).body.code).toBe('no_matching_contract');
+  });
+
   it.each([
     ['Buyer', {}],
     ['Muñoz', { toFormerHolder: true }],

@@ -3,10 +3,11 @@ import { type AdminContract, looseKey, type TransferInput } from '@warranty-gara
 import type { Context } from '../../core/context';
 import { conflict } from '../../core/problems';
 import type { ContractRow } from '../../models/contracts';
-import type { Db, Tables } from '../../models/tables';
+import type { Db } from '../../models/tables';
 import { recordAudit } from '../admin/audit';
 import { adoptPhonedClaims } from '../claims/phoned-claims';
 import { ownedBy } from '../ownership';
+import { endLinks } from './links';
 import { publishWithin } from './publish';
 import { contractByNumber, isCopyWithheld } from './records';
 import { getAdminContract } from './views';
@@ -32,24 +33,13 @@ async function act(
   return getAdminContract(ctx, contractNumber);
 }
 
-/** Takes a contract from the account that holds it, and leaves that account a notice. False if none does. */
-async function endLink(trx: Db, contractId: string, reason: Tables['endedLinks']['reason'], now: Date) {
-  const link = await trx
-    .deleteFrom('contractLinks')
-    .where('contractId', '=', contractId)
-    .returning(['contractId', 'userId', 'assetId', 'holderName', 'linkedProductName'])
-    .executeTakeFirst();
-  if (!link) return false;
-  const ended = { ...link, reason, endedAt: now.toISOString() };
-  await trx.insertInto('endedLinks').values(ended).execute();
-  return true;
-}
+const linkDeletion = (trx: Db, id: string) => trx.deleteFrom('contractLinks').where('contractId', '=', id);
 
 /** Takes the contract out of its holder's garage, so that another account can link it. */
 export const releaseLink = (ctx: Context, actor: string, contractNumber: string) =>
   act(ctx, { actor, action: 'contract.released', contractNumber }, async (trx, { id }) => {
-    if (!(await endLink(trx, id, 'released', ctx.now())))
-      throw conflict('not_linked', 'No account holds this contract.');
+    const ended = await endLinks(trx, linkDeletion(trx, id), 'released', ctx.now());
+    if (ended.length === 0) throw conflict('not_linked', 'No account holds this contract.');
   });
 
 /** Gives a suspended link back to its holder, with their copy, as after a corrected spelling. */
@@ -80,11 +70,11 @@ export const confirmLink = (ctx: Context, actor: string, contractNumber: string)
       .execute();
   });
 
-/** Lets earlier sellers link the contract again: all of them, or those who held it under one name. */
-async function readmitSellers(trx: Db, contractId: string, name?: string): Promise<void> {
+/** Lets the accounts that held the contract under a name link it again. */
+async function readmitHolders(trx: Db, contractId: string, name: string): Promise<void> {
   const ofContract = trx.selectFrom('endedLinks').select('holderName').where('contractId', '=', contractId);
   for (const { holderName } of await ofContract.execute()) {
-    if (name !== undefined && looseKey(holderName) !== looseKey(name)) continue;
+    if (looseKey(holderName) !== looseKey(name)) continue;
     await trx
       .deleteFrom('endedLinks')
       .where('contractId', '=', contractId)
@@ -106,7 +96,16 @@ export const transferContract = (ctx: Context, actor: string, contractNumber: st
       .set({ heldSince: now.toISOString(), copyPredatesTransfer: 1, updatedAt: now.toISOString(), changeSeq: null })
       .where('id', '=', id)
       .execute();
-    if (toFormerHolder) await readmitSellers(trx, id);
-    else if (looseKey(buyer.lastName) !== looseKey(lastName)) await readmitSellers(trx, id, buyer.lastName);
-    await endLink(trx, id, 'transferred', now);
+    if (toFormerHolder) {
+      await trx.deleteFrom('endedLinks').where('contractId', '=', id).where('reason', '=', 'transferred').execute();
+    }
+    if (looseKey(buyer.lastName) !== looseKey(lastName)) await readmitHolders(trx, id, buyer.lastName);
+    await endLinks(trx, linkDeletion(trx, id), 'transferred', now);
+    // A seller may have deleted the asset, or been released, before the paperwork arrived.
+    await trx
+      .updateTable('endedLinks')
+      .set({ reason: 'transferred', endedAt: now.toISOString() })
+      .where('contractId', '=', id)
+      .where('reason', '!=', 'transferred')
+      .execute();
   });

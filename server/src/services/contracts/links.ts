@@ -6,9 +6,19 @@ import { OWNER_ACTOR, recordAudit } from '../admin/audit';
 
 type LinkDeletion = DeleteQueryBuilder<Tables, 'contractLinks', DeleteResult>;
 
+/** Deletes links and records who held them. Unless the owner asked, they get a notice. Returns the contracts' ids. */
+export async function endLinks(trx: Db, deletion: LinkDeletion, reason: Tables['endedLinks']['reason'], now: Date) {
+  const links = await deletion.returning(['contractId', 'userId', 'assetId', 'holderName', 'linkedProductName']).execute();
+  for (const link of links) {
+    const ended = { ...link, assetId: reason === 'unlinked' ? null : link.assetId, reason, endedAt: now.toISOString() };
+    await trx.insertInto('endedLinks').values(ended).execute();
+  }
+  return links.map(({ contractId }) => contractId);
+}
+
 /** Deletes links at their owner's request, and notes it in each contract's history. */
 export async function deleteOwnersLinks(ctx: Context, trx: Db, deletion: LinkDeletion): Promise<void> {
-  for (const { contractId } of await deletion.returning('contractId').execute()) {
+  for (const contractId of await endLinks(trx, deletion, 'unlinked', ctx.now())) {
     const contract = trx.selectFrom('contracts').select('contractNumber').where('id', '=', contractId);
     const { contractNumber: target } = await contract.executeTakeFirstOrThrow();
     await recordAudit(trx, ctx.now(), { actor: OWNER_ACTOR, action: 'contract.unlinked', target });

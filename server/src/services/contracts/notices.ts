@@ -22,7 +22,7 @@ export async function listNotices({ db }: Context, ownerId: string): Promise<Con
     .where(ownedBy('endedLinks', ownerId))
     .where('assetId', 'is not', null)
     .orderBy('numberKey')
-    .$narrowType<{ assetId: string }>()
+    .$narrowType<{ assetId: string; reason: 'transferred' | 'released' }>()
     .execute();
   return [...held.map((notice) => ({ ...notice, reason: 'on_hold' as const })), ...ended];
 }
