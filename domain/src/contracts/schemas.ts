@@ -127,6 +127,7 @@ export const adminContractSchema = contractSchema
     retailPrice: z.number().nullable(),
     lienholder: z.string().nullable(),
     balances: z.array(balanceSchema),
+    heldSince: instantSchema.nullable().describe('When a transfer or a new last name started its present holder.'),
     copyWithheld: z.boolean().describe('The copy is an earlier holder’s, so only staff get it.'),
     link: z.object({ status: z.enum(['active', 'suspended']), linkedAt: instantSchema, email: z.string() }).nullable(),
   });

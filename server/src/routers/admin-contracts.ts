@@ -11,7 +11,7 @@ import type { Router } from '../core/module';
 import { requiredFile, withUpload } from '../core/upload';
 import { attachCopy, copyFile } from '../services/contracts/copies';
 import { cancelContract, publishContract } from '../services/contracts/desk';
-import { confirmLink, releaseLink, transferContract } from '../services/contracts/holders';
+import { confirmHolder, releaseLink, transferContract } from '../services/contracts/holders';
 import { contractByNumber } from '../services/contracts/records';
 import { getAdminContract } from '../services/contracts/views';
 import { sendStoredFile } from './send-file';
@@ -23,7 +23,7 @@ const response = { 200: adminContractSchema };
 const ACTIONS = [
   { name: 'cancel', run: cancelContract, summary: 'Cancel a contract' },
   { name: 'release', run: releaseLink, summary: 'Take a contract from the account that holds it' },
-  { name: 'confirm', run: confirmLink, summary: 'Give a suspended link back to its holder' },
+  { name: 'confirm', run: confirmHolder, summary: 'Confirm that a changed name or VIN is the same holder’s' },
 ];
 
 export const adminContractRoutes: Router = (api, ctx) => {

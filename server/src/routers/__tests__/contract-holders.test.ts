@@ -1,6 +1,7 @@
 import { DAY_MS, localDay } from '@warranty-garage/domain';
 import { describe, expect, it } from 'vitest';
 
+import { REPORT } from '../../../test/claims';
 import { linkedContract } from '../../../test/contracts';
 import { pdfForm } from '../../../test/furnished';
 import { addAsset, CAMRY, testServer } from '../../../test/harness';
@@ -25,8 +26,7 @@ async function sold() {
     const at = server.ctx.now().toISOString();
     return { contractId: id, assetId: seller.asset.id, contractNumber: 'A1', productName: 'Gold', reason, at };
   };
-  const heldSince = async () =>
-    (await server.ctx.db.selectFrom('contracts').select('heldSince').executeTakeFirstOrThrow()).heldSince;
+  const heldSince = async () => (await server.admin.get(PATH)).body.heldSince;
   return { ...server, ...seller, id, newcomer, notice, heldSince };
 }
 
@@ -60,6 +60,31 @@ describe('a hold', () => {
     expect((await link('Munos')).status).toBe(201);
     expect(await notices()).toEqual([]);
   });
+});
+
+it('a name corrected before linking hides the price, copy and phoned claims only until staff confirm it', async () => {
+  const { admin, advance, owner, id, link } = await sold();
+  await owner.delete(`/contracts/${id}/link`);
+  await admin.put(`${PATH}/copy`, pdfForm());
+  await admin.post(`${PATH}/claims`, REPORT);
+  advance(DAY_MS);
+  await admin.put(PATH, { lastName: 'Munos', retailPrice: 2400 });
+  expect((await link('Munos')).body).toMatchObject({ copy: null, refundBasis: null });
+  expect((await owner.get('/claims')).body).toEqual([]);
+
+  expect((await admin.post(`${PATH}/confirm`)).body).toMatchObject({ heldSince: null, copyWithheld: false });
+  expect((await owner.get(`/contracts/${id}`)).body.refundBasis.price).toBe(2400);
+  expect((await owner.get('/claims')).body).toHaveLength(1);
+});
+
+it('confirming a buyer’s corrected name never undoes the transfer', async () => {
+  const { admin, advance } = await sold();
+  const { heldSince } = (await admin.post(`${PATH}/transfer`, { lastName: 'Byer' })).body;
+  expect((await admin.post(`${PATH}/confirm`)).status).toBe(409);
+  advance(DAY_MS);
+  await admin.put(PATH, { lastName: 'Buyer' });
+  expect((await admin.post(`${PATH}/confirm`)).body.heldSince).toBe(heldSince);
+  expect((await admin.post(`${PATH}/confirm`)).status).toBe(409);
 });
 
 describe('a transfer', () => {

@@ -1,15 +1,17 @@
-import { type AdminContract, looseKey, type TransferInput } from '@warranty-garage/domain';
+import type { AdminContract, TransferInput } from '@warranty-garage/domain';
 
 import type { Context } from '../../core/context';
 import { conflict } from '../../core/problems';
 import type { ContractRow } from '../../models/contracts';
 import type { Db } from '../../models/tables';
-import { recordAudit } from '../admin/audit';
+import { type AuditEntry, auditTrail, recordAudit } from '../admin/audit';
 import { adoptPhonedClaims } from '../claims/phoned-claims';
-import { ownedBy } from '../ownership';
+import { ownedBy, unowned } from '../ownership';
 import { endLinks } from './links';
+import { isRenamed } from './plan';
 import { publishWithin } from './publish';
 import { contractByNumber, isCopyWithheld } from './records';
+import type { ChangeDetails } from './stale-rows';
 import { getAdminContract } from './views';
 
 /** Makes one change to an existing contract, with its audit event. */
@@ -42,30 +44,46 @@ export const releaseLink = (ctx: Context, actor: string, contractNumber: string)
     if (ended.length === 0) throw conflict('not_linked', 'No account holds this contract.');
   });
 
-/** Gives a suspended link back to its holder, with their copy, as after a corrected spelling. */
-export const confirmLink = (ctx: Context, actor: string, contractNumber: string) =>
+const SETTLING_ACTIONS = ['contract.confirmed', 'contract.released', 'contract.transferred'];
+
+function replacedName({ details }: AuditEntry): string | undefined {
+  const { lastName, was } = details as ChangeDetails;
+  return isRenamed(was?.lastName ?? null, lastName) ? was?.lastName : undefined;
+}
+
+/** Who held a contract before its last change of name, unless staff have settled that change. */
+async function holderBeforeRename(trx: Db, { contractNumber }: ContractRow) {
+  const trail = await auditTrail(trx, 'contract', [contractNumber]);
+  const at = trail.findLastIndex((entry) => replacedName(entry) ?? SETTLING_ACTIONS.includes(entry.action));
+  const holderName = trail[at] && replacedName(trail[at]);
+  const start = trail.slice(0, at).findLast((entry) => replacedName(entry) ?? entry.action === 'contract.transferred');
+  return holderName ? { holderName, holderSince: start?.at ?? null } : undefined;
+}
+
+/** Records that a changed name or VIN was a correction. The holder gets back their link, copy, price and claims. */
+export const confirmHolder = (ctx: Context, actor: string, contractNumber: string) =>
   act(ctx, { actor, action: 'contract.confirmed', contractNumber }, async (trx, contract) => {
     const { id, lastName, productName } = contract;
-    const link = trx.updateTable('contractLinks').where('contractId', '=', id);
-    const held = await link
-      .set({ suspendedAt: null })
-      .where('suspendedAt', 'is not', null)
-      .returningAll()
-      .executeTakeFirst();
-    if (!held) throw conflict('not_suspended', 'This contract has no suspended link.');
-    await link.set({ holderName: lastName, linkedProductName: productName }).execute();
-    await adoptPhonedClaims(trx, held, held.holderSince);
+    const link = await trx.selectFrom('contractLinks').selectAll().where('contractId', '=', id).executeTakeFirst();
+    const holder = link?.suspendedAt ? link : await holderBeforeRename(trx, contract);
+    if (!holder) throw conflict('not_suspended', 'This contract has no suspended link, and no new name to confirm.');
+    const { holderName, holderSince } = holder;
+    if (link) {
+      const confirmed = { suspendedAt: null, holderName: lastName, holderSince, linkedProductName: productName };
+      await trx.updateTable('contractLinks').set(confirmed).where('contractId', '=', id).execute();
+      await adoptPhonedClaims(trx, link, holderSince);
+    }
     await trx
       .updateTable('claims')
       .set({ holderName: lastName, changeSeq: null })
       .where('contractId', '=', id)
-      .where('holderName', '=', held.holderName)
-      .where(ownedBy('claims', held.userId))
+      .where('holderName', '=', holderName)
+      .where(link ? ownedBy('claims', link.userId) : unowned('claims'))
       .execute();
-    const isTheirCopy = !!contract.copyStorageId && !isCopyWithheld({ ...contract, lastName: held.holderName });
+    const isTheirCopy = !!contract.copyStorageId && !isCopyWithheld({ ...contract, lastName: holderName });
     await trx
       .updateTable('contracts')
-      .set({ heldSince: held.holderSince, ...(isTheirCopy && { copyLastName: lastName }) })
+      .set({ heldSince: holderSince, ...(isTheirCopy && { copyLastName: lastName }) })
       .where('id', '=', id)
       .execute();
   });
@@ -74,7 +92,7 @@ export const confirmLink = (ctx: Context, actor: string, contractNumber: string)
 async function readmitHolders(trx: Db, contractId: string, name: string): Promise<void> {
   const ofContract = trx.selectFrom('endedLinks').select('holderName').where('contractId', '=', contractId);
   for (const { holderName } of await ofContract.execute()) {
-    if (looseKey(holderName) !== looseKey(name)) continue;
+    if (isRenamed(holderName, name)) continue;
     await trx
       .deleteFrom('endedLinks')
       .where('contractId', '=', contractId)
@@ -99,7 +117,7 @@ export const transferContract = (ctx: Context, actor: string, contractNumber: st
     if (toFormerHolder) {
       await trx.deleteFrom('endedLinks').where('contractId', '=', id).where('reason', '=', 'transferred').execute();
     }
-    if (looseKey(buyer.lastName) !== looseKey(lastName)) await readmitHolders(trx, id, buyer.lastName);
+    if (isRenamed(lastName, buyer.lastName)) await readmitHolders(trx, id, buyer.lastName);
     await endLinks(trx, linkDeletion(trx, id), 'transferred', now);
     // A seller may have deleted the asset, or been released, before the paperwork arrived.
     await trx

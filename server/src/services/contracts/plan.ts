@@ -112,7 +112,7 @@ function termErrors(fields: ContractInput, now: string): FieldError[] {
   return errors;
 }
 
-const isRenamed = (was: string | null, name: string | null | undefined) =>
+export const isRenamed = (was: string | null, name: string | null | undefined) =>
   was !== null && name !== undefined && looseKey(was) !== looseKey(name ?? '');
 
 function unknownProducts({ productCode, addOnCodes = [] }: ContractInput, { products }: PlanFacts): FieldError[] {

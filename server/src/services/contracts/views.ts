@@ -114,6 +114,7 @@ export async function getAdminContract({ db, now, settings }: Context, contractN
     ...forStaff,
     ...products,
     balances: capBalances({ ...forAll, ...products }, utcDay(now())),
+    heldSince: row.heldSince,
     copyWithheld: isCopyWithheld(row),
     link: link
       ? { status: link.suspendedAt ? 'suspended' : 'active', linkedAt: link.linkedAt, email: link.email }

@@ -58,7 +58,7 @@ const bodyOf = (terms: Terms) => ({
 const ONE_STEP_CHANGES = {
   cancel: 'Cancel a contract. Its holder sees it as cancelled, and its claims stay',
   release: 'Take a contract from the account that holds it, so that another can link it',
-  confirm: 'Give a suspended link back to its holder, as after a corrected name or VIN',
+  confirm: 'After a corrected name or VIN, give the holder back their link, copy, price and phoned claims',
 };
 
 export const recordCommands: CommandGroup = (contracts, action) => {

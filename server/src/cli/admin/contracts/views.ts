@@ -17,6 +17,8 @@ const contractFacts = (contract: AdminContract) =>
     Status: contract.status,
     'Cancelled on': contract.cancelDate,
     Holder: contract.lastName,
+    'New holder since':
+      contract.heldSince && `${moment(contract.heldSince)}; if the name was only corrected, run \`contracts confirm\``,
     'Co-buyer': contract.coBuyerLastName,
     VIN: contract.vin,
     Product: contract.productName + (contract.productCode ? ` (${contract.productCode})` : ''),
