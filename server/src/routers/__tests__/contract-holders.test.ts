@@ -153,3 +153,13 @@ it('a cancellation is dated once, and a revival clears the date', async () => {
   await admin.put(PATH, { status: 'active' });
   expect(await cancelDate()).toBeNull();
 });
+
+it('claims that are phoned in while the owner links the contract all reach them', async () => {
+  const { admin, owner, id, link } = await sold();
+  await owner.delete(`/contracts/${id}/link`);
+  async function clerk() {
+    for (let entered = 0; entered < 4; entered++) await admin.post(`${PATH}/claims`, REPORT);
+  }
+  await Promise.all([link('Muñoz'), clerk(), clerk(), clerk()]);
+  expect((await owner.get('/claims')).body).toHaveLength(12);
+});

@@ -24,7 +24,7 @@ import type { ContractRow } from '../../models/contracts';
 import type { Db } from '../../models/tables';
 import { recordAudit } from '../admin/audit';
 import { ownedAsset } from '../ownership';
-import { contractByNumber, currentHolder, ownedContract } from '../contracts/records';
+import { contractByNumber, currentHolder, lockContract, ownedContract } from '../contracts/records';
 import { oncePerKey } from '../idempotency';
 import { productsById } from '../products/revisions';
 import { currentOdometerKm, odometerHistory } from '../readings/odometer';
@@ -137,7 +137,10 @@ export async function enterPhonedClaim(
   const contract = await contractByNumber(ctx.db, contractNumber);
   const claim = await admit(ctx, contract, await currentHolder(ctx.db, contract.id), { ...report, source: 'phone' });
   const entered = ctx.db.transaction().execute(async (trx) => {
-    const { claimNumber } = await insertClaim(trx, ctx.now(), claim);
+    // The contract may have been linked or transferred since it was read.
+    const { lastName: holderName } = await lockContract(trx, contract.id);
+    const { userId = null, assetId = null } = (await currentHolder(trx, contract.id)) ?? {};
+    const { claimNumber } = await insertClaim(trx, ctx.now(), { ...claim, holderName, userId, assetId });
     if (externalNumber) await setExternalNumber(trx, claimNumber, externalNumber);
     const details = { contractNumber: contract.contractNumber, externalNumber };
     await recordAudit(trx, ctx.now(), { actor, action: 'claim.entered', target: claimNumber, details });

@@ -11,6 +11,7 @@ import {
 import type { ContractRow } from '../../models/contracts';
 import type { Db, Tables } from '../../models/tables';
 import { pickProducts, productIdsOf } from '../contracts/add-ons';
+import { lockContracts } from '../contracts/records';
 import { productsById } from '../products/revisions';
 import { toAmount, toBenefitUse } from './records';
 
@@ -134,18 +135,6 @@ export async function readLedgers(db: Db, contractIds: string[]): Promise<Map<st
 /** `readLedgers`, holding the contracts until the transaction ends. Lock a contract before any of its claims. */
 export async function lockLedgers(trx: Db, contractIds: string[]): Promise<Map<string, ContractLedger>> {
   if (contractIds.length === 0) return new Map();
-  // The order in which publishing locks them, so that two batches can't deadlock on PostgreSQL.
-  const contracts = await trx
-    .selectFrom('contracts')
-    .select(['id', 'numberKey'])
-    .where('id', 'in', contractIds)
-    .execute();
-  for (const { id } of contracts.sort((a, b) => (a.numberKey < b.numberKey ? -1 : 1))) {
-    await trx
-      .updateTable('contracts')
-      .set((eb) => ({ version: eb.ref('version') }))
-      .where('id', '=', id)
-      .execute();
-  }
+  await lockContracts(trx, contractIds);
   return readLedgers(trx, contractIds);
 }

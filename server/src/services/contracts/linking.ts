@@ -11,7 +11,7 @@ import { adoptPhonedClaims } from '../claims/phoned-claims';
 import { ownedAsset, ownedBy } from '../ownership';
 import { type Limit, throttleMisses } from '../throttle';
 import { deleteOwnersLinks } from './links';
-import { ownedContract } from './records';
+import { lockContract, ownedContract } from './records';
 import { getContract } from './views';
 
 const MISS_WINDOW_MS = 15 * MINUTE_MS;
@@ -43,13 +43,8 @@ async function findMatch(db: Db, { contractNumber, lastName }: LinkInput): Promi
 }
 
 /** Holds the row until the link is in, so that a change of holder either is seen here or suspends the new link. */
-async function lockContract(trx: Db, { id, lastName, coBuyerLastName, vin }: ContractRow): Promise<ContractRow> {
-  const held = await trx
-    .updateTable('contracts')
-    .set((eb) => ({ version: eb.ref('version') }))
-    .where('id', '=', id)
-    .returningAll()
-    .executeTakeFirstOrThrow();
+async function lockMatch(trx: Db, { id, lastName, coBuyerLastName, vin }: ContractRow): Promise<ContractRow> {
+  const held = await lockContract(trx, id);
   if (held.lastName !== lastName || held.coBuyerLastName !== coBuyerLastName || held.vin !== vin) throw noMatch();
   return held;
 }
@@ -115,7 +110,7 @@ export async function linkContract(
   const match = await throttleMisses(ctx, limits, () => findMatch(ctx.db, input));
   if (!match) throw noMatch();
   const created = await ctx.db.transaction().execute(async (trx) => {
-    const contract = await lockContract(trx, match);
+    const contract = await lockMatch(trx, match);
     await clearEndedLink(trx, ownerId, contract.id);
     return addLink(trx, contract, await ownedAsset(trx, ownerId, input.assetId), ctx.now());
   });

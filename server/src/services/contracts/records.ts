@@ -53,3 +53,18 @@ export function currentHolder(db: Db, contractId: string): Promise<{ userId: str
     .where('suspendedAt', 'is', null)
     .executeTakeFirst();
 }
+
+/** Holds a contract's row until the transaction ends, and returns it as it now is. */
+export const lockContract = (trx: Db, id: string): Promise<ContractRow> =>
+  trx
+    .updateTable('contracts')
+    .set((eb) => ({ version: eb.ref('version') }))
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+
+/** Locks in the order that publishing does, so that two batches can't deadlock on PostgreSQL. */
+export async function lockContracts(trx: Db, ids: string[]): Promise<void> {
+  const contracts = await trx.selectFrom('contracts').select(['id', 'numberKey']).where('id', 'in', ids).execute();
+  for (const { id } of contracts.sort((a, b) => (a.numberKey < b.numberKey ? -1 : 1))) await lockContract(trx, id);
+}

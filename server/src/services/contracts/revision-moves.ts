@@ -10,6 +10,7 @@ import type { ProductRow } from '../../models/contracts';
 import type { Db } from '../../models/tables';
 import { recordAudit } from '../admin/audit';
 import { addOnsOf } from './add-ons';
+import { lockContracts } from './records';
 
 const BATCH_SIZE = 250;
 const MAX_NAMED = 1000;
@@ -49,6 +50,7 @@ async function refuseOtherContracts(db: Db, code: string, numbers: string[]): Pr
 function moveBatch(ctx: Context, actor: string, ids: string[], from: Revision, to: Revision): Promise<number> {
   const label = ({ code, revision }: Revision) => ({ terms: `${code} revision ${revision}` });
   return ctx.db.transaction().execute(async (trx) => {
+    await lockContracts(trx, ids);
     const moved = await trx
       .updateTable('contracts')
       .set({
