@@ -93,6 +93,12 @@ export function contractBenefits(terms: Pick<BenefitTerms, 'product' | 'addOns' 
   return [...all.values()];
 }
 
+/** The uses or totals that count against a benefit's caps. */
+export function rowsOfBenefit<Row extends { benefit: string }>(rows: Row[], { name, includes = [] }: ContractBenefit) {
+  const keys = [name, ...includes].map(looseKey);
+  return rows.filter(({ benefit }) => keys.includes(looseKey(benefit)));
+}
+
 /** What a yearly or term cap has counted, as of a contract year. */
 export function capUsed(
   totals: LedgerTotals,
@@ -100,10 +106,9 @@ export function capUsed(
   { unit, per }: BenefitCap,
   year: number,
 ): number {
-  const keys = [benefit.name, ...(benefit.includes ?? [])].map(looseKey);
   const rows = benefit.limitsAll
     ? (totals.claimTotals ?? totals.benefitTotals)
-    : totals.benefitTotals.filter((total) => keys.includes(looseKey(total.benefit)));
+    : rowsOfBenefit(totals.benefitTotals, benefit);
   const inPeriod = rows.filter((row) => per === 'term' || (per === 'year' && row.year === year));
   return sumInUnit(inPeriod, unit);
 }

@@ -9,6 +9,7 @@ import {
   contractYear,
   type LedgerTotals,
   type Quantities,
+  rowsOfBenefit,
   sumInUnit,
 } from './benefits';
 
@@ -73,9 +74,9 @@ export function ledgerTotals(startDate: Day, ledger: LedgerEntry[]): Required<Le
   return { benefitTotals: [...ofBenefits.values()], claimTotals: [...ofClaims.values()] };
 }
 
-function usedByClaim(entry: LedgerEntry | undefined, { name, limitsAll }: ContractBenefit): Quantities[] {
+function usedByClaim(entry: LedgerEntry | undefined, benefit: ContractBenefit): Quantities[] {
   if (!entry) return [];
-  return limitsAll ? [wholeClaim(entry)] : countedUses(entry).filter((use) => looseKey(use.benefit) === looseKey(name));
+  return benefit.limitsAll ? [wholeClaim(entry)] : rowsOfBenefit(countedUses(entry), benefit);
 }
 
 /** Rounded up to the cent. Zero when no days are known. */
@@ -117,7 +118,8 @@ export function matchUse(terms: BenefitTerms, use: BenefitUse): BenefitUse | und
 function missingFigures(use: BenefitUse, benefit: ContractBenefit, all: ContractBenefit[]): string[] {
   // A cap on the whole product takes its money from the claim, and its days from the uses.
   const shared = all.filter(({ limitsAll }) => limitsAll).flatMap(({ caps }) => caps);
-  const caps = [...(benefit.limitsAll ? [] : benefit.caps), ...shared.filter(({ unit }) => unit !== 'money')];
+  const own = all.filter((each) => !each.limitsAll && rowsOfBenefit([use], each).length > 0).flatMap(({ caps }) => caps);
+  const caps = [...own, ...shared.filter(({ unit }) => unit !== 'money')];
   const isTotalled = (wanted: string) => caps.some(({ unit, per }) => unit === wanted && per !== 'claim');
   return [
     use.amount === 0 && isTotalled('money') ? 'amount' : [],

@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { aContract, TODAY } from '../../../test/contracts';
 import { capBalances } from '../benefits';
 import { isItCovered } from '../covered/answers';
+import { benefitUseErrors, exceededCaps } from '../ledger';
 
 const car: any = { type: 'vehicle', coverages: [], inServiceDate: null, reading: null };
 const money = (limit: number) => [{ unit: 'money', limit, per: 'term' }];
@@ -58,4 +59,18 @@ test('an add-on replaces a cap of the same name', () => {
     ['Total limit', { limit: 12_000 }],
     ['Engine', { limit: 5000 }],
   ]);
+});
+
+test('a claim on one of an add-on’s benefits is held to the whole add-on’s caps', () => {
+  const caps = [{ unit: 'money', limit: 100, per: 'claim' }, ...money(500)];
+  const contract = withAddOn({ benefits: [{ name: 'Limit', limitsAll: true, caps }, { name: 'Lockout' }] });
+  const claim = (amount: number) => ({
+    claimId: 'a',
+    lossDate: TODAY,
+    amount: 150,
+    uses: [{ ...visit('Lockout'), amount }],
+  });
+  expect(exceededCaps(contract, [], claim(100))).toEqual([]);
+  expect(exceededCaps(contract, [], claim(150))).toMatchObject([{ benefit: 'Extra', per: 'claim' }]);
+  expect(benefitUseErrors(contract, claim(0))).toMatchObject([{ field: 'benefits.0.amount' }]);
 });
