@@ -1,5 +1,5 @@
 import type { FieldError } from '../common';
-import { type BilledClaim, claimBill } from './bill';
+import { type BilledClaim, claimBill, withdrawalOf } from './bill';
 import { TRACKED_FIELDS } from './fields';
 import { wasApproved } from './progress';
 import type { ClaimChange, ClaimRecord, ClaimUpdate } from './schemas';
@@ -11,10 +11,10 @@ const SETTLEMENT_FIELDS = ['approvedAmount', 'paidAmount', 'authorizationNumber'
 /** These qualify an update, and are not one by themselves. */
 const MODIFIERS = ['expectedStatus', 'overLimit'];
 
-/** Whether an update cuts an approval to nothing. One that was for no money is cut by removing its benefits. */
+/** Whether an update cuts an approval to nothing. One that was for no money is cut by an empty list of benefits. */
 export function isWithdrawal(claim: Settled, { approvedAmount, benefits }: ClaimUpdate): boolean {
   if (!wasApproved(claim) || approvedAmount !== 0 || benefits?.length) return false;
-  return claim.approvedAmount !== 0 || (!!benefits && !!claim.benefits?.length);
+  return claim.approvedAmount !== 0 || (!!benefits && !withdrawalOf(claim));
 }
 
 /** A payment without an amount is of what was approved, unless one is recorded already. A withdrawal uses no benefit. */

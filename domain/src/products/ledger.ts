@@ -19,6 +19,8 @@ export interface LedgerEntry {
   lossDate: Day;
   /** What was paid, else what was approved. Null if staff gave neither. */
   amount: number | null;
+  /** Its approval was cut to nothing. */
+  withdrawn?: boolean;
   /** As staff typed them. `countedUses` gives what they count for. */
   uses: BenefitUse[];
 }
@@ -41,12 +43,12 @@ export function countedUses({ amount, uses }: Pick<LedgerEntry, 'amount' | 'uses
   return counted;
 }
 
-/** What a claim counts against a cap on the whole product. One that pays nothing and used nothing is no visit. */
-function wholeClaim({ amount, uses }: LedgerEntry): Quantities {
+/** What a claim counts against a cap on the whole product. */
+function wholeClaim({ amount, uses, withdrawn }: LedgerEntry): Quantities {
   return {
     amount: amount ?? sumInUnit(uses, 'money'),
     days: sumInUnit(uses, 'days'),
-    visits: amount === 0 && uses.length === 0 ? 0 : 1,
+    visits: withdrawn ? 0 : 1,
     tires: sumInUnit(uses, 'tires'),
   };
 }

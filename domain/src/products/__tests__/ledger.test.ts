@@ -15,6 +15,7 @@ const entry = (claimId: string, amount: number | null, uses: any[] = [], lossDat
   claimId,
   lossDate,
   amount,
+  withdrawn: amount === 0,
   uses,
 });
 const cents = (amounts: number[]) => amounts.reduce((sum, amount) => sum + Math.round(amount * 100), 0);

@@ -44,6 +44,7 @@ test('passing a cap is refused and changes nothing, unless staff allow it', asyn
   const { owner, update, left } = await desk({ benefits: [{ name: 'Limit', limitsAll: true, caps: money(10_000) }] });
   const approval = { status: 'approved', approvedAmount: 12_000 };
   expect(await update(1, approval)).toMatchObject({ status: 409, body: { code: 'over_limit' } });
+  expect((await update(1, { ...approval, paidAmount: 100 })).status).toBe(409);
   expect((await owner.get('/claims')).body).toMatchObject([{ status: 'submitted', approvedAmount: null }]);
 
   await update(1, { status: 'approved' });
@@ -70,6 +71,16 @@ test('clerks who approve at once never pass a cap together', async () => {
   const approvals = Array.from({ length: 8 }, (_, at) => update(at + 1, { status: 'approved', approvedAmount: 300 }));
   expect((await Promise.all(approvals)).map(({ status }) => status).sort()).toEqual([200, 200, ...Array(6).fill(409)]);
   expect(await left()).toEqual([200, 100]);
+});
+
+test('a claim approved for no money is a visit until it is withdrawn', async () => {
+  const { update, left } = await desk(SAMPLE_PRODUCTS.ROADSIDE);
+  await update(1, { status: 'approved', approvedAmount: 0 });
+  expect(await left()).toEqual([100, 3]);
+  await update(1, { approvedAmount: 0, benefits: [], note: 'It was meant for another claim.' });
+  expect(await left()).toEqual([100, 4]);
+  await update(1, { approvedAmount: 80 });
+  expect(await left()).toEqual([100, 3]);
 });
 
 test('imported claims use up visits, and a file that passes a cap writes nothing', async () => {

@@ -7,6 +7,7 @@ import {
   matchUse,
   type ProductKind,
 } from '@warranty-garage/domain';
+import { type RawBuilder, sql, type SqlBool } from 'kysely';
 
 import type { ContractRow } from '../../models/contracts';
 import type { Db, Tables } from '../../models/tables';
@@ -59,21 +60,18 @@ async function restate(db: Db, contract: ContractRow, terms: BenefitTerms, uses:
   }
 }
 
+const hasEvent = (condition: RawBuilder<unknown>) =>
+  sql<SqlBool>`exists (select 1 from "claimEvents" as event where event."claimId" = claims.id and ${condition})`;
+
 const selectApproved = (db: Db, contractIds: string[]) =>
   db
     .selectFrom('claims')
     .leftJoin('benefitUses', 'benefitUses.claimId', 'claims.id')
     .select(['id', 'contractId', 'status', 'lossDate', 'approvedMinor', 'paidMinor'])
+    .select(hasEvent(sql`"approvedMinor" = 0 and event.details like '%"kind":"withdrawal"%'`).as('withdrawn'))
     .selectAll('benefitUses')
     .where('contractId', 'in', contractIds)
-    .where(({ exists, selectFrom }) =>
-      exists(
-        selectFrom('claimEvents as event')
-          .select('position')
-          .whereRef('event.claimId', '=', 'claims.id')
-          .where('event.status', '=', 'approved'),
-      ),
-    )
+    .where(hasEvent(sql`event.status = 'approved'`))
     .orderBy('lossDate')
     .orderBy('id')
     .orderBy('benefit');
@@ -87,7 +85,8 @@ export async function ledgersOf(db: Db, contracts: ContractRow[]): Promise<Map<s
     const ledger = ledgers.get(row.contractId) ?? [];
     if (ledger.at(-1)?.claimId !== claimId) {
       const amounts = { approvedAmount: toAmount(row.approvedMinor), paidAmount: toAmount(row.paidMinor) };
-      ledger.push({ claimId, lossDate, amount: countedAmount({ status, ...amounts }), uses: [] });
+      const amount = countedAmount({ status, ...amounts });
+      ledger.push({ claimId, lossDate, amount, withdrawn: !!row.withdrawn, uses: [] });
     }
     if (benefit !== null) ledger.at(-1)?.uses.push(toBenefitUse(row as Tables['benefitUses']));
   }

@@ -23,6 +23,7 @@ import {
   stepsOfMove,
   wasApproved,
   withDefaults,
+  withdrawalOf,
 } from '@warranty-garage/domain';
 
 import { conflict, refuseIfAny } from '../../core/problems';
@@ -78,12 +79,14 @@ function describeExcess({ benefit, unit, per, limit, used }: ExceededCap, curren
   return `${benefit} is limited to ${figure(limit)} per ${per}, and this would make it ${figure(used)}.`;
 }
 
-function ledgerEntry(next: ClaimRecord, update: ClaimUpdate, { terms, entries }: ContractLedger): LedgerEntry {
+function ledgerEntry(next: ClaimRecord, update: ClaimUpdate, withdrawn: boolean, { terms, entries }: ContractLedger): LedgerEntry {
   const recorded = entries.find(({ claimId }) => claimId === next.id)?.uses ?? [];
   const uses = update.benefits?.map((use) => matchUse(terms, use) ?? use) ?? recorded;
-  const entry = { claimId: next.id, lossDate: next.lossDate, amount: countedAmount(next), uses };
-  if (update.benefits) refuseIfAny(benefitUseErrors(terms, { ...entry, amount: billedAmount(next) }));
-  const exceeded = update.overLimit ? [] : exceededCaps(terms, entries, entry);
+  const entry = { claimId: next.id, lossDate: next.lossDate, amount: countedAmount(next), withdrawn, uses };
+  const inFull = { ...entry, amount: billedAmount(next) };
+  if (update.benefits) refuseIfAny(benefitUseErrors(terms, inFull));
+  // A part payment doesn't let an approval past a cap.
+  const exceeded = update.overLimit ? [] : exceededCaps(terms, entries, update.approvedAmount ? inFull : entry);
   if (exceeded.length === 0) return entry;
   const excesses = exceeded.map((cap) => describeExcess(cap, next.currency));
   throw conflict(OVER_LIMIT, `${excesses.join(' ')} Lower it, or allow it with --over-limit (overLimit in the API).`);
@@ -97,16 +100,16 @@ export function planUpdate(claim: ClaimRecord, given: ClaimUpdate, ledger: Contr
 
   const next = { ...applyUpdate(claim, update), events: [...claim.events, ...steps] };
   refuseIfAny(correctionErrors(next, update, ledger, now));
-  const entry = wasApproved(next) ? ledgerEntry(next, update, ledger) : undefined;
+  const withdraws = isWithdrawal(claim, update);
+  const entry = wasApproved(next) ? ledgerEntry(next, update, withdraws || !!withdrawalOf(next), ledger) : undefined;
   if (entry) next.benefits = toClaimBenefits({ ...entry, amount: billedAmount(next) }, ledger.productKind);
-  const withdrawn = isWithdrawal(claim, update);
-  if (!withdrawn) refuseIfAny(billErrors(next));
+  if (!withdraws) refuseIfAny(billErrors(next));
 
   // A use that only shrank with the claim's amount is not listed as a change of its own.
   const changes = claimChanges(claim, update.benefits ? next : { ...next, benefits: claim.benefits });
   const content: Partial<ClaimEvent> = {
     note: update.note ?? '',
-    ...(withdrawn && { kind: 'withdrawal' }),
+    ...(withdraws && { kind: 'withdrawal' }),
     ...(update.waitingOn === 'owner' && { asksOwner: true }),
     ...(changes.length > 0 && { changes }),
   };

@@ -26,7 +26,7 @@ export async function refundBases(
       const claims = claimsOf.get(id) ?? [];
       const claimsPaid = fromMinorUnits(claims.reduce((sum, { paidMinor }) => sum + (paidMinor ?? 0), 0));
       const hasUndecided = claims.some(({ status }) => status === 'submitted' || status === 'in_review');
-      const hasClaims = hasUndecided || !!ledgers.get(id)?.some(({ amount }) => amount !== 0);
+      const hasClaims = hasUndecided || !!ledgers.get(id)?.some(({ withdrawn }) => !withdrawn);
       return [id, { ...sale, claimsPaid, hasClaims }];
     }),
   );
