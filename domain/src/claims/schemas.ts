@@ -98,7 +98,7 @@ export const claimUpdateSchema = z.strictObject({
   waitingOn: z
     .enum(CLAIM_PARTIES)
     .nullish()
-    .describe('`owner` asks for a reply to the note. `staff` ends the request.'),
+    .describe('`owner` asks for a reply. `staff` ends the request.'),
   privateNote: messageTextSchema.nullish().describe('Only staff ever see it.'),
   approvedAmount: amountSchema.nullish().describe('All that the plan pays: after the deductible, with any benefits.'),
   paidAmount: amountSchema.nullish(),

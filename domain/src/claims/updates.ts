@@ -27,8 +27,7 @@ export function withDefaults(claim: Settled, given: ClaimUpdate): ClaimUpdate {
 function missingNote(claim: Settled, update: ClaimUpdate): string | undefined {
   if (update.note) return undefined;
   if (update.status === 'denied') return 'A denial needs a reason.';
-  if (isWithdrawal(claim, update)) return 'Give the reason for cutting the approval to nothing.';
-  return update.waitingOn === 'owner' ? 'Say what the owner should send.' : undefined;
+  return isWithdrawal(claim, update) ? 'Give the reason for cutting the approval to nothing.' : undefined;
 }
 
 /** What is wrong with an update whose move, if it has one, is allowed. */

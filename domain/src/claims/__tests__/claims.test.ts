@@ -130,7 +130,7 @@ describe('moves', () => {
     [['submitted'], { approvedAmount: 5, authorizationNumber: 'A' }, ['approvedAmount', 'authorizationNumber']],
     [['submitted'], { status: 'approved', approvedAmount: 5 }, []],
     [['submitted'], { overLimit: true }, ['status']],
-    [['submitted'], { waitingOn: 'owner' }, ['note']],
+    [['submitted'], { waitingOn: 'owner' }, []],
     [['approved'], { approvedAmount: 0 }, ['note']],
     [['approved'], { status: 'paid', paidAmount: 100.01 }, ['paidAmount']],
     [['approved'], { status: 'paid', approvedAmount: 120, paidAmount: 120 }, []],

@@ -57,6 +57,12 @@ describe('replies', () => {
     expect([body.waitingOn, body.events.at(-1).fileIds]).toEqual(['staff', photoIds]);
   });
 
+  test('a request needs no note, and repeating it adds nothing', async () => {
+    const { desk, seen } = await openClaim();
+    for (const _ of ['sent', 'repeated']) await desk('update', '--waiting-on', 'owner');
+    expect(await seen()).toMatchObject({ waitingOn: 'owner', events: [{}, { asksOwner: true }] });
+  });
+
   test('an empty or long message is refused, as is one on a closed claim, whose replay is still answered', async () => {
     const { desk, reply } = await openClaim();
     for (const text of [' ', 'x'.repeat(2001)]) expect((await reply({ text })).status).toBe(400);

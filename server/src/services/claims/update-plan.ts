@@ -113,7 +113,8 @@ export function planUpdate(claim: ClaimRecord, given: ClaimUpdate, ledger: Contr
     ...(update.waitingOn === 'owner' && { asksOwner: true }),
     ...(changes.length > 0 && { changes }),
   };
-  const isShown = update.status || update.note || changes.length > 0;
+  const startsWaiting = next.waitingOn === 'owner' && claim.waitingOn !== 'owner';
+  const isShown = update.status || update.note || startsWaiting || changes.length > 0;
   const events = isShown ? steps.map((step) => (step.status === next.status ? { ...step, ...content } : step)) : [];
   return { update, next, events, entry };
 }

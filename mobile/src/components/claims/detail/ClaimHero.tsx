@@ -71,7 +71,7 @@ export function ClaimHero({ claim }: { claim: Claim }) {
             <Text variant="strong" tone="warning">
               {t.claims.waitingForYou}
             </Text>
-            {request !== refusal && <Text selectable>{request.note}</Text>}
+            {request !== refusal && request.note !== '' && <Text selectable>{request.note}</Text>}
           </Column>
           <Button
             icon="message"

@@ -80,7 +80,7 @@ export function MessageForm({ claim, draftId }: { claim: Claim; draftId?: string
       keepsDraft
       onSubmit={sendAndLeave}
     >
-      {request && <Notice icon="message" title={words.asked} message={request.note} />}
+      {request?.note ? <Notice icon="message" title={words.asked} message={request.note} /> : null}
       {reviewed && <Notice tone="neutral" title={words.reasonGiven} message={reviewed.note} />}
       <TextField
         multiline
