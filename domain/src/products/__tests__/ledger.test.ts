@@ -152,7 +152,8 @@ describe('the bill', () => {
   it('sets rental, towing and trips beside the repair, but not parts or a roadside plan’s own work', () => {
     const extras = ['Rental car', 'Towing', 'Trip interruption', 'Substitute Transportation', 'Rental Reimbursement'];
     const names = [...extras, 'Engine', 'Tire replacement', 'Oil change', 'Aggregate limit', 'Loan payoff'];
-    expect(names.filter((name) => isExtraBenefit(name, 'service_contract'))).toEqual(extras);
-    expect(isExtraBenefit('Towing', 'roadside')).toBe(false);
+    expect(names.filter((name) => isExtraBenefit(use(name, 50), 'service_contract'))).toEqual(extras);
+    expect(isExtraBenefit(use('Towing', 50), 'roadside')).toBe(false);
+    expect(isExtraBenefit(use('Mobility allowance', 50, 2), 'service_contract')).toBe(true);
   });
 });

@@ -26,6 +26,12 @@ describe('the bill', () => {
     await expectTexts('Rental car, 3 days', 'Plan pays $105', 'Call 800-555-0100');
   });
 
+  test('doesn’t say that the plan pays $0 for a claim that is all towing', async () => {
+    await approved({ approvedAmount: 85, benefits: [{ benefit: 'Towing', amount: 85, days: 0, visits: 1, extra: true }] });
+    await expectTexts('Towing', 'Plan pays $85');
+    expect(screen.queryByText('$0')).toBeNull();
+  });
+
   test('guesses no share without a total', async () => {
     await approved({ approvedAmount: 910, deductible: 100 });
     await expectTexts('Your deductible', /^Your share isn’t on file/);

@@ -108,7 +108,7 @@ export const toClaimBenefits = (
   entry: Pick<LedgerEntry, 'amount' | 'uses'>,
   kind: ProductKind | null,
 ): ClaimBenefit[] =>
-  countedUses(entry).map((use) => (isExtraBenefit(use.benefit, kind) ? { ...use, extra: true } : use));
+  countedUses(entry).map((use) => (isExtraBenefit(use, kind) ? { ...use, extra: true } : use));
 
 interface ClaimParts {
   events: InferResult<ReturnType<typeof selectEvents>>;

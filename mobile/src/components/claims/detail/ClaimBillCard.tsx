@@ -19,6 +19,7 @@ export function ClaimBillCard({ claim }: { claim: Claim }) {
   if (!bill) return null;
   const { repairTotal, planPays, ownerPays, deductible, payee, extras, isPaid } = bill;
   if ((repairTotal ?? deductible ?? payee) === null && extras.length === 0) return null;
+  const isExtrasOnly = repairTotal === null && planPays === 0 && extras.length > 0;
   const money = (amount: number) => format.money(amount, claim.currency);
   const planPaysLabel = words[isPaid ? 'planPaid' : 'planPays'][payee ?? 'unknown'];
 
@@ -28,7 +29,7 @@ export function ClaimBillCard({ claim }: { claim: Claim }) {
         {repairTotal !== null && (
           <KeyValue label={payee === 'lender' ? words.total : words.repair} value={money(repairTotal)} />
         )}
-        <KeyValue label={planPaysLabel} value={planPays === null ? words.notKnown : money(planPays)} />
+        {!isExtrasOnly && <KeyValue label={planPaysLabel} value={planPays === null ? words.notKnown : money(planPays)} />}
         {ownerPays === null && deductible !== null && <KeyValue label={words.deductible} value={money(deductible)} />}
         {ownerPays === null ? (
           <Text variant="caption" style={styles.row}>
