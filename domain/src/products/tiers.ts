@@ -45,7 +45,8 @@ export function buildTier(base: ProductInput, tier: ProductInput): ProductInput 
   const dropped = new Set(tier.drops?.map(keyOf));
   const kept = <Item extends string | { name: string }>(items: Item[]) =>
     items.filter((item) => !dropped.has(keyOf(item)));
-  const placements = [...(tier.placements ?? []), ...(base.placements ?? [])];
+  const both = [...(tier.placements ?? []), ...(base.placements ?? [])];
+  const placements = [...new Map(both.map((placement) => [JSON.stringify(placement), placement])).values()];
   return {
     ...tier,
     summary: tier.summary ?? base.summary,

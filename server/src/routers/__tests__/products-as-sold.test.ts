@@ -60,6 +60,17 @@ describe('a tier', () => {
     expect((await admin.put('/admin/products/GOLD', file)).body).toMatchObject(rebuilt);
   });
 
+  it('still inherits after its whole terms are sent back, changed or not', async () => {
+    const { admin } = await catalog();
+    const path = '/admin/products/GOLD';
+    const [whole, file] = [(await admin.get(path)).body, (await admin.get(`${path}/file`)).body];
+    expect((await admin.put(path, whole)).body).toEqual(whole);
+    await admin.put(path, { ...whole, name: 'Gold II' });
+    expect((await admin.get(`${path}/file`)).body).toEqual({ ...file, name: 'Gold II' });
+    await publishProduct(admin, 'SILVER', { ...SILVER, phones: line('555-0111') });
+    expect((await admin.get(path)).body.phones).toEqual(line('555-0111'));
+  });
+
   it('is refused if it contradicts its base, or has none', async () => {
     const { admin } = await catalog();
     const cases: [string, object, string][] = [

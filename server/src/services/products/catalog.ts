@@ -12,7 +12,7 @@ import { recordAudit } from '../admin/audit';
 import { type Amendment, contactAmendments } from './contact-details';
 import { tableColumns, withTable } from './coverage-tables';
 import { newestRow, selectNewest, toProduct } from './revisions';
-import { wholeTerms } from './tiers';
+import { termsToPublish } from './tiers';
 
 export function listProducts({ db }: Context): Promise<ProductHeading[]> {
   const columns = ['code', 'name', 'kind', 'revision', 'basedOn', 'publishedAt'] as const;
@@ -57,11 +57,11 @@ const addRevision = (trx: Db, row: Omit<ProductRow, 'id' | 'edition'>) =>
  * New placements amend the newest revision, and new contact details amend every one.
  */
 export async function publishProduct(ctx: Context, actor: string, code: string, input: ProductInput) {
-  const { name, kind, basedOn = null, placements } = input;
-  const terms = await wholeTerms(ctx.db, code, input);
-  refuseIfAny(placementErrors({ ...terms, placements }));
-  if (basedOn) refuseIfAny(contradictedCover(await withTable(input), await withTable(terms)));
-  const ownTerms = basedOn && JSON.stringify(input);
+  const { name, kind, basedOn = null } = input;
+  const { own, terms } = await termsToPublish(ctx.db, code, input);
+  refuseIfAny(placementErrors({ ...terms, placements: own.placements }));
+  if (basedOn) refuseIfAny(contradictedCover(await withTable(own), await withTable(terms)));
+  const ownTerms = basedOn && JSON.stringify(own);
   const columns = { terms: JSON.stringify(terms), basedOn, ownTerms, ...(await tableColumns(terms)) };
   const amendments = await contactAmendments(ctx.db, code, contactDetails(terms));
 

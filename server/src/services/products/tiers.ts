@@ -1,8 +1,11 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import type { ProductInput } from '@warranty-garage/domain';
 import { buildTier, unknownDrops } from '@warranty-garage/domain/products/tiers';
 import { productInputSchema } from '@warranty-garage/domain/schemas';
 
 import { invalid, refuseIfAny } from '../../core/problems';
+import type { ProductRow } from '../../models/contracts';
 import type { Db } from '../../models/tables';
 import { newestRow, selectNewest } from './revisions';
 
@@ -17,12 +20,27 @@ async function baseTerms(db: Db, code: string, tiers: string[]): Promise<Product
   return terms;
 }
 
-/** A product's whole terms. A tier's include those of its base's newest revision. */
-export async function wholeTerms(db: Db, code: string, input: ProductInput): Promise<ProductInput> {
-  if (!input.basedOn) return input;
+const withBase = (base: ProductInput, own: ProductInput) => productInputSchema.parse(buildTier(base, own));
+
+/** A tier's whole terms may be sent back. A field that comes back unchanged stays inherited, if that gives the same terms. */
+function withoutInherited(input: ProductInput, base: ProductInput, stored: ProductRow | undefined): ProductInput {
+  if (!stored?.ownTerms) return input;
+  const [whole, own] = [JSON.parse(stored.terms) as ProductInput, JSON.parse(stored.ownTerms) as ProductInput];
+  const wanted = withBase(base, input);
+  return (Object.keys(input) as (keyof ProductInput)[])
+    .filter((field) => isDeepStrictEqual(input[field], whole[field]) && !isDeepStrictEqual(input[field], own[field]))
+    .reduce((file, field) => {
+      const inheriting = { ...file, [field]: own[field] };
+      return isDeepStrictEqual(withBase(base, inheriting), wanted) ? inheriting : file;
+    }, input);
+}
+
+/** A product's own terms, and its whole ones. A tier's whole terms include those of its base's newest revision. */
+export async function termsToPublish(db: Db, code: string, input: ProductInput) {
+  if (!input.basedOn) return { own: input, terms: input };
   const base = await baseTerms(db, input.basedOn, [code]);
   refuseIfAny(unknownDrops(base, input));
-  return productInputSchema.parse(buildTier(base, input));
+  return { own: withoutInherited(input, base, await newestRow(db, code)), terms: withBase(base, input) };
 }
 
 /** The products that build directly on one, each with its own part of the terms. */
