@@ -38,6 +38,18 @@ test('an add-on covers what it names, under the contract’s other exclusions', 
   expect(ask(contract, 'control arm damaged by a flood').verdict).toBe('excluded');
 });
 
+test.each([
+  [{ name: 'Modified Suspension' }, 'on my lifted truck'],
+  [{ name: 'Work Pack', covered: ['Commercial use'] }, 'on my taxi'],
+])('the add-on %j turns an excluded cause into a call to confirm', (terms, cause) => {
+  const base = { covered: ['Transfer case'], excluded: ['Modifications', 'Commercial use', 'Flood', 'Brake pads'] };
+  const contract = aContract({ addOns: [aContract({}, terms).product!] }, base);
+  expect(ask(aContract({}, base), `transfer case ${cause}`).verdict).toBe('excluded');
+  const parts = ['transfer case', 'brake pads', 'alternator', 'flood damage to the transfer case'];
+  const verdicts = parts.map((part) => ask(contract, `${part} ${cause}`).verdict);
+  expect(verdicts).toEqual(['unclear', 'excluded', 'excluded', 'excluded']);
+});
+
 test('an add-on keeps its own waiting period', () => {
   const contract = withAddOn({ covered: ['Alternator'], waitingPeriod: { days: 30 } }, { startDate: '2027-01-01' });
   expect([ask(contract, 'alternator').verdict, ask(contract, 'timing chain').verdict]).toEqual(['waiting', 'covered']);

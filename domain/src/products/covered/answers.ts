@@ -11,7 +11,7 @@ import { type BenefitBalance, benefitBalances } from '../benefits';
 import { quotedBenefit, quotedSystem } from '../clauses';
 import type { Product } from '../schemas';
 import type { Quote } from '../table';
-import { answeringAddOn, underAddOn } from './add-ons';
+import { addOnForCause, answeringAddOn, underAddOn } from './add-ons';
 import { factoryUsuallyCovers } from './factory';
 import { SPECIALTIES } from './kinds';
 import { indexOf, lookUp, type Outcome, type ResolvedProduct, type TermsVerdict } from './look-up';
@@ -119,9 +119,10 @@ export const benefitDeductible = ({ benefits }: ContractAnswer): number | undefi
   benefits.find(({ deductible }) => deductible !== undefined)?.deductible;
 
 function contractAnswer(question: Question, sold: Contract, asset: Covered, today: Day): ContractAnswer {
-  const addOn = answeringAddOn(sold, question);
+  const forCause = addOnForCause(sold, question);
+  const addOn = forCause?.addOn ?? answeringAddOn(sold, question);
   const contract = addOn ? underAddOn(sold, addOn) : sold;
-  const outcome = termsOutcome(contract, question);
+  const outcome = forCause ? { verdict: 'unclear' as const, quote: forCause.quote } : termsOutcome(contract, question);
   const standing = contractStanding(contract, asset.reading?.odometerKm ?? null, today);
   const benefits = mayPay(outcome.verdict) ? benefitsFor(question, sold, { ...outcome, addOn }, today) : [];
   const outdated = outdatedContractOdometer(asset, standing, today);
