@@ -95,10 +95,7 @@ export const claimUpdateSchema = z.strictObject({
   status: z.enum(CLAIM_STATUSES).nullish(),
   expectedStatus: z.enum(CLAIM_STATUSES).nullish().describe('Refuses the update unless the claim is still here.'),
   note: messageTextSchema.nullish(),
-  waitingOn: z
-    .enum(CLAIM_PARTIES)
-    .nullish()
-    .describe('`owner` asks for a reply. `staff` ends the request.'),
+  waitingOn: z.enum(CLAIM_PARTIES).nullish().describe('`owner` asks for a reply. `staff` ends the request.'),
   privateNote: messageTextSchema.nullish().describe('Only staff ever see it.'),
   approvedAmount: amountSchema.nullish().describe('All that the plan pays: after the deductible, with any benefits.'),
   paidAmount: amountSchema.nullish(),

@@ -120,7 +120,9 @@ export function matchUse(terms: BenefitTerms, use: BenefitUse): BenefitUse | und
 function missingFigures(use: BenefitUse, benefit: ContractBenefit, all: ContractBenefit[]): string[] {
   // A cap on the whole product takes its money from the claim, and its days from the uses.
   const shared = all.filter(({ limitsAll }) => limitsAll).flatMap(({ caps }) => caps);
-  const own = all.filter((each) => !each.limitsAll && rowsOfBenefit([use], each).length > 0).flatMap(({ caps }) => caps);
+  const own = all
+    .filter((each) => !each.limitsAll && rowsOfBenefit([use], each).length > 0)
+    .flatMap(({ caps }) => caps);
   const caps = [...own, ...shared.filter(({ unit }) => unit !== 'money')];
   const isTotalled = (wanted: string) => caps.some(({ unit, per }) => unit === wanted && per !== 'claim');
   return [

@@ -9,6 +9,7 @@ import * as z from 'zod';
 
 import type { Router } from '../core/module';
 import { requiredFile, withUpload } from '../core/upload';
+import { cursorShape } from '../services/admin/change-feed';
 import { attachCopy, copyFile } from '../services/contracts/copies';
 import { cancelContract, publishContract } from '../services/contracts/desk';
 import { confirmHolder, releaseLink, transferContract } from '../services/contracts/holders';
@@ -30,6 +31,7 @@ export const adminContractRoutes: Router = (api, ctx) => {
   api.put(
     '/contracts/:number',
     {
+      config: { resource: adminContractSchema.extend(cursorShape) },
       schema: {
         tags,
         summary: 'Publish a contract, or change one; omitted fields stay',

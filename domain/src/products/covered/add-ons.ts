@@ -43,9 +43,15 @@ export function answeringAddOn({ product, addOns = [] }: Contract, question: Que
 /** The causes that an add-on is for, by its name or its covered terms, each with the words that say so. */
 function causesAllowedBy({ name, kind, table }: Product): Map<number, Quote> {
   if (SPECIALTIES[kind]) return new Map();
-  const inName = causesIn(findMentions(tokenize(name))).map(({ id }): [number, Quote] => [id, ['name', 0, name.length]]);
+  const inName = causesIn(findMentions(tokenize(name))).map(({ id }): [number, Quote] => [
+    id,
+    ['name', 0, name.length],
+  ]);
   const covering = table?.rulings.filter(({ verdict }) => verdict === 'covered' || verdict === 'conditional') ?? [];
-  return new Map([...inName, ...covering.flatMap(({ parts, quote }) => parts.map((id): [number, Quote] => [id, quote]))]);
+  return new Map([
+    ...inName,
+    ...covering.flatMap(({ parts, quote }) => parts.map((id): [number, Quote] => [id, quote])),
+  ]);
 }
 
 /**

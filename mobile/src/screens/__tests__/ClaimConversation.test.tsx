@@ -27,7 +27,10 @@ describe('the bill', () => {
   });
 
   test('doesn’t say that the plan pays $0 for a claim that is all towing', async () => {
-    await approved({ approvedAmount: 85, benefits: [{ benefit: 'Towing', amount: 85, days: 0, visits: 1, extra: true }] });
+    await approved({
+      approvedAmount: 85,
+      benefits: [{ benefit: 'Towing', amount: 85, days: 0, visits: 1, extra: true }],
+    });
     await expectTexts('Towing', 'Plan pays $85');
     expect(screen.queryByText('$0')).toBeNull();
   });

@@ -62,6 +62,8 @@ describe('a tier', () => {
 
   it('still inherits after its whole terms are sent back, changed or not', async () => {
     const { admin } = await catalog();
+    await publishProduct(admin, 'SILVER', { ...SILVER, systems: [{ name: 'Cooling' }] });
+    await publishProduct(admin, 'GOLD', GOLD);
     const path = '/admin/products/GOLD';
     const [whole, file] = [(await admin.get(path)).body, (await admin.get(`${path}/file`)).body];
     expect((await admin.put(path, whole)).body).toEqual(whole);

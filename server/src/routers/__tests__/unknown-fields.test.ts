@@ -49,6 +49,8 @@ describe('an admin write', () => {
       const { body } = await admin.get(path);
       expect(await admin.put(path, body)).toMatchObject({ status: 200, body });
     }
+    const [changed] = (await admin.get('/admin/changes/contracts')).body;
+    expect((await admin.put('/admin/contracts/A1', changed)).status).toBe(200);
     const terms = '/admin/factory-terms/Toyota';
     expect((await admin.put(terms, (await admin.get(terms)).body)).status).toBe(200);
     const [page] = (await admin.get('/admin/maker-pages')).body;

@@ -107,8 +107,7 @@ export const toBenefitUse = ({ benefit, amountMinor, days, visits, tires }: Tabl
 export const toClaimBenefits = (
   entry: Pick<LedgerEntry, 'amount' | 'uses'>,
   kind: ProductKind | null,
-): ClaimBenefit[] =>
-  countedUses(entry).map((use) => (isExtraBenefit(use, kind) ? { ...use, extra: true } : use));
+): ClaimBenefit[] => countedUses(entry).map((use) => (isExtraBenefit(use, kind) ? { ...use, extra: true } : use));
 
 interface ClaimParts {
   events: InferResult<ReturnType<typeof selectEvents>>;

@@ -79,7 +79,12 @@ function describeExcess({ benefit, unit, per, limit, used }: ExceededCap, curren
   return `${benefit} is limited to ${figure(limit)} per ${per}, and this would make it ${figure(used)}.`;
 }
 
-function ledgerEntry(next: ClaimRecord, update: ClaimUpdate, withdrawn: boolean, { terms, entries }: ContractLedger): LedgerEntry {
+function ledgerEntry(
+  next: ClaimRecord,
+  update: ClaimUpdate,
+  withdrawn: boolean,
+  { terms, entries }: ContractLedger,
+): LedgerEntry {
   const recorded = entries.find(({ claimId }) => claimId === next.id)?.uses ?? [];
   const uses = update.benefits?.map((use) => matchUse(terms, use) ?? use) ?? recorded;
   const entry = { claimId: next.id, lossDate: next.lossDate, amount: countedAmount(next), withdrawn, uses };

@@ -8,7 +8,9 @@ type LinkDeletion = DeleteQueryBuilder<Tables, 'contractLinks', DeleteResult>;
 
 /** Deletes links and records who held them. Unless the owner asked, they get a notice. Returns the contracts' ids. */
 export async function endLinks(trx: Db, deletion: LinkDeletion, reason: Tables['endedLinks']['reason'], now: Date) {
-  const links = await deletion.returning(['contractId', 'userId', 'assetId', 'holderName', 'linkedProductName']).execute();
+  const links = await deletion
+    .returning(['contractId', 'userId', 'assetId', 'holderName', 'linkedProductName'])
+    .execute();
   for (const link of links) {
     const ended = { ...link, assetId: reason === 'unlinked' ? null : link.assetId, reason, endedAt: now.toISOString() };
     await trx.insertInto('endedLinks').values(ended).execute();

@@ -26,12 +26,12 @@ const withBase = (base: ProductInput, own: ProductInput) => productInputSchema.p
 function withoutInherited(input: ProductInput, base: ProductInput, stored: ProductRow | undefined): ProductInput {
   if (!stored?.ownTerms) return input;
   const [whole, own] = [JSON.parse(stored.terms) as ProductInput, JSON.parse(stored.ownTerms) as ProductInput];
-  const wanted = withBase(base, input);
+  const wanted = JSON.stringify(withBase(base, input));
   return (Object.keys(input) as (keyof ProductInput)[])
     .filter((field) => isDeepStrictEqual(input[field], whole[field]) && !isDeepStrictEqual(input[field], own[field]))
     .reduce((file, field) => {
       const inheriting = { ...file, [field]: own[field] };
-      return isDeepStrictEqual(withBase(base, inheriting), wanted) ? inheriting : file;
+      return JSON.stringify(withBase(base, inheriting)) === wanted ? inheriting : file;
     }, input);
 }
 

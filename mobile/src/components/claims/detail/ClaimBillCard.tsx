@@ -29,7 +29,9 @@ export function ClaimBillCard({ claim }: { claim: Claim }) {
         {repairTotal !== null && (
           <KeyValue label={payee === 'lender' ? words.total : words.repair} value={money(repairTotal)} />
         )}
-        {!isExtrasOnly && <KeyValue label={planPaysLabel} value={planPays === null ? words.notKnown : money(planPays)} />}
+        {!isExtrasOnly && (
+          <KeyValue label={planPaysLabel} value={planPays === null ? words.notKnown : money(planPays)} />
+        )}
         {ownerPays === null && deductible !== null && <KeyValue label={words.deductible} value={money(deductible)} />}
         {ownerPays === null ? (
           <Text variant="caption" style={styles.row}>

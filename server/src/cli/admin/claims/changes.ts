@@ -86,7 +86,11 @@ export const claimChangeCommands: CommandGroup = (claims, action) => {
   ).action(changeWith({ approved: 0, benefit: [] }));
 
   withBill(verb('pay <claim>', 'Record that an approved claim was paid', 'pay CL-100001 --amount 450'))
-    .option('--amount <amount>', 'all that was paid (default: a payment already recorded, else the amount approved)', parseAmount)
+    .option(
+      '--amount <amount>',
+      'all that was paid (default: a payment already recorded, else the amount approved)',
+      parseAmount,
+    )
     .action(
       action((desk, number: string, { amount, ...given }: AmountOptions) =>
         change(desk, number, { ...given, status: 'paid', paid: amount }),
