@@ -49,10 +49,18 @@ test.describe('with a manual in the catalog', () => {
     await expect(page.getByTestId('page-mark').first()).toBeVisible(READING);
     const width = async () => (await picture(page, 11).boundingBox())!.width;
     const whole = await width();
-    await picture(page, 11).dblclick();
+    // Far from the match, which is the page's heading.
+    const { x, y, height } = (await picture(page, 11).boundingBox())!;
+    const doubleTap = () => page.mouse.dblclick(x + whole - 5, y + height - 5);
+    await doubleTap();
     await expect.poll(width).toBeGreaterThan(whole * 1.5);
+    await expect(page.getByTestId('page-mark').first()).toBeInViewport({ ratio: 0.9 });
+    await button(page, 'Whole page').click();
+    await doubleTap();
+    await expect(page.getByTestId('page-mark').first()).not.toBeInViewport({ ratio: 0.9 });
     await button(page, 'Whole page').click();
     await expect.poll(width).toBe(whole);
+    await expectAccessible(page, 'manual-hit');
 
     const reader = await tabOpenedBy(page, button(page, 'Open the whole PDF').click());
     await expect(reader.getByRole('textbox', { name: 'Page' })).toHaveValue('11');

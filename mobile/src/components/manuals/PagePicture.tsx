@@ -1,4 +1,4 @@
-import { bestMark, pageMarks } from '@warranty-garage/domain/manuals/page-marks';
+import { bestMark, type PageMark, pageMarks } from '@warranty-garage/domain/manuals/page-marks';
 import type { Piece } from '@warranty-garage/domain/manuals/piece';
 import { Image } from 'expo-image';
 import { type ReactNode, useMemo, useRef, useState } from 'react';
@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { themedStyles } from '@/hooks/useTheme';
 import { t } from '@/i18n';
-import { clamp, type Rect } from '@/lib/zoom';
+import { clamp, type Point, type Rect } from '@/lib/zoom';
 import type { PageImage } from '@/services/file-cache/page-cache';
 
 import { Button } from '@/components/ui/Button';
@@ -17,6 +17,8 @@ interface Props {
   label: string;
   /** The page's text, with what was searched for marked. */
   pieces: Piece[];
+  /** Whether a search opened this page, and not a turn from another. */
+  isHit: boolean;
   /** Draws the row of tools under the page. */
   tools: (zoomButton: ReactNode) => ReactNode;
   onSwipe: (step: 1 | -1) => void;
@@ -35,21 +37,34 @@ function columnAt({ columns, width }: PageImage, x: number): Pick<Rect, 'x' | 'w
   return { x: clamp(x - CLOSE_UP / 2, 0, 1 - CLOSE_UP), width: CLOSE_UP };
 }
 
+/** The best mark's column, from just above the mark. Without a mark, the first column. */
+function matchRect(image: PageImage, marks: PageMark[]): Rect {
+  const match = bestMark(marks, image);
+  const y = match ? Math.max(0, match.y - LINES_ABOVE_MATCH * match.height) / image.height : 0;
+  return { ...columnAt(image, match ? (match.x + match.width / 2) / image.width : 0), y, height: 1 - y };
+}
+
 const percent = (part: number, whole: number) => `${(100 * part) / whole}%` as const;
 
-/** A page as it is printed. A double tap zooms to the column under it, and the button to the column of the match. */
-export function PagePicture({ image, label, pieces, tools, onSwipe }: Props) {
+/** A page as it is printed. A hit's first double tap zooms to the match, and any other to the column under it. */
+export function PagePicture({ image, label, pieces, isHit, tools, onSwipe }: Props) {
   const styles = useStyles();
   const zoom = useRef<ZoomableHandle>(null);
   const [isZoomed, setZoomed] = useState(false);
+  const hasZoomed = useRef(false);
   const marks = useMemo(() => pageMarks(image, pieces), [image, pieces]);
   const { uri, width, height } = image;
 
-  function toggleZoom() {
-    if (isZoomed) return zoom.current?.zoomOut();
-    const match = bestMark(marks, image);
-    const y = match ? Math.max(0, match.y - LINES_ABOVE_MATCH * match.height) / height : 0;
-    zoom.current?.zoomIn({ ...columnAt(image, match ? (match.x + match.width / 2) / width : 0), y, height: 1 - y });
+  const toggleZoom = () => (isZoomed ? zoom.current?.zoomOut() : zoom.current?.zoomIn(matchRect(image, marks)));
+
+  function doubleTapRect({ x }: Point) {
+    if (isHit && marks.length > 0 && !hasZoomed.current) return { ...matchRect(image, marks), focusY: 0 };
+    return { ...columnAt(image, x), y: 0, height: 1 };
+  }
+
+  function onZoomChange(zoomed: boolean) {
+    if (zoomed) hasZoomed.current = true;
+    setZoomed(zoomed);
   }
 
   const zoomLabel = isZoomed ? words.zoomOut : marks.length > 0 ? words.zoomToMatch : words.zoomIn;
@@ -59,13 +74,12 @@ export function PagePicture({ image, label, pieces, tools, onSwipe }: Props) {
         <Zoomable
           ref={zoom}
           aspectRatio={width / height}
-          doubleTapRect={({ x }) => ({ ...columnAt(image, x), y: 0, height: 1 })}
-          onZoomChange={setZoomed}
-          onSwipe={onSwipe}
+          {...{ doubleTapRect, onZoomChange, onSwipe }}
         >
           <Image
             testID="page-image"
             source={uri}
+            accessible
             accessibilityLabel={label}
             contentFit="fill"
             // Zooming needs every pixel.

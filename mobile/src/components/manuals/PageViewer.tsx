@@ -70,6 +70,7 @@ export function PageViewer({ file, page, pageCount, outline, pieces, asText, onT
   const hasPdf = useCacheState(file).status === 'cached';
   const openFile = useOpenFile();
   const [showsContents, setShowsContents] = useState(false);
+  const [openedAt] = useState(page);
   const image = usePageImage(file, page, pageCount, !asText);
 
   function turnTo(number: number) {
@@ -121,6 +122,7 @@ export function PageViewer({ file, page, pageCount, outline, pieces, asText, onT
           image={image.data}
           label={words.picture(page)}
           pieces={pieces ?? NO_PIECES}
+          isHit={page === openedAt}
           tools={tools}
           onSwipe={(step) => turnTo(page + step)}
         />

@@ -19,8 +19,11 @@ interface Props {
   ref?: Ref<ZoomableHandle>;
   /** The content's width over its height. Without it, the content fills the frame. */
   aspectRatio?: number;
-  /** The rectangle that a double tap at `point` fits to the frame's width, such as a column of a page. */
-  doubleTapRect?: (point: Point) => Rect | undefined;
+  /**
+   * The rectangle that a double tap at `point` fits to the frame's width, such as a column of a page.
+   * One too tall to show whole is shown around its `focusY`, or else around the tap.
+   */
+  doubleTapRect?: (point: Point) => (Rect & { focusY?: number }) | undefined;
   onZoomChange?: (zoomed: boolean) => void;
   /** A sideways swipe while zoomed out: 1 for the next page, -1 for the previous one. */
   onSwipe?: (step: 1 | -1) => void;
@@ -57,8 +60,9 @@ export function Zoomable({ ref, aspectRatio, doubleTapRect, onZoomChange, onSwip
   useImperativeHandle(ref, () => ({ zoomIn, zoomOut }));
 
   function onDoubleTap(point: Point) {
-    if (zoomed.current) zoomOut();
-    else zoomIn(doubleTapRect?.(point) ?? rectAround(point), point.y);
+    if (zoomed.current) return zoomOut();
+    const rect = doubleTapRect?.(point);
+    zoomIn(rect ?? rectAround(point), rect?.focusY ?? point.y);
   }
 
   function onDragEnd(dx: number, dy: number) {
