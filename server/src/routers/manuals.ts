@@ -7,7 +7,7 @@ import { accessibleFile } from '../services/file-links/access';
 import { adoptManual, listManuals, suggestManuals, unadoptManual } from '../services/manuals/asset-manuals';
 import { catalogRow } from '../services/manuals/catalog';
 import { storedText } from '../services/manuals/texts';
-import { idParams, noContent } from './params';
+import { fileVersionQuery, idParams, noContent } from './params';
 import { sendStoredFile } from './send-file';
 
 const tags = ['Manuals'];
@@ -79,9 +79,9 @@ export const manualRoutes: Router = (api, ctx) => {
   ] as const) {
     api.get(
       `/${kind}s/:id/text`,
-      { schema: { tags, summary, description: TEXT_REPLY, params: idParams } },
-      async ({ ownerId, params }, reply) => {
-        const { storageId } = await accessibleFile(ctx.db, ownerId, { kind, id: params.id });
+      { schema: { tags, summary, description: TEXT_REPLY, params: idParams, querystring: fileVersionQuery } },
+      async ({ ownerId, params, query }, reply) => {
+        const { storageId } = await accessibleFile(ctx.db, ownerId, { kind, ...params, ...query });
         return reply.type('application/json').send(await storedText(ctx.db, storageId));
       },
     );

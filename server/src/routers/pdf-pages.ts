@@ -1,17 +1,14 @@
-import { fileRefSchema, idSchema } from '@warranty-garage/domain/schemas';
+import { fileRefSchema } from '@warranty-garage/domain/schemas';
 import * as z from 'zod';
 
 import type { Router } from '../core/module';
 import { estimatePages, pageImage } from '../services/pages/page-images';
-import { idParams } from './params';
+import { fileVersionQuery, idParams } from './params';
 
 const tags = ['Page images'];
 
 const pageParams = idParams.extend({ page: z.coerce.number().int().min(1) });
-const pageQuery = z.object({
-  version: idSchema.optional().describe('The file’s storage id. If the file has been replaced, the reply is a 409.'),
-  priority: z.enum(['view', 'prefetch']).default('view'),
-});
+const pageQuery = fileVersionQuery.extend({ priority: z.enum(['view', 'prefetch']).default('view') });
 
 export const pdfPageRoutes: Router = (api, ctx) => {
   for (const kind of fileRefSchema.shape.kind.options) {

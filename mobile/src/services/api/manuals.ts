@@ -23,8 +23,8 @@ export const fetchManuals = (assetId: string) => api.get<Manual[]>(`/assets/${as
 export const fetchManualSuggestions = (assetId: string) =>
   api.get<ManualSuggestions>(`/assets/${assetId}/manuals/suggestions`);
 
-export const fetchManualText = ({ kind, id }: FileRef) =>
-  api.get<ManualText>(`/${kind}s/${id}/text`, { timeout: TEXT_TIMEOUT_MS });
+export const fetchManualText = ({ kind, id, version }: FileRef & { version: string }) =>
+  api.get<ManualText>(`/${kind}s/${id}/text`, { params: { version }, timeout: TEXT_TIMEOUT_MS });
 
 export const createFileLink = ({ kind, id }: FileRef, timeout = LINK_TIMEOUT_MS) =>
   api.post<FileLink>('/file-links', { kind, id }, { timeout });
@@ -42,6 +42,6 @@ export const fetchPage = ({ kind, id, version }: FileRef & { version: string }, 
 export const fetchPagesEstimate = ({ kind, id }: FileRef) =>
   api.get<PagesEstimate>(`/${kind}s/${id}/pages`, { timeout: PAGE_TIMEOUT_MS });
 
-export const fetchPlaces = (signal: AbortSignal) => api.get<ManualPlace[]>('/manual-places', { signal });
+export const fetchPlaces = (signal?: AbortSignal) => api.get<ManualPlace[]>('/manual-places', { signal });
 
 export const sendPlaces = (places: ManualPlace[]) => api.patch<ManualPlace[]>('/manual-places', { places });

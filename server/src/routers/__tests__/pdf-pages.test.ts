@@ -8,7 +8,7 @@ import { testServer } from '../../../test/harness';
 import { manualForm, partlyDamagedPdf, pdfOf, publishManual } from '../../../test/manuals';
 import { addAsset } from '../../../test/owners';
 import { referencedFiles } from '../../core/schema';
-import { MAX_DOCUMENT_IMAGE_BYTES } from '../../services/pages/page-images';
+import { MAX_ACCOUNT_IMAGE_BYTES } from '../../services/pages/page-images';
 
 const manualOf = (length) => pdfOf(Array.from({ length }, (_, at) => `Topic ${at + 1}\nUse a flatbed truck.`));
 
@@ -54,7 +54,8 @@ describe('page images', { timeout: 90_000 }, () => {
     await publishManual(admin, {}, await manualOf(1));
     await background.runJobs();
     expect([await rows(), (await storedFileIds(ctx)).length]).toEqual([[], 1]);
-    expect((await owner.get(`/manuals/${id}/pages/1?version=${first.pdfId}`)).body.code).toBe('file_replaced');
+    for (const part of ['pages/1', 'text'])
+      expect((await owner.get(`/manuals/${id}/${part}?version=${first.pdfId}`)).body.code).toBe('file_replaced');
   });
 
   it('of an owner’s PDF are rendered only when asked, within a limit, and go with the account', async () => {
@@ -71,8 +72,11 @@ describe('page images', { timeout: 90_000 }, () => {
     await background.runJobs();
     expect(await rows()).toHaveLength(1);
 
-    await ctx.db.updateTable('pdfPages').set({ sizeBytes: MAX_DOCUMENT_IMAGE_BYTES }).execute();
-    expect([(await page(1)).code, (await page(20)).code]).toEqual(['page_unavailable', undefined]);
+    await ctx.db.updateTable('pdfPages').set({ sizeBytes: MAX_ACCOUNT_IMAGE_BYTES }).execute();
+    const { body: second } = await uploadDocument(owner, asset.id, { category: 'manual', file: await manualOf(1) });
+    await background.runJobs();
+    expect((await owner.get(`/documents/${second.id}/pages/1`)).body.code).toBe('page_image_limit');
+    expect((await page(20)).code).toBeUndefined();
 
     await owner.delete('/me');
     await background.runJobs();

@@ -1,6 +1,6 @@
 import { documentFileName, type FileRef } from '@warranty-garage/domain';
 
-import { found } from '../../core/problems';
+import { conflict, found } from '../../core/problems';
 import type { Db } from '../../models/tables';
 import { ownedContract } from '../contracts/records';
 import { ownedDocument } from '../ownership';
@@ -21,13 +21,17 @@ const FINDERS: Record<FileRef['kind'], (db: Db, ownerId: string, id: string) => 
   },
 };
 
-/** Anyone else's file, and a record that has none, are both a 404. */
-export async function accessibleFile(db: Db, ownerId: string, ref: FileRef): Promise<StoredFile & { title: string }> {
+/** Anyone else's file, and a record that has none, are both a 404. A `version` that has been replaced is a 409. */
+export async function accessibleFile(db: Db, ownerId: string, ref: FileRef & { version?: string }): Promise<StoredFile & { title: string }> {
   const described = await FINDERS[ref.kind](db, ownerId, ref.id);
+  const storageId = found(described.storageId, 'file');
+  if (ref.version && ref.version !== storageId) {
+    throw conflict('file_replaced', 'This file has been replaced by a new edition.');
+  }
   return {
     title: described.title,
     fileName: documentFileName(described.title, described.mimeType),
-    storageId: found(described.storageId, 'file'),
+    storageId,
     mimeType: found(described.mimeType, 'file'),
     sizeBytes: found(described.sizeBytes, 'file'),
   };

@@ -13,12 +13,13 @@ import { conflict, notFound } from '../../core/problems';
 import type { Db } from '../../models/tables';
 import { MissingFile } from '../../providers/files/file-store';
 import { accessibleFile } from '../file-links/access';
+import { ownedBy } from '../ownership';
 import { type PageRequest, renderPage, storedPage } from './renderer';
 
 type Asked = FileRef & Pick<PageRequest, 'page' | 'priority'> & { version?: string };
 
-/** About 1,200 pages of a maker's manual. It bounds the storage that one glovebox document can take. */
-export const MAX_DOCUMENT_IMAGE_BYTES = 150 * 1024 * 1024;
+/** For all of an account's own PDFs, since a small PDF can have thousands of pages. About 5,000 pages of a maker's. */
+export const MAX_ACCOUNT_IMAGE_BYTES = 500 * 1024 * 1024;
 const SAMPLE_PAGES = 10;
 
 /** Only a PDF whose text has been read has page images: that reading counts its pages, and finds what can't open. */
@@ -43,19 +44,28 @@ const storedSizes = (db: Db, pdfId: string) =>
 
 const totalBytes = (pages: { sizeBytes: number }[]) => pages.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
 
+async function accountImageBytes(db: Db, ownerId: string): Promise<number> {
+  const { used } = await db
+    .selectFrom('documents')
+    .innerJoin('pdfPages', 'pdfPages.pdfId', 'documents.storageId')
+    .select((eb) => eb.fn.sum('pdfPages.sizeBytes').as('used'))
+    .where(ownedBy('documents', ownerId))
+    .executeTakeFirstOrThrow();
+  return Number(used);
+}
+
 async function storedOrRendered(ctx: Context, request: PageRequest) {
   const stored = await storedPage(ctx.db, request);
   if (stored) return stored;
-  if (request.kind === 'document' && totalBytes(await storedSizes(ctx.db, request.pdfId)) >= MAX_DOCUMENT_IMAGE_BYTES) {
-    throw conflict('page_unavailable', 'This PDF is too long for all of its pages to be shown in the app.');
+  if (request.kind === 'document' && (await accountImageBytes(ctx.db, request.client)) >= MAX_ACCOUNT_IMAGE_BYTES) {
+    throw conflict('page_image_limit', 'Your account has no room for more pages. Remove a manual that you added.');
   }
   return renderPage(ctx, request);
 }
 
 export async function pageImage(ctx: Context, ownerId: string, asked: Asked): Promise<RenderedPage> {
   const pdf = await renderablePdf(ctx.db, ownerId, asked);
-  const { page, priority, version = pdf.pdfId } = asked;
-  if (version !== pdf.pdfId) throw conflict('file_replaced', 'This file has been replaced by a new edition.');
+  const { page, priority } = asked;
   if (page > pdf.pageCount) throw notFound('page');
   if (pdf.damaged.some(({ from, to }) => page >= from && page <= to))
     throw conflict('page_unavailable', 'This page is damaged.');
