@@ -1,5 +1,6 @@
 // Renders the catalog's pages ahead of time. One job does it, so that several servers don't repeat each other.
 import { MINUTE_MS } from '@warranty-garage/domain';
+import { TEXT_VERSION } from '@warranty-garage/domain/manuals/text';
 
 import type { Context } from '../../core/context';
 import { defer, type Job, type Sweep } from '../../core/outbox';
@@ -19,6 +20,8 @@ async function queueNextManual(ctx: Context, ownJobs: number): Promise<void> {
     .select('pdfTexts.storageId')
     .whereRef('prerenderedPdfId', '!=', 'pdfTexts.storageId')
     .where('state', 'in', ['ready', 'scanned'])
+    // Trimming needs a text without its running heads, and a page is rendered only once.
+    .where('textVersion', '>=', TEXT_VERSION)
     .where('pdfTexts.storageId', 'not in', queued.select('groupId'))
     // Those that owners have opened come first.
     .orderBy(

@@ -94,9 +94,13 @@ async function store(ctx: Context, { pdfId, page }: PageRequest, rendering: Page
 }
 
 /** Null for a page that is damaged or past the limits. Memory left over from earlier pages may be to blame once. */
-async function renderWithinLimits(worker: Worker, input: PageToRender): Promise<PageRendering | null> {
+async function renderWithinLimits(ctx: Context, worker: Worker, { pdfId, page, kind }: PageRequest) {
   for (let attempt = 1; attempt <= 2; attempt++) {
-    const result = await worker.run(input).catch((cause: unknown) => {
+    // For each attempt, since a slow first one outlasts the copy.
+    const { file, texts } = await renderer(ctx).copies.forceFetch(pdfId);
+    // A signed copy's running heads may hold its number, a date or initials.
+    const bodyText = kind === 'contract' ? null : (texts[page - 1] ?? null);
+    const result = await worker.run({ file, page, bodyText }).catch((cause: unknown) => {
       if (!(cause instanceof WorkerKilled)) throw cause;
       throw new Problem(503, 'unavailable', 'The server is too busy to draw this page.', { cause });
     });
@@ -108,12 +112,8 @@ async function renderWithinLimits(worker: Worker, input: PageToRender): Promise<
 async function render(ctx: Context, worker: Worker, request: PageRequest): Promise<PdfPageRow> {
   const stored = await storedPage(ctx.db, request);
   if (stored) return stored;
-  const { pdfId, page, kind } = request;
-  found(await textStateOf(ctx.db, pdfId), 'file');
-  const { file, texts } = await renderer(ctx).copies.forceFetch(pdfId);
-  // A signed copy's running heads may hold its number, a date or initials.
-  const bodyText = kind === 'contract' ? null : (texts[page - 1] ?? null);
-  return store(ctx, request, await renderWithinLimits(worker, { file, page, bodyText }));
+  found(await textStateOf(ctx.db, request.pdfId), 'file');
+  return store(ctx, request, await renderWithinLimits(ctx, worker, request));
 }
 
 /** Renders a page in its client's turn, unless that has been done by then. */
