@@ -1,10 +1,11 @@
 import { queryOptions, useQuery } from '@tanstack/react-query';
 import type { ManualPage, ManualPlace } from '@warranty-garage/domain';
 import { isBookmarked, MAX_PLACE_CHANGES, mergePlaces, placeChange } from '@warranty-garage/domain/manuals/places';
-import { useEffect, useMemo } from 'react';
+import { useEffect, useEffectEvent, useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { useAccount } from '@/context/AccountProvider';
+import { isApiError } from '@/services/api/errors';
 import { fetchPlaces, sendPlaces } from '@/services/api/manuals';
 import type { Account } from '@/services/session/account';
 import { currentAccount } from '@/services/session/session';
@@ -46,8 +47,13 @@ export function useManualPlaces() {
 
 export type Places = ReturnType<typeof useManualPlaces>;
 
-async function send(account: Account, changes: ManualPlace[]): Promise<void> {
-  const places = await sendPlaces(changes);
+async function send(account: Account, changes: ManualPlace[], onRefused: (reason: string) => void): Promise<void> {
+  const places = await sendPlaces(changes).catch((error: unknown) => {
+    if (!isApiError(error, 'bookmark_limit')) throw error;
+    onRefused(error.message);
+    // The server has stored the changes that fit.
+    return fetchPlaces();
+  });
   if (currentAccount() !== account) return;
   // A fetch that began earlier would write over the reply.
   await account.queryClient.cancelQueries(placesQuery);
@@ -55,15 +61,17 @@ async function send(account: Account, changes: ManualPlace[]): Promise<void> {
   unsentPlacesOf(account).acknowledge(changes);
 }
 
-export function useSyncManualPlaces(): void {
+export function useSyncManualPlaces(onRefused: (reason: string) => void): void {
   const account = useAccount();
+  const reportRefusal = useEffectEvent(onRefused);
   const online = useOnline();
   const unsent = useStore(unsentPlacesOf(account).store);
   useQuery(placesQuery);
 
   useEffect(() => {
     if (!online || unsent.length === 0) return;
-    const attempt = () => void send(account, unsent.slice(0, MAX_PLACE_CHANGES)).catch(() => undefined);
+    const batch = unsent.slice(0, MAX_PLACE_CHANGES);
+    const attempt = () => void send(account, batch, (reason) => reportRefusal(reason)).catch(() => undefined);
     const [first, retries] = [setTimeout(attempt, SEND_AFTER_MS), setInterval(attempt, RETRY_MS)];
     return () => {
       clearTimeout(first);

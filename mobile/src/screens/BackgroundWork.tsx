@@ -22,7 +22,7 @@ function Work() {
   useContractCopies();
   usePrefetchFileLists();
   usePrefetchManuals();
-  useSyncManualPlaces();
+  useSyncManualPlaces((reason) => showToast(reason, 'bad'));
   useResumeInterruptedPick(() => showToast(t.common.pickInterrupted, 'bad'));
   return <TopicPagesPrefetch />;
 }

@@ -95,6 +95,7 @@ const BODY = html`<link rel="stylesheet" href="/reader/reader.css" />
     <p id="bookmark-failed" class="banner" hidden>
       Your bookmark isn’t saved yet. Keep this page open until you have a signal.
     </p>
+    <p id="bookmark-limit" class="banner" hidden>Your account can’t keep more bookmarks. Remove one first.</p>
     <p id="page-failed" class="banner" hidden>
       A page couldn’t be loaded. Check your connection. <button id="retry-page">Retry</button>
     </p>

@@ -6,6 +6,7 @@ import { uploadDocument } from '../../../test/documents';
 import { testServer } from '../../../test/harness';
 import { bookmarkIn, linkToken } from '../../../test/manuals';
 import { addAsset } from '../../../test/owners';
+import { MAX_BOOKMARKS } from '../../services/manuals/places';
 
 const at = (second) => ({ changedAt: `2027-01-06T12:00:0${second}.000Z` });
 
@@ -49,6 +50,25 @@ it('drops a change to a manual that is deleted or another owner’s, and takes t
   await owner.delete(`/documents/${manual.id}`);
   await send(bookmarkIn(manual, at(9)));
   expect([await places(), await other.places()]).toEqual([[], []]);
+});
+
+it('refuses only the bookmarks past the limit, and removing one makes room', async () => {
+  const server = await quietServer();
+  const { owner, manual, send, places } = await ownerWithManual(server);
+  const userId = (await owner.get('/me')).body.id;
+  const rows = Array.from({ length: 2 * MAX_BOOKMARKS }, (_, index) => {
+    const place = bookmarkIn(manual, { page: 10 + index, state: index % 2 ? 'unbookmarked' : 'bookmarked' });
+    return { ...place, userId, key: `${manual.id}/${manual.storageId}/${place.page}` } as any;
+  });
+  while (rows.length > 0) await server.ctx.db.insertInto('manualPlaces').values(rows.splice(0, 1000)).execute();
+
+  const added = bookmarkIn(manual, at(2));
+  const position = bookmarkIn(manual, { state: 'position', ...at(1) });
+  expect((await send(added, position)).body.code).toBe('bookmark_limit');
+  expect((await places())[0]).toEqual(position);
+
+  const { body } = await send(added, bookmarkIn(manual, { page: 10, state: 'unbookmarked', ...at(1) }));
+  expect([body[0], body.length]).toEqual([added, 2 * MAX_BOOKMARKS + 1]);
 });
 
 it('shares them with the reader, whose link reaches one manual’s', async () => {

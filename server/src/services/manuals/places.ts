@@ -5,8 +5,8 @@ import { conflict } from '../../core/problems';
 import type { Db } from '../../models/tables';
 import { ownedBy } from '../ownership';
 
-/** For an account, removed bookmarks included. */
-const MAX_PLACES = 5000;
+/** For an account. As many removed ones are remembered, the latest first. */
+export const MAX_BOOKMARKS = 5000;
 
 /** Removed bookmarks are listed too, so that a device can tell them from its own unsent ones. */
 export function listPlaces(db: Db, ownerId: string, manualId?: string): Promise<ManualPlace[]> {
@@ -28,11 +28,23 @@ async function readableManuals(trx: Db, ownerId: string, ids: string[]) {
   ]);
 }
 
-/** A change is dropped if a later one has arrived first, or if its manual is gone or is not the owner's. */
+async function pruneRemovedBookmarks(trx: Db, ownerId: string, places: ManualPlace[]): Promise<void> {
+  const removed = places.filter(({ state }) => state === 'unbookmarked');
+  if (removed.length <= MAX_BOOKMARKS) return;
+  const oldest = mergePlaces(removed).slice(MAX_BOOKMARKS).map(placeKey);
+  await trx.deleteFrom('manualPlaces').where(ownedBy('manualPlaces', ownerId)).where('key', 'in', oldest).execute();
+}
+
+const isBookmark = (place: ManualPlace | undefined) => place?.state === 'bookmarked';
+
+/**
+ * A change is dropped if a later one has arrived first, or if its manual is gone or is not the owner's.
+ * Bookmarks past the limit are refused after the other changes have been stored.
+ */
 export async function changePlaces(db: Db, ownerId: string, changes: ManualPlace[]): Promise<void> {
   if (changes.length === 0) return;
   const manualIds = changes.map(({ manualId }) => manualId);
-  await db.transaction().execute(async (trx) => {
+  const refused = await db.transaction().execute(async (trx) => {
     // Locks the account's row, so that its devices merge one at a time.
     await trx
       .updateTable('users')
@@ -41,17 +53,23 @@ export async function changePlaces(db: Db, ownerId: string, changes: ManualPlace
       .execute();
     const manuals = await readableManuals(trx, ownerId, manualIds);
     const known = new Map((await listPlaces(trx, ownerId)).map((place) => [placeKey(place), place]));
-    for (const change of mergePlaces(changes)) {
+    let room = MAX_BOOKMARKS - [...known.values()].filter(isBookmark).length;
+    // Removals go first, since they make room.
+    for (const change of mergePlaces(changes).sort((one, other) => Number(isBookmark(one)) - Number(isBookmark(other)))) {
       const [key, manual] = [placeKey(change), manuals.get(change.manualId)];
       if (!manual || !supersedes(change, known.get(key))) continue;
-      if (known.set(key, change).size > MAX_PLACES) {
-        throw conflict('bookmark_limit', `An account keeps up to ${MAX_PLACES} bookmarks.`);
-      }
+      const added = Number(isBookmark(change)) - Number(isBookmark(known.get(key)));
+      room -= added;
+      if (added > 0 && room < 0) continue;
+      known.set(key, change);
       await trx
         .insertInto('manualPlaces')
         .values({ ...change, ...manual, key, userId: ownerId })
         .onConflict((clash) => clash.columns(['userId', 'key']).doUpdateSet(change))
         .execute();
     }
+    await pruneRemovedBookmarks(trx, ownerId, [...known.values()]);
+    return room < 0;
   });
+  if (refused) throw conflict('bookmark_limit', `An account keeps up to ${MAX_BOOKMARKS} bookmarks. Remove one first.`);
 }
