@@ -4,6 +4,7 @@ import { useCallback } from 'react';
 import { t } from '@/i18n';
 import { ApiError, isApiError } from '@/services/api/errors';
 import { createFileLink } from '@/services/api/manuals';
+import { isServerResponding } from '@/services/connection';
 import { view, type Viewable } from '@/services/device/viewer';
 import type { FileCache } from '@/services/file-cache/file-cache';
 import type { RemoteFile } from '@/services/file-cache/remote-file';
@@ -22,6 +23,7 @@ export async function readerLink(file: RemoteFile, page?: number, timeoutMs?: nu
 
 async function locate(fileCache: FileCache, file: RemoteFile, page?: number): Promise<Viewable> {
   const isCached = await fileCache.has(file);
+  if (isCached && !isServerResponding()) return fileCache.local(file);
   try {
     return await readerLink(file, page, isCached ? WEAK_SIGNAL_MS : undefined);
   } catch (error) {

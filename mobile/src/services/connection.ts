@@ -36,9 +36,12 @@ export async function checkConnection(wait = FIRST_WAIT_MS): Promise<boolean> {
   return reached;
 }
 
+/** False while offline, and from when a request goes unanswered until the check that it starts is answered. */
+export const isServerResponding = (): boolean => onlineManager.isOnline() && !isChecking;
+
 /** Many requests time out together, and share one check. */
 export function recheckConnection(): void {
-  if (!isChecking && onlineManager.isOnline()) void checkConnection();
+  if (isServerResponding()) void checkConnection();
 }
 
 /** Follows the network and the app's returns to the foreground, until the returned function is called. */

@@ -4,10 +4,10 @@ import { positionIn } from '@warranty-garage/domain/manuals/places';
 
 import { useFileCache } from '@/hooks/useFileCache';
 import { placesQuery, useManualPlaces } from '@/hooks/useManualPlaces';
-import { useOnline } from '@/hooks/useOnline';
 import { openLink, readerLink, useOpenFile, WEAK_SIGNAL_MS } from '@/hooks/useOpenFile';
 import { imageCountOf, usePageCache } from '@/hooks/usePageImages';
 import { errorMessage, isApiError } from '@/services/api/errors';
+import { isServerResponding } from '@/services/connection';
 import { view } from '@/services/device/viewer';
 import { cacheKey, manualFile, textCacheKey } from '@/services/file-cache/remote-file';
 
@@ -17,7 +17,6 @@ import { type PageOptions, showPage } from './show-page';
 export const showFailure = (error: unknown): void => showToast(errorMessage(error), 'bad');
 
 export function useOpenManual(assetId: string) {
-  const online = useOnline();
   const [fileCache, pageCache] = [useFileCache(), usePageCache()];
   const client = useQueryClient();
   const openFile = useOpenFile();
@@ -28,24 +27,27 @@ export function useOpenManual(assetId: string) {
     if (file) showPage(file, page, options);
   }
 
-  /** Opens the most that the phone has of an edition: all its pages, its PDF, or its text and some pages. */
+  /** Opens the most that the phone has of an edition: all its pages, its PDF, or else its text or some pages. */
   function localOpener(edition: Manual): (() => Promise<void>) | undefined {
     const file = manualFile(assetId, edition);
     if (!file) return undefined;
     const hasAllPages = pageCache.hasAll(file, imageCountOf(edition));
     if (!hasAllPages && fileCache.isCached(cacheKey(file))) return () => view(fileCache.local(file));
-    if (!hasAllPages && !fileCache.isCached(textCacheKey(file))) return undefined;
+    const hasAnyPage = Object.keys(pageCache.sizesOf(file)).length > 0;
+    if (!hasAnyPage && !fileCache.isCached(textCacheKey(file))) return undefined;
     return async () => showPage(file, positionIn(places.all, file.version) ?? 1);
   }
 
   async function open(manual: Manual, earlier?: Manual): Promise<unknown> {
     const file = manualFile(assetId, manual);
     const openLocal = localOpener(earlier ?? manual);
-    if (openLocal && !online) return openLocal();
+    if (openLocal && !isServerResponding()) return openLocal();
     if (!file) return openLink(manual.url);
     // The reader asks the server for the position, so it needs only one that the server lacks.
     const page = positionIn(places.unsent, file.version);
-    if (!openLocal) return openFile(file, page);
+    // A browser allows one new tab for each tap, and `openFile` falls back to a saved PDF within it.
+    const hasOnlyPdf = fileCache.isCached(cacheKey(file)) && !pageCache.hasAll(file, imageCountOf(manual));
+    if (!openLocal || hasOnlyPdf) return openFile(file, page);
     return view(readerLink(file, page, WEAK_SIGNAL_MS)).catch((error: unknown) => {
       if (isApiError(error) && error.isTemporary) return openLocal();
       throw error;
