@@ -9,6 +9,7 @@ import { useAssets } from './useAssets';
 import { useAllContracts } from './useContracts';
 import { useFileCache } from './useFileCache';
 import { useOnline } from './useOnline';
+import { usePageCache } from './usePageImages';
 
 export function copyOf({ id, assetId, contractNumber, copy }: Contract): RemoteFile | null {
   if (!copy) return null;
@@ -34,6 +35,7 @@ async function cacheOneByOne(fileCache: FileCache, copies: RemoteFile[], signal:
 /** Keeps every linked contract's copy on the phone, and drops one that is replaced or no longer the owner's. */
 export function useContractCopies(): void {
   const fileCache = useFileCache();
+  const pageCache = usePageCache();
   const online = useOnline();
   const { data: contracts, dataUpdatedAt } = useAllContracts();
   const assetIds = useAssets()
@@ -45,10 +47,10 @@ export function useContractCopies(): void {
     const copies = contracts.flatMap((contract) => copyOf(contract) ?? []);
     for (const assetId of assetIds.split(' ')) {
       const versions = copies.filter((copy) => copy.assetId === assetId).map(({ version }) => version);
-      void fileCache.retain(assetId, 'contract', versions);
+      for (const cache of [fileCache, pageCache]) void cache.retain(assetId, 'contract', versions);
     }
     const stop = new AbortController();
     if (online) void cacheOneByOne(fileCache, copies, stop.signal);
     return () => stop.abort();
-  }, [fileCache, contracts, assetIds, online, dataUpdatedAt]);
+  }, [fileCache, pageCache, contracts, assetIds, online, dataUpdatedAt]);
 }

@@ -46,6 +46,8 @@ export function useSavedPages(file: RemoteFile) {
   };
 }
 
+export const MAX_TOPIC_BYTES_PER_ASSET = 5_000_000;
+
 export interface TopicPages {
   /** Names the texts that the pages were chosen from. */
   basis: string;

@@ -81,10 +81,8 @@ export function usePrefetchManuals(): void {
     if (!assetId || !manuals || !earlier) return;
     const versions = [...manuals, ...earlier].flatMap(({ file }) => file?.storageId ?? []);
     void fileCache.retain(assetId, 'manual', versions);
-    if (!copies) return;
-    const withCopies = [...versions, ...copies.map(({ version }) => version)];
-    void fileCache.retain(assetId, 'text', withCopies);
-    void pageCache.retain(assetId, withCopies);
+    for (const kind of ['manual', 'document'] as const) void pageCache.retain(assetId, kind, versions);
+    if (copies) void fileCache.retain(assetId, 'text', [...versions, ...copies.map(({ version }) => version)]);
   }, [fileCache, pageCache, assetId, manuals, earlier, copies]);
 
   // Each refresh of the list also retries a text that failed to arrive.

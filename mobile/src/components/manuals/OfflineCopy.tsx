@@ -6,7 +6,7 @@ import { space } from '@/constants/theme';
 import { useCacheState, useFileCache } from '@/hooks/useFileCache';
 import { useFormat } from '@/hooks/useFormat';
 import { useOnline } from '@/hooks/useOnline';
-import { imageCountOf, usePageCache, useSavedPages, useTopicPages } from '@/hooks/usePageImages';
+import { imageCountOf, MAX_TOPIC_BYTES_PER_ASSET, usePageCache, useSavedPages, useTopicPages } from '@/hooks/usePageImages';
 import { t } from '@/i18n';
 import type { RemoteFile } from '@/services/file-cache/remote-file';
 
@@ -143,35 +143,35 @@ function PagesCopy(props: Props) {
   const [isAsking, setAsking] = useState(false);
   const { fileSize } = useFormat();
   const total = imageCountOf(manual);
+  const topicPages = topics?.pages.flatMap(({ manualId, page }) => (manualId === file.id ? page : [])) ?? [];
 
   async function save() {
     await pageCache.saveAll(file, total);
     if (hasPdf && pageCache.hasAll(file, total)) await fileCache.remove(file).catch(() => undefined);
   }
-  function remove() {
-    void pageCache.remove(
-      file,
-      topics?.pages.flatMap(({ manualId, page }) => (manualId === file.id ? page : [])) ?? [],
-    );
-  }
+  const remove = () => void pageCache.remove(file, topicPages);
 
   if (isSaving)
     return <Saving file={file} value={count / total} figure={words.pageProgress(count, total)} onCancel={remove} />;
   if (count >= total) {
     const status = `${words.saved} · ${fileSize(bytes)}`;
     // All of a short manual may be its topics' pages, which stay.
-    const isAllTopics = topics?.pages.filter(({ manualId }) => manualId === file.id).length === total;
+    const isAllTopics = topicPages.length === total;
     return (
       <Saved file={file} onRead={onRead} onRemove={isAllTopics ? undefined : remove}>
         {status}
       </Saved>
     );
   }
-  if (hasFailed) return <Failed file={file} onRetry={() => void save()} />;
   return (
     <Column gap="none">
       {hasPdf && <FileCopy {...props} />}
-      <SaveButton file={file} onPress={() => setAsking(true)} />
+      {bytes > MAX_TOPIC_BYTES_PER_ASSET && (
+        <Saved file={file} onRead={onRead} onRemove={remove}>
+          {`${words.partlySaved(count, total)} · ${fileSize(bytes)}`}
+        </Saved>
+      )}
+      {hasFailed ? <Failed file={file} onRetry={() => void save()} /> : <SaveButton file={file} onPress={() => setAsking(true)} />}
       {isAsking && <SavePagesSheet file={file} onSave={() => void save()} onClose={() => setAsking(false)} />}
     </Column>
   );

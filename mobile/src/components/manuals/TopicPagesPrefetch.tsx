@@ -7,11 +7,10 @@ import { useActiveAsset } from '@/hooks/useActiveAsset';
 import { useFileSearch } from '@/hooks/useManualIndex';
 import { useManuals } from '@/hooks/useManuals';
 import { useOnline } from '@/hooks/useOnline';
-import { type TopicPages, usePageCache, useTopicPages } from '@/hooks/usePageImages';
+import { MAX_TOPIC_BYTES_PER_ASSET, type TopicPages, usePageCache, useTopicPages } from '@/hooks/usePageImages';
 import { t } from '@/i18n';
 import { type SearchableFile, searchableFiles } from '@/services/file-cache/manual-text';
 
-const MAX_BYTES_PER_ASSET = 5_000_000;
 /** A launch or a switch comes first. */
 const START_AFTER_MS = 1000;
 
@@ -48,7 +47,7 @@ function AssetTopicPages({ asset }: { asset: Asset }) {
     if (!online || !chosen) return;
     let isStopped = false;
     async function keep({ basis, pages }: TopicPages) {
-      let room = MAX_BYTES_PER_ASSET;
+      let room = MAX_TOPIC_BYTES_PER_ASSET;
       for (const [at, { manualId, page }] of pages.entries()) {
         const file = files.find(({ id }) => id === manualId);
         if (file) room -= await pageCache.prefetch(file, page, (bytes) => bytes <= room);

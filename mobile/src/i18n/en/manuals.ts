@@ -152,6 +152,7 @@ export const manuals = {
     pageProgress: (done: number, total: number) => `${done} of ${plural(total, 'page')}`,
     progress: (done: string, total: string) => `${done} of ${total}`,
     saved: 'Saved on this phone',
+    partlySaved: (done: number, total: number) => `${done} of ${plural(total, 'page')} saved`,
     savedFile: 'File saved on this phone',
     earlier: 'An earlier edition is saved. It stays until you save this one.',
     read: 'Read',

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { aContract, contractRoutes } from '@test/contracts';
 import { aManual, aManualFile, aPage, MANUAL_TEXT } from '@test/manuals';
 import { advance, press, pullToRefresh, relaunch, renderApp, setOnline } from '@test/render';
 import { problem, server } from '@test/server';
@@ -101,6 +102,44 @@ test('a manual opens in the in-app browser, or from the phone while requests han
   expect(screen.getByText('Inflate to 35 psi.')).toBeOnTheScreen();
 });
 
+test('once a request has hung, a manual opens from the phone with no wait', async () => {
+  await open('/manuals', { [PAGE]: hangs });
+  await screen.findByText('Search works without a signal');
+  server.on('HEAD /health/live', hangs);
+  await advance(2000);
+  await advance(4000);
+  await press(/^Accord guide/);
+  expect(screen.getByText('Page 1 of 3')).toBeOnTheScreen();
+  expect(screen.queryByText(/You’re offline/)).toBeNull();
+  expect(server.requests('POST /file-links')).toEqual([]);
+});
+
+test('the pages of a save that stopped halfway can be removed', async () => {
+  await open('/manuals', {
+    'GET /manuals/m1/text': { pages: ['Welcome', 'Radio', 'Sunroof'], outline: [] },
+    [PAGE]: ({ path }) => (path.endsWith('3') ? hangs() : aPage({ sizeBytes: 4 * 1024 * 1024 })),
+  });
+  await press('Save for offline: Accord guide');
+  await press('Save 3 pages');
+  await advance(100);
+  await relaunch('/manuals');
+  expect(await screen.findByText(/^2 of 3 pages saved · 8(\.0)? MB$/)).toBeOnTheScreen();
+  await press('Remove: Accord guide');
+  expect(savedImages()).toEqual([]);
+});
+
+test('a signed copy’s pages leave the phone with the contract', async () => {
+  for (const name of ['1.webp', '1.900.json'])
+    new File(kept('u1-pages'), `a1.contract.s7.${name}`).create({ intermediates: true });
+  await open('/contracts', { [LIST]: [], ...contractRoutes(aContract({ copy: { id: 's7', sizeBytes: 9 } })) });
+  await advance(1000);
+  expect(savedImages()).toEqual(['s7.1']);
+  server.on('GET /contracts', []);
+  await pullToRefresh();
+  await advance(100);
+  expect(savedImages()).toEqual([]);
+});
+
 test('saving says the size first, and a replaced edition stays, searchable, until the new one is saved', async () => {
   await open('/manuals', { 'GET /manuals/m1/text': { pages: ['Welcome', 'Radio', 'Sunroof'], outline: [] } });
   await press('Save for offline: Accord guide');
@@ -153,6 +192,16 @@ test('a bookmark and a position made offline outlast a relaunch, and reach the a
   await advance(2000);
   expect(summary()).toEqual(['bookmarked 3', 'position 2']);
   await advance(60_000);
+  expect(server.requests('PATCH /manual-places')).toHaveLength(1);
+});
+
+test('a bookmark past the account’s limit is taken back with the reason, and not sent again', async () => {
+  await open('/manuals?q=flatbed', { 'PATCH /manual-places': problem(409, 'bookmark_limit', 'Remove one first.') });
+  await press('Bookmark page 3');
+  await advance(1100);
+  expect(screen.getByText('Remove one first.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Bookmark page 3' })).toBeOnTheScreen();
+  await advance(31_000);
   expect(server.requests('PATCH /manual-places')).toHaveLength(1);
 });
 
