@@ -20,8 +20,9 @@ export const manualPlaceRoutes: Router = (api, ctx) => {
       schema: {
         tags,
         summary: 'Merge changes to bookmarks and positions',
-        description: 'The latest `changedAt` wins, in any order of arrival. A change to an unknown manual is dropped. ' +
-'Past the limit on bookmarks the reply is a 409, and the changes that fit are stored.',
+        description:
+          'The latest `changedAt` wins, in any order of arrival. A change to an unknown manual is dropped. ' +
+          'Past the limit on bookmarks the reply is a 409, and the changes that fit are stored.',
         body: placeChangesSchema,
         response,
       },

@@ -6,7 +6,13 @@ import { space } from '@/constants/theme';
 import { useCacheState, useFileCache } from '@/hooks/useFileCache';
 import { useFormat } from '@/hooks/useFormat';
 import { useOnline } from '@/hooks/useOnline';
-import { imageCountOf, MAX_TOPIC_BYTES_PER_ASSET, usePageCache, useSavedPages, useTopicPages } from '@/hooks/usePageImages';
+import {
+  imageCountOf,
+  MAX_TOPIC_BYTES_PER_ASSET,
+  usePageCache,
+  useSavedPages,
+  useTopicPages,
+} from '@/hooks/usePageImages';
 import { t } from '@/i18n';
 import type { RemoteFile } from '@/services/file-cache/remote-file';
 
@@ -171,7 +177,11 @@ function PagesCopy(props: Props) {
           {`${words.partlySaved(count, total)} · ${fileSize(bytes)}`}
         </Saved>
       )}
-      {hasFailed ? <Failed file={file} onRetry={() => void save()} /> : <SaveButton file={file} onPress={() => setAsking(true)} />}
+      {hasFailed ? (
+        <Failed file={file} onRetry={() => void save()} />
+      ) : (
+        <SaveButton file={file} onPress={() => setAsking(true)} />
+      )}
       {isAsking && <SavePagesSheet file={file} onSave={() => void save()} onClose={() => setAsking(false)} />}
     </Column>
   );

@@ -71,11 +71,7 @@ export function PagePicture({ image, label, pieces, isHit, tools, onSwipe }: Pro
   return (
     <>
       <View style={styles.stage}>
-        <Zoomable
-          ref={zoom}
-          aspectRatio={width / height}
-          {...{ doubleTapRect, onZoomChange, onSwipe }}
-        >
+        <Zoomable ref={zoom} aspectRatio={width / height} {...{ doubleTapRect, onZoomChange, onSwipe }}>
           <Image
             testID="page-image"
             source={uri}

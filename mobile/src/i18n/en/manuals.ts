@@ -113,7 +113,7 @@ export const manuals = {
   page: {
     number: (page: number) => `Page ${page}`,
     printed: (label: string) => `Printed as ${label}`,
-    printedShort: (label: string) => `p.\u00a0${label}`,
+    printedShort: (label: string) => `printed p.\u00a0${label}`,
     inEarlierEdition: (page: number) => `Page ${page} of an earlier edition`,
     of: (page: number, count: number) => `Page ${page} of ${count}`,
     asText: 'Text',

@@ -147,7 +147,9 @@ function createPageCache(storage: FileCacheStorage) {
     remove: (file: RemoteFile, spared: number[]) => removeEdition(editionKey(file), spared),
     /** Removes an asset's pages of one kind of file, other than those of these versions. */
     retain: (assetId: string, kind: RemoteFile['kind'], versions: string[]) =>
-      removeWhere((edition) => edition.assetId === assetId && edition.kind === kind && !versions.includes(edition.version)),
+      removeWhere(
+        (edition) => edition.assetId === assetId && edition.kind === kind && !versions.includes(edition.version),
+      ),
     retainAssets: (assetIds: string[]) => removeWhere(({ assetId }) => !assetIds.includes(assetId)),
     /** When the session ends. */
     erase(spared?: RemoteFile['kind']) {

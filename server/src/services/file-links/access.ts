@@ -22,7 +22,11 @@ const FINDERS: Record<FileRef['kind'], (db: Db, ownerId: string, id: string) => 
 };
 
 /** Anyone else's file, and a record that has none, are both a 404. A `version` that has been replaced is a 409. */
-export async function accessibleFile(db: Db, ownerId: string, ref: FileRef & { version?: string }): Promise<StoredFile & { title: string }> {
+export async function accessibleFile(
+  db: Db,
+  ownerId: string,
+  ref: FileRef & { version?: string },
+): Promise<StoredFile & { title: string }> {
   const described = await FINDERS[ref.kind](db, ownerId, ref.id);
   const storageId = found(described.storageId, 'file');
   if (ref.version && ref.version !== storageId) {

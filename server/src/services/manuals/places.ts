@@ -55,7 +55,9 @@ export async function changePlaces(db: Db, ownerId: string, changes: ManualPlace
     const known = new Map((await listPlaces(trx, ownerId)).map((place) => [placeKey(place), place]));
     let room = MAX_BOOKMARKS - [...known.values()].filter(isBookmark).length;
     // Removals go first, since they make room.
-    for (const change of mergePlaces(changes).sort((one, other) => Number(isBookmark(one)) - Number(isBookmark(other)))) {
+    for (const change of mergePlaces(changes).sort(
+      (one, other) => Number(isBookmark(one)) - Number(isBookmark(other)),
+    )) {
       const [key, manual] = [placeKey(change), manuals.get(change.manualId)];
       if (!manual || !supersedes(change, known.get(key))) continue;
       const added = Number(isBookmark(change)) - Number(isBookmark(known.get(key)));
