@@ -1,4 +1,5 @@
 import type { FactKind, Manual, QuickFact } from '@warranty-garage/domain';
+import { factPreview } from '@warranty-garage/domain/manuals/fact-preview';
 import { FACT_KINDS } from '@warranty-garage/domain/manuals/text';
 import { router } from 'expo-router';
 import { useState } from 'react';
@@ -35,7 +36,6 @@ const ICONS: Record<FactKind, IconName> = {
   key_battery: 'key',
 };
 
-const FIRST_EXCERPTS = 3;
 const words = t.manuals.facts;
 
 /** Each kind of fact comes from one manual: the first in the list that has it. */
@@ -64,7 +64,7 @@ export function QuickFactsLink({ groups }: { groups: FactGroup[] }) {
 export function FactSection({ assetId, kind, manual, facts }: FactGroup & { assetId: string }) {
   const [showsAll, setShowsAll] = useState(false);
   const { openPage } = useOpenManual(assetId);
-  const shown = showsAll ? facts : facts.slice(0, FIRST_EXCERPTS);
+  const shown = showsAll ? facts : factPreview(facts);
   const title = words.kinds[kind];
 
   return (
