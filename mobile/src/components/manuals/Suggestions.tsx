@@ -99,5 +99,5 @@ export function NearMisses({ assetId, manuals }: { assetId: string; manuals: Nea
 const styles = StyleSheet.create({
   adopt: { paddingHorizontal: 0 },
   vin: { paddingVertical: space.gap },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 155 },
+  words: { flexGrow: 1, flexShrink: 1 },
 });
