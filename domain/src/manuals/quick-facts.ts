@@ -1,4 +1,5 @@
 import { columnTitles, type PlacedRow } from './column-titles';
+import { areToldApart, type Excerpt, hasEveryFigure, hasEveryVariant, withoutRepeats } from './fact-checks';
 import { FACT_RULES, type FactRule } from './fact-rules';
 import { CELL_BREAK } from './paragraphs';
 import { headingsOn, paragraphsOf, titleOf } from './sections';
@@ -17,10 +18,10 @@ export type LayoutOf = (page: number, paragraph: number) => Pick<Line, 'cells' |
 interface Section {
   /** Its heading, after those that it comes under. */
   path: string[];
+  /** The page of its heading. */
+  page: number;
   lines: Line[];
 }
-
-type Excerpt = Omit<QuickFact, 'kind'>;
 
 interface TableExcerpt extends Excerpt {
   figures: number;
@@ -53,7 +54,7 @@ const isTabular = (text: string) =>
   isRow(text) || (text.length <= LONGEST_LABEL && !SENTENCE.test(text) && !FOOTNOTE_MARK.test(text));
 
 function toSections(text: ManualText, layoutOf: LayoutOf): Section[] {
-  const sections: Section[] = [{ path: [], lines: [] }];
+  const sections: Section[] = [{ path: [], page: 1, lines: [] }];
   for (let page = 1; page <= text.pages.length; page++) {
     const depths = new Map(headingsOn(text, page).map(({ paragraph, depth }) => [paragraph, depth]));
     let previous: Line | undefined;
@@ -62,7 +63,7 @@ function toSections(text: ManualText, layoutOf: LayoutOf): Section[] {
       if (depth === undefined) {
         previous = { text: paragraph, page, previous, ...layoutOf(page, at) };
         last?.lines.push(previous);
-      } else sections.push({ path: [...(last?.path.slice(0, depth) ?? []), titleOf(paragraph)], lines: [] });
+      } else sections.push({ path: [...(last?.path.slice(0, depth) ?? []), titleOf(paragraph)], page, lines: [] });
     });
   }
   return sections;
@@ -119,6 +120,17 @@ function isAmbiguous(rows: string[], before: string, { figure, label, other }: F
     !other.test(firstCell) &&
     (figure.test(firstCell) || /^(?:front|rear|with|after)/i.test(firstCell));
   return isTabular(before) && figure.test(before) && isOrphan;
+}
+
+/** A cell that spans columns or rows is read into the first of them, and leaves the others without their figure. */
+function hasMergedCell(rows: string[], after: string, { figure }: FactRule): boolean {
+  const last = cellsOf(rows.at(-1) ?? '');
+  const unitTitles = (row: string) => cellsOf(row).filter((cell) => figure.test(cell) && !/\d/.test(cell));
+  const figures = last.filter((cell, at) => (at === 0 ? figure : /\d/).test(cell)).length;
+  const shapeOf = (label = '') => label.replace(/\d+\p{Lu}?/gu, '0');
+  return (
+    last.length > 1 && (rows.some((row) => unitTitles(row).length > figures) || shapeOf(after) === shapeOf(last[0]))
+  );
 }
 
 /** A table's figures under titles found by their place, for a header that spans columns or stands far above. */
@@ -188,6 +200,7 @@ function tablesIn(section: Section, rule: FactRule): TableExcerpt[] {
       isDoubtful:
         !quoted ||
         section.lines.slice(start, end).some((line) => line.isDoubtful) ||
+        hasMergedCell(rows, texts[end] ?? '', rule) ||
         isAmbiguous(rows, texts[start - 1] ?? '', rule),
     });
     start = end - 1;
@@ -231,9 +244,7 @@ function distinct(sentences: Excerpt[]): Excerpt[] {
   return sentences.filter((sentence) => kept.has(sentence));
 }
 
-function excerptsFor(rule: FactRule, all: Section[]): Excerpt[] {
-  const isElsewhere = (title: string) => rule.other.test(title) && !/,|\band\b(?!.*\bweight)|&/i.test(title);
-  const sections = all.filter(({ path }) => !path.slice(-2).some(isElsewhere));
+function excerptsFor(rule: FactRule, sections: Section[]): Excerpt[] {
   const tables = sections.flatMap((section) => tablesIn(section, rule));
   if (tables.length > 0) return fullestTables(tables);
   const sentences = rule.sentence ? distinct(sentencesWith([rule.figure, rule.sentence], sections, rule)) : [];
@@ -242,19 +253,27 @@ function excerptsFor(rule: FactRule, all: Section[]): Excerpt[] {
   return rule.referral ? sentencesWith(rule.referral, onSubject, rule).slice(0, 1) : [];
 }
 
-/** A manual for gasoline and diesel engines must not show only the one's fuel. */
-function hasEveryVariant(excerpts: Excerpt[], { pages }: ManualText, { variants = [] }: FactRule): boolean {
-  const quoted = excerpts.flatMap(({ section, lines }) => [section, ...lines]).join('\n');
-  return variants.every(
-    (variant) => variant.test(quoted) || pages.filter((page) => variant.test(page)).length < PAGES_FOR_VARIANT,
-  );
+/** The headings and lines of the pages that are quoted. */
+function linesAround(excerpts: Excerpt[], sections: Section[]): string[] {
+  const pages = new Set(excerpts.map(({ page }) => page));
+  return sections
+    .flatMap(({ path, page, lines }) => [{ page, text: path.at(-1) ?? '' }, ...lines])
+    .filter(({ page, text }) => pages.has(page) && !RELATIVE.test(text))
+    .map(({ text }) => text);
 }
 
 /** Quotes the manual's lines on each everyday figure. It never picks or computes a value, and in doubt gives none. */
 export function findQuickFacts(text: ManualText, layoutOf: LayoutOf): QuickFact[] {
-  const sections = toSections(text, layoutOf);
+  const all = toSections(text, layoutOf);
   return FACT_KINDS.flatMap((kind) => {
-    const excerpts = excerptsFor(FACT_RULES[kind], sections);
-    return hasEveryVariant(excerpts, text, FACT_RULES[kind]) ? excerpts.map((excerpt) => ({ kind, ...excerpt })) : [];
+    const rule = FACT_RULES[kind];
+    const isElsewhere = (title: string) => rule.other.test(title) && !/,|\band\b(?!.*\bweight)|&/i.test(title);
+    const sections = all.filter(({ path }) => !path.slice(-2).some(isElsewhere));
+    const excerpts = withoutRepeats(excerptsFor(rule, sections));
+    const isWhole =
+      areToldApart(excerpts, rule) &&
+      hasEveryFigure(excerpts, linesAround(excerpts, sections), rule) &&
+      hasEveryVariant(excerpts, text.pages, rule);
+    return isWhole ? excerpts.map((excerpt) => ({ kind, ...excerpt })) : [];
   });
 }

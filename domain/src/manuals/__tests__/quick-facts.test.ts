@@ -40,12 +40,32 @@ describe('quick facts', () => {
     ['an untitled column that may not tow', '# Weights\nBraked trailer (kg) · 1200 · –'],
     ['rows that lack a cell', '# Towing capacity\nEngine · GCWR · Trailer\nV6 · 6000 lb · 2000 lb\n9000 lb · 5000 lb'],
     ['a label in the middle of its rows', 'Front · 29 psi\nTire pressure\nRear · 33 psi'],
+    ['a figure that spans two columns', 'Tire pressures\nSize · Front (psi) · Rear (psi)\n205/55 R16 · 33 psi'],
+    ['a figure that spans two rows', 'Engine oil capacity\n2.0L Engine · 5 Quarts\n2.4L Engine'],
+    ['figures that nothing tells apart', 'Wheel nut torque · 100 Nm\nRim · Steel\nWheel nut torque · 140 Nm'],
+    [
+      'one engine’s grade if a sentence has another’s',
+      'Turbo engine oil: SAE 5W-40\nThe base model’s engine oil is SAE 0W-40.',
+    ],
+    ['one engine’s grade if a heading has another’s', 'Turbo engine oil: SAE 5W-40\n# Diesel engine oil 5W-30'],
   ])('leave out %s', (_, page) => {
     expect(factsOf(page)).toEqual([]);
   });
 
+  it('quote once what several columns repeat', () => {
+    const column = (fuel) => `Cylinders · 4\n${fuel}\nValves · 16`;
+    const [petrol, diesel] = ['Petrol, 95 RON', 'Diesel fuel, EN 590'];
+    const page = [petrol, petrol, diesel, diesel].map(column).join('\n');
+    expect(factsOf(page).map(({ lines }) => lines)).toEqual([[petrol], [diesel]]);
+  });
+
+  it('keep a figure that its page repeats, beside those of other parts', () => {
+    const page = 'Engine oil · SAE 5W-30\nGear oil · SAE 10W-40\nThe engine oil that we fill is 5W30.';
+    expect(factsOf(page).map(({ lines }) => lines)).toEqual([['Engine oil · SAE 5W-30']]);
+  });
+
   it('leave out every variant if the layout of one is in doubt', () => {
-    const text = manualOf('Wheel nut torque · 100 Nm', 'Wheel nut torque · 140 Nm');
+    const text = manualOf('Steel wheel nut torque · 100 Nm', 'Alloy wheel nut torque · 140 Nm');
     expect(findQuickFacts(text, (page) => ({ cells: [], isDoubtful: page === 2 }))).toEqual([]);
   });
 
