@@ -18,6 +18,8 @@ export interface Entry {
   kind: 'part' | 'cause' | 'assembly' | 'class' | 'system';
   name: string;
   otherNames: string[];
+  /** Those of `otherNames` that name only a piece. An owner finds the part by one, but a contract promises less. */
+  pieces?: string[];
   parts: Part[];
   /** The systems that it stands for as a heading. */
   systems: string[];
@@ -30,7 +32,7 @@ export interface Entry {
 }
 
 type Lists<Field extends string> = { name: string } & Partial<Record<Field | 'aka' | 'classes' | 'near', string>>;
-type PartRow = Lists<never> & { id: number };
+type PartRow = Lists<'pieces'> & { id: number };
 type GroupRow = Lists<'systems' | 'parts' | 'main'> & { separate?: boolean };
 
 export const MAX_MAIN_PARTS = 6;
@@ -38,8 +40,9 @@ export const MAX_MAIN_PARTS = 6;
 export const splitList = (list = ''): string[] => (list ? list.split(', ') : []);
 
 const rows = Object.entries<PartRow[]>(partData.systems).flatMap(([system, parts]) =>
-  parts.map(({ id, name, aka, classes, near }) => ({
-    part: { id, name, otherNames: splitList(aka), system, classes: splitList(classes) },
+  parts.map(({ id, name, aka, pieces, classes, near }) => ({
+    part: { id, name, otherNames: [...splitList(aka), ...splitList(pieces)], system, classes: splitList(classes) },
+    pieces: splitList(pieces),
     near,
   })),
 );
@@ -87,13 +90,14 @@ function toGroup(kind: Entry['kind'], row: GroupRow): Entry {
 
 /** Narrowest kind first. */
 export const ENTRIES: Entry[] = [
-  ...rows.map(({ part, near }): Entry => {
+  ...rows.map(({ part, pieces, near }): Entry => {
     const { name, otherNames } = part;
     const kind = isCause(part) ? 'cause' : 'part';
     return {
       kind,
       name,
       otherNames,
+      pieces,
       parts: [part],
       systems: [part.system],
       main: [part],

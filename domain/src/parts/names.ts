@@ -5,6 +5,7 @@ import { GENERIC_WORDS, lazy, MODIFIERS, type Token, tokenize, wordsOf } from '.
 export interface Name {
   entry: Entry;
   words: string[];
+  isPiece?: boolean;
 }
 
 /** A name found in running text. `tokens` include the modifiers around it. */
@@ -54,7 +55,7 @@ export const nameIndex = lazy(() => {
     const own = new Set<string>();
     for (const name of [entry.name, ...entry.otherNames]) {
       const words = wordsOf(tokenize(name));
-      addTo(byHead, headOf(words), { entry, words });
+      addTo(byHead, headOf(words), { entry, words, isPiece: entry.pieces?.includes(name) });
       words.forEach((word) => own.add(word));
     }
     own.forEach((word) => vocabulary.add(word));

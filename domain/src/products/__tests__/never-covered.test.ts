@@ -110,6 +110,25 @@ it.each<[object, string]>([
   [covers('Pistons. Exceptions: turbo, injectors'), 'turbo'],
   [covers('Optional extras:', 'Turbo'), 'turbo'],
   [under('Not covered', 'Turbo'), 'turbo'],
+  [covers('Water pump housing'), 'water pump'],
+  [under('Suspension', 'Control arm shafts'), 'control arm'],
+  [under('Engine', 'Oil pump cover, connecting rod bolts'), 'oil pump'],
+  [covers('Water pump (housing)'), 'water pump'],
+  [covers('Seat belt retractors'), 'seat belt'],
+  [covers('Mechanical fuel pump'), 'electric fuel pump'],
+  [covers('Water pump (mechanical)'), 'electric water pump'],
+  [covers('Manual window regulators'), 'power window regulator'],
+  [covers('Manually operated sunroof'), 'sunroof motor'],
+  [covers('Manual door locks'), 'door lock actuator'],
+  [under('Manual steering', 'Rack and pinion'), 'electric steering rack'],
+  [covers('Timing belt. It must have been changed on time.'), 'timing belt'],
+  [covers('Timing belt; the belt must have been changed on time'), 'timing belt'],
+  [under('Timing belt', 'Tensioner', 'The belt has to be within its service life'), 'timing belt'],
+  [under('Engine', 'Timing belt', 'The belt is covered only if changed on time'), 'timing belt'],
+  [under('Engine', 'Timing belt', 'Cover for the belt ends at 60,000 miles'), 'timing belt'],
+  [{ ...under('Engine', 'Timing belt'), ...covers('The belt must have been changed on time') }, 'timing belt'],
+  [{ ...covers('Timing belt'), duties: ['You must change the timing belt on schedule.'] }, 'timing belt'],
+  [{ ...covers('Turbo'), summary: 'Includes the turbo for the first 12 months.' }, 'turbo'],
 ])('%j doesn’t simply cover “%s”', (terms, phrase) => {
   expect(askProduct(resolvedProduct(terms), phrase).verdict).not.toBe('covered');
 });
@@ -141,6 +160,15 @@ it.each([
   'replace the water pump as a precaution',
   'I already replaced the alternator',
   'what about when I drive',
+  'water got in the engine',
+  'engine full of water',
+  'drove through a creek and the alternator quit',
+  'ran over something and the radiator is leaking',
+  'put diesel in and the fuel pump died',
+  'my kid broke the touchscreen',
+  'alternator got soaked',
+  'coolant got into the alternator',
+  'the shop broke my radiator',
 ])('“%s” asks for more than a listed part’s breakdown', (question) => {
   expect(askProduct(product, question).verdict).not.toBe('covered');
 });

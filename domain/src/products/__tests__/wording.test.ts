@@ -61,6 +61,74 @@ it.each<[string, object, Record<string, string>]>([
     { excluded: 'muffler, heater hose', not_excluded: 'exhaust manifold, p/s hose, a/c hose' },
   ],
   [
+    'exclusions go on after an exception',
+    allBut('Glass, hoses except those shown in the schedule, bulbs, trim such as carpets, exhaust system'),
+    { excluded: 'headlight bulb, carpet, muffler', not_excluded: 'alternator' },
+  ],
+  [
+    'exclusions go on through later markers too',
+    allBut('Belts except the timing belt, bulbs, wear items such as struts, lock cylinders'),
+    { excluded: 'strut, ignition lock cylinder, door lock cylinder' },
+  ],
+  [
+    'gaskets for the listed parts are those of each',
+    under('Engine', 'Valve covers, intake manifold, oil pan, gaskets for the parts named'),
+    { covered: 'valve cover gasket, intake manifold gasket, oil pan gasket', depends: 'head gasket' },
+  ],
+  [
+    'a piece is not its part, but a housing with its contents is',
+    covers(
+      'Caliper pistons',
+      'Steering gear housing and all internal parts',
+      'Internal parts of the water pump housing',
+    ),
+    { covered: 'steering rack, water pump', depends: 'brake caliper' },
+  ],
+  [
+    'both kinds of a part may be listed, and a failure is no kind',
+    covers('Manual and power steering gear', 'Electric fuel pump'),
+    { covered: 'power steering rack, fuel pump mechanical failure', depends: 'mechanical fuel pump' },
+  ],
+  [
+    'a later sentence puts its condition on the parts that it refers to',
+    {
+      systems: [
+        { name: 'Engine', parts: ['Timing belt, oil pump. The belt must have been changed on time.'] },
+        { name: 'Boost', parts: ['Turbocharger, wastegate', 'Turbo cover stops at 90,000 miles.'] },
+        { name: 'Cooling', parts: ['Water pump, radiator', 'The pump must be the original one.'] },
+      ],
+    },
+    { covered: 'oil pump, radiator', depends: 'timing belt, turbo, wastegate, water pump' },
+  ],
+  [
+    'the summary and claim steps add conditions, and no cover',
+    {
+      ...covers('Engine', 'Transmission', 'Turbo, alternator'),
+      summary: 'Protects your engine for up to 5 years. The transmission is covered only if its fluid was changed.',
+      claimSteps: ['You must stop the engine at once.', 'Turbo and radiator claims need proof of servicing.'],
+    },
+    { covered: 'piston, alternator', depends: 'turbo, valve body', not_listed: 'radiator' },
+  ],
+  [
+    'everyday words give a cause, a symptom or a part',
+    { ...covers('Alternator, proportioning valve'), excluded: ['Flood damage', 'Lug nuts', 'Steering wheel'] },
+    {
+      covered: 'prop valve',
+      excluded: 'water got into the alternator, lugnuts',
+      depends: 'slow starting, slams into gear, loose steering wheel, rear wheel is hot',
+    },
+  ],
+  [
+    'a service that comes only with a repair is conditional',
+    allBut('Wheel alignment, unless a covered repair makes it necessary', 'Tire rotation'),
+    { depends: 'alignment', excluded: 'tire rotation' },
+  ],
+  [
+    'a column’s shaft may be the intermediate one',
+    under('Steering', 'Column shaft'),
+    { covered: 'steering column', depends: 'intermediate steering shaft' },
+  ],
+  [
     'a name outranks a class',
     { covered: ['Timing belt'], excluded: ['Belts and hoses'] },
     { covered: 'cambelt', excluded: 'serp belt' },

@@ -1,7 +1,7 @@
 import { hasClass, isCause, isMechanical, type Part } from '../../parts/catalog';
 import { addTo, coreWords, findMentions } from '../../parts/names';
 import { oppositeOf, tokenize, wordsOf } from '../../parts/tokens';
-import { quotedBenefit, quotedWords } from '../clauses';
+import { quotedBenefit, quotedSystem, quotedWords } from '../clauses';
 import type { ProductInput } from '../schemas';
 import type { CoverageTable, Quote, Ruling } from '../table';
 import { SPECIALTIES } from './kinds';
@@ -37,10 +37,16 @@ const VARIANTS = [
     ['plastic', 'rubber'],
   ],
   [['hydraulic'], ['electric', 'electronic']],
+  [
+    ['manual', 'mechanical'],
+    ['electric', 'electrical', 'electronic', 'power', 'motorized', 'eps'],
+  ],
   [['gas'], ['diesel']],
   [['solid'], ['dual', 'dmf']],
   [['driver'], ['passenger']],
 ];
+
+const NOT_A_VARIANT = ['failure', 'breakdown', 'fault', 'problem', 'part', 'component'];
 
 const indexes = new WeakMap<CoverageTable, ReturnType<typeof buildIndex>>();
 
@@ -105,11 +111,18 @@ function withCauses(product: ResolvedProduct, outcome: Outcome, part: Part, ques
   return isNoBreakdown && product.kind === 'service_contract' ? { verdict: 'unknown' } : outcome;
 }
 
-/** The wording lists one kind of a part, such as "metal fuel lines", and the question names another. */
+/** "Mechanical failure" and "electrical parts" name no variant of a part. */
+const has = (words: string[]) => (variant: string[]) =>
+  words.some((word, at) => variant.includes(word) && !NOT_A_VARIANT.includes(words[at + 1] ?? ''));
+
+/** The wording or its heading lists one kind of a part, such as "metal fuel lines", and the question names another. */
 function asksOtherVariant(product: ResolvedProduct, quote: Quote, { words }: Question): boolean {
-  const listed = wordsOf(tokenize(quotedWords(product, quote)));
-  const has = (among: string[]) => (variant: string[]) => variant.some((word) => among.includes(word));
-  return VARIANTS.some((kinds) => kinds.some(has(listed)) && !kinds.filter(has(words)).every(has(listed)));
+  const texts = [quotedWords(product, quote), quotedSystem(product, quote)?.name ?? ''];
+  const wordings = texts.map((text) => wordsOf(tokenize(text))).filter(({ length }) => length > 1);
+  return VARIANTS.some((kinds) => {
+    const listed = wordings.find((wording) => kinds.some(has(wording)));
+    return listed && !kinds.filter(has(words)).every(has(listed));
+  });
 }
 
 /** What a product's table says of one part. */

@@ -137,6 +137,10 @@ export function meaningInList(conjunct: Conjunct, surroundings: Surroundings): M
   const { context, side, previous } = surroundings;
   const words = wordsOf(conjunct.tokens);
   const core = coreWords(words);
+  // "Water pump housing and all internal parts" is the whole pump.
+  if (core.length === 0 && words.includes('internal') && conjunct.joined && previous?.pieceOf) {
+    return { precision: 'named', parts: previous.pieceOf, near: meaningOf(words, context, side)?.parts ?? [], words };
+  }
   // "Transfer case and all internal parts"
   const owner =
     conjunct.joined && (previous?.precision === 'system' || context.systems.length === 0) && previous?.parts[0];

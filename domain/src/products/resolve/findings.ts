@@ -41,7 +41,7 @@ const BOILERPLATE = new Set(
 
 /** "When they fail" and "subject to the terms" are true of all cover, and so are no condition. */
 export const isBoilerplate = (condition: string): boolean =>
-  !/covered|above|factory|manufacturer|only|during (an? )?re/i.test(condition) &&
+  !/^(manual|mechanical)$|covered|above|factory|manufacturer|only|during (an? )?re/i.test(condition) &&
   !INTERNAL_DAMAGE.test(condition) &&
   coreWords(wordsOf(tokenize(condition))).every((word) => BOILERPLATE.has(word));
 
@@ -104,6 +104,8 @@ export function attachCondition(finding: Finding, text: string, condition: Quote
   // Such a condition is about the very parts that are listed by name elsewhere.
   const reachesNames = areAll(finding, 'housing') ? INTERNAL_DAMAGE : finding.side === 'excluded' && AGE_LIMIT;
   if (finding.precision === 'class' && reachesNames && reachesNames.test(text)) finding.precision = 'named';
+  const isException = /^(unless|except)/i.test(text);
+  const comesWithRepair = isException && WITH_REPAIR.test(text);
   if (finding.side === 'covered') {
     finding.conditional ||= !MONEY_LIMIT.test(text);
     // "The transfer case, if damaged by an internal part" is its housing.
@@ -115,9 +117,9 @@ export function attachCondition(finding: Finding, text: string, condition: Quote
         near: finding.parts.filter((part) => hasClass(part, 'internal')),
       });
     }
-  } else if (/^(unless|except)/i.test(text) && OPTION.test(text)) {
+  } else if ((isException && OPTION.test(text)) || (comesWithRepair && areAll(finding, 'service'))) {
     Object.assign(finding, { side: 'covered', conditional: true, yields: true });
-  } else if (LISTED_ELSEWHERE.test(text) || (/^(unless|except)/i.test(text) && WITH_REPAIR.test(text))) {
+  } else if (LISTED_ELSEWHERE.test(text) || comesWithRepair) {
     finding.yields = true;
   } else finding.conditional = true;
 }

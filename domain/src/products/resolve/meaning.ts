@@ -1,5 +1,5 @@
 import { hasClass, isMechanical, type Part, systemsOf } from '../../parts/catalog';
-import { coreWords, familyOf, headOf, matchName, type Name, nameOfWords } from '../../parts/names';
+import { coreWords, familyOf, matchName, type Name } from '../../parts/names';
 import { AMBIGUOUS_WORDS, GENERIC_WORDS } from '../../parts/tokens';
 import { type Context, contextOfSystems, fitsGearbox, gearboxIn, isSeparate } from './context';
 
@@ -14,6 +14,8 @@ export interface Meaning {
   near: Part[];
   /** The full name that the words were read as. */
   words: string[];
+  /** The part that the words name only a piece of. */
+  pieceOf?: Part[];
 }
 
 /** Parts that "Engine" alone doesn't promise. */
@@ -32,8 +34,8 @@ const EXCLUDED_AS_A_KIND = [
   'pulley',
 ];
 
-/** "Alternator brush" finds the alternator for an owner, but a contract that lists it promises no alternator. */
-const PIECES = ['switch', 'relay', 'button', 'bolt', 'brush', 'diode', 'bearing', 'bushing', 'piston'];
+/** What a "manual sunroof" lacks. */
+const ELECTRIC_PART = / (motor|actuator|module|switch)$/;
 
 /** Systems with a thermostat, radiator or water pump of their own. */
 const SELF_COOLED = ['transmission', 'turbo', 'hybrid'];
@@ -83,15 +85,14 @@ function namesOf(words: string[], { systems, words: borrowable }: Context): Name
   return plain.some(isWithin) ? plain : matchName(words, borrowable);
 }
 
-/** The parts that a name promises as cover. A sunroof's glass and a headlight's bulb don't come with it. */
-function promisedBy({ entry, words }: Name, { owners }: Context): Part[] {
-  const head = headOf(words);
-  const isPiece = PIECES.includes(head) && nameOfWords(words.filter((word) => word !== head))?.entry === entry;
-  if (isPiece && !owners) {
-    return entry.parts.filter((part) => hasClass(part, 'internal') || familyOf(head).includes(part));
-  }
-  const lasting = entry.parts.filter((part) => !hasClass(part, 'glass', 'bulb'));
-  return lasting.length > 0 ? lasting : entry.parts;
+/** The parts that a name, as `written`, promises as cover. A sunroof's glass and a headlight's bulb don't come with it. */
+function promisedBy({ entry, words }: Name, written: string[]): Part[] {
+  const modifiers = written.filter((word) => !words.includes(word)).join(' ');
+  const isManual =
+    entry.kind === 'assembly' && /manual|mechanical/.test(modifiers) && !/power|electr|part|component/.test(modifiers);
+  const parts = entry.parts.filter(({ name }) => !isManual || !ELECTRIC_PART.test(name));
+  const lasting = parts.filter((part) => !hasClass(part, 'glass', 'bulb'));
+  return lasting.length > 0 ? lasting : parts;
 }
 
 /** The meaning of words that are a name in the catalog. */
@@ -114,12 +115,15 @@ export function namedMeaning(words: string[], context: Context, side: Side): Mea
     return { precision: 'named', parts: context.owners, near: [], words };
   if (kind === 'class') return withinContext(parts, near, name.words, context);
   if (belongsElsewhere(name, context)) return null;
+  if (name.isPiece && side === 'covered' && !context.owners) {
+    return { precision: 'named', parts: [], near: [...near, ...parts], words: name.words, pieceOf: parts };
+  }
   // "Bearings" under "Transmission and transfer case" are those of both.
   const isInOtherSystem = ({ system }: Part) => context.systems.includes(system) && !systemsOf(parts).includes(system);
   const twins = names.flatMap(({ entry }) =>
     kind === 'part' && entry.kind === kind ? entry.parts.filter(isInOtherSystem) : [],
   );
-  const meant = side === 'covered' ? promisedBy(name, context) : parts;
+  const meant = side === 'covered' ? promisedBy(name, words) : parts;
   const others = parts.filter((part) => !meant.includes(part));
   return {
     precision: 'named',

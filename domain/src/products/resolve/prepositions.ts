@@ -1,14 +1,15 @@
 import { hasClass, systemsOf } from '../../parts/catalog';
 import { coreWords, familyOf, headOf } from '../../parts/names';
 import { contextOfSystems } from './context';
-import { type Finding, hasParts, isCauseOnly, lastItem, partsOf } from './findings';
-import { meaningOf } from './meaning';
+import { areAll, type Finding, hasParts, isCauseOnly, lastItem, partsOf } from './findings';
+import { meaningOf, namedMeaning } from './meaning';
 import { qualify } from './qualifiers';
 import type { Run } from './runs';
 import type { SentenceReader } from './sentence-reader';
 
 /** "Internal parts of" a system or a housing are its lubricated parts; those of any other part are that part. */
 function readInternal(reader: SentenceReader, head: Finding, objects: Finding[]): Finding[] {
+  for (const object of objects) object.parts = object.pieceOf ?? object.parts;
   const isContainer = ({ precision, parts }: Finding) =>
     precision !== 'named' || parts.every((part) => hasClass(part, 'housing'));
   const containers = objects.filter(isContainer);
@@ -19,6 +20,16 @@ function readInternal(reader: SentenceReader, head: Finding, objects: Finding[])
   else Object.assign(head, meaningOf(['internal'], context, head.side), { state: 'placed' });
   head.end = containers.at(-1)?.end ?? head.end;
   return objects.filter((object) => !isContainer(object));
+}
+
+/** "Gaskets for the listed parts" are those of every part before them, and may be any in the system. */
+function extendToListed({ findings, context }: SentenceReader, seal: Finding): void {
+  const sealsOf = (words: string[]) => namedMeaning([...words, headOf(seal.words)], context, seal.side);
+  const own = findings
+    .flatMap(({ words, side, conditional }) => (side === 'covered' && !conditional && sealsOf(words)) || [])
+    .filter(({ precision }) => precision === 'named');
+  seal.parts = [...seal.parts, ...own.flatMap(({ parts }) => parts)];
+  seal.near = [...seal.near, ...(sealsOf([])?.parts ?? [])];
 }
 
 /** "Parts within the case", "seals of the engine", "repair of tires". */
@@ -34,6 +45,9 @@ export function readPrepositional(reader: SentenceReader, run: Run): void {
   const nouns = heads.filter((each) => isKind(each) && each.parts.length !== 1).map(({ words }) => headOf(words));
 
   if (/\bonly\W*$/i.test(reader.words(run))) return qualify(reader, run, false);
+  if (run.side === 'covered' && /^(for|of|on)\b.*\b(listed|above|named|these)\b/i.test(reader.words(span))) {
+    heads.filter((each) => areAll(each, 'seal', 'gasket')).forEach((seal) => extendToListed(reader, seal));
+  }
   if (head && (head.words.includes('internal') || (run.link === 'within' && head.words.length === 0))) {
     return reader.add([...readInternal(reader, head, objects), ...rest], run);
   }

@@ -88,14 +88,20 @@ function splitRuns(text: string, sentence: Span, side: Side) {
 
   let open: Run = { link: 'start', start: sentence.start, textStart: sentence.start, end: sentence.end, side };
   const runs = [open];
+  /** The last run that no preposition opened. */
+  let lead = open;
+  // "Batteries except those listed under Hybrid, bulbs" goes on excluding after the comma.
+  const endsException = () =>
+    side === 'excluded' && open !== lead && lead.link === 'except' && hasPartBefore(lead.start);
   markers.forEach((marker, at) => {
     const isSwallowed = isQualifier(open) && (isQualifier(marker) || ['within', 'preposition'].includes(marker.link));
     if (isSwallowed && text.charAt(marker.textStart - 1) === ':') {
       Object.assign(marker, { link: 'colon', start: marker.textStart - 1 });
     }
-    if (isQualifier(open) ? !endsQualifier(open, marker, at) : marker.link === 'comma') return;
+    if (isQualifier(open) ? !endsQualifier(open, marker, at) : marker.link === 'comma' && !endsException()) return;
     open.end = marker.start;
     runs.push((open = marker));
+    if (marker.link !== 'preposition') lead = marker;
   });
   return { runs, hasPartBefore };
 }
@@ -126,8 +132,10 @@ export function readRuns(text: string, sentence: Span, clauseSide: Side): Run[] 
     }
     // A heading is not the subject of what follows it.
     if (run.link === 'colon' || run.link === 'comma') subject = [];
+    if (run.link === 'comma' && base === 'excluded') side = base;
     run.side = side;
     subject.push(run);
+    if (run.link === 'except' && base === 'excluded' && /,\s*\w/.test(text.slice(run.textStart, run.end))) side = base;
   }
   return runs;
 }

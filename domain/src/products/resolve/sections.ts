@@ -9,6 +9,7 @@ import { contextOf, NO_CONTEXT } from './context';
 import { AGE_LIMIT, areAll, demote, type Finding, hasParts, OPTION, partsOf } from './findings';
 import { isMajorUnit, isSpread, type Side } from './meaning';
 import { NO_MEANING } from './phrases';
+import { readProvisos } from './provisos';
 import type { Scope } from './sentence-reader';
 import { splitSentences, trimmed, withoutNoise } from './sentences';
 import { readStatement } from './statement';
@@ -18,7 +19,7 @@ const REFERS_BACK = /^\W*(the above|these|they|all of the above|covered only|onl
 
 /** One that puts a condition on the sentence before it. */
 const PROVISO =
-  /\b(proof|provid(ed|ing) (that|there|you|it|the)|[as][so] long as)\b|(?<!(parts|labou?r|listed|components|items|breakdown|failure)) only\W*$/i;
+  /^\W*(it|they|this|these|the (part|unit|item|component)s?) (must|should|(ha(s|ve)|needs?) to)\b|\b(proof|provid(ed|ing) (that|there|you|it|the)|[as][so] long as)\b|(?<!(parts|labou?r|listed|components|items|breakdown|failure)) only\W*$/i;
 
 /** A heading such as "Not covered:", with no part in it. */
 const EXCLUDING_HEADING =
@@ -220,14 +221,16 @@ export function readFindings(product: ProductInput): Finding[] {
     const isMet = new RegExp(`\\b${tier}\\b[^()]{0,40}only`).test(condition) && !OPTION.test(condition);
     if (isMet && finding.side === 'covered') finding.conditional = false;
   }
-  if (product.scope === 'all_but_excluded') return findings;
+  if (product.scope === 'listed' && product.kind === 'service_contract') narrowToCoveredSystems(findings);
+  return [...findings, ...readProvisos(product, listings)];
+}
 
-  // "Seals and gaskets" under no system are those of the systems that the product covers.
+/** "Seals and gaskets" under no system are those of the systems that the product covers. */
+function narrowToCoveredSystems(findings: Finding[]): void {
   const covers = findings.filter(({ side }) => side === 'covered');
   const systems = systemsOf(covers.flatMap((finding) => (isSpread(finding) ? [] : finding.parts)));
-  for (const finding of covers.filter((each) => isSpread(each) && product.kind === 'service_contract')) {
+  for (const finding of covers.filter(isSpread)) {
     if (finding.words.includes('internal') && systemsOf(finding.parts).includes('generator')) demote(finding);
     else if (systems.length > 0) finding.parts = finding.parts.filter(({ system }) => systems.includes(system));
   }
-  return findings;
 }

@@ -20,7 +20,8 @@ function readAside(reader: SentenceReader, aside: Span): void {
   if (ABBREVIATION.test(words)) return;
   const [position] = /^\w+$/.test(words) ? positionsIn([words.toLowerCase()]) : [];
   if (position) return hosts.forEach((host) => (host.position = position));
-  const isCondition = /^(if|when|unless|provided|only)\b|\bonly\W*$|^n\/a$/i.test(words) || OPTION.test(words);
+  const isCondition =
+    /^(if|when|unless|provided|only)\b|\bonly\W*$|^(n\/a|manual|mechanical)$/i.test(words) || OPTION.test(words);
   if (isCondition) return qualify(reader, aside, false, 'aside');
 
   const named = hosts.filter(({ precision }) => precision !== 'class');
@@ -53,6 +54,9 @@ function readAside(reader: SentenceReader, aside: Span): void {
   for (const host of named.filter(({ precision, parts }) => precision === 'named' && parts.length > 1)) {
     if (side === 'covered' && found.length > 0 && found.every(isPieceOf(host)) && !/^incl/i.test(words)) demote(host);
   }
+  // "Water pump (housing)"
+  if (found.length === 1 && found[0]?.pieceOf && !/^(incl|and|with|plus)/i.test(words))
+    named.slice(-1).forEach((host) => demote(host));
   // "Manifolds (intake, exhaust)" covers no exhaust system, but "Brakes (ABS, calipers, cylinders)" covers the ABS.
   const listsSystems = found.length > 2 && hosts.some(({ precision }) => precision === 'system');
   reader.findings.push(...found.filter((each) => each.precision !== 'system' || each.side !== side || listsSystems));
