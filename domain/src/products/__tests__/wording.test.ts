@@ -105,9 +105,12 @@ it.each<[string, object, Record<string, string>]>([
     {
       ...covers('Engine', 'Transmission', 'Turbo, alternator'),
       summary: 'Protects your engine for up to 5 years. The transmission is covered only if its fluid was changed.',
-      claimSteps: ['You must stop the engine at once.', 'Turbo and radiator claims need proof of servicing.'],
+      claimSteps: [
+        'In any case you must stop the engine at once.',
+        'Turbo and radiator claims need proof of servicing.',
+      ],
     },
-    { covered: 'piston, alternator', depends: 'turbo, valve body', not_listed: 'radiator' },
+    { covered: 'piston, engine block, alternator', depends: 'turbo, valve body', not_listed: 'radiator' },
   ],
   [
     'everyday words give a cause, a symptom or a part',

@@ -12,6 +12,8 @@ const LISTING = /^(covered|systems)\./;
 const PROSE = /^(summary|claimSteps|duties)/;
 
 const LONGEST_SUBJECT = 5;
+/** Names of parts in their everyday sense. */
+const NOT_A_PART = /\b(?<!transfer )cases?\b|\b(our|claims?|phone|help|roadside) lines?\b|\bcomputer\b/gi;
 
 const DEMAND = new RegExp(
   [
@@ -38,7 +40,8 @@ function demandedOf(sentence: string): Part[] {
   return tokenize(subject).length <= LONGEST_SUBJECT ? partsMeant(subject) : [];
 }
 
-function restrictedIn(sentence: string): Part[] {
+function restrictedIn(written: string): Part[] {
+  const sentence = written.replace(NOT_A_PART, '');
   const marker = DEMAND.exec(sentence) ?? RESTRICTION.exec(sentence);
   if (!marker && !AGE_LIMIT.test(sentence)) return [];
   const subject = partsMeant(sentence.slice(0, marker?.index ?? 0));
