@@ -35,8 +35,6 @@ const MAX_SENTENCES = 4;
 const MAX_LINES = 30;
 /** Tables this close together are taken for one list of variants. */
 const PAGES_BETWEEN_VARIANTS = 3;
-/** A variant that fewer pages name is mentioned only in passing. */
-const PAGES_FOR_VARIANT = 6;
 const VARIANT = /\d|\b(?:diesel|petrol|gasoline|hybrid|models?|vehicles with\w*|type [A-Z])\b| [-–—] /i;
 const SUBJECT = /specif|data|capacit|fluid|lubric|\boil|fuel|weight|\btow|t[iy]re|wheel|torque|batter|\bkey|remote/i;
 const SENTENCE = /[a-z]{4}[.!]$|\b(?:if|is|are|than|when|will|must|should|may|can|until|do not)\b/i;
