@@ -39,6 +39,20 @@ describe('an owner’s question', () => {
     expect(search(question, 1).hits[0].page).toBe(page);
   });
 
+  it.each([
+    ['whose heading adds only a figure’s number', '# Awning poles\nStow them dry.', '# Awning (fig. 3-4)\nPull it.'],
+    [
+      'with two sections on it',
+      '# Awning\nPull it.\n# Step\nFold it.',
+      '# Awning\nPull it by the long strap.\n# Wind\nFold the awning.',
+    ],
+  ])('prefers the page %s', async (_, ...pages) => {
+    const index = await indexManuals(
+      new Map([['m', manualOf(pages[0], `# Notes\n${'Text. '.repeat(500)}`, pages[1])]]),
+    );
+    expect(index.search('awning', 1).hits[0].page).toBe(3);
+  });
+
   it('names the section and the one that it comes under', () => {
     expect(search('gas door', 1).hits[0]).toMatchObject({ section: 'Fuel filler door', parentSection: 'Refueling' });
   });

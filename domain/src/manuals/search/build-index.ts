@@ -13,9 +13,9 @@ export const STEP_TERM = '#step';
 
 /** Left between paragraphs, so that no phrase runs from one into the next. */
 const PARAGRAPH_GAP = 2;
-/** The part of a heading that says which models it is for, and not what it is about. */
+/** The part of a heading that says which models it is for or which figure shows it, and not what it is about. */
 const APPLICABILITY =
-  /[\s(—–-]+(?:(?:if|where) (?:so )?(?:equipped|fitted|applicable)|[(—–-]\s*(?:vehicles|models|excluding|except)\b).*$/i;
+  /[\s(—–-]+(?:(?:if|where) (?:so )?(?:equipped|fitted|applicable|available|provided)|\((?:fig|optional|(?:up)?on request)|[(—–-]\s*(?:vehicles|models|excluding|except)\b).*$/i;
 
 /** Straight under another heading, it only opens that heading's section. */
 const INTRODUCTION = /^(?:brief )?(?:introduction|overview|description|general(?: \w+)?|summary of functions?)$/i;

@@ -7,15 +7,16 @@ import { sum, wordShares } from './word-shares';
 const SIGNAL_WEIGHTS: Signals = {
   text: 1,
   coverage: 0.1,
-  page: 0.7,
+  page: 1.1,
+  variety: 0.4,
   section: 0.3,
   ahead: 0.55,
   heading: 0.35,
   headingPath: 0.3,
-  path: 0.2,
+  path: 0.5,
   isStart: 0.25,
   proximity: 0.5,
-  pointer: 0.7,
+  pointer: 0.55,
   figure: 0.7,
   steps: 0.2,
   wantedKind: 0.4,
@@ -25,6 +26,8 @@ const SIGNAL_WEIGHTS: Signals = {
 
 /** A further page of a section that is already listed keeps this share of its score. */
 const REPEAT_SHARE = 0.9;
+/** A page gains this share of the score of its second-best passage. */
+const RUNNER_UP_SHARE = 0.1;
 const CLOSE_HEADING = 0.7;
 
 /** How many passages, the best by their text alone, get the costlier signals. */
@@ -84,19 +87,15 @@ export function rankPassages(query: Query, indexes: OpenIndex[]): { ranked: Rank
     const isRepeat = section >= 0 && sections.has(sectionKey);
     pages.add(pageKey);
     sections.add(sectionKey);
+    const onPage = scored.filter(({ manual, page }) => manual === passage.manual && page === passage.page);
     // "Warning lights" opens at the heading of the list, and not at one light in it.
-    const opening = scored
-      .filter(
-        ({ manual, page, signals }) =>
-          manual === passage.manual &&
-          page === passage.page &&
-          signals.heading >= Math.max(CLOSE_HEADING, passage.signals.heading),
-      )
+    const opening = onPage
+      .filter(({ signals }) => signals.heading >= Math.max(CLOSE_HEADING, passage.signals.heading))
       .reduce((first, other) => Math.min(first, other.passage), passage.passage);
     return {
       ...passage,
       passage: query.figure ? passage.passage : opening,
-      score: passage.score * (isRepeat ? REPEAT_SHARE : 1),
+      score: (passage.score + RUNNER_UP_SHARE * (onPage[1]?.score ?? 0)) * (isRepeat ? REPEAT_SHARE : 1),
     };
   });
   return { ranked: ranked.sort(bestFirst), shares };

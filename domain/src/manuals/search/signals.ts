@@ -10,8 +10,8 @@ const [K, B] = [1.2, 0.5];
 /** How many mentions a word is worth in the passage's heading, and in one above it. */
 const [HEADING_COUNT, ANCESTOR_COUNT] = [3, 1.2];
 const ANCESTOR_DECAY = 0.85;
-/** Saturates slowly, so that a stretch of text that keeps to the subject beats one that mentions it. */
-const TOPIC_NORM = 4;
+/** These saturate slowly, so that a stretch of text that keeps to the subject beats one that mentions it. */
+const [TOPIC_NORM, PAGE_NORM] = [4, 3];
 // In words.
 const TOPIC_LENGTH = 500;
 const NEAR = 8;
@@ -30,7 +30,6 @@ export function createSignals(index: OpenIndex, found: Matches, query: Query, sh
   const matchesIn = (passage: number) => found.passages.get(passage) ?? [];
   const inHeading = (passage: number) => matchesIn(passage).filter(({ from }) => from < bodyOf(passage));
   const averagePassage = startOf(pageOf.length) / pageOf.length;
-  const averagePage = startOf(pageOf.length) / (pageOf.at(-1) ?? 1);
   const none = shares.map(() => 0);
   const weigh = (values: number[]) => values.reduce((total, value, word) => total + value * (shares[word] ?? 0), 0);
 
@@ -137,11 +136,16 @@ export function createSignals(index: OpenIndex, found: Matches, query: Query, sh
     const coverage = weigh(bestOf(matches, path));
     const hasSteps = positionWithin(index.positionsOf(STEP_TERM), startOf(passage), startOf(end) - 1) !== undefined;
     const aheadEnd = lowerBound(start, startOf(passage) + TOPIC_LENGTH);
+    const onPage = matchesFrom(pageStart, pageEnd);
+    const wordings = [...new Set(onPage.map(({ wording }) => wording))];
     return {
       text: text(passage),
       /** The share of the question that it has, with its headings. */
       coverage,
-      page: bm25(matchesFrom(pageStart, pageEnd), lengthNorm(startOf(pageEnd) - startOf(pageStart), averagePage)),
+      /** Its page, with the headings above: a chapter's later pages seldom repeat the chapter's subject. */
+      page: bm25(onPage, PAGE_NORM, 0, pathOf(parentOf(passage))),
+      /** How many different wordings of the question its page has. */
+      variety: Math.log1p(new Set(wordings.map(({ terms }) => terms.join())).size) / 2,
       section: bm25(matchesFrom(passage, end), TOPIC_NORM),
       /** The text that follows, whatever its headings. */
       ahead: bm25(matchesFrom(passage, aheadEnd), TOPIC_NORM),

@@ -140,6 +140,11 @@ describe('a manual’s structure', () => {
     expect(text.outline[0]).toEqual({ title: 'Engine oil', page: 1, depth: 0 });
   });
 
+  it('finds a heading whose remark in brackets is in another font', () => {
+    const title = [run('Roof bars', 0, 50, { font: 'bold' }), run('(figures 12-14)', 50, 50)];
+    expect(titlesOf(read([...title, ...paragraph(PROSE, 0, 70)]))).toEqual([['Roof bars (figures 12-14)', 0]]);
+  });
+
   it('takes no line for a heading because it is in a second copy of the text’s font', () => {
     const wrapped = (first, second, top) => [
       run(first, 0, top, { font: 'copy', width: 180 }),

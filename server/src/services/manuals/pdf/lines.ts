@@ -40,6 +40,7 @@ const LONE_MARKER = /^(?:[•–-]|\(?\d{1,2}[.)])\s*$/;
 const LONE_NUMBER = /^\d{1,2}$/;
 /** One letter over and over, or several that don't letter a list. */
 const DINGBATS = /^(?:(\p{L})(?: \1)*|[f-z](?: [f-z])*)$/u;
+const ENDS_IN_ASIDE = /^\p{Lu}[^(]{3,}\(\p{Ll}[^)]*\)?$/u;
 const NOTE_MARK = /^\(?(?:[1-9]\d?|[a-e](?=\)))\)?\s*$/;
 
 const shareBaseline = (one: Span, other: Span) =>
@@ -123,6 +124,13 @@ function withSpaceBefore({ text, left, size, baseline }: Span, before: Span | un
   return left - before.right > WORD_GAP * size ? ` ${text}` : text;
 }
 
+/** A heading may end with a remark in brackets, such as "(fig. 4)", in another font. */
+function withoutAside(spans: Span[], text: string): Span[] {
+  if (!ENDS_IN_ASIDE.test(text)) return spans;
+  const opening = spans.findIndex((span) => span.text.includes('('));
+  return spans.slice(0, /^\s*\(/.test(spans[opening]?.text ?? '') ? opening : opening + 1);
+}
+
 function toLine(spans: Span[], isRotated: boolean): Line[] {
   const text = spans
     .map((span, at) => withSpaceBefore(span, spans[at - 1]))
@@ -130,7 +138,7 @@ function toLine(spans: Span[], isRotated: boolean): Line[] {
     .replace(BULLET, '• ')
     .replace(/[\s\p{Co}]+/gu, ' ')
     .trim();
-  const lettered = spans.filter((span) => /\p{L}/u.test(span.text));
+  const lettered = withoutAside(spans, text).filter((span) => /\p{L}/u.test(span.text));
   const styled = lettered.length > 0 ? lettered : spans;
   const [font, size] = [dominant(styled, (span) => span.font), dominant(styled, (span) => span.size)];
   const [first, last, main] = [spans[0], spans.at(-1), styled.find((span) => span.size === size)];
