@@ -67,7 +67,7 @@ const LEADING_ACTIONS: Partial<Record<ProductKind, typeof BookingButton>> = {
 
 export function ContractActions({ contract, asset }: Props) {
   const canClaim = canStartClaim(contract, asset.reading?.odometerKm ?? null, useToday());
-  const Leading = canClaim && LEADING_ACTIONS[contract.product?.kind ?? 'other'];
+  const Leading = canClaim ? LEADING_ACTIONS[contract.product?.kind ?? 'other'] : undefined;
   const startClaim = (
     <Button
       icon="claim"

@@ -59,7 +59,7 @@ describe('replies', () => {
 
   test('a request needs no note, and repeating it adds nothing', async () => {
     const { desk, seen } = await openClaim();
-    for (const _ of ['sent', 'repeated']) await desk('update', '--waiting-on', 'owner');
+    for (let sent = 0; sent < 2; sent++) await desk('update', '--waiting-on', 'owner');
     expect(await seen()).toMatchObject({ waitingOn: 'owner', events: [{}, { asksOwner: true }] });
   });
 

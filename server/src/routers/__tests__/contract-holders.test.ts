@@ -99,7 +99,7 @@ describe('a transfer', () => {
   it('to the same last name keeps the copy from the buyer, and the contract from the seller', async () => {
     const { admin, owner, asset, id, link, newcomer, notice, heldSince } = await sold();
     await admin.put(`${PATH}/copy`, pdfForm());
-    for (const _ of ['sent', 'repeated']) await admin.post(`${PATH}/transfer`, { lastName: 'Muñoz' });
+    for (let sent = 0; sent < 2; sent++) await admin.post(`${PATH}/transfer`, { lastName: 'Muñoz' });
     expect(await heldSince()).toBe(notice('transferred').at);
 
     await owner.delete(`/contracts/${id}/notice`);
