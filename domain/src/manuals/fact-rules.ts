@@ -18,6 +18,15 @@ export interface FactRule {
 const OTHER_PARTS =
   'cool|transm|transaxle|gear|axle|differential|transfer|brake|clutch|fork|steering|washer|refrigerant|compressor|chain|final drive|exhaust fluid|adblue';
 
+const CONDITIONS =
+  /\b(?:winter|snow|(?:cold|hot) (?:weather|climates?)|off.?road\w*|sand|racing|(?:race ?)?track (?:use|days?|driving|mode)|high.(?:speed|altitude)s?|heavy loads?|severe|(?:break|running).in)\b/i;
+const TOWING = /\b(?:towing|trailers?|caravans?)\b/i;
+const EVERYDAY = /\b(?:summer|all.season|normal)\b/i;
+
+/** Whether a heading or clause limits its figures to a special situation. Towing is none for the towing limit. */
+export const isSpecialSituation = (text: string, kind: FactKind): boolean =>
+  (CONDITIONS.test(text) || (kind !== 'towing_limit' && TOWING.test(text))) && !EVERYDAY.test(text);
+
 export const FACT_RULES: Record<FactKind, FactRule> = {
   tire_pressure: {
     figure: FIGURES.pressure,

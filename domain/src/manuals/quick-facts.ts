@@ -1,6 +1,6 @@
 import { columnTitles, type PlacedRow } from './column-titles';
 import { areToldApart, type Excerpt, hasEveryFigure, hasEveryVariant, withoutRepeats } from './fact-checks';
-import { FACT_RULES, type FactRule } from './fact-rules';
+import { FACT_RULES, type FactRule, isSpecialSituation } from './fact-rules';
 import { CELL_BREAK } from './paragraphs';
 import { headingsOn, paragraphsOf, titleOf } from './sections';
 import { FACT_KINDS, type ManualText, type QuickFact } from './text';
@@ -40,6 +40,8 @@ const SUBJECT = /specif|data|capacit|fluid|lubric|\boil|fuel|weight|\btow|t[iy]r
 const SENTENCE = /[a-z]{4}[.!]$|\b(?:if|is|are|than|when|will|must|should|may|can|until|do not)\b/i;
 /** A figure that is a difference or a rate, and not the amount itself. */
 const RELATIVE = /\b(?:between|difference|increased?|top(?:ping)?.up|per \d)/i;
+const GLOSSARY = /\b(?:glossary|terms|terminology|definitions)\b/i;
+const OPENING_CONDITION = /^(?:when|while|if|for|before|during|in|on|with)\b[^,.:·]*[,:]/i;
 const FOOTNOTE_MARK = /^(?:\*+\d?|[a-e1-9]\)|\(\d\)|[A-Z]{2,4}(?= = ))/;
 
 const cellsOf = (text: string) => text.split(CELL_BREAK);
@@ -260,13 +262,19 @@ function linesAround(excerpts: Excerpt[], sections: Section[]): string[] {
     .map(({ text }) => text);
 }
 
+/** What says when a section applies: its headings, and a condition that its text opens with. */
+const scopeOf = ({ path, lines }: Section) => [...path, OPENING_CONDITION.exec(lines[0]?.text ?? '')?.[0] ?? ''];
+
 /** Quotes the manual's lines on each everyday figure. It never picks or computes a value, and in doubt gives none. */
 export function findQuickFacts(text: ManualText, layoutOf: LayoutOf): QuickFact[] {
-  const all = toSections(text, layoutOf);
+  const all = toSections(text, layoutOf).filter(({ path }) => !GLOSSARY.test(path.at(-1) ?? ''));
   return FACT_KINDS.flatMap((kind) => {
     const rule = FACT_RULES[kind];
     const isElsewhere = (title: string) => rule.other.test(title) && !/,|\band\b(?!.*\bweight)|&/i.test(title);
-    const sections = all.filter(({ path }) => !path.slice(-2).some(isElsewhere));
+    const sections = all.filter(
+      (section) =>
+        !section.path.slice(-2).some(isElsewhere) && !scopeOf(section).some((scope) => isSpecialSituation(scope, kind)),
+    );
     const excerpts = withoutRepeats(excerptsFor(rule, sections));
     const isWhole =
       areToldApart(excerpts, rule) &&

@@ -35,6 +35,7 @@ describe('quick facts', () => {
     ['a repair kit’s threshold', '# Tire pressure\nIf the tire pressure is less than 1.3 bar:'],
     ['a hitch’s rating', '# Hitch type\nClass · Max. trailer weight\nIV · 12,750 lb'],
     ['a spare wheel carrier', 'Tighten the wheel nuts on the spare wheel carrier to 55 Nm.'],
+    ['a glossary', '# Terms we use\nTire pressure · How hard a tire feels\nBar · About 14.5 psi'],
     ['a top-up', '# Dipstick\nEngine oil · 1 quart between the marks'],
     ['columns without their titles', '# Weights\nBraked trailer (kg) · 1200 · 1400'],
     ['an untitled column that may not tow', '# Weights\nBraked trailer (kg) · 1200 · –'],
@@ -50,6 +51,29 @@ describe('quick facts', () => {
     ['one engine’s grade if a heading has another’s', 'Turbo engine oil: SAE 5W-40\n# Diesel engine oil 5W-30'],
   ])('leave out %s', (_, page) => {
     expect(factsOf(page)).toEqual([]);
+  });
+
+  it.each([
+    '# Tire pressure with a caravan\nFront · 39 psi',
+    '# Pulling a trailer\n## Getting ready\n### Tire pressure\nFront · 39 psi',
+    '# Tire pressure\nBefore you cross deep sand, let some air out.\nFront · 18 psi',
+    '# Cold weather\nUse SAE 0W-30 engine oil.',
+    '# Track days\nTighten the wheel bolts to 160 Nm.',
+    '# Off-road trips\nMaximum trailer weight · 500 kg',
+  ])('leave out a section for a special situation: %j', (page) => {
+    expect(factsOf(page)).toEqual([]);
+  });
+
+  it('keep the everyday figure, and the towing limit, beside a fuller table for towing', () => {
+    const towing = '# Towing\nMaximum trailer weight · 900 kg\n## Tire pressure\nFront · 36 psi\nRear · 41 psi';
+    expect(factsOf('# Tire pressure\nAll four · 33 psi', towing).map(({ lines }) => lines)).toEqual([
+      ['All four · 33 psi'],
+      ['Maximum trailer weight · 900 kg'],
+    ]);
+  });
+
+  it('keep a section that is for everyday use too', () => {
+    expect(factsOf('# Tire pressure, winter or summer\nAll four · 33 psi')).toHaveLength(1);
   });
 
   it('quote once what several columns repeat', () => {
