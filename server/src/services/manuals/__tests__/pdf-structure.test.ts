@@ -140,6 +140,28 @@ describe('a manual’s structure', () => {
     expect(text.outline[0]).toEqual({ title: 'Engine oil', page: 1, depth: 0 });
   });
 
+  it('takes no bold warning sentence for a heading', () => {
+    const runs = ['Roof bars', 'Never ride on the roof', 'Always strap the load down'].flatMap((title, at) => [
+      run(title, 0, 100 + 60 * at, { font: 'bold' }),
+      ...paragraph(PROSE, 0, 112 + 60 * at),
+    ]);
+    expect(titlesOf(read(runs))).toEqual([['Roof bars', 0]]);
+  });
+
+  it('starts a page with the running head that opens its chapter, though it stands over the second column', () => {
+    const pages = ['Jacks', 'Fuses', 'Bulbs', 'Cables'].map((subject) => [
+      run('Repairs', 320, 30, { size: 16, font: 'bold' }),
+      ...[0, 200].flatMap((left) =>
+        paragraph(
+          [`${subject} need to be handled with care, so`, `read about ${subject} before you start.`],
+          left,
+          100,
+        ),
+      ),
+    ]);
+    expect(read(...pages).pages[0].match(/^\w+/gm)).toEqual(['Repairs', 'Jacks', 'Jacks']);
+  });
+
   it('finds a heading whose remark in brackets is in another font', () => {
     const title = [run('Roof bars', 0, 50, { font: 'bold' }), run('(figures 12-14)', 50, 50)];
     expect(titlesOf(read([...title, ...paragraph(PROSE, 0, 70)]))).toEqual([['Roof bars (figures 12-14)', 0]]);

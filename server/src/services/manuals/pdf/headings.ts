@@ -12,6 +12,8 @@ const COVER_SHARE = 0.06;
 /** The labels of warning boxes and of continued text, which are set like headings and name no subject. */
 const LABEL =
   /^\W*(?:\w ?)?(?:warnings?|caution|danger|notice|notes?|important|attention|information|tips?|hint|continued|for the sake of the environment)\W*$/i;
+/** Some makers open each warning with a bold sentence that has no full stop. */
+const ADMONITION = /^(?:do not|don['’]t|never|always|(?:be|make) sure|only use|use only) /i;
 const REFERENCE = /^(?:fig(?:ure)?|table)\.? ?\d|\bpage \d/i;
 const QUANTITY = /^\d[\d.,\s-]* (?:kPa|psi|bar|mm|kg|lbs?|N.?m|rpm)\b/;
 const TITLE_CASE = /^\p{Lu}\S*(?: (?:[\p{Lu}\d(—–-]\S*|an?|and|f?or|in|of|on|the|to|with))+$/u;
@@ -65,7 +67,7 @@ export function findHeadings(pages: Paragraph[][], outline: OutlineEntry[]): Man
 
   function isHeading(paragraph: Paragraph, at: number, page: Paragraph[], pageFont: string | undefined): boolean {
     const { text, size, font, top, bottom, left } = paragraph;
-    if (!readsAsTitle(paragraph)) return false;
+    if (!readsAsTitle(paragraph) || ADMONITION.test(withoutBullet(text))) return false;
     const isLarger = size >= LARGER * bodySize;
     const titlesWarning = (other: Paragraph | undefined) =>
       other && LABEL.test(other.text) && other.top < bottom && other.bottom > top - (isLarger ? 0 : 2 * size);

@@ -22,11 +22,18 @@ function edgeLines(lines: Line[]): Line[] {
   return upright.filter(({ baseline }) => edges.includes(Math.round(baseline)));
 }
 
+export interface SplitPage {
+  content: Line[];
+  margins: Line[];
+  /** Whether its content has, above all else, a running head that was kept as a chapter's title. */
+  hasTitle: boolean;
+}
+
 /**
  * Parts each page's content from its running heads, feet and thumb tabs. Those stand at one height on many pages,
  * and mostly say what the pages around them say there.
  */
-export function splitRunningHeads(pages: Line[][]): { content: Line[]; margins: Line[] }[] {
+export function splitRunningHeads(pages: Line[][]): SplitPage[] {
   const candidates = pages.map((lines, page) =>
     [...edgeLines(lines), ...lines.filter(({ isRotated }) => isRotated)].map((line) => ({
       line,
@@ -66,10 +73,16 @@ export function splitRunningHeads(pages: Line[][]): { content: Line[]; margins: 
   const margins = new Set([...heads, ...findThumbTabs(pages)]);
   // Pages that are mostly alike are forms, and what they repeat is their content.
   if (characterCount([...margins]) > characterCount(all) / 2) margins.clear();
-  return pages.map((lines) => ({
-    content: lines.filter((line) => !margins.has(line)),
-    margins: lines.filter((line) => margins.has(line)),
-  }));
+  const titles = new Set(found.filter(opensChapter).map(({ line }) => line));
+  return pages.map((lines) => {
+    const content = lines.filter((line) => !margins.has(line));
+    const isTopmost = (line: Line) => content.every((other) => other === line || other.baseline > line.baseline);
+    return {
+      content,
+      margins: lines.filter((line) => margins.has(line)),
+      hasTitle: content.some((line) => titles.has(line) && isTopmost(line)),
+    };
+  });
 }
 
 /** "355", or "7-12" where each chapter counts its own pages, at either end of a line. */

@@ -9,7 +9,7 @@ import { closeLetterGaps } from './letter-gaps';
 import type { Line } from './lines';
 import { joinAcrossColumns, type Paragraph, toParagraphs } from './paragraphs';
 import { inReadingOrder } from './reading-order';
-import { printedPageNumbers, splitRunningHeads } from './running-heads';
+import { printedPageNumbers, type SplitPage, splitRunningHeads } from './running-heads';
 import { dominant } from './statistics';
 import { isInBrokenTable, toBlocks } from './tables';
 
@@ -20,11 +20,13 @@ const OUTLINE_DEPTH = 2;
 const PAGES_PER_ENTRY = 40;
 const CHAPTER_TITLE_SCALE = 1.3;
 
-function layOut(lines: Line[]): Paragraph[] {
+function layOut({ content: lines, hasTitle }: SplitPage): Paragraph[] {
   const upright = toBlocks(toParagraphs(lines.filter(({ isRotated }) => !isRotated)));
   const blocks = upright.filter(({ paragraphs }) => !paragraphs.every(({ text }) => CALLOUT.test(text)));
+  // A chapter's title comes first, even where it stands over the last column.
+  const title = hasTitle ? blocks.sort((one, other) => one.top - other.top).splice(0, 1) : [];
   return [
-    ...joinAcrossColumns(inReadingOrder(blocks).flatMap(({ paragraphs }) => paragraphs)),
+    ...joinAcrossColumns([...title, ...inReadingOrder(blocks)].flatMap(({ paragraphs }) => paragraphs)),
     ...toParagraphs(lines.filter(({ isRotated }) => isRotated)),
   ];
 }
@@ -48,7 +50,7 @@ function bestOutline(own: OutlineEntry[], pages: string[], headings: ManualHeadi
 export function readStructure(linesByPage: Line[][], outline: OutlineEntry[]): ManualText {
   const split = splitRunningHeads(mergeFontSubsets(linesByPage));
   const printedPages = printedPageNumbers(split.map(({ margins }) => margins));
-  const laidOut = split.map(({ content }) => layOut(content));
+  const laidOut = split.map(layOut);
   const textOfPages = () => laidOut.map((page) => page.map(({ text }) => text).join('\n'));
 
   const listings = findListings({ pages: textOfPages(), printedPages });
