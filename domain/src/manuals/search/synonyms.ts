@@ -105,9 +105,12 @@ export function findPartNames(question: string, typed: string[]): Synonyms[] {
     const terms = written ? termsOf(written) : [];
     const first = typed.findIndex((_, at) => terms.every((term, step) => typed[at + step] === term));
     if (terms.length === 0 || first < 0) return [];
+    // "Door handle" is only one kind of "handle".
+    const isNarrower = (phrase: string[]) =>
+      phrase.length > terms.length && terms.every((term) => phrase.includes(term));
     return {
       covers: terms.map((_, step) => first + step),
-      phrases: [name, ...otherNames].map(termsOf).filter(({ length }) => length > 0),
+      phrases: [name, ...otherNames].map(termsOf).filter((phrase) => phrase.length > 0 && !isNarrower(phrase)),
       indirect: [],
       isLoose: true,
     };

@@ -49,7 +49,8 @@ trunk, boot => tailgate
 frunk, front trunk, front luggage compartment
 kick to open, foot sensor, wave foot, hands free tailgate, hands free liftgate, kick sensor, foot gesture, kicking motion, open with foot, tailgate foot, hands free opening, smart tailgate, gesture tailgate
 tailgate height, tailgate hits garage, tailgate opens too high, tailgate hits, tailgate ceiling, tailgate too high => opening height, open position, opening angle
-trapped in trunk, trunk escape, open trunk from inside => emergency release, internal trunk release, emergency opening, opening from inside
+trapped in trunk, trunk escape, open trunk from inside, someone locked trunk, child locked trunk => emergency release, internal trunk release, emergency opening, opening from inside
+internal trunk release, inside trunk release, interior trunk release, emergency trunk release
 cargo cover, luggage cover, parcel shelf, load cover, load space cover, luggage compartment cover, rear shelf, privacy cover, parcel tray, parcel rack, retractable cover, cargo shade, luggage screen
 bed cover, tonneau, tonneau cover
 truck bed, pickup box, cargo box, load bed, pickup bed
@@ -67,7 +68,7 @@ open windows with key, close windows with key, windows with remote => global ope
 sliding door, side sliding door
 soft close, power closing, door closer
 power tailgate, powered tailgate, motorized tailgate, electric tailgate, power liftgate, power back door
-more trunk space, bigger trunk, more cargo room, long items => extending luggage compartment, extending boot, folding rear seat, ski hatch
+more trunk space, bigger trunk, more cargo room, make room, long items, long things, long stuff => extending luggage compartment, expanding luggage compartment, extending boot, folding rear seat, ski hatch
 
 # Windows, roof and mirrors
 power window, electric window, window winder, window lifter, window regulator

@@ -78,6 +78,8 @@ recharge ac, regas => refrigerant
 cabin air filter, cabin filter, pollen filter, air conditioning filter, ac filter, passenger compartment filter, dust filter, microfilter, interior filter
 preconditioning, pre conditioning, precool, preheat, auxiliary heater, parking heater, pre heating, remote climate
 warm up cabin, cool cabin before, warm car before, heat before leaving => preconditioning, remote start
+sleep in car, nap, camping, stay overnight => camp, sleeping
+leave ac on, keep ac on, leave heat on, keep heat on => keep climate, climate hold, utility mode, residual heat
 clear windshield, ice on windshield, frost on windshield => defrost, max defrost
 
 # Storage and power
@@ -101,6 +103,7 @@ cooled glove box, glove box cooling, refrigerated compartment, cool box, chilled
 under floor storage, underfloor, boot floor, load floor, deck board, cargo floor
 change holder, coin holder
 coat hook, clothes hook, garment hook, hanger
+jacket, suit, shirt, clothes, dry cleaning => coat hook, clothing
 grab handle, assist grip, grab bar
 garage door opener, homelink, universal transceiver, garage opener, garage remote, universal remote, gate opener
 dash cam, dashcam, drive recorder
@@ -175,11 +178,17 @@ internet => wifi, internet, data connection
 app, mobile app, phone app, connected services
 steering wheel buttons, steering wheel controls, steering wheel switches, steering mounted controls, multifunction steering wheel, steering wheel audio
 dvd, rear entertainment, rear seat entertainment, blu ray
-movie, video => dvd, video
+movie, video, tv, netflix, youtube, hulu => dvd, video, theater, video streaming
+watch movie, watch video, watch tv => video, theater, rear entertainment
+games, gaming => games, arcade, game controller
+static, crackle, hiss, fuzzy, poor signal => reception, interference, weak signal
+driver profile, user profile, personal profile, driver settings
+passcode, password, pin code, security code
+passcode, password, code => pin, passcode
 headphones, headset, earphones
 remove phone, delete phone, unpair phone => delete device, delete phone, paired devices
 find station, change station, tune radio => tuning, seek, selecting station
 volume changes with speed, speed volume, speed dependent volume, speed compensated volume, automatic volume
-flash drive, thumb drive, pen drive, memory stick, usb stick, usb memory
+flash drive, thumb drive, pen drive, memory stick, usb stick, usb memory, usb drive, usb device, usb storage, usb key
 google assistant, hey google => voice command, android auto
 `;

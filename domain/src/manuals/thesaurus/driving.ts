@@ -92,6 +92,7 @@ brake lights flash, hazards come on braking, emergency stop signal, emergency br
 
 # Driver assistance
 cruise control, cruise, speed control, constant speed
+hold speed, keep speed, maintain speed, steady speed => cruise control
 adaptive cruise, radar cruise, acc, active cruise, smart cruise, intelligent cruise, distronic, dynamic cruise
 following distance, gap setting, vehicle to vehicle distance, distance setting, inter vehicle distance, time gap, distance to car in front
 speed limiter, speed limit warning, speed warning, speed alert, overspeed, speed alarm, speed buzzer, over speed
@@ -106,6 +107,7 @@ brakes by itself, slams on brakes, braked on its own => collision warning
 parking sensors, park assist, parking aid, parksense, park distance, parking assist, parktronic, parkassist, parking sonar, pdc, park pilot, park sensors, reverse parking assist, parking distance warning, ultrasonic sensors
 backup sensor, reverse sensor, beep when reversing, beep when parking, bumper sensor, proximity sensor => parking sensors
 self park, parks itself, automatic parking, active park, parallel park, auto park
+summon, remote parking, remote park assist, remote smart parking
 backup camera, back up camera, rear view camera, reversing camera, rear camera, rearview camera, rear view monitor, parkview, parking camera
 360 camera, surround view, birds eye, around view, panoramic view, 360 degree, top view, visiopark
 guide lines, guidelines, grid lines, lines on camera
@@ -114,6 +116,8 @@ coffee cup, sleepy, drowsy => driver alert
 night vision, night view, thermal imaging
 autopilot, self driving, hands free driving, drive assist, highway assist, traffic jam assist, pilot assist
 power steering, eps, steering assist, assisted steering, epas, power assisted steering
+steering weight, steering effort, steering mode
+steering lighter, steering heavier, steering firmer => steering weight, steering feel
 steering heavy, steering stiff, hard to steer => power steering
 
 # Fuel and charging
@@ -151,6 +155,15 @@ pump keeps clicking off, nozzle clicks off => nozzle shuts off, refuel
 long to charge, charge time, charging time, charging duration
 state of charge, soc, battery level, charge level, battery percentage
 charge limit, target charge, charge to 80, maximum charge level
+percent charge, full charge, charge to 100, much charge => charge limit
+out of charge, out of range, battery empty, battery zero, battery ran out => running out of range, out of charge, fully discharged, completely discharged
+phantom drain, vampire drain, lose charge, lose range parked => self discharge, discharge rate, battery care, standby consumption
+more range, better range, extend range, save range, range anxiety => maximum range, maximize range, energy consumption
+battery health, battery degradation, state of health, battery aging
+public charger, charging station, charge point, public charging
+vehicle to load, v2l, bidirectional charging, power export
+pedestrian warning, acoustic vehicle alerting, avas, vehicle proximity notification, virtual engine sound, pedestrian alert
+hum, whirr, spaceship sound => pedestrian warning
 diesel by mistake, gasoline by mistake, fuel by mistake, accidentally diesel, accidentally gasoline => wrong fuel, fuel type
 
 # Conditions and loads

@@ -112,6 +112,18 @@ snow, ice => snow, ice, slippery
 dusty, dirt road, gravel => dusty, unpaved, rough road
 sensitivity, sensitive
 
+# Places, times and people
+inside => interior, cabin, internal
+outside => exterior, external
+every day, each day, once day => daily
+every week, each week, once week => weekly
+every month, each month, once month => monthly
+every year, each year, once year => yearly, annually
+percent => percentage, level
+room => space
+wife, husband, spouse, partner, second driver, another driver, two drivers => driver profile, memory seat
+teen, teenager, young driver => teen, parental controls, speed limit mode, restricted key
+
 # Papers
 vin, vehicle identification number, chassis number, frame number, vehicle identification, chassis marking, chassis no
 serial number => vin, identification number, serial number, identification plate
