@@ -24,8 +24,8 @@ export function testFolder(): string {
 }
 
 /** The settings of an unused data folder and database: SQLite, unless a PostgreSQL server is at hand. */
-export async function emptyStores(postgresUrl = inject('postgresUrl')) {
-  const databaseUrl = postgresUrl && (await freshPostgresDatabase(postgresUrl));
+export async function emptyStores(postgresUrl = inject('postgresUrl'), template?: string) {
+  const databaseUrl = postgresUrl && (await freshPostgresDatabase(postgresUrl, template));
   // The server that a whole run shares would otherwise grow by gigabytes.
   if (databaseUrl && postgresUrl === inject('postgresUrl'))
     onTestFinished(() => dropPostgresDatabase(postgresUrl, databaseUrl));
@@ -53,7 +53,7 @@ export async function testServer({
     ...given,
     PORT: String(await reservePort()),
   };
-  if (!env.DATA_DIR) Object.assign(env, await emptyStores());
+  if (!env.DATA_DIR) Object.assign(env, await emptyStores(inject('postgresUrl'), inject('postgresTemplate')));
 
   let time = startAt ?? Date.parse(TEST_START);
   const server = await openServer(readSettings(env, mode), {

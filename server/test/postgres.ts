@@ -48,9 +48,9 @@ async function execute(serverUrl: string, statement: string) {
   await client.query(statement).finally(() => client.end());
 }
 
-export async function freshPostgresDatabase(serverUrl: string) {
+export async function freshPostgresDatabase(serverUrl: string, template = 'template1') {
   const name = `test_${randomUUID().replaceAll('-', '')}`;
-  await execute(serverUrl, `create database ${name}`);
+  await execute(serverUrl, `create database ${name} template ${template}`);
   return new URL(`/${name}`, serverUrl).href;
 }
 
