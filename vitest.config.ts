@@ -25,7 +25,7 @@ export default defineConfig({
     globalSetup: ['server/test/vin-setup.ts', 'server/test/workers-setup.ts'],
     projects: [
       { test: { ...seeded, name: 'domain', include: ['domain/**/__tests__/**/*.test.ts'] } },
-      { test: { ...server, name: 'sqlite' } },
+      { test: { ...server, name: 'sqlite', globalSetup: 'server/test/sqlite-setup.ts' } },
       {
         test: {
           ...server,

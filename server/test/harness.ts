@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { copyFileSync } from 'node:fs';
+import path from 'node:path';
 
 import { expect, inject, onTestFinished } from 'vitest';
 
+import { SQLITE_FILE } from '../src/core/database';
 import { type Mode, readSettings } from '../src/core/settings';
 import { openServer, type ServerOptions } from '../src/server';
 import { createAdminKey } from '../src/services/admin/keys';
@@ -32,6 +35,13 @@ export async function emptyStores(postgresUrl = inject('postgresUrl'), template?
   return { DATA_DIR: testFolder(), ...(databaseUrl && { DATABASE_URL: databaseUrl }) };
 }
 
+async function migratedStores() {
+  const env = await emptyStores(inject('postgresUrl'), inject('postgresTemplate'));
+  const template = inject('sqliteTemplate');
+  if (template) copyFileSync(template, path.join(env.DATA_DIR, SQLITE_FILE));
+  return env;
+}
+
 interface TestServerOptions extends Pick<ServerOptions, 'extraModules'> {
   /** Pass another test server's `env` to share its database and files. */
   env?: Record<string, string>;
@@ -53,7 +63,7 @@ export async function testServer({
     ...given,
     PORT: String(await reservePort()),
   };
-  if (!env.DATA_DIR) Object.assign(env, await emptyStores(inject('postgresUrl'), inject('postgresTemplate')));
+  if (!env.DATA_DIR) Object.assign(env, await migratedStores());
 
   let time = startAt ?? Date.parse(TEST_START);
   const server = await openServer(readSettings(env, mode), {

@@ -20,7 +20,7 @@ async function garage() {
 const texts = ({ db }) => db.selectFrom('pdfTexts').select('storageId').execute();
 const TOWING = ['Towing\nUse a flatbed truck.'];
 
-describe('the catalog', { timeout: 60_000 }, () => {
+describe('the catalog', () => {
   it('shows an owner true matches only, the owner’s manual first, and near misses apart', async () => {
     const { admin, manuals, suggestions } = await garage();
     await publishManual(admin, { title: 'A radio guide', kind: 'Infotainment' });
@@ -167,7 +167,7 @@ describe('a near match', () => {
   });
 });
 
-describe('an owner’s own manuals', { timeout: 60_000 }, () => {
+describe('an owner’s own manuals', () => {
   it('are listed, and a PDF is read once it is filed as a manual, for its owner alone', async () => {
     const { owner, asset, ctx, background, manuals, newOwner } = await garage();
     await uploadDocument(owner, asset.id, { title: 'Forum guide', category: 'manual', url: MANUAL_LINK });

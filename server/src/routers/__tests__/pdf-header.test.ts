@@ -8,7 +8,7 @@ import { addAsset } from '../../../test/owners';
 
 const pdfAfter = async (prefix) => Buffer.concat([Buffer.from(prefix), await pdfOf(['Towing\nUse a flatbed truck.'])]);
 
-describe('a PDF with bytes before its header', { timeout: 60_000 }, () => {
+describe('a PDF with bytes before its header', () => {
   it.each([
     ['two line breaks', '\r\n\r\n', 201],
     ['bytes that start like an MP3', Buffer.alloc(128, 0xff), 201],

@@ -19,7 +19,7 @@ async function garage() {
   return { ...server, owner, asset: await addAsset(owner), rows };
 }
 
-describe('page images', { timeout: 90_000 }, () => {
+describe('page images', () => {
   it('are rendered once for a catalog manual, the rest ahead of time, and go when its file is replaced', async () => {
     const { admin, owner, newOwner, ctx, background, advance, rows } = await garage();
     const { id } = await publishManual(admin, {}, await manualOf(10));

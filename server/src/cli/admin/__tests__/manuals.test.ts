@@ -12,7 +12,7 @@ const desk = async () => {
   return (...args) => run('manuals', ...args);
 };
 
-describe('admin manuals', { timeout: 60_000 }, () => {
+describe('admin manuals', () => {
   it('adds, corrects, lists and removes', async () => {
     const manuals = await desk();
     const file = (await scratchFiles({ 'camry.pdf': samplePdf() }))('camry.pdf');

@@ -11,7 +11,7 @@ import { READING_LIMITS, readPdf } from '../texts';
 const read = async (pdf, limits = {}) =>
   readPdf((await scratchFiles({ pdf: await pdf }))('pdf'), { ...READING_LIMITS, ...limits });
 
-describe('reading a PDF', { timeout: 60_000 }, () => {
+describe('reading a PDF', () => {
   const TWO_PAGES = ['Welcome to your car', 'Towing\nUse a flatbed truck.'];
 
   it('gives each page and the outline', async () => {

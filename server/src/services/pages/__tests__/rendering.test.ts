@@ -95,7 +95,7 @@ it('bounds the image of a huge page, and gives nothing for a damaged file', asyn
   expect(await renderPage({ file: await saved(damagedPdf()), page: 1, bodyText: null })).toBeNull();
 });
 
-it('starts a new process after one passes its limits', { timeout: 60_000 }, async () => {
+it('starts a new process after one passes its limits', async () => {
   const limits = { cpuMs: 1, heapMb: 256, memoryMb: 1024, timeoutMs: 60_000 };
   const worker = isolatedWorker('pdf-page', limits);
   const input = { file: await saved(pdfOf(['Towing'])), page: 1, bodyText: null };

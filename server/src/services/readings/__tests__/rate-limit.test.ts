@@ -119,4 +119,4 @@ test('1,000 open Dashboards on two servers stay within the rate limit, take turn
   expect((await first.connect(owner, (await addAsset(owner)).id)).status).toBe(200);
   expect(calls().length).toBeLessThanOrEqual(120 + 2 * 40);
   expect(calls().filter(({ status }) => status === 429)).toEqual([]);
-}, 180_000);
+});
