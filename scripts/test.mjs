@@ -10,7 +10,9 @@ import { provideBrowser, providePostgres } from './tools.mjs';
 
 /** @type {Lane[]} */
 const QUICK = [
-  { 'Rules and server': 'test:unit -- --project domain --project sqlite --exclude "{faults,**/imports}/**"' },
+  {
+    'Rules and server': 'test:unit -- --project domain --project sqlite domain/ routers/ --exclude "**/{manual,pdf}*"',
+  },
   { Types: 'typecheck' },
 ];
 

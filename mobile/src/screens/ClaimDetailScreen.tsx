@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 
 import { ClaimDetail } from '@/components/claims/detail/ClaimDetail';
 import { AssetScreen } from '@/components/shell/AssetScreen';
-import { DeadEnd } from '@/components/shell/DeadEnd';
+import { Unavailable } from '@/components/shell/Unavailable';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { LoadingState, QueryState } from '@/components/ui/States';
 import { useAllClaims, useUnreadEvents } from '@/hooks/useClaims';
@@ -18,7 +18,7 @@ export function ClaimDetailScreen() {
 
   function body() {
     if (claim && isLoaded) return <ClaimDetail claim={claim} />;
-    return claim || claims.isFetching ? <LoadingState /> : <DeadEnd {...t.claims.gone} />;
+    return claim || claims.isFetching ? <LoadingState /> : <Unavailable {...t.claims.gone} />;
   }
 
   return (

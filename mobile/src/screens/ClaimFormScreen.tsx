@@ -5,7 +5,7 @@ import { type ReactNode, useCallback, useState } from 'react';
 import { ClaimRow } from '@/components/claims/ClaimRow';
 import { ClaimForm } from '@/components/claims/form/ClaimForm';
 import { Confirmation } from '@/components/claims/form/Confirmation';
-import { DeadEnd } from '@/components/shell/DeadEnd';
+import { Unavailable } from '@/components/shell/Unavailable';
 import { goBack, Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { LoadingState, QueryState } from '@/components/ui/States';
@@ -59,7 +59,7 @@ function ClaimFlow({ contractId, itemId, part }: { contractId: string; itemId?: 
         <ClaimRow row={unsent} />
       </ScrollBody>
     ) : (
-      <DeadEnd {...words.noContract} />
+      <Unavailable {...words.noContract} />
     );
     return (
       <Page>
@@ -72,7 +72,7 @@ function ClaimFlow({ contractId, itemId, part }: { contractId: string; itemId?: 
   if (!isActive && !record) {
     return (
       <Page>
-        <DeadEnd {...words.notActive} />
+        <Unavailable {...words.notActive} />
       </Page>
     );
   }

@@ -2,7 +2,7 @@ import { isClaimOpen } from '@warranty-garage/domain';
 import { useLocalSearchParams } from 'expo-router';
 
 import { MessageForm } from '@/components/claims/message/MessageForm';
-import { DeadEnd } from '@/components/shell/DeadEnd';
+import { Unavailable } from '@/components/shell/Unavailable';
 import { Screen } from '@/components/ui/Screen';
 import { LoadingState, QueryState } from '@/components/ui/States';
 import { useAllClaims } from '@/hooks/useClaims';
@@ -16,7 +16,7 @@ export function ClaimMessageScreen() {
   const claim = claims.data?.find(({ id }) => id === claimId);
   if (claim && isLoaded && isClaimOpen(claim)) return <MessageForm key={claimId} claim={claim} draftId={item} />;
 
-  const deadEnd = <DeadEnd {...(claim ? t.claims.message.closed : t.claims.gone)} />;
+  const deadEnd = <Unavailable {...(claim ? t.claims.message.closed : t.claims.gone)} />;
   return (
     <Screen title={t.claims.message.title} back="/claims">
       <QueryState query={claims}>{() => (claims.isFetching || !isLoaded ? <LoadingState /> : deadEnd)}</QueryState>

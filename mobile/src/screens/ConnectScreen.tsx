@@ -5,7 +5,7 @@ import { useEffect, useState } from 'react';
 import { CarOutline } from '@/components/readings/CarOutline';
 import { ConsentSummary } from '@/components/readings/ConsentSummary';
 import { LinkNotice } from '@/components/readings/LinkNotice';
-import { DeadEnd } from '@/components/shell/DeadEnd';
+import { Unavailable } from '@/components/shell/Unavailable';
 import { RouteAsset } from '@/components/shell/RouteAsset';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
@@ -140,7 +140,7 @@ function ConnectAsset({ asset }: { asset: Asset }) {
   if (connectable && !notSetUp) return <Consent asset={asset} />;
   return (
     <Screen title={words.action} eyebrow={nameOf(asset)} back="/dashboard">
-      <DeadEnd {...(connectable ? words.notSetUp : words.notForThis)} />
+      <Unavailable {...(connectable ? words.notSetUp : words.notForThis)} />
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import type { Asset } from '@warranty-garage/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
-import { DeadEnd } from '@/components/shell/DeadEnd';
+import { Unavailable } from '@/components/shell/Unavailable';
 import { FallBack } from '@/components/shell/FallBack';
 import { RouteAsset } from '@/components/shell/RouteAsset';
 import { Screen } from '@/components/ui/Screen';
@@ -31,7 +31,7 @@ function CoverageOf({ asset }: { asset: Asset }) {
   if (coverage || coverageId === undefined) return <CoverageForm asset={asset} coverage={coverage} />;
   return (
     <Screen eyebrow={nameOf(asset)} title={t.warranty.form.editTitle} back="/warranty">
-      <DeadEnd {...t.warranty.form.gone} />
+      <Unavailable {...t.warranty.form.gone} />
     </Screen>
   );
 }

@@ -1,11 +1,11 @@
-import { DeadEnd } from '@/components/shell/DeadEnd';
+import { Unavailable } from '@/components/shell/Unavailable';
 import { Screen } from '@/components/ui/Screen';
 import { t } from '@/i18n';
 
 export function NotFoundScreen() {
   return (
     <Screen title={t.common.appName}>
-      <DeadEnd {...t.common.notFound} />
+      <Unavailable {...t.common.notFound} />
     </Screen>
   );
 }

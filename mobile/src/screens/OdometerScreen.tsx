@@ -6,7 +6,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import * as z from 'zod';
 
 import { PastReadings } from '@/components/readings/PastReadings';
-import { DeadEnd } from '@/components/shell/DeadEnd';
+import { Unavailable } from '@/components/shell/Unavailable';
 import { RouteAsset } from '@/components/shell/RouteAsset';
 import { FormScreen } from '@/components/ui/form/FormScreen';
 import { NumberField } from '@/components/ui/form/NumberField';
@@ -97,7 +97,7 @@ function NoOdometer({ asset }: { asset: Asset }) {
   const nameOf = useAssetName();
   return (
     <Screen title={words.label} eyebrow={nameOf(asset)} back="/dashboard">
-      <DeadEnd {...words.notForThis} />
+      <Unavailable {...words.notForThis} />
     </Screen>
   );
 }

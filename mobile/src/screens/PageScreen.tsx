@@ -9,7 +9,7 @@ import { manualTitle } from '@/components/manuals/manual-title';
 import { PageViewer } from '@/components/manuals/PageViewer';
 import { NoTextYet } from '@/components/manuals/SearchResults';
 import type { PageOptions } from '@/components/manuals/show-page';
-import { DeadEnd } from '@/components/shell/DeadEnd';
+import { Unavailable } from '@/components/shell/Unavailable';
 import { RouteAsset } from '@/components/shell/RouteAsset';
 import { Screen } from '@/components/ui/Screen';
 import { LoadingState, QueryState } from '@/components/ui/States';
@@ -97,7 +97,7 @@ function AssetPage({ assetId }: { assetId: string }) {
   return (
     <Screen back="/manuals" title={t.common.tabs.manuals}>
       <QueryState query={manuals}>
-        {() => (editions && !contracts.isLoading ? <DeadEnd {...t.manuals.page.gone} /> : <LoadingState />)}
+        {() => (editions && !contracts.isLoading ? <Unavailable {...t.manuals.page.gone} /> : <LoadingState />)}
       </QueryState>
     </Screen>
   );

@@ -7,7 +7,7 @@ import { Problem } from '../core/problems';
 import type { Api, Router } from '../core/module';
 import { requiredFile, withUpload } from '../core/upload';
 import { type ImportKind, importOptionsSchema, MAX_IMPORT_BYTES, TOO_LARGE } from '../services/imports/options';
-import { type ImportEvent, newGauge, PROGRESS_TYPE, readGauge } from '../services/imports/progress';
+import { type ImportEvent, newProgressCounter, PROGRESS_TYPE, readProgress } from '../services/imports/progress';
 import { describeError, type ImportReport, importReportSchema } from '../services/imports/report';
 import { type ImportRequest, runImport } from '../services/imports/run-import';
 
@@ -44,14 +44,14 @@ function lastEvent(error: Error, { log }: FastifyRequest, signal: AbortSignal): 
 type Run = (signal?: AbortSignal) => Promise<ImportReport>;
 
 /** A client that streams the progress cancels the import by disconnecting. */
-async function sendProgress(reply: FastifyReply, gauge: ImportRequest['gauge'], run: Run): Promise<FastifyReply> {
+async function sendProgress(reply: FastifyReply, counter: ImportRequest['counter'], run: Run): Promise<FastifyReply> {
   const lines = new PassThrough();
   const send = (event: ImportEvent) => lines.write(`${JSON.stringify(event)}\n`);
   const hungUp = new AbortController();
   lines.once('close', () => hungUp.abort());
   void reply.type(PROGRESS_TYPE).header('x-accel-buffering', 'no').send(lines);
 
-  const ticker = setInterval(() => send({ progress: readGauge(gauge) }), PROGRESS_EVERY_MS);
+  const ticker = setInterval(() => send({ progress: readProgress(counter) }), PROGRESS_EVERY_MS);
   send(
     await run(hungUp.signal).then(
       (report) => ({ report }),
@@ -88,10 +88,10 @@ export const importRoutes: Router = (api, ctx) => {
       }
       return withUpload(ctx, request, MAX_IMPORT_BYTES, async (upload) => {
         const options = importOptionsSchema.parse({ ...(request.query as object), ...upload.fields });
-        const [file, gauge] = [requiredFile(upload), newGauge()];
+        const [file, counter] = [requiredFile(upload), newProgressCounter()];
         const run: Run = (signal) =>
-          runImport(ctx, { kind, actor: request.adminName, file, options, gauge, signal, isServerBusy });
-        if (request.headers.accept === PROGRESS_TYPE) return sendProgress(reply, gauge, run);
+          runImport(ctx, { kind, actor: request.adminName, file, options, counter, signal, isServerBusy });
+        if (request.headers.accept === PROGRESS_TYPE) return sendProgress(reply, counter, run);
         const report = await run();
         if (report.outcome === 'refused') throw refusal(report);
         return report;

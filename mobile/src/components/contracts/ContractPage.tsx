@@ -3,7 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { AssetScreen } from '@/components/shell/AssetScreen';
-import { DeadEnd } from '@/components/shell/DeadEnd';
+import { Unavailable } from '@/components/shell/Unavailable';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { LoadingState, QueryState } from '@/components/ui/States';
 import { useAllClaims } from '@/hooks/useClaims';
@@ -24,7 +24,7 @@ export function ContractPage({ title, children }: Props) {
   const query = useContract(id);
   const notice = useContractNotices()?.find(({ contractId }) => contractId === id);
   const refresh = useRefresh(query, useAllClaims());
-  const unknown = query.isFetching ? <LoadingState /> : <DeadEnd {...t.contracts.gone} />;
+  const unknown = query.isFetching ? <LoadingState /> : <Unavailable {...t.contracts.gone} />;
   const missing = notice ? <ContractNoticeCard notice={notice} /> : unknown;
   return (
     <AssetScreen title={title} back="/contracts" recordOf={(query.data ?? notice)?.assetId}>

@@ -4,10 +4,10 @@ import type { IconName } from '@/constants/icons';
 
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
-import { type Ink, Text } from '@/components/ui/Text';
+import { type TextTone, Text } from '@/components/ui/Text';
 
 /** A small line of status after its icon. */
-export function Remark({ icon, tone = 'muted', children }: { icon: IconName; tone?: Ink; children: string }) {
+export function Remark({ icon, tone = 'muted', children }: { icon: IconName; tone?: TextTone; children: string }) {
   return (
     <Row style={styles.shrink}>
       <Icon name={icon} tone={tone} size={16} />

@@ -3,7 +3,7 @@ import { useRefresh } from '@/hooks/useRefresh';
 import { t } from '@/i18n';
 
 import { LoadingState, QueryState } from '@/components/ui/States';
-import { DeadEnd } from './DeadEnd';
+import { Unavailable } from './Unavailable';
 
 /** For a link to an asset that the cached garage lacks. It fetches the garage before it says so. */
 export function MissingAsset() {
@@ -11,7 +11,7 @@ export function MissingAsset() {
   useRefresh(assets);
   return (
     <QueryState query={assets}>
-      {() => (assets.isFetching ? <LoadingState /> : <DeadEnd {...t.common.assetGone} />)}
+      {() => (assets.isFetching ? <LoadingState /> : <Unavailable {...t.common.assetGone} />)}
     </QueryState>
   );
 }

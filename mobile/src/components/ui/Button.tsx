@@ -5,7 +5,7 @@ import { type Colors, radius, space, TOUCH_TARGET } from '@/constants/theme';
 import { useColors } from '@/hooks/useTheme';
 
 import { Icon } from './Icon';
-import { type Ink, inkColor, Text } from './Text';
+import { type TextTone, inkColor, Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
 const VARIANTS = {
@@ -15,7 +15,7 @@ const VARIANTS = {
   danger: { ink: 'bad', ground: (colors) => colors.bad.tint },
   plainDanger: { ink: 'bad', ground: () => 'transparent' },
   destructive: { ink: 'onButton', ground: (colors) => colors.dangerButton },
-} satisfies Record<string, { ink: Ink; ground: (colors: Colors) => string }>;
+} satisfies Record<string, { ink: TextTone; ground: (colors: Colors) => string }>;
 
 export interface ButtonProps extends Omit<TouchableProps, 'children' | 'onPress'> {
   label: string;

@@ -5,12 +5,12 @@ import { Image } from 'react-native';
 import { glyphs, type IconName } from '@/constants/icons';
 import { useColors } from '@/hooks/useTheme';
 
-import { type Ink, inkColor } from './Text';
+import { type TextTone, inkColor } from './Text';
 
 interface Props {
   name: IconName;
   size?: number;
-  tone?: Ink;
+  tone?: TextTone;
   /** Overrides `tone`. */
   color?: string;
   filled?: boolean;

@@ -5,7 +5,7 @@ import { radius } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
 
 import { Icon } from './Icon';
-import type { Ink } from './Text';
+import type { TextTone } from './Text';
 import { Touchable } from './Touchable';
 
 interface Props {
@@ -13,7 +13,7 @@ interface Props {
   /** Read aloud in place of the icon. */
   label: string;
   onPress: () => unknown;
-  tone?: Ink;
+  tone?: TextTone;
   /** Without the rounded square behind it. */
   plain?: boolean;
   disabled?: boolean;

@@ -5,16 +5,16 @@ import { type Colors, TONES, typeScale } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
 
 const INKS = [...TONES, 'text', 'muted', 'onButton'] as const;
-export type Ink = (typeof INKS)[number];
+export type TextTone = (typeof INKS)[number];
 
-export const inkColor = (colors: Colors, ink: Ink): string =>
+export const inkColor = (colors: Colors, ink: TextTone): string =>
   ink === 'text' || ink === 'muted' || ink === 'onButton' ? colors[ink] : colors[ink].text;
 
 export interface TextProps extends NativeTextProps {
   ref?: Ref<NativeText>;
   variant?: keyof typeof typeScale;
   /** Captions are muted unless told otherwise. */
-  tone?: Ink;
+  tone?: TextTone;
   center?: boolean;
 }
 

@@ -8,7 +8,7 @@ import { readIdentifier, readText } from '../../services/imports/cells/text';
 import { importOptionsSchema } from '../../services/imports/options';
 import type { TableRow } from '../../services/tables/read-table';
 import { type ReadOptions, TableError } from '../../services/tables/source';
-import { type Desk, Failure, fileForm, table } from './frame';
+import { type CommandContext, Failure, fileForm, table } from './frame';
 import { toFailure } from './frame/failure';
 
 const LAYOUT = {
@@ -107,7 +107,11 @@ function toIndexRows(records: TableRow<Field>[]): IndexRow[] {
   });
 }
 
-async function importRow({ api }: Desk, folder: string, { line, fields, problem }: IndexRow): Promise<RowResult> {
+async function importRow(
+  { api }: CommandContext,
+  folder: string,
+  { line, fields, problem }: IndexRow,
+): Promise<RowResult> {
   const title = String(fields.title);
   if (problem) return { line, title, outcome: 'skipped', reason: problem };
   try {
@@ -134,13 +138,13 @@ async function readIndex(index: string, options: ReadOptions) {
   }
 }
 
-export async function importManuals(desk: Desk, target: string, typed: object): Promise<void> {
+export async function importManuals(context: CommandContext, target: string, typed: object): Promise<void> {
   const { data: options, error } = importOptionsSchema.strip().safeParse(typed);
   if (error) throw new Failure('usage', 'Write --column as name=heading.');
   const index = await findIndex(target);
   const { records, ignored } = await readIndex(index, { ...options, columns: options.column });
   const results: RowResult[] = [];
-  for (const row of toIndexRows(records)) results.push(await importRow(desk, path.dirname(index), row));
+  for (const row of toIndexRows(records)) results.push(await importRow(context, path.dirname(index), row));
 
   const withOutcome = (outcome: RowResult['outcome']) => results.filter((result) => result.outcome === outcome);
   const outcomes = ['added', 'updated', 'unchanged', 'skipped'] as const;
@@ -150,6 +154,6 @@ export async function importManuals(desk: Desk, target: string, typed: object): 
     ignored.length > 0 && `Columns not read: ${ignored.join(', ')}.`,
     table(skipped, { line: (row) => row.line, title: (row) => row.title, 'skipped because': (row) => row.reason }, ''),
   ];
-  desk.show({ rows: results, ignoredColumns: ignored }, report.filter(Boolean).join('\n'));
-  if (skipped.length > 0) desk.exitAs('partial');
+  context.show({ rows: results, ignoredColumns: ignored }, report.filter(Boolean).join('\n'));
+  if (skipped.length > 0) context.exitAs('partial');
 }

@@ -16,17 +16,18 @@ export type ImportEvent =
   { progress: Progress } | { report: ImportReport } | { problem: { status: number; code: string; detail: string } };
 
 /** Shared memory, so that the worker reports without sending messages. */
-export type Gauge = Int32Array;
+export type ProgressCounter = Int32Array;
 
-export const newGauge = (): Gauge => new Int32Array(new SharedArrayBuffer(3 * Int32Array.BYTES_PER_ELEMENT));
+export const newProgressCounter = (): ProgressCounter =>
+  new Int32Array(new SharedArrayBuffer(3 * Int32Array.BYTES_PER_ELEMENT));
 
 /** Returns a function that sets how many rows are done. */
-export function startStep(gauge: Gauge, step: Progress['step'], total: number): (done: number) => void {
-  gauge.set([STEPS.indexOf(step), 0, total]);
-  return (done) => void (gauge[1] = done);
+export function startStep(counter: ProgressCounter, step: Progress['step'], total: number): (done: number) => void {
+  counter.set([STEPS.indexOf(step), 0, total]);
+  return (done) => void (counter[1] = done);
 }
 
-export const readGauge = ([step = 0, done = 0, total = 0]: Gauge): Progress => ({
+export const readProgress = ([step = 0, done = 0, total = 0]: ProgressCounter): Progress => ({
   step: STEPS[step] ?? 'reading',
   done,
   total,

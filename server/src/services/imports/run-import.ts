@@ -13,7 +13,7 @@ import type { CheckedFile, CheckRequest } from './checking/check-file';
 import { claimWriter } from './claim-writer';
 import { contractWriter } from './contract-writer';
 import type { ImportKind, ImportOptions } from './options';
-import { type Gauge, startStep } from './progress';
+import { type ProgressCounter, startStep } from './progress';
 import { type ImportReport, shortened } from './report';
 import type { Writer } from './writer';
 
@@ -22,7 +22,7 @@ export interface ImportRequest {
   actor: string;
   file: UploadedFile;
   options: ImportOptions;
-  gauge: Gauge;
+  counter: ProgressCounter;
   isServerBusy: () => boolean;
   /** Stops the import between batches. What is written stays, and importing again finishes the rest. */
   signal?: AbortSignal;
@@ -45,9 +45,9 @@ function explainMemory(error: NodeJS.ErrnoException): never {
 }
 
 async function checkInWorker(ctx: Context, request: ImportRequest, spool: string): Promise<CheckedFile> {
-  const { kind, file, options, gauge, signal } = request;
+  const { kind, file, options, counter, signal } = request;
   const result = await checkers(ctx)
-    .run({ kind, file: file.path, spool, options, today: latestDayAnywhere(ctx.now()), gauge }, { signal })
+    .run({ kind, file: file.path, spool, options, today: latestDayAnywhere(ctx.now()), counter }, { signal })
     .catch(explainMemory);
   if (!('unreadable' in result)) return result;
   throw result.tooLarge
@@ -62,7 +62,7 @@ function reportOf(outcome: ImportReport['outcome'], checked: CheckedFile, tally:
 }
 
 async function importWith<Change>(ctx: Context, request: ImportRequest, spool: string, writer: Writer<Change>) {
-  const { kind, actor, file, options, gauge, signal, isServerBusy } = request;
+  const { kind, actor, file, options, counter, signal, isServerBusy } = request;
   const checked = await checkInWorker(ctx, request, spool);
   const total = checked.rows - checked.skipped - checked.repeated;
   const pass = (step: 'comparing' | 'writing') =>
@@ -72,7 +72,7 @@ async function importWith<Change>(ctx: Context, request: ImportRequest, spool: s
       signal,
       isServerBusy,
       dryRun: step === 'comparing',
-      onProgress: startStep(gauge, step, total),
+      onProgress: startStep(counter, step, total),
     });
 
   const forecast = await pass('comparing');

@@ -2,7 +2,7 @@ import { type ClaimRecord, type ClaimStatus, withdrawalOf } from '@warranty-gara
 import { CLAIM_STATUSES } from '@warranty-garage/domain/schemas';
 import { Argument } from 'commander';
 
-import { type CommandGroup, type Desk, examples, Failure, route } from '../frame';
+import { type CommandGroup, type CommandContext, examples, Failure, route } from '../frame';
 import { money, parseAmount, parseDistance } from '../frame/values';
 import {
   toUpdate,
@@ -19,7 +19,7 @@ import { billLine } from './views';
 type AmountOptions = UpdateOptions & { amount?: number };
 
 /** The server pays the approved amount by default. With none, the owner would be told of a payment with no figure. */
-async function requireKnownAmount(api: Desk['api'], number: string): Promise<void> {
+async function requireKnownAmount(api: CommandContext['api'], number: string): Promise<void> {
   const { claimNumber, status, approvedAmount, paidAmount } = await api.get<ClaimRecord>(route`/claims/${number}`);
   if (status === 'approved' && approvedAmount === null && !paidAmount) {
     throw new Failure(
@@ -29,7 +29,7 @@ async function requireKnownAmount(api: Desk['api'], number: string): Promise<voi
   }
 }
 
-async function change({ api, show }: Desk, number: string, options: UpdateOptions) {
+async function change({ api, show }: CommandContext, number: string, options: UpdateOptions) {
   const { status, paid, approved } = options;
   if (status === 'paid' && (paid ?? approved) === undefined) await requireKnownAmount(api, number);
   const claim = await api.post<ClaimRecord>(route`/claims/${number}/events`, toUpdate(options));
@@ -52,7 +52,7 @@ export const claimChangeCommands: CommandGroup = (claims, action) => {
       .description(description)
       .addHelpText('after', examples(...uses.map((use) => `claims ${use}`)));
   const changeWith = (fixed: UpdateOptions) =>
-    action((desk, number: string, given: UpdateOptions) => change(desk, number, { ...given, ...fixed }));
+    action((context, number: string, given: UpdateOptions) => change(context, number, { ...given, ...fixed }));
 
   withNote(verb('review <claim>', 'Take a claim into review', 'review CL-100001')).action(
     changeWith({ status: 'in_review' }),
@@ -68,8 +68,8 @@ export const claimChangeCommands: CommandGroup = (claims, action) => {
   )
     .option('--amount <amount>', 'all that the plan pays: after the deductible, with any benefits', parseAmount)
     .action(
-      action((desk, number: string, { amount, ...given }: AmountOptions) =>
-        change(desk, number, { ...given, status: 'approved', approved: amount }),
+      action((context, number: string, { amount, ...given }: AmountOptions) =>
+        change(context, number, { ...given, status: 'approved', approved: amount }),
       ),
     );
 
@@ -92,8 +92,8 @@ export const claimChangeCommands: CommandGroup = (claims, action) => {
       parseAmount,
     )
     .action(
-      action((desk, number: string, { amount, ...given }: AmountOptions) =>
-        change(desk, number, { ...given, status: 'paid', paid: amount }),
+      action((context, number: string, { amount, ...given }: AmountOptions) =>
+        change(context, number, { ...given, status: 'paid', paid: amount }),
       ),
     );
 
@@ -104,8 +104,8 @@ export const claimChangeCommands: CommandGroup = (claims, action) => {
   withAmounts(verb('move <claim>', 'Move a claim to a status by name', 'move CL-100001 approved --approved 450'))
     .addArgument(new Argument('<status>').choices(CLAIM_STATUSES))
     .action(
-      action((desk, number: string, status: ClaimStatus, given: UpdateOptions) =>
-        change(desk, number, { ...given, status }),
+      action((context, number: string, status: ClaimStatus, given: UpdateOptions) =>
+        change(context, number, { ...given, status }),
       ),
     );
 
@@ -113,19 +113,19 @@ export const claimChangeCommands: CommandGroup = (claims, action) => {
     'message <claim> <text>',
     'Send the owner a message',
     'message CL-100001 "The inspector comes on Tuesday."',
-  ).action(action((desk, number: string, note: string) => change(desk, number, { note })));
+  ).action(action((context, number: string, note: string) => change(context, number, { note })));
 
   verb(
     'ask <claim> <text>',
     'Ask the owner for something, and wait for their reply',
     'ask CL-100001 "Please send the estimate."',
-  ).action(action((desk, number: string, note: string) => change(desk, number, { note, waitingOn: 'owner' })));
+  ).action(action((context, number: string, note: string) => change(context, number, { note, waitingOn: 'owner' })));
 
   verb(
     'private-note <claim> <text>',
     'Add a note that only staff see',
     'private-note CL-100001 "Second pump from this shop."',
-  ).action(action((desk, number: string, privateNote: string) => change(desk, number, { privateNote })));
+  ).action(action((context, number: string, privateNote: string) => change(context, number, { privateNote })));
 
   const update = verb(
     'update <claim>',

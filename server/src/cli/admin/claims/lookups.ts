@@ -89,8 +89,8 @@ export const claimLookupCommands: CommandGroup = (claims, action) => {
     .option('--out <file>', 'where to write it (default: standard output)')
     .addHelpText('after', examples('claims export --status approved --out to-pay.csv'))
     .action(
-      action((desk, options: Filters & { out?: string }) =>
-        writeExport(desk, desk.api.download('/claims.csv', queryOf(options)), options.out),
+      action((context, options: Filters & { out?: string }) =>
+        writeExport(context, context.api.download('/claims.csv', queryOf(options)), options.out),
       ),
     );
 };

@@ -4,22 +4,22 @@ import path from 'node:path';
 import type { AdminContract } from '@warranty-garage/domain';
 import { contractKey } from '@warranty-garage/domain/schemas';
 
-import { type CommandGroup, type Desk, examples, Failure, fileForm, route, table } from '../frame';
+import { type CommandGroup, type CommandContext, examples, Failure, fileForm, route, table } from '../frame';
 import { saveAs } from '../frame/download';
 import { toFailure } from '../frame/failure';
 import { count } from '../frame/values';
 
 const PDF = /\.pdf$/i;
 
-const attach = async ({ api }: Desk, number: string, file: string) =>
+const attach = async ({ api }: CommandContext, number: string, file: string) =>
   api.put<AdminContract>(route`/contracts/${number}/copy`, await fileForm(file));
 
 const numberOf = (file: string) => path.basename(file).replace(PDF, '');
 
 /** Why a file was left out, or null. Trouble with the server or the key would be the same for every file, so it throws. */
-async function tryToAttach(desk: Desk, file: string): Promise<string | null> {
+async function tryToAttach(context: CommandContext, file: string): Promise<string | null> {
   try {
-    await attach(desk, numberOf(file), file);
+    await attach(context, numberOf(file), file);
     return null;
   } catch (error) {
     const { kind, message } = toFailure(error);
@@ -28,7 +28,7 @@ async function tryToAttach(desk: Desk, file: string): Promise<string | null> {
   }
 }
 
-async function attachFolder(desk: Desk, folder: string): Promise<void> {
+async function attachFolder(context: CommandContext, folder: string): Promise<void> {
   // macOS leaves a "._" twin beside each file on shared drives.
   const files = (await readdir(folder, { recursive: true }))
     .filter((file) => PDF.test(file) && !path.basename(file).startsWith('.'))
@@ -41,16 +41,18 @@ async function attachFolder(desk: Desk, folder: string): Promise<void> {
   const skipped: { file: string; reason: string }[] = [];
   for (const file of files) {
     const isOnlyOne = uses.get(contractKey(numberOf(file))) === 1;
-    const reason = isOnlyOne ? await tryToAttach(desk, path.join(folder, file)) : 'Another file has the same number.';
+    const reason = isOnlyOne
+      ? await tryToAttach(context, path.join(folder, file))
+      : 'Another file has the same number.';
     if (reason) skipped.push({ file, reason });
     else attached.push(file);
   }
   const reasons = table(skipped, { skipped: (s) => s.file, reason: (s) => s.reason }, '');
-  desk.show(
+  context.show(
     { attached, skipped },
     `Attached ${count(attached.length)} of ${count(files.length)}.\n\n${reasons}`.trim(),
   );
-  if (skipped.length > 0) desk.exitAs(attached.length > 0 ? 'partial' : 'refused');
+  if (skipped.length > 0) context.exitAs(attached.length > 0 ? 'partial' : 'refused');
 }
 
 export const copyCommands: CommandGroup = (contracts, action) => {
@@ -59,9 +61,9 @@ export const copyCommands: CommandGroup = (contracts, action) => {
     .description('Attach a contract’s signed copy, or replace it')
     .addHelpText('after', examples('contracts attach VSC-1042 scan.pdf'))
     .action(
-      action(async (desk, number: string, file: string) => {
-        const contract = await attach(desk, number, file);
-        desk.show(contract, `${contract.contractNumber} has its copy.`);
+      action(async (context, number: string, file: string) => {
+        const contract = await attach(context, number, file);
+        context.show(contract, `${contract.contractNumber} has its copy.`);
       }),
     );
 
@@ -69,7 +71,7 @@ export const copyCommands: CommandGroup = (contracts, action) => {
     .command('attach-folder <folder>')
     .description('Attach every PDF in a folder and its subfolders, each named after its contract: VSC-1042.pdf')
     .addHelpText('after', examples('contracts attach-folder ./signed'))
-    .action(action((desk, folder: string) => attachFolder(desk, folder)));
+    .action(action((context, folder: string) => attachFolder(context, folder)));
 
   contracts
     .command('copy <number>')

@@ -3,7 +3,7 @@ import { CONTRACT_STATUSES } from '@warranty-garage/domain/schemas';
 import { type Command, Option } from 'commander';
 
 import type { HistoryEntry } from '../../../services/contracts/history';
-import { type CommandGroup, type Desk, examples, route } from '../frame';
+import { type CommandGroup, type CommandContext, examples, route } from '../frame';
 import { writeExport } from '../frame/download';
 import { parseCount } from '../frame/values';
 import { contractList, historyList } from './views';
@@ -18,7 +18,7 @@ const withPaging = (command: Command) =>
     .option('--limit <count>', 'how many to show, up to 1000', parseCount, 100)
     .option('--after <number>', 'continue after this contract');
 
-async function showPage({ api, show, terminal }: Desk, query: Page): Promise<void> {
+async function showPage({ api, show, terminal }: CommandContext, query: Page): Promise<void> {
   const page = await api.get<ContractListing[]>('/contracts', query);
   show(page, contractList(page));
   const last = JSON.stringify(page.at(-1)?.contractNumber);
@@ -29,12 +29,12 @@ export const contractLookupCommands: CommandGroup = (contracts, action) => {
   withPaging(contracts.command('search <words...>'))
     .description('Find contracts by last name, VIN or its end, or part of a number. Every word must match')
     .addHelpText('after', examples('contracts search okafor', 'contracts search okafor 4352', 'contracts search 1042'))
-    .action(action((desk, words: string[], page: Page) => showPage(desk, { ...page, q: words.join(' ') })));
+    .action(action((context, words: string[], page: Page) => showPage(context, { ...page, q: words.join(' ') })));
 
   withPaging(contracts.command('list'))
     .description('List contracts by number')
     .addHelpText('after', examples('contracts list --status pending'))
-    .action(action((desk, page: Page) => showPage(desk, page)));
+    .action(action((context, page: Page) => showPage(context, page)));
 
   contracts
     .command('history <number>')
@@ -53,8 +53,8 @@ export const contractLookupCommands: CommandGroup = (contracts, action) => {
     .option('--out <file>', 'where to write it (default: standard output)')
     .addHelpText('after', examples('contracts export --status active --out register.csv'))
     .action(
-      action((desk, { out, ...query }: { out?: string; status?: string; distanceUnit?: string }) =>
-        writeExport(desk, desk.api.download('/contracts.csv', query), out),
+      action((context, { out, ...query }: { out?: string; status?: string; distanceUnit?: string }) =>
+        writeExport(context, context.api.download('/contracts.csv', query), out),
       ),
     );
 };

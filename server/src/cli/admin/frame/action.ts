@@ -6,7 +6,7 @@ import { EXIT_CODES, type FailureKind, toFailure } from './failure';
 import { printable, type Terminal } from './terminal';
 
 /** The context of an admin command. */
-export interface Desk {
+export interface CommandContext {
   api: AdminClient;
   terminal: Terminal;
   /** Prints `data` under `--json`, and otherwise the text for people. */
@@ -17,7 +17,7 @@ export interface Desk {
 
 /** Wraps a handler for `.action()`. It gets the command's context, then commander's arguments and options. */
 export type Action = <Inputs extends unknown[]>(
-  handler: (desk: Desk, ...inputs: Inputs) => Promise<void>,
+  handler: (context: CommandContext, ...inputs: Inputs) => Promise<void>,
 ) => (this: Command, ...inputs: Inputs) => Promise<void>;
 
 /** Adds one group of subcommands to `admin`. */
@@ -30,9 +30,9 @@ export const actionOn =
       let admin = this.parent;
       while (admin?.parent && admin.name() !== 'admin') admin = admin.parent;
       const options = admin?.opts<ConnectionOptions & { json?: boolean }>() ?? {};
-      const show: Desk['show'] = (data, forPeople) =>
+      const show: CommandContext['show'] = (data, forPeople) =>
         void terminal.stdout.write(`${printable(options.json ? JSON.stringify(data, null, 2) : forPeople)}\n`);
-      const exitAs: Desk['exitAs'] = (kind) => void (terminal.exitCode = EXIT_CODES[kind].code);
+      const exitAs: CommandContext['exitAs'] = (kind) => void (terminal.exitCode = EXIT_CODES[kind].code);
       try {
         await handler({ api: adminClient(findAccess(options, terminal.env)), terminal, show, exitAs }, ...inputs);
       } catch (error) {

@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 
-import type { Desk } from './action';
+import type { CommandContext } from './action';
 import type { Download } from './client';
 import { printable, type Terminal } from './terminal';
 
@@ -37,7 +37,7 @@ async function print(download: Download, { stdout }: Terminal): Promise<void> {
 }
 
 /** Writes an export to the file `out`, or else to standard output. */
-export async function writeExport({ show, terminal }: Desk, download: Download, out?: string): Promise<void> {
+export async function writeExport({ show, terminal }: CommandContext, download: Download, out?: string): Promise<void> {
   if (!out) return print(download, terminal);
   await saveAs(out, download);
   show({ file: out }, `Saved ${out}.`);

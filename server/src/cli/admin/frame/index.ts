@@ -1,4 +1,4 @@
-export { type CommandGroup, type Desk, examples } from './action';
+export { type CommandGroup, type CommandContext, examples } from './action';
 export { fileForm, route } from './client';
 export { Failure } from './failure';
 export { readJsonFile } from './json-file';

@@ -37,7 +37,7 @@ export const contractImportCommand: CommandGroup = (contracts, action) => {
         'contracts import dealer.csv --column "contract_number=Ref" --skip-bad-rows',
       ),
     )
-    .action(action((desk, file: string, options: object) => importFile(desk, 'contracts', file, options)));
+    .action(action((context, file: string, options: object) => importFile(context, 'contracts', file, options)));
 };
 
 export const claimImportCommand: CommandGroup = (claims, action) => {
@@ -47,5 +47,5 @@ export const claimImportCommand: CommandGroup = (claims, action) => {
       'after',
       examples('claims import payments.xlsx --dry-run', 'claims import run.csv --column "message=Notes"'),
     )
-    .action(action((desk, file: string, options: object) => importFile(desk, 'claims', file, options)));
+    .action(action((context, file: string, options: object) => importFile(context, 'claims', file, options)));
 };

@@ -7,7 +7,7 @@ import { SingleBar } from 'cli-progress';
 import { type ImportKind, MAX_IMPORT_BYTES, TOO_LARGE } from '../../../services/imports/options';
 import { type ImportEvent, PROGRESS_TYPE } from '../../../services/imports/progress';
 import type { ImportReport } from '../../../services/imports/report';
-import { type Desk, Failure, fileForm } from '../frame';
+import { type CommandContext, Failure, fileForm } from '../frame';
 import { kindOfStatus } from '../frame/failure';
 import { count } from '../frame/values';
 import { reportText } from './report-text';
@@ -15,7 +15,7 @@ import { reportText } from './report-text';
 type ShowProgress = (step: string, done: number, total: number, unit: string) => void;
 
 /** Drawn only on a TTY, so that scripts get no noise. */
-function progressBar({ terminal }: Desk) {
+function progressBar({ terminal }: CommandContext) {
   const bar = new SingleBar({
     stream: terminal.stderr,
     format: '{step} [{bar}] {counts}',
@@ -40,12 +40,17 @@ async function finalReport(lines: Readable, show: ShowProgress): Promise<ImportR
   throw new Failure('server', 'The server stopped before the import had finished. It is safe to run it again.');
 }
 
-export async function importFile(desk: Desk, kind: ImportKind, file: string, options: object): Promise<void> {
+export async function importFile(
+  context: CommandContext,
+  kind: ImportKind,
+  file: string,
+  options: object,
+): Promise<void> {
   const { size } = await stat(file);
   if (size > MAX_IMPORT_BYTES) throw new Failure('refused', TOO_LARGE);
-  const bar = progressBar(desk);
+  const bar = progressBar(context);
   const send = async () =>
-    desk.api.stream({
+    context.api.stream({
       method: 'POST',
       url: `/imports/${kind}`,
       params: options,
@@ -57,6 +62,6 @@ export async function importFile(desk: Desk, kind: ImportKind, file: string, opt
   const report = await send()
     .then((lines) => finalReport(lines, bar.show))
     .finally(bar.stop);
-  desk.show(report, reportText(report));
-  if (report.skipped > 0) desk.exitAs(report.outcome === 'refused' ? 'refused' : 'partial');
+  context.show(report, reportText(report));
+  if (report.skipped > 0) context.exitAs(report.outcome === 'refused' ? 'refused' : 'partial');
 }

@@ -9,7 +9,7 @@ import { testServer } from '../../../../test/harness';
 import { contractRow, csv, HEADER, importFile, storedContracts } from '../../../../test/imports';
 import { incomingFolder } from '../../../core/upload';
 import { importOptionsSchema } from '../options';
-import { newGauge, readGauge } from '../progress';
+import { newProgressCounter, readProgress } from '../progress';
 import { runImport } from '../run-import';
 
 async function importer() {
@@ -173,9 +173,9 @@ describe('importing contracts', () => {
       name: 'register',
       sizeBytes: 0,
     };
-    const [gauge, hangUp] = [newGauge(), new AbortController()];
+    const [counter, hangUp] = [newProgressCounter(), new AbortController()];
     const watch = () => {
-      const { step, done } = readGauge(gauge);
+      const { step, done } = readProgress(counter);
       if (step === 'writing' && done > 0) hangUp.abort();
       else setImmediate(watch);
     };
@@ -187,7 +187,7 @@ describe('importing contracts', () => {
         actor: 'dana',
         file,
         options,
-        gauge,
+        counter,
         signal: hangUp.signal,
         isServerBusy: () => true,
       }),

@@ -11,7 +11,7 @@ import check from '../../../workers/import-check';
 import { dateReader } from '../cells/dates';
 import { numberReader } from '../cells/numbers';
 import { importOptionsSchema } from '../options';
-import { newGauge } from '../progress';
+import { newProgressCounter } from '../progress';
 import { spooledBatches } from '../spool';
 
 const inUtc = (locale: string, options: object) => (date: Date) =>
@@ -117,7 +117,7 @@ describe('the same contracts, saved in any way', () => {
             spool,
             options: importOptionsSchema.parse(given),
             today: '2027-01-06',
-            gauge: newGauge(),
+            counter: newProgressCounter(),
           });
           if (result.unreadable) return { needsOption: true, errors: [{ message: result.unreadable }] };
           return {

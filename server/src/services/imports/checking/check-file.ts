@@ -4,7 +4,7 @@ import type { Column, Layout } from '../../tables/headings';
 import { readTable, type Table, type TableRow } from '../../tables/read-table';
 import { TableError } from '../../tables/source';
 import type { ImportKind, ImportOptions } from '../options';
-import { type Gauge, startStep } from '../progress';
+import { type ProgressCounter, startStep } from '../progress';
 import { addErrors, type ImportReport, MAX_LISTED_ERRORS, type RowError, shortened } from '../report';
 import { spoolWriter } from '../spool';
 import { type RowKind, rowReader } from './row-reader';
@@ -18,7 +18,7 @@ export interface CheckRequest {
   options: ImportOptions;
   /** The latest day that has begun anywhere. */
   today: Day;
-  gauge: Gauge;
+  counter: ProgressCounter;
 }
 
 export interface CheckedFile extends Omit<
@@ -67,7 +67,7 @@ function rejecter(result: CheckedFile): (complaints: Complaint[]) => void {
 /** Reads the file twice: first to learn how it writes dates and numbers, then to check each row. */
 export async function checkFile<Field extends string, Change>(
   kind: RowKind<Field, Change>,
-  { file, spool: spoolFile, options, today, gauge }: CheckRequest,
+  { file, spool: spoolFile, options, today, counter }: CheckRequest,
 ): Promise<CheckedFile> {
   const table = await readTable(file, kind.layout, { ...options, columns: options.column });
   kind.checkColumns?.(table.columns, options);
@@ -76,7 +76,7 @@ export async function checkFile<Field extends string, Change>(
   const result = emptyResult(table, kind.layout);
   const reject = rejecter(result);
 
-  const counted = startStep(gauge, 'reading', 0);
+  const counted = startStep(counter, 'reading', 0);
   for await (const row of table.rows()) {
     if (!row.skipped) counted(++result.rows);
     else if (result.ignoredRows.length < MAX_LISTED_ERRORS) result.ignoredRows.push(row.line);
@@ -104,7 +104,7 @@ export async function checkFile<Field extends string, Change>(
   }
 
   const spool = spoolWriter(spoolFile);
-  const checked = startStep(gauge, 'checking', result.rows);
+  const checked = startStep(counter, 'checking', result.rows);
   let done = 0;
   try {
     for await (const row of table.rows()) {

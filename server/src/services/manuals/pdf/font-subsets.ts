@@ -1,5 +1,6 @@
+import { groupBy } from '@warranty-garage/domain/common/group-by';
+
 import type { Line } from './lines';
-import { groupBy } from './statistics';
 
 const MIN_WRAPS = 3;
 

@@ -1,7 +1,8 @@
+import { groupBy } from '@warranty-garage/domain/common/group-by';
 import { looseKey, type ManualHeading, type OutlineEntry } from '@warranty-garage/domain';
 
 import type { Paragraph } from './paragraphs';
-import { characterCount, dominant, groupBy } from './statistics';
+import { characterCount, dominant } from './statistics';
 
 const LONGEST_HEADING = 130;
 const MOST_LINES = 4;

@@ -1,4 +1,6 @@
-import { characterCount, dominant, groupBy } from './statistics';
+import { groupBy } from '@warranty-garage/domain/common/group-by';
+
+import { characterCount, dominant } from './statistics';
 
 /** What pdf.js reports for a run of text. */
 export interface TextRun {

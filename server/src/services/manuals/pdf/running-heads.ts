@@ -1,5 +1,7 @@
+import { groupBy } from '@warranty-garage/domain/common/group-by';
+
 import type { Line } from './lines';
-import { characterCount, dominant, groupBy, sumOf } from './statistics';
+import { characterCount, dominant, sumOf } from './statistics';
 import { findThumbTabs } from './thumb-tabs';
 
 /** How many baselines at the top of a page, and at its bottom, may be a running head or foot. */
